@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+export const MAX_BATCH_SIZE = 200;
+
+const batchResultSchema = z.object({
+  /** Null for a record that was sent without a string id. */
+  id: z.string().nullable(),
+  status: z.enum(['accepted', 'duplicate', 'rejected']),
+  code: z.string().optional(),
+});
+
+export type BatchResult = z.infer<typeof batchResultSchema>;
+
+/** One result per record, in the order of the request. */
+export const batchResponseSchema = z
+  .object({ results: z.array(batchResultSchema) })
+  .meta({ id: 'BatchResponse' });

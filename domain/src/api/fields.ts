@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { countDaysBetween } from '../time/calendar';
+import { describeIssue } from './errors';
+
+const MIN_YEAR = 1900;
+const MAX_YEAR = 2199;
+export const MAX_RANGE_DAYS = 366;
+
+// PostgreSQL stores neither a NUL character nor an unpaired surrogate.
+const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+
+function hasSupportedYear(isoText: string): boolean {
+  const year = Number(isoText.slice(0, 4));
+  return year >= MIN_YEAR && year <= MAX_YEAR;
+}
+
+const unsupportedYearIssue = describeIssue({
+  code: 'year_out_of_range',
+  message: `The year must be between ${MIN_YEAR} and ${MAX_YEAR}.`,
+});
+
+export const idSchema = z.guid().toLowerCase();
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const dateSchema = z.iso
+  .date({ abort: true })
+  .refine(hasSupportedYear, unsupportedYearIssue);
+
+export const monthSchema = z
+  .string()
+  .regex(/^\d{4}-(0[1-9]|1[0-2])$/, { error: 'Expected YYYY-MM.', abort: true })
+  .refine(hasSupportedYear, unsupportedYearIssue);
+
+export const timeSchema = z.iso.time({ precision: -1 });
+
+/** Accepts any offset; compare instants with `Date.parse`, not as text. */
+export const instantSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine(hasSupportedYear, unsupportedYearIssue);
+
+export const yearSchema = z.number().int().min(MIN_YEAR).max(MAX_YEAR);
+
+export const yearQuerySchema = z.coerce.number<number>().pipe(yearSchema);
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .check(z.email());
+
+export const latitudeSchema = z.number().min(-90).max(90);
+
+export const longitudeSchema = z.number().min(-180).max(180);
+
+/** Trimmed free text, required unless `minLength` is 0. */
+export function createTextSchema(maxLength: number, minLength = 1) {
+  return z
+    .string()
+    .trim()
+    .min(minLength)
+    .max(maxLength)
+    .refine(
+      text => !UNSTORABLE_CHARACTER.test(text),
+      describeIssue({
+        code: 'invalid_character',
+        message: 'The text contains a NUL character or an unpaired surrogate.',
+      }),
+    );
+}
+
+export const reviewerNoteSchema = createTextSchema(1000, 0);
+
+/** Inclusive `from` and `to` dates of a bounded range. */
+export const dateRangeSchema = z
+  .object({ from: dateSchema, to: dateSchema })
+  .refine(
+    ({ from, to }) => from <= to && countDaysBetween(from, to) < MAX_RANGE_DAYS,
+    describeIssue({
+      code: 'invalid_range',
+      message: `The range must span 1 to ${MAX_RANGE_DAYS} days.`,
+      field: 'to',
+    }),
+  );
+
+export type DateRange = z.infer<typeof dateRangeSchema>;

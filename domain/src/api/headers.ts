@@ -1,0 +1,5 @@
+/** Correlates a response with the server's log lines. */
+export const REQUEST_ID_HEADER = 'x-request-id';
+
+/** The server's clock in epoch milliseconds, on every response. */
+export const SERVER_TIME_HEADER = 'x-server-time';

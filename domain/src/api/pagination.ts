@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { dateSchema, idSchema } from './fields';
+
+const DEFAULT_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 1000;
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(1000).optional(),
+  limit: z.coerce
+    .number<number>()
+    .int()
+    .min(1)
+    .max(MAX_PAGE_SIZE)
+    .default(DEFAULT_PAGE_SIZE),
+});
+
+export type PageQuery = z.output<typeof pageQuerySchema>;
+
+/** The filters that admin lists share; extend it with a list's `status`. */
+export const adminListQuerySchema = pageQuerySchema.extend({
+  employee_id: idSchema.optional(),
+  from: dateSchema.optional(),
+  to: dateSchema.optional(),
+});
+
+export type AdminListQuery = z.output<typeof adminListQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  next_cursor: string | null;
+}
+
+export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
+  return z.object({
+    items: z.array(itemSchema),
+    next_cursor: z.string().nullable(),
+  });
+}

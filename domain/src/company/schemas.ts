@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { describeIssue } from '../api/errors';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  timeSchema,
+} from '../api/fields';
+import { currencySchema } from '../money/currency';
+import { WEEKDAYS } from '../time/calendar';
+import { isTimeZone } from '../time/zone';
+
+export const attendanceModeSchema = z.enum([
+  'selfie',
+  'location',
+  'selfie_location',
+]);
+
+export type AttendanceMode = z.infer<typeof attendanceModeSchema>;
+
+const timeZoneSchema = z.string().refine(
+  isTimeZone,
+  describeIssue({
+    code: 'unknown_time_zone',
+    message: 'Expected an IANA time zone, such as Asia/Kolkata.',
+  }),
+);
+
+const categoriesSchema = z.array(createTextSchema(60)).min(1).max(100);
+
+export const policySchema = z.object({
+  attendance_mode: attendanceModeSchema,
+  late_grace_min: z.number().int().min(0).max(720),
+  shift_start: timeSchema,
+  shift_end: timeSchema,
+  week_offs: z.array(z.enum(WEEKDAYS)).max(7),
+});
+
+export type Policy = z.infer<typeof policySchema>;
+
+/** The earliest version also covers all dates before `effective_on`. */
+export const policyVersionSchema = policySchema.extend({
+  effective_on: dateSchema,
+});
+
+export type PolicyVersion = z.infer<typeof policyVersionSchema>;
+
+/** A company with its current policy. */
+export const companySchema = policySchema
+  .extend({
+    id: idSchema,
+    name: createTextSchema(200),
+    timezone: timeZoneSchema,
+    currency: currencySchema,
+    fiscal_year_start_month: z.number().int().min(1).max(12),
+    expense_categories: categoriesSchema,
+    ticket_categories: categoriesSchema,
+  })
+  .meta({ id: 'Company' });
+
+export type Company = z.infer<typeof companySchema>;
+
+export const companyPatchSchema = companySchema.omit({ id: true }).partial();
+
+export type CompanyPatch = z.infer<typeof companyPatchSchema>;
+
+export const newCompanySchema = companySchema.pick({
+  name: true,
+  timezone: true,
+  currency: true,
+  attendance_mode: true,
+});
+
+export type NewCompany = z.infer<typeof newCompanySchema>;

@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import { describeIssue } from '../api/errors';
+import {
+  createTextSchema,
+  dateSchema,
+  emailSchema,
+  idSchema,
+  instantSchema,
+  reviewerNoteSchema,
+} from '../api/fields';
+import { companySchema } from '../company/schemas';
+import { siteSchema } from '../sites/schemas';
+import { normalizeDigits } from '../text/digits';
+
+export const onboardingStatusSchema = z.enum([
+  'draft',
+  'pending_review',
+  'approved',
+  'rejected',
+]);
+
+export type OnboardingStatus = z.infer<typeof onboardingStatusSchema>;
+
+export const fullNameSchema = createTextSchema(200);
+
+export const phoneSchema = z
+  .string()
+  .overwrite(text => normalizeDigits(text).replace(/[\s().-]/g, ''))
+  .refine(
+    text => /^\+?\d{6,15}$/.test(text),
+    describeIssue({
+      code: 'invalid_phone',
+      message: 'Expected 6 to 15 digits, with an optional leading +.',
+    }),
+  );
+
+/** Letters are allowed for IBANs. */
+export const bankAccountSchema = z
+  .string()
+  .overwrite(text => normalizeDigits(text).replace(/[\s-]/g, '').toUpperCase())
+  .refine(
+    text => /^[A-Z\d]{5,34}$/.test(text) && /\d/.test(text),
+    describeIssue({
+      code: 'invalid_bank_account',
+      message: 'Expected an account number or IBAN of 5 to 34 characters.',
+    }),
+  );
+
+export const employeeSchema = z
+  .object({
+    id: idSchema,
+    company_id: idSchema,
+    code: z.string().nullable(),
+    email: z.string(),
+    full_name: z.string().nullable(),
+    phone: z.string().nullable(),
+    date_of_birth: dateSchema.nullable(),
+    address: z.string().nullable(),
+    /** Masked to its last 4 characters, except in the admin's single record. */
+    bank_account: z.string().nullable(),
+    /** IFSC, SWIFT or sort code. */
+    bank_code: z.string().nullable(),
+    id_doc_path: z.string().nullable(),
+    site_id: idSchema.nullable(),
+    is_field: z.boolean(),
+    joined_on: dateSchema,
+    left_on: dateSchema.nullable(),
+    onboarding_status: onboardingStatusSchema,
+    reviewer_note: z.string().nullable(),
+    active: z.boolean(),
+    created_at: instantSchema,
+  })
+  .meta({ id: 'Employee' });
+
+export type Employee = z.infer<typeof employeeSchema>;
+
+export const newEmployeeSchema = z.object({
+  email: emailSchema,
+  full_name: fullNameSchema.optional(),
+  code: createTextSchema(40).nullish(),
+  phone: phoneSchema.nullish(),
+  date_of_birth: dateSchema.nullish(),
+  address: createTextSchema(500).nullish(),
+  bank_account: bankAccountSchema.nullish(),
+  bank_code: createTextSchema(20).nullish(),
+  site_id: idSchema.nullish(),
+  is_field: z.boolean().optional(),
+  joined_on: dateSchema.optional(),
+  left_on: dateSchema.nullish(),
+  onboarding_status: onboardingStatusSchema.optional(),
+  reviewer_note: reviewerNoteSchema.nullish(),
+  active: z.boolean().optional(),
+});
+
+export type NewEmployee = z.infer<typeof newEmployeeSchema>;
+
+export const employeePatchSchema = newEmployeeSchema.partial();
+
+export type EmployeePatch = z.infer<typeof employeePatchSchema>;
+
+/** The signed-in employee, with their company and site. */
+export const profileSchema = employeeSchema
+  .extend({ company: companySchema, site: siteSchema.nullable() })
+  .meta({ id: 'Profile' });
+
+export type Profile = z.infer<typeof profileSchema>;

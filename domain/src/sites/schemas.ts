@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import {
+  createTextSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from '../api/fields';
+
+export const newSiteSchema = z.object({
+  name: createTextSchema(200),
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  radius_m: z.number().int().min(50).max(1000),
+});
+
+export type NewSite = z.infer<typeof newSiteSchema>;
+
+export const siteSchema = newSiteSchema
+  .extend({ id: idSchema })
+  .meta({ id: 'Site' });
+
+export type Site = z.infer<typeof siteSchema>;

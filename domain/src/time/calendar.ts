@@ -1,0 +1,82 @@
+/** Arithmetic on `YYYY-MM-DD`, `YYYY-MM` and `HH:mm` text, free of time zones. */
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const WEEKDAYS = [
+  'mon',
+  'tue',
+  'wed',
+  'thu',
+  'fri',
+  'sat',
+  'sun',
+] as const;
+
+export type Weekday = (typeof WEEKDAYS)[number];
+
+export function toIsoInstant(epochMs: number): string {
+  return new Date(epochMs).toISOString();
+}
+
+export function truncateToMinute(epochMs: number): number {
+  return Math.floor(epochMs / MINUTE_MS) * MINUTE_MS;
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return toIsoInstant(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
+}
+
+/** Negative when `to` is before `from`. */
+export function countDaysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** Every date from `from` to `to`, inclusive. */
+export function listDates(from: string, to: string): string[] {
+  const length = Math.max(0, countDaysBetween(from, to) + 1);
+  return Array.from({ length }, (_item, index) => addDays(from, index));
+}
+
+/** 0 for Monday to 6 for Sunday. */
+export function getWeekdayIndex(date: string): number {
+  return (new Date(date).getUTCDay() + 6) % 7;
+}
+
+export function getWeekday(date: string): Weekday {
+  return WEEKDAYS[getWeekdayIndex(date)] as Weekday;
+}
+
+/** Monday to Sunday. */
+export function getWeekRange(date: string): { from: string; to: string } {
+  const from = addDays(date, -getWeekdayIndex(date));
+  return { from, to: addDays(from, 6) };
+}
+
+export function getYear(dateOrMonth: string): number {
+  return Number(dateOrMonth.slice(0, 4));
+}
+
+export function getMonth(date: string): string {
+  return date.slice(0, 7);
+}
+
+export function addMonths(month: string, monthCount: number): string {
+  const firstDay = new Date(`${month}-01`);
+  firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
+  return getMonth(firstDay.toISOString());
+}
+
+export function getMonthRange(month: string): { from: string; to: string } {
+  return { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) };
+}
+
+export function toMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+/** Formats minutes since midnight as `HH:mm`, wrapping at 24 hours. */
+export function toTimeOfDay(minuteOfDay: number): string {
+  return toIsoInstant(minuteOfDay * MINUTE_MS).slice(11, 16);
+}

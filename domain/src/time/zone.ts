@@ -1,0 +1,44 @@
+// The only importer of moment-timezone. Its bundled zone data makes the phone
+// and the server agree, whatever Hermes's Intl supports.
+import moment from 'moment-timezone';
+import { MINUTE_MS, toIsoInstant } from './calendar';
+
+function getZone(timeZone: string): moment.MomentZone {
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) {
+    throw new RangeError(`Unknown time zone "${timeZone}".`);
+  }
+  return zone;
+}
+
+function toWallClockText(epochMs: number, timeZone: string): string {
+  const minutesBehindUtc = getZone(timeZone).utcOffset(epochMs);
+  return toIsoInstant(epochMs - minutesBehindUtc * MINUTE_MS);
+}
+
+export function isTimeZone(name: string): boolean {
+  return moment.tz.names().includes(name);
+}
+
+/** The `YYYY-MM-DD` date of an instant in `timeZone`. */
+export function toLocalDate(epochMs: number, timeZone: string): string {
+  return toWallClockText(epochMs, timeZone).slice(0, 10);
+}
+
+/** The `HH:mm` time of an instant in `timeZone`. */
+export function toLocalTime(epochMs: number, timeZone: string): string {
+  return toWallClockText(epochMs, timeZone).slice(11, 16);
+}
+
+/**
+ * The instant at which clocks in `timeZone` show `date` and `time`. A time that
+ * daylight saving skips moves forward; a repeated one is its first occurrence.
+ */
+export function toEpochMs(
+  date: string,
+  time: string,
+  timeZone: string,
+): number {
+  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+  return wallClockMs + getZone(timeZone).parse(wallClockMs) * MINUTE_MS;
+}

@@ -1,0 +1,5 @@
+import type { Endpoint } from '@muster/domain/api/endpoint';
+
+export interface Route {
+  endpoint: Endpoint;
+}

@@ -1,0 +1,3 @@
+export function AdvancesScreen() {
+  return null;
+}

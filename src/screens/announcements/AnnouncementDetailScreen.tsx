@@ -1,0 +1,3 @@
+export function AnnouncementDetailScreen() {
+  return null;
+}

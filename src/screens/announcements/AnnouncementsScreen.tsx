@@ -1,0 +1,3 @@
+export function AnnouncementsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DayDetailScreen() {
+  return null;
+}

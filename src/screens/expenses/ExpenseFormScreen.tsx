@@ -1,0 +1,3 @@
+export function ExpenseFormScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LeaveFormScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PayslipDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PayslipPdfScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RegularizationsScreen() {
+  return null;
+}

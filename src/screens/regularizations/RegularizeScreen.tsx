@@ -1,0 +1,3 @@
+export function RegularizeScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TicketThreadScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrackingStatusScreen() {
+  return null;
+}
