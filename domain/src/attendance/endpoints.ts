@@ -1,0 +1,14 @@
+import { defineEndpoint } from '../api/endpoint';
+import { dateRangeSchema } from '../api/fields';
+import { attendanceInputsSchema, attendanceSchema } from './schemas';
+
+export const attendanceEndpoints = {
+  getAttendance: defineEndpoint({
+    method: 'GET',
+    path: '/attendance',
+    summary: 'Get the days and totals of a range, with the inputs behind them',
+    access: 'employee',
+    query: dateRangeSchema,
+    response: attendanceSchema.extend({ inputs: attendanceInputsSchema }),
+  }),
+};

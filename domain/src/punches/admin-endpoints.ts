@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { defineEndpoint } from '../api/endpoint';
+import { adminListQuerySchema, createPageSchema } from '../api/pagination';
+import {
+  adminPunchSchema,
+  newAdminPunchSchema,
+  punchFlagSchema,
+} from './schemas';
+
+const punchListQuerySchema = adminListQuerySchema.extend({
+  flag: punchFlagSchema.optional(),
+  status: z.enum(['accepted', 'rejected']).default('accepted'),
+});
+
+export type PunchListQuery = z.output<typeof punchListQuerySchema>;
+
+export const punchAdminEndpoints = {
+  createPunch: defineEndpoint({
+    method: 'POST',
+    path: '/admin/punches',
+    summary: 'Add a regularized punch for an employee',
+    access: 'admin',
+    body: newAdminPunchSchema,
+    response: adminPunchSchema,
+    status: 201,
+  }),
+  listPunches: defineEndpoint({
+    method: 'GET',
+    path: '/admin/punches',
+    summary: 'List punches, newest first; status=rejected lists refused ones',
+    access: 'admin',
+    query: punchListQuerySchema,
+    response: createPageSchema(adminPunchSchema),
+  }),
+};

@@ -1,0 +1,119 @@
+import { z } from 'zod';
+import { MAX_BATCH_SIZE } from '../api/batch';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from '../api/fields';
+import { mediaPathSchema } from '../media/schemas';
+
+export const punchTypeSchema = z.enum(['in', 'out']);
+
+export type PunchType = z.infer<typeof punchTypeSchema>;
+
+export const punchFlagSchema = z.enum([
+  'outside_site',
+  'mock_location',
+  'offline',
+  'clock_skew',
+  'old_mode',
+]);
+
+export type PunchFlag = z.infer<typeof punchFlagSchema>;
+
+const punchRejectionCodeSchema = z.enum([
+  'invalid_record',
+  'punch_in_future',
+  'selfie_required',
+  'selfie_not_found',
+  'selfie_already_used',
+  'location_required',
+  'location_inaccurate',
+  'punch_order',
+]);
+
+export type PunchRejectionCode = z.infer<typeof punchRejectionCodeSchema>;
+
+/** A punch as the phone sends it, with `taken_at` by the phone's own clock. */
+export const punchRecordSchema = z
+  .object({
+    id: idSchema,
+    type: punchTypeSchema,
+    taken_at: instantSchema,
+    lat: latitudeSchema.nullish(),
+    lng: longitudeSchema.nullish(),
+    accuracy_m: z.number().min(0).nullish(),
+    selfie_path: mediaPathSchema.nullish(),
+    mocked: z.boolean().nullish(),
+  })
+  .refine(
+    ({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'),
+    'lat and lng must be given together.',
+  );
+
+export type PunchRecord = z.infer<typeof punchRecordSchema>;
+
+export const punchBatchSchema = z.object({
+  sent_at: instantSchema,
+  // Records are parsed one by one, so that a malformed one fails alone.
+  punches: z
+    .array(z.unknown())
+    .max(MAX_BATCH_SIZE)
+    .describe(
+      'Records of {id, type, taken_at, lat?, lng?, accuracy_m?, selfie_path?, mocked?}',
+    ),
+});
+
+export type PunchBatch = z.infer<typeof punchBatchSchema>;
+
+export const punchSchema = z
+  .object({
+    id: idSchema,
+    type: punchTypeSchema,
+    /** Corrected for clock skew. */
+    taken_at: instantSchema,
+    lat: z.number().nullable(),
+    lng: z.number().nullable(),
+    accuracy_m: z.number().nullable(),
+    selfie_path: z.string().nullable(),
+    /** Null without a position or a site. */
+    inside_site: z.boolean().nullable(),
+    source: z.enum(['app', 'regularized']),
+    flags: z.array(punchFlagSchema),
+    /** The `date` of the regularization that added the punch. */
+    regularized_date: dateSchema.nullable(),
+    /** Null while the punch is in the phone's outbox. */
+    synced_at: instantSchema.nullable(),
+  })
+  .meta({ id: 'Punch' });
+
+export type Punch = z.infer<typeof punchSchema>;
+
+export const newAdminPunchSchema = z.object({
+  employee_id: idSchema,
+  type: punchTypeSchema,
+  taken_at: instantSchema,
+  reason: createTextSchema(1000),
+});
+
+export type NewAdminPunch = z.infer<typeof newAdminPunchSchema>;
+
+export const adminPunchSchema = punchSchema
+  .extend({
+    employee_id: idSchema,
+    /** `type` and `taken_at` are null where a rejected record's are malformed. */
+    type: punchTypeSchema.nullable(),
+    taken_at: instantSchema.nullable(),
+    /** The phone's uncorrected times; null for a regularized punch. */
+    device_taken_at: instantSchema.nullable(),
+    device_sent_at: instantSchema.nullable(),
+    /** Why a regularized punch was added. */
+    reason: z.string().nullable(),
+    rejection_code: punchRejectionCodeSchema.nullable(),
+  })
+  .meta({ id: 'AdminPunch' });
+
+export type AdminPunch = z.infer<typeof adminPunchSchema>;

@@ -1,0 +1,35 @@
+import type { z } from 'zod';
+import { defineEndpoint } from '../api/endpoint';
+import { idParamsSchema } from '../api/fields';
+import { adminListQuerySchema, createPageSchema } from '../api/pagination';
+import {
+  regularizationDecisionSchema,
+  regularizationSchema,
+  regularizationStatusSchema,
+} from './schemas';
+
+const listQuerySchema = adminListQuerySchema.extend({
+  status: regularizationStatusSchema.optional(),
+});
+
+export type RegularizationListQuery = z.output<typeof listQuerySchema>;
+
+export const regularizationAdminEndpoints = {
+  listRegularizations: defineEndpoint({
+    method: 'GET',
+    path: '/admin/regularizations',
+    summary: 'List regularizations, newest first',
+    access: 'admin',
+    query: listQuerySchema,
+    response: createPageSchema(regularizationSchema),
+  }),
+  decideRegularization: defineEndpoint({
+    method: 'PATCH',
+    path: '/admin/regularizations/:id',
+    summary: 'Approve or reject a pending regularization',
+    access: 'admin',
+    params: idParamsSchema,
+    body: regularizationDecisionSchema,
+    response: regularizationSchema,
+  }),
+};

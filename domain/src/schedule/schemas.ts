@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { describeIssue } from '../api/errors';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  timeSchema,
+} from '../api/fields';
+import { attendanceModeSchema } from '../company/schemas';
+
+const dayKindSchema = z.enum(['work', 'week_off', 'holiday']);
+
+/** A work shift without times takes those of the company's usual week. */
+export const newShiftSchema = z
+  .object({
+    employee_id: idSchema,
+    date: dateSchema,
+    kind: dayKindSchema,
+    start_time: timeSchema.nullish(),
+    end_time: timeSchema.nullish(),
+    works_on_holiday: z.boolean().optional(),
+  })
+  .refine(
+    shift => Boolean(shift.start_time) === Boolean(shift.end_time),
+    describeIssue({
+      code: 'shift_times_incomplete',
+      message: 'start_time and end_time must be given together.',
+      field: 'end_time',
+    }),
+  );
+
+export type NewShift = z.infer<typeof newShiftSchema>;
+
+export const shiftSchema = z
+  .object({
+    id: idSchema,
+    employee_id: idSchema,
+    date: dateSchema,
+    kind: dayKindSchema,
+    start_time: timeSchema.nullable(),
+    end_time: timeSchema.nullable(),
+    works_on_holiday: z.boolean(),
+  })
+  .meta({ id: 'Shift' });
+
+export type Shift = z.infer<typeof shiftSchema>;
+
+export const newHolidaySchema = z.object({
+  date: dateSchema,
+  name: createTextSchema(200),
+});
+
+export type NewHoliday = z.infer<typeof newHolidaySchema>;
+
+export const holidaySchema = newHolidaySchema
+  .extend({ id: idSchema })
+  .meta({ id: 'Holiday' });
+
+export type Holiday = z.infer<typeof holidaySchema>;
+
+/** What is expected of one employee on one date, with that date's policy. */
+export const dayPlanSchema = z
+  .object({
+    date: dateSchema,
+    kind: dayKindSchema,
+    /** Both times are null unless `kind` is `work`. */
+    start_time: timeSchema.nullable(),
+    end_time: timeSchema.nullable(),
+    /** Also set on a holiday that the employee is rostered to work. */
+    holiday_name: z.string().nullable(),
+    late_grace_min: z.number(),
+    attendance_mode: attendanceModeSchema,
+  })
+  .meta({ id: 'DayPlan' });
+
+export type DayPlan = z.infer<typeof dayPlanSchema>;
+
+/** The fields of a leave request that place it on the schedule. */
+export const scheduledLeaveSchema = z
+  .object({
+    id: idSchema,
+    leave_type_name: z.string(),
+    status: z.enum(['pending', 'approved']),
+    unit: z.enum(['full', 'half', 'hourly']),
+    start_date: dateSchema,
+    end_date: dateSchema,
+    half: z.enum(['first', 'second']).nullable(),
+    start_time: timeSchema.nullable(),
+    hours: z.number(),
+  })
+  .meta({ id: 'ScheduledLeave' });
+
+export type ScheduledLeave = z.infer<typeof scheduledLeaveSchema>;
+
+export const rosterDaySchema = dayPlanSchema
+  .extend({ leave: z.array(scheduledLeaveSchema) })
+  .meta({ id: 'RosterDay' });
+
+export type RosterDay = z.infer<typeof rosterDaySchema>;
