@@ -1,0 +1,6 @@
+export function sumBy<Item>(
+  items: Item[],
+  getValue: (item: Item) => number,
+): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}

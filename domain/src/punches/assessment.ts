@@ -1,0 +1,104 @@
+import type { PolicyVersion } from '../company/schemas';
+import { getPolicyOn } from '../schedule/policy';
+import { isInsideSite, type SiteArea } from '../sites/distance';
+import { MINUTE_MS, addDays, listDates, toIsoInstant } from '../time/calendar';
+import { toLocalDate } from '../time/zone';
+import { isInFuture } from './clock-skew';
+import { findUnmetRequirement } from './requirements';
+import type {
+  Punch,
+  PunchFlag,
+  PunchRecord,
+  PunchRejectionCode,
+} from './schemas';
+
+const OFFLINE_THRESHOLD_MS = 5 * MINUTE_MS;
+const OLD_MODE_GRACE_DAYS = 7;
+
+export interface AssessmentContext {
+  timezone: string;
+  /** Oldest first. */
+  policies: Pick<PolicyVersion, 'effective_on' | 'attendance_mode'>[];
+  site: SiteArea | null;
+  correctionMs: number;
+  nowMs: number;
+}
+
+interface Assessment {
+  punch: Punch;
+  rejectionCode: PunchRejectionCode | null;
+}
+
+/** The punch that `record` stands for until the server has received it. */
+export function toUnsyncedPunch(
+  record: PunchRecord,
+  site: SiteArea | null,
+  correctionMs: number,
+): Punch {
+  const { lat = null, lng = null } = record;
+  const insideSite =
+    site && lat !== null && lng !== null
+      ? isInsideSite({ lat, lng }, site)
+      : null;
+  const flags: PunchFlag[] = [];
+  if (insideSite === false) {
+    flags.push('outside_site');
+  }
+  if (record.mocked) {
+    flags.push('mock_location');
+  }
+  if (correctionMs !== 0) {
+    flags.push('clock_skew');
+  }
+  return {
+    id: record.id,
+    type: record.type,
+    taken_at: toIsoInstant(Date.parse(record.taken_at) + correctionMs),
+    lat,
+    lng,
+    accuracy_m: record.accuracy_m ?? null,
+    selfie_path: record.selfie_path ?? null,
+    inside_site: insideSite,
+    source: 'app',
+    flags,
+    regularized_date: null,
+    synced_at: null,
+  };
+}
+
+function meetsRecentMode(
+  punch: Punch,
+  date: string,
+  policies: AssessmentContext['policies'],
+): boolean {
+  return listDates(addDays(date, -OLD_MODE_GRACE_DAYS), addDays(date, -1))
+    .map(pastDate => getPolicyOn(policies, pastDate).attendance_mode)
+    .some(mode => findUnmetRequirement(punch, mode) === null);
+}
+
+/** Applies the rules that need no other punch: clock, mode, site and flags. */
+export function assessPunch(
+  record: PunchRecord,
+  { timezone, policies, site, correctionMs, nowMs }: AssessmentContext,
+): Assessment {
+  const punch = toUnsyncedPunch(record, site, correctionMs);
+  punch.synced_at = toIsoInstant(nowMs);
+
+  const takenAtMs = Date.parse(punch.taken_at);
+  if (isInFuture(takenAtMs, nowMs)) {
+    return { punch, rejectionCode: 'punch_in_future' };
+  }
+  const isOffline = nowMs - takenAtMs > OFFLINE_THRESHOLD_MS;
+  if (isOffline) {
+    punch.flags.push('offline');
+  }
+
+  const date = toLocalDate(takenAtMs, timezone);
+  const mode = getPolicyOn(policies, date).attendance_mode;
+  const rejectionCode = findUnmetRequirement(punch, mode);
+  if (rejectionCode && isOffline && meetsRecentMode(punch, date, policies)) {
+    punch.flags.push('old_mode');
+    return { punch, rejectionCode: null };
+  }
+  return { punch, rejectionCode };
+}
