@@ -1,0 +1,52 @@
+import User from 'lucide-react-native/icons/user';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../themes/create-themed-styles';
+import { radii } from '../../themes/metrics';
+import { scale } from '../../themes/scale';
+import { getInitials } from '../../utils/initials';
+import { Icon } from '../text/Icon';
+import { Text } from '../text/Text';
+
+interface AvatarProps {
+  /** Without a name, the avatar shows a silhouette. */
+  name?: string | null;
+  size?: 'regular' | 'large';
+  hasRing?: boolean;
+}
+
+export function Avatar({
+  name,
+  size = 'regular',
+  hasRing = false,
+}: AvatarProps) {
+  const styles = useStyles();
+  const initials = getInitials(name ?? '');
+  const textVariant = size === 'large' ? 'welcome' : 'body';
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.avatar, styles[size], hasRing && styles.ring]}
+    >
+      {initials ? (
+        <Text variant={textVariant} weight="medium" allowFontScaling={false}>
+          {initials}
+        </Text>
+      ) : (
+        <Icon icon={User} size={styles[size].width / 2} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.avatar,
+  },
+  regular: { width: scale(40), height: scale(40) },
+  large: { width: scale(80), height: scale(80) },
+  ring: { borderWidth: 2, borderColor: colors.accent },
+}));

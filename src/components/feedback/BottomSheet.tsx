@@ -1,0 +1,64 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../../themes/create-themed-styles';
+import { radii, sizes, spacing } from '../../themes/metrics';
+import { IconButton } from '../buttons/IconButton';
+import { Text } from '../text/Text';
+import { Overlay, type ModalContentProps } from './Overlay';
+
+export function BottomSheet({
+  isVisible,
+  title,
+  onClose,
+  children,
+}: ModalContentProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Overlay
+      isVisible={isVisible}
+      title={title}
+      onClose={onClose}
+      position="bottom"
+    >
+      <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <View style={styles.header}>
+          <Text role="heading" variant="section" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
+        </View>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  sheet: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    maxHeight: '94%',
+    borderTopLeftRadius: radii.dialog,
+    borderTopRightRadius: radii.dialog,
+    backgroundColor: colors.dialog,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: spacing.gutter,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.md, padding: spacing.gutter, paddingTop: 0 },
+}));

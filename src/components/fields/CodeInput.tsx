@@ -1,0 +1,78 @@
+import type { Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
+import { useTheme } from '../../hooks/theme/useTheme';
+import { createThemedStyles } from '../../themes/create-themed-styles';
+import { sizes, spacing } from '../../themes/metrics';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../themes/typography';
+import { FormError } from '../feedback/FormError';
+import { Field } from './Field';
+import { useInputStyles } from './useInputStyles';
+
+interface CodeInputProps {
+  ref?: Ref<OtpInputRef>;
+  /** Accessible name of the input. */
+  label: string;
+  length: number;
+  /** Masks the digits and turns off code autofill, for a PIN. */
+  isSecret?: boolean;
+  isDisabled?: boolean;
+  errorMessage?: string | null;
+  onChange?(code: string): void;
+  onFilled?(code: string): void;
+}
+
+const NO_AUTOFILL = { autoComplete: 'off', textContentType: 'none' } as const;
+
+export function CodeInput({
+  ref,
+  label,
+  length,
+  isSecret = false,
+  isDisabled = false,
+  errorMessage,
+  onChange,
+  onFilled,
+}: CodeInputProps) {
+  const { colors, colorScheme } = useTheme();
+  const inputStyles = useInputStyles();
+  const styles = useStyles();
+  const cellStyle = StyleSheet.flatten([
+    inputStyles.box,
+    styles.cell,
+    errorMessage ? inputStyles.invalid : null,
+  ]);
+
+  return (
+    <Field>
+      <OtpInput
+        ref={ref}
+        type="numeric"
+        numberOfDigits={length}
+        secureTextEntry={isSecret}
+        disabled={isDisabled}
+        focusColor={colors.good}
+        onTextChange={onChange}
+        onFilled={onFilled}
+        textInputProps={{
+          'aria-label': label,
+          keyboardAppearance: colorScheme,
+          ...(isSecret && NO_AUTOFILL),
+        }}
+        textProps={{ maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT }}
+        theme={{
+          containerStyle: styles.cells,
+          pinCodeContainerStyle: cellStyle,
+          pinCodeTextStyle: styles.digit,
+        }}
+      />
+      <FormError message={errorMessage} align="center" />
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, typography }) => ({
+  cells: { justifyContent: 'center', gap: spacing.sm },
+  cell: { flex: 1, maxWidth: sizes.control, height: sizes.control },
+  digit: { ...typography.title, color: colors.text },
+}));

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../themes/metrics';
+import { IconButton } from '../buttons/IconButton';
+import { Text } from '../text/Text';
+
+interface ScreenHeaderProps {
+  title: string;
+  action?: ReactNode;
+}
+
+export function ScreenHeader({ title, action }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        {navigation.canGoBack() && (
+          <IconButton
+            icon={ArrowLeft}
+            label={t('actions.back')}
+            onPress={navigation.goBack}
+          />
+        )}
+      </View>
+      <Text
+        role="heading"
+        variant="section"
+        align="center"
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <View style={styles.side}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+  side: { minWidth: sizes.touchTarget },
+  title: { flex: 1 },
+});

@@ -1,0 +1,44 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import { useTheme } from '../../hooks/theme/useTheme';
+import type { Tone } from '../../themes/colors';
+import {
+  FONT_SCALE_LIMIT,
+  type FontWeight,
+  type Typography,
+} from '../../themes/typography';
+
+export type TextColor = Tone | 'text' | 'onAccent';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof Typography;
+  color?: TextColor;
+  /** Overrides the weight of `variant`. */
+  weight?: FontWeight;
+  align?: 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...textProps
+}: TextProps) {
+  const { colors, fonts, typography } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={FONT_SCALE_LIMIT}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: fonts[weight] },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { get, useFormState, type FieldValues } from 'react-hook-form';
+import { useErrorMessage } from '../format/useErrorMessage';
+import { FORM_ISSUE_KEY, type ZodForm } from './useZodForm';
+
+interface FormSubmission {
+  submit(): void;
+  isSubmitting: boolean;
+  /** Why `onSubmit` rejected, or a validation issue that has no field. */
+  errorMessage: string | undefined;
+}
+
+/** Validates `form`, calls `onSubmit`, and keeps the input when that rejects. */
+export function useFormSubmit<Input extends FieldValues, Output>(
+  form: ZodForm<Input, Output>,
+  onSubmit: (values: Output) => Promise<unknown>,
+): FormSubmission {
+  const getErrorMessage = useErrorMessage();
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+
+  async function submitValues(values: Output) {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      form.setError('root', { message: getErrorMessage(error) });
+    }
+  }
+
+  function submit() {
+    // The keyboard's return key stays active while the button is busy.
+    if (!isSubmitting) {
+      void form.handleSubmit(submitValues)();
+    }
+  }
+
+  return {
+    submit,
+    isSubmitting,
+    errorMessage: (errors.root ?? get(errors, FORM_ISSUE_KEY))?.message,
+  };
+}
