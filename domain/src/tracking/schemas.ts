@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { MAX_BATCH_SIZE } from '../api/batch';
+import {
+  idSchema,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from '../api/fields';
+
+export const newLocationPointSchema = z
+  .object({
+    id: idSchema,
+    /** On the phone's own clock. */
+    recorded_at: instantSchema,
+    lat: latitudeSchema,
+    lng: longitudeSchema,
+    accuracy_m: z.number().min(0),
+    battery_pct: z.number().int().min(0).max(100).nullish(),
+  })
+  .meta({ id: 'NewLocationPoint' });
+
+export type NewLocationPoint = z.infer<typeof newLocationPointSchema>;
+
+/** Points are validated one by one, so a bad one does not fail the request. */
+export const locationPointBatchSchema = z.object({
+  sent_at: instantSchema.optional(),
+  points: z.array(z.unknown()).max(MAX_BATCH_SIZE),
+});

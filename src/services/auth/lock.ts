@@ -1,0 +1,124 @@
+import { MINUTE_MS } from '@muster/domain/time/calendar';
+import { z } from 'zod';
+import { MAX_PIN_ATTEMPTS } from '../../constants/auth';
+import type { LifecycleState } from '../../device/app-lifecycle';
+import type { Device } from '../../device/device';
+import type { UnlockResult } from '../../device/unlock';
+import { locked, unlocked } from '../../redux/auth-slice';
+import type { Store } from '../../redux/store';
+import { parseStoredJson } from '../storage/stored-value';
+import type { Auth } from './auth';
+import { throwKeystoreError } from './token-manager';
+
+/** After this long in a picker or prompt, the phone counts as unattended. */
+const PROMPT_TIMEOUT_MS = 5 * MINUTE_MS;
+
+const pinRecordSchema = z.object({ pin: z.string(), attemptCount: z.number() });
+
+/**
+ * `sign_in` applies when the phone's lock was removed during the session:
+ * whoever holds the phone must not get in by choosing a PIN.
+ */
+export type UnlockMethod = 'device' | 'pin' | 'pin_setup' | 'sign_in';
+
+export function createLock(device: Device, store: Store, auth: Auth) {
+  let openPromptCount = 0;
+  let leftForPromptAt: number | undefined;
+
+  async function readPinRecord() {
+    const secret = await device.keystore
+      .readSecret('pin')
+      .catch(throwKeystoreError);
+    return parseStoredJson(secret, pinRecordSchema);
+  }
+
+  function writePinRecord(record: z.infer<typeof pinRecordSchema>) {
+    return device.keystore
+      .writeSecret('pin', JSON.stringify(record))
+      .catch(throwKeystoreError);
+  }
+
+  function handleLifecycleChange(state: LifecycleState): void {
+    if (state === 'background' && openPromptCount === 0) {
+      store.dispatch(locked());
+    } else if (state === 'background') {
+      leftForPromptAt = device.clock.now();
+    } else if (state === 'active' && leftForPromptAt !== undefined) {
+      if (Math.abs(device.clock.now() - leftForPromptAt) > PROMPT_TIMEOUT_MS) {
+        store.dispatch(locked());
+      }
+      leftForPromptAt = undefined;
+    }
+  }
+
+  /** Android reports the app's own pickers and prompts as `background`. */
+  async function runWithoutLocking<Result>(
+    openPrompt: () => Promise<Result>,
+  ): Promise<Result> {
+    openPromptCount += 1;
+    try {
+      return await openPrompt();
+    } finally {
+      openPromptCount -= 1;
+    }
+  }
+
+  async function getUnlockMethod(): Promise<UnlockMethod> {
+    if (await device.unlock.isAvailable()) {
+      return 'device';
+    }
+    if (await readPinRecord()) {
+      return 'pin';
+    }
+    return store.getState().auth.hasUnlocked ? 'sign_in' : 'pin_setup';
+  }
+
+  async function unlockWithDevice(labels: {
+    title: string;
+    cancel: string;
+  }): Promise<UnlockResult> {
+    const result = await runWithoutLocking(() =>
+      device.unlock.requestUnlock(labels),
+    );
+    if (result === 'unlocked') {
+      store.dispatch(unlocked());
+    }
+    return result;
+  }
+
+  async function savePinAndUnlock(pin: string): Promise<void> {
+    await writePinRecord({ pin, attemptCount: 0 });
+    store.dispatch(unlocked());
+  }
+
+  /** Signs the employee out after `MAX_PIN_ATTEMPTS` wrong PINs in a row. */
+  async function unlockWithPin(
+    pin: string,
+  ): Promise<{ isUnlocked: boolean; remainingAttempts: number }> {
+    const record = await readPinRecord();
+    const attemptCount = (record?.attemptCount ?? MAX_PIN_ATTEMPTS) + 1;
+    if (record?.pin === pin && attemptCount <= MAX_PIN_ATTEMPTS) {
+      await savePinAndUnlock(pin);
+      return { isUnlocked: true, remainingAttempts: MAX_PIN_ATTEMPTS };
+    }
+    if (record) {
+      await writePinRecord({ ...record, attemptCount });
+    }
+    const remainingAttempts = Math.max(0, MAX_PIN_ATTEMPTS - attemptCount);
+    if (remainingAttempts === 0) {
+      await auth.signOut('pin_attempts_exceeded');
+    }
+    return { isUnlocked: false, remainingAttempts };
+  }
+
+  return {
+    runWithoutLocking,
+    getUnlockMethod,
+    unlockWithDevice,
+    unlockWithPin,
+    savePinAndUnlock,
+    start: () => device.lifecycle.subscribe(handleLifecycleChange),
+  };
+}
+
+export type Lock = ReturnType<typeof createLock>;

@@ -1,0 +1,49 @@
+import type { Network } from '../../device/network';
+
+interface ApiErrorOptions {
+  code: string;
+  message: string;
+  status?: number;
+  fields?: Record<string, string>;
+  details?: unknown;
+  requestId?: string;
+}
+
+/**
+ * A failed request. `code` is the server's or, when `status` is undefined, one
+ * of `network_unreachable`, `network_timeout`, `keystore_unavailable` and
+ * `session_ended`.
+ */
+export class ApiError extends Error {
+  readonly code: string;
+  readonly status: number | undefined;
+  readonly fields: Record<string, string> | undefined;
+  readonly details: unknown;
+  readonly requestId: string | undefined;
+
+  constructor(options: ApiErrorOptions) {
+    super(options.message);
+    this.name = 'ApiError';
+    this.code = options.code;
+    this.status = options.status;
+    this.fields = options.fields;
+    this.details = options.details;
+    this.requestId = options.requestId;
+  }
+}
+
+export function hasStatus(error: unknown, ...statuses: number[]): boolean {
+  return (
+    error instanceof ApiError &&
+    statuses.some(status => status === error.status)
+  );
+}
+
+export function assertOnline(network: Network): void {
+  if (!network.isOnline()) {
+    throw new ApiError({
+      code: 'network_unreachable',
+      message: 'The phone is offline.',
+    });
+  }
+}

@@ -1,0 +1,103 @@
+import {
+  buildPath,
+  type Endpoint,
+  type EndpointResponse,
+} from '@muster/domain/api/endpoint';
+import { errorBodySchema } from '@muster/domain/api/errors';
+import {
+  REQUEST_ID_HEADER,
+  SERVER_TIME_HEADER,
+} from '@muster/domain/api/headers';
+import axios, {
+  AxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
+import type { Device } from '../../device/device';
+import type { CorrectedClock } from '../clock/corrected-clock';
+import { ApiError } from './api-error';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+/** An `EndpointInput` whose endpoint is not known statically. */
+export interface RequestParts {
+  params?: Record<string, unknown>;
+  query?: unknown;
+  body?: unknown;
+}
+
+export function toNetworkError(error: unknown): ApiError {
+  const isTimeout =
+    axios.isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
+  return new ApiError({
+    code: isTimeout ? 'network_timeout' : 'network_unreachable',
+    message: String(error),
+  });
+}
+
+function toResponseError({ data, headers, status }: AxiosResponse): ApiError {
+  const error = errorBodySchema.safeParse(data).data?.error ?? {
+    code: 'unexpected_response',
+    message: `The response with status ${status} has no error body.`,
+  };
+  return new ApiError({
+    ...error,
+    status,
+    requestId: headers[REQUEST_ID_HEADER],
+  });
+}
+
+export function buildAuthHeaders(accessToken: string) {
+  return { Authorization: `Bearer ${accessToken}` };
+}
+
+/** The app's one axios instance. It knows nothing of sessions. */
+export function createTransport(device: Device, clock: CorrectedClock) {
+  const abortController = new AbortController();
+  const client = axios.create({
+    baseURL: device.serverUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    signal: abortController.signal,
+    responseType: 'json',
+    transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
+    validateStatus: null,
+  });
+
+  async function sendRequest<E extends Endpoint>(
+    endpoint: E,
+    { params, query, body }: RequestParts,
+    config?: AxiosRequestConfig,
+  ): Promise<EndpointResponse<E>> {
+    const requestedAt = device.clock.now();
+    const response = await client
+      .request({
+        method: endpoint.method,
+        url: buildPath(endpoint, params),
+        params: query,
+        data: body,
+        ...config,
+      })
+      .catch(error => Promise.reject(toNetworkError(error)));
+
+    const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
+    if (!serverTime) {
+      // A captive portal or a proxy answered, so the status means nothing.
+      throw toNetworkError(`The response has no ${SERVER_TIME_HEADER} header.`);
+    }
+    clock.recordServerTime(serverTime, requestedAt);
+    if (response.status >= 300) {
+      throw toResponseError(response);
+    }
+    return response.data;
+  }
+
+  return {
+    sendRequest,
+    buildUrl: (endpoint: Endpoint, { params, query }: RequestParts) =>
+      client.getUri({ url: buildPath(endpoint, params), params: query }),
+    /** Aborts the requests in flight and fails every later one. */
+    close: () => abortController.abort(),
+  };
+}
+
+export type Transport = ReturnType<typeof createTransport>;

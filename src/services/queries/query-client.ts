@@ -1,0 +1,37 @@
+import type { Entity } from '@muster/domain/changes/schemas';
+import { MINUTE_MS } from '@muster/domain/time/calendar';
+import { QueryClient } from '@tanstack/query-core';
+import type { Network } from '../../device/network';
+import { ApiError } from '../http/api-error';
+
+const STALE_TIME_MS = MINUTE_MS;
+const MUTATION_GC_TIME_MS = 1000;
+
+export type QueryDependencies = readonly Entity[];
+
+function isRetryable(error: Error): boolean {
+  return (
+    error instanceof ApiError &&
+    (error.code === 'network_unreachable' || error.status === 503)
+  );
+}
+
+export function createQueryClient(network: Network): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // The library's online and focus managers are process-wide, so the
+      // device's own events drive refetching instead, and nothing ever pauses.
+      queries: {
+        networkMode: 'always',
+        refetchOnWindowFocus: false,
+        // Restored data has missed every change since it was stored.
+        staleTime: query =>
+          query.state.dataUpdateCount === 0 ? 0 : STALE_TIME_MS,
+        gcTime: Infinity,
+        retry: (failureCount, error) =>
+          failureCount === 0 && network.isOnline() && isRetryable(error),
+      },
+      mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
+    },
+  });
+}

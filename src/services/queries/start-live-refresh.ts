@@ -1,0 +1,46 @@
+import type { Entity } from '@muster/domain/changes/schemas';
+import type { QueryClient } from '@tanstack/query-core';
+import type { Unsubscribe } from '../../device/types';
+import { combineSubscriptions } from '../events/subscriptions';
+import type { ChangeStream } from '../stream/change-stream';
+import { dependsOnEntity, invalidateUpToCursor } from './invalidation';
+
+const COALESCING_WINDOW_MS = 50;
+
+/** Refreshes the queries that the stream's changes affect, once per burst. */
+export function startLiveRefresh(
+  client: QueryClient,
+  stream: ChangeStream,
+): Unsubscribe {
+  const latestCursors = new Map<Entity, number>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function refreshAffectedQueries(): void {
+    for (const query of client.getQueryCache().getAll()) {
+      const cursors = [...latestCursors]
+        .filter(([entity]) => dependsOnEntity(query, entity))
+        .map(([, cursor]) => cursor);
+      if (cursors.length > 0) {
+        void invalidateUpToCursor(client, query, Math.max(...cursors));
+      }
+    }
+    latestCursors.clear();
+    timer = undefined;
+  }
+
+  function refreshAllQueries(cursor: string): void {
+    client
+      .getQueryCache()
+      .findAll({ predicate: query => query.meta?.dependsOn !== undefined })
+      .forEach(query => invalidateUpToCursor(client, query, Number(cursor)));
+  }
+
+  return combineSubscriptions([
+    stream.onChange(change => {
+      latestCursors.set(change.entity, Number(change.cursor));
+      timer ??= setTimeout(refreshAffectedQueries, COALESCING_WINDOW_MS);
+    }),
+    stream.onReset(refreshAllQueries),
+    () => clearTimeout(timer),
+  ]);
+}

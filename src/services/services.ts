@@ -1,0 +1,115 @@
+import type { Device } from '../device/device';
+import { loadStore } from '../redux/store';
+import { createAuth } from './auth/auth';
+import { createLock } from './auth/lock';
+import { createProfileSource } from './auth/profile-source';
+import { createTokenManager } from './auth/token-manager';
+import { createCorrectedClock } from './clock/corrected-clock';
+import { createHttpClient } from './http/http-client';
+import { createTransport } from './http/transport';
+import { createLocalization } from './localization/localization';
+import { startNotifications } from './notifications/start-notifications';
+import { createQueries } from './queries/queries';
+import { startLiveRefresh } from './queries/start-live-refresh';
+import { startReminders } from './reminders/start-reminders';
+import { createChangeStream } from './stream/change-stream';
+import { startTracking } from './tracking/start-tracking';
+import type { Services } from './types';
+
+interface Runtime {
+  services: Services;
+  stop(): Promise<void>;
+}
+
+const runtimes = new WeakMap<Device, Promise<Runtime>>();
+
+async function startRuntime(device: Device): Promise<Runtime> {
+  const stateStore = await device.storage.openStore('state');
+  const cacheStore = await device.storage.openStore('cache');
+  const { store, persistor } = await loadStore(stateStore);
+
+  const localization = createLocalization(device, store);
+  const clock = createCorrectedClock(device.clock, stateStore);
+  const transport = createTransport(device, clock);
+  const tokens = createTokenManager(transport, device.keystore, store);
+  const http = createHttpClient(transport, tokens, device.files);
+  const queries = createQueries(device, cacheStore, http);
+  const profile = createProfileSource(store, stateStore, queries);
+  const auth = createAuth({
+    device,
+    store,
+    persistor,
+    transport,
+    tokens,
+    queries,
+    profile,
+  });
+  const lock = createLock(device, store, auth);
+  const stream = createChangeStream({
+    device,
+    store,
+    stateStore,
+    http,
+    tokens,
+  });
+
+  const services: Services = {
+    device,
+    store,
+    stateStore,
+    i18n: localization.i18n,
+    clock,
+    http,
+    queryClient: queries.client,
+    queries,
+    auth,
+    profile,
+    lock,
+    stream,
+  };
+
+  const stopFunctions = [
+    transport.close,
+    localization.start(),
+    queries.start(),
+    auth.start(),
+    profile.start(),
+    lock.start(),
+    stream.start(),
+    startLiveRefresh(queries.client, stream),
+    startTracking(services),
+    startReminders(services),
+    startNotifications(services),
+  ];
+
+  return {
+    services,
+    async stop() {
+      stopFunctions.reverse().forEach(stopService => stopService());
+      persistor.pause();
+      await persistor.flush();
+    },
+  };
+}
+
+/**
+ * Builds and starts the services, once per `device`. Rejects while the storage
+ * is unavailable; a later call tries again.
+ */
+export async function loadServices(device: Device): Promise<Services> {
+  const runtime = runtimes.get(device) ?? startRuntime(device);
+  runtimes.set(device, runtime);
+  try {
+    return (await runtime).services;
+  } catch (error) {
+    runtimes.delete(device);
+    throw error;
+  }
+}
+
+/** Ends every request, socket and timer. `loadServices` then starts afresh. */
+export async function stopServices(device: Device): Promise<void> {
+  const runtime = runtimes.get(device);
+  runtimes.delete(device);
+  await (await runtime)?.stop();
+}

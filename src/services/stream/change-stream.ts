@@ -1,0 +1,130 @@
+import type { StreamMessage } from '@muster/domain/changes/stream-protocol';
+import type { Device } from '../../device/device';
+import type { KeyValueStore } from '../../device/storage';
+import { watchStore, type Store } from '../../redux/store';
+import { runWhileSignedIn } from '../auth/run-while-signed-in';
+import type { TokenManager } from '../auth/token-manager';
+import { createBackoffTimer } from '../events/backoff-timer';
+import { combineSubscriptions, onForeground } from '../events/subscriptions';
+import type { HttpClient } from '../http/http-client';
+import { createChangeFeed } from './change-feed';
+import { HEARTBEAT_TIMEOUT_MS, readSocket } from './stream-socket';
+
+const MAX_RECONNECT_DELAY_MS = 30_000;
+
+interface Dependencies {
+  device: Device;
+  store: Store;
+  stateStore: KeyValueStore;
+  http: HttpClient;
+  tokens: TokenManager;
+}
+
+/** Keeps one socket open during a session, and catches up after each gap. */
+export function createChangeStream({
+  device,
+  store,
+  stateStore,
+  http,
+  tokens,
+}: Dependencies) {
+  const feed = createChangeFeed(http, stateStore);
+  const backoff = createBackoffTimer(openConnection, MAX_RECONNECT_DELAY_MS);
+  let currentConnection: AbortController | undefined;
+  /** Undefined unless the current connection has caught up. */
+  let lastMessageAt: number | undefined;
+
+  function closeConnection(): void {
+    currentConnection?.abort();
+    currentConnection = undefined;
+    lastMessageAt = undefined;
+  }
+
+  async function handleMessage(
+    message: StreamMessage,
+    signal: AbortSignal,
+  ): Promise<void> {
+    if (signal.aborted) {
+      return;
+    }
+    if ('entity' in message) {
+      feed.deliverChange(message);
+    } else if (lastMessageAt === undefined) {
+      await feed.fetchMissedChanges(message.cursor, signal);
+    }
+    if (!signal.aborted) {
+      lastMessageAt = device.clock.now();
+      backoff.reset();
+    }
+  }
+
+  async function openConnection(): Promise<void> {
+    closeConnection();
+    if (!device.network.isOnline()) {
+      return;
+    }
+    const connection = new AbortController();
+    const { signal } = connection;
+    currentConnection = connection;
+
+    // Messages are handled in sequence, so live changes wait for the catch-up.
+    let messageQueue = Promise.resolve();
+    function enqueueMessage(message: StreamMessage): void {
+      messageQueue = messageQueue
+        .then(() => handleMessage(message, signal))
+        .catch(() => connection.abort());
+    }
+
+    await Promise.allSettled([
+      tokens.runAuthorized(accessToken =>
+        readSocket({
+          serverUrl: device.serverUrl,
+          accessToken,
+          signal,
+          onMessage: enqueueMessage,
+        }),
+      ),
+    ]);
+    if (currentConnection === connection) {
+      closeConnection();
+      backoff.scheduleRetry();
+    }
+  }
+
+  /** Also false after a suspension, during which the watchdog cannot fire. */
+  function isLive(): boolean {
+    return (
+      lastMessageAt !== undefined &&
+      device.clock.now() - lastMessageAt < HEARTBEAT_TIMEOUT_MS
+    );
+  }
+
+  function startSession() {
+    void openConnection();
+    return combineSubscriptions([
+      device.network.subscribe(openConnection),
+      onForeground(device, () => {
+        if (!isLive()) {
+          void openConnection();
+        }
+      }),
+      backoff.reset,
+      closeConnection,
+    ]);
+  }
+
+  return {
+    isLive,
+    /** Every change, oldest first and at least once. */
+    onChange: feed.onChange,
+    /** The feed starts at the given cursor; earlier changes are not delivered. */
+    onReset: feed.onReset,
+    start: () =>
+      combineSubscriptions([
+        watchStore(store, state => state.auth.employeeId, feed.clearCursor),
+        runWhileSignedIn(store, startSession),
+      ]),
+  };
+}
+
+export type ChangeStream = ReturnType<typeof createChangeStream>;

@@ -1,0 +1,29 @@
+import type { QueryClient } from '@tanstack/query-core';
+import type { i18n as I18n } from 'i18next';
+import type { Device } from '../device/device';
+import type { KeyValueStore } from '../device/storage';
+import type { Store } from '../redux/store';
+import type { Auth } from './auth/auth';
+import type { Lock } from './auth/lock';
+import type { ProfileSource } from './auth/profile-source';
+import type { CorrectedClock } from './clock/corrected-clock';
+import type { HttpClient } from './http/http-client';
+import type { Queries } from './queries/queries';
+import type { ChangeStream } from './stream/change-stream';
+
+/** Everything that runs without React, and so also in a headless task. */
+export interface Services {
+  device: Device;
+  store: Store;
+  /** For a service's own small values; see `createStoredValue`. */
+  stateStore: KeyValueStore;
+  i18n: I18n;
+  clock: CorrectedClock;
+  http: HttpClient;
+  queryClient: QueryClient;
+  queries: Queries;
+  auth: Auth;
+  profile: ProfileSource;
+  lock: Lock;
+  stream: ChangeStream;
+}
