@@ -1,0 +1,25 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, minimum-scale=1"
+    />
+    <title>Muster</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/fonts.css" />
+    <link rel="stylesheet" href="/app.css" />
+    <script type="importmap">
+      { "imports": { "unpdf/pdfjs": "/unpdf/pdfjs.mjs" } }
+    </script>
+  </head>
+  <body>
+    <div id="root"></div>
+    <div id="splash">Starting Muster…</div>
+    <script>
+      window.importUnpdf = () => import('/unpdf/index.mjs');
+    </script>
+    <script src="/dev/preview/app-entry.bundle?platform=web&dev=true"></script>
+  </body>
+</html>

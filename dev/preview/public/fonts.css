@@ -1,0 +1,29 @@
+@font-face {
+  font-family: 'NotoSans-Regular';
+  src: url('/fonts/NotoSans-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'NotoSans-Medium';
+  src: url('/fonts/NotoSans-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'NotoSans-Bold';
+  src: url('/fonts/NotoSans-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'NotoSansBengali-Regular';
+  src: url('/fonts/NotoSansBengali-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'NotoSansBengali-Medium';
+  src: url('/fonts/NotoSansBengali-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'NotoSansBengali-Bold';
+  src: url('/fonts/NotoSansBengali-Bold.ttf');
+}
