@@ -11,7 +11,12 @@
     <link rel="stylesheet" href="/fonts.css" />
     <link rel="stylesheet" href="/app.css" />
     <script type="importmap">
-      { "imports": { "unpdf/pdfjs": "/unpdf/pdfjs.mjs" } }
+      {
+        "imports": {
+          "unpdf/pdfjs": "/unpdf/pdfjs.mjs",
+          "#pdfjs-decoders": "/unpdf/pdfjs-decoders.mjs"
+        }
+      }
     </script>
   </head>
   <body>

@@ -1,0 +1,27 @@
+import { chromium, type Browser } from 'playwright-core';
+import which from 'which';
+
+const EXECUTABLE_NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    EXECUTABLE_NAMES.map(name => which.sync(name, { nothrow: true })).find(
+      Boolean,
+    );
+  if (!executablePath) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`,
+    );
+  }
+  return executablePath;
+}
+
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch({ executablePath: findChromium() });
+}

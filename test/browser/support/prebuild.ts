@@ -1,0 +1,3 @@
+import { buildWebBundle } from './web-bundle';
+
+await buildWebBundle();
