@@ -14,7 +14,10 @@ export interface LocalNotification {
 
 export interface Notifications {
   showNotification(notification: LocalNotification): Promise<void>;
-  /** `triggerAt` is in epoch milliseconds on the phone's own clock. */
+  /**
+   * `triggerAt` is in epoch milliseconds on the phone's own clock; a past time
+   * shows the notification now. Rejects when 50 others are already scheduled.
+   */
   scheduleNotification(
     notification: LocalNotification,
     triggerAt: number,

@@ -1,0 +1,61 @@
+import type { Device } from '../device';
+import { lifecycle } from './app-lifecycle';
+import { DateTimePicker } from './date-time-picker/DateTimePicker';
+import { files } from './files';
+import { keystore } from './keystore';
+import { createNetwork } from './network';
+import { createNotificationPresses } from './notification-presses';
+import { createNotifications } from './notifications';
+import { PdfView } from './PdfView';
+import { permissions } from './permissions';
+import { pickers } from './pickers';
+import { position } from './position';
+import { getServerUrl } from './settings';
+import { storage } from './storage';
+import { system } from './system';
+import { createTrackerEvents } from './tracker/events';
+import { createTracker } from './tracker/tracker';
+import { unlock } from './unlock';
+import { Viewfinder } from './Viewfinder';
+
+export interface NativeDevice extends Device {
+  /**
+   * Handles the events for which the system starts the app without a screen.
+   * `loadListeners` must subscribe whatever handles them. Call this once,
+   * while the entry file is evaluated.
+   */
+  registerBackgroundHandlers(loadListeners: () => Promise<unknown>): void;
+}
+
+export function createNativeDevice(): NativeDevice {
+  const serverUrl = getServerUrl();
+  const notificationPresses = createNotificationPresses();
+  const trackerEvents = createTrackerEvents();
+  return {
+    serverUrl,
+    camera: { Viewfinder },
+    clock: { now: () => Date.now() },
+    DateTimePicker,
+    files,
+    keystore,
+    lifecycle,
+    network: createNetwork(serverUrl),
+    notifications: createNotifications(notificationPresses.subscribe),
+    PdfView,
+    permissions,
+    pickers,
+    position,
+    storage,
+    system,
+    tracker: createTracker({
+      lifecycle,
+      permissions,
+      subscribe: trackerEvents.subscribe,
+    }),
+    unlock,
+    registerBackgroundHandlers(loadListeners) {
+      trackerEvents.registerHeadlessTask(loadListeners);
+      notificationPresses.registerBackgroundHandler(loadListeners);
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import { Platform } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import { getBatteryLevel, getVersion } from 'react-native-device-info';
+import { getLocales, getNumberFormatSettings } from 'react-native-localize';
+import type { System } from '../system';
+
+export const system: System = {
+  platform: Platform.OS === 'ios' ? 'ios' : 'android',
+  appVersion: getVersion(),
+
+  getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+
+  getDecimalSeparator: () => getNumberFormatSettings().decimalSeparator,
+
+  async getBatteryPercent() {
+    // An unknown level is -1 on iOS and can be 0 on Android.
+    const level = await getBatteryLevel();
+    return level > 0 ? Math.round(level * 100) : null;
+  },
+
+  hideSplashScreen: () => BootSplash.hide({ fade: true }),
+};
