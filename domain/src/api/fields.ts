@@ -4,6 +4,7 @@ import { describeIssue } from './errors';
 
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2199;
+export const MAX_DATE = `${MAX_YEAR}-12-31`;
 export const MAX_RANGE_DAYS = 366;
 
 // PostgreSQL stores neither a NUL character nor an unpaired surrogate.

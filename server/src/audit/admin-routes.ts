@@ -1,3 +1,9 @@
-import type { Route } from '../http/route';
+import { auditAdminEndpoints } from '@muster/domain/audit/admin-endpoints';
+import { defineRoute } from '../http/route';
+import { listAuditEntries } from './queries';
 
-export const auditAdminRoutes: Route[] = [];
+export const auditAdminRoutes = [
+  defineRoute(auditAdminEndpoints.listEntries, ({ context, actor, query }) =>
+    listAuditEntries(context.db, actor, query),
+  ),
+];

@@ -1,3 +1,9 @@
-import type { Route } from '../http/route';
+import { changeAdminEndpoints } from '@muster/domain/changes/admin-endpoints';
+import { defineRoute } from '../http/route';
+import { listChanges } from './service';
 
-export const changeAdminRoutes: Route[] = [];
+export const changeAdminRoutes = [
+  defineRoute(changeAdminEndpoints.listChanges, ({ context, actor, query }) =>
+    listChanges(context, actor, query),
+  ),
+];

@@ -1,3 +1,9 @@
-import type { Route } from '../http/route';
+import { changeEndpoints } from '@muster/domain/changes/endpoints';
+import { defineRoute } from '../http/route';
+import { listChanges } from './service';
 
-export const changeRoutes: Route[] = [];
+export const changeRoutes = [
+  defineRoute(changeEndpoints.listChanges, ({ context, actor, query }) =>
+    listChanges(context, actor, query),
+  ),
+];

@@ -1,3 +1,13 @@
-import type { Route } from '../http/route';
+import { companyAdminEndpoints } from '@muster/domain/company/admin-endpoints';
+import { defineRoute } from '../http/route';
+import { getCompany } from './queries';
+import { updateCompany } from './service';
 
-export const companyAdminRoutes: Route[] = [];
+export const companyAdminRoutes = [
+  defineRoute(companyAdminEndpoints.getCompany, ({ context, actor }) =>
+    getCompany(context.db, actor.companyId),
+  ),
+  defineRoute(companyAdminEndpoints.updateCompany, ({ context, actor, body }) =>
+    updateCompany(context, actor, body),
+  ),
+];

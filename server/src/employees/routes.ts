@@ -1,3 +1,9 @@
-import type { Route } from '../http/route';
+import { profileEndpoints } from '@muster/domain/employees/endpoints';
+import { defineRoute } from '../http/route';
+import { getProfile } from './service';
 
-export const employeeRoutes: Route[] = [];
+export const employeeRoutes = [
+  defineRoute(profileEndpoints.getProfile, ({ context, actor }) =>
+    getProfile(context, actor),
+  ),
+];

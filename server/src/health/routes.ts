@@ -1,3 +1,9 @@
-import type { Route } from '../http/route';
+import { healthEndpoints } from '@muster/domain/health/endpoints';
+import { defineRoute } from '../http/route';
 
-export const healthRoutes: Route[] = [];
+export const healthRoutes = [
+  defineRoute(healthEndpoints.getHealth, async ({ context }) => {
+    await context.db.query('SELECT 1');
+    return { status: 'ok' as const };
+  }),
+];

@@ -1,3 +1,9 @@
-import type { Route } from '../http/route';
+import { mediaAdminEndpoints } from '@muster/domain/media/admin-endpoints';
+import { defineRoute } from '../http/route';
+import { readMedia } from './service';
 
-export const mediaAdminRoutes: Route[] = [];
+export const mediaAdminRoutes = [
+  defineRoute(mediaAdminEndpoints.downloadMedia, ({ context, actor, params }) =>
+    readMedia(context, actor, params.path),
+  ),
+];

@@ -1,3 +1,12 @@
-import type { Route } from '../http/route';
+import { mediaEndpoints } from '@muster/domain/media/endpoints';
+import { defineRoute } from '../http/route';
+import { readMedia, storeMedia } from './service';
 
-export const mediaRoutes: Route[] = [];
+export const mediaRoutes = [
+  defineRoute(mediaEndpoints.uploadMedia, ({ context, actor, body, file }) =>
+    storeMedia(context, actor, body.kind, file),
+  ),
+  defineRoute(mediaEndpoints.downloadMedia, ({ context, actor, params }) =>
+    readMedia(context, actor, params.path),
+  ),
+];

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { defineEndpoint } from '../api/endpoint';
+import { idParamsSchema, idSchema } from '../api/fields';
+import { createPageSchema, pageQuerySchema } from '../api/pagination';
+import {
+  employeePatchSchema,
+  employeeSchema,
+  newEmployeeSchema,
+  onboardingStatusSchema,
+} from './schemas';
+
+const employeeListQuerySchema = pageQuerySchema.extend({
+  status: onboardingStatusSchema.optional(),
+  site_id: idSchema.optional(),
+  active: z.stringbool().optional(),
+});
+
+export type EmployeeListQuery = z.output<typeof employeeListQuerySchema>;
+
+export const employeeAdminEndpoints = {
+  listEmployees: defineEndpoint({
+    method: 'GET',
+    path: '/admin/employees',
+    summary: 'List employees by e-mail address, with masked bank accounts',
+    access: 'admin',
+    query: employeeListQuerySchema,
+    response: createPageSchema(employeeSchema),
+  }),
+  createEmployee: defineEndpoint({
+    method: 'POST',
+    path: '/admin/employees',
+    summary: 'Add an employee',
+    access: 'admin',
+    body: newEmployeeSchema,
+    response: employeeSchema,
+    status: 201,
+  }),
+  getEmployee: defineEndpoint({
+    method: 'GET',
+    path: '/admin/employees/:id',
+    summary: 'Get an employee, with bank details in full',
+    access: 'admin',
+    params: idParamsSchema,
+    response: employeeSchema,
+  }),
+  updateEmployee: defineEndpoint({
+    method: 'PATCH',
+    path: '/admin/employees/:id',
+    summary: 'Change, review or deactivate an employee',
+    access: 'admin',
+    params: idParamsSchema,
+    body: employeePatchSchema,
+    response: employeeSchema,
+  }),
+};

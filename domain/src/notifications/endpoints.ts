@@ -1,0 +1,37 @@
+import { defineEndpoint } from '../api/endpoint';
+import { idParamsSchema } from '../api/fields';
+import { createPageSchema, pageQuerySchema } from '../api/pagination';
+import { deviceTokenSchema, notificationSchema } from './schemas';
+
+export const notificationEndpoints = {
+  listNotifications: defineEndpoint({
+    method: 'GET',
+    path: '/notifications',
+    summary: 'List notifications, newest first',
+    access: 'employee',
+    query: pageQuerySchema,
+    response: createPageSchema(notificationSchema),
+  }),
+  markRead: defineEndpoint({
+    method: 'POST',
+    path: '/notifications/:id/read',
+    summary: 'Mark a notification and all older ones as read',
+    access: 'employee',
+    params: idParamsSchema,
+  }),
+  registerDeviceToken: defineEndpoint({
+    method: 'PUT',
+    path: '/device-tokens',
+    summary: "Register a phone's push token for the current session",
+    access: 'employee',
+    body: deviceTokenSchema,
+    response: deviceTokenSchema,
+  }),
+  deleteDeviceToken: defineEndpoint({
+    method: 'DELETE',
+    path: '/device-tokens',
+    summary: "Remove a phone's push token",
+    access: 'employee',
+    body: deviceTokenSchema.pick({ token: true }),
+  }),
+};

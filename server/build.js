@@ -1,0 +1,22 @@
+import { readFile, rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+
+const serverDirectory = import.meta.dirname;
+const { dependencies } = JSON.parse(
+  await readFile(`${serverDirectory}/package.json`, 'utf8'),
+);
+
+await rm(`${serverDirectory}/dist`, { recursive: true, force: true });
+await build({
+  absWorkingDir: serverDirectory,
+  entryPoints: { main: 'src/main.ts' },
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  // The domain workspace is TypeScript source, so it is the one bundled dependency.
+  external: Object.keys(dependencies).filter(name => name !== '@muster/domain'),
+  logLevel: 'warning',
+});

@@ -1,0 +1,123 @@
+import type { Change, Entity } from '@muster/domain/changes/schemas';
+import type { Pool } from 'pg';
+import sql, { type Sql } from 'sql-template-tag';
+import type { Actor } from '../auth/actors';
+import {
+  executeStatement,
+  queryRow,
+  queryRows,
+  type Database,
+} from '../db/query';
+
+/**
+ * An internal change, never sent to a client: its id is a session or an admin
+ * key whose sockets must close.
+ */
+export const REVOCATION_ENTITY = 'revocation';
+
+export type FeedItem =
+  Change | (Omit<Change, 'entity'> & { entity: typeof REVOCATION_ENTITY });
+
+export interface NewChange {
+  entity: Entity | typeof REVOCATION_ENTITY;
+  id: string;
+  /** Null sends the change to every employee of the company. */
+  employeeId: string | null;
+}
+
+interface FeedRange {
+  after: string;
+  limit: number;
+}
+
+const CHANGE_COLUMNS = sql`position::text AS cursor, entity, record_id AS id, employee_id, changed_at`;
+
+export function insertPendingChanges(
+  db: Database,
+  companyId: string,
+  changes: NewChange[],
+  now: Date,
+) {
+  return executeStatement(
+    db,
+    sql`
+      INSERT INTO pending_changes (company_id, changed_at, entity, record_id, employee_id)
+      SELECT ${companyId}, ${now}, *
+      FROM unnest(
+        ${changes.map(change => change.entity)}::text[],
+        ${changes.map(change => change.id)}::uuid[],
+        ${changes.map(change => change.employeeId)}::uuid[]
+      )`,
+  );
+}
+
+/**
+ * Gives every committed change its position. Both statements run in one
+ * implicit transaction, whose lock makes positions commit in ascending order.
+ */
+export async function sequencePendingChanges(pool: Pool): Promise<void> {
+  await pool.query(`
+    SELECT pg_advisory_xact_lock(hashtext('sequence_pending_changes'));
+    WITH moved AS (DELETE FROM pending_changes RETURNING *)
+    INSERT INTO changes (company_id, employee_id, entity, record_id, changed_at)
+    SELECT company_id, employee_id, entity, record_id, changed_at
+    FROM moved
+    ORDER BY id`);
+}
+
+export async function getLatestCursor(db: Database): Promise<string> {
+  const { cursor } = await queryRow<{ cursor: string }>(
+    db,
+    sql`SELECT coalesce(max(position), 0)::text AS cursor FROM changes`,
+  );
+  return cursor;
+}
+
+export function listFeedItems(db: Database, { after, limit }: FeedRange) {
+  return queryRows<FeedItem & { company_id: string }>(
+    db,
+    sql`
+      SELECT company_id, ${CHANGE_COLUMNS}
+      FROM changes
+      WHERE position > ${after}
+      ORDER BY position
+      LIMIT ${limit}`,
+  );
+}
+
+function selectChangesWhere(condition: Sql, { after, limit }: FeedRange): Sql {
+  return sql`(
+    SELECT * FROM changes
+    WHERE ${condition} AND position > ${after} AND entity <> ${REVOCATION_ENTITY}
+    ORDER BY position
+    LIMIT ${limit}
+  )`;
+}
+
+function selectVisibleChanges(actor: Actor, range: FeedRange): Sql {
+  const isInCompany = sql`company_id = ${actor.companyId}`;
+  if (actor.kind === 'admin') {
+    return selectChangesWhere(isInCompany, range);
+  }
+  // A union, unlike OR, lets each half stop at the limit in its own index.
+  return sql`(
+    ${selectChangesWhere(sql`employee_id = ${actor.employeeId}`, range)}
+    UNION ALL
+    ${selectChangesWhere(sql`${isInCompany} AND employee_id IS NULL`, range)}
+  )`;
+}
+
+export function listVisibleChanges(
+  db: Database,
+  actor: Actor,
+  range: FeedRange,
+) {
+  return queryRows<Change>(
+    db,
+    sql`
+      SELECT ${CHANGE_COLUMNS}
+      FROM ${selectVisibleChanges(actor, range)} AS visible
+      ORDER BY position
+      LIMIT ${range.limit}`,
+  );
+}

@@ -1,0 +1,24 @@
+import type { Page, PageQuery } from '@muster/domain/api/pagination';
+import type { Change } from '@muster/domain/changes/schemas';
+import type { Actor } from '../auth/actors';
+import type { Context } from '../context';
+import { listVisibleChanges, sequencePendingChanges } from './queries';
+
+/** Includes every change that was committed before the call. */
+export async function listChanges(
+  { db }: Context,
+  actor: Actor,
+  { since, cursor, limit }: PageQuery & { since?: string },
+): Promise<Page<Change>> {
+  await sequencePendingChanges(db);
+  const changes = await listVisibleChanges(db, actor, {
+    after: cursor ?? since ?? '0',
+    limit: limit + 1,
+  });
+  const items = changes.slice(0, limit);
+  const lastItem = items.at(-1);
+  return {
+    items,
+    next_cursor: lastItem && changes.length > limit ? lastItem.cursor : null,
+  };
+}

@@ -1,0 +1,45 @@
+import type { DateRange } from '@muster/domain/api/fields';
+import { addDays, toIsoInstant } from '@muster/domain/time/calendar';
+import { toEpochMs } from '@muster/domain/time/zone';
+import sql, { raw, type Sql } from 'sql-template-tag';
+
+// Each filter is TRUE when its value is undefined. `column` is SQL text, so it
+// is always a literal and never the caller's input.
+
+function compareColumn(
+  column: string,
+  operator: '=' | '>=' | '<=' | '<',
+  value: string | boolean | undefined,
+): Sql {
+  return value === undefined
+    ? sql`TRUE`
+    : sql`${raw(column)} ${raw(operator)} ${value}`;
+}
+
+export function filterByValue(
+  column: string,
+  value: string | boolean | undefined,
+): Sql {
+  return compareColumn(column, '=', value);
+}
+
+/** Filters a `date` column by inclusive dates. */
+export function filterByDates(
+  column: string,
+  { from, to }: Partial<DateRange>,
+): Sql {
+  return sql`${compareColumn(column, '>=', from)} AND ${compareColumn(column, '<=', to)}`;
+}
+
+/** Filters a `timestamptz` column by inclusive dates in `timeZone`. */
+export function filterByLocalDates(
+  column: string,
+  { from, to }: Partial<DateRange>,
+  timeZone: string,
+): Sql {
+  const getMidnight = (date: string) =>
+    toIsoInstant(toEpochMs(date, '00:00', timeZone));
+  const start = from && getMidnight(from);
+  const end = to && getMidnight(addDays(to, 1));
+  return sql`${compareColumn(column, '>=', start)} AND ${compareColumn(column, '<', end)}`;
+}

@@ -1,0 +1,39 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Settings } from '../settings';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** Rows arrive in the API's formats. `numeric` stays a string, for money. */
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { DATE, INT8, TIME, TIMESTAMPTZ } = pg.types.builtins;
+  const parseTimestamp: (text: string) => Date =
+    pg.types.getTypeParser(TIMESTAMPTZ);
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(DATE, text => text);
+  parsers.setTypeParser(INT8, Number);
+  parsers.setTypeParser(TIME, text => text.slice(0, 5));
+  parsers.setTypeParser(TIMESTAMPTZ, text =>
+    parseTimestamp(text).toISOString(),
+  );
+  return parsers;
+}
+
+export function createPool(settings: Settings, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: settings.DATABASE_URL,
+    max: settings.DATABASE_POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
+    types: createTypeParsers(),
+  });
+
+  // An `error` event without a listener ends the process. The pool emits it for
+  // an idle client; a client that is checked out emits it itself.
+  const logConnectionError = (error: Error) =>
+    logger.warn({ err: error }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+  return pool;
+}

@@ -1,0 +1,24 @@
+import type { Pool, PoolClient } from 'pg';
+
+/** Rolls back when `work` throws, and always when `isDryRun` is set. */
+export async function runTransaction<Result>(
+  pool: Pool,
+  work: (db: PoolClient) => Promise<Result>,
+  { isDryRun = false } = {},
+): Promise<Result> {
+  const client = await pool.connect();
+  let isConnectionBroken = false;
+  try {
+    await client.query('BEGIN');
+    const result = await work(client);
+    await client.query(isDryRun ? 'ROLLBACK' : 'COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => {
+      isConnectionBroken = true;
+    });
+    throw error;
+  } finally {
+    client.release(isConnectionBroken);
+  }
+}

@@ -1,0 +1,62 @@
+import {
+  REQUEST_ID_HEADER,
+  SERVER_TIME_HEADER,
+} from '@muster/domain/api/headers';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Context } from '../context';
+import { createNotFoundError } from '../errors';
+import { createErrorHandler } from './error-handler';
+import { createRequestLog } from './request-log';
+import type { Route } from './route';
+import { createRouteHandler } from './route-handler';
+
+const EXPRESS_METHODS = {
+  GET: 'get',
+  POST: 'post',
+  PUT: 'put',
+  PATCH: 'patch',
+  DELETE: 'delete',
+} as const;
+
+const PREFLIGHT_MAX_AGE_SECONDS = 3600;
+
+export function createApp(context: Context, routes: Route[]): Express {
+  const { settings, logger, clock } = context;
+  const app = express();
+  app.disable('etag');
+  app.disable('x-powered-by');
+
+  app.use(createRequestLog(logger));
+  app.use(helmet());
+  if (settings.ALLOWED_ORIGINS.length > 0) {
+    app.use(
+      cors({
+        origin: settings.ALLOWED_ORIGINS,
+        exposedHeaders: [
+          REQUEST_ID_HEADER,
+          SERVER_TIME_HEADER,
+          'content-disposition',
+          'retry-after',
+        ],
+        maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+      }),
+    );
+  }
+  app.use((_request, response, next) => {
+    // Android's HTTP client would otherwise cache responses on disk, unencrypted.
+    response.setHeader('cache-control', 'no-store');
+    response.setHeader(SERVER_TIME_HEADER, clock.now());
+    next();
+  });
+
+  for (const route of routes) {
+    const { method, path } = route.endpoint;
+    app[EXPRESS_METHODS[method]](path, createRouteHandler(context, route));
+  }
+
+  app.use((_request, _response, next) => next(createNotFoundError('route')));
+  app.use(createErrorHandler(logger));
+  return app;
+}

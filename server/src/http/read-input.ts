@@ -1,0 +1,86 @@
+import { promisify } from 'node:util';
+import type { Endpoint } from '@muster/domain/api/endpoint';
+import express, {
+  type Request,
+  type RequestHandler,
+  type Response,
+} from 'express';
+import multer from 'multer';
+import { ServiceError, parseInput } from '../errors';
+
+const MAX_JSON_BYTES = 256 * 1024;
+/** Leaves room for a bulk `PUT /admin/shifts`. */
+const MAX_ADMIN_JSON_BYTES = 8 * 1024 * 1024;
+
+function getMaxBodyBytes({ upload, access }: Endpoint): number {
+  return (
+    upload?.maxBytes ??
+    (access === 'admin' ? MAX_ADMIN_JSON_BYTES : MAX_JSON_BYTES)
+  );
+}
+
+function createBodyParser(endpoint: Endpoint): RequestHandler {
+  const maxBytes = getMaxBodyBytes(endpoint);
+  if (!endpoint.upload) {
+    return express.json({ limit: maxBytes });
+  }
+  return multer({
+    limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 },
+  }).single('file');
+}
+
+/** `type` is set by body-parser, and `code` by multer. */
+function toBodyError(
+  error: Error & { type?: string; code?: string },
+  endpoint: Endpoint,
+): ServiceError {
+  if (error.type === 'entity.too.large' || error.code === 'LIMIT_FILE_SIZE') {
+    const subject = endpoint.upload ? 'file' : 'body';
+    return new ServiceError(
+      413,
+      'payload_too_large',
+      `The ${subject} exceeds ${getMaxBodyBytes(endpoint)} bytes.`,
+    );
+  }
+  const expectedFormat = endpoint.upload
+    ? 'multipart form data with one file part named "file"'
+    : 'a JSON object';
+  return new ServiceError(
+    400,
+    'invalid_request',
+    `The body must be ${expectedFormat}.`,
+  );
+}
+
+function requireFile(request: Request): Buffer {
+  if (!request.file) {
+    throw new ServiceError(
+      400,
+      'invalid_request',
+      'The multipart body has no file part named "file".',
+    );
+  }
+  return request.file.buffer;
+}
+
+/** Returns the function that reads and validates what `endpoint` declares. */
+export function createInputReader(endpoint: Endpoint) {
+  const { params, query, body, upload } = endpoint;
+  const parseBody = promisify<Request, Response, void>(
+    createBodyParser(endpoint),
+  );
+
+  return async function readInput(request: Request, response: Response) {
+    if (body || upload) {
+      await parseBody(request, response).catch(error => {
+        throw toBodyError(error, endpoint);
+      });
+    }
+    return {
+      params: params && parseInput(params, request.params),
+      query: query && parseInput(query, request.query),
+      body: body && parseInput(body, request.body),
+      file: upload && requireFile(request),
+    };
+  };
+}

@@ -1,0 +1,117 @@
+import type { PageQuery } from '@muster/domain/api/pagination';
+import type {
+  DeviceToken,
+  Notification,
+} from '@muster/domain/notifications/schemas';
+import sql from 'sql-template-tag';
+import type { EmployeeActor } from '../auth/actors';
+import { queryPage } from '../db/pagination';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  toJsonParameter,
+  type Database,
+} from '../db/query';
+
+export interface NewNotification extends Pick<
+  Notification,
+  'id' | 'entity' | 'event'
+> {
+  employeeId: string;
+  recordId: string;
+}
+
+export function insertNotifications(
+  db: Database,
+  notifications: NewNotification[],
+  now: Date,
+) {
+  return executeStatement(
+    db,
+    sql`
+      INSERT INTO notifications (id, employee_id, entity, record_id, event, created_at)
+      SELECT id, "employeeId", entity, "recordId", event, ${now}
+      FROM json_to_recordset(${toJsonParameter(notifications)})
+        AS (id uuid, "employeeId" uuid, entity text, "recordId" uuid, event text)`,
+  );
+}
+
+export function listNotifications(
+  db: Database,
+  employeeId: string,
+  query: PageQuery,
+) {
+  return queryPage<Notification>(db, query, {
+    select: sql`id, entity, record_id, event, created_at, read`,
+    from: sql`notifications`,
+    where: [sql`employee_id = ${employeeId}`],
+    orderBy: ['position'],
+    direction: 'DESC',
+  });
+}
+
+export function findNotificationPosition(
+  db: Database,
+  employeeId: string,
+  id: string,
+) {
+  return queryOptionalRow<{ position: number }>(
+    db,
+    sql`SELECT position FROM notifications WHERE employee_id = ${employeeId} AND id = ${id}`,
+  );
+}
+
+export function markReadUpTo(
+  db: Database,
+  employeeId: string,
+  position: number,
+) {
+  return executeStatement(
+    db,
+    sql`
+      UPDATE notifications
+      SET read = true
+      WHERE employee_id = ${employeeId} AND position <= ${position} AND NOT read`,
+  );
+}
+
+/** A token moves to whoever last registered it, since a phone can be shared. */
+export function upsertDeviceToken(
+  db: Database,
+  actor: EmployeeActor,
+  { token, platform }: DeviceToken,
+  now: Date,
+) {
+  return queryRow<DeviceToken>(
+    db,
+    sql`
+      INSERT INTO device_tokens (token, platform, employee_id, session_id, updated_at)
+      VALUES (${token}, ${platform}, ${actor.employeeId}, ${actor.sessionId}, ${now})
+      ON CONFLICT (token) DO UPDATE
+      SET platform = excluded.platform,
+        employee_id = excluded.employee_id,
+        session_id = excluded.session_id,
+        updated_at = excluded.updated_at
+      RETURNING token, platform`,
+  );
+}
+
+export function deleteDeviceToken(
+  db: Database,
+  employeeId: string,
+  token: string,
+) {
+  return executeStatement(
+    db,
+    sql`DELETE FROM device_tokens WHERE employee_id = ${employeeId} AND token = ${token}`,
+  );
+}
+
+export function listDeviceTokens(db: Database, employeeId: string) {
+  return queryRows<DeviceToken>(
+    db,
+    sql`SELECT token, platform FROM device_tokens WHERE employee_id = ${employeeId}`,
+  );
+}

@@ -1,0 +1,60 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { Context } from './context';
+import { createApp } from './http/app';
+import { prepareDatabase } from './prepare-database';
+import { routeTable } from './route-table';
+import { startStreamServer } from './stream/stream-server';
+
+/** Above a proxy's usual 60 seconds, so that the proxy closes an idle connection first. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_SWEEP_INTERVAL_MS = 50;
+const LISTEN_BACKLOG = 4096;
+
+export interface RunningServer {
+  port: number;
+  /** Finishes the requests in flight. The caller then closes the context. */
+  stop(): Promise<void>;
+}
+
+async function drainHttpServer(httpServer: Server): Promise<void> {
+  // `close` ends only the connections that are idle at the moment of the call.
+  const sweepTimer = setInterval(
+    () => httpServer.closeIdleConnections(),
+    IDLE_SWEEP_INTERVAL_MS,
+  );
+  const deadlineTimer = setTimeout(
+    () => httpServer.closeAllConnections(),
+    SHUTDOWN_TIMEOUT_MS,
+  );
+  await once(httpServer.close(), 'close');
+  clearInterval(sweepTimer);
+  clearTimeout(deadlineTimer);
+}
+
+/** Migrates the database, then listens on the settings' HOST and PORT. */
+export async function startServer(context: Context): Promise<RunningServer> {
+  await prepareDatabase(context);
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(context, routeTable),
+  );
+  const stopStreamServer = await startStreamServer(context, httpServer);
+
+  const { HOST, PORT } = context.settings;
+  try {
+    await once(httpServer.listen(PORT, HOST, LISTEN_BACKLOG), 'listening');
+  } catch (error) {
+    await stopStreamServer();
+    throw error;
+  }
+
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    async stop() {
+      await Promise.all([drainHttpServer(httpServer), stopStreamServer()]);
+    },
+  };
+}

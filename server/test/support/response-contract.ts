@@ -1,0 +1,38 @@
+import assert from 'node:assert/strict';
+import { getSuccessStatus, type Endpoint } from '@muster/domain/api/endpoint';
+import { errorBodySchema } from '@muster/domain/api/errors';
+import { routeTable } from '../../src/route-table';
+
+function findEndpoint(method: string, pathname: string): Endpoint | undefined {
+  return routeTable
+    .map(route => route.endpoint)
+    .find(endpoint => {
+      const pattern = new RegExp(
+        `^${endpoint.path.replace(/:\w+/g, '[^/]+')}$`,
+      );
+      return endpoint.method === method && pattern.test(pathname);
+    });
+}
+
+/**
+ * Holds a real response against the declaration that the OpenAPI file is
+ * generated from. Parsing strips undeclared fields, so a leaked column fails.
+ */
+export function assertResponseContract(
+  method: string,
+  pathname: string,
+  { status, body }: { status: number; body: unknown },
+): void {
+  const description = `${method} ${pathname}`;
+  assert.notEqual(status, 500, `${description} answered 500`);
+  if (status >= 400) {
+    errorBodySchema.parse(body);
+    return;
+  }
+  const endpoint = findEndpoint(method, pathname);
+  assert.ok(endpoint, `${description} is not in the route table`);
+  assert.equal(status, getSuccessStatus(endpoint), description);
+  if (endpoint.response) {
+    assert.deepEqual(body, endpoint.response.parse(body));
+  }
+}

@@ -1,0 +1,98 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { CompanyPatch } from '@muster/domain/company/schemas';
+import { createAdjustableClock } from '../../../dev/adjustable-clock';
+import { createTemporaryDatabase, dropDatabase } from '../../../dev/database';
+import { startMailCatcher } from '../../../dev/mail/mail-catcher';
+import { closeContext, createContext } from '../../src/context';
+import { createLogger } from '../../src/logger';
+import type { PushSender } from '../../src/notifications/push-sender';
+import { startServer } from '../../src/server';
+import { readSettings } from '../../src/settings';
+import { createTestClient, requireSuccess } from './test-client';
+import { createTestCompany } from './test-company';
+
+/** A Monday, at the start of the test company's shift. */
+export const TEST_START_TIME = '2027-02-08T09:00:00+05:30';
+
+interface TestServerOptions {
+  startTime?: string | number;
+  /** Overrides settings, such as ALLOWED_ORIGINS. */
+  environment?: Record<string, string>;
+  pushSender?: PushSender;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** Collects log lines, and prints those of an unexpected failure. */
+function createTestLogger(logLines: string[]) {
+  return createLogger('info', {
+    write(line) {
+      logLines.push(line);
+      if (line.includes('"internal_error"')) {
+        console.error(JSON.parse(line).err?.stack);
+      }
+    },
+  });
+}
+
+/** Starts the real server in this process, on its own database and SMTP server. */
+export async function startTestServer(options: TestServerOptions = {}) {
+  const [databaseUrl, mailCatcher, mediaDirectory] = await Promise.all([
+    createTemporaryDatabase(),
+    startMailCatcher(),
+    mkdtemp(join(tmpdir(), 'muster-media-')),
+  ]);
+  const environment = {
+    DATABASE_URL: databaseUrl,
+    DATABASE_POOL_SIZE: '5',
+    SMTP_URL: mailCatcher.smtpUrl,
+    MAIL_FROM: 'Muster <muster@example.com>',
+    SECRET_KEY: 'a-secret-key-that-only-tests-use-0123456789',
+    MEDIA_DIR: mediaDirectory,
+    PORT: '0',
+    ...options.environment,
+  };
+  const clock = createAdjustableClock();
+  clock.setTime(options.startTime ?? TEST_START_TIME);
+  const logLines: string[] = [];
+  const context = createContext(readSettings(environment), {
+    clock,
+    logger: createTestLogger(logLines),
+    pushSender: options.pushSender,
+  });
+  const server = await startServer(context);
+  const url = `http://127.0.0.1:${server.port}`;
+  const anonymous = createTestClient(url);
+
+  return {
+    url,
+    environment,
+    context,
+    clock,
+    mailCatcher,
+    logLines,
+    anonymous,
+    createClient: (token: string) => createTestClient(url, () => token),
+    createCompany: (overrides?: CompanyPatch) =>
+      createTestCompany(context, url, overrides),
+
+    /** Requests a sign-in code, and returns the latest one that was mailed to `email`. */
+    async requestCode(email: string): Promise<string | undefined> {
+      await requireSuccess(anonymous.post('/auth/request-link', { email }));
+      await context.backgroundTasks.waitForTasks();
+      return mailCatcher.mails.findLast(mail => mail.to === email)?.code;
+    },
+
+    async stop() {
+      await server.stop();
+      await closeContext(context);
+      await Promise.all([
+        dropDatabase(databaseUrl),
+        mailCatcher.stop(),
+        rm(mediaDirectory, { recursive: true, force: true }),
+      ]);
+    },
+  };
+}
