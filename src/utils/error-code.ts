@@ -4,3 +4,8 @@ export function getErrorCode(error: unknown): string | undefined {
     ? String(error.code)
     : undefined;
 }
+
+export function isNetworkError(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === 'network_unreachable' || code === 'network_timeout';
+}

@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { useTheme } from '../../hooks/theme/useTheme';
+import type { Tone } from '../../themes/colors';
+import { scale } from '../../themes/scale';
+import { toFraction } from '../../utils/clamp';
+import { Text } from '../text/Text';
+
+const GEOMETRY_BY_SIZE = {
+  small: { diameter: scale(76), strokeWidth: scale(7), textVariant: 'section' },
+  large: { diameter: scale(132), strokeWidth: scale(11), textVariant: 'title' },
+} as const;
+
+interface ProgressRingProps {
+  /** The text equivalent of the whole ring, for screen readers. */
+  label: string;
+  value: number;
+  max: number;
+  /** The figure in the centre. */
+  title: string;
+  caption?: string;
+  size?: keyof typeof GEOMETRY_BY_SIZE;
+  tone?: Tone;
+}
+
+export function ProgressRing({
+  label,
+  value,
+  max,
+  title,
+  caption,
+  size = 'large',
+  tone = 'good',
+}: ProgressRingProps) {
+  const { colors } = useTheme();
+  const { diameter, strokeWidth, textVariant } = GEOMETRY_BY_SIZE[size];
+  const center = diameter / 2;
+  const radius = center - strokeWidth / 2;
+  const circumference = 2 * Math.PI * radius;
+  const arcLength = circumference * toFraction(value, max);
+  const circle = { cx: center, cy: center, r: radius, strokeWidth };
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={{ width: diameter, height: diameter }}
+    >
+      <Svg width={diameter} height={diameter} fill="none">
+        <Circle {...circle} stroke={colors.divider} />
+        {arcLength > 0 && (
+          <Circle
+            {...circle}
+            stroke={colors.fills[tone]}
+            strokeDasharray={[arcLength, circumference]}
+            strokeLinecap="round"
+            transform={`rotate(-90 ${center} ${center})`}
+          />
+        )}
+      </Svg>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.center,
+          { padding: strokeWidth },
+        ]}
+      >
+        <Text variant={textVariant} align="center" allowFontScaling={false}>
+          {title}
+        </Text>
+        {caption ? (
+          <Text
+            variant="caption"
+            color="muted"
+            align="center"
+            allowFontScaling={false}
+          >
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,103 @@
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useEffect } from 'react';
+import {
+  useController,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import type { ZodForm } from '../../hooks/forms/useZodForm';
+import { useTheme } from '../../hooks/theme/useTheme';
+import { createThemedStyles } from '../../themes/create-themed-styles';
+import { radii, sizes, spacing } from '../../themes/metrics';
+import { scale } from '../../themes/scale';
+import { Touchable } from '../buttons/Touchable';
+import { FormError } from '../feedback/FormError';
+import { Icon } from '../text/Icon';
+import { DiscardGuard } from './DiscardGuard';
+import { TextBox } from './TextBox';
+
+interface ReplyComposerProps<Input extends FieldValues, Output> {
+  form: ZodForm<Input, Output>;
+  name: FieldPath<Input>;
+  /** The placeholder and accessible name of the input. */
+  label: string;
+  /** The text is cleared when this resolves, and kept when it rejects. */
+  onSubmit(values: Output): Promise<unknown>;
+}
+
+/** A one-field form for a screen's `footer`. */
+export function ReplyComposer<Input extends FieldValues, Output>({
+  form,
+  name,
+  label,
+  onSubmit,
+}: ReplyComposerProps<Input, Output>) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { control, reset } = form;
+  const { field, fieldState, formState } = useController({ control, name });
+  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, onSubmit);
+  const { isSubmitSuccessful } = formState;
+  const text: string = field.value ?? '';
+  const isBlank = text.trim() === '';
+
+  useEffect(() => {
+    if (isSubmitSuccessful) {
+      reset();
+    }
+  }, [isSubmitSuccessful, reset]);
+
+  return (
+    <>
+      <FormError message={errorMessage ?? fieldState.error?.message} />
+      <View style={styles.row}>
+        <View style={styles.inputColumn}>
+          <TextBox
+            multiline
+            label={label}
+            placeholder={label}
+            value={text}
+            // Text typed during a send would be cleared with the sent message.
+            readOnly={isSubmitting}
+            isInvalid={fieldState.invalid}
+            onChangeText={field.onChange}
+            style={styles.input}
+          />
+        </View>
+        <Touchable
+          aria-label={t('actions.send')}
+          aria-busy={isSubmitting}
+          disabled={isBlank || isSubmitting}
+          onPress={submit}
+          style={[styles.sendButton, isBlank && styles.disabled]}
+        >
+          {isSubmitting ? (
+            <ActivityIndicator aria-hidden color={colors.onAccent} />
+          ) : (
+            <Icon icon={SendHorizontal} color="onAccent" />
+          )}
+        </Touchable>
+      </View>
+      <DiscardGuard control={control} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  inputColumn: { flex: 1 },
+  input: { maxHeight: scale(120) },
+  sendButton: {
+    width: sizes.control - spacing.xs,
+    height: sizes.control - spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+  disabled: { opacity: 0.5 },
+}));

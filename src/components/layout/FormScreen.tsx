@@ -1,0 +1,72 @@
+import { useEffect, type ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/app/useIsOnline';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import type { ZodForm } from '../../hooks/forms/useZodForm';
+import { Button } from '../buttons/Button';
+import { Banner } from '../feedback/Banner';
+import { FormError } from '../feedback/FormError';
+import { DiscardGuard } from '../fields/DiscardGuard';
+import type { ScreenHeaderOptions } from './Screen';
+import { ScrollScreen } from './ScrollScreen';
+
+interface FormScreenProps<
+  Input extends FieldValues,
+  Output,
+> extends ScreenHeaderOptions {
+  form: ZodForm<Input, Output>;
+  /** Saves and then navigates. A rejection is shown above the button. */
+  onSubmit(values: Output): Promise<unknown>;
+  submitLabel?: string;
+  /** Only for a reason that the form already displays. */
+  isSubmitDisabled?: boolean;
+  /** A `TextButton` below the submit button. */
+  secondaryAction?: ReactNode;
+  children: ReactNode;
+}
+
+export function FormScreen<Input extends FieldValues, Output>({
+  form,
+  onSubmit,
+  submitLabel,
+  isSubmitDisabled = false,
+  secondaryAction,
+  children,
+  ...headerOptions
+}: FormScreenProps<Input, Output>) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, onSubmit);
+  const { control, getValues, reset } = form;
+  const { isSubmitSuccessful } = useFormState({ control });
+
+  // The saved values become the baseline, so later edits count as unsaved.
+  useEffect(() => {
+    if (isSubmitSuccessful) {
+      reset(getValues());
+    }
+  }, [isSubmitSuccessful, getValues, reset]);
+
+  return (
+    <ScrollScreen
+      {...headerOptions}
+      banner={!isOnline && <Banner message={t('form.offline')} />}
+      footer={
+        <>
+          <FormError message={errorMessage} align="center" />
+          <Button
+            label={submitLabel ?? t('actions.submit')}
+            isBusy={isSubmitting}
+            isDisabled={isSubmitDisabled || !isOnline}
+            onPress={submit}
+          />
+          {secondaryAction}
+          <DiscardGuard control={control} />
+        </>
+      }
+    >
+      {children}
+    </ScrollScreen>
+  );
+}
