@@ -52,3 +52,9 @@ export async function mapConstraintErrors<Result>(
     throw createError ? createError() : error;
   }
 }
+
+export function isPrimaryKeyViolation(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError && !!error.constraint?.endsWith('_pkey')
+  );
+}

@@ -17,12 +17,15 @@ export interface Mailer {
 }
 
 export function createSmtpMailer(settings: Settings): Mailer {
-  // nodemailer reads a URL's options from its query, and ignores any other.
-  const url = new URL(settings.SMTP_URL);
-  url.searchParams.set('connectionTimeout', String(SMTP_CONNECT_TIMEOUT_MS));
-  url.searchParams.set('greetingTimeout', String(SMTP_CONNECT_TIMEOUT_MS));
-  url.searchParams.set('socketTimeout', String(SMTP_IDLE_TIMEOUT_MS));
-  const transport = createTransport(url.href, { from: settings.MAIL_FROM });
+  const transport = createTransport(
+    {
+      url: settings.SMTP_URL,
+      connectionTimeout: SMTP_CONNECT_TIMEOUT_MS,
+      greetingTimeout: SMTP_CONNECT_TIMEOUT_MS,
+      socketTimeout: SMTP_IDLE_TIMEOUT_MS,
+    },
+    { from: settings.MAIL_FROM },
+  );
   let runningVerification: Promise<unknown> | undefined;
 
   return {

@@ -1,0 +1,138 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import { createContext } from '../src/context';
+import { prepareDatabase } from '../src/prepare-database';
+import { startServer } from '../src/server';
+import { readSettings } from '../src/settings';
+import { assertError } from './support/assert-error';
+import { createTestClient } from './support/test-client';
+import { startTestServer } from './support/test-server';
+import { waitUntil } from './support/wait-until';
+
+const DASHBOARD_ORIGIN = 'https://dashboard.example.com';
+const server = await startTestServer({
+  environment: { ALLOWED_ORIGINS: `${DASHBOARD_ORIGIN}/` },
+});
+const company = await server.createCompany();
+after(() => server.stop());
+
+describe('settings', () => {
+  it('names every missing or invalid variable', () => {
+    assert.throws(
+      () => readSettings({ SECRET_KEY: 'short', PORT: '70000', MAIL_FROM: '' }),
+      {
+        message: [
+          'Invalid settings:',
+          'DATABASE_URL is not set',
+          'SMTP_URL is not set',
+          'MAIL_FROM is not set',
+          'SECRET_KEY must have 32 characters or more',
+          'MEDIA_DIR is not set',
+          'PORT must be an integer from 0 to 65535',
+        ].join('\n  '),
+      },
+    );
+  });
+
+  it('refuses a SECRET_KEY that cannot decrypt the stored bank details', async () => {
+    await company.addEmployee({ bank_account: '0098765432' });
+    const { settings, db, logger } = server.context;
+    const context = createContext(
+      { ...settings, SECRET_KEY: 'x'.repeat(32) },
+      { db, logger },
+    );
+    await assert.rejects(prepareDatabase(context), /SECRET_KEY/);
+  });
+});
+
+describe('errors', () => {
+  it('answers an unknown route with 404', async () => {
+    assertError(await server.anonymous.get('/unknown'), 404, 'not_found');
+  });
+
+  it('answers malformed JSON with 400', async () => {
+    const response = await fetch(`${server.url}/auth/verify`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: '{',
+    });
+    assert.equal(response.status, 400);
+  });
+
+  it('answers invalid percent-encoding with 400', async () => {
+    assertError(
+      await company.admin.get('/admin/employees/%E0%A4'),
+      400,
+      'invalid_request',
+    );
+  });
+
+  it('answers a cursor of another list with 400', async () => {
+    const cursor = Buffer.from('["head office"]').toString('base64url');
+    assertError(
+      await company.admin.get(`/admin/audit?cursor=${cursor}`),
+      400,
+      'invalid_request',
+    );
+  });
+
+  it('answers an oversized body with 413', async () => {
+    assertError(
+      await server.anonymous.post('/auth/verify', {
+        email: 'a'.repeat(300_000),
+      }),
+      413,
+      'payload_too_large',
+    );
+  });
+});
+
+describe('headers', () => {
+  it('logs a request under the id that it answers with', async () => {
+    const requestId = (await server.anonymous.get('/health')).headers.get(
+      'x-request-id',
+    )!;
+    const logLine = await waitUntil(() =>
+      server.logLines.find(line => line.includes(requestId)),
+    );
+    assert.equal(JSON.parse(logLine).route, '/health');
+  });
+
+  it('forbids caching', async () => {
+    assert.equal(
+      (await company.admin.get('/admin/company')).headers.get('cache-control'),
+      'no-store',
+    );
+  });
+
+  it('allows only the origins in ALLOWED_ORIGINS', async () => {
+    const getAllowedOrigin = async (origin: string) =>
+      (
+        await fetch(`${server.url}/health`, { headers: { origin } })
+      ).headers.get('access-control-allow-origin');
+    assert.equal(await getAllowedOrigin(DASHBOARD_ORIGIN), DASHBOARD_ORIGIN);
+    assert.equal(await getAllowedOrigin('https://other.example.com'), null);
+  });
+});
+
+describe('stopping', () => {
+  it('finishes a request that is in flight', async () => {
+    let finishVerification: (() => void) | undefined;
+    const mailer = {
+      ...server.context.mailer,
+      verifyConnection: () =>
+        new Promise<void>(resolve => (finishVerification = resolve)),
+    };
+    const slowServer = await startServer({ ...server.context, mailer });
+    const request = createTestClient(
+      `http://127.0.0.1:${slowServer.port}`,
+    ).post('/auth/request-link', { email: 'unknown@example.com' });
+    const finishRequest = await waitUntil(() => finishVerification);
+
+    const stopping = slowServer.stop();
+    finishRequest();
+
+    assert.equal((await request).status, 202);
+    await stopping;
+  });
+});
