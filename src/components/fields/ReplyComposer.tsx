@@ -58,6 +58,7 @@ export function ReplyComposer<Input extends FieldValues, Output>({
         <View style={styles.inputColumn}>
           <TextBox
             multiline
+            numberOfLines={text === '' ? 1 : undefined}
             label={label}
             placeholder={label}
             value={text}

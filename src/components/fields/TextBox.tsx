@@ -74,8 +74,5 @@ const useStyles = createThemedStyles(({ colors, typography }) => ({
     fontFamily: typography.input.fontFamily,
     fontSize: typography.input.fontSize,
     color: colors.text,
-    // The border of the enclosing box is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

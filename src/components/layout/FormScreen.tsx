@@ -39,7 +39,9 @@ export function FormScreen<Input extends FieldValues, Output>({
   const isOnline = useIsOnline();
   const { submit, isSubmitting, errorMessage } = useFormSubmit(form, onSubmit);
   const { control, getValues, reset } = form;
-  const { isSubmitSuccessful } = useFormState({ control });
+  const { errors, isSubmitted, isSubmitSuccessful } = useFormState({ control });
+  // An invalid field can be scrolled out of view when the button is pressed.
+  const hasErrors = isSubmitted && Object.keys(errors).length > 0;
 
   // The saved values become the baseline, so later edits count as unsaved.
   useEffect(() => {
@@ -54,7 +56,12 @@ export function FormScreen<Input extends FieldValues, Output>({
       banner={!isOnline && <Banner message={t('form.offline')} />}
       footer={
         <>
-          <FormError message={errorMessage} align="center" />
+          {hasErrors && (
+            <FormError
+              message={errorMessage ?? t('form.checkFields')}
+              align="center"
+            />
+          )}
           <Button
             label={submitLabel ?? t('actions.submit')}
             isBusy={isSubmitting}

@@ -1,4 +1,11 @@
-import { get, useFormState, type FieldValues } from 'react-hook-form';
+import {
+  get,
+  useFormState,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ApiError } from '../../services/http/api-error';
 import { useErrorMessage } from '../format/useErrorMessage';
 import { FORM_ISSUE_KEY, type ZodForm } from './useZodForm';
 
@@ -9,11 +16,16 @@ interface FormSubmission {
   errorMessage: string | undefined;
 }
 
+function listRefusedFields(error: unknown): string[] {
+  return error instanceof ApiError ? Object.keys(error.fields ?? {}) : [];
+}
+
 /** Validates `form`, calls `onSubmit`, and keeps the input when that rejects. */
 export function useFormSubmit<Input extends FieldValues, Output>(
   form: ZodForm<Input, Output>,
   onSubmit: (values: Output) => Promise<unknown>,
 ): FormSubmission {
+  const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { errors, isSubmitting } = useFormState({ control: form.control });
 
@@ -22,6 +34,11 @@ export function useFormSubmit<Input extends FieldValues, Output>(
       await onSubmit(values);
     } catch (error) {
       form.setError('root', { message: getErrorMessage(error) });
+      for (const name of listRefusedFields(error)) {
+        form.setError(name as FieldPath<Input>, {
+          message: t('validation.invalid'),
+        });
+      }
     }
   }
 
