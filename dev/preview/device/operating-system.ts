@@ -34,7 +34,8 @@ export function createPermissions(store: PhoneStore): Permissions {
       store.setState({ permissions: { ...permissions, [name]: promptAnswer } });
       return promptAnswer;
     },
-    openSettings: async () => store.setState({ openedSettings: 'app' }),
+    openSettings: async () =>
+      store.setState({ openedSettings: 'app', lifecycle: 'background' }),
   };
 }
 

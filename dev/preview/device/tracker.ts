@@ -60,7 +60,7 @@ export function createTracker(
       };
     },
     async openBatterySettings() {
-      store.setState({ openedSettings: 'battery' });
+      store.setState({ openedSettings: 'battery', lifecycle: 'background' });
     },
     async emitDueLocation() {
       const state = store.getState();

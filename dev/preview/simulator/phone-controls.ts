@@ -18,6 +18,8 @@ export interface PhoneControls
   /** Moves into the monitored geofence; resolves false when there is none. */
   enterGeofence(): Promise<boolean>;
   pressNotification(id: string): void;
+  /** Returns to the app from the system settings that it opened. */
+  closeSettings(): void;
   restartApp(): void;
 }
 

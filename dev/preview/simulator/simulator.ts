@@ -92,6 +92,8 @@ export async function startSimulator(
     sendPush: push.sendPush,
     sendTestMessage: push.sendTestMessage,
     sendSiteArrival: push.sendSiteArrival,
+    closeSettings: () =>
+      store.setState({ openedSettings: null, lifecycle: 'active' }),
     restartApp: () => window.location.reload(),
   };
 

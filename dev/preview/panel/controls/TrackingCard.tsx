@@ -1,0 +1,45 @@
+import { Card } from '../parts/Card';
+import { Choice } from '../parts/Choice';
+import { Slider } from '../parts/Slider';
+import type { ConnectedPhone } from '../usePhone';
+
+export function TrackingCard({ state, controls }: ConnectedPhone) {
+  const { recording, geofence } = state.trackerPlan;
+
+  return (
+    <Card title="Tracking and battery">
+      <Choice
+        label="Movement"
+        value={state.isWalking}
+        options={{ 'Stand still': false, 'Walk a route': true }}
+        onChange={isWalking => controls.setState({ isWalking })}
+      />
+      <Slider
+        label="Battery"
+        value={state.batteryPercent}
+        max={100}
+        unit="%"
+        onChange={batteryPercent => controls.setState({ batteryPercent })}
+      />
+      <Choice
+        label="Battery use"
+        value={state.isBatteryRestricted}
+        options={{ Unrestricted: false, Restricted: true }}
+        onChange={isBatteryRestricted =>
+          controls.setState({ isBatteryRestricted })
+        }
+      />
+      <div className="row">
+        <p className="muted">
+          {recording
+            ? `Recording every ${recording.intervalMinutes} min`
+            : 'Not recording'}
+          {geofence ? ' · geofence set' : ' · no geofence'}
+        </p>
+        <button disabled={!geofence} onClick={controls.enterGeofence}>
+          Arrive on site
+        </button>
+      </div>
+    </Card>
+  );
+}

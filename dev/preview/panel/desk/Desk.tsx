@@ -1,0 +1,47 @@
+import { useState, type ComponentType } from 'react';
+import { Tabs } from '../parts/Tabs';
+import { AdvancesDesk } from './AdvancesDesk';
+import { AnnouncementsDesk } from './AnnouncementsDesk';
+import { CompanyDesk } from './CompanyDesk';
+import { ExpensesDesk } from './ExpensesDesk';
+import { LeaveDesk } from './LeaveDesk';
+import { OnboardingDesk } from './OnboardingDesk';
+import { PayslipsDesk } from './PayslipsDesk';
+import { PunchesDesk } from './PunchesDesk';
+import { RegularizationsDesk } from './RegularizationsDesk';
+import { TasksDesk } from './TasksDesk';
+import { TicketsDesk } from './TicketsDesk';
+import { TrackingDesk } from './TrackingDesk';
+
+const DESKS: Record<string, ComponentType> = {
+  Punches: PunchesDesk,
+  Regularizations: RegularizationsDesk,
+  Leave: LeaveDesk,
+  Payslips: PayslipsDesk,
+  Expenses: ExpensesDesk,
+  Advances: AdvancesDesk,
+  Tracking: TrackingDesk,
+  Onboarding: OnboardingDesk,
+  Tasks: TasksDesk,
+  Announcements: AnnouncementsDesk,
+  Tickets: TicketsDesk,
+  Company: CompanyDesk,
+};
+
+/** Stands in for the company's dashboard, through the same admin routes. */
+export function Desk() {
+  const [deskName, setDeskName] = useState('Punches');
+  const SelectedDesk = DESKS[deskName];
+
+  return (
+    <div className="desk">
+      <Tabs
+        label="Desk"
+        names={Object.keys(DESKS)}
+        selectedName={deskName}
+        onSelect={setDeskName}
+      />
+      <div className="stack">{SelectedDesk && <SelectedDesk />}</div>
+    </div>
+  );
+}

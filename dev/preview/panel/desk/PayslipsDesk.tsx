@@ -1,0 +1,3 @@
+export function PayslipsDesk() {
+  return null;
+}

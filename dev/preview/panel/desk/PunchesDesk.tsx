@@ -1,0 +1,3 @@
+export function PunchesDesk() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RegularizationsDesk() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TicketsDesk() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrackingDesk() {
+  return null;
+}
