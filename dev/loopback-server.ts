@@ -4,6 +4,8 @@ import type { AddressInfo } from 'node:net';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 
+export const LOOPBACK_HOSTNAMES = ['localhost', LOOPBACK_ADDRESS];
+
 export interface LoopbackServer {
   url: string;
   stop(): Promise<void>;

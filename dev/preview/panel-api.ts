@@ -5,9 +5,3 @@ export interface PanelConfig {
   serverUrl: string;
   adminKey: string;
 }
-
-export interface PanelMail {
-  to: string;
-  subject: string;
-  text: string;
-}

@@ -11,6 +11,9 @@ import {
 } from '../simulator/phone-state';
 import type { PhoneStore } from '../simulator/phone-store';
 
+/** A clock that is set in whole intervals arrives with some latency jitter. */
+const INTERVAL_TOLERANCE_MS = 3000;
+
 interface SimulatedTracker extends Tracker {
   emitDueLocation(): Promise<void>;
   enterGeofence(): Promise<boolean>;
@@ -26,7 +29,7 @@ function isLocationDue(state: PhoneState, elapsedMs: number): boolean {
     state.permissions.backgroundLocation === 'granted';
   return (
     (state.lifecycle !== 'background' || canRunInBackground) &&
-    elapsedMs >= recording.intervalMinutes * MINUTE_MS
+    elapsedMs >= recording.intervalMinutes * MINUTE_MS - INTERVAL_TOLERANCE_MS
   );
 }
 

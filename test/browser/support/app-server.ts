@@ -10,11 +10,11 @@ import { createStaticRoutes } from '../../../dev/preview/static-routes';
 /** Serves app.html with a prebuilt bundle in place of a running Metro. */
 export async function startAppServer(
   bundlePath: string,
-  serverUrl: string,
+  getServerUrl: () => string,
 ): Promise<LoopbackServer> {
   const bundle = await readFile(bundlePath);
   const app = express()
-    .use(createStaticRoutes(serverUrl))
+    .use(createStaticRoutes(getServerUrl))
     .get('/dev/preview/app-entry.bundle', (_request, response) =>
       response.type('js').end(bundle),
     )

@@ -24,7 +24,13 @@ export function collectConsoleProblems(
   const problems: string[] = [];
   const serverHost = new URL(serverUrl).host;
 
-  page.on('pageerror', error => problems.push(error.stack ?? error.message));
+  // Printed at once, because a crash otherwise shows up only as a timeout.
+  function recordProblem(description: string) {
+    console.error(`[app] ${description}`);
+    problems.push(description);
+  }
+
+  page.on('pageerror', error => recordProblem(error.stack ?? error.message));
   page.on('console', message => {
     const text = message.text();
     const { url } = message.location();
@@ -36,7 +42,7 @@ export function collectConsoleProblems(
       ? NETWORK_MESSAGES
       : RENDERER_MESSAGES;
     if (isProblem && !expectedMessages.some(pattern => pattern.test(text))) {
-      problems.push(`${text} (${url})`);
+      recordProblem(`${text} (${url})`);
     }
   });
   return problems;

@@ -1,0 +1,3 @@
+import type { Seeder } from './demo-seed';
+
+export const seedAttendance: Seeder = async () => {};
