@@ -28,7 +28,7 @@ export async function createDemoEmployees({
       companyId: admin.companyId,
       timeZone: admin.timeZone,
       employeeId: employee.id,
-      sessionId: session.id,
+      sessionId: session.sessionId,
       isApproved: employee.onboarding_status === 'approved',
     };
   }

@@ -5,3 +5,10 @@ export interface PanelConfig {
   serverUrl: string;
   adminKey: string;
 }
+
+export interface PanelMail {
+  to: string;
+  subject: string;
+  text: string;
+  code?: string;
+}

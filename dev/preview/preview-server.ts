@@ -5,12 +5,12 @@ import {
   LOOPBACK_HOSTNAMES,
   type LoopbackServer,
 } from '../loopback-server';
-import type { CaughtMail } from '../mail/mail-catcher';
 import { WEB_METRO_CONFIG_PATH } from '../paths';
 import {
   PANEL_CONFIG_PATH,
   PANEL_MAIL_PATH,
   type PanelConfig,
+  type PanelMail,
 } from './panel-api';
 import { createStaticRoutes } from './static-routes';
 
@@ -19,7 +19,7 @@ const BUNDLE_NAMES = ['app-entry', 'panel-entry'];
 interface PreviewOptions {
   port: number;
   config: PanelConfig;
-  mails: CaughtMail[];
+  mails: PanelMail[];
 }
 
 /** Keeps a web page from reading the admin key through DNS rebinding. */

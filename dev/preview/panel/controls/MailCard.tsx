@@ -1,15 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import axios from 'axios';
-import type { CaughtMail } from '../../../mail/mail-catcher';
-import { PANEL_MAIL_PATH } from '../../panel-api';
+import { PANEL_MAIL_PATH, type PanelMail } from '../../panel-api';
 import { Card } from '../parts/Card';
 import { CopyButton } from '../parts/CopyButton';
 import { ErrorMessage } from '../parts/ErrorMessage';
 
 const LISTED_MAIL_COUNT = 3;
 
-async function fetchRecentMail(): Promise<CaughtMail[]> {
-  const { data } = await axios.get<CaughtMail[]>(PANEL_MAIL_PATH);
+async function fetchRecentMail(): Promise<PanelMail[]> {
+  const { data } = await axios.get<PanelMail[]>(PANEL_MAIL_PATH);
   return data.slice(-LISTED_MAIL_COUNT).reverse();
 }
 

@@ -2,7 +2,7 @@ interface TabsProps<Name> {
   label: string;
   names: readonly Name[];
   selectedName: Name;
-  onSelect(name: Name): void;
+  onSelect(name: NoInfer<Name>): void;
 }
 
 export function Tabs<Name extends string>({
