@@ -64,10 +64,9 @@ async function startEverything(): Promise<void> {
   cleanupTasks.push(server.stop);
 
   console.log('[2/4] Preparing the demo company');
-  const companyId = await ensureDemoCompany(
-    context,
-    process.argv.includes('--reset'),
-  );
+  const companyId = await ensureDemoCompany(context, {
+    shouldReset: process.argv.includes('--reset'),
+  });
   const adminKey = await issuePanelKey(context, companyId);
 
   console.log('[3/4] Starting Metro');

@@ -36,7 +36,7 @@ async function deleteDemoCompany({ db }: Context, id: string): Promise<void> {
 /** Returns the company's id, seeding it if it is missing or incomplete. */
 export async function ensureDemoCompany(
   context: Context,
-  shouldReset: boolean,
+  { shouldReset }: { shouldReset: boolean },
 ): Promise<string> {
   const existing = await findDemoCompany(context);
   if (existing?.is_complete && !shouldReset) {
