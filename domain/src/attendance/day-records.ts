@@ -1,4 +1,9 @@
-import { pairPunches, type PunchEvent, type Stretch } from '../punches/pairing';
+import {
+  listStretchEvents,
+  pairPunches,
+  type PunchEvent,
+  type Stretch,
+} from '../punches/pairing';
 import type { Punch } from '../punches/schemas';
 import type { ProposedPunch } from '../regularizations/schemas';
 import { getWorkDate, listWorkShifts } from '../schedule/work-date';
@@ -47,7 +52,7 @@ export function groupRecordsByDate(
 
   const { stretches, extras } = pairPunches(inputs);
   for (const stretch of stretches) {
-    const events = stretch.out ? [stretch.in, stretch.out] : [stretch.in];
+    const events = listStretchEvents(stretch);
     const records = getDayRecords(stretch.in);
     records.stretches.push(stretch);
     records.punches.push(...listPunches(events));

@@ -9,7 +9,8 @@ import {
 
 const punchListQuerySchema = adminListQuerySchema.extend({
   flag: punchFlagSchema.optional(),
-  status: z.enum(['accepted', 'rejected']).default('accepted'),
+  /** By default, the list has every punch that can count, extras included. */
+  status: z.enum(['accepted', 'rejected']).optional(),
 });
 
 export type PunchListQuery = z.output<typeof punchListQuerySchema>;

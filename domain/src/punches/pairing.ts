@@ -80,6 +80,10 @@ function listEvents(history: PunchHistory): PunchEvent[] {
   return [...punches, ...proposals].sort(compareEvents);
 }
 
+export function listStretchEvents(stretch: Stretch): PunchEvent[] {
+  return stretch.out ? [stretch.in, stretch.out] : [stretch.in];
+}
+
 /** The instant from which `stretch`, if it has no "out", is a missing punch. */
 export function getOverdueAtMs(stretch: Stretch): number {
   return truncateToMinute(stretch.in.atMs) + OVERDUE_AFTER_MS;

@@ -10,7 +10,15 @@ import {
   shiftSchema,
 } from './schemas';
 
-const MAX_SHIFTS_PER_REQUEST = 5000;
+const MAX_SHIFTS_PER_REQUEST = 50_000;
+
+const holidayListQuerySchema = datePageQuerySchema.extend({
+  year: yearQuerySchema.optional(),
+  from: dateSchema.optional(),
+  to: dateSchema.optional(),
+});
+
+export type HolidayListQuery = z.output<typeof holidayListQuerySchema>;
 
 export const scheduleAdminEndpoints = {
   putShifts: defineEndpoint({
@@ -52,11 +60,7 @@ export const scheduleAdminEndpoints = {
     path: '/admin/holidays',
     summary: 'List holidays by date',
     access: 'admin',
-    query: datePageQuerySchema.extend({
-      year: yearQuerySchema.optional(),
-      from: dateSchema.optional(),
-      to: dateSchema.optional(),
-    }),
+    query: holidayListQuerySchema,
     response: createPageSchema(holidaySchema),
   }),
 };

@@ -19,10 +19,10 @@ export function getShiftInterval(
     return null;
   }
   const endDate = end_time > start_time ? date : addDays(date, 1);
-  return {
-    startMs: toEpochMs(date, start_time, timeZone),
-    endMs: toEpochMs(endDate, end_time, timeZone),
-  };
+  const startMs = toEpochMs(date, start_time, timeZone);
+  // A start_time that daylight saving skips can move past end_time.
+  const endMs = Math.max(startMs, toEpochMs(endDate, end_time, timeZone));
+  return { startMs, endMs };
 }
 
 /** When an arrival is for `shift`: from 4 hours before its start to its end. */

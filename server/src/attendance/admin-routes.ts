@@ -1,3 +1,9 @@
-import type { Route } from '../http/route';
+import { attendanceAdminEndpoints as endpoints } from '@muster/domain/attendance/admin-endpoints';
+import { defineRoute } from '../http/route';
+import { listAttendance } from './service';
 
-export const attendanceAdminRoutes: Route[] = [];
+export const attendanceAdminRoutes = [
+  defineRoute(endpoints.listAttendance, ({ context, actor, query }) =>
+    listAttendance(context, actor, query),
+  ),
+];

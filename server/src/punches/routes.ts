@@ -1,3 +1,10 @@
-import type { Route } from '../http/route';
+import { punchEndpoints } from '@muster/domain/punches/endpoints';
+import { defineSelfAuthorizingRoute } from '../http/route';
+import { uploadPunches } from './batch-service';
 
-export const punchRoutes: Route[] = [];
+export const punchRoutes = [
+  defineSelfAuthorizingRoute(
+    punchEndpoints.uploadPunches,
+    ({ context, claims, body }) => uploadPunches(context, claims, body),
+  ),
+];

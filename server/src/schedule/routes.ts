@@ -1,3 +1,13 @@
-import type { Route } from '../http/route';
+import { scheduleEndpoints } from '@muster/domain/schedule/endpoints';
+import { defineRoute } from '../http/route';
+import { listHolidaysOfYear } from './holiday-service';
+import { listRoster } from './roster-service';
 
-export const scheduleRoutes: Route[] = [];
+export const scheduleRoutes = [
+  defineRoute(scheduleEndpoints.listRoster, ({ context, actor, query }) =>
+    listRoster(context, actor, query),
+  ),
+  defineRoute(scheduleEndpoints.listHolidays, ({ context, actor, query }) =>
+    listHolidaysOfYear(context, actor, query),
+  ),
+];

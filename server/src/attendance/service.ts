@@ -1,0 +1,93 @@
+import type { DateRange } from '@muster/domain/api/fields';
+import type { Page } from '@muster/domain/api/pagination';
+import type {
+  AttendanceListQuery,
+  EmployeeAttendance,
+} from '@muster/domain/attendance/admin-endpoints';
+import { computeAttendance } from '@muster/domain/attendance/compute';
+import { getPlanRange } from '@muster/domain/attendance/input-bounds';
+import type {
+  Attendance,
+  AttendanceInputs,
+} from '@muster/domain/attendance/schemas';
+import { buildDayPlans } from '@muster/domain/schedule/day-plans';
+import { countDaysBetween } from '@muster/domain/time/calendar';
+import type { AdminActor, EmployeeActor } from '../auth/actors';
+import type { Context } from '../context';
+import type { Database } from '../db/query';
+import type { EmployeeScope } from '../schedule/plan-queries';
+import {
+  getAttendanceRow,
+  listAttendanceEmployees,
+  listAttendanceRows,
+  type AttendanceRow,
+} from './queries';
+
+/** Bounds a page's memory, and the time for which it blocks the event loop. */
+const MAX_DAYS_PER_PAGE = 5000;
+
+function toAttendanceInputs(
+  row: AttendanceRow,
+  range: DateRange,
+): AttendanceInputs {
+  return {
+    from: range.from,
+    to: range.to,
+    timezone: row.timezone,
+    joined_on: row.joined_on,
+    left_on: row.left_on,
+    plans: buildDayPlans(row, getPlanRange(range)),
+    punches: row.punches,
+    pending_regularizations: row.pending_regularizations,
+    approved_leave: row.approved_leave,
+  };
+}
+
+/** Takes one round trip, whose cost does not grow with the employee's history. */
+export async function loadAttendanceInputs(
+  db: Database,
+  employee: EmployeeScope,
+  range: DateRange,
+): Promise<AttendanceInputs> {
+  return toAttendanceInputs(await getAttendanceRow(db, employee, range), range);
+}
+
+export async function getAttendance(
+  { db, clock }: Context,
+  actor: EmployeeActor,
+  range: DateRange,
+): Promise<Attendance & { inputs: AttendanceInputs }> {
+  const inputs = await loadAttendanceInputs(db, actor, range);
+  return { ...computeAttendance(inputs, clock.now()), inputs };
+}
+
+/** A page can hold fewer than `query.limit` employees; follow `next_cursor`. */
+export async function listAttendance(
+  { db, clock }: Context,
+  actor: AdminActor,
+  query: AttendanceListQuery,
+): Promise<Page<EmployeeAttendance>> {
+  const dayCount = countDaysBetween(query.from, query.to) + 1;
+  const limit = Math.min(query.limit, Math.floor(MAX_DAYS_PER_PAGE / dayCount));
+  const employees = await listAttendanceEmployees(db, actor, {
+    ...query,
+    limit,
+  });
+  const employeeIds = employees.items.map(employee => employee.id);
+  const rows = await listAttendanceRows(
+    db,
+    actor.companyId,
+    employeeIds,
+    query,
+  );
+  const nowMs = clock.now();
+  return {
+    items: rows.map(row => ({
+      employee_id: row.employee_id,
+      code: row.code,
+      full_name: row.full_name,
+      ...computeAttendance(toAttendanceInputs(row, query), nowMs),
+    })),
+    next_cursor: employees.next_cursor,
+  };
+}

@@ -1,0 +1,76 @@
+import { idSchema, instantSchema } from '@muster/domain/api/fields';
+import { getClockCorrectionMs } from '@muster/domain/punches/clock-skew';
+import {
+  punchRecordSchema,
+  punchTypeSchema,
+  type AdminPunch,
+  type PunchBatch,
+  type PunchRecord,
+} from '@muster/domain/punches/schemas';
+import { toIsoInstant } from '@muster/domain/time/calendar';
+import { z } from 'zod';
+import { buildPunchRow } from './punch-row';
+
+/** Whatever is readable in a record, however malformed the rest is. */
+const readableFieldsSchema = z
+  .object({
+    id: z.string().nullable().catch(null),
+    type: punchTypeSchema.nullable().catch(null),
+    taken_at: instantSchema.nullable().catch(null),
+  })
+  .catch({ id: null, type: null, taken_at: null });
+
+export interface BatchEntry {
+  /** The id as it was sent, which the result echoes. */
+  sentId: string | null;
+  /** Null for a malformed record. */
+  record: PunchRecord | null;
+  /** The readable fields as a row; null when the record has no UUID. */
+  row: AdminPunch | null;
+}
+
+export interface ParsedBatch {
+  entries: BatchEntry[];
+  correctionMs: number;
+  nowMs: number;
+}
+
+/** Returns the instant in UTC, or null when it leaves the supported years. */
+function shiftInstant(instant: string | null, offsetMs: number): string | null {
+  const shifted = instant && toIsoInstant(Date.parse(instant) + offsetMs);
+  return instantSchema.safeParse(shifted).data ?? null;
+}
+
+export function parseBatch(
+  batch: PunchBatch,
+  employeeId: string,
+  nowMs: number,
+): ParsedBatch {
+  const correctionMs = getClockCorrectionMs(Date.parse(batch.sent_at), nowMs);
+  const deviceSentAt = shiftInstant(batch.sent_at, 0);
+  const syncedAt = toIsoInstant(nowMs);
+
+  function parseEntry(input: unknown): BatchEntry {
+    const sent = readableFieldsSchema.parse(input);
+    const id = idSchema.safeParse(sent.id).data;
+    if (!id) {
+      return { sentId: sent.id, record: null, row: null };
+    }
+    const row = buildPunchRow({
+      id,
+      employee_id: employeeId,
+      type: sent.type,
+      taken_at: shiftInstant(sent.taken_at, correctionMs),
+      source: 'app',
+      device_taken_at: shiftInstant(sent.taken_at, 0),
+      device_sent_at: deviceSentAt,
+      synced_at: syncedAt,
+    });
+    const record = row.taken_at
+      ? punchRecordSchema.safeParse(input).data
+      : null;
+    return { sentId: sent.id, record: record ?? null, row };
+  }
+
+  return { entries: batch.punches.map(parseEntry), correctionMs, nowMs };
+}

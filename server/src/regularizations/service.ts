@@ -1,0 +1,170 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_STRETCH_MS } from '@muster/domain/punches/pairing';
+import { checkRegularizationFit } from '@muster/domain/regularizations/fit';
+import type {
+  NewRegularization,
+  ProposedPunch,
+  Regularization,
+  RegularizationDecision,
+} from '@muster/domain/regularizations/schemas';
+import type { Actor, AdminActor, EmployeeActor } from '../auth/actors';
+import type { Context } from '../context';
+import { mapConstraintErrors } from '../db/errors';
+import type { Database } from '../db/query';
+import { lockEmployee } from '../employees/queries';
+import {
+  assertNoViolation,
+  assertTransition,
+  createConflictError,
+  requireRecord,
+} from '../errors';
+import { loadPunchHistory } from '../punches/history-queries';
+import { addRegularizedPunch } from '../punches/service';
+import { runWrite, type Write } from '../writes/run-write';
+import {
+  findRegularizations,
+  insertRegularization,
+  saveDecision,
+} from './queries';
+
+const TRANSITIONS = {
+  pending: ['approved', 'rejected'],
+  approved: [],
+  rejected: [],
+} as const;
+
+const CONSTRAINT_ERRORS = {
+  regularizations_pkey: () =>
+    createConflictError({
+      code: 'id_taken',
+      message: 'Another record has this id.',
+      field: 'id',
+    }),
+};
+
+export async function getRegularization(
+  db: Database,
+  actor: Actor,
+  id: string,
+): Promise<Regularization> {
+  const [regularization] = await findRegularizations(db, actor, [id]);
+  return requireRecord(regularization, 'regularization');
+}
+
+async function assertFit(
+  write: Write,
+  employeeId: string,
+  proposals: ProposedPunch[],
+): Promise<void> {
+  const times = proposals.map(proposal => Date.parse(proposal.proposed_time));
+  const history = await loadPunchHistory(write.db, employeeId, {
+    startMs: Math.min(...times),
+    endMs: Math.max(...times) + MAX_STRETCH_MS,
+  });
+  assertNoViolation(
+    checkRegularizationFit(proposals, history, write.now.getTime()),
+  );
+}
+
+/** Stores all of `requests` or none. One whose id is already stored is skipped. */
+function storeRequests(
+  context: Context,
+  actor: EmployeeActor,
+  requests: Required<NewRegularization>[],
+): Promise<void> {
+  const { companyId, employeeId } = actor;
+  return runWrite(context, actor, async write => {
+    await lockEmployee(write.db, companyId, employeeId);
+    const ids = requests.map(request => request.id);
+    const stored = await findRegularizations(write.db, actor, ids);
+    const newRequests = requests.filter(
+      request => !stored.some(({ id }) => id === request.id),
+    );
+    if (newRequests.length === 0) {
+      return;
+    }
+    await assertFit(write, employeeId, newRequests);
+    for (const request of newRequests) {
+      const { id } = await mapConstraintErrors(
+        insertRegularization(write.db, actor, request, write.now),
+        CONSTRAINT_ERRORS,
+      );
+      write.publishChange({ entity: 'regularization', id, employeeId });
+    }
+  });
+}
+
+function assignId(request: NewRegularization): Required<NewRegularization> {
+  return { ...request, id: request.id ?? randomUUID() };
+}
+
+export async function createRegularization(
+  context: Context,
+  actor: EmployeeActor,
+  newRequest: NewRegularization,
+): Promise<Regularization> {
+  const request = assignId(newRequest);
+  await storeRequests(context, actor, [request]);
+  return getRegularization(context.db, actor, request.id);
+}
+
+export async function createRegularizations(
+  context: Context,
+  actor: EmployeeActor,
+  newRequests: NewRegularization[],
+): Promise<{ items: Regularization[] }> {
+  const requests = newRequests.map(assignId);
+  await storeRequests(context, actor, requests);
+  const items = await Promise.all(
+    requests.map(({ id }) => getRegularization(context.db, actor, id)),
+  );
+  return { items };
+}
+
+async function addApprovedPunch(
+  write: Write,
+  request: Regularization,
+): Promise<string> {
+  await assertFit(write, request.employee_id, [request]);
+  const punch = await addRegularizedPunch(write, {
+    employee_id: request.employee_id,
+    type: request.punch_type,
+    taken_at: request.proposed_time,
+    reason: request.reason,
+    regularized_date: request.date,
+  });
+  return punch.id;
+}
+
+export function decideRegularization(
+  context: Context,
+  actor: AdminActor,
+  id: string,
+  decision: RegularizationDecision,
+): Promise<Regularization> {
+  return runWrite(context, actor, async write => {
+    const { db, now } = write;
+    const { employee_id: employeeId } = await getRegularization(db, actor, id);
+    await lockEmployee(db, actor.companyId, employeeId);
+    // Read again under the lock: a concurrent decision may have committed.
+    const request = await getRegularization(db, actor, id);
+    assertTransition(TRANSITIONS, request.status, decision.status);
+
+    const isApproval = decision.status === 'approved';
+    const punchId = isApproval ? await addApprovedPunch(write, request) : null;
+    write.recordChange({
+      entity: 'regularization',
+      id,
+      employeeId,
+      action: 'update',
+      details: decision,
+    });
+    write.notifyEmployee({
+      employeeId,
+      entity: 'regularization',
+      recordId: id,
+      event: decision.status,
+    });
+    return saveDecision(db, id, { ...decision, punchId, now });
+  });
+}

@@ -1,0 +1,105 @@
+import type { NewShift, Shift } from '@muster/domain/schedule/schemas';
+import type { AdminActor } from '../auth/actors';
+import type { Context } from '../context';
+import { createNotFoundError, createRuleError } from '../errors';
+import { recountLeave } from '../leave/recount';
+import { runWrite, type Write } from '../writes/run-write';
+import { getEnclosingRange } from './enclosing-range';
+import {
+  findUnknownEmployee,
+  listMatchingShifts,
+  upsertShifts,
+  type ChangedShift,
+} from './shift-queries';
+
+function assertDistinctDates(shifts: NewShift[]): void {
+  const keys = new Set<string>();
+  for (const [index, { employee_id, date }] of shifts.entries()) {
+    const key = `${employee_id} ${date}`;
+    if (keys.has(key)) {
+      throw createRuleError({
+        code: 'shift_repeated',
+        message: `Employee ${employee_id} has more than one shift on ${date}.`,
+        field: `shifts.${index}.date`,
+      });
+    }
+    keys.add(key);
+  }
+}
+
+async function assertEmployeesExist(
+  { db, actor }: Write,
+  shifts: NewShift[],
+): Promise<void> {
+  const employeeIds = [...new Set(shifts.map(shift => shift.employee_id))];
+  const unknown = await findUnknownEmployee(db, actor.companyId, employeeIds);
+  if (unknown) {
+    throw createNotFoundError(`employee ${unknown.id}`);
+  }
+}
+
+/** One change per employee, so that a month's roster refreshes a phone once. */
+function groupChangesByEmployee(shifts: Shift[]) {
+  const changes = new Map<string, { id: string; shifts: Shift[] }>();
+  for (const shift of shifts) {
+    const change = changes.get(shift.employee_id) ?? {
+      id: shift.id,
+      shifts: [],
+    };
+    change.shifts.push(shift);
+    changes.set(shift.employee_id, change);
+  }
+  return changes;
+}
+
+/**
+ * Creates or replaces any number of shifts in one statement, and returns those
+ * that changed. An unchanged row records no change and recounts no leave.
+ */
+export async function saveShifts(
+  write: Write,
+  shifts: NewShift[],
+): Promise<ChangedShift[]> {
+  assertDistinctDates(shifts);
+  await assertEmployeesExist(write, shifts);
+  const changedShifts = await upsertShifts(
+    write.db,
+    write.actor.companyId,
+    shifts,
+  );
+
+  const changes = groupChangesByEmployee(changedShifts);
+  for (const [employeeId, change] of changes) {
+    const values = change.shifts.map(shift => ({
+      date: shift.date,
+      kind: shift.kind,
+      start_time: shift.start_time,
+      end_time: shift.end_time,
+      works_on_holiday: shift.works_on_holiday,
+    }));
+    write.recordChange({
+      entity: 'shift',
+      id: change.id,
+      employeeId,
+      action: 'update',
+      details: { shifts: values },
+    });
+  }
+  if (changedShifts.length > 0) {
+    await recountLeave(write, getEnclosingRange(changedShifts), [
+      ...changes.keys(),
+    ]);
+  }
+  return changedShifts;
+}
+
+export function putShifts(
+  context: Context,
+  actor: AdminActor,
+  shifts: NewShift[],
+): Promise<{ items: Shift[] }> {
+  return runWrite(context, actor, async write => {
+    await saveShifts(write, shifts);
+    return { items: await listMatchingShifts(write.db, shifts) };
+  });
+}

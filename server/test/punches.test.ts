@@ -1,0 +1,375 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import type { AdminPunch } from '@muster/domain/punches/schemas';
+import { MINUTE_MS, toIsoInstant } from '@muster/domain/time/calendar';
+import { toInstant } from '../../domain/test/support/attendance';
+import { assertError } from './support/assert-error';
+import { buildPunchRecord, fetchDay, sendPunchBatch } from './support/punches';
+import { requireSuccess } from './support/test-client';
+import type { TestEmployee } from './support/test-company';
+import { startTestServer } from './support/test-server';
+import { waitUntil } from './support/wait-until';
+
+const MONDAY = '2027-02-08';
+
+const server = await startTestServer({ startTime: toInstant('02-08 18:00') });
+const company = await server.createCompany();
+const selfieCompany = await server.createCompany({
+  attendance_mode: 'selfie_location',
+});
+after(() => server.stop());
+
+const buildIn = (overrides = {}) =>
+  buildPunchRecord('in', '02-08 09:00', overrides);
+const buildOut = (overrides = {}) =>
+  buildPunchRecord('out', '02-08 17:00', overrides);
+const sendPunches = (employee: TestEmployee, ...punches: unknown[]) =>
+  sendPunchBatch(employee, server.clock.now(), punches);
+
+async function listPunches(
+  employee: TestEmployee,
+  filter = '',
+): Promise<AdminPunch[]> {
+  const path = `/admin/punches?employee_id=${employee.id}&${filter}`;
+  return (await requireSuccess(company.admin.get(path))).items;
+}
+
+/** Blocks inserts until both uploads have done their read, so that they race. */
+async function raceUploads(...uploads: [TestEmployee, unknown][]) {
+  const client = await server.context.db.connect();
+  await client.query('BEGIN; LOCK punches IN SHARE MODE');
+  const results = Promise.all(uploads.map(upload => sendPunches(...upload)));
+  try {
+    await waitUntil(async () => {
+      const { rowCount } = await client.query(
+        'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))',
+      );
+      return rowCount === uploads.length;
+    });
+  } finally {
+    await client.query('COMMIT');
+    client.release();
+  }
+  return (await results).flat().sort();
+}
+
+describe('uploading punches', () => {
+  it('stores a punch with its selfie, inside the site', async () => {
+    const employee = await selfieCompany.addEmployee();
+    const record = buildIn({
+      selfie_path: await employee.uploadPhoto('selfie'),
+    });
+    assert.deepEqual(await sendPunches(employee, record), ['accepted']);
+    const [punch] = (await fetchDay(employee, MONDAY)).punches;
+    assert.deepEqual(
+      [punch?.taken_at, punch?.selfie_path, punch?.inside_site, punch?.source],
+      [record.taken_at, record.selfie_path, true, 'app'],
+    );
+  });
+
+  it("ignores the phone's own inside_site and source", async () => {
+    const employee = await company.addEmployee();
+    await sendPunches(
+      employee,
+      buildIn({ lat: 13, inside_site: true, source: 'regularized' }),
+    );
+    const [punch] = await listPunches(employee);
+    assert.deepEqual([punch?.inside_site, punch?.source], [false, 'app']);
+  });
+
+  it('adds a punch to the change feed once', async () => {
+    const employee = await company.addEmployee();
+    const record = buildIn();
+    await sendPunches(employee, record);
+    await sendPunches(employee, record);
+    const { items } = await requireSuccess(employee.get('/changes'));
+    assert.equal(
+      items.filter(({ id }: { id: string }) => id === record.id).length,
+      1,
+    );
+  });
+
+  it('rejects malformed records without failing the rest', async () => {
+    const malformed = [
+      null,
+      7,
+      buildIn({ id: '\0' }),
+      buildIn({ lat: 123 }),
+      buildIn({ lng: null }),
+      buildIn({ taken_at: '2027-02-30T09:00:00Z' }),
+    ];
+    assert.deepEqual(
+      await sendPunches(await company.addEmployee(), ...malformed, buildIn()),
+      [...malformed.map(() => 'invalid_record'), 'accepted'],
+    );
+  });
+
+  it('accepts an offset that PostgreSQL does not parse', async () => {
+    const record = buildIn({ taken_at: '2027-02-08T23:00:00+23:00' });
+    assert.deepEqual(await sendPunches(await company.addEmployee(), record), [
+      'accepted',
+    ]);
+  });
+
+  const emptyBatch = { sent_at: toInstant('02-08 18:00'), punches: [] };
+
+  it('answers 403 before onboarding is approved', async () => {
+    const joiner = await company.addEmployee({ onboarding_status: 'draft' });
+    assertError(
+      await joiner.post('/punches/batch', emptyBatch),
+      403,
+      'not_approved',
+    );
+  });
+
+  it('answers 401 after deactivation', async () => {
+    const leaver = await company.addEmployee();
+    await company.admin.patch(`/admin/employees/${leaver.id}`, {
+      active: false,
+    });
+    assertError(
+      await leaver.post('/punches/batch', emptyBatch),
+      401,
+      'unauthorized',
+    );
+  });
+});
+
+describe('repeated ids', () => {
+  it('answers duplicate to a retry, and keeps the first record', async () => {
+    const employee = await company.addEmployee();
+    const record = buildIn();
+    await sendPunches(employee, record);
+    const edited = { ...record, taken_at: toInstant('02-08 08:00') };
+    assert.deepEqual(await sendPunches(employee, edited), ['duplicate']);
+    assert.deepEqual(
+      (await listPunches(employee)).map(punch => punch.taken_at),
+      [record.taken_at],
+    );
+  });
+
+  it('answers duplicate within one batch, in any letter case', async () => {
+    const record = buildIn();
+    const copy = { ...record, id: record.id.toUpperCase() };
+    assert.deepEqual(
+      await sendPunches(await company.addEmployee(), record, copy),
+      ['accepted', 'duplicate'],
+    );
+  });
+
+  it('accepts one of two concurrent copies', async () => {
+    const employee = await company.addEmployee();
+    const record = buildIn();
+    assert.deepEqual(
+      await raceUploads([employee, record], [employee, record]),
+      ['accepted', 'duplicate'],
+    );
+  });
+
+  it("rejects a colleague's id, even in a race", async () => {
+    const record = buildIn();
+    assert.deepEqual(
+      await raceUploads(
+        [await company.addEmployee(), record],
+        [await company.addEmployee(), record],
+      ),
+      ['accepted', 'invalid_record'],
+    );
+  });
+
+  it('checks a refused id again, and then stops listing it', async () => {
+    const employee = await company.addEmployee();
+    const record = buildIn();
+    await sendPunches(employee, { ...record, accuracy_m: 500 });
+    assert.deepEqual(await sendPunches(employee, record), ['accepted']);
+    assert.deepEqual(await listPunches(employee, 'status=rejected'), []);
+  });
+});
+
+describe('selfies', () => {
+  it('requires one in a selfie mode', async () => {
+    assert.deepEqual(
+      await sendPunches(await selfieCompany.addEmployee(), buildIn()),
+      ['selfie_required'],
+    );
+  });
+
+  it("does not find an unknown path, a receipt or a colleague's selfie", async () => {
+    const employee = await selfieCompany.addEmployee();
+    const colleague = await selfieCompany.addEmployee();
+    const paths = [
+      'unknown.jpg',
+      await employee.uploadPhoto('receipt'),
+      await colleague.uploadPhoto('selfie'),
+    ];
+    assert.deepEqual(
+      await sendPunches(
+        employee,
+        ...paths.map(path => buildIn({ selfie_path: path })),
+      ),
+      paths.map(() => 'selfie_not_found'),
+    );
+  });
+
+  it('lets one selfie serve one punch of a batch', async () => {
+    const employee = await selfieCompany.addEmployee();
+    const selfie = { selfie_path: await employee.uploadPhoto('selfie') };
+    assert.deepEqual(
+      await sendPunches(employee, buildIn(selfie), buildOut(selfie)),
+      ['accepted', 'selfie_already_used'],
+    );
+  });
+
+  it('gives a selfie to one of two concurrent punches', async () => {
+    const employee = await selfieCompany.addEmployee();
+    const selfie = { selfie_path: await employee.uploadPhoto('selfie') };
+    assert.deepEqual(
+      await raceUploads(
+        [employee, buildIn(selfie)],
+        [employee, buildIn(selfie)],
+      ),
+      ['accepted', 'selfie_already_used'],
+    );
+  });
+});
+
+describe('punch order', () => {
+  it('pairs a batch in time order, whatever its own order', async () => {
+    assert.deepEqual(
+      await sendPunches(await company.addEmployee(), buildOut(), buildIn()),
+      ['accepted', 'accepted'],
+    );
+  });
+
+  it('accepts only the first of three "in"s at one instant', async () => {
+    const employee = await company.addEmployee();
+    await sendPunches(employee, buildIn());
+    assert.deepEqual(await sendPunches(employee, buildIn(), buildIn()), [
+      'punch_order',
+      'punch_order',
+    ]);
+  });
+
+  it('counts a rejected "out" once its "in" arrives', async () => {
+    const employee = await company.addEmployee();
+    assert.deepEqual(await sendPunches(employee, buildOut()), ['punch_order']);
+    await sendPunches(employee, buildIn());
+    assert.equal((await fetchDay(employee, MONDAY)).worked_minutes, 480);
+  });
+
+  it('accepts a resent extra once, when it has come to count', async () => {
+    const employee = await company.addEmployee();
+    const out = buildOut();
+    const results = [];
+    for (const record of [out, out, buildIn(), out, out]) {
+      results.push(...(await sendPunches(employee, record)));
+    }
+    assert.deepEqual(results, [
+      'punch_order',
+      'punch_order',
+      'accepted',
+      'accepted',
+      'duplicate',
+    ]);
+  });
+});
+
+describe('clock skew', () => {
+  const sendFromSlowPhone = (employee: TestEmployee, ...punches: unknown[]) =>
+    sendPunchBatch(employee, server.clock.now() - 52 * MINUTE_MS, punches);
+
+  it('makes 08:58 on a phone 52 minutes slow 40 minutes late', async () => {
+    const employee = await company.addEmployee();
+    await sendFromSlowPhone(employee, buildPunchRecord('in', '02-08 08:58'));
+    assert.equal((await fetchDay(employee, MONDAY)).late_minutes, 40);
+  });
+
+  it("flags the punch and keeps the phone's time", async () => {
+    const employee = await company.addEmployee();
+    const record = buildIn({
+      taken_at: toIsoInstant(server.clock.now() - 52 * MINUTE_MS),
+    });
+    await sendFromSlowPhone(employee, record);
+    const [punch] = await listPunches(employee);
+    assert.deepEqual(
+      [punch?.flags, punch?.device_taken_at],
+      [['clock_skew'], record.taken_at],
+    );
+  });
+
+  it('moves both ends of a day alike', async () => {
+    const employee = await company.addEmployee();
+    await sendFromSlowPhone(employee, buildIn(), buildOut());
+    assert.equal((await fetchDay(employee, MONDAY)).worked_minutes, 480);
+  });
+});
+
+describe("the admin's punches", () => {
+  it('filters by flag', async () => {
+    const employee = await company.addEmployee();
+    const mockedOut = buildOut({ mocked: true });
+    await sendPunches(employee, buildIn(), mockedOut);
+    const flagged = await listPunches(employee, 'flag=mock_location');
+    assert.deepEqual(
+      flagged.map(punch => punch.id),
+      [mockedOut.id],
+    );
+  });
+
+  it('lists rejected records with their reasons on request', async () => {
+    const employee = await company.addEmployee();
+    const futureIn = buildPunchRecord('in', '02-09 09:00');
+    await sendPunches(
+      employee,
+      buildIn({ lat: 123 }),
+      buildOut(),
+      futureIn,
+      futureIn,
+    );
+    const rejected = await listPunches(employee, 'status=rejected');
+    assert.deepEqual(
+      rejected.map(punch => punch.rejection_code),
+      ['punch_in_future', 'punch_order', 'invalid_record'],
+    );
+  });
+
+  it("does not list another company's", async () => {
+    const outsider = await selfieCompany.addEmployee();
+    const selfie = { selfie_path: await outsider.uploadPhoto('selfie') };
+    await sendPunches(outsider, buildIn(selfie), buildOut());
+    assert.deepEqual(await listPunches(outsider), []);
+    assert.deepEqual(await listPunches(outsider, 'status=rejected'), []);
+  });
+
+  function addPunch(employee: TestEmployee, time: string) {
+    return company.admin.post('/admin/punches', {
+      employee_id: employee.id,
+      type: 'in',
+      taken_at: toInstant(time),
+      reason: 'Phone lost',
+    });
+  }
+
+  it('adds a punch as regularized', async () => {
+    const employee = await company.addEmployee();
+    const punch = await requireSuccess(addPunch(employee, '02-08 09:00'));
+    assert.equal(punch.source, 'regularized');
+    assert.deepEqual(await listPunches(employee), [punch]);
+  });
+
+  it('refuses to add a punch in the future', async () => {
+    assertError(
+      await addPunch(await company.addEmployee(), '02-09 09:00'),
+      422,
+      'punch_in_future',
+    );
+  });
+
+  it("answers 404 for another company's employee", async () => {
+    assertError(
+      await addPunch(await selfieCompany.addEmployee(), '02-08 09:00'),
+      404,
+      'not_found',
+    );
+  });
+});
