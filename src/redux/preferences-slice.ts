@@ -1,9 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Language } from '../i18n/languages';
+import type { ThemePreference } from '../themes/colors';
 
 export interface Preferences {
-  theme: 'dark' | 'light' | 'system';
+  theme: ThemePreference;
   /** Null follows the phone's language. */
-  language: 'en' | 'hi' | 'bn' | 'es' | null;
+  language: Language | null;
   areNotificationsEnabled: boolean;
   hasSeenPrimer: boolean;
 }

@@ -9,6 +9,7 @@ import { createHttpClient } from './http/http-client';
 import { createTransport } from './http/transport';
 import { createLocalization } from './localization/localization';
 import { startNotifications } from './notifications/start-notifications';
+import { createOutbox } from './outbox/outbox';
 import { createQueries } from './queries/queries';
 import { startLiveRefresh } from './queries/start-live-refresh';
 import { startReminders } from './reminders/start-reminders';
@@ -26,6 +27,7 @@ const runtimes = new WeakMap<Device, Promise<Runtime>>();
 async function startRuntime(device: Device): Promise<Runtime> {
   const stateStore = await device.storage.openStore('state');
   const cacheStore = await device.storage.openStore('cache');
+  const outboxStore = await device.storage.openStore('outbox');
   const { store, persistor } = await loadStore(stateStore);
 
   const localization = createLocalization(device, store);
@@ -45,6 +47,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     profile,
   });
   const lock = createLock(device, store, auth);
+  const outbox = createOutbox({ device, store, outboxStore, clock, http });
   const stream = createChangeStream({
     device,
     store,
@@ -65,6 +68,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     auth,
     profile,
     lock,
+    outbox,
     stream,
   };
 
@@ -75,6 +79,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     auth.start(),
     profile.start(),
     lock.start(),
+    outbox.start(),
     stream.start(),
     startLiveRefresh(queries.client, stream),
     startTracking(services),

@@ -8,6 +8,7 @@ import type { Lock } from './auth/lock';
 import type { ProfileSource } from './auth/profile-source';
 import type { CorrectedClock } from './clock/corrected-clock';
 import type { HttpClient } from './http/http-client';
+import type { Outbox } from './outbox/outbox';
 import type { Queries } from './queries/queries';
 import type { ChangeStream } from './stream/change-stream';
 
@@ -25,5 +26,6 @@ export interface Services {
   auth: Auth;
   profile: ProfileSource;
   lock: Lock;
+  outbox: Outbox;
   stream: ChangeStream;
 }

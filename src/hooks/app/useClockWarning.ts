@@ -1,8 +1,6 @@
+import { shouldWarnOfClockSkew } from '@muster/domain/punches/clock-skew';
 import { MINUTE_MS } from '@muster/domain/time/calendar';
-import { useSyncExternalStore } from 'react';
-import { useServices } from './useServices';
-
-const WARNING_THRESHOLD_MS = 5 * MINUTE_MS;
+import { useClockOffset } from './useClockOffset';
 
 interface ClockWarning {
   direction: 'slow' | 'fast';
@@ -11,9 +9,8 @@ interface ClockWarning {
 
 /** Null unless the phone's clock is over 5 minutes from the server's. */
 export function useClockWarning(): ClockWarning | null {
-  const { clock } = useServices();
-  const offsetMs = useSyncExternalStore(clock.subscribe, clock.getOffsetMs);
-  if (Math.abs(offsetMs) <= WARNING_THRESHOLD_MS) {
+  const offsetMs = useClockOffset();
+  if (!shouldWarnOfClockSkew(offsetMs)) {
     return null;
   }
   return {

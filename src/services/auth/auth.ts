@@ -12,10 +12,11 @@ import {
 } from '../../redux/auth-slice';
 import { watchStore, type Store } from '../../redux/store';
 import { waitUntilSettled } from '../events/wait-until-settled';
+import { throwKeystoreError } from '../http/api-error';
 import { buildAuthHeaders, type Transport } from '../http/transport';
 import type { Queries } from '../queries/queries';
 import type { ProfileSource } from './profile-source';
-import { throwKeystoreError, type TokenManager } from './token-manager';
+import type { TokenManager } from './token-manager';
 
 const SIGN_OUT_STEP_TIMEOUT_MS = 4000;
 

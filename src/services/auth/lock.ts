@@ -6,9 +6,9 @@ import type { Device } from '../../device/device';
 import type { UnlockResult } from '../../device/unlock';
 import { locked, unlocked } from '../../redux/auth-slice';
 import type { Store } from '../../redux/store';
+import { throwKeystoreError } from '../http/api-error';
 import { parseStoredJson } from '../storage/stored-value';
 import type { Auth } from './auth';
-import { throwKeystoreError } from './token-manager';
 
 /** After this long in a picker or prompt, the phone counts as unattended. */
 const PROMPT_TIMEOUT_MS = 5 * MINUTE_MS;

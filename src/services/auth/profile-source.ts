@@ -19,6 +19,14 @@ export function createProfileSource(
 ) {
   const storedProfile = createStoredValue(stateStore, 'profile', profileSchema);
   const profileChanges = createEmitter();
+  const queryOptions = {
+    ...queries.buildOptions(profileEndpoints.getProfile, {}, [
+      'employee',
+      'company',
+      'site',
+    ]),
+    staleTime: Infinity,
+  };
   let currentProfile: Profile | null = null;
 
   function publishProfile(profile: Profile | null): void {
@@ -29,14 +37,9 @@ export function createProfileSource(
   function observeProfile(employeeId: string) {
     const restoredProfile = storedProfile.read();
     const observer = new QueryObserver(queries.client, {
-      ...queries.buildOptions(profileEndpoints.getProfile, {}, [
-        'employee',
-        'company',
-        'site',
-      ]),
+      ...queryOptions,
       initialData:
         restoredProfile?.id === employeeId ? restoredProfile : undefined,
-      staleTime: Infinity,
     });
     const unsubscribe = observer.subscribe(({ data }) => {
       if (data && data !== currentProfile) {
@@ -56,6 +59,7 @@ export function createProfileSource(
   }
 
   return {
+    queryOptions,
     /** Null while nobody is signed in. */
     getProfile: () => currentProfile,
     /** Stores a profile that came in another response, which saves a request. */

@@ -3,7 +3,11 @@ import { tokenPairSchema, type TokenPair } from '@muster/domain/auth/schemas';
 import type { Keystore } from '../../device/keystore';
 import type { Store } from '../../redux/store';
 import { createEmitter } from '../events/emitter';
-import { ApiError, hasStatus } from '../http/api-error';
+import {
+  createSessionEndedError,
+  hasStatus,
+  throwKeystoreError,
+} from '../http/api-error';
 import type { Transport } from '../http/transport';
 import { parseStoredJson } from '../storage/stored-value';
 
@@ -12,17 +16,6 @@ interface Session {
   /** Undefined until read from the keystore. */
   tokens?: TokenPair;
   pendingRefresh?: Promise<TokenPair>;
-}
-
-export function throwKeystoreError(error: unknown): never {
-  throw new ApiError({ code: 'keystore_unavailable', message: String(error) });
-}
-
-function createSessionEndedError(): ApiError {
-  return new ApiError({
-    code: 'session_ended',
-    message: 'The session that began the request has ended.',
-  });
 }
 
 /** Keeps the session's tokens in the keystore, and refreshes them. */

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@muster/domain/time/calendar';
+import { getClockCorrectionMs } from '@muster/domain/punches/clock-skew';
 import { z } from 'zod';
 import type { Clock } from '../../device/clock';
 import type { KeyValueStore } from '../../device/storage';
@@ -7,7 +7,6 @@ import { createStoredValue } from '../storage/stored-value';
 
 const MAX_SAMPLE_ROUND_TRIP_MS = 20_000;
 const LATENCY_JITTER_MS = 5000;
-const SKEW_TOLERANCE_MS = 2 * MINUTE_MS;
 
 /**
  * The phone's clock plus its last known offset from the server's, for display.
@@ -31,10 +30,11 @@ export function createCorrectedClock(
     if (roundTripMs < 0 || roundTripMs > MAX_SAMPLE_ROUND_TRIP_MS) {
       return;
     }
-    const skewMs = Math.round(serverTime - requestedAt - roundTripMs / 2);
-    // The server stores times within the tolerance unchanged, so the app does
-    // not move them either: the time shown for a punch is the time stored.
-    const sampledOffsetMs = Math.abs(skewMs) > SKEW_TOLERANCE_MS ? skewMs : 0;
+    // The server's own rule, so the time shown for a punch is the time stored.
+    const sampledOffsetMs = getClockCorrectionMs(
+      Math.round(requestedAt + roundTripMs / 2),
+      serverTime,
+    );
     if (Math.abs(sampledOffsetMs - offsetMs) > LATENCY_JITTER_MS) {
       offsetMs = sampledOffsetMs;
       storedOffset.write(offsetMs);

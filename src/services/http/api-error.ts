@@ -47,3 +47,14 @@ export function assertOnline(network: Network): void {
     });
   }
 }
+
+export function throwKeystoreError(error: unknown): never {
+  throw new ApiError({ code: 'keystore_unavailable', message: String(error) });
+}
+
+export function createSessionEndedError(): ApiError {
+  return new ApiError({
+    code: 'session_ended',
+    message: 'The session that began the request has ended.',
+  });
+}

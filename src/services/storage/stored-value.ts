@@ -25,3 +25,11 @@ export function createStoredValue<Value>(
     remove: () => store.removeItem(key),
   };
 }
+
+/** The keys that start with `prefix`, sorted. */
+export function listKeys(store: KeyValueStore, prefix: string): string[] {
+  return store
+    .getAllKeys()
+    .filter(key => key.startsWith(prefix))
+    .sort();
+}

@@ -1,0 +1,33 @@
+import { useSyncExternalStore } from 'react';
+import { toPunch } from '../../services/outbox/local-punches';
+import { isQueued, isRefused } from '../../services/outbox/outbox-format';
+import { useClockOffset } from '../app/useClockOffset';
+import { useServices } from '../app/useServices';
+import { useStoreSelector } from '../app/useStoreSelector';
+import { useProfile } from '../auth/useProfile';
+import { useOutboxPunches } from './useOutboxPunches';
+
+export function usePendingUploads() {
+  const { outbox } = useServices();
+  const { site } = useProfile();
+  const punches = useOutboxPunches();
+  const clockOffsetMs = useClockOffset();
+  const pointCount = useSyncExternalStore(outbox.subscribe, outbox.countPoints);
+  const { isUploading, errorCode } = useStoreSelector(state => state.uploads);
+
+  return {
+    queuedPunches: punches
+      .filter(isQueued)
+      .map(punch => toPunch(punch, site, clockOffsetMs)),
+    refusedPunches: punches.filter(isRefused).map(punch => ({
+      punch: toPunch(punch, site, clockOffsetMs),
+      rejectionCode: punch.answer?.rejectionCode ?? undefined,
+    })),
+    pointCount,
+    isUploading,
+    errorCode,
+    retryUpload: outbox.flush,
+    dismissRefusedPunch: (id: string) =>
+      outbox.removeAnsweredPunches(punch => punch.record.id === id),
+  };
+}

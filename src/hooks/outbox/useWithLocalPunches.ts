@@ -1,0 +1,22 @@
+import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
+import { useMemo } from 'react';
+import { addLocalPunches } from '../../services/outbox/local-punches';
+import { useClockOffset } from '../app/useClockOffset';
+import { useProfile } from '../auth/useProfile';
+import { useOutboxPunches } from './useOutboxPunches';
+
+/**
+ * Returns `inputs` with the queued and acknowledged punches that it lacks. A
+ * queued punch has a null `synced_at`.
+ */
+export function useWithLocalPunches(
+  inputs: AttendanceInputs | undefined,
+): AttendanceInputs | undefined {
+  const outboxPunches = useOutboxPunches();
+  const clockOffsetMs = useClockOffset();
+  const { site } = useProfile();
+  return useMemo(
+    () => inputs && addLocalPunches(inputs, outboxPunches, site, clockOffsetMs),
+    [inputs, outboxPunches, site, clockOffsetMs],
+  );
+}

@@ -1,0 +1,58 @@
+import type { PunchType } from '@muster/domain/punches/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Touchable } from '../components/buttons/Touchable';
+import { Text } from '../components/text/Text';
+import { createThemedStyles } from '../themes/create-themed-styles';
+import { radii, sizes } from '../themes/metrics';
+
+interface PunchCircleProps {
+  nextType?: PunchType;
+}
+
+export function PunchCircle({ nextType = 'in' }: PunchCircleProps) {
+  const { t } = useTranslation('navigation');
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const label = t(`punchCircle.${nextType}`);
+  return (
+    <Touchable
+      aria-label={t(`punchAction.${nextType}`)}
+      onPress={() => navigation.navigate('Punch')}
+      style={styles.ring}
+    >
+      <View style={[styles.circle, styles[nextType]]}>
+        <Text
+          variant={label.length > 4 ? 'body' : 'button'}
+          weight="medium"
+          color="onAccent"
+          allowFontScaling={false}
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  ring: {
+    width: sizes.punchCircle,
+    height: sizes.punchCircle,
+    marginTop: -sizes.punchCircle / 2,
+    padding: 3,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.muted,
+    backgroundColor: colors.page,
+  },
+  circle: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  in: { backgroundColor: colors.accent },
+  out: { backgroundColor: colors.punchOut },
+}));

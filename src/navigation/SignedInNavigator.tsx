@@ -1,0 +1,92 @@
+import { usePreferences } from '../hooks/app/usePreferences';
+import { useProfile } from '../hooks/auth/useProfile';
+import { useNotificationNavigation } from '../hooks/notifications/useNotificationNavigation';
+import { AdvanceDetailScreen } from '../screens/advances/AdvanceDetailScreen';
+import { AdvanceFormScreen } from '../screens/advances/AdvanceFormScreen';
+import { AdvancesScreen } from '../screens/advances/AdvancesScreen';
+import { AnnouncementDetailScreen } from '../screens/announcements/AnnouncementDetailScreen';
+import { AnnouncementsScreen } from '../screens/announcements/AnnouncementsScreen';
+import { DayDetailScreen } from '../screens/attendance/DayDetailScreen';
+import { PermissionsPrimerScreen } from '../screens/auth/PermissionsPrimerScreen';
+import { ExpenseDetailScreen } from '../screens/expenses/ExpenseDetailScreen';
+import { ExpenseFormScreen } from '../screens/expenses/ExpenseFormScreen';
+import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
+import { LeaveDetailScreen } from '../screens/leave/LeaveDetailScreen';
+import { LeaveFormScreen } from '../screens/leave/LeaveFormScreen';
+import { MediaViewerScreen } from '../screens/media/MediaViewerScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PayslipDetailScreen } from '../screens/pay/PayslipDetailScreen';
+import { PayslipPdfScreen } from '../screens/pay/PayslipPdfScreen';
+import { PersonalDetailsScreen } from '../screens/profile/PersonalDetailsScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { PunchScreen } from '../screens/punch/PunchScreen';
+import { RegularizationsScreen } from '../screens/regularizations/RegularizationsScreen';
+import { RegularizeScreen } from '../screens/regularizations/RegularizeScreen';
+import { HolidaysScreen } from '../screens/schedule/HolidaysScreen';
+import { RosterScreen } from '../screens/schedule/RosterScreen';
+import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
+import { TasksScreen } from '../screens/tasks/TasksScreen';
+import { TicketFormScreen } from '../screens/tickets/TicketFormScreen';
+import { TicketThreadScreen } from '../screens/tickets/TicketThreadScreen';
+import { TicketsScreen } from '../screens/tickets/TicketsScreen';
+import { TrackingStatusScreen } from '../screens/tracking/TrackingStatusScreen';
+import { PendingUploadsScreen } from '../screens/uploads/PendingUploadsScreen';
+import { navigationRef } from './navigation-ref';
+import { STACK_SCREEN_OPTIONS, Stack } from './Stack';
+import { getStartRouteName } from './start-route';
+import { TabNavigator } from './TabNavigator';
+
+export function SignedInNavigator() {
+  const profile = useProfile();
+  const { hasSeenPrimer } = usePreferences().preferences;
+  useNotificationNavigation(navigationRef);
+
+  return (
+    <Stack.Navigator
+      initialRouteName={
+        hasSeenPrimer ? getStartRouteName(profile) : 'PermissionsPrimer'
+      }
+      screenOptions={STACK_SCREEN_OPTIONS}
+    >
+      <Stack.Screen
+        name="PermissionsPrimer"
+        component={PermissionsPrimerScreen}
+      />
+      <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Punch" component={PunchScreen} />
+      <Stack.Screen name="PendingUploads" component={PendingUploadsScreen} />
+      <Stack.Screen name="DayDetail" component={DayDetailScreen} />
+      <Stack.Screen name="Regularize" component={RegularizeScreen} />
+      <Stack.Screen name="Regularizations" component={RegularizationsScreen} />
+      <Stack.Screen name="Roster" component={RosterScreen} />
+      <Stack.Screen name="Holidays" component={HolidaysScreen} />
+      <Stack.Screen name="LeaveForm" component={LeaveFormScreen} />
+      <Stack.Screen name="LeaveDetail" component={LeaveDetailScreen} />
+      <Stack.Screen name="PayslipDetail" component={PayslipDetailScreen} />
+      <Stack.Screen name="PayslipPdf" component={PayslipPdfScreen} />
+      <Stack.Screen name="Expenses" component={ExpensesScreen} />
+      <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />
+      <Stack.Screen name="ExpenseDetail" component={ExpenseDetailScreen} />
+      <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
+      <Stack.Screen name="Advances" component={AdvancesScreen} />
+      <Stack.Screen name="AdvanceForm" component={AdvanceFormScreen} />
+      <Stack.Screen name="AdvanceDetail" component={AdvanceDetailScreen} />
+      <Stack.Screen name="Tasks" component={TasksScreen} />
+      <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+      <Stack.Screen name="Announcements" component={AnnouncementsScreen} />
+      <Stack.Screen
+        name="AnnouncementDetail"
+        component={AnnouncementDetailScreen}
+      />
+      <Stack.Screen name="Tickets" component={TicketsScreen} />
+      <Stack.Screen name="TicketForm" component={TicketFormScreen} />
+      <Stack.Screen name="TicketThread" component={TicketThreadScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
+      <Stack.Screen name="TrackingStatus" component={TrackingStatusScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,20 @@
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { LoadingState } from '../../components/feedback/LoadingState';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { useProfileQuery } from '../../hooks/auth/useProfileQuery';
+import { useErrorMessage } from '../../hooks/format/useErrorMessage';
+
+/** Shown while a session whose stored profile is unreadable fetches it again. */
+export function ProfileRecoveryScreen() {
+  const { error, refetch } = useProfileQuery();
+  const getErrorMessage = useErrorMessage();
+  return (
+    <ScrollScreen>
+      {error ? (
+        <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+      ) : (
+        <LoadingState />
+      )}
+    </ScrollScreen>
+  );
+}

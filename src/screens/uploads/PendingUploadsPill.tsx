@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../../components/buttons/Touchable';
+import { Icon } from '../../components/text/Icon';
+import { Text } from '../../components/text/Text';
+import { usePendingUploads } from '../../hooks/outbox/usePendingUploads';
+import { useTheme } from '../../hooks/theme/useTheme';
+import { toTint } from '../../themes/colors';
+import { radii, sizes, spacing } from '../../themes/metrics';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../themes/typography';
+
+export function PendingUploadsPill() {
+  const { t } = useTranslation('uploads');
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { queuedPunches, refusedPunches, pointCount, errorCode } =
+    usePendingUploads();
+  // Points count only after a failure, or the pill would flash at every point.
+  const queuedCount = queuedPunches.length + (errorCode ? pointCount : 0);
+  const isRefused = refusedPunches.length > 0;
+  if (!isRefused && queuedCount === 0) {
+    return null;
+  }
+
+  const tone = isRefused ? 'bad' : 'waiting';
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('PendingUploads')}
+      style={styles.target}
+    >
+      <View style={[styles.pill, { backgroundColor: toTint(colors[tone]) }]}>
+        <Icon
+          icon={isRefused ? CircleAlert : CloudUpload}
+          color={tone}
+          size={sizes.iconSmall}
+        />
+        <Text
+          variant="caption"
+          weight="medium"
+          color={tone}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
+          {isRefused
+            ? t('pill.refused', { count: refusedPunches.length })
+            : t('pill.queued', { count: queuedCount })}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs + 2,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs + 2,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,68 @@
+import type { Punch } from '@muster/domain/punches/schemas';
+import { toLocalDate, toLocalTime } from '@muster/domain/time/zone';
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TextButton } from '../../components/buttons/TextButton';
+import { ListCard } from '../../components/cards/ListCard';
+import { Text } from '../../components/text/Text';
+import { useTimeZone } from '../../hooks/app/useTimeZone';
+import { useFormat } from '../../hooks/format/useFormat';
+import { spacing } from '../../themes/metrics';
+
+interface RefusedPunchCardProps {
+  punch: Punch;
+  rejectionCode: string | undefined;
+  onDismiss(): void;
+}
+
+export function RefusedPunchCard({
+  punch,
+  rejectionCode,
+  onDismiss,
+}: RefusedPunchCardProps) {
+  const { t } = useTranslation('uploads');
+  const navigation = useNavigation();
+  const { formatDateTime } = useFormat();
+  const timeZone = useTimeZone();
+
+  function openRegularizeForm() {
+    const takenAtMs = Date.parse(punch.taken_at);
+    navigation.navigate('Regularize', {
+      date: toLocalDate(takenAtMs, timeZone),
+      time: toLocalTime(takenAtMs, timeZone),
+      punchType: punch.type,
+    });
+  }
+
+  return (
+    <ListCard
+      icon={CircleAlert}
+      iconColor="bad"
+      title={t(`punch.${punch.type}`)}
+      subtitle={formatDateTime(punch.taken_at)}
+      badge={{ label: t('status.refused'), tone: 'bad' }}
+    >
+      <Text>
+        {t(`reasons.${rejectionCode}`, {
+          defaultValue: t('reasons.invalid_record'),
+        })}
+      </Text>
+      <View style={styles.actions}>
+        <TextButton label={t('dismiss')} color="muted" onPress={onDismiss} />
+        <TextButton label={t('regularize')} onPress={openRegularizeForm} />
+      </View>
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.xl,
+    marginVertical: -spacing.sm,
+  },
+});

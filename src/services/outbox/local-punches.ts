@@ -1,0 +1,34 @@
+import { mergeLocalPunches } from '@muster/domain/attendance/compute';
+import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
+import { toUnsyncedPunch } from '@muster/domain/punches/assessment';
+import type { Punch } from '@muster/domain/punches/schemas';
+import type { Site } from '@muster/domain/sites/schemas';
+import { toIsoInstant } from '@muster/domain/time/calendar';
+import { isRefused, type OutboxPunch } from './outbox-format';
+
+/** The punch as the server has stored it, or will at `clockOffsetMs`. */
+export function toPunch(
+  { record, answer }: OutboxPunch,
+  site: Site | null,
+  clockOffsetMs: number,
+): Punch {
+  return {
+    ...toUnsyncedPunch(record, site, answer?.correctionMs ?? clockOffsetMs),
+    synced_at: answer ? toIsoInstant(answer.answeredAt) : null,
+  };
+}
+
+/** Adds the queued and acknowledged punches that `inputs` lacks. */
+export function addLocalPunches(
+  inputs: AttendanceInputs,
+  outboxPunches: OutboxPunch[],
+  site: Site | null,
+  clockOffsetMs: number,
+): AttendanceInputs {
+  return mergeLocalPunches(
+    inputs,
+    outboxPunches
+      .filter(punch => !isRefused(punch))
+      .map(punch => toPunch(punch, site, clockOffsetMs)),
+  );
+}

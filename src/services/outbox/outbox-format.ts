@@ -1,0 +1,79 @@
+import { punchTypeSchema } from '@muster/domain/punches/schemas';
+import { z } from 'zod';
+
+/**
+ * The stored format. Every later version of the app must read it. A record that
+ * does not parse is left in storage untouched.
+ */
+export const FORMAT_VERSION = 1;
+
+const SEQUENCE_DIGITS = 12;
+
+type RecordKind = 'punch' | 'point';
+
+// These schemas check the shape alone. Judging the values is left to the server,
+// which keeps a refused punch for the admin.
+export const outboxPunchSchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  sequence: z.number(),
+  record: z.object({
+    id: z.string(),
+    type: punchTypeSchema,
+    /** On the phone's own clock. */
+    taken_at: z.string(),
+    lat: z.number().nullish(),
+    lng: z.number().nullish(),
+    accuracy_m: z.number().nullish(),
+    mocked: z.boolean().nullish(),
+    /** Set once the selfie is uploaded. */
+    selfie_path: z.string().nullish(),
+  }),
+  /** A path in `Files`; null without a selfie, and once the punch is answered. */
+  selfieFile: z.string().nullable(),
+  selfieUploadCount: z.number(),
+  /** Null while the punch is queued. */
+  answer: z
+    .object({
+      /** On the corrected clock. */
+      answeredAt: z.number(),
+      /** The clock correction that the server applied to `taken_at`. */
+      correctionMs: z.number(),
+      rejectionCode: z.string().nullable(),
+    })
+    .nullable(),
+});
+
+export type OutboxPunch = z.infer<typeof outboxPunchSchema>;
+
+export type NewPunch = Omit<OutboxPunch['record'], 'selfie_path'>;
+
+export const outboxPointSchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  record: z.looseObject({ id: z.string() }),
+});
+
+export function isQueued(punch: OutboxPunch): boolean {
+  return punch.answer === null;
+}
+
+export function isRefused(punch: OutboxPunch): boolean {
+  return Boolean(punch.answer?.rejectionCode);
+}
+
+export function buildKeyPrefix(employeeId: string, kind: RecordKind): string {
+  return `${employeeId}/${kind}/`;
+}
+
+/** Keys sort in the order in which their records were added. */
+export function buildKey(
+  keyPrefix: string,
+  sequence: number,
+  id: string,
+): string {
+  return `${keyPrefix}${String(sequence).padStart(SEQUENCE_DIGITS, '0')}/${id}`;
+}
+
+export function getNextSequence(sortedKeys: string[]): number {
+  const lastKey = sortedKeys[sortedKeys.length - 1];
+  return lastKey ? Number(lastKey.split('/')[2]) + 1 : 0;
+}

@@ -1,0 +1,136 @@
+import type { NewLocationPoint } from '@muster/domain/tracking/schemas';
+import { OUTBOX_DIRECTORY } from '../../constants/files';
+import type { Device } from '../../device/device';
+import type { KeyValueStore } from '../../device/storage';
+import type { Store } from '../../redux/store';
+import { runWhileSignedIn } from '../auth/run-while-signed-in';
+import type { CorrectedClock } from '../clock/corrected-clock';
+import { createEmitter } from '../events/emitter';
+import {
+  combineSubscriptions,
+  onForegroundOrReconnect,
+} from '../events/subscriptions';
+import { createSessionEndedError } from '../http/api-error';
+import type { HttpClient } from '../http/http-client';
+import { isQueued, type NewPunch, type OutboxPunch } from './outbox-format';
+import { openPointQueue } from './point-queue';
+import { openPunchQueue } from './punch-queue';
+import { createUploader } from './uploader';
+
+const NO_PUNCHES: OutboxPunch[] = [];
+
+interface Dependencies {
+  device: Device;
+  store: Store;
+  outboxStore: KeyValueStore;
+  clock: CorrectedClock;
+  http: HttpClient;
+}
+
+/**
+ * Punches and location points on their way to the server. Records belong to an
+ * employee and outlive the session; only the signed-in employee's are open.
+ */
+export function createOutbox({
+  device,
+  store,
+  outboxStore,
+  clock,
+  http,
+}: Dependencies) {
+  const changes = createEmitter();
+  const pendingWrites = new Map<string, Promise<void>>();
+  let currentSession: ReturnType<typeof openSession> | undefined;
+
+  function openSession(employeeId: string, signal: AbortSignal) {
+    const punchQueue = openPunchQueue(outboxStore, employeeId, changes.emit);
+    const pointQueue = openPointQueue(outboxStore, employeeId, changes.emit);
+    const uploader = createUploader(
+      { device, clock, http, punchQueue, pointQueue, signal },
+      store,
+    );
+    return { employeeId, punchQueue, pointQueue, uploader };
+  }
+
+  function requireSession() {
+    if (!currentSession) {
+      throw createSessionEndedError();
+    }
+    return currentSession;
+  }
+
+  /** Resolves when the queues are empty or an attempt has failed; never rejects. */
+  async function flush(): Promise<void> {
+    await currentSession?.uploader.flushQueues();
+  }
+
+  async function storePunch(
+    punch: NewPunch,
+    selfieUri?: string,
+  ): Promise<void> {
+    const { employeeId, punchQueue } = requireSession();
+    if (punchQueue.hasPunch(punch.id)) {
+      return;
+    }
+    let selfieFile = null;
+    if (selfieUri) {
+      selfieFile = `${OUTBOX_DIRECTORY}/${employeeId}/${punch.id}.jpg`;
+      await device.files.importFile(selfieUri, selfieFile);
+    }
+    punchQueue.addPunch(punch, selfieFile);
+    void flush();
+  }
+
+  /**
+   * Resolves once the punch and a copy of the temporary file at `selfieUri` are
+   * stored durably, and starts the upload. Idempotent for one `punch.id`.
+   */
+  function addPunch(punch: NewPunch, selfieUri?: string): Promise<void> {
+    const write =
+      pendingWrites.get(punch.id) ??
+      storePunch(punch, selfieUri).finally(() =>
+        pendingWrites.delete(punch.id),
+      );
+    pendingWrites.set(punch.id, write);
+    return write;
+  }
+
+  function startSession(employeeId: string) {
+    const abortController = new AbortController();
+    currentSession = openSession(employeeId, abortController.signal);
+    changes.emit();
+    void flush();
+    return () => {
+      abortController.abort();
+      currentSession = undefined;
+      changes.emit();
+    };
+  }
+
+  return {
+    addPunch,
+    /** Stores the point durably. The caller awaits `flush` to upload it. */
+    addPoint: (point: NewLocationPoint) =>
+      requireSession().pointQueue.addPoint(point),
+    flush,
+    /** Queued, acknowledged and refused punches, oldest first. */
+    getPunches: () => currentSession?.punchQueue.getPunches() ?? NO_PUNCHES,
+    countPoints: () => currentSession?.pointQueue.countPoints() ?? 0,
+    hasQueuedRecords: () =>
+      currentSession?.uploader.hasQueuedRecords() ?? false,
+    /** A queued punch is never removed, whatever `shouldRemove` returns. */
+    removeAnsweredPunches: (shouldRemove: (punch: OutboxPunch) => boolean) =>
+      currentSession?.punchQueue.removePunches(
+        punch => !isQueued(punch) && shouldRemove(punch),
+      ),
+    subscribe: changes.subscribe,
+    start: () =>
+      combineSubscriptions([
+        runWhileSignedIn(store, startSession),
+        onForegroundOrReconnect(device, flush),
+        device.tracker.subscribe(flush),
+      ]),
+  };
+}
+
+export type Outbox = ReturnType<typeof createOutbox>;

@@ -1,0 +1,71 @@
+import type { KeyValueStore } from '../../device/storage';
+import { listKeys, parseStoredJson } from '../storage/stored-value';
+import {
+  FORMAT_VERSION,
+  buildKey,
+  buildKeyPrefix,
+  getNextSequence,
+  outboxPunchSchema,
+  type NewPunch,
+  type OutboxPunch,
+} from './outbox-format';
+
+/** One employee's punches, oldest first, each under its own storage key. */
+export function openPunchQueue(
+  outboxStore: KeyValueStore,
+  employeeId: string,
+  onChange: () => void,
+) {
+  const keyPrefix = buildKeyPrefix(employeeId, 'punch');
+  const storedKeys = listKeys(outboxStore, keyPrefix);
+  const getKey = ({ sequence, record }: OutboxPunch) =>
+    buildKey(keyPrefix, sequence, record.id);
+  let nextSequence = getNextSequence(storedKeys);
+  let punches = storedKeys.flatMap(
+    key => parseStoredJson(outboxStore.getItem(key), outboxPunchSchema) ?? [],
+  );
+
+  const hasPunch = (id: string) =>
+    punches.some(punch => punch.record.id === id);
+
+  function addPunch(record: NewPunch, selfieFile: string | null): void {
+    const punch: OutboxPunch = {
+      version: FORMAT_VERSION,
+      sequence: nextSequence++,
+      record,
+      selfieFile,
+      selfieUploadCount: 0,
+      answer: null,
+    };
+    outboxStore.setItem(getKey(punch), JSON.stringify(punch));
+    punches = [...punches, punch];
+    onChange();
+  }
+
+  function updatePunch(punch: OutboxPunch): void {
+    outboxStore.setItem(getKey(punch), JSON.stringify(punch));
+    punches = punches.map(other =>
+      other.record.id === punch.record.id ? punch : other,
+    );
+    onChange();
+  }
+
+  function removePunches(shouldRemove: (punch: OutboxPunch) => boolean): void {
+    const removedPunches = punches.filter(shouldRemove);
+    if (removedPunches.length > 0) {
+      removedPunches.forEach(punch => outboxStore.removeItem(getKey(punch)));
+      punches = punches.filter(punch => !removedPunches.includes(punch));
+      onChange();
+    }
+  }
+
+  return {
+    getPunches: () => punches,
+    hasPunch,
+    addPunch,
+    updatePunch,
+    removePunches,
+  };
+}
+
+export type PunchQueue = ReturnType<typeof openPunchQueue>;
