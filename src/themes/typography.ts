@@ -5,7 +5,7 @@ export type FontWeight = 'regular' | 'medium' | 'bold';
 /** Each weight is its own family: adding `fontWeight` breaks it on Android. */
 export type Fonts = Record<FontWeight, string>;
 
-/** Limits system text scaling inside a graphic of fixed size. */
+/** Limits system text scaling for text that has no room to wrap. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.2;
 export const FONT_SCALE_LIMIT = 2;
 

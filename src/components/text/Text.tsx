@@ -5,6 +5,7 @@ import {
 import { useTheme } from '../../hooks/theme/useTheme';
 import type { Tone } from '../../themes/colors';
 import {
+  COMPACT_FONT_SCALE_LIMIT,
   FONT_SCALE_LIMIT,
   type FontWeight,
   type Typography,
@@ -31,7 +32,10 @@ export function Text({
   const { colors, fonts, typography } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={FONT_SCALE_LIMIT}
+      // A larger headline figure would wrap in the middle of its digits.
+      maxFontSizeMultiplier={
+        variant === 'headline' ? COMPACT_FONT_SCALE_LIMIT : FONT_SCALE_LIMIT
+      }
       {...textProps}
       style={[
         typography[variant],
