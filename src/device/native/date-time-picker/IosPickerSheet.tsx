@@ -28,17 +28,21 @@ export function IosPickerSheet(props: DateTimePickerProps) {
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.toolbar}>
             <TouchableOpacity
-              role="button"
+              accessibilityRole="button"
               onPress={onDismiss}
               style={styles.button}
             >
               <Text style={styles.cancelLabel}>{labels.cancel}</Text>
             </TouchableOpacity>
-            <Text role="heading" numberOfLines={2} style={styles.title}>
+            <Text
+              accessibilityRole="header"
+              numberOfLines={2}
+              style={styles.title}
+            >
               {labels.title}
             </Text>
             <TouchableOpacity
-              role="button"
+              accessibilityRole="button"
               onPress={() => onConfirm(formatPickerValue(mode, selectedDate))}
               style={styles.button}
             >

@@ -1,0 +1,3 @@
+<resources>
+    <color name="control_accent">@color/brand</color>
+</resources>
