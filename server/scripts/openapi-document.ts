@@ -56,7 +56,10 @@ function describeOperation(endpoint: Endpoint): ZodOpenApiOperationObject {
         : undefined,
     tags: [endpoint.access === 'admin' ? 'Admin' : 'Employee'],
     security: SECURITY_BY_ACCESS[endpoint.access],
-    requestParams: { path: endpoint.params, query: endpoint.query },
+    requestParams: {
+      ...(endpoint.params && { path: endpoint.params }),
+      ...(endpoint.query && { query: endpoint.query }),
+    },
     requestBody: describeRequestBody(endpoint),
     responses: {
       [getSuccessStatus(endpoint)]: {
