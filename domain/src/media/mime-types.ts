@@ -1,0 +1,1 @@
+export const PDF_MIME_TYPE = 'application/pdf';

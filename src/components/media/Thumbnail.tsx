@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useMediaFile } from '../../hooks/media/useMediaFile';
+import { Touchable } from '../buttons/Touchable';
+import { ThumbnailImage, type ThumbnailOptions } from './ThumbnailImage';
+
+interface UploadThumbnailProps extends ThumbnailOptions {
+  /** One of the employee's uploads on the server. A press opens the viewer. */
+  path: string;
+}
+
+interface LocalThumbnailProps extends ThumbnailOptions {
+  /** A file on the phone. */
+  uri: string;
+}
+
+function UploadThumbnail({ path, ...options }: UploadThumbnailProps) {
+  const navigation = useNavigation();
+  const { data: uri, isError } = useMediaFile(path);
+  const { label, mime } = options;
+
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() =>
+        navigation.navigate('MediaViewer', { path, mime, title: label })
+      }
+      style={styles.button}
+    >
+      <View aria-hidden>
+        <ThumbnailImage {...options} uri={uri} hasDownloadFailed={isError} />
+      </View>
+    </Touchable>
+  );
+}
+
+/** A square preview of a photo or a PDF. */
+export function Thumbnail(props: UploadThumbnailProps | LocalThumbnailProps) {
+  return 'path' in props ? (
+    <UploadThumbnail {...props} />
+  ) : (
+    <ThumbnailImage {...props} />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'flex-start', justifyContent: 'center' },
+});
