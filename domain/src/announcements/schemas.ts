@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema, instantSchema } from '../api/fields';
+
+const contentSchema = z.object({
+  title: createTextSchema(200),
+  body: createTextSchema(10_000),
+});
+
+export const newAnnouncementSchema = contentSchema.extend({
+  /** Defaults to now. It may be in the past, but not in the future. */
+  published_at: instantSchema.nullish(),
+});
+
+export type NewAnnouncement = z.infer<typeof newAnnouncementSchema>;
+
+export const announcementPatchSchema = contentSchema.partial();
+
+export type AnnouncementPatch = z.infer<typeof announcementPatchSchema>;
+
+export const companyAnnouncementSchema = z
+  .object({
+    id: idSchema,
+    company_id: idSchema,
+    title: z.string(),
+    body: z.string(),
+    published_at: instantSchema,
+  })
+  .meta({ id: 'CompanyAnnouncement' });
+
+export type CompanyAnnouncement = z.infer<typeof companyAnnouncementSchema>;
+
+/** An announcement with the signed-in employee's read mark. */
+export const announcementSchema = companyAnnouncementSchema
+  .extend({ read: z.boolean() })
+  .meta({ id: 'Announcement' });
+
+export type Announcement = z.infer<typeof announcementSchema>;

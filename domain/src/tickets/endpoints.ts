@@ -1,0 +1,73 @@
+import type { z } from 'zod';
+import { defineEndpoint } from '../api/endpoint';
+import { idParamsSchema } from '../api/fields';
+import { createPageSchema, pageQuerySchema } from '../api/pagination';
+import { newMessageSchema } from '../messages/schemas';
+import {
+  newTicketSchema,
+  ticketDetailSchema,
+  ticketMessageSchema,
+  ticketSchema,
+  ticketStatusSchema,
+} from './schemas';
+
+const listQuerySchema = pageQuerySchema.extend({
+  status: ticketStatusSchema.optional(),
+});
+
+export type TicketListQuery = z.output<typeof listQuerySchema>;
+
+export const ticketEndpoints = {
+  listTickets: defineEndpoint({
+    method: 'GET',
+    path: '/tickets',
+    summary: "List the employee's tickets, most recently updated first",
+    access: 'employee',
+    query: listQuerySchema,
+    response: createPageSchema(ticketSchema),
+  }),
+  createTicket: defineEndpoint({
+    method: 'POST',
+    path: '/tickets',
+    summary: 'Raise a ticket with its first message',
+    access: 'approved_employee',
+    body: newTicketSchema,
+    response: ticketDetailSchema,
+    status: 201,
+  }),
+  getTicket: defineEndpoint({
+    method: 'GET',
+    path: '/tickets/:id',
+    summary: 'Get a ticket with its newest messages',
+    access: 'employee',
+    params: idParamsSchema,
+    response: ticketDetailSchema,
+  }),
+  markRead: defineEndpoint({
+    method: 'POST',
+    path: '/tickets/:id/read',
+    summary: "Mark a ticket's replies as read",
+    access: 'employee',
+    params: idParamsSchema,
+    response: ticketSchema,
+  }),
+  listMessages: defineEndpoint({
+    method: 'GET',
+    path: '/tickets/:id/messages',
+    summary: "List a ticket's messages, newest first",
+    access: 'employee',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(ticketMessageSchema),
+  }),
+  createMessage: defineEndpoint({
+    method: 'POST',
+    path: '/tickets/:id/messages',
+    summary: 'Reply to a ticket, which reopens a resolved one',
+    access: 'approved_employee',
+    params: idParamsSchema,
+    body: newMessageSchema,
+    response: ticketMessageSchema,
+    status: 201,
+  }),
+};

@@ -1,0 +1,76 @@
+import type {
+  AnnouncementPatch,
+  CompanyAnnouncement,
+} from '@muster/domain/announcements/schemas';
+import type { AdminListQuery } from '@muster/domain/api/pagination';
+import { toLocalDate } from '@muster/domain/time/zone';
+import sql from 'sql-template-tag';
+import type { AdminActor } from '../auth/actors';
+import { filterByLocalDates } from '../db/filters';
+import { queryPage } from '../db/pagination';
+import { queryOptionalRow, queryRow, type Database } from '../db/query';
+
+export const ANNOUNCEMENT_COLUMNS = sql`id, company_id, title, body, published_at`;
+
+export function listCompanyAnnouncements(
+  db: Database,
+  { companyId, timeZone }: AdminActor,
+  query: AdminListQuery,
+) {
+  return queryPage<CompanyAnnouncement>(db, query, {
+    select: ANNOUNCEMENT_COLUMNS,
+    from: sql`announcements`,
+    where: [
+      sql`company_id = ${companyId}`,
+      filterByLocalDates('published_at', query, timeZone),
+    ],
+    orderBy: ['published_at', 'position'],
+    direction: 'DESC',
+  });
+}
+
+export function findCompanyAnnouncement(
+  db: Database,
+  companyId: string,
+  id: string,
+) {
+  return queryOptionalRow<CompanyAnnouncement>(
+    db,
+    sql`
+      SELECT ${ANNOUNCEMENT_COLUMNS}
+      FROM announcements
+      WHERE company_id = ${companyId} AND id = ${id}`,
+  );
+}
+
+export function insertAnnouncement(
+  db: Database,
+  { companyId, timeZone }: AdminActor,
+  { title, body }: Pick<CompanyAnnouncement, 'title' | 'body'>,
+  publishedAt: Date,
+) {
+  const publishedOn = toLocalDate(publishedAt.getTime(), timeZone);
+  return queryRow<CompanyAnnouncement>(
+    db,
+    sql`
+      INSERT INTO announcements (company_id, title, body, published_at, published_on)
+      VALUES (${companyId}, ${title}, ${body}, ${publishedAt}, ${publishedOn})
+      RETURNING ${ANNOUNCEMENT_COLUMNS}`,
+  );
+}
+
+export function patchAnnouncement(
+  db: Database,
+  companyId: string,
+  id: string,
+  { title, body }: AnnouncementPatch,
+) {
+  return queryOptionalRow<CompanyAnnouncement>(
+    db,
+    sql`
+      UPDATE announcements
+      SET title = coalesce(${title}, title), body = coalesce(${body}, body)
+      WHERE company_id = ${companyId} AND id = ${id}
+      RETURNING ${ANNOUNCEMENT_COLUMNS}`,
+  );
+}
