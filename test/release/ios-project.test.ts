@@ -121,7 +121,7 @@ describe('the Xcode project', () => {
     const resourceNames = objects
       .filter(object => PBXResourcesBuildPhase.is(object))
       .flatMap(phase => phase.getFileReferences())
-      .map(reference => reference.getDisplayName());
+      .map(reference => reference?.getDisplayName());
 
     assert.deepEqual(resourceNames.sort(), [
       'BootSplash.storyboard',
