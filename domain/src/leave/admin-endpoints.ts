@@ -1,0 +1,96 @@
+import type { z } from 'zod';
+import { defineEndpoint } from '../api/endpoint';
+import { idParamsSchema, idSchema, yearQuerySchema } from '../api/fields';
+import {
+  adminListQuerySchema,
+  createPageSchema,
+  pageQuerySchema,
+} from '../api/pagination';
+import {
+  adminLeaveBalanceSchema,
+  leaveBalanceInputSchema,
+  leaveTypePatchSchema,
+  leaveTypeSchema,
+  newLeaveTypeSchema,
+} from './balance-schemas';
+import {
+  leaveDecisionSchema,
+  leaveRequestSchema,
+  leaveStatusSchema,
+} from './schemas';
+
+const balanceListQuerySchema = pageQuerySchema.extend({
+  employee_id: idSchema.optional(),
+  leave_type_id: idSchema.optional(),
+  year: yearQuerySchema.optional(),
+});
+
+export type LeaveBalanceListQuery = z.output<typeof balanceListQuerySchema>;
+
+const requestListQuerySchema = adminListQuerySchema.extend({
+  status: leaveStatusSchema.optional(),
+});
+
+export type LeaveRequestListQuery = z.output<typeof requestListQuerySchema>;
+
+export const leaveAdminEndpoints = {
+  listTypes: defineEndpoint({
+    method: 'GET',
+    path: '/admin/leave-types',
+    summary: 'List leave types in the order of their creation',
+    access: 'admin',
+    query: pageQuerySchema,
+    response: createPageSchema(leaveTypeSchema),
+  }),
+  createType: defineEndpoint({
+    method: 'POST',
+    path: '/admin/leave-types',
+    summary: 'Add a leave type',
+    access: 'admin',
+    body: newLeaveTypeSchema,
+    response: leaveTypeSchema,
+    status: 201,
+  }),
+  updateType: defineEndpoint({
+    method: 'PATCH',
+    path: '/admin/leave-types/:id',
+    summary: 'Change a leave type',
+    access: 'admin',
+    params: idParamsSchema,
+    body: leaveTypePatchSchema,
+    response: leaveTypeSchema,
+  }),
+  listBalances: defineEndpoint({
+    method: 'GET',
+    path: '/admin/leave-balances',
+    summary: 'List leave balances by employee and year',
+    access: 'admin',
+    query: balanceListQuerySchema,
+    response: createPageSchema(adminLeaveBalanceSchema),
+  }),
+  putBalance: defineEndpoint({
+    method: 'PUT',
+    path: '/admin/leave-balances',
+    summary: "Set an employee's balance for one leave type and year",
+    access: 'admin',
+    body: leaveBalanceInputSchema.required({ entitled_hours: true }),
+    response: adminLeaveBalanceSchema,
+  }),
+  listRequests: defineEndpoint({
+    method: 'GET',
+    path: '/admin/leave-requests',
+    summary: 'List leave requests, latest start date first',
+    access: 'admin',
+    query: requestListQuerySchema,
+    response: createPageSchema(leaveRequestSchema),
+  }),
+  decideRequest: defineEndpoint({
+    method: 'PATCH',
+    path: '/admin/leave-requests/:id',
+    summary: 'Approve a pending request, or reject a pending or approved one',
+    access: 'admin',
+    params: idParamsSchema,
+    body: leaveDecisionSchema,
+    response: leaveRequestSchema,
+  }),
+};

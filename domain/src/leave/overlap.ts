@@ -1,0 +1,36 @@
+import type { Interval } from '../schedule/interval';
+import { getLeaveInterval, type LeavePeriod } from '../schedule/leave-interval';
+import type { DayPlan } from '../schedule/schemas';
+
+/** Intervals that only touch do not overlap. */
+export function doIntervalsOverlap(
+  first: Interval | null,
+  second: Interval | null,
+): boolean {
+  if (!first || !second) {
+    return false;
+  }
+  return first.startMs < second.endMs && second.startMs < first.endMs;
+}
+
+/** `plans` covers the dates of `leave`. */
+export function doesLeaveOverlap(
+  leave: LeavePeriod,
+  other: LeavePeriod,
+  plans: DayPlan[],
+  timeZone: string,
+): boolean {
+  // Full-day leave also occupies the days off inside its period. Otherwise a
+  // change of roster could charge one date to two requests.
+  if (leave.unit === 'full' || other.unit === 'full') {
+    return (
+      leave.start_date <= other.end_date && other.start_date <= leave.end_date
+    );
+  }
+  return plans.some(plan =>
+    doIntervalsOverlap(
+      getLeaveInterval(leave, plan, timeZone),
+      getLeaveInterval(other, plan, timeZone),
+    ),
+  );
+}
