@@ -55,7 +55,7 @@ CREATE TABLE leave_requests (
 );
 
 CREATE INDEX ON leave_requests (employee_id, end_date);
-CREATE INDEX ON leave_requests (company_id, start_date, id);
+CREATE INDEX ON leave_requests (company_id, start_date, created_at, id);
 CREATE INDEX ON leave_requests (company_id, status, end_date);
 
 CREATE TABLE leave_charges (
