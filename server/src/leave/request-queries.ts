@@ -1,6 +1,7 @@
 import type { DateRange } from '@muster/domain/api/fields';
 import type { LeaveRequestListQuery } from '@muster/domain/leave/admin-endpoints';
 import type { LeaveRequest, LeaveStatus } from '@muster/domain/leave/schemas';
+import type { LeaveTerms } from '@muster/domain/leave/terms';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Actor, EmployeeActor } from '../auth/actors';
 import { filterByDates, filterByValue } from '../db/filters';
@@ -14,19 +15,9 @@ import {
   type Database,
 } from '../db/query';
 
-export type RequestCount = Pick<LeaveRequest, 'id' | 'hours' | 'charges'>;
+type RequestCount = Pick<LeaveRequest, 'id' | 'hours' | 'charges'>;
 
-export type RequestFields = Pick<
-  LeaveRequest,
-  | 'leave_type_id'
-  | 'unit'
-  | 'start_date'
-  | 'end_date'
-  | 'half'
-  | 'start_time'
-  | 'requested_hours'
-  | 'reason'
->;
+type NewRequestRow = LeaveTerms & RequestCount & { reason: string };
 
 export interface StatusChange {
   status: LeaveStatus;
@@ -121,7 +112,7 @@ function upsertCharges(db: Database, counts: RequestCount[]) {
 export async function insertLeaveRequest(
   db: Database,
   actor: EmployeeActor,
-  request: RequestFields & RequestCount,
+  request: NewRequestRow,
   now: Date,
 ): Promise<void> {
   await executeStatement(

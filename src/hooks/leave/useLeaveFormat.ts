@@ -1,0 +1,78 @@
+import { FULL_DAY_HOURS, HALF_DAY_HOURS } from '@muster/domain/leave/count';
+import type { ScheduledLeave } from '@muster/domain/schedule/schemas';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../format/useFormat';
+
+type DescribedLeave = Omit<ScheduledLeave, 'status'>;
+
+/** Whole half days become days alone: 36 is 4.5 days, and 35 is 4 days 3 hours. */
+export function splitLeaveHours(totalHours: number) {
+  const magnitude = Math.abs(totalHours);
+  const hours =
+    magnitude % HALF_DAY_HOURS === 0 ? 0 : magnitude % FULL_DAY_HOURS;
+  const days = (magnitude - hours) / FULL_DAY_HOURS;
+  return { sign: totalHours < 0 ? '−' : '', days, hours };
+}
+
+export function useLeaveFormat() {
+  const { t } = useTranslation('leave');
+  const { formatDateRange, formatDecimal } = useFormat();
+
+  function formatDays(count: number): string {
+    return t('amount.days', { count, value: formatDecimal(count) });
+  }
+
+  function formatHours(count: number): string {
+    return t('amount.hours', { count, value: formatDecimal(count) });
+  }
+
+  /** "4.5 days", "3 hours" or "4 days 3 hours" */
+  function formatAmount(totalHours: number): string {
+    const { sign, days, hours } = splitLeaveHours(totalHours);
+    const parts = { days: formatDays(days), hours: formatHours(hours) };
+    if (hours === 0) {
+      return sign + parts.days;
+    }
+    return sign + (days === 0 ? parts.hours : t('amount.daysAndHours', parts));
+  }
+
+  /** Like `formatAmount`, but "4d 3h" when both units are needed. */
+  function formatCompactAmount(totalHours: number): string {
+    const { sign, days, hours } = splitLeaveHours(totalHours);
+    return days > 0 && hours > 0
+      ? sign + t('amount.compact', { days, hours: formatDecimal(hours) })
+      : formatAmount(totalHours);
+  }
+
+  /** "3 days", "half day" or "2 hours" */
+  function formatLength({ unit, hours }: DescribedLeave): string {
+    if (unit === 'hourly') {
+      return formatHours(hours);
+    }
+    return hours === HALF_DAY_HOURS ? t('amount.halfDay') : formatAmount(hours);
+  }
+
+  /** "Casual · 3 days" */
+  function formatTitle(leave: DescribedLeave): string {
+    return `${leave.leave_type_name} · ${formatLength(leave)}`;
+  }
+
+  /** "15 – 17 Feb", "14 Jan, second half" or "12 Jan, from 16:00" */
+  function formatPeriod(leave: DescribedLeave): string {
+    const date = formatDateRange(leave.start_date, leave.end_date);
+    if (leave.half) {
+      return t(`period.${leave.half}`, { date });
+    }
+    return leave.start_time
+      ? t('period.hourly', { date, time: leave.start_time })
+      : date;
+  }
+
+  return {
+    formatHours,
+    formatAmount,
+    formatCompactAmount,
+    formatTitle,
+    formatPeriod,
+  };
+}
