@@ -1,3 +1,55 @@
+import type { NewHoliday, NewShift } from '@muster/domain/schedule/schemas';
+import {
+  addDays,
+  getWeekday,
+  getYear,
+  listDates,
+  type Weekday,
+} from '@muster/domain/time/calendar';
+import { saveHolidays } from '../../server/src/schedule/holiday-service';
+import { saveShifts } from '../../server/src/schedule/shift-service';
+import { runWrite } from '../../server/src/writes/run-write';
 import type { Seeder } from './demo-seed';
 
-export const seedSchedule: Seeder = async () => {};
+/** Only holidays that fall on the same date every year. */
+const HOLIDAY_NAMES = {
+  '01-01': 'New Year’s Day',
+  '01-26': 'Republic Day',
+  '04-14': 'Ambedkar Jayanti',
+  '05-01': 'May Day',
+  '08-15': 'Independence Day',
+  '10-02': 'Gandhi Jayanti',
+  '11-01': 'Kannada Rajyotsava',
+  '12-25': 'Christmas Day',
+};
+
+const NIGHT_WEEK_OFFS: Weekday[] = ['sun', 'mon'];
+const NIGHT_ROSTER_DAYS_EACH_WAY = 70;
+
+function buildHolidays(year: number): NewHoliday[] {
+  return Object.entries(HOLIDAY_NAMES).map(([monthAndDay, name]) => ({
+    date: `${year}-${monthAndDay}`,
+    name,
+  }));
+}
+
+function buildNightShift(employeeId: string, date: string): NewShift {
+  const key = { employee_id: employeeId, date };
+  return NIGHT_WEEK_OFFS.includes(getWeekday(date))
+    ? { ...key, kind: 'week_off' }
+    : { ...key, kind: 'work', start_time: '22:00', end_time: '06:00' };
+}
+
+export const seedSchedule: Seeder = ({ context, admin, employees, today }) => {
+  const year = getYear(today);
+  const holidays = [year - 1, year, year + 1].flatMap(buildHolidays);
+  const nightShifts = listDates(
+    addDays(today, -NIGHT_ROSTER_DAYS_EACH_WAY),
+    addDays(today, NIGHT_ROSTER_DAYS_EACH_WAY),
+  ).map(date => buildNightShift(employees.night.employeeId, date));
+
+  return runWrite(context, admin, async write => {
+    await saveHolidays(write, holidays);
+    await saveShifts(write, nightShifts);
+  });
+};

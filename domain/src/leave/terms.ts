@@ -1,3 +1,4 @@
+import type { DateRange } from '../api/fields';
 import type { LeavePeriod } from '../schedule/leave-interval';
 import type { LeaveRequest, NewLeaveRequest } from './schemas';
 
@@ -36,4 +37,8 @@ export function toLeavePeriod(terms: LeaveTerms): LeavePeriod {
 
 export function areTermsEqual(first: LeaveTerms, second: LeaveTerms): boolean {
   return TERM_NAMES.every(name => first[name] === second[name]);
+}
+
+export function toDateRange({ start_date, end_date }: LeavePeriod): DateRange {
+  return { from: start_date, to: end_date };
 }
