@@ -58,7 +58,11 @@ export function PhoneFrame({ frameRef, phone }: PhoneFrameProps) {
   const scale = Math.min(1, useWindowDimensions().height / FULL_SIZE_HEIGHT);
 
   return (
-    <aside className="phone" aria-label="Phone" style={{ scale }}>
+    <aside
+      className="phone"
+      aria-label="Phone"
+      style={{ transform: `scale(${scale})` }}
+    >
       <iframe ref={frameRef} title="Muster" src="/app.html" />
       {phone && <SystemOverlays {...phone} />}
       <div className="phone-camera" />

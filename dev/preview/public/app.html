@@ -23,6 +23,8 @@
     <div id="root"></div>
     <div id="splash">Starting Muster…</div>
     <script>
+      // In an iframe, `screen` would be the computer's monitor.
+      window.screen = { width: innerWidth, height: innerHeight };
       window.importUnpdf = () => import('/unpdf/index.mjs');
     </script>
     <script src="/dev/preview/app-entry.bundle?platform=web&dev=true"></script>
