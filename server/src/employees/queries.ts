@@ -4,6 +4,7 @@ import sql, { raw } from 'sql-template-tag';
 import type { EmployeeActor } from '../auth/actors';
 import { selectCompany } from '../company/queries';
 import { filterByValue } from '../db/filters';
+import { toJsonObject } from '../db/json';
 import { queryPage } from '../db/pagination';
 import {
   executeStatement,
@@ -90,11 +91,8 @@ export function getProfileRow(db: Database, actor: EmployeeActor) {
     sql`
       SELECT
         ${EMPLOYEE_COLUMNS},
-        (SELECT to_json(company) FROM (${selectCompany(actor.companyId)}) AS company) AS company,
-        (
-          SELECT to_json(site)
-          FROM (SELECT ${SITE_COLUMNS} FROM sites WHERE id = employees.site_id) AS site
-        ) AS site
+        ${toJsonObject(selectCompany(actor.companyId))} AS company,
+        ${toJsonObject(sql`SELECT ${SITE_COLUMNS} FROM sites WHERE id = employees.site_id`)} AS site
       FROM employees
       WHERE id = ${actor.employeeId}`,
     'get_profile_row',

@@ -1,3 +1,9 @@
-import type { Route } from '../http/route';
+import { homeEndpoints } from '@muster/domain/home/endpoints';
+import { defineRoute } from '../http/route';
+import { getHome } from './service';
 
-export const homeRoutes: Route[] = [];
+export const homeRoutes = [
+  defineRoute(homeEndpoints.getHome, ({ context, actor }) =>
+    getHome(context, actor),
+  ),
+];

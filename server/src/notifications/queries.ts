@@ -14,6 +14,7 @@ import {
   toJsonParameter,
   type Database,
 } from '../db/query';
+import { selectUnreadCount } from '../db/unread-count';
 
 export interface NewNotification extends Pick<
   Notification,
@@ -50,6 +51,12 @@ export function listNotifications(
     orderBy: ['position'],
     direction: 'DESC',
   });
+}
+
+export function selectUnreadNotificationCount(employeeId: string) {
+  return selectUnreadCount(
+    sql`SELECT FROM notifications WHERE employee_id = ${employeeId} AND NOT read`,
+  );
 }
 
 export function findNotificationPosition(

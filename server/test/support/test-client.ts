@@ -56,7 +56,7 @@ export function createTestClient(serverUrl: string, getToken?: () => string) {
       Object.entries(fields).forEach(([name, value]) =>
         form.append(name, value),
       );
-      form.append('file', new Blob([file]), 'upload');
+      form.append('file', new Blob([Buffer.from(file)]), 'upload');
       return sendRequest('POST', path, form);
     },
   };

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { announcementSchema } from '../announcements/schemas';
+import { defineEndpoint } from '../api/endpoint';
+import { attendanceInputsSchema } from '../attendance/schemas';
+import { changeCursorSchema } from '../changes/schemas';
+import { profileSchema } from '../employees/schemas';
+import { leaveBalanceSchema } from '../leave/balance-schemas';
+
+const homeSchema = z.object({
+  profile: profileSchema,
+  /** The last days and the next weeks, from which the app works offline. */
+  attendance: attendanceInputsSchema,
+  leave_balances: z.array(leaveBalanceSchema),
+  latest_announcement: announcementSchema.nullable(),
+  unread: z.object({
+    announcements: z.number(),
+    notifications: z.number(),
+    tasks: z.number(),
+    tickets: z.number(),
+  }),
+  /** The response reflects every change up to this cursor. */
+  change_cursor: changeCursorSchema,
+});
+
+export type Home = z.infer<typeof homeSchema>;
+
+export const homeEndpoints = {
+  getHome: defineEndpoint({
+    method: 'GET',
+    path: '/home',
+    summary: 'Get all that Home shows',
+    access: 'employee',
+    response: homeSchema,
+  }),
+};
