@@ -66,7 +66,7 @@ describe('requesting a regularization', () => {
     assertError(
       await colleague.post('/regularizations', request),
       409,
-      'id_taken',
+      'conflict',
     );
   });
 

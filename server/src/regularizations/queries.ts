@@ -8,7 +8,12 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { Actor, EmployeeActor } from '../auth/actors';
 import { filterByDates, filterByValue } from '../db/filters';
 import { queryPage } from '../db/pagination';
-import { queryRow, queryRows, type Database } from '../db/query';
+import {
+  executeStatement,
+  queryRow,
+  queryRows,
+  type Database,
+} from '../db/query';
 
 const COLUMNS = sql`
   id, employee_id, date, punch_type, proposed_time, reason,
@@ -42,7 +47,11 @@ export function listRegularizations(
 export function findRegularizations(db: Database, actor: Actor, ids: string[]) {
   return queryRows<Regularization>(
     db,
-    sql`SELECT ${COLUMNS} FROM regularizations WHERE ${filterVisibleTo(actor)} AND id = ANY (${ids})`,
+    sql`
+      SELECT ${COLUMNS}
+      FROM regularizations
+      WHERE ${filterVisibleTo(actor)} AND id = ANY (${ids})
+      ORDER BY proposed_time, id`,
   );
 }
 
@@ -52,7 +61,7 @@ export function insertRegularization(
   request: Required<NewRegularization>,
   now: Date,
 ) {
-  return queryRow<Regularization>(
+  return executeStatement(
     db,
     sql`
       INSERT INTO regularizations (
@@ -61,8 +70,7 @@ export function insertRegularization(
       VALUES (
         ${request.id}, ${actor.companyId}, ${actor.employeeId}, ${request.date},
         ${request.punch_type}, ${new Date(request.proposed_time)}, ${request.reason}, ${now}
-      )
-      RETURNING ${COLUMNS}`,
+      )`,
   );
 }
 

@@ -9,17 +9,12 @@ import type {
 } from '@muster/domain/regularizations/schemas';
 import type { Actor, AdminActor, EmployeeActor } from '../auth/actors';
 import type { Context } from '../context';
-import { mapConstraintErrors } from '../db/errors';
 import type { Database } from '../db/query';
 import { lockEmployee } from '../employees/queries';
-import {
-  assertNoViolation,
-  assertTransition,
-  createConflictError,
-  requireRecord,
-} from '../errors';
+import { assertNoViolation, assertTransition, requireRecord } from '../errors';
 import { loadPunchHistory } from '../punches/history-queries';
 import { addRegularizedPunch } from '../punches/service';
+import { createRecordOnce } from '../writes/create-once';
 import { runWrite, type Write } from '../writes/run-write';
 import {
   findRegularizations,
@@ -32,15 +27,6 @@ const TRANSITIONS = {
   approved: [],
   rejected: [],
 } as const;
-
-const CONSTRAINT_ERRORS = {
-  regularizations_pkey: () =>
-    createConflictError({
-      code: 'id_taken',
-      message: 'Another record has this id.',
-      field: 'id',
-    }),
-};
 
 export async function getRegularization(
   db: Database,
@@ -66,59 +52,48 @@ async function assertFit(
   );
 }
 
-/** Stores all of `requests` or none. One whose id is already stored is skipped. */
-function storeRequests(
-  context: Context,
-  actor: EmployeeActor,
-  requests: Required<NewRegularization>[],
-): Promise<void> {
-  const { companyId, employeeId } = actor;
-  return runWrite(context, actor, async write => {
-    await lockEmployee(write.db, companyId, employeeId);
-    const ids = requests.map(request => request.id);
-    const stored = await findRegularizations(write.db, actor, ids);
-    const newRequests = requests.filter(
-      request => !stored.some(({ id }) => id === request.id),
-    );
-    if (newRequests.length === 0) {
-      return;
-    }
-    await assertFit(write, employeeId, newRequests);
-    for (const request of newRequests) {
-      const { id } = await mapConstraintErrors(
-        insertRegularization(write.db, actor, request, write.now),
-        CONSTRAINT_ERRORS,
-      );
-      write.publishChange({ entity: 'regularization', id, employeeId });
-    }
-  });
-}
-
-function assignId(request: NewRegularization): Required<NewRegularization> {
-  return { ...request, id: request.id ?? randomUUID() };
-}
-
-export async function createRegularization(
-  context: Context,
-  actor: EmployeeActor,
-  newRequest: NewRegularization,
-): Promise<Regularization> {
-  const request = assignId(newRequest);
-  await storeRequests(context, actor, [request]);
-  return getRegularization(context.db, actor, request.id);
-}
-
+/** Stores all of `newRequests` or none. */
 export async function createRegularizations(
   context: Context,
   actor: EmployeeActor,
   newRequests: NewRegularization[],
 ): Promise<{ items: Regularization[] }> {
-  const requests = newRequests.map(assignId);
-  await storeRequests(context, actor, requests);
-  const items = await Promise.all(
-    requests.map(({ id }) => getRegularization(context.db, actor, id)),
-  );
+  const { employeeId } = actor;
+  const requests = newRequests.map(({ id = randomUUID(), ...fields }) => ({
+    id,
+    ...fields,
+  }));
+  const ids = requests.map(request => request.id);
+
+  const items = await createRecordOnce(context, actor, {
+    id: ids[0],
+    async findRecord(db) {
+      const stored = await findRegularizations(db, actor, ids);
+      return stored.length === ids.length ? stored : undefined;
+    },
+    async createRecord(write) {
+      await assertFit(write, employeeId, requests);
+      for (const request of requests) {
+        await insertRegularization(write.db, actor, request, write.now);
+        write.publishChange({
+          entity: 'regularization',
+          id: request.id,
+          employeeId,
+        });
+      }
+      return findRegularizations(write.db, actor, ids);
+    },
+  });
   return { items };
+}
+
+export async function createRegularization(
+  context: Context,
+  actor: EmployeeActor,
+  request: NewRegularization,
+): Promise<Regularization> {
+  const { items } = await createRegularizations(context, actor, [request]);
+  return requireRecord(items[0], 'regularization');
 }
 
 async function addApprovedPunch(
