@@ -33,7 +33,7 @@ export const ticketSchema = z
     subject: z.string(),
     category: z.string(),
     status: ticketStatusSchema,
-    /** The note that an admin last gave with a status. */
+    /** The note of the admin's latest change of status. */
     reviewer_note: z.string().nullable(),
     /** The admin replies that the employee has not read. */
     unread_count: z.number().int(),

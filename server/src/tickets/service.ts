@@ -13,7 +13,6 @@ import type { Context } from '../context';
 import { FIRST_PAGE } from '../db/first-page';
 import type { Database } from '../db/query';
 import { createConflictError, createRuleError, requireRecord } from '../errors';
-import { applyPatch } from '../writes/apply-patch';
 import { createRecordOnce } from '../writes/create-once';
 import { runWrite, type Write } from '../writes/run-write';
 import { insertMessage, listMessages } from './message-queries';
@@ -121,7 +120,9 @@ export function decideTicket(
       });
     }
     return saveTicket(write.db, {
-      ...applyPatch(ticket, decision),
+      ...ticket,
+      status,
+      reviewer_note: decision.reviewer_note || null,
       updated_at: write.now.toISOString(),
     });
   });

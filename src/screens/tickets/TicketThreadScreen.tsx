@@ -1,3 +1,86 @@
-export function TicketThreadScreen() {
-  return null;
+import type { NewMessage } from '@muster/domain/messages/schemas';
+import type { TicketMessage } from '@muster/domain/tickets/schemas';
+import { isTicketReadOnly } from '@muster/domain/tickets/ticket-status';
+import Plus from 'lucide-react-native/icons/plus';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type FlatList } from 'react-native';
+import { Button } from '../../components/buttons/Button';
+import { QueryFallback } from '../../components/feedback/QueryFallback';
+import { StaleDataBanner } from '../../components/feedback/StaleDataBanner';
+import { MessageComposer } from '../../components/fields/MessageComposer';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { useTicketThread } from '../../hooks/tickets/useTicketThread';
+import { sizes } from '../../themes/metrics';
+import type { ScreenProps } from '../../types/navigation';
+import { MessageList } from './MessageList';
+import { TicketHeading } from './TicketHeading';
+import { TicketStatusNotice } from './TicketStatusNotice';
+
+export function TicketThreadScreen({
+  navigation,
+  route,
+}: ScreenProps<'TicketThread'>) {
+  const { t } = useTranslation('tickets');
+  const { ticket, messagesQuery, sendReply } = useTicketThread(route.params.id);
+  const listRef = useRef<FlatList<TicketMessage>>(null);
+
+  async function sendAndShowReply(reply: NewMessage) {
+    await sendReply(reply);
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }
+
+  if (!ticket) {
+    return (
+      <ScrollScreen title={t('thread.title')}>
+        <QueryFallback query={messagesQuery} />
+      </ScrollScreen>
+    );
+  }
+
+  const { subject, category, status } = ticket;
+  return (
+    <Screen
+      // A notification can open another ticket here; a draft must not carry over.
+      key={ticket.id}
+      title={t('thread.title')}
+      banner={<StaleDataBanner query={messagesQuery} />}
+      footer={
+        isTicketReadOnly(status) ? (
+          <Button
+            variant="secondary"
+            icon={Plus}
+            label={t('new')}
+            onPress={() =>
+              navigation.navigate('TicketForm', { subject, category })
+            }
+          />
+        ) : (
+          <MessageComposer
+            label={t('thread.reply')}
+            onSubmit={sendAndShowReply}
+          />
+        )
+      }
+    >
+      <View style={styles.column}>
+        <TicketHeading ticket={ticket} />
+        <MessageList
+          query={messagesQuery}
+          notice={<TicketStatusNotice ticket={ticket} />}
+          listRef={listRef}
+        />
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+  },
+});

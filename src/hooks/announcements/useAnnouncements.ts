@@ -1,0 +1,27 @@
+import { announcementEndpoints } from '@muster/domain/announcements/endpoints';
+import { useApiMutation } from '../api/useApiMutation';
+import { usePagedQuery } from '../api/usePagedQuery';
+
+export function useAnnouncements() {
+  const query = usePagedQuery(
+    announcementEndpoints.listAnnouncements,
+    { query: {} },
+    { dependsOn: ['announcement'] },
+  );
+  const mutation = useApiMutation(announcementEndpoints.markAllRead, {
+    changes: ['announcement'],
+  });
+  const announcements = query.data ?? [];
+
+  return {
+    query,
+    hasUnread: announcements.some(announcement => !announcement.read),
+    isMarkingAllRead: mutation.isPending,
+    async markAllRead() {
+      const [newest] = announcements;
+      if (newest) {
+        await mutation.mutateAsync({ params: { id: newest.id } });
+      }
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { taskEndpoints } from '@muster/domain/tasks/endpoints';
+import { combineEmbeddedList } from '../api/embedded-list';
+import { useApiMutation } from '../api/useApiMutation';
+import { useApiQuery } from '../api/useApiQuery';
+import { usePagedQuery } from '../api/usePagedQuery';
+import { useReadMark } from '../api/useReadMark';
+
+const dependsOn = ['task'] as const;
+
+/** Reads a task with its comments and time logs, and marks it as read. */
+export function useTask(id: string) {
+  const params = { id };
+  const taskQuery = useApiQuery(
+    taskEndpoints.getTask,
+    { params },
+    { dependsOn },
+  );
+  const { data: task, dataUpdatedAt } = taskQuery;
+  const commentPages = usePagedQuery(
+    taskEndpoints.listComments,
+    { params, query: {} },
+    { dependsOn, enabled: Boolean(task?.comments_next_cursor) },
+  );
+  const timeLogPages = usePagedQuery(
+    taskEndpoints.listTimeLogs,
+    { params, query: {} },
+    { dependsOn, enabled: Boolean(task?.time_logs_next_cursor) },
+  );
+  const { mutate: markRead } = useApiMutation(taskEndpoints.markRead, {
+    changes: dependsOn,
+  });
+  useReadMark({ id, isUnread: Boolean(task?.unread), dataUpdatedAt, markRead });
+
+  return {
+    task,
+    comments: combineEmbeddedList(taskQuery, task?.comments, commentPages),
+    timeLogs: combineEmbeddedList(taskQuery, task?.time_logs, timeLogPages),
+  };
+}

@@ -1,0 +1,101 @@
+import {
+  MAX_TIME_LOG_MINUTES,
+  type NewTimeLog,
+} from '@muster/domain/tasks/schemas';
+import { useEffect } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { BottomSheet } from '../../components/feedback/BottomSheet';
+import { FormError } from '../../components/feedback/FormError';
+import { DiscardGuard } from '../../components/fields/DiscardGuard';
+import { FilterChips } from '../../components/fields/FilterChips';
+import { TextField } from '../../components/fields/TextField';
+import { useToast } from '../../hooks/feedback/useToast';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { useZodForm } from '../../hooks/forms/useZodForm';
+import { timeLogFormSchema } from '../../hooks/tasks/time-log-form';
+import { useLogTime } from '../../hooks/tasks/useLogTime';
+
+const PRESET_MINUTES = [15, 30, 60, 120, 240];
+
+interface TimeLogSheetProps {
+  taskId: string;
+  isVisible: boolean;
+  onClose(): void;
+}
+
+export function TimeLogSheet({
+  taskId,
+  isVisible,
+  onClose,
+}: TimeLogSheetProps) {
+  const { t } = useTranslation(['tasks', 'common']);
+  const { formatShortDuration } = useFormat();
+  const showToast = useToast();
+  const logTime = useLogTime(taskId);
+  const form = useZodForm(timeLogFormSchema, { minutes: '', note: '' });
+  const { control, reset, setValue } = form;
+  const minutesText = useWatch({ control, name: 'minutes' });
+  const { isSubmitSuccessful } = useFormState({ control });
+  const { submit, isSubmitting, errorMessage } = useFormSubmit(
+    form,
+    saveTimeLog,
+  );
+
+  async function saveTimeLog(timeLog: NewTimeLog) {
+    await logTime(timeLog);
+    onClose();
+    showToast(
+      t('time.saved', { duration: formatShortDuration(timeLog.minutes) }),
+    );
+  }
+
+  useEffect(() => {
+    if (isSubmitSuccessful) {
+      reset();
+    }
+  }, [isSubmitSuccessful, reset]);
+
+  return (
+    <>
+      <BottomSheet
+        isVisible={isVisible}
+        title={t('time.log')}
+        onClose={onClose}
+      >
+        <FilterChips
+          label={t('time.presets')}
+          options={PRESET_MINUTES.map(minutes => ({
+            value: String(minutes),
+            label: formatShortDuration(minutes),
+          }))}
+          value={minutesText}
+          onChange={text => setValue('minutes', text, { shouldValidate: true })}
+        />
+        <TextField
+          control={control}
+          name="minutes"
+          label={t('time.minutes')}
+          hint={t('time.minutesHint', { max: MAX_TIME_LOG_MINUTES })}
+          inputMode="numeric"
+        />
+        <TextField
+          control={control}
+          name="note"
+          label={t('time.note')}
+          returnKeyType="done"
+          onSubmitEditing={submit}
+        />
+        <FormError message={errorMessage} align="center" />
+        <Button
+          label={t('common:actions.save')}
+          isBusy={isSubmitting}
+          onPress={submit}
+        />
+      </BottomSheet>
+      <DiscardGuard control={control} />
+    </>
+  );
+}
