@@ -1,5 +1,5 @@
 import { ticketAdminEndpoints } from '@muster/domain/tickets/admin-endpoints';
-import type { Ticket, TicketStatus } from '@muster/domain/tickets/schemas';
+import type { TicketStatus } from '@muster/domain/tickets/schemas';
 import { isTicketReadOnly } from '@muster/domain/tickets/ticket-status';
 import { callAdmin } from './admin-client';
 import { MessageLog } from './parts/MessageLog';
