@@ -9,7 +9,10 @@ const { dependencies } = JSON.parse(
 await rm(`${serverDirectory}/dist`, { recursive: true, force: true });
 await build({
   absWorkingDir: serverDirectory,
-  entryPoints: { main: 'src/main.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    'payslip-worker': 'src/payslips/pdf/render-payslip.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -92,3 +92,7 @@ export function formatMoneyChange(change: string, currency: string): string {
   const sign = compareAmounts(change, '0') > 0 ? '+' : '';
   return sign + formatMoney(change, currency);
 }
+
+export function isCountedInLakhs(currency: string): boolean {
+  return FORMATS[currency]?.[1] === LAKH;
+}

@@ -1,3 +1,15 @@
-import type { Route } from '../http/route';
+import { advanceAdminEndpoints as endpoints } from '@muster/domain/advances/admin-endpoints';
+import { defineRoute } from '../http/route';
+import { decideAdvance, getAdvance, listAdvances } from './service';
 
-export const advanceAdminRoutes: Route[] = [];
+export const advanceAdminRoutes = [
+  defineRoute(endpoints.listAdvances, ({ context, actor, query }) =>
+    listAdvances(context, actor, query),
+  ),
+  defineRoute(endpoints.getAdvance, ({ context, actor, params }) =>
+    getAdvance(context, actor, params.id),
+  ),
+  defineRoute(endpoints.decideAdvance, ({ context, actor, params, body }) =>
+    decideAdvance(context, actor, params.id, body),
+  ),
+];

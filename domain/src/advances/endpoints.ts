@@ -1,0 +1,43 @@
+import { defineEndpoint } from '../api/endpoint';
+import { idParamsSchema } from '../api/fields';
+import { createPageSchema, pageQuerySchema } from '../api/pagination';
+import {
+  advanceEligibilitySchema,
+  advanceSchema,
+  newAdvanceSchema,
+} from './schemas';
+
+export const advanceEndpoints = {
+  listAdvances: defineEndpoint({
+    method: 'GET',
+    path: '/advances',
+    summary: "List the employee's salary advances, newest first",
+    access: 'employee',
+    query: pageQuerySchema,
+    response: createPageSchema(advanceSchema),
+  }),
+  getEligibility: defineEndpoint({
+    method: 'GET',
+    path: '/advances/eligibility',
+    summary: 'Get the cap on a new advance, and the pending advance if any',
+    access: 'employee',
+    response: advanceEligibilitySchema,
+  }),
+  getAdvance: defineEndpoint({
+    method: 'GET',
+    path: '/advances/:id',
+    summary: 'Get a salary advance',
+    access: 'employee',
+    params: idParamsSchema,
+    response: advanceSchema,
+  }),
+  createAdvance: defineEndpoint({
+    method: 'POST',
+    path: '/advances',
+    summary: 'Request a salary advance',
+    access: 'approved_employee',
+    body: newAdvanceSchema,
+    response: advanceSchema,
+    status: 201,
+  }),
+};

@@ -1,0 +1,28 @@
+import type { Violation } from '../api/errors';
+import { checkDecimals } from '../money/amount';
+import { compareAmounts } from '../money/arithmetic';
+import type { AdvanceCap } from './schemas';
+
+export const NO_PAYSLIP_VIOLATION: Violation = {
+  code: 'advance_needs_payslip',
+  message: 'An advance requires a published payslip, which sets its cap.',
+};
+
+export const ALREADY_PENDING_VIOLATION: Violation = {
+  code: 'advance_already_pending',
+  message: 'Only one advance can be pending at a time.',
+};
+
+export function checkAdvanceAmount(
+  amount: string,
+  cap: AdvanceCap,
+): Violation | undefined {
+  if (compareAmounts(amount, cap.amount) > 0) {
+    return {
+      code: 'advance_over_cap',
+      message: `The amount must not exceed the net pay of ${cap.month}.`,
+      field: 'amount',
+    };
+  }
+  return checkDecimals(amount, cap.currency);
+}

@@ -1,0 +1,48 @@
+import type { z } from 'zod';
+import { defineEndpoint } from '../api/endpoint';
+import { idParamsSchema, monthSchema } from '../api/fields';
+import { adminListQuerySchema, createPageSchema } from '../api/pagination';
+import { payslipEndpoints } from './endpoints';
+import {
+  comparedPayslipSchema,
+  newPayslipSchema,
+  payslipSchema,
+} from './schemas';
+
+const listQuerySchema = adminListQuerySchema.extend({
+  month: monthSchema.optional(),
+});
+
+export type PayslipListQuery = z.output<typeof listQuerySchema>;
+
+export const payslipAdminEndpoints = {
+  listPayslips: defineEndpoint({
+    method: 'GET',
+    path: '/admin/payslips',
+    summary: 'List payslips, latest month first',
+    access: 'admin',
+    query: listQuerySchema,
+    response: createPageSchema(payslipSchema),
+  }),
+  publishPayslip: defineEndpoint({
+    method: 'PUT',
+    path: '/admin/payslips',
+    summary: "Publish or replace an employee's payslip for a month",
+    access: 'admin',
+    body: newPayslipSchema,
+    response: payslipSchema,
+  }),
+  getPayslip: defineEndpoint({
+    method: 'GET',
+    path: '/admin/payslips/:id',
+    summary: "Get any employee's payslip",
+    access: 'admin',
+    params: idParamsSchema,
+    response: comparedPayslipSchema,
+  }),
+  downloadPayslip: defineEndpoint({
+    ...payslipEndpoints.downloadPayslip,
+    path: '/admin/payslips/:id/pdf',
+    access: 'admin',
+  }),
+};

@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import {
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  monthSchema,
+} from '../api/fields';
+import { createPageSchema } from '../api/pagination';
+import { amountSchema, totalSchema } from '../money/amount';
+import { currencySchema } from '../money/currency';
+
+const MAX_LINE_COUNT = 200;
+const MAX_LABEL_LENGTH = 200;
+
+const lineKindSchema = z.enum(['earning', 'deduction']);
+
+export type LineKind = z.infer<typeof lineKindSchema>;
+
+const payslipLineSchema = z.object({
+  kind: lineKindSchema,
+  label: createTextSchema(MAX_LABEL_LENGTH),
+  amount: amountSchema,
+});
+
+export type PayslipLine = z.infer<typeof payslipLineSchema>;
+
+export const newPayslipSchema = z.object({
+  employee_id: idSchema,
+  month: monthSchema,
+  currency: currencySchema,
+  lines: z.array(payslipLineSchema).min(1).max(MAX_LINE_COUNT),
+});
+
+export type NewPayslip = z.infer<typeof newPayslipSchema>;
+
+const payTotalsSchema = z.object({
+  gross: totalSchema,
+  deductions: totalSchema,
+  net: totalSchema,
+});
+
+export type PayTotals = z.infer<typeof payTotalsSchema>;
+
+export const payslipSchema = z
+  .object({
+    id: idSchema,
+    ...newPayslipSchema.shape,
+    ...payTotalsSchema.shape,
+    /** 1 when first published, and one more for each replacement. */
+    revision: z.number().int(),
+    /** When the current revision was published. */
+    published_at: instantSchema,
+    pdf_path: z.string(),
+  })
+  .meta({ id: 'Payslip' });
+
+export type Payslip = z.infer<typeof payslipSchema>;
+
+const differenceSchema = z.string().regex(/^-?\d+(\.\d+)?$/);
+
+const lineChangeSchema = z.object({
+  kind: lineKindSchema,
+  label: z.string(),
+  type: z.enum(['added', 'changed', 'removed']),
+  difference: differenceSchema,
+});
+
+export type LineChange = z.infer<typeof lineChangeSchema>;
+
+const comparisonSchema = z.object({
+  previous_month: monthSchema,
+  net_difference: differenceSchema,
+  changes: z.array(lineChangeSchema),
+});
+
+export type PayslipComparison = z.infer<typeof comparisonSchema>;
+
+export const comparedPayslipSchema = payslipSchema
+  .extend({
+    /** Null for the first payslip, and after a change of currency. */
+    comparison: comparisonSchema.nullable(),
+  })
+  .meta({ id: 'ComparedPayslip' });
+
+export type ComparedPayslip = z.infer<typeof comparedPayslipSchema>;
+
+const currencyTotalsSchema = z.object({
+  currency: currencySchema,
+  ...payTotalsSchema.shape,
+  /** The months that have a payslip in this currency, oldest first. */
+  months: z.array(payTotalsSchema.extend({ month: monthSchema })),
+});
+
+export type CurrencyTotals = z.infer<typeof currencyTotalsSchema>;
+
+export const yearToDateSchema = createPageSchema(currencyTotalsSchema)
+  .extend({ from_month: monthSchema, to_month: monthSchema })
+  .meta({ id: 'YearToDate' });
+
+export type YearToDate = z.infer<typeof yearToDateSchema>;
