@@ -9,7 +9,7 @@ export function useUnlockMethod() {
   return useQuery({
     queryKey: ['unlock-method', lockCount],
     queryFn: lock.getUnlockMethod,
-    staleTime: 'static',
+    staleTime: Infinity,
     gcTime: 0,
   });
 }

@@ -13,7 +13,7 @@ export function dependsOnEntity(query: Query, entity: Entity): boolean {
   // Data that was set before any screen read it has no declaration yet.
   return Array.isArray(dependsOn)
     ? dependsOn.includes(entity)
-    : !query.isActive();
+    : query.options.queryFn === undefined;
 }
 
 /** Refetches the affected queries in use, and marks the others stale. */

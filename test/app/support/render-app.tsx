@@ -1,0 +1,27 @@
+import { act, cleanup, configure, render } from '@testing-library/react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { App } from '../../../App';
+import type { Device } from '../../../src/device/device';
+import { loadServices, stopServices } from '../../../src/services/services';
+
+const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+
+const runningDevices: Device[] = [];
+
+configure({ asyncUtilTimeout: 20_000 });
+
+afterEach(async () => {
+  cleanup();
+  await Promise.all(runningDevices.splice(0).map(stopServices));
+});
+
+/** Renders the whole app, and resolves once its start-up has succeeded or failed. */
+export async function renderApp(device: Device): Promise<void> {
+  runningDevices.push(device);
+  render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <App device={device} />
+    </SafeAreaInsetsContext>,
+  );
+  await act(() => Promise.allSettled([loadServices(device)]));
+}
