@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../themes/metrics';
+import type { FontWeight } from '../../themes/typography';
 import { Text, type TextColor } from '../text/Text';
 
 interface ValueRowProps {
   label: string;
   value: string;
   valueColor?: TextColor;
+  valueWeight?: FontWeight;
   isTotal?: boolean;
 }
 
@@ -14,6 +16,7 @@ export function ValueRow({
   label,
   value,
   valueColor,
+  valueWeight,
   isTotal = false,
 }: ValueRowProps) {
   const weight = isTotal ? 'bold' : 'regular';
@@ -27,7 +30,7 @@ export function ValueRow({
         {label}
       </Text>
       <Text
-        weight={weight}
+        weight={valueWeight ?? weight}
         color={valueColor}
         align="right"
         style={styles.value}

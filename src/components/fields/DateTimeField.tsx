@@ -20,6 +20,8 @@ interface DateTimeFieldProps<Input extends FieldValues, Output>
     Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'> {
   /** Where the picker opens while the field is empty; defaults to now. */
   initialPickerValue?: string;
+  /** Marks the field for an error that the form displays elsewhere. */
+  isInvalid?: boolean;
 }
 
 /** The value is `YYYY-MM-DD` in date mode, `HH:mm` in time mode, or empty. */
@@ -29,6 +31,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
   label,
   hint,
   initialPickerValue,
+  isInvalid = false,
   ...pickerProps
 }: DateTimeFieldProps<Input, Output>) {
   const { t, i18n } = useTranslation();
@@ -56,7 +59,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
         label={label}
         icon={isDateMode ? Calendar : Clock}
         valueText={value && isDateMode ? formatDate(value) : value}
-        isInvalid={fieldState.invalid}
+        isInvalid={isInvalid || fieldState.invalid}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && !isCovered && (

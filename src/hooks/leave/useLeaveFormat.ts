@@ -68,8 +68,18 @@ export function useLeaveFormat() {
       : date;
   }
 
+  /** "Full day", "Second half" or "2 hours from 16:00" */
+  function formatDayPart({ half, start_time, hours }: DescribedLeave): string {
+    if (half) {
+      return t(`half.${half}`);
+    }
+    return start_time
+      ? t('period.hoursFrom', { hours: formatHours(hours), time: start_time })
+      : t('unit.full');
+  }
+
   return {
-    formatHours,
+    formatDayPart,
     formatAmount,
     formatCompactAmount,
     formatTitle,

@@ -1,0 +1,73 @@
+import type { LeaveBalance } from '@muster/domain/leave/balance-schemas';
+import {
+  newLeaveRequestSchema,
+  type NewLeaveRequest,
+} from '@muster/domain/leave/schemas';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { SegmentedField } from '../../components/fields/SegmentedField';
+import { TextField } from '../../components/fields/TextField';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { useToast } from '../../hooks/feedback/useToast';
+import { useLeaveApplication } from '../../hooks/leave/useLeaveApplication';
+import { useLeaveDraft } from '../../hooks/leave/useLeaveDraft';
+import { LeavePeriodFields } from './LeavePeriodFields';
+import { LeavePreviewCard } from './LeavePreviewCard';
+import { LeaveTypeField } from './LeaveTypeField';
+
+interface LeaveFormProps {
+  /** This year's balances, one for each leave type. */
+  balances: readonly LeaveBalance[];
+}
+
+export function LeaveForm({ balances }: LeaveFormProps) {
+  const { t } = useTranslation('leave');
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const draft = useLeaveDraft(balances);
+  const { preview, sendApplication } = useLeaveApplication(draft);
+  const { form, terms, typeName, allowsHourly } = draft;
+
+  async function submitApplication(values: NewLeaveRequest) {
+    const { request, isEarlierAttempt } = await sendApplication(values);
+    if (isEarlierAttempt) {
+      showToast(t('form.alreadySent'), 'bad');
+      navigation.dispatch(
+        StackActions.replace('LeaveDetail', { id: request.id }),
+      );
+    } else {
+      showToast(t('form.sent'));
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t('apply')}
+      form={form}
+      onSubmit={submitApplication}
+      isSubmitDisabled={Boolean(preview.assessment?.violation)}
+    >
+      <LeaveTypeField draft={draft} currentBalances={balances} />
+      <SegmentedField
+        control={form.control}
+        name="unit"
+        label={t('form.length')}
+        hint={allowsHourly ? undefined : t('form.noHourly', { type: typeName })}
+        options={newLeaveRequestSchema.shape.unit.options.map(unit => ({
+          value: unit,
+          label: t(`unit.${unit}`),
+          isDisabled: unit === 'hourly' && !allowsHourly,
+        }))}
+      />
+      <LeavePeriodFields draft={draft} preview={preview} />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('form.reason')}
+        multiline
+      />
+      <LeavePreviewCard terms={terms} preview={preview} />
+    </FormScreen>
+  );
+}

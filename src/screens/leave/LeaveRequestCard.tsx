@@ -1,0 +1,48 @@
+import type { LeaveRequest } from '@muster/domain/leave/schemas';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/cards/Card';
+import { Divider } from '../../components/cards/Divider';
+import { StatusBadge } from '../../components/cards/StatusBadge';
+import { ValueRow } from '../../components/cards/ValueRow';
+import { Text } from '../../components/text/Text';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat';
+import { LeaveCountRows } from './LeaveCountRows';
+import { LEAVE_STATUS_TONES } from './status-tones';
+
+interface LeaveRequestCardProps {
+  request: LeaveRequest;
+}
+
+export function LeaveRequestCard({ request }: LeaveRequestCardProps) {
+  const { t } = useTranslation('leave');
+  const { formatDate } = useFormat();
+  const { formatTitle } = useLeaveFormat();
+  const { status, start_date, end_date, half, start_time } = request;
+  const isSingleDate = start_date === end_date;
+
+  return (
+    <Card>
+      <StatusBadge
+        label={t(`status.${status}`)}
+        tone={LEAVE_STATUS_TONES[status]}
+      />
+      <Text role="heading" variant="title">
+        {formatTitle(request)}
+      </Text>
+      <Divider />
+      <ValueRow
+        label={t(isSingleDate ? 'form.date' : 'form.from')}
+        value={formatDate(start_date)}
+      />
+      {!isSingleDate && (
+        <ValueRow label={t('form.to')} value={formatDate(end_date)} />
+      )}
+      {half && <ValueRow label={t('preview.away')} value={t(`half.${half}`)} />}
+      {start_time ? (
+        <ValueRow label={t('form.startTime')} value={start_time} />
+      ) : null}
+      <LeaveCountRows {...request} />
+    </Card>
+  );
+}
