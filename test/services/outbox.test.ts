@@ -11,6 +11,7 @@ import { startPhoneFixture } from './support/phone-fixture';
 import type { TestPhone } from './support/test-phone';
 
 const POSITION = { lat: TEST_SITE.lat, lng: TEST_SITE.lng, accuracy_m: 8 };
+const POINT_PATH = '/location-points/batch';
 const PUNCH_PATH = '/punches/batch';
 
 const { server, company, startSignedInPhone } = await startPhoneFixture({
@@ -142,6 +143,20 @@ describe('punches', () => {
     );
     assert.deepEqual(Object.fromEntries(minutesAgoByType), { in: 480, out: 0 });
   });
+});
+
+test('a selfie is sent before its punch, and the punch before its points', async t => {
+  const { phone } = await startSignedInPhone(t, { is_field: true });
+  const expectedPaths = ['/media', PUNCH_PATH, POINT_PATH];
+  phone.goOffline();
+  await addPunch(phone);
+  addPoint(phone);
+  phone.goOnline();
+  await waitUntil(() => phone.proxy.listRequests(POINT_PATH).length);
+  assert.deepEqual(
+    phone.proxy.listPaths().filter(path => expectedPaths.includes(path)),
+    expectedPaths,
+  );
 });
 
 describe('selfies', () => {

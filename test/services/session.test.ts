@@ -20,8 +20,7 @@ const getAuthState = (phone: TestPhone) => phone.services.store.getState().auth;
 
 /** Also disconnects the stream, so that only the test's requests refresh the token. */
 function expireAccessToken(phone: TestPhone): void {
-  phone.proxy.injectFault('/stream', 'drop_request');
-  phone.proxy.dropSockets();
+  phone.disconnectStream();
   server.clock.advanceTime(16 * MINUTE_MS);
 }
 

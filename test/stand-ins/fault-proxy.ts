@@ -101,6 +101,7 @@ export async function startFaultProxy(serverUrl: string) {
   return {
     url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
     forwardedRequests,
+    listPaths: () => forwardedRequests.map(request => request.path),
     listRequests: (path: string) =>
       forwardedRequests.filter(request => request.path === path),
     /** Applies `fault` to the next `requestCount` requests for `path`. */

@@ -4,6 +4,7 @@ import { App } from '../../../App';
 import type { Device } from '../../../src/device/device';
 import { loadServices, stopServices } from '../../../src/services/services';
 
+/** Without a native view, the app's provider renders only with inherited insets. */
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 
 const runningDevices: Device[] = [];

@@ -14,8 +14,6 @@ async function addEmployee() {
   };
 }
 
-export type AddedEmployee = Awaited<ReturnType<typeof addEmployee>>;
-
 process.on('message', async () => process.send?.(await addEmployee()));
 process.once('disconnect', server.stop);
 process.send?.(server.url);

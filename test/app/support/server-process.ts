@@ -1,6 +1,12 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import type { AddedEmployee } from './server-main';
+
+interface AddedEmployee {
+  id: string;
+  email: string;
+  code: string;
+  serverTime: number;
+}
 
 /** Runs the real server for a test file, in a child process: Jest cannot load it. */
 export function setUpServer() {

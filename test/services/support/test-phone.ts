@@ -40,6 +40,11 @@ export async function startTestPhone(
       await runWhileStopped?.();
       phone.services = await loadServices(device);
     },
+    /** HTTP keeps working. `proxy.removeFault('/stream')` ends the outage. */
+    disconnectStream(): void {
+      proxy.injectFault('/stream', 'drop_request');
+      proxy.dropSockets();
+    },
     goOffline(): void {
       proxy.injectFault(ANY_PATH, 'drop_request');
       proxy.dropSockets();
