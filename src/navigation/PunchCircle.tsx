@@ -1,20 +1,17 @@
-import type { PunchType } from '@muster/domain/punches/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Touchable } from '../components/buttons/Touchable';
 import { Text } from '../components/text/Text';
+import { usePunchState } from '../hooks/punch/usePunchState';
 import { createThemedStyles } from '../themes/create-themed-styles';
 import { radii, sizes } from '../themes/metrics';
 
-interface PunchCircleProps {
-  nextType?: PunchType;
-}
-
-export function PunchCircle({ nextType = 'in' }: PunchCircleProps) {
+export function PunchCircle() {
   const { t } = useTranslation('navigation');
   const navigation = useNavigation();
   const styles = useStyles();
+  const { nextType } = usePunchState();
   const label = t(`punchCircle.${nextType}`);
   return (
     <Touchable

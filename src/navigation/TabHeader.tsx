@@ -10,6 +10,8 @@ import { Text } from '../components/text/Text';
 import { useToday } from '../hooks/app/useToday';
 import { useProfile } from '../hooks/auth/useProfile';
 import { useFormat } from '../hooks/format/useFormat';
+import { useHome } from '../hooks/home/useHome';
+import { usePunchState } from '../hooks/punch/usePunchState';
 import { PendingUploadsPill } from '../screens/uploads/PendingUploadsPill';
 import { sizes, spacing } from '../themes/metrics';
 import { COMPACT_FONT_SCALE_LIMIT } from '../themes/typography';
@@ -19,19 +21,15 @@ const COMPACT_TEXT = {
   maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT,
 };
 
-interface TabHeaderProps {
-  /** The time of the open "in"; null when punched out. */
-  openSinceMs?: number | null;
-  unreadCount?: number;
-}
-
-export function TabHeader({ openSinceMs = null, unreadCount }: TabHeaderProps) {
+export function TabHeader() {
   const { t } = useTranslation('navigation');
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const profile = useProfile();
   const { formatDate, formatTime } = useFormat();
   const today = useToday();
+  const { openSinceMs } = usePunchState();
+  const unreadCount = useHome().data?.unread.notifications;
   return (
     <View style={[styles.header, { marginTop: insets.top }]}>
       <Touchable

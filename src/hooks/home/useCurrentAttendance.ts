@@ -1,0 +1,28 @@
+import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
+import { useMemo } from 'react';
+import { addFallbackPlans } from '../../services/home/fallback-plans';
+import { addLocalPunches } from '../../services/outbox/local-punches';
+import { useClockOffset } from '../app/useClockOffset';
+import { useToday } from '../app/useToday';
+import { useProfile } from '../auth/useProfile';
+import { useOutboxPunches } from '../outbox/useOutboxPunches';
+import { useHome } from './useHome';
+
+/** The days around today with the outbox's punches. Never waits for the network. */
+export function useCurrentAttendance(): AttendanceInputs {
+  const homeInputs = useHome().data?.attendance;
+  const profile = useProfile();
+  const today = useToday();
+  const outboxPunches = useOutboxPunches();
+  const clockOffsetMs = useClockOffset();
+  return useMemo(
+    () =>
+      addLocalPunches(
+        addFallbackPlans(homeInputs, profile, today),
+        outboxPunches,
+        profile.site,
+        clockOffsetMs,
+      ),
+    [homeInputs, profile, today, outboxPunches, clockOffsetMs],
+  );
+}
