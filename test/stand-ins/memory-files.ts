@@ -56,7 +56,9 @@ export class MemoryFiles implements Files {
   ) {
     form.append(
       fieldName,
-      new File([requireContent(this.storedFiles, path)], name, { type: mime }),
+      new File([new Uint8Array(requireContent(this.storedFiles, path))], name, {
+        type: mime,
+      }),
     );
   }
 

@@ -25,6 +25,8 @@
     <script>
       // In an iframe, `screen` would be the computer's monitor.
       window.screen = { width: innerWidth, height: innerHeight };
+      // A phone's density, from which the tab bar derives the size of its notch.
+      window.devicePixelRatio = 3;
       window.importUnpdf = () => import('/unpdf/index.mjs');
     </script>
     <script src="/dev/preview/app-entry.bundle?platform=web&dev=true"></script>
