@@ -1,3 +1,65 @@
+import type { LineKind, PayslipLine } from '@muster/domain/payslips/schemas';
+import {
+  addMonths,
+  getMonth,
+  getMonthRange,
+} from '@muster/domain/time/calendar';
+import { toEpochMs } from '@muster/domain/time/zone';
+import { publishPayslips } from '../../server/src/payslips/publish';
+import { runWrite } from '../../server/src/writes/run-write';
 import type { Seeder } from './demo-seed';
+import { DEMO_TIME_ZONE } from './logins';
 
-export const seedPayslips: Seeder = async () => {};
+const MONTH_COUNT = 13;
+const RAISE_MONTHS_AGO = 6;
+const BONUS_MONTHS_AGO = 2;
+
+/** Current basic pay in whole rupees. */
+const SALARIES = [
+  { role: 'office', basic: 62_500 },
+  { role: 'night', basic: 24_000 },
+  { role: 'field', basic: 32_000 },
+] as const;
+
+function buildLines(
+  kind: LineKind,
+  rupeesByLabel: Record<string, number>,
+): PayslipLine[] {
+  return Object.entries(rupeesByLabel)
+    .filter(([, rupees]) => rupees > 0)
+    .map(([label, rupees]) => ({ kind, label, amount: rupees.toFixed(0) }));
+}
+
+function buildMonthlyLines(currentBasic: number, monthsAgo: number) {
+  const basic =
+    monthsAgo > RAISE_MONTHS_AGO ? currentBasic * 0.9 : currentBasic;
+  const bonus = monthsAgo === BONUS_MONTHS_AGO ? basic * 0.6 : 0;
+  return [
+    ...buildLines('earning', {
+      Basic: basic,
+      'House rent allowance': basic / 2,
+      'Special allowance': basic / 2,
+      'Performance bonus': bonus,
+    }),
+    ...buildLines('deduction', {
+      'Provident fund': basic * 0.12,
+      'Income tax': (2 * basic + bonus - 60_250) * 0.2,
+      'Professional tax': 200,
+    }),
+  ];
+}
+
+export const seedPayslips: Seeder = async seed => {
+  const { context, clock, today, admin, employees } = seed;
+  for (let monthsAgo = MONTH_COUNT; monthsAgo >= 1; monthsAgo -= 1) {
+    const month = addMonths(getMonth(today), -monthsAgo);
+    const payslips = SALARIES.map(({ role, basic }) => ({
+      employee_id: employees[role].employeeId,
+      month,
+      currency: 'INR',
+      lines: buildMonthlyLines(basic, monthsAgo),
+    }));
+    clock.setTime(toEpochMs(getMonthRange(month).to, '16:00', DEMO_TIME_ZONE));
+    await runWrite(context, admin, write => publishPayslips(write, payslips));
+  }
+};

@@ -1,7 +1,7 @@
 import type { Violation } from '../api/errors';
 import { checkDecimals } from '../money/amount';
 import { compareAmounts } from '../money/arithmetic';
-import type { AdvanceCap } from './schemas';
+import { newAdvanceSchema, type AdvanceCap } from './schemas';
 
 export const NO_PAYSLIP_VIOLATION: Violation = {
   code: 'advance_needs_payslip',
@@ -25,4 +25,17 @@ export function checkAdvanceAmount(
     };
   }
   return checkDecimals(amount, cap.currency);
+}
+
+/** Adds `checkAdvanceAmount` to the schema, for a form that knows the cap. */
+export function createCappedAdvanceSchema(cap: AdvanceCap) {
+  return newAdvanceSchema.extend({
+    amount: newAdvanceSchema.shape.amount.superRefine((amount, context) => {
+      const violation = checkAdvanceAmount(amount, cap);
+      if (violation) {
+        const { code, message } = violation;
+        context.addIssue({ code: 'custom', message, params: { code } });
+      }
+    }),
+  });
 }

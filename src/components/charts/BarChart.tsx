@@ -21,10 +21,17 @@ interface BarChartProps {
   }[];
   /** The value of a full-height bar, unless a bar exceeds it. */
   max?: number;
+  /** 2 shows every second axis label, each with the width of two bars. */
+  axisLabelInterval?: number;
 }
 
-export function BarChart({ bars, max = 0 }: BarChartProps) {
+export function BarChart({
+  bars,
+  max = 0,
+  axisLabelInterval = 1,
+}: BarChartProps) {
   const axisMax = Math.max(max, ...bars.map(bar => bar.value));
+  const axisLabelStyle = { minWidth: `${100 * axisLabelInterval}%` } as const;
   return (
     <View style={styles.chart}>
       {bars.map(({ axisLabel, label, value, tone }, index) => (
@@ -49,8 +56,10 @@ export function BarChart({ bars, max = 0 }: BarChartProps) {
             color="muted"
             numberOfLines={1}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            align="center"
+            style={axisLabelStyle}
           >
-            {axisLabel}
+            {index % axisLabelInterval === 0 ? axisLabel : ''}
           </Text>
         </View>
       ))}

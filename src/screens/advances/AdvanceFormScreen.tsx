@@ -1,3 +1,40 @@
-export function AdvanceFormScreen() {
-  return null;
+import FileX from 'lucide-react-native/icons/file-x';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { DetailScreen } from '../../components/layout/DetailScreen';
+import { useAdvanceEligibility } from '../../hooks/advances/useAdvanceEligibility';
+import { useAskPayroll } from '../../hooks/pay/useAskPayroll';
+import type { ScreenProps } from '../../types/navigation';
+import { AdvanceForm } from './AdvanceForm';
+
+export function AdvanceFormScreen({ navigation }: ScreenProps<'AdvanceForm'>) {
+  const { t } = useTranslation('advances');
+  const askPayroll = useAskPayroll();
+  const query = useAdvanceEligibility();
+
+  if (query.data?.cap) {
+    return (
+      <AdvanceForm
+        cap={query.data.cap}
+        pendingAdvanceId={query.data.pending_advance_id}
+        onCreated={id => navigation.replace('AdvanceDetail', { id })}
+      />
+    );
+  }
+
+  return (
+    <DetailScreen title={t('request')} query={query}>
+      {() => (
+        <EmptyState
+          icon={FileX}
+          title={t('noPayslip.title')}
+          message={t('errors.advance_needs_payslip')}
+          action={{
+            label: t('noPayslip.contactSupport'),
+            onPress: () => askPayroll(t('advance')),
+          }}
+        />
+      )}
+    </DetailScreen>
+  );
 }

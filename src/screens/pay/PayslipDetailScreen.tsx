@@ -1,3 +1,67 @@
-export function PayslipDetailScreen() {
-  return null;
+import Download from 'lucide-react-native/icons/download';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { TextButton } from '../../components/buttons/TextButton';
+import { Notice } from '../../components/feedback/Notice';
+import { DetailScreen } from '../../components/layout/DetailScreen';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useAskPayroll } from '../../hooks/pay/useAskPayroll';
+import { usePayslip } from '../../hooks/pay/usePayslips';
+import type { ScreenProps } from '../../types/navigation';
+import { NetPayCard } from './NetPayCard';
+import { PayslipChanges } from './PayslipChanges';
+import { PayslipLines } from './PayslipLines';
+
+export function PayslipDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'PayslipDetail'>) {
+  const { id } = route.params;
+  const { t } = useTranslation('pay');
+  const { formatMonth, formatInstantDate } = useFormat();
+  const askPayroll = useAskPayroll();
+  const query = usePayslip(id);
+
+  return (
+    <DetailScreen
+      title={query.data ? formatMonth(query.data.month) : t('payslip')}
+      query={query}
+      renderFooter={() => (
+        <Button
+          icon={Download}
+          label={t('pdf.download')}
+          onPress={() => navigation.navigate('PayslipPdf', { id })}
+        />
+      )}
+    >
+      {payslip => (
+        <>
+          {payslip.revision > 1 && (
+            <Notice
+              message={t('revisedOn', {
+                date: formatInstantDate(payslip.published_at),
+              })}
+            />
+          )}
+          <NetPayCard payslip={payslip} />
+          <PayslipLines payslip={payslip} kind="earning" />
+          <PayslipLines payslip={payslip} kind="deduction" />
+          {payslip.comparison && (
+            <PayslipChanges
+              comparison={payslip.comparison}
+              currency={payslip.currency}
+            />
+          )}
+          <TextButton
+            icon={LifeBuoy}
+            label={t('askHr')}
+            onPress={() =>
+              askPayroll(t('payslipFor', { month: formatMonth(payslip.month) }))
+            }
+          />
+        </>
+      )}
+    </DetailScreen>
+  );
 }

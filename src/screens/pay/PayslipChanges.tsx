@@ -1,0 +1,56 @@
+import { formatMoneyChange } from '@muster/domain/money/format';
+import { increasesNetPay } from '@muster/domain/payslips/comparison';
+import type { PayslipComparison } from '@muster/domain/payslips/schemas';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/cards/Card';
+import { Divider } from '../../components/cards/Divider';
+import { ValueRow } from '../../components/cards/ValueRow';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { Text } from '../../components/text/Text';
+import { useFormat } from '../../hooks/format/useFormat';
+
+interface PayslipChangesProps {
+  comparison: PayslipComparison;
+  currency: string;
+}
+
+export function PayslipChanges({ comparison, currency }: PayslipChangesProps) {
+  const { previous_month, net_difference, changes } = comparison;
+  const { t } = useTranslation('pay');
+  const { formatMonth } = useFormat();
+
+  return (
+    <>
+      <SectionHeader
+        title={t('changes.title', { month: formatMonth(previous_month) })}
+      />
+      {changes.length === 0 ? (
+        <Card>
+          <Text color="muted">{t('changes.none')}</Text>
+        </Card>
+      ) : (
+        <Card>
+          {changes.map(change => (
+            <View key={`${change.kind} ${change.label}`}>
+              <ValueRow
+                label={change.label}
+                value={formatMoneyChange(change.difference, currency)}
+                valueColor={increasesNetPay(change) ? 'good' : 'waiting'}
+              />
+              <Text variant="caption" color="muted">
+                {t(`changes.${change.kind}.${change.type}`)}
+              </Text>
+            </View>
+          ))}
+          <Divider />
+          <ValueRow
+            isTotal
+            label={t('changes.net')}
+            value={formatMoneyChange(net_difference, currency)}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,132 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import {
+  publishTestPayslip,
+  readPdfPages,
+} from '../../server/test/support/payslips';
+import { requireSuccess } from '../../server/test/support/test-client';
+import { setUpHarness } from './support/harness';
+import type { Phone } from './support/phone';
+
+const harness = await setUpHarness();
+const company = await harness.server.createCompany();
+
+const SALARY = {
+  earnings: { Basic: '93750', 'House rent allowance': '31250.50' },
+  deductions: { 'Provident fund': '7500', 'Income tax': '13150.25' },
+};
+
+async function addPaidEmployee() {
+  const employee = await company.addEmployee();
+  await publishTestPayslip(company, employee, SALARY);
+  return employee;
+}
+
+async function openPayTab(employeeId: string): Promise<Phone> {
+  const phone = await harness.openPhone({ employeeId });
+  await phone.page.getByRole('tab', { name: 'Pay' }).click();
+  return phone;
+}
+
+async function openAdvanceForm(employeeId: string): Promise<Phone> {
+  const phone = await openPayTab(employeeId);
+  await phone.getButton('Advances').click();
+  await phone.getButton('Request an advance').click();
+  return phone;
+}
+
+async function submitAdvance(phone: Phone, amount: string) {
+  await phone.getField('Amount').fill(amount);
+  await phone.getField('Reason').fill('School fees');
+  await phone.getButton('Submit').click();
+}
+
+/** Each amount on the screen with its label, such as "Basic ₹93,750.00". */
+async function readAmountRows(phone: Phone): Promise<string[]> {
+  const rows = await phone
+    .getText(/^₹[\d,.]+$/)
+    .locator('..')
+    .allInnerTexts();
+  return rows.map(row => row.replace(/\s+/g, ' '));
+}
+
+test('acceptance check 8: the downloaded PDF has the lines on the screen', async () => {
+  const phone = await openPayTab((await addPaidEmployee()).id);
+  await phone.getButton(/^January 2027/).click();
+  await phone.waitForText('Total deductions');
+  const screenRows = await readAmountRows(phone);
+
+  await phone.getButton('Download PDF').click();
+  await phone.page.getByTestId('pdf-page').waitFor();
+  const [download] = await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.getButton('Save to phone').click(),
+  ]);
+
+  const pages = await readPdfPages(await readFile(await download.path()));
+  const pdfRows = pages.flat().filter(line => /^[^₹]+ ₹[\d,.]+$/.test(line));
+  assert.ok(screenRows.includes('Net pay ₹1,04,350.25'));
+  assert.deepEqual(pdfRows.sort(), screenRows.sort());
+});
+
+test('a republished month replaces the PDF that is open', async () => {
+  const employee = await addPaidEmployee();
+  const phone = await openPayTab(employee.id);
+  await phone.getButton(/^January 2027/).click();
+  await phone.getButton('Download PDF').click();
+  await phone.page.getByAltText('Net pay ₹1,04,350.25').waitFor();
+
+  await publishTestPayslip(company, employee);
+
+  await phone.page.getByAltText('Net pay ₹44,000.00').waitFor();
+});
+
+test('a payslip that was only listed opens offline after a restart', async () => {
+  const employee = await addPaidEmployee();
+  await publishTestPayslip(company, employee, { month: '2026-12' });
+  const phone = await openPayTab(employee.id);
+  await phone.getButton(/^January 2027/).waitFor();
+
+  await phone.controls.setState({ network: 'offline' });
+  await phone.restartApp();
+  await phone.page.getByRole('tab', { name: 'Pay' }).click();
+  await phone.getButton(/^January 2027/).click();
+
+  await phone.waitForText('Changes since December 2026');
+  await phone.waitForText('₹93,750.00');
+  await phone.waitForText(/^Offline, last updated/);
+});
+
+test('acceptance check 10: a second advance is refused while one is pending', async () => {
+  const employee = await addPaidEmployee();
+  await requireSuccess(
+    employee.post('/advances', { amount: '5000', reason: 'Rent', months: 2 }),
+  );
+  const phone = await openAdvanceForm(employee.id);
+
+  await submitAdvance(phone, '2000');
+
+  await phone.waitForText('You can have only one pending advance at a time.');
+  assert.equal((await employee.get('/advances')).body.items.length, 1);
+});
+
+test('an advance typed in Devanagari digits is stored exactly', async () => {
+  const employee = await addPaidEmployee();
+  const phone = await openAdvanceForm(employee.id);
+
+  await submitAdvance(phone, '१०,०००.५');
+
+  await phone.waitForText('Requested');
+  const [advance] = (await employee.get('/advances')).body.items;
+  assert.equal(advance.amount, '10000.50');
+});
+
+test('without a payslip, the advance form leads to a payroll ticket', async () => {
+  const phone = await openAdvanceForm((await company.addEmployee()).id);
+
+  await phone.getButton('Contact Support').click();
+
+  assert.equal(await phone.getField('Subject').inputValue(), 'Salary advance');
+  await phone.waitForText('Payroll');
+});
