@@ -14,19 +14,22 @@ interface RosterTotalsProps {
 
 export function RosterTotals({ title, days }: RosterTotalsProps) {
   const { t } = useTranslation('schedule');
+  const totals = DAY_KINDS.map(kind => ({
+    kind,
+    count: days.filter(day => day.kind === kind).length,
+  }));
+
   return (
     <Card>
       <Text color="good" weight="medium">
         {title}
       </Text>
       <Columns>
-        {DAY_KINDS.map(kind => (
+        {totals.map(({ kind, count }) => (
           <View key={kind} accessible>
-            <Text variant="title">
-              {days.filter(day => day.kind === kind).length}
-            </Text>
+            <Text variant="title">{count}</Text>
             <Text variant="caption" color="muted">
-              {t(`roster.totals.${kind}`)}
+              {t(`roster.totals.${kind}`, { count })}
             </Text>
           </View>
         ))}
