@@ -1,3 +1,4 @@
+import { PDF_MIME_TYPE } from '@muster/domain/media/mime-types';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useMediaFile } from '../../hooks/media/useMediaFile';
@@ -7,6 +8,8 @@ import { ThumbnailImage, type ThumbnailOptions } from './ThumbnailImage';
 interface UploadThumbnailProps extends ThumbnailOptions {
   /** One of the employee's uploads on the server. A press opens the viewer. */
   path: string;
+  /** A local copy, drawn in place of a download. */
+  previewUri?: string;
 }
 
 interface LocalThumbnailProps extends ThumbnailOptions {
@@ -14,10 +17,17 @@ interface LocalThumbnailProps extends ThumbnailOptions {
   uri: string;
 }
 
-function UploadThumbnail({ path, ...options }: UploadThumbnailProps) {
+function UploadThumbnail({
+  path,
+  previewUri,
+  ...options
+}: UploadThumbnailProps) {
   const navigation = useNavigation();
-  const { data: uri, isError } = useMediaFile(path);
   const { label, mime } = options;
+  // A PDF is drawn as an icon, so only the viewer downloads it.
+  const { data: uri, isError } = useMediaFile(path, {
+    enabled: mime !== PDF_MIME_TYPE && !previewUri,
+  });
 
   return (
     <Touchable
@@ -28,7 +38,11 @@ function UploadThumbnail({ path, ...options }: UploadThumbnailProps) {
       style={styles.button}
     >
       <View aria-hidden>
-        <ThumbnailImage {...options} uri={uri} hasDownloadFailed={isError} />
+        <ThumbnailImage
+          {...options}
+          uri={previewUri ?? uri}
+          hasDownloadFailed={isError}
+        />
       </View>
     </Touchable>
   );

@@ -35,8 +35,8 @@ export function ThumbnailImage({
   const { t } = useTranslation('media');
   const { colors } = useTheme();
   const styles = useStyles();
-  const [undecodableUri, setUndecodableUri] = useState<string | null>(null);
-  const hasFailed = hasDownloadFailed || uri === undecodableUri;
+  const [undecodableUri, setUndecodableUri] = useState<string>();
+  const hasFailed = uri ? uri === undecodableUri : hasDownloadFailed;
 
   function renderContent() {
     if (mime === PDF_MIME_TYPE) {

@@ -1,0 +1,41 @@
+import type { z } from 'zod';
+import { defineEndpoint } from '../api/endpoint';
+import { idParamsSchema } from '../api/fields';
+import { adminListQuerySchema, createPageSchema } from '../api/pagination';
+import { expenseEndpoints } from './endpoints';
+import {
+  claimDecisionSchema,
+  claimStatusSchema,
+  expenseClaimSchema,
+} from './schemas';
+
+const listQuerySchema = adminListQuerySchema.extend({
+  status: claimStatusSchema.optional(),
+});
+
+export type ClaimListQuery = z.output<typeof listQuerySchema>;
+
+export const expenseAdminEndpoints = {
+  listClaims: defineEndpoint({
+    method: 'GET',
+    path: '/admin/expense-claims',
+    summary: 'List expense claims other than drafts, last submitted first',
+    access: 'admin',
+    query: listQuerySchema,
+    response: createPageSchema(expenseClaimSchema),
+  }),
+  getClaim: defineEndpoint({
+    ...expenseEndpoints.getClaim,
+    path: '/admin/expense-claims/:id',
+    access: 'admin',
+  }),
+  decideClaim: defineEndpoint({
+    method: 'PATCH',
+    path: '/admin/expense-claims/:id',
+    summary: 'Approve or reject an expense claim, or mark it reimbursed',
+    access: 'admin',
+    params: idParamsSchema,
+    body: claimDecisionSchema,
+    response: expenseClaimSchema,
+  }),
+};

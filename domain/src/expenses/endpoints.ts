@@ -1,0 +1,52 @@
+import { defineEndpoint } from '../api/endpoint';
+import { idParamsSchema } from '../api/fields';
+import { createPageSchema, pageQuerySchema } from '../api/pagination';
+import {
+  claimInputSchema,
+  expenseClaimSchema,
+  newClaimSchema,
+} from './schemas';
+
+export const expenseEndpoints = {
+  listClaims: defineEndpoint({
+    method: 'GET',
+    path: '/expense-claims',
+    summary: "List the employee's expense claims and drafts, newest first",
+    access: 'employee',
+    query: pageQuerySchema,
+    response: createPageSchema(expenseClaimSchema),
+  }),
+  getClaim: defineEndpoint({
+    method: 'GET',
+    path: '/expense-claims/:id',
+    summary: 'Get an expense claim',
+    access: 'employee',
+    params: idParamsSchema,
+    response: expenseClaimSchema,
+  }),
+  createClaim: defineEndpoint({
+    method: 'POST',
+    path: '/expense-claims',
+    summary: 'Submit an expense claim, or save it as a draft',
+    access: 'approved_employee',
+    body: newClaimSchema,
+    response: expenseClaimSchema,
+    status: 201,
+  }),
+  updateDraft: defineEndpoint({
+    method: 'PATCH',
+    path: '/expense-claims/:id',
+    summary: 'Edit or submit a draft; a repeated submit answers with the claim',
+    access: 'approved_employee',
+    params: idParamsSchema,
+    body: claimInputSchema.partial(),
+    response: expenseClaimSchema,
+  }),
+  discardDraft: defineEndpoint({
+    method: 'DELETE',
+    path: '/expense-claims/:id',
+    summary: 'Discard a draft',
+    access: 'approved_employee',
+    params: idParamsSchema,
+  }),
+};

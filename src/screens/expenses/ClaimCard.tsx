@@ -1,0 +1,47 @@
+import type { ExpenseClaim } from '@muster/domain/expenses/schemas';
+import { formatMoney } from '@muster/domain/money/format';
+import Bed from 'lucide-react-native/icons/bed';
+import Car from 'lucide-react-native/icons/car';
+import Fuel from 'lucide-react-native/icons/fuel';
+import Package from 'lucide-react-native/icons/package';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../components/cards/ListCard';
+import { useCategoryLabel } from '../../hooks/expenses/useCategoryLabel';
+import { useFormat } from '../../hooks/format/useFormat';
+import { CLAIM_TONES } from './claim-tones';
+
+const ICONS_BY_CATEGORY = new Map([
+  ['travel', Car],
+  ['meals', Utensils],
+  ['lodging', Bed],
+  ['fuel', Fuel],
+  ['supplies', Package],
+]);
+
+interface ClaimCardProps {
+  claim: ExpenseClaim;
+  onPress(): void;
+}
+
+export function ClaimCard({ claim, onPress }: ClaimCardProps) {
+  const { t } = useTranslation('expenses');
+  const { formatShortDate } = useFormat();
+  const getCategoryLabel = useCategoryLabel();
+  const { category, description, status } = claim;
+
+  return (
+    <ListCard
+      icon={ICONS_BY_CATEGORY.get(category) ?? ReceiptText}
+      iconColor="muted"
+      title={getCategoryLabel(category)}
+      subtitle={[formatShortDate(claim.date), description]
+        .filter(Boolean)
+        .join(' · ')}
+      value={formatMoney(claim.amount, claim.currency)}
+      badge={{ label: t(`status.${status}`), tone: CLAIM_TONES[status] }}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import type {
+  ClaimStatus,
+  ExpenseClaim,
+} from '@muster/domain/expenses/schemas';
+import {
+  CLAIM_TIMESTAMP_FIELDS,
+  listTimelineStatuses,
+} from '@muster/domain/expenses/status';
+import { formatMoney } from '@muster/domain/money/format';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/cards/Card';
+import { Divider } from '../../components/cards/Divider';
+import { StatusBadge } from '../../components/cards/StatusBadge';
+import { Timeline, type TimelineStep } from '../../components/cards/Timeline';
+import { Notice } from '../../components/feedback/Notice';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { Thumbnail } from '../../components/media/Thumbnail';
+import { Text } from '../../components/text/Text';
+import { useCategoryLabel } from '../../hooks/expenses/useCategoryLabel';
+import { useFormat } from '../../hooks/format/useFormat';
+import { spacing } from '../../themes/metrics';
+import { scale } from '../../themes/scale';
+import { CLAIM_TONES } from './claim-tones';
+
+interface ClaimDetailsProps {
+  claim: ExpenseClaim;
+}
+
+export function ClaimDetails({ claim }: ClaimDetailsProps) {
+  const { t } = useTranslation('expenses');
+  const { formatDate, formatDateTime } = useFormat();
+  const getCategoryLabel = useCategoryLabel();
+
+  function toTimelineStep(status: ClaimStatus): TimelineStep {
+    const title = t(`status.${status}`);
+    const reachedAt = claim[CLAIM_TIMESTAMP_FIELDS[status]];
+    const tone = status === 'rejected' ? 'bad' : 'good';
+    return reachedAt
+      ? { title, tone, caption: formatDateTime(reachedAt) }
+      : { title, caption: t('detail.notYet') };
+  }
+
+  return (
+    <>
+      <Card>
+        <View style={styles.heading}>
+          <Text color="muted" style={styles.subject}>
+            {`${getCategoryLabel(claim.category)} · ${formatDate(claim.date)}`}
+          </Text>
+          <StatusBadge
+            label={t(`status.${claim.status}`)}
+            tone={CLAIM_TONES[claim.status]}
+          />
+        </View>
+        <Text variant="headline">
+          {formatMoney(claim.amount, claim.currency)}
+        </Text>
+        {claim.description ? (
+          <>
+            <Divider />
+            <Text>{claim.description}</Text>
+          </>
+        ) : null}
+      </Card>
+      {claim.reviewer_note ? (
+        <Notice
+          icon={MessageSquareText}
+          tone={claim.status === 'rejected' ? 'bad' : 'neutral'}
+          title={t('detail.reviewerNote')}
+          message={claim.reviewer_note}
+        />
+      ) : null}
+      <SectionHeader title={t('receipts.title')} />
+      <View style={styles.receipts}>
+        {claim.receipts.map(({ id, path, mime }, index) => (
+          <Thumbnail
+            key={id}
+            path={path}
+            mime={mime}
+            label={t('receipts.numbered', { number: index + 1 })}
+            size={scale(96)}
+          />
+        ))}
+      </View>
+      <SectionHeader title={t('detail.progress')} />
+      <Card>
+        <Timeline steps={listTimelineStatuses(claim).map(toTimelineStep)} />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  subject: { flex: 1 },
+  receipts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+});

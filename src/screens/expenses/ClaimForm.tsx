@@ -1,0 +1,139 @@
+import type { ExpenseClaim } from '@muster/domain/expenses/schemas';
+import { CURRENCY_CODES } from '@muster/domain/money/currency';
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TextButton } from '../../components/buttons/TextButton';
+import { AmountField } from '../../components/fields/AmountField';
+import { DateTimeField } from '../../components/fields/DateTimeField';
+import { DropdownField } from '../../components/fields/DropdownField';
+import type { Option } from '../../components/fields/field-props';
+import { TextField } from '../../components/fields/TextField';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { useIsOnline } from '../../hooks/app/useIsOnline';
+import { useToday } from '../../hooks/app/useToday';
+import { useProfile } from '../../hooks/auth/useProfile';
+import { useCategoryLabel } from '../../hooks/expenses/useCategoryLabel';
+import { useClaimForm } from '../../hooks/expenses/useClaimForm';
+import { spacing } from '../../themes/metrics';
+import { DiscardDraftButton } from './DiscardDraftButton';
+import { ReceiptsField } from './ReceiptsField';
+
+/** Listed after the company's currency and before the alphabetical rest. */
+const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP'];
+
+interface ClaimFormProps {
+  draft?: ExpenseClaim;
+}
+
+function listCurrencyOptions(companyCurrency: string): Option[] {
+  const codes = new Set([
+    companyCurrency,
+    ...COMMON_CURRENCIES,
+    ...CURRENCY_CODES,
+  ]);
+  return [...codes].map(code => ({ value: code, label: code }));
+}
+
+export function ClaimForm({ draft }: ClaimFormProps) {
+  const { t } = useTranslation('expenses');
+  const navigation = useNavigation();
+  const { company } = useProfile();
+  const today = useToday();
+  const isOnline = useIsOnline();
+  const getCategoryLabel = useCategoryLabel();
+  const {
+    form,
+    receiptQueue,
+    isSubmitting,
+    isSavingDraft,
+    saveClaim,
+    saveDraft,
+  } = useClaimForm(draft);
+  const { control } = form;
+  const currency = useWatch({ control, name: 'currency' });
+
+  function closeWithoutAsking() {
+    form.reset();
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={draft ? t('form.draftTitle') : t('newClaim')}
+      headerAction={
+        draft && (
+          <DiscardDraftButton
+            id={draft.id}
+            isDisabled={isSubmitting}
+            onDiscarded={closeWithoutAsking}
+          />
+        )
+      }
+      form={form}
+      onSubmit={saveClaim}
+      submitLabel={isSavingDraft ? t('form.savingDraft') : t('form.submit')}
+      secondaryAction={
+        <TextButton
+          label={t('form.saveDraft')}
+          isDisabled={isSubmitting || !isOnline}
+          onPress={saveDraft}
+        />
+      }
+    >
+      <ReceiptsField
+        control={control}
+        queue={receiptQueue}
+        isDisabled={isSubmitting}
+      />
+      <View style={styles.moneyRow}>
+        <View style={styles.amount}>
+          <AmountField
+            control={control}
+            name="amount"
+            label={t('form.amount')}
+            currency={currency}
+          />
+        </View>
+        <View style={styles.currency}>
+          <DropdownField
+            control={control}
+            name="currency"
+            label={t('form.currency')}
+            options={listCurrencyOptions(company.currency)}
+          />
+        </View>
+      </View>
+      <DropdownField
+        control={control}
+        name="category"
+        label={t('form.category')}
+        options={company.expense_categories.map(category => ({
+          value: category,
+          label: getCategoryLabel(category),
+        }))}
+      />
+      <DateTimeField
+        control={control}
+        name="date"
+        mode="date"
+        label={t('form.date')}
+        maximumDate={today}
+      />
+      <TextField
+        control={control}
+        name="description"
+        label={t('form.description')}
+        placeholder={t('form.descriptionPlaceholder')}
+        multiline
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  moneyRow: { flexDirection: 'row', gap: spacing.md },
+  amount: { flex: 3 },
+  currency: { flex: 2 },
+});
