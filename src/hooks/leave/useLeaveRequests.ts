@@ -1,5 +1,6 @@
 import { leaveEndpoints } from '@muster/domain/leave/endpoints';
 import type { LeaveRequest } from '@muster/domain/leave/schemas';
+import { preferListedRecord } from '../api/prefer-listed-record';
 import { useApiQuery, type ApiQueryOptions } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useServices } from '../app/useServices';
@@ -16,18 +17,13 @@ export function useLeaveRequests() {
   );
 }
 
-/** Uses the list's copy while that is newer, so it opens at once and offline. */
 export function useLeaveRequest(id: string) {
   const query = useApiQuery(
     leaveEndpoints.getRequest,
     { params: { id } },
     QUERY_OPTIONS,
   );
-  const { data: requests, dataUpdatedAt } = useLeaveRequests();
-  const listedRequest = requests?.find(request => request.id === id);
-  return listedRequest && dataUpdatedAt > query.dataUpdatedAt
-    ? { ...query, data: listedRequest, dataUpdatedAt }
-    : query;
+  return preferListedRecord(query, useLeaveRequests(), id);
 }
 
 /** Returns a function that stores a write's response for `useLeaveRequest`. */
