@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../components/buttons/Touchable';
 import { Icon } from '../components/text/Icon';
 import { Text } from '../components/text/Text';
-import { sizes } from '../themes/metrics';
+import { sizes, spacing } from '../themes/metrics';
 import type { TabName } from './curved-tabs';
 
 const ICONS_BY_TAB = {
@@ -55,7 +55,11 @@ export function TabButton({ name, isSelected }: TabButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  tab: { height: sizes.tabBar, alignItems: 'center', justifyContent: 'center' },
+  tab: {
+    height: sizes.tabBar - spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   // On a 320 dp screen the longest label is slightly wider than its tab.
   label: { alignSelf: 'stretch', maxWidth: '120%', marginHorizontal: -4 },
 });

@@ -1,6 +1,11 @@
 import { homeEndpoints, type Home } from '@muster/domain/home/endpoints';
+import { DAY_MS } from '@muster/domain/time/calendar';
+import type { OutboxPunch } from '../outbox/outbox-format';
 import type { QueryDependencies } from '../queries/query-client';
 import type { Services } from '../types';
+
+/** Other cached responses, such as a month's history, can still lack the punch. */
+const ACKNOWLEDGED_RETENTION_MS = DAY_MS;
 
 const HOME_DEPENDENCIES: QueryDependencies = [
   'announcement',
@@ -19,22 +24,37 @@ const HOME_DEPENDENCIES: QueryDependencies = [
   'ticket',
 ];
 
+function isPastRetention(
+  { record, answer }: OutboxPunch,
+  now: number,
+): boolean {
+  return (
+    answer?.rejectionCode === null &&
+    now - Date.parse(record.taken_at) - answer.correctionMs >
+      ACKNOWLEDGED_RETENTION_MS
+  );
+}
+
 /** Options for `useQuery` or, outside React, for a `QueryObserver`. */
-export function buildHomeQuery({ queries, profile }: Services) {
+export function buildHomeQuery({ queries, profile, outbox, clock }: Services) {
   const options = queries.buildOptions(
     homeEndpoints.getHome,
     {},
     HOME_DEPENDENCIES,
   );
-  return {
-    ...options,
-    async queryFn({ signal }: { signal: AbortSignal }): Promise<Home> {
-      const home = await options.queryFn();
-      // A cancelled fetch can resolve after its successor, or after sign-out.
-      if (!signal.aborted) {
-        profile.setProfile(home.profile);
-      }
-      return home;
-    },
-  };
+
+  async function fetchHome({ signal }: { signal: AbortSignal }): Promise<Home> {
+    // The response reflects every punch that was acknowledged before the request.
+    const expiredPunches = outbox
+      .getPunches()
+      .filter(punch => isPastRetention(punch, clock.now()));
+    const home = await options.queryFn();
+    if (!signal.aborted) {
+      profile.setProfile(home.profile);
+      outbox.removeAnsweredPunches(punch => expiredPunches.includes(punch));
+    }
+    return home;
+  }
+
+  return { ...options, queryFn: fetchHome };
 }

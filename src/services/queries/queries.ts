@@ -10,6 +10,7 @@ import {
   type InfiniteData,
   type QueryCacheNotifyEvent,
   type QueryKey,
+  type SetDataOptions,
 } from '@tanstack/query-core';
 import { z } from 'zod';
 import type { Device } from '../../device/device';
@@ -124,8 +125,9 @@ export function createQueries(
     endpoint: E,
     input: EndpointInput<E>,
     data: EndpointResponse<E>,
+    options?: SetDataOptions,
   ): void {
-    client.setQueryData<unknown>(buildQueryKey(endpoint, input), data);
+    client.setQueryData<unknown>(buildQueryKey(endpoint, input), data, options);
   }
 
   function persistQuery(event: QueryCacheNotifyEvent): void {
