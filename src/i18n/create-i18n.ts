@@ -17,5 +17,9 @@ export function createI18n(language: Language): I18n {
     // Native text views do not parse markup.
     interpolation: { escapeValue: false },
   });
+  // Spanish writes a month in lower case inside a sentence.
+  i18n.services.formatter?.add('lowercase', (value: string) =>
+    value.toLowerCase(),
+  );
   return i18n;
 }

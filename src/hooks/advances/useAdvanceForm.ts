@@ -4,6 +4,7 @@ import type { AdvanceCap, NewAdvance } from '@muster/domain/advances/schemas';
 import { splitIntoInstalments } from '@muster/domain/money/arithmetic';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
+import { v5 as deriveUuid } from 'uuid';
 import { useApiMutation } from '../api/useApiMutation';
 import { useClientId } from '../api/useClientId';
 import { useServices } from '../app/useServices';
@@ -34,14 +35,20 @@ export function useAdvanceForm(cap: AdvanceCap) {
       ),
   });
 
+  // The id depends on the values, so that an amount edited after a lost
+  // response is refused as a second advance, not taken for a retry.
+  function requestAdvance(values: NewAdvance) {
+    const id = deriveUuid(JSON.stringify(values), clientId);
+    return mutation.mutateAsync({ body: { ...values, id } });
+  }
+
   return {
     form,
-    clientId,
+    submittedId: mutation.variables?.body.id,
     /** Undefined until the amount is valid. */
     instalments: schema.shape.amount.safeParse(amount).success
       ? splitIntoInstalments(amount, months, cap.currency)
       : undefined,
-    requestAdvance: (values: NewAdvance) =>
-      mutation.mutateAsync({ body: { ...values, id: clientId } }),
+    requestAdvance,
   };
 }

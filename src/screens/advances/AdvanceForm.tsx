@@ -33,7 +33,8 @@ export function AdvanceForm({
   const { formatMonth } = useFormat();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { form, clientId, instalments, requestAdvance } = useAdvanceForm(cap);
+  const { form, submittedId, instalments, requestAdvance } =
+    useAdvanceForm(cap);
 
   async function submitRequest(values: NewAdvance) {
     const advance = await requestAdvance(values);
@@ -43,7 +44,7 @@ export function AdvanceForm({
 
   return (
     <FormScreen title={t('request')} form={form} onSubmit={submitRequest}>
-      {pendingAdvanceId && pendingAdvanceId !== clientId ? (
+      {pendingAdvanceId && pendingAdvanceId !== submittedId ? (
         <Notice
           tone="waiting"
           message={t('form.anotherPending')}
