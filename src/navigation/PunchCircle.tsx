@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Touchable } from '../components/buttons/Touchable';
 import { Text } from '../components/text/Text';
-import { usePunchState } from '../hooks/punch/usePunchState';
+import { useIsApproved } from '../hooks/auth/useIsApproved';
+import { usePunchButton } from '../hooks/punch/usePunchButton';
 import { createThemedStyles } from '../themes/create-themed-styles';
 import { radii, sizes } from '../themes/metrics';
 
@@ -11,15 +12,23 @@ export function PunchCircle() {
   const { t } = useTranslation('navigation');
   const navigation = useNavigation();
   const styles = useStyles();
-  const { nextType } = usePunchState();
+  const isApproved = useIsApproved();
+  const { nextType, isDebouncing } = usePunchButton();
   const label = t(`punchCircle.${nextType}`);
   return (
     <Touchable
       aria-label={t(`punchAction.${nextType}`)}
+      disabled={!isApproved || isDebouncing}
       onPress={() => navigation.navigate('Punch')}
       style={styles.ring}
     >
-      <View style={[styles.circle, styles[nextType]]}>
+      <View
+        style={[
+          styles.circle,
+          styles[nextType],
+          !isApproved && styles.disabled,
+        ]}
+      >
         <Text
           variant={label.length > 4 ? 'body' : 'button'}
           weight="medium"
@@ -52,4 +61,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   in: { backgroundColor: colors.accent },
   out: { backgroundColor: colors.punchOut },
+  disabled: { opacity: 0.4 },
 }));

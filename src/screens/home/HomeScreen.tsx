@@ -1,3 +1,43 @@
+import { QueryFallback } from '../../components/feedback/QueryFallback';
+import { StaleDataBanner } from '../../components/feedback/StaleDataBanner';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { useRefreshControl } from '../../components/layout/useRefreshControl';
+import { useHome } from '../../hooks/home/useHome';
+import { LeaveSummary } from '../leave/LeaveSummary';
+import { ApprovalNotice } from './ApprovalNotice';
+import { ClockWarning } from './ClockWarning';
+import { LatestAnnouncement } from './LatestAnnouncement';
+import { MissingPunchPrompt } from './MissingPunchPrompt';
+import { ModuleTiles } from './ModuleTiles';
+import { ShiftCard } from './ShiftCard';
+
+/** The shift and the tiles never wait for `/home`; only the sections below do. */
 export function HomeScreen() {
-  return null;
+  const query = useHome();
+  const refreshControl = useRefreshControl([query]);
+  const home = query.data;
+
+  return (
+    <ScrollScreen
+      banner={<StaleDataBanner query={query} />}
+      refreshControl={refreshControl}
+    >
+      <ApprovalNotice />
+      <ClockWarning />
+      <MissingPunchPrompt />
+      <ShiftCard />
+      <ModuleTiles unread={home?.unread} />
+      {home ? (
+        <>
+          <LeaveSummary balances={home.leave_balances} />
+          <LatestAnnouncement
+            announcement={home.latest_announcement}
+            unreadCount={home.unread.announcements}
+          />
+        </>
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </ScrollScreen>
+  );
 }

@@ -1,3 +1,18 @@
-export function PunchScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { useIsApproved } from '../../hooks/auth/useIsApproved';
+import type { ScreenProps } from '../../types/navigation';
+import { ApprovalNotice } from '../home/ApprovalNotice';
+import { PunchForm } from './PunchForm';
+
+export function PunchScreen({ navigation }: ScreenProps<'Punch'>) {
+  const { t } = useTranslation('navigation');
+  const isApproved = useIsApproved();
+  return isApproved ? (
+    <PunchForm navigation={navigation} />
+  ) : (
+    <ScrollScreen title={t('punchAction.in')}>
+      <ApprovalNotice />
+    </ScrollScreen>
+  );
 }

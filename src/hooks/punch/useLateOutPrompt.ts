@@ -1,0 +1,12 @@
+import { getLateOutPrompt } from '@muster/domain/attendance/current-shift';
+import { useState } from 'react';
+import { useNow } from '../app/useNow';
+import { useCurrentAttendance } from '../home/useCurrentAttendance';
+
+/** Decided on mount, so that the prompt never interrupts a punch in progress. */
+export function useLateOutPrompt() {
+  const inputs = useCurrentAttendance();
+  const nowMs = useNow();
+  const [prompt, setPrompt] = useState(() => getLateOutPrompt(inputs, nowMs));
+  return { prompt, dismissPrompt: () => setPrompt(null) };
+}

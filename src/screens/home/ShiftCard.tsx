@@ -1,0 +1,108 @@
+import { toLocalDate } from '@muster/domain/time/zone';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Moon from 'lucide-react-native/icons/moon';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import Timer from 'lucide-react-native/icons/timer';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Card } from '../../components/cards/Card';
+import { IconText } from '../../components/text/IconText';
+import { Text, type TextColor } from '../../components/text/Text';
+import { useIsApproved } from '../../hooks/auth/useIsApproved';
+import { useProfile } from '../../hooks/auth/useProfile';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useCurrentDay } from '../../hooks/home/useCurrentDay';
+import { useDayNote } from '../../hooks/home/useDayNote';
+import type { DayPhase } from '../../services/home/current-day';
+import { spacing } from '../../themes/metrics';
+import { scale } from '../../themes/scale';
+import { ShiftRing } from './ShiftRing';
+
+/** At 100% text size. With less room, the details wrap below the ring. */
+const MIN_DETAILS_WIDTH = scale(125);
+
+const TITLE_COLORS: Record<DayPhase, TextColor> = {
+  before_shift: 'text',
+  shift_started: 'waiting',
+  punched_in: 'good',
+  on_break: 'text',
+  punched_out: 'text',
+  missing_punch: 'bad',
+  absent: 'bad',
+  on_leave: 'neutral',
+  week_off: 'neutral',
+  holiday: 'neutral',
+};
+
+export function ShiftCard() {
+  const { t } = useTranslation('home');
+  const { formatTime } = useFormat();
+  const { fontScale } = useWindowDimensions();
+  const { company, site } = useProfile();
+  const isApproved = useIsApproved();
+  const day = useCurrentDay();
+  const note = useDayNote(day);
+  const { summary, phase, shift } = day;
+  const isNightShift =
+    shift && toLocalDate(shift.endMs, company.timezone) > summary.date;
+
+  return (
+    <Card style={styles.card}>
+      <ShiftRing summary={summary} />
+      <View
+        style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}
+      >
+        <Text
+          role="heading"
+          variant="title"
+          color={isApproved ? TITLE_COLORS[phase] : 'muted'}
+        >
+          {t(`shift.phases.${phase}`)}
+        </Text>
+        {shift && (
+          <IconText
+            icon={isNightShift ? Moon : Clock}
+            text={`${formatTime(shift.startMs)} – ${formatTime(shift.endMs)}`}
+          />
+        )}
+        {summary.plan.holiday_name !== null && (
+          <IconText icon={PartyPopper} text={summary.plan.holiday_name} />
+        )}
+        {summary.leave.map(leave => (
+          <IconText
+            key={leave.id}
+            icon={TreePalm}
+            text={leave.leave_type_name}
+          />
+        ))}
+        <IconText
+          icon={MapPin}
+          color={site ? 'text' : 'muted'}
+          text={site?.name ?? t('shift.noSite')}
+        />
+        {note && (
+          <IconText
+            icon={Timer}
+            variant="caption"
+            color={note.tone}
+            iconColor={note.tone}
+            text={note.text}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.gutter,
+  },
+  details: { flexGrow: 1, flexShrink: 1, gap: scale(6) },
+});

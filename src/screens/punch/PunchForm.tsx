@@ -1,0 +1,105 @@
+import { toLocalTime } from '@muster/domain/time/zone';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/cards/Card';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { useIsOnline } from '../../hooks/app/useIsOnline';
+import { useNow } from '../../hooks/app/useNow';
+import { useTimeZone } from '../../hooks/app/useTimeZone';
+import { useToast } from '../../hooks/feedback/useToast';
+import { useCurrentDay } from '../../hooks/home/useCurrentDay';
+import { useLateOutPrompt } from '../../hooks/punch/useLateOutPrompt';
+import { usePunchFlow } from '../../hooks/punch/usePunchFlow';
+import { createThemedStyles } from '../../themes/create-themed-styles';
+import { spacing } from '../../themes/metrics';
+import { scale } from '../../themes/scale';
+import type { ScreenProps } from '../../types/navigation';
+import { LateOutDialog } from './LateOutDialog';
+import { LocationRow } from './LocationRow';
+import { PunchClock } from './PunchClock';
+import { PunchFooter } from './PunchFooter';
+import { SelfiePreview } from './SelfiePreview';
+import { SelfieRow } from './SelfieRow';
+import { SiteDiagram } from './SiteDiagram';
+
+type PunchFormProps = Pick<ScreenProps<'Punch'>, 'navigation'>;
+
+export function PunchForm({ navigation }: PunchFormProps) {
+  const { t } = useTranslation(['punch', 'navigation']);
+  const styles = useStyles();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const timeZone = useTimeZone();
+  const nowMs = useNow();
+  const { date } = useCurrentDay().summary;
+  const { prompt, dismissPrompt } = useLateOutPrompt();
+  const flow = usePunchFlow({
+    isPaused: prompt !== null,
+    onSaved: returnToHome,
+  });
+
+  function returnToHome(): void {
+    showToast(t(isOnline ? `saved.${flow.type}` : 'saved.offline'));
+    navigation.popTo('Tabs', { screen: 'Home' });
+  }
+
+  function openRegularizeForm(proposedAtMs?: number): void {
+    navigation.replace('Regularize', {
+      date,
+      punchType: flow.type,
+      time: proposedAtMs ? toLocalTime(proposedAtMs, timeZone) : undefined,
+    });
+  }
+
+  return (
+    <ScrollScreen
+      title={t(`navigation:punchAction.${flow.type}`)}
+      contentStyle={styles.content}
+      footer={
+        <PunchFooter
+          flow={flow}
+          onRegularize={() => openRegularizeForm(nowMs)}
+        />
+      }
+    >
+      <View style={styles.preview}>
+        {flow.needsSelfie ? (
+          <SelfiePreview check={flow.selfieCheck} />
+        ) : (
+          <SiteDiagram check={flow.locationCheck} />
+        )}
+      </View>
+      <PunchClock mode={flow.mode} />
+      <Card style={styles.checks}>
+        {flow.needsSelfie && <SelfieRow status={flow.selfieCheck.status} />}
+        <LocationRow
+          check={flow.locationCheck}
+          isRequired={flow.needsLocation}
+        />
+      </Card>
+      {prompt && (
+        <LateOutDialog
+          shiftEndMs={prompt.shiftEndMs}
+          onPunchNow={dismissPrompt}
+          onRegularize={openRegularizeForm}
+          onCancel={() => navigation.goBack()}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { paddingTop: 0 },
+  preview: {
+    flexGrow: 1,
+    minHeight: scale(170),
+    maxHeight: scale(420),
+    marginHorizontal: -spacing.gutter,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+  },
+  checks: { gap: spacing.md },
+}));
