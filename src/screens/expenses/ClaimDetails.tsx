@@ -6,17 +6,16 @@ import {
   CLAIM_TIMESTAMP_FIELDS,
   listTimelineStatuses,
 } from '@muster/domain/expenses/status';
-import { formatMoney } from '@muster/domain/money/format';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/cards/Card';
-import { Divider } from '../../components/cards/Divider';
 import { StatusBadge } from '../../components/cards/StatusBadge';
 import { Timeline, type TimelineStep } from '../../components/cards/Timeline';
 import { Notice } from '../../components/feedback/Notice';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Thumbnail } from '../../components/media/Thumbnail';
+import { HeadlineAmount } from '../../components/text/HeadlineAmount';
 import { Text } from '../../components/text/Text';
 import { useCategoryLabel } from '../../hooks/expenses/useCategoryLabel';
 import { useFormat } from '../../hooks/format/useFormat';
@@ -45,24 +44,16 @@ export function ClaimDetails({ claim }: ClaimDetailsProps) {
   return (
     <>
       <Card>
-        <View style={styles.heading}>
-          <Text color="muted" style={styles.subject}>
-            {`${getCategoryLabel(claim.category)} · ${formatDate(claim.date)}`}
-          </Text>
-          <StatusBadge
-            label={t(`status.${claim.status}`)}
-            tone={CLAIM_TONES[claim.status]}
-          />
-        </View>
-        <Text variant="headline">
-          {formatMoney(claim.amount, claim.currency)}
-        </Text>
-        {claim.description ? (
-          <>
-            <Divider />
-            <Text>{claim.description}</Text>
-          </>
-        ) : null}
+        <HeadlineAmount
+          label={`${getCategoryLabel(claim.category)} · ${formatDate(claim.date)}`}
+          amount={claim.amount}
+          currency={claim.currency}
+        />
+        {claim.description ? <Text>{claim.description}</Text> : null}
+        <StatusBadge
+          label={t(`status.${claim.status}`)}
+          tone={CLAIM_TONES[claim.status]}
+        />
       </Card>
       {claim.reviewer_note ? (
         <Notice
@@ -93,7 +84,5 @@ export function ClaimDetails({ claim }: ClaimDetailsProps) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  subject: { flex: 1 },
   receipts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });
