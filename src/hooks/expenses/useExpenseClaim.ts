@@ -1,15 +1,13 @@
 import { expenseEndpoints } from '@muster/domain/expenses/endpoints';
+import { preferListedRecord } from '../api/prefer-listed-record';
 import { useApiQuery } from '../api/useApiQuery';
 import { useExpenseClaims } from './useExpenseClaims';
 
-/** Reads from the list where it can, so that every listed claim opens offline. */
 export function useExpenseClaim(id: string) {
-  const listQuery = useExpenseClaims();
-  const listedClaim = listQuery.data?.find(claim => claim.id === id);
-  const claimQuery = useApiQuery(
+  const query = useApiQuery(
     expenseEndpoints.getClaim,
     { params: { id } },
-    { dependsOn: ['expense_claim'], enabled: !listedClaim },
+    { dependsOn: ['expense_claim'] },
   );
-  return listedClaim ? { ...listQuery, data: listedClaim } : claimQuery;
+  return preferListedRecord(query, useExpenseClaims(), id);
 }
