@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+import { requireSuccess } from '../../server/test/support/test-client';
+import {
+  createLeaveFixture,
+  type LeaveFixture,
+} from '../../server/test/support/test-leave';
+import { TEST_START_TIME } from '../../server/test/support/test-server';
+import { setUpHarness } from './support/harness';
+import type { Phone } from './support/phone';
+
+const harness = await setUpHarness();
+beforeEach(() => harness.setTime(TEST_START_TIME));
+
+async function openTile({ employee }: LeaveFixture, name: string) {
+  const phone = await harness.openPhone({ employeeId: employee.id });
+  await phone.getButton(name).click();
+  return phone;
+}
+
+/** The text of the innermost element that holds both texts. */
+async function readEnclosingText(phone: Phone, first: string, second: string) {
+  const text = await phone.page
+    .locator('div', { has: phone.getText(first) })
+    .filter({ has: phone.getText(second) })
+    .last()
+    .innerText();
+  return text.split('\n');
+}
+
+test('the roster shows a new night shift, holiday and leave without a refresh', async () => {
+  const leave = await createLeaveFixture(harness.server);
+  const phone = await openTile(leave, 'Roster');
+  await phone.waitForText('8 Feb – 9 Apr');
+
+  const shift = {
+    employee_id: leave.employee.id,
+    date: '2027-02-09',
+    kind: 'work',
+    start_time: '22:00',
+    end_time: '06:00',
+  };
+  await requireSuccess(leave.admin.put('/admin/shifts', { shifts: [shift] }));
+  await phone.waitForText('Night shift · 8h · ends Wed');
+
+  await leave.addHoliday('2027-02-10', 'Founders’ Day');
+  await phone.waitForText('Founders’ Day');
+
+  await leave.addApprovedRequest('2027-02-11', { unit: 'half', half: 'first' });
+  await phone
+    .getButton(/^11 Thu.*Leave approved.*Casual · First half$/)
+    .waitFor();
+});
+
+test("yesterday's roster is readable offline, starting from today", async () => {
+  const phone = await openTile(
+    await createLeaveFixture(harness.server),
+    'Roster',
+  );
+  await phone.waitForText('8 Feb – 9 Apr');
+
+  await phone.controls.setState({ network: 'offline' });
+  await harness.setTime('2027-02-09T09:00:00+05:30');
+  await phone.restartApp();
+  await phone.getButton('Roster').click();
+
+  await phone.waitForText('9 Feb – 10 Apr');
+});
+
+test("next year's first holiday is marked when this year has none left", async () => {
+  const leave = await createLeaveFixture(harness.server);
+  await leave.addHoliday('2027-01-26', 'Republic Day');
+  await leave.addHoliday('2028-01-01', 'New Year’s Day');
+  await leave.addHoliday('2028-05-01', 'May Day');
+  const phone = await openTile(leave, 'Holidays');
+  await phone.waitForText('Passed');
+
+  await phone.getButton('Next year').click();
+
+  assert.deepEqual(await readEnclosingText(phone, 'New Year’s Day', 'Next'), [
+    'New Year’s Day',
+    'Next',
+  ]);
+});
