@@ -22,6 +22,8 @@ interface ListScreenProps<Item> extends Omit<
   renderItem(item: Item, index: number): ReactElement;
   /** Scrolls with the list, and is shown in every state. */
   header?: ReactNode;
+  /** Follows the last item, once every page has loaded. */
+  listFooter?: ReactElement;
   empty: EmptyStateProps;
   listRef?: Ref<FlatList<Item>>;
 }
@@ -32,6 +34,7 @@ export function ListScreen<Item>({
   getItemKey,
   renderItem,
   header,
+  listFooter,
   empty,
   listRef,
   ...screenProps
@@ -59,7 +62,7 @@ export function ListScreen<Item>({
           )
         }
         ListFooterComponent={
-          query.hasNextPage ? <NextPageStatus query={query} /> : null
+          query.hasNextPage ? <NextPageStatus query={query} /> : listFooter
         }
         onEndReached={requestNextPage}
         refreshControl={refreshControl}

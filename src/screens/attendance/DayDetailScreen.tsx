@@ -1,3 +1,83 @@
-export function DayDetailScreen() {
-  return null;
+import type { DaySummary } from '@muster/domain/attendance/schemas';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { TextButton } from '../../components/buttons/TextButton';
+import { DetailScreen } from '../../components/layout/DetailScreen';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { needsRegularization } from '../../hooks/attendance/day-outcome';
+import { useAttendanceDay } from '../../hooks/attendance/useAttendanceDays';
+import { useIsApproved } from '../../hooks/auth/useIsApproved';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useRegularizations } from '../../hooks/regularizations/useRegularizations';
+import type { ScreenProps } from '../../types/navigation';
+import { RegularizationCard } from '../regularizations/RegularizationCard';
+import { DayOverview } from './DayOverview';
+import { DayPunches } from './DayPunches';
+import { PunctualityCards } from './PunctualityCards';
+import { StretchesCard } from './StretchesCard';
+
+export function DayDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'DayDetail'>) {
+  const { date } = route.params;
+  const { t } = useTranslation(['attendance', 'regularizations']);
+  const { formatDate } = useFormat();
+  const isApproved = useIsApproved();
+  const query = useAttendanceDay(date);
+  const requests = useRegularizations({ from: date, to: date });
+
+  function openTicketForm() {
+    navigation.navigate('TicketForm', {
+      subject: t('detail.ticketSubject', { date: formatDate(date) }),
+      category: 'attendance',
+    });
+  }
+
+  function renderFooter(day: DaySummary) {
+    return (
+      <Button
+        label={t('regularize')}
+        variant={needsRegularization(day) ? 'primary' : 'secondary'}
+        onPress={() => navigation.navigate('Regularize', { date })}
+      />
+    );
+  }
+
+  return (
+    <DetailScreen
+      title={formatDate(date)}
+      query={query}
+      relatedQueries={[requests]}
+      renderFooter={isApproved ? renderFooter : undefined}
+    >
+      {day => (
+        <>
+          <DayOverview day={day} />
+          <DayPunches day={day} />
+          {day.stretches.length > 0 && (
+            <>
+              <SectionHeader title={t('detail.calculation')} />
+              <StretchesCard day={day} />
+              <PunctualityCards day={day} />
+            </>
+          )}
+          {Boolean(requests.data?.length) && (
+            <SectionHeader title={t('regularizations:list.title')} />
+          )}
+          {requests.data?.map(request => (
+            <RegularizationCard key={request.id} request={request} />
+          ))}
+          {isApproved && (
+            <TextButton
+              icon={LifeBuoy}
+              label={t('detail.askHr')}
+              onPress={openTicketForm}
+            />
+          )}
+        </>
+      )}
+    </DetailScreen>
+  );
 }

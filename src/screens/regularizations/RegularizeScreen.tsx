@@ -1,3 +1,72 @@
-export function RegularizeScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/feedback/Notice';
+import { QueryFallback } from '../../components/feedback/QueryFallback';
+import { DateTimeField } from '../../components/fields/DateTimeField';
+import { TextField } from '../../components/fields/TextField';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { useCurrentWorkDate } from '../../hooks/attendance/useCurrentWorkDate';
+import { useDayFormat } from '../../hooks/attendance/useDayFormat';
+import { useIsApproved } from '../../hooks/auth/useIsApproved';
+import { useToast } from '../../hooks/feedback/useToast';
+import { useRegularizationForm } from '../../hooks/regularizations/useRegularizationForm';
+import { useSendRegularizations } from '../../hooks/regularizations/useSendRegularizations';
+import type { ScreenProps } from '../../types/navigation';
+import { DayPreview } from './DayPreview';
+import { MissingPunchFields } from './MissingPunchFields';
+
+export function RegularizeScreen({
+  navigation,
+  route,
+}: ScreenProps<'Regularize'>) {
+  const { t } = useTranslation(['regularizations', 'common']);
+  const showToast = useToast();
+  const { formatPlan } = useDayFormat();
+  const isApproved = useIsApproved();
+  const { latestDate } = useCurrentWorkDate();
+  const regularizationForm = useRegularizationForm(route.params);
+  const { mutateAsync: sendRegularizations } = useSendRegularizations();
+  const { form, dayQuery, proposals, violation, approvedDay } =
+    regularizationForm;
+  const day = dayQuery.data;
+
+  async function submitProposals({ reason }: { reason: string }) {
+    const { items } = await sendRegularizations(
+      proposals.map(proposal => ({ ...proposal, reason })),
+    );
+    // After a lost response, the server answers with the first attempt's record.
+    const isEarlierAttempt = items.some(item => item.reason !== reason);
+    showToast(t(isEarlierAttempt ? 'form.alreadySent' : 'form.sent'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t('form.title')}
+      form={form}
+      onSubmit={submitProposals}
+      isSubmitDisabled={!isApproved || !day || violation !== null}
+    >
+      {!isApproved && <Notice message={t('common:errors.not_approved')} />}
+      <DateTimeField
+        control={form.control}
+        name="date"
+        mode="date"
+        label={t('form.date')}
+        hint={day && formatPlan(day.plan)}
+        maximumDate={latestDate}
+      />
+      {day ? (
+        <MissingPunchFields {...regularizationForm} />
+      ) : (
+        <QueryFallback query={dayQuery} />
+      )}
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('form.reason')}
+        multiline
+      />
+      {day && <DayPreview recordedDay={day} approvedDay={approvedDay} />}
+    </FormScreen>
+  );
 }

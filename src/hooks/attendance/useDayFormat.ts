@@ -1,0 +1,46 @@
+import type { DayStretch, DaySummary } from '@muster/domain/attendance/schemas';
+import type { DayPlan } from '@muster/domain/schedule/schemas';
+import { getWeekday } from '@muster/domain/time/calendar';
+import { toLocalDate } from '@muster/domain/time/zone';
+import { useTranslation } from 'react-i18next';
+import { useTimeZone } from '../app/useTimeZone';
+import { useFormat } from '../format/useFormat';
+import { getDayOutcome } from './day-outcome';
+
+export function useDayFormat() {
+  const { t } = useTranslation('attendance');
+  const { formatTime, formatShortDuration, formatWeekday } = useFormat();
+  const timeZone = useTimeZone();
+
+  /** "Present" or "Late 15 min" */
+  function formatOutcome(day: DaySummary): string {
+    const outcome = getDayOutcome(day);
+    return outcome === 'late'
+      ? t('day.lateBy', { duration: formatShortDuration(day.late_minutes) })
+      : t(`outcomes.${outcome}`);
+  }
+
+  /** "Shift 09:00 – 18:00", "Week-off" or a holiday's name */
+  function formatPlan(plan: DayPlan): string {
+    return plan.kind === 'work'
+      ? t('day.shift', { start: plan.start_time, end: plan.end_time })
+      : (plan.holiday_name ?? t(`outcomes.${plan.kind}`));
+  }
+
+  /** "06:10", or "Tue 06:10" when `instant` is not on `date` */
+  function formatTimeOn(date: string, instant: string): string {
+    const localDate = toLocalDate(Date.parse(instant), timeZone);
+    return localDate === date
+      ? formatTime(instant)
+      : `${formatWeekday(getWeekday(localDate))} ${formatTime(instant)}`;
+  }
+
+  /** "09:01 – 18:01", "09:04 – now" or "08:58 – ?" */
+  function formatSpan(date: string, first: DayStretch, last = first): string {
+    const missingEnd = last.state === 'open' ? t('day.now') : '?';
+    const end = last.out_at ? formatTimeOn(date, last.out_at) : missingEnd;
+    return `${formatTimeOn(date, first.in_at)} – ${end}`;
+  }
+
+  return { formatOutcome, formatPlan, formatTimeOn, formatSpan };
+}

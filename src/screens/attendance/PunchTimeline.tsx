@@ -1,0 +1,55 @@
+import type { DayStretch, DaySummary } from '@muster/domain/attendance/schemas';
+import type { PunchType } from '@muster/domain/punches/schemas';
+import { countMinutesBetween } from '@muster/domain/schedule/interval';
+import { useTranslation } from 'react-i18next';
+import { Timeline, type TimelineStep } from '../../components/cards/Timeline';
+import { useDayFormat } from '../../hooks/attendance/useDayFormat';
+import { useFormat } from '../../hooks/format/useFormat';
+
+interface PunchTimelineProps {
+  day: DaySummary;
+}
+
+/** The punches that count, each with the time until the next one. */
+export function PunchTimeline({ day }: PunchTimelineProps) {
+  const { t } = useTranslation('attendance');
+  const { formatShortDuration } = useFormat();
+  const { formatTimeOn } = useDayFormat();
+
+  function formatTitle(type: PunchType, instant: string): string {
+    return `${formatTimeOn(day.date, instant)} · ${t(`punch.types.${type}`)}`;
+  }
+
+  function buildInStep(stretch: DayStretch): TimelineStep {
+    const title = formatTitle('in', stretch.in_at);
+    if (stretch.is_pending) {
+      return { title, tone: 'waiting', caption: t('outcomes.pending') };
+    }
+    const duration = formatShortDuration(stretch.minutes);
+    const caption = t(`timeline.${stretch.state}`, { duration });
+    return { title, tone: 'good', caption };
+  }
+
+  function buildOutStep(stretch: DayStretch, next?: DayStretch): TimelineStep {
+    if (!stretch.out_at) {
+      return stretch.state === 'open'
+        ? { title: t('punch.types.out') }
+        : { title: t('stretches.noOut'), tone: 'bad' };
+    }
+    const breakMinutes = next
+      ? countMinutesBetween(Date.parse(stretch.out_at), Date.parse(next.in_at))
+      : 0;
+    const duration = formatShortDuration(breakMinutes);
+    return {
+      title: formatTitle('out', stretch.out_at),
+      tone: stretch.is_pending ? 'waiting' : 'muted',
+      caption: next && t('timeline.break', { duration }),
+    };
+  }
+
+  const steps = day.stretches.flatMap((stretch, index) => [
+    buildInStep(stretch),
+    buildOutStep(stretch, day.stretches[index + 1]),
+  ]);
+  return steps.length > 0 ? <Timeline steps={steps} /> : null;
+}

@@ -1,0 +1,47 @@
+import type { DayStretch, DaySummary } from '@muster/domain/attendance/schemas';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/cards/Card';
+import { Divider } from '../../components/cards/Divider';
+import { ValueRow } from '../../components/cards/ValueRow';
+import { getElapsedMinutes } from '../../hooks/attendance/day-outcome';
+import { useDayFormat } from '../../hooks/attendance/useDayFormat';
+import { useFormat } from '../../hooks/format/useFormat';
+
+interface StretchesCardProps {
+  day: DaySummary;
+}
+
+/** The sum behind a day's worked time. */
+export function StretchesCard({ day }: StretchesCardProps) {
+  const { t } = useTranslation('attendance');
+  const { formatDuration } = useFormat();
+  const { formatSpan } = useDayFormat();
+
+  function describeValue({ state, is_pending, minutes }: DayStretch) {
+    if (state === 'overdue') {
+      return { value: t('stretches.noOut'), valueColor: 'bad' } as const;
+    }
+    if (is_pending) {
+      return { value: t('outcomes.pending'), valueColor: 'waiting' } as const;
+    }
+    return { value: formatDuration(minutes) };
+  }
+
+  return (
+    <Card>
+      {day.stretches.map(stretch => (
+        <ValueRow
+          key={stretch.in_at}
+          label={formatSpan(day.date, stretch)}
+          {...describeValue(stretch)}
+        />
+      ))}
+      <Divider />
+      <ValueRow
+        isTotal
+        label={t(day.status === 'working' ? 'totals.soFar' : 'totals.worked')}
+        value={formatDuration(getElapsedMinutes(day))}
+      />
+    </Card>
+  );
+}
