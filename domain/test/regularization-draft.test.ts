@@ -58,6 +58,14 @@ describe('suggestMissingPunches', () => {
     assert.equal(getSuggestion({ punches }).missing, 'in');
   });
 
+  test('suggests the out between two consecutive ins', () => {
+    const punches = [
+      buildPunch('in', '02-08 09:00'),
+      ...buildPair('02-08 13:45', '02-08 17:00'),
+    ];
+    assert.equal(getSuggestion({ punches }).missing, 'out');
+  });
+
   test('suggests an out at the start of second-half leave', () => {
     const { missing, times } = getSuggestion({
       punches: [buildPunch('in', '02-08 09:00')],

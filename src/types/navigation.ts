@@ -17,7 +17,7 @@ export type RootStackParamList = {
   Punch: undefined;
   PendingUploads: undefined;
   DayDetail: { date: string };
-  /** `time` is `HH:mm` in the company's time zone. */
+  /** `date` is the shift's; `time` (`HH:mm`, company zone) can fall on the next. */
   Regularize:
     { date?: string; punchType?: 'in' | 'out'; time?: string } | undefined;
   Regularizations: undefined;

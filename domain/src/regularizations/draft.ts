@@ -12,6 +12,8 @@ import { newRegularizationSchema, type ProposedPunch } from './schemas';
 
 export const MISSING_PUNCH_OPTIONS = ['in', 'out', 'both'] as const;
 
+const OPPOSITE_TYPES = { in: 'out', out: 'in' } as const;
+
 const optionalTimeSchema = timeSchema.or(z.literal(''));
 
 const missingPunchesSchema = z.object({
@@ -67,15 +69,13 @@ export function suggestMissingPunches(
     return { missing: 'out', times: { in: '', out } };
   }
 
-  const hasUnpairedOut = day.extra_punches.some(({ type }) => type === 'out');
+  const [extraPunch] = day.extra_punches;
+  const missing = extraPunch ? OPPOSITE_TYPES[extraPunch.type] : 'both';
   if (!expected || day.stretches.length > 0) {
-    return {
-      missing: hasUnpairedOut ? 'in' : 'both',
-      times: { in: '', out: '' },
-    };
+    return { missing, times: { in: '', out: '' } };
   }
   return {
-    missing: hasUnpairedOut || nowMs < expected.endMs ? 'in' : 'both',
+    missing: nowMs < expected.endMs ? 'in' : missing,
     times: {
       in: toPastTime(expected.startMs),
       out: toPastTime(expected.endMs),

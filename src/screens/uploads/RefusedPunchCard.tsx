@@ -1,5 +1,6 @@
 import type { Punch } from '@muster/domain/punches/schemas';
-import { toLocalDate, toLocalTime } from '@muster/domain/time/zone';
+import { getWorkDate, listWorkShifts } from '@muster/domain/schedule/work-date';
+import { toLocalTime } from '@muster/domain/time/zone';
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../../components/buttons/TextButton';
 import { ListCard } from '../../components/cards/ListCard';
 import { Text } from '../../components/text/Text';
-import { useTimeZone } from '../../hooks/app/useTimeZone';
 import { useFormat } from '../../hooks/format/useFormat';
+import { useCurrentAttendance } from '../../hooks/home/useCurrentAttendance';
 import { spacing } from '../../themes/metrics';
 
 interface RefusedPunchCardProps {
@@ -25,13 +26,13 @@ export function RefusedPunchCard({
   const { t } = useTranslation('uploads');
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
-  const timeZone = useTimeZone();
+  const { plans, timezone } = useCurrentAttendance();
 
   function openRegularizeForm() {
     const takenAtMs = Date.parse(punch.taken_at);
     navigation.navigate('Regularize', {
-      date: toLocalDate(takenAtMs, timeZone),
-      time: toLocalTime(takenAtMs, timeZone),
+      date: getWorkDate(listWorkShifts(plans, timezone), takenAtMs, timezone),
+      time: toLocalTime(takenAtMs, timezone),
       punchType: punch.type,
     });
   }
