@@ -3,6 +3,7 @@ import { after, describe, it } from 'node:test';
 import type { AdminPunch } from '@muster/domain/punches/schemas';
 import { MINUTE_MS, toIsoInstant } from '@muster/domain/time/calendar';
 import { toInstant } from '../../domain/test/support/attendance';
+import { uploadPunches } from '../src/punches/batch-service';
 import { assertError } from './support/assert-error';
 import { buildPunchRecord, fetchDay, sendPunchBatch } from './support/punches';
 import { requireSuccess } from './support/test-client';
@@ -34,23 +35,26 @@ async function listPunches(
   return (await requireSuccess(company.admin.get(path))).items;
 }
 
-/** Blocks inserts until both uploads have done their read, so that they race. */
+/** Blocks inserts until every upload has done its read, so that they race. */
 async function raceUploads(...uploads: [TestEmployee, unknown][]) {
   const client = await server.context.db.connect();
   await client.query('BEGIN; LOCK punches IN SHARE MODE');
-  const results = Promise.all(uploads.map(upload => sendPunches(...upload)));
+  const results: Promise<string[]>[] = [];
   try {
-    await waitUntil(async () => {
-      const { rowCount } = await client.query(
-        'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))',
-      );
-      return rowCount === uploads.length;
-    });
+    for (const upload of uploads) {
+      results.push(sendPunches(...upload));
+      await waitUntil(async () => {
+        const { rowCount } = await client.query(
+          'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))',
+        );
+        return rowCount === results.length;
+      });
+    }
   } finally {
     await client.query('COMMIT');
     client.release();
   }
-  return (await results).flat().sort();
+  return (await Promise.all(results)).flat().sort();
 }
 
 describe('uploading punches', () => {
@@ -183,6 +187,56 @@ describe('repeated ids', () => {
     await sendPunches(employee, { ...record, accuracy_m: 500 });
     assert.deepEqual(await sendPunches(employee, record), ['accepted']);
     assert.deepEqual(await listPunches(employee, 'status=rejected'), []);
+  });
+});
+
+describe('uploads that share a statement', () => {
+  /** Calls the service directly, so that all calls fall in one event-loop turn. */
+  function uploadTogether(...uploads: [TestEmployee, unknown][]) {
+    const { context, clock } = server;
+    const outcomes = uploads.map(([employee, record]) => {
+      const claims = context.tokens.verifyAccessToken(
+        employee.getAccessToken(),
+        clock.now(),
+      );
+      const batch = { sent_at: toIsoInstant(clock.now()), punches: [record] };
+      return uploadPunches(context, claims, batch).then(
+        ({ results: [result] }) => result?.code ?? result?.status,
+        error => error.code,
+      );
+    });
+    return Promise.all(outcomes);
+  }
+
+  it('checks each against its own session, company and history', async () => {
+    const leaver = await company.addEmployee();
+    await company.admin.patch(`/admin/employees/${leaver.id}`, {
+      active: false,
+    });
+    const punchedIn = await company.addEmployee();
+    await sendPunches(punchedIn, buildIn());
+    assert.deepEqual(
+      await uploadTogether(
+        [leaver, buildIn()],
+        [await selfieCompany.addEmployee(), buildIn()],
+        [await company.addEmployee(), buildOut()],
+        [punchedIn, buildOut()],
+      ),
+      ['unauthorized', 'selfie_required', 'punch_order', 'accepted'],
+    );
+  });
+
+  it("stores a punch although a colleague's duplicate fails the statement", async () => {
+    const employee = await company.addEmployee();
+    const colleague = await company.addEmployee();
+    const record = buildIn();
+    const outcomes = await uploadTogether(
+      [colleague, record],
+      [colleague, record],
+      [employee, buildIn()],
+    );
+    assert.deepEqual(outcomes.sort(), ['accepted', 'accepted', 'duplicate']);
+    assert.equal((await listPunches(employee)).length, 1);
   });
 });
 

@@ -5,10 +5,16 @@ import type { Interval } from '@muster/domain/schedule/interval';
 import sql from 'sql-template-tag';
 import type { EmployeeActor } from '../auth/actors';
 import { selectEmployeeActor } from '../auth/session-queries';
-import type { AccessClaims } from '../auth/tokens';
 import { toJsonArray, toJsonObject } from '../db/json';
-import { queryOptionalRow, toJsonParameter, type Database } from '../db/query';
-import { selectPunchHistory } from './history-queries';
+import { queryRows, toJsonParameter, type Database } from '../db/query';
+import { getHistoryBounds, selectBoundedHistory } from './history-queries';
+
+export interface FactsRequest {
+  sessionId: string;
+  records: PunchRecord[];
+  /** Where pairing has to be exact. */
+  interval: Interval;
+}
 
 interface RecordLookup {
   id: string;
@@ -38,36 +44,53 @@ const SITE = toJsonObject(
   sql`SELECT lat, lng, radius_m FROM sites WHERE id = employees.site_id`,
 );
 
-/** Returns no row when the session has ended. */
-export function findBatchFacts(
-  db: Database,
-  claims: AccessClaims,
-  records: PunchRecord[],
-  interval: Interval,
-) {
-  // With `= ANY (array)`, PostgreSQL would plan the prepared statement again on
-  // every call, because the array's length changes its cost estimate.
-  const lookups = sql`
-    SELECT
-      record.id,
-      record.selfie_path,
-      ${toJsonObject(sql`SELECT employee_id, rejection_code FROM punches WHERE id = record.id`)} AS stored,
-      (
-        SELECT (SELECT id FROM punches WHERE selfie_path = media.path) IS NOT NULL
-        FROM media
-        WHERE path = record.selfie_path AND employee_id = employees.id AND kind = 'selfie'
-      ) AS is_selfie_used
-    FROM json_to_recordset(${toJsonParameter(records)}) AS record (id uuid, selfie_path text)`;
+const LOOKUPS = toJsonArray(sql`
+  SELECT
+    record.id,
+    record.selfie_path,
+    ${toJsonObject(sql`SELECT employee_id, rejection_code FROM punches WHERE id = record.id`)} AS stored,
+    (
+      SELECT (SELECT id FROM punches WHERE selfie_path = media.path) IS NOT NULL
+      FROM media
+      WHERE path = record.selfie_path AND employee_id = employees.id AND kind = 'selfie'
+    ) AS is_selfie_used
+  FROM json_to_recordset(request.records) AS record (id uuid, selfie_path text)`);
 
-  return queryOptionalRow<BatchFacts>(
+const HISTORY = selectBoundedHistory({
+  cutoff: sql`request.cutoff`,
+  end: sql`request."end"`,
+});
+
+const FACTS = toJsonObject(sql`
+  SELECT actor.*, history.*, ${POLICIES} AS policies, ${SITE} AS site, ${LOOKUPS} AS lookups
+  FROM (${selectEmployeeActor({ sessionId: sql`request."sessionId"` })}) AS actor
+  JOIN employees ON employees.id = actor."employeeId"
+  CROSS JOIN LATERAL (${HISTORY}) AS history`);
+
+/** One result per request, in order; null where the session has ended. */
+export async function listBatchFacts(
+  db: Database,
+  requests: readonly FactsRequest[],
+): Promise<(BatchFacts | null)[]> {
+  const parameters = requests.map(
+    ({ sessionId, records, interval }, index) => ({
+      index,
+      sessionId,
+      records: records.map(({ id, selfie_path }) => ({ id, selfie_path })),
+      ...getHistoryBounds(interval),
+    }),
+  );
+  // JSON, because with array parameters PostgreSQL would plan the prepared
+  // statement again on every call: their length changes its cost estimate.
+  const rows = await queryRows<{ facts: BatchFacts | null }>(
     db,
     sql`
-      SELECT
-        actor.*, history.*, ${POLICIES} AS policies, ${SITE} AS site,
-        ${toJsonArray(lookups)} AS lookups
-      FROM (${selectEmployeeActor(claims)}) AS actor
-      JOIN employees ON employees.id = actor."employeeId"
-      CROSS JOIN LATERAL (${selectPunchHistory(interval)}) AS history`,
-    'find_punch_batch_facts',
+      SELECT ${FACTS} AS facts
+      FROM json_to_recordset(${toJsonParameter(parameters)}) AS request (
+        index integer, "sessionId" uuid, records json, cutoff timestamptz, "end" timestamptz
+      )
+      ORDER BY index`,
+    'list_punch_batch_facts',
   );
+  return rows.map(row => row.facts);
 }

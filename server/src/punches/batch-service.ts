@@ -6,9 +6,9 @@ import pg from 'pg';
 import { authorizeEmployee } from '../auth/authenticate';
 import type { AccessClaims } from '../auth/tokens';
 import type { Context } from '../context';
-import type { Database } from '../db/query';
 import { ServiceError, createUnauthorizedError } from '../errors';
-import { findBatchFacts, type BatchFacts } from './batch-queries';
+import { getLoaders } from './batch-loaders';
+import type { BatchFacts } from './batch-queries';
 import { decideBatch, type BatchDecision } from './decide-batch';
 import { parseBatch, type ParsedBatch } from './parse-batch';
 import {
@@ -35,7 +35,7 @@ function isRaceError(error: unknown): boolean {
 }
 
 async function loadAuthorizedFacts(
-  db: Database,
+  db: pg.Pool,
   claims: AccessClaims,
   { entries, correctionMs, nowMs }: ParsedBatch,
 ): Promise<BatchFacts> {
@@ -43,9 +43,13 @@ async function loadAuthorizedFacts(
   const takenTimes = records.map(
     record => Date.parse(record.taken_at) + correctionMs,
   );
-  const facts = await findBatchFacts(db, claims, records, {
-    startMs: Math.min(nowMs, ...takenTimes),
-    endMs: nowMs + DAY_MS,
+  const facts = await getLoaders(db).facts.load({
+    sessionId: claims.sessionId,
+    records,
+    interval: {
+      startMs: Math.min(nowMs, ...takenTimes),
+      endMs: nowMs + DAY_MS,
+    },
   });
   if (!facts) {
     throw createUnauthorizedError();
@@ -56,15 +60,20 @@ async function loadAuthorizedFacts(
 
 /** Needs no transaction: after a partial write, the phone's retry does the rest. */
 async function saveDecision(
-  db: Database,
+  db: pg.Pool,
   companyId: string,
   { newPunches, refusalsById, reinstatedIds }: BatchDecision,
+  { isRetry }: { isRetry: boolean },
 ): Promise<void> {
   if (refusalsById.size > 0) {
     await upsertRefusedPunches(db, companyId, [...refusalsById.values()]);
   }
   if (newPunches.length > 0) {
-    await insertPunches(db, companyId, newPunches);
+    const rows = newPunches.map(punch => ({ ...punch, company_id: companyId }));
+    // A retry has its own statement, so that another request cannot fail it again.
+    await (isRetry
+      ? insertPunches(db, rows)
+      : getLoaders(db).inserts.load(rows));
   }
   if (reinstatedIds.length > 0) {
     await clearRejectionCodes(db, reinstatedIds);
@@ -85,7 +94,9 @@ export async function uploadPunches(
     const facts = await loadAuthorizedFacts(db, claims, batch);
     const decision = decideBatch(batch, facts);
     try {
-      await saveDecision(db, facts.companyId, decision);
+      await saveDecision(db, facts.companyId, decision, {
+        isRetry: attempt > 1,
+      });
       return { results: decision.results };
     } catch (error) {
       if (!isRaceError(error)) {

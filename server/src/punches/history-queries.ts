@@ -17,17 +17,18 @@ export const NESTED_PUNCH_COLUMNS = sql`
 
 const PROPOSED_PUNCH_COLUMNS = sql`id, date, punch_type, ${formatInstantColumn('proposed_time')}`;
 
-/**
- * Selects the `punches` and `pending_regularizations` that pairing needs to be
- * exact within `interval`; see `getHistoryCutoffMs`. Join it laterally to
- * `employees`.
- */
-export function selectPunchHistory(
-  interval: Interval,
+export function getHistoryBounds({ startMs, endMs }: Interval) {
+  return {
+    cutoff: toIsoInstant(getHistoryCutoffMs(startMs)),
+    end: toIsoInstant(endMs),
+  };
+}
+
+/** `selectPunchHistory` for the values of `getHistoryBounds`, or columns that hold them. */
+export function selectBoundedHistory(
+  { cutoff, end }: Record<'cutoff' | 'end', string | Sql>,
   punchColumns = PAIRABLE_PUNCH_COLUMNS,
 ): Sql {
-  const cutoff = toIsoInstant(getHistoryCutoffMs(interval.startMs));
-  const end = toIsoInstant(interval.endMs);
   const punches = sql`
     SELECT ${punchColumns}
     FROM punches
@@ -47,6 +48,18 @@ export function selectPunchHistory(
       FROM punches
       WHERE employee_id = employees.id AND type = 'out' AND taken_at < ${cutoff}
     ) AS last_out`;
+}
+
+/**
+ * Selects the `punches` and `pending_regularizations` that pairing needs to be
+ * exact within `interval`; see `getHistoryCutoffMs`. Join it laterally to
+ * `employees`.
+ */
+export function selectPunchHistory(
+  interval: Interval,
+  punchColumns?: Sql,
+): Sql {
+  return selectBoundedHistory(getHistoryBounds(interval), punchColumns);
 }
 
 export function loadPunchHistory(

@@ -11,6 +11,10 @@ import {
   type Database,
 } from '../db/query';
 
+export interface CompanyPunch extends AdminPunch {
+  company_id: string;
+}
+
 const COLUMN_NAMES: (keyof AdminPunch)[] = [
   'id',
   'employee_id',
@@ -73,15 +77,14 @@ export function listPunches(
  */
 export async function insertPunches(
   db: Database,
-  companyId: string,
-  punches: AdminPunch[],
+  punches: CompanyPunch[],
 ): Promise<void> {
   await queryRows(
     db,
     sql`
       WITH inserted AS (
         INSERT INTO punches (company_id, ${COLUMNS})
-        SELECT ${companyId}, ${COLUMNS}
+        SELECT company_id, ${COLUMNS}
         FROM json_populate_recordset(NULL::punches, ${toJsonParameter(punches)})
         ORDER BY id
         RETURNING company_id, employee_id, id, synced_at

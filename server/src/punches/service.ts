@@ -21,7 +21,9 @@ export async function addRegularizedPunch(
     source: 'regularized',
     synced_at: write.now.toISOString(),
   });
-  await insertPunches(write.db, write.actor.companyId, [punch]);
+  await insertPunches(write.db, [
+    { ...punch, company_id: write.actor.companyId },
+  ]);
   return punch;
 }
 

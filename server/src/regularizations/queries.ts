@@ -4,8 +4,9 @@ import type {
   Regularization,
   RegularizationDecision,
 } from '@muster/domain/regularizations/schemas';
-import sql, { type Sql } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type { Actor, EmployeeActor } from '../auth/actors';
+import { filterByActor } from '../db/actor-filter';
 import { filterByDates, filterByValue } from '../db/filters';
 import { queryPage } from '../db/pagination';
 import {
@@ -19,12 +20,6 @@ const COLUMNS = sql`
   id, employee_id, date, punch_type, proposed_time, reason,
   status, reviewer_note, created_at, decided_at`;
 
-function filterVisibleTo(actor: Actor): Sql {
-  return actor.kind === 'admin'
-    ? sql`company_id = ${actor.companyId}`
-    : sql`employee_id = ${actor.employeeId}`;
-}
-
 export function listRegularizations(
   db: Database,
   actor: Actor,
@@ -34,7 +29,7 @@ export function listRegularizations(
     select: COLUMNS,
     from: sql`regularizations`,
     where: [
-      filterVisibleTo(actor),
+      filterByActor(actor),
       filterByValue('employee_id', query.employee_id),
       filterByValue('status', query.status),
       filterByDates('date', query),
@@ -50,7 +45,7 @@ export function findRegularizations(db: Database, actor: Actor, ids: string[]) {
     sql`
       SELECT ${COLUMNS}
       FROM regularizations
-      WHERE ${filterVisibleTo(actor)} AND id = ANY (${ids})
+      WHERE ${filterByActor(actor)} AND id = ANY (${ids})
       ORDER BY proposed_time, id`,
   );
 }
