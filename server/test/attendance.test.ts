@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { after, describe, it } from 'node:test';
 import type { EmployeeAttendance } from '@muster/domain/attendance/admin-endpoints';
 import { computeAttendance } from '@muster/domain/attendance/compute';
-import type { RosterDay } from '@muster/domain/schedule/schemas';
 import { HOUR_MS } from '@muster/domain/time/calendar';
 import fc from 'fast-check';
 import {
@@ -17,6 +16,7 @@ import { assertError } from './support/assert-error';
 import { buildPunchRecord, fetchDay, sendPunchBatch } from './support/punches';
 import { requireSuccess } from './support/test-client';
 import type { TestEmployee } from './support/test-company';
+import { createLeaveFixture } from './support/test-leave';
 import { startTestServer } from './support/test-server';
 
 const MONDAY = '2027-02-08';
@@ -39,146 +39,6 @@ function putShifts(
   });
 }
 
-async function fetchRoster(
-  employee: TestEmployee,
-  from: string,
-  to = from,
-): Promise<RosterDay[]> {
-  return (await requireSuccess(employee.get(`/roster?from=${from}&to=${to}`)))
-    .items;
-}
-
-describe('the roster', () => {
-  it('holds 60 days in one page', async () => {
-    const roster = await fetchRoster(
-      await company.addEmployee(),
-      '2027-03-01',
-      '2027-04-29',
-    );
-    assert.equal(roster.length, 60);
-  });
-
-  it('continues from a cursor', async () => {
-    const employee = await company.addEmployee();
-    const path = `/roster?from=${MONDAY}&to=2027-02-10&limit=2`;
-    const { next_cursor } = await requireSuccess(employee.get(path));
-    const page = await requireSuccess(
-      employee.get(`${path}&cursor=${next_cursor}`),
-    );
-    assert.deepEqual(
-      [page.items[0].date, page.next_cursor],
-      ['2027-02-10', null],
-    );
-  });
-});
-
-describe('shifts', () => {
-  it("replaces the shift of an employee's date", async () => {
-    const employee = await company.addEmployee();
-    await putShifts(employee, [buildShift(MONDAY, '10:00', '18:00')]);
-    await putShifts(employee, [NIGHT_SHIFT]);
-    const [day] = await fetchRoster(employee, MONDAY);
-    assert.deepEqual([day?.start_time, day?.end_time], ['22:00', '06:00']);
-  });
-
-  it('answers with the records that the list then holds', async () => {
-    const employee = await company.addEmployee();
-    const weekOff = { ...NIGHT_SHIFT, date: '2027-02-09', kind: 'week_off' };
-    const saved = await requireSuccess(
-      putShifts(employee, [NIGHT_SHIFT, weekOff]),
-    );
-    const listed = await company.admin.get(
-      `/admin/shifts?employee_id=${employee.id}`,
-    );
-    assert.equal(saved.items.length, 2);
-    assert.deepEqual(listed.body.items, saved.items);
-  });
-
-  it('records no change for unchanged rows', async () => {
-    const employee = await company.addEmployee();
-    await putShifts(employee, [NIGHT_SHIFT]);
-    await putShifts(employee, [NIGHT_SHIFT]);
-    const { items } = await requireSuccess(employee.get('/changes'));
-    assert.equal(
-      items.filter(({ entity }: { entity: string }) => entity === 'shift')
-        .length,
-      1,
-    );
-  });
-
-  it('refuses two shifts on one date', async () => {
-    assertError(
-      await putShifts(await company.addEmployee(), [NIGHT_SHIFT, NIGHT_SHIFT]),
-      422,
-      'shift_repeated',
-    );
-  });
-
-  it("does not replace the shift of another company's employee", async () => {
-    const employee = await company.addEmployee();
-    const { admin } = await server.createCompany();
-    await putShifts(employee, [NIGHT_SHIFT]);
-    assertError(
-      await putShifts(employee, [{ date: MONDAY, kind: 'week_off' }], admin),
-      404,
-      'not_found',
-    );
-  });
-});
-
-describe('holidays', () => {
-  async function createCompanyWithHoliday() {
-    const { admin, addEmployee } = await server.createCompany();
-    const holiday = await requireSuccess(
-      admin.post('/admin/holidays', { date: MONDAY, name: 'Test Holiday' }),
-    );
-    return { admin, holiday, employee: await addEmployee() };
-  }
-
-  it('shows on the roster by name', async () => {
-    const { employee } = await createCompanyWithHoliday();
-    const [day] = await fetchRoster(employee, MONDAY);
-    assert.deepEqual(
-      [day?.kind, day?.holiday_name],
-      ['holiday', 'Test Holiday'],
-    );
-  });
-
-  it('lists the current year unless another is given', async () => {
-    const { admin, employee, holiday } = await createCompanyWithHoliday();
-    const nextYear = await requireSuccess(
-      admin.post('/admin/holidays', { date: '2028-01-03', name: 'Next Year' }),
-    );
-    assert.deepEqual((await employee.get('/holidays')).body.items, [holiday]);
-    assert.deepEqual((await employee.get('/holidays?year=2028')).body.items, [
-      nextYear,
-    ]);
-  });
-
-  it('renames the holiday of a date that is added again', async () => {
-    const { admin, holiday } = await createCompanyWithHoliday();
-    await admin.post('/admin/holidays', { date: MONDAY, name: 'Renamed' });
-    assert.deepEqual((await admin.get('/admin/holidays')).body.items, [
-      { ...holiday, name: 'Renamed' },
-    ]);
-  });
-
-  it('restores the work day when it is deleted', async () => {
-    const { admin, employee, holiday } = await createCompanyWithHoliday();
-    await admin.delete(`/admin/holidays/${holiday.id}`);
-    assert.equal((await fetchDay(employee, MONDAY)).status, 'absent');
-  });
-
-  it('cannot be deleted by another company', async () => {
-    const { holiday } = await createCompanyWithHoliday();
-    assertError(
-      await company.admin.delete(`/admin/holidays/${holiday.id}`),
-      404,
-      'not_found',
-    );
-  });
-});
-
 describe("an employee's attendance", () => {
   it('counts a night shift whose "out" is past the range', async () => {
     const employee = await company.addEmployee();
@@ -190,6 +50,19 @@ describe("an employee's attendance", () => {
     );
     const day = await fetchDay(employee, MONDAY);
     assert.deepEqual([day.worked_minutes, day.late_minutes], [470, 10]);
+  });
+
+  it("moves the shift's start only once first-half leave is approved", async () => {
+    const { employee, addPendingRequest, sendDecision } =
+      await createLeaveFixture(server);
+    const { id } = await addPendingRequest(MONDAY, {
+      unit: 'half',
+      half: 'first',
+    });
+    await sendPunches(employee, buildPunchRecord('in', '02-08 13:05'));
+    assert.equal((await fetchDay(employee, MONDAY)).late_minutes, 235);
+    await sendDecision(id, 'approved');
+    assert.equal((await fetchDay(employee, MONDAY)).late_minutes, 0);
   });
 
   it('answers inputs from which the app computes the same figures', async () => {

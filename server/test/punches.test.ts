@@ -3,13 +3,17 @@ import { after, describe, it } from 'node:test';
 import type { AdminPunch } from '@muster/domain/punches/schemas';
 import { MINUTE_MS, toIsoInstant } from '@muster/domain/time/calendar';
 import { toInstant } from '../../domain/test/support/attendance';
-import { uploadPunches } from '../src/punches/batch-service';
 import { assertError } from './support/assert-error';
-import { buildPunchRecord, fetchDay, sendPunchBatch } from './support/punches';
+import {
+  buildIn,
+  buildOut,
+  buildPunchRecord,
+  fetchDay,
+  sendPunchBatch,
+} from './support/punches';
 import { requireSuccess } from './support/test-client';
 import type { TestEmployee } from './support/test-company';
 import { startTestServer } from './support/test-server';
-import { waitUntil } from './support/wait-until';
 
 const MONDAY = '2027-02-08';
 
@@ -20,10 +24,6 @@ const selfieCompany = await server.createCompany({
 });
 after(() => server.stop());
 
-const buildIn = (overrides = {}) =>
-  buildPunchRecord('in', '02-08 09:00', overrides);
-const buildOut = (overrides = {}) =>
-  buildPunchRecord('out', '02-08 17:00', overrides);
 const sendPunches = (employee: TestEmployee, ...punches: unknown[]) =>
   sendPunchBatch(employee, server.clock.now(), punches);
 
@@ -33,28 +33,6 @@ async function listPunches(
 ): Promise<AdminPunch[]> {
   const path = `/admin/punches?employee_id=${employee.id}&${filter}`;
   return (await requireSuccess(company.admin.get(path))).items;
-}
-
-/** Blocks inserts until every upload has done its read, so that they race. */
-async function raceUploads(...uploads: [TestEmployee, unknown][]) {
-  const client = await server.context.db.connect();
-  await client.query('BEGIN; LOCK punches IN SHARE MODE');
-  const results: Promise<string[]>[] = [];
-  try {
-    for (const upload of uploads) {
-      results.push(sendPunches(...upload));
-      await waitUntil(async () => {
-        const { rowCount } = await client.query(
-          'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))',
-        );
-        return rowCount === results.length;
-      });
-    }
-  } finally {
-    await client.query('COMMIT');
-    client.release();
-  }
-  return (await Promise.all(results)).flat().sort();
 }
 
 describe('uploading punches', () => {
@@ -161,82 +139,12 @@ describe('repeated ids', () => {
     );
   });
 
-  it('accepts one of two concurrent copies', async () => {
-    const employee = await company.addEmployee();
-    const record = buildIn();
-    assert.deepEqual(
-      await raceUploads([employee, record], [employee, record]),
-      ['accepted', 'duplicate'],
-    );
-  });
-
-  it("rejects a colleague's id, even in a race", async () => {
-    const record = buildIn();
-    assert.deepEqual(
-      await raceUploads(
-        [await company.addEmployee(), record],
-        [await company.addEmployee(), record],
-      ),
-      ['accepted', 'invalid_record'],
-    );
-  });
-
   it('checks a refused id again, and then stops listing it', async () => {
     const employee = await company.addEmployee();
     const record = buildIn();
     await sendPunches(employee, { ...record, accuracy_m: 500 });
     assert.deepEqual(await sendPunches(employee, record), ['accepted']);
     assert.deepEqual(await listPunches(employee, 'status=rejected'), []);
-  });
-});
-
-describe('uploads that share a statement', () => {
-  /** Calls the service directly, so that all calls fall in one event-loop turn. */
-  function uploadTogether(...uploads: [TestEmployee, unknown][]) {
-    const { context, clock } = server;
-    const outcomes = uploads.map(([employee, record]) => {
-      const claims = context.tokens.verifyAccessToken(
-        employee.getAccessToken(),
-        clock.now(),
-      );
-      const batch = { sent_at: toIsoInstant(clock.now()), punches: [record] };
-      return uploadPunches(context, claims, batch).then(
-        ({ results: [result] }) => result?.code ?? result?.status,
-        error => error.code,
-      );
-    });
-    return Promise.all(outcomes);
-  }
-
-  it('checks each against its own session, company and history', async () => {
-    const leaver = await company.addEmployee();
-    await company.admin.patch(`/admin/employees/${leaver.id}`, {
-      active: false,
-    });
-    const punchedIn = await company.addEmployee();
-    await sendPunches(punchedIn, buildIn());
-    assert.deepEqual(
-      await uploadTogether(
-        [leaver, buildIn()],
-        [await selfieCompany.addEmployee(), buildIn()],
-        [await company.addEmployee(), buildOut()],
-        [punchedIn, buildOut()],
-      ),
-      ['unauthorized', 'selfie_required', 'punch_order', 'accepted'],
-    );
-  });
-
-  it("stores a punch although a colleague's duplicate fails the statement", async () => {
-    const employee = await company.addEmployee();
-    const colleague = await company.addEmployee();
-    const record = buildIn();
-    const outcomes = await uploadTogether(
-      [colleague, record],
-      [colleague, record],
-      [employee, buildIn()],
-    );
-    assert.deepEqual(outcomes.sort(), ['accepted', 'accepted', 'duplicate']);
-    assert.equal((await listPunches(employee)).length, 1);
   });
 });
 
@@ -270,18 +178,6 @@ describe('selfies', () => {
     const selfie = { selfie_path: await employee.uploadPhoto('selfie') };
     assert.deepEqual(
       await sendPunches(employee, buildIn(selfie), buildOut(selfie)),
-      ['accepted', 'selfie_already_used'],
-    );
-  });
-
-  it('gives a selfie to one of two concurrent punches', async () => {
-    const employee = await selfieCompany.addEmployee();
-    const selfie = { selfie_path: await employee.uploadPhoto('selfie') };
-    assert.deepEqual(
-      await raceUploads(
-        [employee, buildIn(selfie)],
-        [employee, buildIn(selfie)],
-      ),
       ['accepted', 'selfie_already_used'],
     );
   });

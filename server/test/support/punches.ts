@@ -24,6 +24,14 @@ export function buildPunchRecord(
   };
 }
 
+export function buildIn(overrides = {}): PunchRecord {
+  return buildPunchRecord('in', '02-08 09:00', overrides);
+}
+
+export function buildOut(overrides = {}): PunchRecord {
+  return buildPunchRecord('out', '02-08 17:00', overrides);
+}
+
 /** Returns each record's rejection code, or else its status. */
 export async function sendPunchBatch(
   employee: TestClient,
