@@ -21,9 +21,13 @@ export function combineEmbeddedList<Item extends { id: string }>(
     error: recordQuery.error,
     refetch: recordQuery.refetch,
     isFetching: pagedQuery.isFetching,
-    hasNextPage: pagedQuery.hasNextPage,
+    // `pagedQuery` is enabled only for a list that exceeds its embedded page.
+    hasNextPage: pagedQuery.data
+      ? pagedQuery.hasNextPage
+      : pagedQuery.isEnabled,
     isFetchingNextPage: pagedQuery.isFetchingNextPage,
-    isFetchNextPageError: pagedQuery.isFetchNextPageError,
+    isFetchNextPageError:
+      pagedQuery.isFetchNextPageError || pagedQuery.isLoadingError,
     fetchNextPage: pagedQuery.fetchNextPage,
   };
 }

@@ -1,8 +1,11 @@
 import type { Announcement } from '@muster/domain/announcements/schemas';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import { StyleSheet } from 'react-native';
 import { ListCard } from '../../components/cards/ListCard';
+import { Text } from '../../components/text/Text';
 import { useOpenAnnouncement } from '../../hooks/announcements/useOpenAnnouncement';
 import { useFormat } from '../../hooks/format/useFormat';
+import { sizes, spacing } from '../../themes/metrics';
 import { toPreviewText } from '../../utils/preview-text';
 
 interface AnnouncementCardProps {
@@ -16,10 +19,22 @@ export function AnnouncementCard({ announcement }: AnnouncementCardProps) {
     <ListCard
       icon={Megaphone}
       title={announcement.title}
-      subtitle={toPreviewText(announcement.body)}
       caption={formatRelativeTime(announcement.published_at)}
       isUnread={!announcement.read}
       onPress={() => openAnnouncement(announcement)}
-    />
+    >
+      <Text
+        variant="caption"
+        color="muted"
+        numberOfLines={2}
+        style={styles.preview}
+      >
+        {toPreviewText(announcement.body)}
+      </Text>
+    </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { marginTop: -spacing.xs, marginLeft: sizes.icon + spacing.md },
+});

@@ -1,11 +1,18 @@
 import type { TaskComment, TimeLog } from '@muster/domain/tasks/schemas';
+import Building from 'lucide-react-native/icons/building';
 import Timer from 'lucide-react-native/icons/timer';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/cards/ListCard';
-import { ThreadMessage } from '../../components/cards/ThreadMessage';
+import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/format/useFormat';
 
 export type TaskActivity = TaskComment | TimeLog;
+
+const AUTHOR_ICONS = {
+  employee: { icon: UserRound, iconColor: 'good' },
+  admin: { icon: Building, iconColor: 'neutral' },
+} as const;
 
 interface TaskActivityItemProps {
   item: TaskActivity;
@@ -17,10 +24,13 @@ export function TaskActivityItem({ item }: TaskActivityItemProps) {
 
   if ('body' in item) {
     return (
-      <ThreadMessage
-        message={item}
-        authorName={t(`author.${item.author_role}`)}
-      />
+      <ListCard
+        {...AUTHOR_ICONS[item.author_role]}
+        title={t(`author.${item.author_role}`)}
+        caption={formatDateTime(item.created_at)}
+      >
+        <Text selectable>{item.body}</Text>
+      </ListCard>
     );
   }
   return (

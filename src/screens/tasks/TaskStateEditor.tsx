@@ -45,17 +45,18 @@ export function TaskStateEditor({ task, isReadOnly }: TaskStateEditorProps) {
           style={styles.statuses}
         >
           {taskStatusSchema.options.map(status => (
-            <OptionPill
-              key={status}
-              variant="chip"
-              option={{
-                value: status,
-                label: t(`status.${status}`),
-                isDisabled: isReadOnly,
-              }}
-              isSelected={status === state.status}
-              onPress={() => saveState({ status })}
-            />
+            <View key={status} style={styles.statusCell}>
+              <OptionPill
+                variant="chip"
+                option={{
+                  value: status,
+                  label: t(`status.${status}`),
+                  isDisabled: isReadOnly,
+                }}
+                isSelected={status === state.status}
+                onPress={() => saveState({ status })}
+              />
+            </View>
           ))}
         </View>
       </Field>
@@ -83,4 +84,5 @@ export function TaskStateEditor({ task, isReadOnly }: TaskStateEditorProps) {
 const styles = StyleSheet.create({
   // The negative margin cancels the padding of the chips' touch targets.
   statuses: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3 },
+  statusCell: { width: '50%' },
 });
