@@ -65,6 +65,7 @@ export function ListScreen<Item>({
           query.hasNextPage ? <NextPageStatus query={query} /> : listFooter
         }
         onEndReached={requestNextPage}
+        onEndReachedThreshold={1}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.contentStyle}
