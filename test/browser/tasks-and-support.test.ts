@@ -85,7 +85,7 @@ async function openAnnouncementFeed() {
     body: 'Meet at the gate.',
   });
   const phone = await harness.openPhone({ employeeId: employee.id });
-  await phone.getButton('See all').last().click();
+  await phone.getButton(/^See all/).click();
   await phone.getButton('Mark all as read').waitFor();
   return { phone, admin };
 }

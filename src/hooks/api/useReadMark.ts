@@ -1,8 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useIsForeground } from '../app/useIsForeground';
 import { useIsOnline } from '../app/useIsOnline';
-import { useStoreSelector } from '../app/useStoreSelector';
+import { useIsScreenVisible } from '../app/useIsScreenVisible';
 
 interface ReadMarkOptions {
   id: string;
@@ -19,11 +17,8 @@ export function useReadMark({
   dataUpdatedAt,
   markRead,
 }: ReadMarkOptions): void {
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const isLocked = useStoreSelector(state => state.auth.isLocked);
   const isOnline = useIsOnline();
-  const isVisible = isFocused && isForeground && !isLocked;
+  const isVisible = useIsScreenVisible();
 
   useEffect(() => {
     if (isUnread && isVisible && isOnline) {
