@@ -24,5 +24,27 @@ export type NewLocationPoint = z.infer<typeof newLocationPointSchema>;
 /** Points are validated one by one, so a bad one does not fail the request. */
 export const locationPointBatchSchema = z.object({
   sent_at: instantSchema.optional(),
-  points: z.array(z.unknown()).max(MAX_BATCH_SIZE),
+  points: z
+    .array(z.unknown())
+    .max(MAX_BATCH_SIZE)
+    .describe(
+      'Records of {id, recorded_at, lat, lng, accuracy_m, battery_pct?}',
+    ),
 });
+
+export type LocationPointBatch = z.infer<typeof locationPointBatchSchema>;
+
+export type PointRejectionCode =
+  'invalid_record' | 'not_field_employee' | 'point_in_future' | 'off_duty';
+
+export const locationPointSchema = newLocationPointSchema
+  .extend({
+    employee_id: idSchema,
+    /** Corrected for clock skew. */
+    recorded_at: instantSchema,
+    battery_pct: z.number().nullable(),
+    synced_at: instantSchema,
+  })
+  .meta({ id: 'LocationPoint' });
+
+export type LocationPoint = z.infer<typeof locationPointSchema>;

@@ -1,3 +1,9 @@
-import type { Route } from '../http/route';
+import { trackingAdminEndpoints } from '@muster/domain/tracking/admin-endpoints';
+import { defineRoute } from '../http/route';
+import { listTrail } from './trail-service';
 
-export const trackingAdminRoutes: Route[] = [];
+export const trackingAdminRoutes = [
+  defineRoute(trackingAdminEndpoints.listPoints, ({ context, actor, query }) =>
+    listTrail(context, actor, query),
+  ),
+];
