@@ -12,6 +12,7 @@ import type { KeyValueStore } from '../device/storage';
 import type { Unsubscribe } from '../device/types';
 import { authSlice } from './auth-slice';
 import { preferencesSlice } from './preferences-slice';
+import { trackingSlice } from './tracking-slice';
 import { uploadsSlice } from './uploads-slice';
 
 function createStore(stateStore: KeyValueStore) {
@@ -39,6 +40,7 @@ function createStore(stateStore: KeyValueStore) {
       { ...persistConfig, key: 'preferences' },
       preferencesSlice.reducer,
     ),
+    tracking: trackingSlice.reducer,
     uploads: uploadsSlice.reducer,
   });
   return configureStore({

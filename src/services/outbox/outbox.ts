@@ -39,6 +39,7 @@ export function createOutbox({
   http,
 }: Dependencies) {
   const changes = createEmitter();
+  const pointRefusals = createEmitter();
   const pendingWrites = new Map<string, Promise<void>>();
   let currentSession: ReturnType<typeof openSession> | undefined;
 
@@ -46,7 +47,15 @@ export function createOutbox({
     const punchQueue = openPunchQueue(outboxStore, employeeId, changes.emit);
     const pointQueue = openPointQueue(outboxStore, employeeId, changes.emit);
     const uploader = createUploader(
-      { device, clock, http, punchQueue, pointQueue, signal },
+      {
+        device,
+        clock,
+        http,
+        punchQueue,
+        pointQueue,
+        signal,
+        onPointsRefused: pointRefusals.emit,
+      },
       store,
     );
     return { employeeId, punchQueue, pointQueue, uploader };
@@ -124,6 +133,8 @@ export function createOutbox({
         punch => !isQueued(punch) && shouldRemove(punch),
       ),
     subscribe: changes.subscribe,
+    /** Reports each batch in which the server refused a point. */
+    onPointsRefused: pointRefusals.subscribe,
     start: () =>
       combineSubscriptions([
         runWhileSignedIn(store, startSession),

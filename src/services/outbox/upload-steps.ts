@@ -24,6 +24,7 @@ export interface UploadContext {
   pointQueue: PointQueue;
   /** Aborts when the session of the queues' owner ends. */
   signal: AbortSignal;
+  onPointsRefused(): void;
 }
 
 function findResult(results: BatchResult[], id: string): BatchResult {
@@ -124,6 +125,7 @@ async function uploadPoints({
   device,
   http,
   pointQueue,
+  onPointsRefused,
 }: UploadContext): Promise<void> {
   const points = pointQueue.readBatch();
   if (points.length === 0) {
@@ -137,6 +139,9 @@ async function uploadPoints({
   });
   points.forEach(point => findResult(results, point.record.id));
   pointQueue.removePoints(points);
+  if (results.some(result => result.status === 'rejected')) {
+    onPointsRefused();
+  }
 }
 
 /**

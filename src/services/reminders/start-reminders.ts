@@ -1,6 +1,63 @@
 import type { Unsubscribe } from '../../device/types';
+import { createSerialTask } from '../events/serial-task';
+import { combineSubscriptions, onForeground } from '../events/subscriptions';
+import { createDurableAttendance } from '../tracking/durable-attendance';
 import type { Services } from '../types';
+import { createArrivalReminder } from './arrival-reminder';
+import {
+  areRemindersEnabled,
+  onNotificationSettingsChange,
+} from './reminder-settings';
+import { createTimedReminders } from './timed-reminders';
 
-export function startReminders(_services: Services): Unsubscribe {
-  return () => {};
+/** Scheduled reminders outlive this service, but not the session. */
+export function startReminders(services: Services): Unsubscribe {
+  const { device } = services;
+  const requestUpdate = createSerialTask('Updating reminders', updateReminders);
+  const attendanceSource = createDurableAttendance(services, requestUpdate);
+  const arrivalReminder = createArrivalReminder(services);
+  const timedReminders = createTimedReminders(services);
+  let hasPendingArrival = false;
+  let isStopped = false;
+
+  async function updateReminders(): Promise<void> {
+    if (isStopped) {
+      return;
+    }
+    const attendance = attendanceSource.getAttendance();
+    const inputs =
+      attendance && areRemindersEnabled(services) ? attendance.inputs : null;
+    const hasArrived = hasPendingArrival;
+    hasPendingArrival = false;
+    await arrivalReminder.updateReminder(inputs, hasArrived);
+    await timedReminders.updateReminders(inputs);
+  }
+
+  function handleArrival(): Promise<void> {
+    hasPendingArrival = true;
+    return requestUpdate();
+  }
+
+  const unsubscribeFromPush = device.push?.onMessage(({ data }) => {
+    if (data.type === 'site_arrival') {
+      void handleArrival();
+    }
+  });
+
+  void requestUpdate();
+  return combineSubscriptions([
+    () => {
+      isStopped = true;
+      unsubscribeFromPush?.();
+    },
+    device.tracker.subscribe(async event => {
+      if (event.type === 'geofence_enter') {
+        await handleArrival();
+      }
+    }),
+    arrivalReminder.start(),
+    attendanceSource.start(),
+    onForeground(device, requestUpdate),
+    onNotificationSettingsChange(services, requestUpdate),
+  ]);
 }

@@ -1,6 +1,96 @@
+import { MINUTE_MS } from '@muster/domain/time/calendar';
+import { listTrackingProblems } from '@muster/domain/tracking/status';
+import type { TrackerEvent, TrackerLocation } from '../../device/tracker';
 import type { Unsubscribe } from '../../device/types';
+import { trackingStatusChanged } from '../../redux/tracking-slice';
+import { runWhileSignedIn } from '../auth/run-while-signed-in';
+import { onMinuteChange } from '../clock/on-minute-change';
+import { createSerialTask } from '../events/serial-task';
+import { combineSubscriptions } from '../events/subscriptions';
+import { onNotificationSettingsChange } from '../reminders/reminder-settings';
 import type { Services } from '../types';
+import { createDurableAttendance } from './durable-attendance';
+import {
+  onLocationPermissionChange,
+  readPhoneConditions,
+} from './phone-conditions';
+import { createPointRecorder } from './point-recorder';
+import { createPlanUpdater } from './tracker-plan';
 
-export function startTracking(_services: Services): Unsubscribe {
-  return () => {};
+/** Bounds how long a phone without a socket or a GPS fix misses a remote "out". */
+const REFRESH_INTERVAL_MS = 30 * MINUTE_MS;
+
+/**
+ * Carries out the tracking policy. Stopping this service leaves the tracker as
+ * it is, because tracking must outlive the app's process.
+ */
+export function startTracking(services: Services): Unsubscribe {
+  const { clock, device, outbox, store } = services;
+  const requestUpdate = createSerialTask('Updating tracking', updateTracking);
+  const attendanceSource = createDurableAttendance(services, requestUpdate);
+  const recorder = createPointRecorder(services);
+  const updatePlan = createPlanUpdater(services);
+  const pendingLocations: TrackerLocation[] = [];
+  let nextRefreshAtMs = clock.now() + REFRESH_INTERVAL_MS;
+  let isStopped = false;
+
+  async function updateTracking(): Promise<void> {
+    const conditions = await readPhoneConditions(device);
+    if (isStopped) {
+      return;
+    }
+    const attendance = attendanceSource.getAttendance();
+    const locations = pendingLocations.splice(0);
+    const day =
+      attendance && recorder.recordLocations(attendance, conditions, locations);
+    const isPlanApplied = await updatePlan(
+      day?.decision,
+      conditions.locationAccess,
+    );
+    if (!day) {
+      store.dispatch(trackingStatusChanged(null));
+      return;
+    }
+    const problems = listTrackingProblems(day, {
+      ...conditions,
+      ...(await device.tracker.getHealth()),
+      isPlanApplied,
+    });
+    store.dispatch(trackingStatusChanged({ ...day, problems }));
+  }
+
+  /** Android runs no timers in the background, so each event does all the work. */
+  async function handleTrackerEvent(event: TrackerEvent): Promise<void> {
+    if (event.type === 'location') {
+      pendingLocations.push(event.location);
+    }
+    await requestUpdate();
+    await outbox.flush();
+    if (attendanceSource.getAttendance() && clock.now() >= nextRefreshAtMs) {
+      nextRefreshAtMs = clock.now() + REFRESH_INTERVAL_MS;
+      await attendanceSource.refreshAttendance();
+    }
+    // The upload or the refresh can end the stretch, or the session.
+    await requestUpdate();
+  }
+
+  void requestUpdate();
+  return combineSubscriptions([
+    () => {
+      isStopped = true;
+    },
+    device.tracker.subscribe(handleTrackerEvent),
+    recorder.start(),
+    attendanceSource.start(),
+    // A refusal means that the server has a punch or a flag that the phone lacks.
+    outbox.onPointsRefused(() => {
+      nextRefreshAtMs = -Infinity;
+    }),
+    // Sign-out clears the query cache, so each session needs new observers.
+    runWhileSignedIn(store, () =>
+      onLocationPermissionChange(services, requestUpdate),
+    ),
+    onMinuteChange(device, clock, requestUpdate),
+    onNotificationSettingsChange(services, requestUpdate),
+  ]);
 }

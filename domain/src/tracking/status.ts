@@ -1,0 +1,120 @@
+import type { AttendanceInputs } from '../attendance/schemas';
+import { listDutyIntervals } from '../punches/punch-state';
+import type { Interval } from '../schedule/interval';
+import { getWorkDate, listWorkShifts } from '../schedule/work-date';
+import { listGaps } from './coverage';
+import {
+  decideTracking,
+  type TrackingDecision,
+  type TrackingFacts,
+} from './policy';
+import type { TrackingLog } from './tracking-log';
+
+export type TrackingProblem =
+  | 'no_permission'
+  | 'location_off'
+  | 'tracker_failed'
+  | 'no_background'
+  | 'approximate'
+  | 'no_signal'
+  | 'battery_restricted';
+
+export interface TrackingDay extends Pick<
+  TrackingLog,
+  'distanceMeters' | 'pointCount' | 'lastPoint'
+> {
+  decision: TrackingDecision;
+  /** The work day's time on duty so far, since tracking was enabled. */
+  duty: Interval[];
+  gaps: Interval[];
+  hasOpenGap: boolean;
+}
+
+export interface TrackingStatus extends TrackingDay {
+  /** Most severe first. */
+  problems: TrackingProblem[];
+}
+
+interface PhoneHealth extends Pick<TrackingFacts, 'locationAccess'> {
+  isApproximate: boolean;
+  isLocationServiceOn: boolean;
+  isBatteryRestricted: boolean;
+  isPlanApplied: boolean;
+}
+
+export function summarizeTrackingDay(
+  facts: TrackingFacts,
+  log: TrackingLog,
+  inputs: AttendanceInputs,
+  nowMs: number,
+): TrackingDay {
+  const shifts = listWorkShifts(inputs.plans, inputs.timezone);
+  const duty = listDutyIntervals(inputs)
+    .filter(
+      ({ startMs }) =>
+        getWorkDate(shifts, startMs, inputs.timezone) === log.workDate,
+    )
+    .map(({ startMs, endMs }) => ({
+      startMs: Math.max(startMs, log.enabledAtMs),
+      endMs: Math.min(endMs, nowMs),
+    }))
+    .filter(({ startMs, endMs }) => startMs < endMs);
+  const gaps = listGaps(duty, log.coverage);
+  return {
+    decision: decideTracking(facts, log.movement),
+    distanceMeters: log.distanceMeters,
+    pointCount: log.pointCount,
+    lastPoint: log.lastPoint,
+    duty,
+    gaps,
+    hasOpenGap: gaps.some(gap => gap.endMs === nowMs),
+  };
+}
+
+export function listTrackingProblems(
+  { hasOpenGap }: Pick<TrackingDay, 'hasOpenGap'>,
+  health: PhoneHealth,
+): TrackingProblem[] {
+  if (health.locationAccess === 'none') {
+    return ['no_permission'];
+  }
+  const hasBackgroundAccess = health.locationAccess === 'always';
+  const shouldReceiveFixes =
+    hasBackgroundAccess && health.isLocationServiceOn && health.isPlanApplied;
+  const checks: [TrackingProblem, boolean][] = [
+    ['location_off', !health.isLocationServiceOn],
+    ['tracker_failed', !health.isPlanApplied],
+    ['no_background', !hasBackgroundAccess],
+    ['no_signal', hasOpenGap && shouldReceiveFixes],
+    ['approximate', health.isApproximate],
+    ['battery_restricted', health.isBatteryRestricted],
+  ];
+  return checks.filter(([, isPresent]) => isPresent).map(([name]) => name);
+}
+
+/** `interrupted` means on duty without points; `limited`, only while the app is open. */
+export type TrackingState = 'on' | 'limited' | 'interrupted' | 'off';
+
+const INTERRUPTING_PROBLEMS: TrackingProblem[] = [
+  'no_permission',
+  'location_off',
+  'tracker_failed',
+  'no_signal',
+];
+
+export function isInterruptingProblem(problem: TrackingProblem): boolean {
+  return INTERRUPTING_PROBLEMS.includes(problem);
+}
+
+export function getTrackingState({
+  decision,
+  problems,
+}: Pick<TrackingStatus, 'decision' | 'problems'>): TrackingState {
+  if (!decision.isTracking) {
+    return decision.reason === 'no_permission' ? 'interrupted' : 'off';
+  }
+  if (problems.some(isInterruptingProblem)) {
+    return 'interrupted';
+  }
+  return decision.runsInBackground ? 'on' : 'limited';
+}

@@ -1,0 +1,25 @@
+import type { Reminder } from '@muster/domain/reminders/reminders';
+import { toLocalTime } from '@muster/domain/time/zone';
+import type { i18n as I18n } from 'i18next';
+import type { LocalNotification } from '../../device/notifications';
+
+export const REMINDER_ID_PREFIX = 'reminder/';
+
+export function buildReminderNotification(
+  i18n: I18n,
+  { kind, shift }: Reminder,
+  timeZone: string,
+): LocalNotification {
+  const t = i18n.getFixedT(null, 'reminders');
+  const times = {
+    start: toLocalTime(shift.startMs, timeZone),
+    end: toLocalTime(shift.endMs, timeZone),
+  };
+  return {
+    id: `${REMINDER_ID_PREFIX}${kind}/${shift.date}`,
+    channel: { id: 'reminders', name: t('channel') },
+    title: t(`${kind}.title`, times),
+    body: t(`${kind}.body`, times),
+    data: { type: 'punch_reminder' },
+  };
+}

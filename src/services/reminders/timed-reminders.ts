@@ -1,0 +1,69 @@
+import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
+import { listTimedReminders } from '@muster/domain/reminders/reminders';
+import type { LocalNotification } from '../../device/notifications';
+import type { Services } from '../types';
+import {
+  REMINDER_ID_PREFIX,
+  buildReminderNotification,
+} from './reminder-notification';
+
+interface TimedNotification {
+  notification: LocalNotification;
+  /** On the phone's own clock. */
+  triggerAt: number;
+}
+
+/** Keeps the system's scheduled notifications equal to the timed reminders. */
+export function createTimedReminders({ clock, device, i18n }: Services) {
+  const { notifications } = device;
+  // Empty at start, so that everything is scheduled again: Android drops the
+  // alarms of an app that was force-stopped.
+  let appliedEntries = new Map<string, TimedNotification>();
+
+  function buildEntries(inputs: AttendanceInputs): TimedNotification[] {
+    return listTimedReminders(inputs, clock.now()).map(reminder => ({
+      notification: buildReminderNotification(i18n, reminder, inputs.timezone),
+      triggerAt: reminder.dueAtMs - clock.getOffsetMs(),
+    }));
+  }
+
+  async function applyEntry(
+    entry: TimedNotification,
+    isScheduled: boolean,
+  ): Promise<void> {
+    const { notification, triggerAt } = entry;
+    const applied = appliedEntries.get(notification.id);
+    if (triggerAt > device.clock.now()) {
+      if (!isScheduled || JSON.stringify(entry) !== JSON.stringify(applied)) {
+        await notifications.scheduleNotification(notification, triggerAt);
+      }
+    } else if (isScheduled && applied && applied.triggerAt !== triggerAt) {
+      // The time moved into the past. An alarm that is merely late is kept.
+      await notifications.cancelNotification(notification.id);
+    }
+  }
+
+  /** With null `inputs`, cancels every timed reminder. */
+  async function updateReminders(
+    inputs: AttendanceInputs | null,
+  ): Promise<void> {
+    const entries = inputs ? buildEntries(inputs) : [];
+    const entriesById = new Map(
+      entries.map(entry => [entry.notification.id, entry]),
+    );
+    const scheduledIds = await notifications.listScheduledIds();
+
+    // The applied entries include displayed reminders, which a punch dismisses.
+    for (const id of new Set([...scheduledIds, ...appliedEntries.keys()])) {
+      if (id.startsWith(REMINDER_ID_PREFIX) && !entriesById.has(id)) {
+        await notifications.cancelNotification(id);
+      }
+    }
+    for (const [id, entry] of entriesById) {
+      await applyEntry(entry, scheduledIds.includes(id));
+    }
+    appliedEntries = entriesById;
+  }
+
+  return { updateReminders };
+}

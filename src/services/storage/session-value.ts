@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import type { Services } from '../types';
+import { createStoredValue } from './stored-value';
+
+/** A stored value that only the employee who wrote it can read. */
+export function createSessionValue<Value>(
+  { auth, store, stateStore }: Services,
+  key: string,
+  schema: z.ZodType<Value>,
+) {
+  const storedValue = createStoredValue(
+    stateStore,
+    key,
+    z.object({ employeeId: z.string(), value: schema }),
+  );
+
+  return {
+    read(): Value | undefined {
+      const stored = storedValue.read();
+      const { employeeId } = store.getState().auth;
+      return stored?.employeeId === employeeId ? stored.value : undefined;
+    },
+    /** Does nothing while nobody is signed in. */
+    write(value: Value): void {
+      const { employeeId } = store.getState().auth;
+      if (employeeId) {
+        storedValue.write({ employeeId, value });
+      }
+    },
+    remove: storedValue.remove,
+    /** Removes the value whenever a session starts or ends. */
+    start: () => auth.subscribe(storedValue.remove),
+  };
+}

@@ -1,0 +1,52 @@
+import type { LocationAccess } from '@muster/domain/tracking/policy';
+import { QueryObserver } from '@tanstack/query-core';
+import type { Device } from '../../device/device';
+import type { PermissionStatus } from '../../device/permissions';
+import type { Unsubscribe } from '../../device/types';
+import { combineSubscriptions } from '../events/subscriptions';
+import { buildPermissionQuery } from '../permissions/permission-query';
+import type { Services } from '../types';
+
+const LOCATION_PERMISSIONS = ['location', 'backgroundLocation'] as const;
+
+export interface PhoneConditions {
+  locationAccess: LocationAccess;
+  isApproximate: boolean;
+  batteryPercent: number | null;
+}
+
+export function isLocationAllowed(status: PermissionStatus): boolean {
+  return status === 'granted' || status === 'approximate';
+}
+
+/** Asks the system each time, since a permission can change in the background. */
+export async function readPhoneConditions({
+  permissions,
+  system,
+}: Device): Promise<PhoneConditions> {
+  const [foreground, background, batteryPercent] = await Promise.all([
+    permissions.checkPermission('location'),
+    permissions.checkPermission('backgroundLocation'),
+    system.getBatteryPercent(),
+  ]);
+  const grantedAccess = background === 'granted' ? 'always' : 'while_in_use';
+  return {
+    locationAccess: isLocationAllowed(foreground) ? grantedAccess : 'none',
+    isApproximate: foreground === 'approximate',
+    batteryPercent,
+  };
+}
+
+export function onLocationPermissionChange(
+  services: Services,
+  listener: () => void,
+): Unsubscribe {
+  return combineSubscriptions(
+    LOCATION_PERMISSIONS.map(name =>
+      new QueryObserver(services.queryClient, {
+        ...buildPermissionQuery(services, name),
+        notifyOnChangeProps: ['data'],
+      }).subscribe(() => listener()),
+    ),
+  );
+}

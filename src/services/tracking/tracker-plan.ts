@@ -1,0 +1,71 @@
+import type { Site } from '@muster/domain/sites/schemas';
+import type {
+  LocationAccess,
+  TrackingDecision,
+} from '@muster/domain/tracking/policy';
+import type {
+  TrackerGeofence,
+  TrackerPlan,
+  TrackerRecording,
+} from '../../device/tracker';
+import { areRemindersEnabled } from '../reminders/reminder-settings';
+import type { Services } from '../types';
+
+function buildRecording(
+  { i18n }: Services,
+  decision: TrackingDecision | undefined,
+): TrackerRecording | null {
+  if (!decision?.isTracking) {
+    return null;
+  }
+  const t = i18n.getFixedT(null, 'tracking');
+  return {
+    intervalMinutes: decision.intervalMinutes,
+    runsInBackground: decision.runsInBackground,
+    notice: {
+      title: t('states.on'),
+      body: t('notice.body'),
+      channelName: t('title'),
+    },
+  };
+}
+
+function toGeofence({ id, lat, lng, radius_m }: Site): TrackerGeofence {
+  return { id, lat, lng, radiusMeters: radius_m };
+}
+
+/**
+ * Returns a function that passes each changed plan to the tracker. It resolves
+ * false when the tracker fails, and the next call then tries again.
+ */
+export function createPlanUpdater(services: Services) {
+  let appliedPlanJson: string | undefined;
+
+  return async (
+    decision: TrackingDecision | undefined,
+    locationAccess: LocationAccess,
+  ): Promise<boolean> => {
+    const site = services.profile.getProfile()?.site;
+    // The geofence stays registered between shifts: nothing could add it back
+    // while the app is closed.
+    const hasGeofence =
+      site && locationAccess === 'always' && areRemindersEnabled(services);
+    const plan: TrackerPlan = {
+      recording: buildRecording(services, decision),
+      geofence: hasGeofence ? toGeofence(site) : null,
+    };
+    const planJson = JSON.stringify(plan);
+    if (planJson === appliedPlanJson) {
+      return true;
+    }
+    try {
+      await services.device.tracker.applyPlan(plan);
+      appliedPlanJson = planJson;
+      return true;
+    } catch (error) {
+      console.warn('Applying the tracker plan failed.', error);
+      appliedPlanJson = undefined;
+      return false;
+    }
+  };
+}
