@@ -1,3 +1,10 @@
-import type { Route } from '../http/route';
+import { onboardingEndpoints } from '@muster/domain/onboarding/endpoints';
+import { defineRoute } from '../http/route';
+import { submitOnboarding } from './service';
 
-export const onboardingRoutes: Route[] = [];
+export const onboardingRoutes = [
+  defineRoute(
+    onboardingEndpoints.submitOnboarding,
+    ({ context, actor, body }) => submitOnboarding(context, actor, body),
+  ),
+];
