@@ -1,0 +1,46 @@
+import type { Notification } from '@muster/domain/notifications/schemas';
+import type { PressData } from '../../services/notifications/notification-data';
+import type { RootStackParamList } from '../../types/navigation';
+
+interface Route {
+  name: keyof RootStackParamList;
+  params?: { id: string };
+}
+
+const DETAIL_SCREENS = {
+  advance: 'AdvanceDetail',
+  expense_claim: 'ExpenseDetail',
+  leave_request: 'LeaveDetail',
+  payslip: 'PayslipDetail',
+  task: 'TaskDetail',
+  ticket: 'TicketThread',
+} as const;
+
+export function getRecordRoute({
+  entity,
+  record_id,
+}: Pick<Notification, 'entity' | 'record_id'>): Route {
+  switch (entity) {
+    case 'employee':
+      return { name: 'PersonalDetails' };
+    case 'regularization':
+      return { name: 'Regularizations' };
+    default:
+      return { name: DETAIL_SCREENS[entity], params: { id: record_id } };
+  }
+}
+
+export function getPressRoute(data: PressData): Route {
+  switch (data.type) {
+    case 'notification':
+      return getRecordRoute(data);
+    case 'announcement':
+      return { name: 'AnnouncementDetail', params: { id: data.id } };
+    case 'notification_summary':
+      return { name: 'Notifications' };
+    case 'announcement_summary':
+      return { name: 'Announcements' };
+    case 'punch_reminder':
+      return { name: 'Punch' };
+  }
+}

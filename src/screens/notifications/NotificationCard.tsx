@@ -1,0 +1,63 @@
+import type { Notification } from '@muster/domain/notifications/schemas';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Receipt from 'lucide-react-native/icons/receipt';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import User from 'lucide-react-native/icons/user';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../components/cards/ListCard';
+import { useFormat } from '../../hooks/format/useFormat';
+import type { Tone } from '../../themes/colors';
+
+const ICONS_BY_ENTITY: Record<Notification['entity'], LucideIcon> = {
+  advance: HandCoins,
+  employee: User,
+  expense_claim: Receipt,
+  leave_request: TreePalm,
+  payslip: Wallet,
+  regularization: CalendarClock,
+  task: ListChecks,
+  ticket: LifeBuoy,
+};
+
+const TONES_BY_EVENT: Record<Notification['event'], Tone> = {
+  approved: 'good',
+  assigned: 'neutral',
+  closed: 'muted',
+  commented: 'neutral',
+  disbursed: 'good',
+  published: 'good',
+  reimbursed: 'good',
+  rejected: 'bad',
+  repaid: 'good',
+  replied: 'neutral',
+  resolved: 'good',
+  revised: 'neutral',
+};
+
+interface NotificationCardProps {
+  notification: Notification;
+  isUnread: boolean;
+  onPress(): void;
+}
+
+export function NotificationCard({
+  notification: { entity, event, created_at },
+  ...cardProps
+}: NotificationCardProps) {
+  const { t } = useTranslation('notifications');
+  const { formatDateTime } = useFormat();
+  return (
+    <ListCard
+      {...cardProps}
+      icon={ICONS_BY_ENTITY[entity]}
+      iconColor={TONES_BY_EVENT[event]}
+      title={t(`titles.${entity}`, { context: event })}
+      subtitle={formatDateTime(created_at)}
+    />
+  );
+}

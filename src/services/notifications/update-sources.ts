@@ -1,0 +1,53 @@
+import { announcementEndpoints } from '@muster/domain/announcements/endpoints';
+import { notificationEndpoints } from '@muster/domain/notifications/endpoints';
+import type { Services } from '../types';
+import type { Update } from './show-update';
+
+const NEWEST_PAGE = { query: { limit: 20 } };
+
+/** A server list whose new records are shown as local notifications. */
+export interface UpdateSource {
+  storageKey: string;
+  /** Also the id of the summary, so that a newer one replaces it. */
+  summaryType: 'notification_summary' | 'announcement_summary';
+  /** Newest first. */
+  fetchUnread(services: Services): Promise<Update[]>;
+}
+
+export const NOTIFICATION_SOURCE: UpdateSource = {
+  storageKey: 'notification-deliveries',
+  summaryType: 'notification_summary',
+  async fetchUnread({ http, i18n }) {
+    const { items } = await http.request(
+      notificationEndpoints.listNotifications,
+      NEWEST_PAGE,
+    );
+    return items
+      .filter(notification => !notification.read)
+      .map(({ id, entity, record_id, event }) => ({
+        id,
+        title: i18n.t(`notifications:titles.${entity}`, { context: event }),
+        body: i18n.t(`notifications:bodies.${entity}`),
+        data: { type: 'notification', id, entity, record_id, event },
+      }));
+  },
+};
+
+export const ANNOUNCEMENT_SOURCE: UpdateSource = {
+  storageKey: 'announcement-deliveries',
+  summaryType: 'announcement_summary',
+  async fetchUnread({ http, i18n }) {
+    const { items } = await http.request(
+      announcementEndpoints.listAnnouncements,
+      NEWEST_PAGE,
+    );
+    return items
+      .filter(announcement => !announcement.read)
+      .map(({ id, title }) => ({
+        id,
+        title: i18n.t('notifications:titles.announcement'),
+        body: title,
+        data: { type: 'announcement', id },
+      }));
+  },
+};
