@@ -26,7 +26,7 @@ const FONTS = [
 }));
 
 const SCRIPT_RUN =
-  /(?<bengali>(?:\p{sc=Bengali}\p{Join_Control}*)+)|(?<devanagari>(?:\p{sc=Devanagari}\p{Join_Control}*)+)|[^\p{sc=Bengali}\p{sc=Devanagari}]+/gu;
+  /(?<bengali>(?:\p{sc=Bengali}[\p{Join_Control} ]*)+)|(?<devanagari>(?:\p{sc=Devanagari}[\p{Join_Control} ]*)+)|[^\p{sc=Bengali}\p{sc=Devanagari}]+/gu;
 
 export function registerFonts(document: PDFKit.PDFDocument): void {
   for (const { name, font } of FONTS) {

@@ -22,8 +22,6 @@ function createPool() {
       Math.ceil(availableParallelism() / 2),
     ),
     idleTimeout: 10 * MINUTE_MS,
-    // On Linux, gives punches priority over rendering when the CPU is saturated.
-    niceIncrement: 10,
   });
 }
 

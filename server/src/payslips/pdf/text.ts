@@ -57,6 +57,25 @@ export function wrapText(
   return [...lines, line];
 }
 
+/**
+ * Gives search, copy and screen readers `text` in its logical order. Poppler
+ * positions the span with the matrix at its end, so it ends with the y axis
+ * flipped, as it is while pdfkit writes glyphs.
+ */
+function markActualText(
+  document: PDFKit.PDFDocument,
+  text: string,
+  drawGlyphs: () => void,
+): void {
+  const flipYAxis = () =>
+    document.transform(1, 0, 0, -1, 0, document.page.height);
+  document.markContent('Span', { actual: text });
+  drawGlyphs();
+  flipYAxis();
+  document.endMarkedContent();
+  flipYAxis();
+}
+
 export function drawText(
   document: PDFKit.PDFDocument,
   text: string,
@@ -68,16 +87,17 @@ export function drawText(
   let x = left;
   document.fillColor(style.color);
   for (const run of splitIntoRuns(text, style.weight)) {
+    const drawRun = () =>
+      document
+        .font(run.fontName, style.size)
+        .text(run.text, x, baseline, {
+          baseline: 'alphabetic',
+          lineBreak: false,
+        });
     if (run.isIndic) {
-      // Gives search, copy and screen readers the text in its logical order.
-      document.markContent('Span', { actual: run.text });
-    }
-    document.font(run.fontName, style.size).text(run.text, x, baseline, {
-      baseline: 'alphabetic',
-      lineBreak: false,
-    });
-    if (run.isIndic) {
-      document.endMarkedContent();
+      markActualText(document, run.text, drawRun);
+    } else {
+      drawRun();
     }
     x += document.widthOfString(run.text);
   }
