@@ -88,12 +88,10 @@ export function drawText(
   document.fillColor(style.color);
   for (const run of splitIntoRuns(text, style.weight)) {
     const drawRun = () =>
-      document
-        .font(run.fontName, style.size)
-        .text(run.text, x, baseline, {
-          baseline: 'alphabetic',
-          lineBreak: false,
-        });
+      document.font(run.fontName, style.size).text(run.text, x, baseline, {
+        baseline: 'alphabetic',
+        lineBreak: false,
+      });
     if (run.isIndic) {
       markActualText(document, run.text, drawRun);
     } else {
