@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test, type TestContext } from 'node:test';
 import { getPunchState } from '@muster/domain/punches/punch-state';
-import { DAY_MS, toIsoInstant } from '@muster/domain/time/calendar';
+import { DAY_MS } from '@muster/domain/time/calendar';
 import { QueryObserver } from '@tanstack/query-core';
-import { TEST_SITE } from '../../server/test/support/test-company';
 import { waitUntil } from '../../server/test/support/wait-until';
 import { buildHomeQuery } from '../../src/services/home/home-query';
 import { addLocalPunches } from '../../src/services/outbox/local-punches';
@@ -13,6 +11,7 @@ import {
   startPhoneFixture,
   waitUntilSynchronized,
 } from './support/phone-fixture';
+import { addSitePunch } from './support/site-punch';
 import type { TestPhone } from './support/test-phone';
 
 const { server, startSignedInPhone } = await startPhoneFixture();
@@ -34,24 +33,10 @@ function observeHome(testContext: TestContext, { services }: TestPhone) {
   return { observer, getNextPunchType };
 }
 
-async function punchIn({ device, services }: TestPhone): Promise<void> {
-  const { lat, lng } = TEST_SITE;
-  const takenAt = toIsoInstant(device.clock.now());
-  await services.outbox.addPunch({
-    id: randomUUID(),
-    type: 'in',
-    taken_at: takenAt,
-    lat,
-    lng,
-    accuracy_m: 8,
-  });
-  await services.outbox.flush();
-}
-
 test('a stale reply after a punch does not change the button back', async t => {
   const { phone } = await startSignedInPhone(t);
   phone.disconnectStream();
-  phone.proxy.injectFault('/home', () => punchIn(phone), 1);
+  phone.proxy.injectFault('/home', () => addSitePunch(phone, 'in'), 1);
   const { observer, getNextPunchType } = observeHome(t, phone);
 
   const { data: staleHome } = await observer.refetch();
@@ -64,7 +49,7 @@ test('an offline cold start is punched in although the cached reply predates the
   const { phone } = await startSignedInPhone(t);
   assert.equal(await waitUntil(observeHome(t, phone).getNextPunchType), 'in');
   phone.disconnectStream();
-  await punchIn(phone);
+  await addSitePunch(phone, 'in');
 
   phone.goOffline();
   await phone.restartApp();
@@ -94,7 +79,7 @@ test('a change that the reply already reflects does not refresh Home', async t =
 
 test('an old acknowledged punch leaves the outbox only after Home is fetched', async t => {
   const { phone } = await startSignedInPhone(t);
-  await punchIn(phone);
+  await addSitePunch(phone, 'in');
   server.clock.advanceTime(2 * DAY_MS);
   await phone.restartApp(() => phone.device.clock.advanceTime(2 * DAY_MS));
   assert.equal(phone.services.outbox.getPunches().length, 1);

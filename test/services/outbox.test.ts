@@ -310,3 +310,21 @@ describe('storage', () => {
     assert.equal(outbox.getItem(key), '{"version":99}');
   });
 });
+
+test('450 points with one bad latitude go in batches of 200, 200 and 50', async t => {
+  const { phone, employee } = await startSignedInPhone(t, { is_field: true });
+  await addPunch(phone);
+  for (let index = 0; index < 450; index++) {
+    addPoint(phone, index === 6 ? 123 : POSITION.lat);
+  }
+  await phone.services.outbox.flush();
+  const batchSizes = phone.proxy
+    .listRequests(POINT_PATH)
+    .map(request => JSON.parse(String(request.body)).points.length);
+  assert.deepEqual(batchSizes, [200, 200, 50]);
+  assert.equal(phone.services.outbox.countPoints(), 0);
+  const trail = await company.admin.get(
+    `/admin/location-points?employee_id=${employee.id}&limit=1000`,
+  );
+  assert.equal(trail.body.items.length, 449);
+});
