@@ -1,0 +1,17 @@
+import { runCli } from './cli/run-cli';
+
+// A reader such as `head` may close the pipe before the result is written.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') {
+    console.error(`error: ${error.message}`);
+    process.exit(1);
+  }
+});
+
+process.exitCode = await runCli(process.argv.slice(2), {
+  environment: process.env,
+  // npm runs a script in the package's directory; INIT_CWD is the operator's.
+  workingDirectory: process.env.INIT_CWD ?? process.cwd(),
+  stdout: process.stdout,
+  stderr: process.stderr,
+});

@@ -1,0 +1,158 @@
+import {
+  companyPatchSchema,
+  newCompanySchema,
+  type Company,
+} from '@muster/domain/company/schemas';
+import type { Command } from 'commander';
+import { getCompany } from '../../company/queries';
+import { createCompany, updateCompany } from '../../company/service';
+import {
+  addFieldOptions,
+  assertHasOptions,
+  parseFieldOptions,
+  parseList,
+  parseNumber,
+  type FieldOptions,
+} from '../field-options';
+import {
+  formatExamples,
+  formatFields,
+  formatShortId,
+  formatTable,
+} from '../format';
+import { listCompanies } from '../queries';
+import type { Runtime } from '../runtime';
+
+const CREATE_OPTIONS: FieldOptions = {
+  name: ['--name <name>', "the company's name"],
+  timezone: ['--timezone <zone>', 'IANA time zone, such as Asia/Kolkata'],
+  currency: ['--currency <code>', 'ISO 4217 code, such as INR'],
+  attendance_mode: ['--mode <mode>', 'selfie, location or selfie_location'],
+};
+
+const SET_OPTIONS: FieldOptions = {
+  ...CREATE_OPTIONS,
+  late_grace_min: [
+    '--grace <minutes>',
+    'minutes before an arrival is late',
+    parseNumber,
+  ],
+  shift_start: ['--shift-start <HH:MM>', 'start of the usual shift'],
+  shift_end: ['--shift-end <HH:MM>', 'end of the usual shift'],
+  week_offs: [
+    '--week-offs <days>',
+    'such as sat,sun',
+    text => parseList(text.toLowerCase()),
+  ],
+  fiscal_year_start_month: [
+    '--fiscal-year-start <month>',
+    '1 to 12',
+    parseNumber,
+  ],
+  expense_categories: [
+    '--expense-categories <list>',
+    'comma-separated',
+    parseList,
+  ],
+  ticket_categories: [
+    '--ticket-categories <list>',
+    'comma-separated',
+    parseList,
+  ],
+};
+
+function formatCompany(company: Company): string {
+  return formatFields({
+    Id: company.id,
+    Name: company.name,
+    'Time zone': company.timezone,
+    Currency: company.currency,
+    Mode: company.attendance_mode,
+    Grace: `${company.late_grace_min} min`,
+    'Usual shift': `${company.shift_start}–${company.shift_end}`,
+    'Week-offs': company.week_offs.join(', ') || 'none',
+    'Fiscal year start': `month ${company.fiscal_year_start_month}`,
+    'Expense categories': company.expense_categories.join(', '),
+    'Ticket categories': company.ticket_categories.join(', '),
+  });
+}
+
+export function addCompanyCommands(program: Command, runtime: Runtime): void {
+  const group = program
+    .command('company')
+    .description('companies and their settings');
+
+  addFieldOptions(
+    group.command('create'),
+    CREATE_OPTIONS,
+    Object.keys(CREATE_OPTIONS),
+  )
+    .description('create a company, and print its first admin key')
+    .addHelpText(
+      'after',
+      formatExamples(
+        'company create --name "Example Ltd" --timezone Asia/Kolkata --currency INR --mode selfie_location',
+      ),
+    )
+    .action(async (_options, command: Command) => {
+      const fields = parseFieldOptions(
+        command,
+        CREATE_OPTIONS,
+        newCompanySchema,
+      );
+      const company = await createCompany(
+        await runtime.openContext(),
+        runtime.operatorName,
+        fields,
+      );
+      runtime.printResult(
+        company,
+        formatFields({
+          Id: company.id,
+          'Admin key (shown once)': company.admin_key,
+        }),
+      );
+    });
+
+  group
+    .command('list')
+    .description('list the companies of this installation')
+    .action(async () => {
+      const { db } = await runtime.openContext();
+      const companies = await listCompanies(db);
+      const rows = companies.map(company => ({
+        Id: formatShortId(company.id),
+        Name: company.name,
+        'Time zone': company.timezone,
+        Currency: company.currency,
+      }));
+      runtime.printResult(companies, formatTable(rows, 'No companies.'));
+    });
+
+  group
+    .command('show')
+    .description("show the company's settings")
+    .action(async () => {
+      const { context, actor } = await runtime.openCompany();
+      const company = await getCompany(context.db, actor.companyId);
+      runtime.printResult(company, formatCompany(company));
+    });
+
+  addFieldOptions(group.command('set'), SET_OPTIONS)
+    .description(
+      'change settings; mode, grace, shift and week-offs apply from today',
+    )
+    .addHelpText(
+      'after',
+      formatExamples(
+        'company set --shift-start 09:30 --shift-end 18:00 --week-offs sun --grace 15',
+      ),
+    )
+    .action(async (_options, command: Command) => {
+      assertHasOptions(command);
+      const patch = parseFieldOptions(command, SET_OPTIONS, companyPatchSchema);
+      const { context, actor } = await runtime.openCompany();
+      const company = await updateCompany(context, actor, patch);
+      runtime.printResult(company, formatCompany(company));
+    });
+}

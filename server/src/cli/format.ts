@@ -1,0 +1,77 @@
+import { toLocalDate, toLocalTime } from '@muster/domain/time/zone';
+import Table from 'cli-table3';
+import { sanitizeText } from './terminal-text';
+
+type Value = string | number | boolean | null | undefined;
+
+/** Values by label. */
+export type Fields = Record<string, Value>;
+
+const SHORT_ID_LENGTH = 8;
+const TABLE_STYLE = { head: [], border: [], compact: true };
+
+/** cli-table3's layout takes quadratic time, so a long list is several tables. */
+const MAX_TABLE_ROWS = 100;
+
+function formatValue(value: Value): string {
+  if (typeof value === 'boolean') {
+    return value ? 'yes' : 'no';
+  }
+  return sanitizeText(String(value ?? ''));
+}
+
+/** The labels of the first row are the headings. */
+export function formatTable(rows: Fields[], emptyMessage: string): string {
+  const head = Object.keys(rows[0] ?? {});
+  const cells = rows.map(row =>
+    Object.values(row).map(value => formatValue(value).replaceAll('\n', ' ')),
+  );
+  const tables: string[] = [];
+  for (let index = 0; index < cells.length; index += MAX_TABLE_ROWS) {
+    const table = new Table({ head, style: TABLE_STYLE });
+    table.push(...cells.slice(index, index + MAX_TABLE_ROWS));
+    tables.push(table.toString());
+  }
+  return tables.join('\n') || emptyMessage;
+}
+
+/** Indents continuation lines, so that a user's text cannot pass for a label. */
+export function indentLines(text: string, width: number): string {
+  return text.replaceAll('\n', `\n${' '.repeat(width)}`);
+}
+
+/** One `label  value` line for each field that has a value. */
+export function formatFields(fields: Fields): string {
+  const labelWidth =
+    Math.max(...Object.keys(fields).map(label => label.length)) + 2;
+  return Object.entries(fields)
+    .map(([label, value]) => ({ label, text: formatValue(value) }))
+    .filter(({ text }) => text !== '')
+    .map(
+      ({ label, text }) =>
+        label.padEnd(labelWidth) + indentLines(text, labelWidth),
+    )
+    .join('\n');
+}
+
+export function formatShortId(id: string): string {
+  return id.slice(0, SHORT_ID_LENGTH);
+}
+
+export function formatInstant(
+  instant: string | null,
+  timeZone: string,
+): string {
+  if (!instant) {
+    return '';
+  }
+  const epochMs = Date.parse(instant);
+  return `${toLocalDate(epochMs, timeZone)} ${toLocalTime(epochMs, timeZone)}`;
+}
+
+export function formatExamples(...examples: string[]): string {
+  return [
+    '\nExamples:',
+    ...examples.map(example => `  npm run -s admin -- ${example}`),
+  ].join('\n');
+}

@@ -1,0 +1,27 @@
+import type { Database } from '../db/query';
+import { CommandError } from './command-error';
+import { listCompanies } from './queries';
+import { formatCandidates, selectByName } from './select-by-name';
+
+/** `reference` may be omitted while the installation has exactly one company. */
+export async function resolveCompany(
+  db: Database,
+  reference: string | undefined,
+) {
+  const companies = await listCompanies(db);
+  const [firstCompany] = companies;
+  if (!firstCompany) {
+    throw new CommandError(
+      'There is no company yet. Run "company create" first.',
+    );
+  }
+  if (reference !== undefined) {
+    return selectByName(companies, reference, 'company');
+  }
+  if (companies.length > 1) {
+    throw new CommandError(
+      `There are several companies. Name one with --company:${formatCandidates(companies)}`,
+    );
+  }
+  return firstCompany;
+}

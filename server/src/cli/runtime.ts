@@ -1,0 +1,83 @@
+import { resolve } from 'node:path';
+import type { AdminActor } from '../auth/actors';
+import {
+  closeContext,
+  createContext,
+  type Clock,
+  type Context,
+} from '../context';
+import { createLogger } from '../logger';
+import { prepareDatabase } from '../prepare-database';
+import { readSettings } from '../settings';
+import { createOutput, type Output, type OutputStreams } from './output';
+import { resolveCompany } from './resolve-company';
+
+/** What the command line takes from its process. */
+export interface Host extends OutputStreams {
+  environment: NodeJS.ProcessEnv;
+  workingDirectory: string;
+  clock?: Clock;
+}
+
+/** The first two arguments of every admin service. */
+export interface CompanySession {
+  context: Context;
+  actor: AdminActor;
+}
+
+export interface Runtime extends Output {
+  /** The actor that the audit log shows. */
+  operatorName: string;
+  resolvePath(path: string): string;
+  /** Reads the settings and migrates the database, as the server does. */
+  openContext(): Promise<Context>;
+  openCompany(): Promise<CompanySession>;
+  close(): Promise<void>;
+}
+
+export function createRuntime(
+  host: Host,
+  getGlobalOptions: () => { company?: string; json?: boolean },
+): Runtime {
+  const { SUDO_USER, USER, USERNAME } = host.environment;
+  const operatorName = `cli:${SUDO_USER ?? USER ?? USERNAME ?? 'unknown'}`;
+  let openedContext: Context | undefined;
+
+  async function openContext(): Promise<Context> {
+    openedContext ??= createContext(readSettings(host.environment), {
+      clock: host.clock,
+      logger: createLogger('silent', host.stderr),
+    });
+    await prepareDatabase(openedContext);
+    return openedContext;
+  }
+
+  return {
+    ...createOutput(host, () => getGlobalOptions().json ?? false),
+    operatorName,
+    openContext,
+    resolvePath: path => resolve(host.workingDirectory, path),
+
+    async openCompany() {
+      const context = await openContext();
+      const company = await resolveCompany(
+        context.db,
+        getGlobalOptions().company,
+      );
+      const actor: AdminActor = {
+        kind: 'admin',
+        name: operatorName,
+        adminKeyId: null,
+        companyId: company.id,
+        timeZone: company.timezone,
+      };
+      return { context, actor };
+    },
+
+    async close() {
+      if (openedContext) {
+        await closeContext(openedContext);
+      }
+    },
+  };
+}
