@@ -12,6 +12,7 @@ await build({
   entryPoints: {
     main: 'src/main.ts',
     'payslip-worker': 'src/payslips/pdf/render-payslip.ts',
+    'import-worker': 'src/imports/file/parse-file.ts',
   },
   outdir: 'dist',
   bundle: true,

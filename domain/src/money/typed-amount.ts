@@ -14,7 +14,7 @@ function normalizeSeparators(text: string): string {
     .replace(/[\s'’٬]/g, ' ');
 }
 
-function readPointNotation(text: string): string | undefined {
+export function readPointNotation(text: string): string | undefined {
   const [, integer, fraction] = POINT_NOTATION.exec(text) ?? [];
   if (!integer && !fraction) {
     return undefined;
@@ -23,7 +23,7 @@ function readPointNotation(text: string): string | undefined {
   return fraction ? `${digits}.${fraction}` : digits;
 }
 
-function readCommaNotation(text: string): string | undefined {
+export function readCommaNotation(text: string): string | undefined {
   return readPointNotation(
     text.replace(/[.,]/g, separator => (separator === '.' ? ',' : '.')),
   );

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { defineEndpoint } from '../api/endpoint';
+import { MAX_IMPORT_BYTES } from './limits';
+import {
+  dateOrderSchema,
+  importKindSchema,
+  importReportSchema,
+  templateFormatSchema,
+} from './schemas';
+
+export const SPREADSHEET_MIME_TYPES = {
+  csv: 'text/csv',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
+const kindParamsSchema = z.object({ kind: importKindSchema });
+
+export const importAdminEndpoints = {
+  importSpreadsheet: defineEndpoint({
+    method: 'POST',
+    path: '/admin/imports/:kind',
+    summary:
+      'Import a CSV or XLSX file; with errors, a 422 holds the report in its details',
+    access: 'admin',
+    params: kindParamsSchema,
+    // Strict, so that a misspelt `dry_run` cannot store anything.
+    query: z.strictObject({
+      dry_run: z.stringbool().default(false),
+      date_order: dateOrderSchema.optional(),
+    }),
+    upload: { maxBytes: MAX_IMPORT_BYTES },
+    response: importReportSchema,
+  }),
+  downloadTemplate: defineEndpoint({
+    method: 'GET',
+    path: '/admin/imports/:kind/template',
+    summary: "Download an import's headings, with example rows",
+    access: 'admin',
+    params: kindParamsSchema,
+    query: z.object({ format: templateFormatSchema.default('csv') }),
+    download: { mimeTypes: Object.values(SPREADSHEET_MIME_TYPES) },
+  }),
+};

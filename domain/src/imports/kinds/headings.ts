@@ -1,0 +1,103 @@
+/** The headings that HR's sheets use for each field. */
+
+const IDENTITY_HEADINGS = {
+  code: `emp code, employee code, staff code, emp id, employee id, staff id,
+    emp no, employee no, staff no, emp number, employee number, staff number,
+    personnel number, e code, código`,
+  email: `email id, email address, mail, mail id, work email, official email,
+    official email id, company email, employee email, correo, correo electrónico`,
+};
+
+const REFERENCE_HEADINGS = {
+  employee: 'emp, code or email, employee code or email, empleado',
+  ...IDENTITY_HEADINGS,
+};
+
+export type ReferenceField = keyof typeof REFERENCE_HEADINGS;
+
+export const REFERENCE_FIELDS: ReferenceField[] = ['employee', 'code', 'email'];
+
+export const EMPLOYEE_HEADINGS = {
+  ...IDENTITY_HEADINGS,
+  full_name:
+    'name, employee name, emp name, staff name, name of employee, nombre completo',
+  first_name: 'given name, forename, nombre',
+  middle_name: 'middle names',
+  last_name: 'surname, family name, apellido, apellidos',
+  phone: `phone no, phone number, mobile, mobile no, mobile number, mobile phone,
+    contact no, contact number, telephone, cell phone, teléfono, móvil`,
+  site: 'site name, work site, location, work location, branch, office, centro',
+  is_field: 'field, field staff, field employee, field worker, is field staff',
+  joined_on: `date of joining, joining date, join date, date joined, joined, doj,
+    hire date, date of hire, start date, fecha de alta, fecha de ingreso`,
+  left_on: `date of leaving, leaving date, dol, exit date, date of exit,
+    last working day, lwd, termination date, fecha de baja`,
+  date_of_birth: 'dob, birth date, fecha de nacimiento',
+  address: 'home address, residential address, current address, dirección',
+  bank_account: `bank account no, bank account number, account no, account number,
+    a/c no, a/c number, bank a/c, bank a/c no, acc no, iban, cuenta bancaria`,
+  bank_code:
+    'ifsc, ifsc code, swift, swift code, bic, sort code, routing number',
+  onboarding: 'onboarding status',
+  active: 'is active, status, employee status, activo',
+};
+
+export type EmployeeField = keyof typeof EMPLOYEE_HEADINGS;
+
+export const ROSTER_HEADINGS = {
+  ...REFERENCE_HEADINGS,
+  date: 'shift date, roster date, duty date, work date, fecha',
+  start: 'start time, shift start, from, in, in time, time in, inicio, entrada',
+  end: 'end time, shift end, to, out, out time, time out, finish, fin, salida',
+  kind: 'type, day type, tipo',
+  shift: 'shift time, shift timing, shift timings, timing, timings, turno',
+};
+
+export type RosterField = keyof typeof ROSTER_HEADINGS;
+
+export const HOLIDAY_HEADINGS = {
+  date: 'holiday date, date of holiday, fecha, दिनांक, तारीख, তারিখ',
+  name: `holiday, holidays, holiday name, name of holiday, name of the holiday,
+    occasion, festival, description, nombre, festivo, अवकाश, ছুটির দিন`,
+};
+
+export type HolidayField = keyof typeof HOLIDAY_HEADINGS;
+
+export const LEAVE_BALANCE_HEADINGS = {
+  ...REFERENCE_HEADINGS,
+  year: 'leave year, calendar year, año',
+  type: 'leave type, leave, leave name, type of leave, tipo',
+  entitled_days:
+    'days entitled, entitlement days, allotted days, allocated days',
+  entitled_hours:
+    'hours entitled, entitlement hours, allotted hours, allocated hours',
+  entitled: 'entitlement, allotted, allocated',
+  used_days: 'days used, taken days, days taken, availed days, days availed',
+  used_hours:
+    'hours used, taken hours, hours taken, availed hours, prior used hours',
+  used: 'taken, availed',
+};
+
+export type LeaveBalanceField = keyof typeof LEAVE_BALANCE_HEADINGS;
+
+export const PAY_TOTAL_HEADINGS = {
+  gross: `gross pay, gross salary, gross earnings, gross wages, gross amount,
+    gross total, total gross, total earnings, total earning, bruto`,
+  total_deductions:
+    'total deduction, deductions total, gross deductions, total ded',
+  net: `net pay, net salary, net wages, net amount, net payable, net paid,
+    take home, take home pay, neto`,
+};
+
+export const PAYSLIP_HEADINGS = {
+  ...REFERENCE_HEADINGS,
+  ...PAY_TOTAL_HEADINGS,
+  month: 'pay month, salary month, payroll month, period, pay period, mes',
+  currency: 'currency code, moneda',
+  kind: 'type, line type, component type, earning/deduction, tipo',
+  label:
+    'component, pay component, salary component, pay head, head, description, concepto',
+  amount: 'amt, value, importe',
+};
+
+export type PayslipField = keyof typeof PAYSLIP_HEADINGS;

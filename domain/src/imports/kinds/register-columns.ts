@@ -1,0 +1,54 @@
+import type { LineKind } from '../../payslips/schemas';
+import { getText, isBlank, type Column } from '../sheet/cells';
+import type { Table } from '../sheet/table';
+import type { PayslipField } from './headings';
+
+/** Headings of numbers that are not pay: counts, rates, dates and identifiers. */
+const NON_AMOUNT_HEADING =
+  /\b(days?|hours|hrs|no|number|id|code|date|year|rate|name)\W*$|^(#|s\W*[lr]?\W*(no)?\W*|(no\.? of |total )?(days|hours) .*|date of .*|present|absent|department|designation|grade|site|location|branch|phone|mobile|doj|dob|uan|pan|ifsc|iban|ctc|bank( account| a\/c)?|employer.*)$/i;
+
+function holdsOnlyWords(table: Table<PayslipField>, column: Column): boolean {
+  const texts = table
+    .listCells(column)
+    .filter(cell => !isBlank(cell))
+    .map(getText);
+  return texts.length > 0 && !texts.some(text => /\p{N}|^#/u.test(text));
+}
+
+/**
+ * Amounts before Gross are earnings. Those after it, up to Total Deductions or
+ * Net Pay, are deductions.
+ */
+export function classifyRegisterColumns(
+  table: Table<PayslipField>,
+): Record<LineKind, Column[]> {
+  const { gross, total_deductions, net } = table.columns;
+  const grossIndex = gross?.index ?? 0;
+  const fieldIndexes = Object.values(table.columns).map(({ index }) => index);
+  const candidates = table.allColumns.filter(
+    ({ index, heading }) =>
+      heading &&
+      !fieldIndexes.includes(index) &&
+      !NON_AMOUNT_HEADING.test(heading.replace(/_/g, ' ')),
+  );
+  const closingTotals = [total_deductions, net].filter(
+    column => column !== undefined,
+  );
+  const endIndex = Math.min(
+    ...closingTotals
+      .map(({ index }) => index)
+      .filter(index => index > grossIndex),
+  );
+
+  // A column of words is ignored only where a total shows that no amount is missing.
+  return {
+    earning: candidates
+      .filter(({ index }) => index < grossIndex)
+      .filter(column => !holdsOnlyWords(table, column)),
+    deduction: candidates
+      .filter(({ index }) => index > grossIndex && index < endIndex)
+      .filter(
+        column => closingTotals.length === 0 || !holdsOnlyWords(table, column),
+      ),
+  };
+}

@@ -1,0 +1,97 @@
+import type { NewShift } from '../../schedule/schemas';
+import { MAX_ROW_COUNT } from '../limits';
+import { getText, type Column, type Row } from '../sheet/cells';
+import { addError } from '../sheet/issue-log';
+import type { Table } from '../sheet/table';
+import { isWeekdayName } from '../values/calendar-names';
+import { createDateParser } from '../values/date-order';
+import { resemblesDate, splitDateText } from '../values/dates';
+import { findTitleMonth } from '../values/months';
+import type { ImportContext, SheetForm } from './definition';
+import {
+  createEmployeeIdReader,
+  listReferenceColumns,
+} from './employee-reference';
+import { REFERENCE_FIELDS, type RosterField } from './headings';
+import { createHolidayWorkMarker } from './holiday-work';
+import { parseShift } from '../values/shifts';
+
+export function listDateColumns(table: Table<RosterField>): Column[] {
+  return table.allColumns.filter(column => resemblesDate(column.heading));
+}
+
+/** A heading is a date, or a day of the month that the title names. */
+function readColumnDates(table: Table<RosterField>, context: ImportContext) {
+  const { headerRow, log } = table;
+  const titleMonth = findTitleMonth(table.titleRows);
+  const getDateText = ({ heading }: Column) => {
+    const [day, ...otherTokens] = splitDateText(heading);
+    return titleMonth && otherTokens.length === 0
+      ? `${titleMonth}-${day}`
+      : heading;
+  };
+  const columns = listDateColumns(table);
+  const parseDate = createDateParser(columns.map(getDateText), context);
+  const seenDates = new Set<string | undefined>();
+
+  return columns.map(column => {
+    const date = table.readCell(headerRow, column, () =>
+      parseDate(getDateText(column)),
+    );
+    if (date && seenDates.has(date)) {
+      addError(
+        log,
+        { row: headerRow, column },
+        `An earlier column also has the date ${date}.`,
+      );
+    }
+    seenDates.add(date);
+    return { column, date };
+  });
+}
+
+/** The "Mon, Tue, …" tier under the dates. Merged headings extend into it. */
+function isWeekdayRow(row: Row, headerRow: Row): boolean {
+  return row.cells.every(
+    (cell, index) =>
+      !cell || cell === headerRow.cells[index] || isWeekdayName(getText(cell)),
+  );
+}
+
+function readShifts(
+  table: Table<RosterField>,
+  context: ImportContext,
+): NewShift[] {
+  const columnDates = readColumnDates(table, context);
+  const rows = table.rows.filter(row => !isWeekdayRow(row, table.headerRow));
+  if (rows.length * columnDates.length > MAX_ROW_COUNT) {
+    addError(
+      table.log,
+      {},
+      `The grid has over ${MAX_ROW_COUNT} cells. Split it into several files.`,
+    );
+    return [];
+  }
+  const [employeeColumn] = listReferenceColumns(table);
+  const readEmployeeId = createEmployeeIdReader(table, context.employees);
+  const markHolidayWork = createHolidayWorkMarker(context.holidays, table.log);
+
+  return rows.flatMap(row => {
+    const employee_id = readEmployeeId(row);
+    if (employee_id) {
+      table.checkUnique(row, employeeColumn, 'employee', employee_id);
+    }
+    return columnDates.flatMap(({ column, date }) => {
+      const plan = table.readCell(row, column, parseShift);
+      return employee_id && date && plan
+        ? markHolidayWork({ employee_id, date, ...plan }, { row, column })
+        : [];
+    });
+  });
+}
+
+/** One row for each employee, and one column for each date. */
+export const rosterGridForm: SheetForm<RosterField, NewShift> = {
+  requiredFields: [REFERENCE_FIELDS],
+  readRecords: readShifts,
+};

@@ -1,0 +1,10 @@
+export const MEGABYTE = 1024 * 1024;
+
+// A month's roster for 10,000 employees has 310,000 rows. It takes about 20 MB
+// as CSV, and unpacks to about 75 MB as XLSX.
+export const MAX_IMPORT_BYTES = 32 * MEGABYTE;
+export const MAX_UNPACKED_BYTES = 128 * MEGABYTE;
+export const MAX_ROW_COUNT = 400_000;
+
+/** Admits a roster grid for a whole year. */
+export const MAX_COLUMN_COUNT = 500;

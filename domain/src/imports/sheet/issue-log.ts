@@ -1,0 +1,54 @@
+import type { ImportIssue, ImportReport } from '../schemas';
+import { getColumnName, type Column, type Row } from './cells';
+
+const MAX_LISTED_ISSUES = 10_000;
+
+export type IssueLog = Pick<
+  ImportReport,
+  'errors' | 'error_count' | 'notices' | 'notice_count'
+>;
+
+export interface CellAddress {
+  row?: Pick<Row, 'number'>;
+  column?: Column;
+}
+
+export function createIssueLog(): IssueLog {
+  return { errors: [], error_count: 0, notices: [], notice_count: 0 };
+}
+
+function appendIssue(
+  issues: ImportIssue[],
+  { row, column }: CellAddress,
+  message: string,
+): void {
+  if (issues.length < MAX_LISTED_ISSUES) {
+    issues.push({
+      row: row?.number ?? null,
+      column: column ? getColumnName(column) : null,
+      message,
+    });
+  }
+}
+
+export function addError(
+  log: IssueLog,
+  address: CellAddress,
+  message: string,
+): void {
+  log.error_count++;
+  appendIssue(log.errors, address, message);
+}
+
+export function addNotice(
+  log: IssueLog,
+  address: CellAddress,
+  message: string,
+): void {
+  log.notice_count++;
+  appendIssue(log.notices, address, message);
+}
+
+export function sortByRow(issues: ImportIssue[]): ImportIssue[] {
+  return [...issues].sort((left, right) => (left.row ?? 0) - (right.row ?? 0));
+}

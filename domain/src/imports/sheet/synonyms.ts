@@ -1,0 +1,17 @@
+import { toComparisonKey } from './cells';
+
+/** Each name's other spellings, separated by commas. */
+export type Synonyms<Name extends string> = Record<Name, string>;
+
+/** Returns a function that finds the name that a text spells. */
+export function createSynonymLookup<Name extends string>(
+  synonyms: Synonyms<Name>,
+): (text: string) => Name | undefined {
+  const namesByKey = new Map<string, Name>();
+  for (const name in synonyms) {
+    for (const spelling of [name, ...synonyms[name].split(',')]) {
+      namesByKey.set(toComparisonKey(spelling), name);
+    }
+  }
+  return text => namesByKey.get(toComparisonKey(text));
+}

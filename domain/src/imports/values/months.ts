@@ -1,0 +1,73 @@
+import { getMonth } from '../../time/calendar';
+import {
+  CellError,
+  getText,
+  quoteCell,
+  type Cell,
+  type Row,
+} from '../sheet/cells';
+import type { CellParser } from '../sheet/table';
+import { findMonthNumber } from './calendar-names';
+import { createDateParser, type DateOptions } from './date-order';
+import { buildDate, expandYear, splitDateText } from './dates';
+
+const FOUR_DIGIT_YEAR = /^\d{4}$/;
+
+function readYearAndMonth(tokens: string[], today: string): string | undefined {
+  const [first, second, ...extraTokens] = tokens;
+  if (!first || !second || extraTokens.length > 0) {
+    return undefined;
+  }
+  if (FOUR_DIGIT_YEAR.test(first)) {
+    return buildDate(first, second, '1');
+  }
+  // In "11/12", either number could be the year.
+  const isYearLast = FOUR_DIGIT_YEAR.test(second) || findMonthNumber(first);
+  return isYearLast
+    ? buildDate(expandYear(second, today), first, '1')
+    : undefined;
+}
+
+/** Reads "2026-12", "202612", "12/2026", "Dec-26" or any date in the month. */
+export function createMonthParser(
+  cells: Cell[],
+  options: DateOptions,
+): CellParser<string> {
+  const parseDate = createDateParser(cells, options);
+  return cell => {
+    const tokens = splitDateText(
+      getText(cell).replace(/^(\d{4})(\d\d)$/, '$1-$2'),
+    );
+    if (tokens.length === 3) {
+      const date = parseDate(cell);
+      return date && getMonth(date);
+    }
+    const firstDate = readYearAndMonth(tokens, options.today);
+    if (!firstDate) {
+      throw new CellError(
+        `${quoteCell(cell)} is not a month. Write it like 2026-12 or Dec 2026.`,
+      );
+    }
+    return getMonth(firstDate);
+  };
+}
+
+/** Leaves out a full date, which is usually the day of printing. */
+function listNamedMonths(text: string): string[] {
+  const tokens = splitDateText(text);
+  return tokens.flatMap((token, index) => {
+    const year = tokens[index + 1] ?? '';
+    const followsDay = /^\d\d?$/.test(tokens[index - 1] ?? '');
+    const firstDate =
+      findMonthNumber(token) && !followsDay && buildDate(year, token, '1');
+    return firstDate ? [getMonth(firstDate)] : [];
+  });
+}
+
+/** The one month that a title names, as in "Salary register for December 2026". */
+export function findTitleMonth(titleRows: Row[]): string | undefined {
+  const months = titleRows.flatMap(row =>
+    row.cells.map(getText).flatMap(listNamedMonths),
+  );
+  return new Set(months).size === 1 ? months[0] : undefined;
+}

@@ -1,0 +1,34 @@
+import type { NewShift } from '../../schedule/schemas';
+import { CellError, getText, quoteCell, type Cell } from '../sheet/cells';
+import { createSynonymLookup } from '../sheet/synonyms';
+import { parseTime, toShiftTimes } from './times';
+
+const RANGE_SEPARATOR = / ?(?:[-–—−~]|to) ?| a (?=\d)/i;
+
+const lookUpDayKind = createSynonymLookup({
+  work: 'working, work day, working day, duty, on duty, trabajo',
+  week_off:
+    'wo, off, weekly off, day off, off day, rest, rest day, descanso, libre',
+  holiday: 'h, ph, public holiday, festivo',
+});
+
+export type ShiftPlan = Pick<NewShift, 'kind' | 'start_time' | 'end_time'>;
+
+export function findDayKind(cell: Cell): ShiftPlan['kind'] | undefined {
+  return lookUpDayKind(getText(cell));
+}
+
+/** Reads a kind of day, such as "WO", or times, such as "9:00 AM - 6:00 PM". */
+export function parseShift(cell: Cell): ShiftPlan {
+  const kind = findDayKind(cell);
+  if (kind) {
+    return { kind };
+  }
+  const [start, end, ...extraParts] = getText(cell).split(RANGE_SEPARATOR);
+  if (!start || !end || extraParts.length > 0) {
+    throw new CellError(
+      `${quoteCell(cell)} is not a shift. Write times like 09:00-18:00, or one of: work, week_off (WO), holiday (H).`,
+    );
+  }
+  return { kind: 'work', ...toShiftTimes(parseTime(start), parseTime(end)) };
+}
