@@ -71,7 +71,7 @@ describe('recording', () => {
     assert.equal(Math.round(field.getStatus()?.distanceMeters ?? 0), 800);
   });
 
-  test('a phone that is 52 minutes slow loses no point', async t => {
+  test('a phone that is 52 minutes slow is tracked normally', async t => {
     const field = await startFieldPhone(fixture, t);
     field.phone.device.clock.advanceTime(-52 * MINUTE_MS);
     await addSitePunch(field.phone, 'in');

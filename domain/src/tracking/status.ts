@@ -37,9 +37,11 @@ export interface TrackingStatus extends TrackingDay {
 
 interface PhoneHealth extends Pick<TrackingFacts, 'locationAccess'> {
   isApproximate: boolean;
-  isLocationServiceOn: boolean;
-  isBatteryRestricted: boolean;
-  isPlanApplied: boolean;
+  /** Null when the tracker has failed. */
+  tracker: {
+    isLocationServiceOn: boolean;
+    isBatteryRestricted: boolean;
+  } | null;
 }
 
 export function summarizeTrackingDay(
@@ -73,21 +75,22 @@ export function summarizeTrackingDay(
 
 export function listTrackingProblems(
   { hasOpenGap }: Pick<TrackingDay, 'hasOpenGap'>,
-  health: PhoneHealth,
+  { locationAccess, isApproximate, tracker }: PhoneHealth,
 ): TrackingProblem[] {
-  if (health.locationAccess === 'none') {
+  if (locationAccess === 'none') {
     return ['no_permission'];
   }
-  const hasBackgroundAccess = health.locationAccess === 'always';
-  const shouldReceiveFixes =
-    hasBackgroundAccess && health.isLocationServiceOn && health.isPlanApplied;
+  if (!tracker) {
+    return ['tracker_failed'];
+  }
+  const hasBackgroundAccess = locationAccess === 'always';
+  const shouldReceiveFixes = hasBackgroundAccess && tracker.isLocationServiceOn;
   const checks: [TrackingProblem, boolean][] = [
-    ['location_off', !health.isLocationServiceOn],
-    ['tracker_failed', !health.isPlanApplied],
+    ['location_off', !tracker.isLocationServiceOn],
     ['no_background', !hasBackgroundAccess],
     ['no_signal', hasOpenGap && shouldReceiveFixes],
-    ['approximate', health.isApproximate],
-    ['battery_restricted', health.isBatteryRestricted],
+    ['approximate', isApproximate],
+    ['battery_restricted', tracker.isBatteryRestricted],
   ];
   return checks.filter(([, isPresent]) => isPresent).map(([name]) => name);
 }

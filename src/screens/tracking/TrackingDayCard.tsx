@@ -16,6 +16,7 @@ export function TrackingDayCard({ day }: TrackingDayCardProps) {
   const { t } = useTranslation('tracking');
   const { formatDistance, formatShortDuration, formatTime } = useFormat();
   const { distanceMeters, pointCount, duty, gaps } = day;
+  const hasTimeline = duty.length > 0 && (pointCount > 1 || gaps.length > 0);
 
   return (
     <Card>
@@ -23,7 +24,7 @@ export function TrackingDayCard({ day }: TrackingDayCardProps) {
         <Text color="muted">{t('day.distance')}</Text>
         <Text variant="headline">{formatDistance(distanceMeters)}</Text>
       </View>
-      {duty.length > 0 && <CoverageBar duty={duty} gaps={gaps} />}
+      {hasTimeline && <CoverageBar duty={duty} gaps={gaps} />}
       <ValueRow
         label={t('day.recorded')}
         value={t('points', { count: pointCount })}

@@ -32,7 +32,7 @@ export function TrackingStateCard({ status }: TrackingStateCardProps) {
         )}
       />
       <Divider />
-      {decision.isTracking && (
+      {decision.isTracking && state !== 'interrupted' && (
         <ValueRow
           label={t('interval.label')}
           value={t(`interval.${decision.reason}`, {

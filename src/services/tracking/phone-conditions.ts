@@ -2,6 +2,7 @@ import type { LocationAccess } from '@muster/domain/tracking/policy';
 import { QueryObserver } from '@tanstack/query-core';
 import type { Device } from '../../device/device';
 import type { PermissionStatus } from '../../device/permissions';
+import type { TrackerHealth } from '../../device/tracker';
 import type { Unsubscribe } from '../../device/types';
 import { combineSubscriptions } from '../events/subscriptions';
 import { buildPermissionQuery } from '../permissions/permission-query';
@@ -35,6 +36,16 @@ export async function readPhoneConditions({
     isApproximate: foreground === 'approximate',
     batteryPercent,
   };
+}
+
+/** Null when the tracker fails, which the status must still be able to report. */
+export function readTrackerHealth({
+  tracker,
+}: Device): Promise<TrackerHealth | null> {
+  return tracker.getHealth().catch(error => {
+    console.warn('Reading the tracker health failed.', error);
+    return null;
+  });
 }
 
 export function onLocationPermissionChange(

@@ -13,6 +13,7 @@ import { createDurableAttendance } from './durable-attendance';
 import {
   onLocationPermissionChange,
   readPhoneConditions,
+  readTrackerHealth,
 } from './phone-conditions';
 import { createPointRecorder } from './point-recorder';
 import { createPlanUpdater } from './tracker-plan';
@@ -53,8 +54,7 @@ export function startTracking(services: Services): Unsubscribe {
     }
     const problems = listTrackingProblems(day, {
       ...conditions,
-      ...(await device.tracker.getHealth()),
-      isPlanApplied,
+      tracker: isPlanApplied ? await readTrackerHealth(device) : null,
     });
     store.dispatch(trackingStatusChanged({ ...day, problems }));
   }
