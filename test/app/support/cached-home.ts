@@ -1,0 +1,79 @@
+import type { AttendanceMode } from '@muster/domain/company/schemas';
+import type { Profile } from '@muster/domain/employees/schemas';
+import { homeEndpoints, type Home } from '@muster/domain/home/endpoints';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  buildInputs,
+  parseTime,
+  type Scenario,
+} from '../../../domain/test/support/attendance';
+import { preferencesChanged } from '../../../src/redux/preferences-slice';
+import { loadServices, stopServices } from '../../../src/services/services';
+import { ANY_PATH, startFaultProxy } from '../../stand-ins/fault-proxy';
+import { createTestDevice } from '../../stand-ins/test-device';
+import type { setUpServer } from './server-process';
+
+export interface CachedHomeOptions {
+  /** `MM-DD HH:mm` in 2027, in the company's zone. */
+  now?: string;
+  mode?: AttendanceMode;
+  scenario?: Scenario;
+  profile?: Partial<Profile>;
+  unread?: Partial<Home['unread']>;
+}
+
+const runningProxies: { stop(): Promise<void> }[] = [];
+
+afterAll(() => Promise.all(runningProxies.map(proxy => proxy.stop())));
+
+/** A signed-in, offline phone whose app is stopped and has `options` in its cache. */
+export async function createPhoneWithCachedHome(
+  server: ReturnType<typeof setUpServer>,
+  {
+    now = '02-08 09:00',
+    mode = 'location',
+    scenario = {},
+    ...overrides
+  }: CachedHomeOptions = {},
+) {
+  const { email, code, serverTime } = await server.addEmployee();
+  const proxy = await startFaultProxy(server.url);
+  runningProxies.push(proxy);
+  const device = createTestDevice(proxy.url);
+  device.clock.setTime(serverTime);
+  const onlineServices = await loadServices(device);
+  await onlineServices.auth.signIn({ email, code });
+  const home = await onlineServices.http.request(homeEndpoints.getHome, {});
+  await waitFor(() => expect(onlineServices.stream.isLive()).toBe(true));
+  await waitFor(() => expect(onlineServices.queryClient.isFetching()).toBe(0));
+  await stopServices(device);
+  device.network.setOnline(false);
+  proxy.injectFault(ANY_PATH, 'drop_request');
+
+  const services = await loadServices(device);
+  const company = { ...home.profile.company, attendance_mode: mode };
+  const profile = { ...home.profile, company, ...overrides.profile };
+  services.profile.setProfile(profile);
+  services.queries.setData(
+    homeEndpoints.getHome,
+    {},
+    {
+      ...home,
+      profile,
+      attendance: buildInputs(scenario),
+      unread: { ...home.unread, ...overrides.unread },
+    },
+  );
+  services.store.dispatch(preferencesChanged({ hasSeenPrimer: true }));
+  await stopServices(device);
+  device.clock.setTime(parseTime(now));
+  return { device, proxy };
+}
+
+export function findEnabledButton(name: string | RegExp) {
+  return screen.findByRole('button', { name, disabled: false });
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await findEnabledButton(name));
+}
