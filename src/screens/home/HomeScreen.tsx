@@ -4,6 +4,7 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useRefreshControl } from '../../components/layout/useRefreshControl';
 import { useHome } from '../../hooks/home/useHome';
 import { LeaveSummary } from '../leave/LeaveSummary';
+import { TrackingWarning } from '../tracking/TrackingWarning';
 import { ApprovalNotice } from './ApprovalNotice';
 import { ClockWarning } from './ClockWarning';
 import { LatestAnnouncement } from './LatestAnnouncement';
@@ -25,6 +26,7 @@ export function HomeScreen() {
       <ApprovalNotice />
       <ClockWarning />
       <MissingPunchPrompt />
+      <TrackingWarning />
       <ShiftCard />
       <ModuleTiles unread={home?.unread} />
       {home ? (

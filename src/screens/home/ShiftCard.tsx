@@ -18,6 +18,7 @@ import { useDayNote } from '../../hooks/home/useDayNote';
 import type { DayPhase } from '../../services/home/current-day';
 import { spacing } from '../../themes/metrics';
 import { scale } from '../../themes/scale';
+import { TrackingIndicator } from '../tracking/TrackingIndicator';
 import { ShiftRing } from './ShiftRing';
 
 /** At 100% text size. With less room, the details wrap below the ring. */
@@ -91,6 +92,7 @@ export function ShiftCard() {
             text={note.text}
           />
         )}
+        <TrackingIndicator />
       </View>
     </Card>
   );
