@@ -1,5 +1,6 @@
 import type { Profile } from '@muster/domain/employees/schemas';
+import { canSubmitOnboarding } from '@muster/domain/onboarding/status';
 
 export function getStartRouteName({ onboarding_status: status }: Profile) {
-  return status === 'draft' || status === 'rejected' ? 'Onboarding' : 'Tabs';
+  return canSubmitOnboarding(status) ? 'Onboarding' : 'Tabs';
 }

@@ -9,6 +9,7 @@ import { createHttpClient } from './http/http-client';
 import { createTransport } from './http/transport';
 import { createLocalization } from './localization/localization';
 import { startNotifications } from './notifications/start-notifications';
+import { startDraftCleanup } from './onboarding/onboarding-draft';
 import { createOutbox } from './outbox/outbox';
 import { createQueries } from './queries/queries';
 import { startLiveRefresh } from './queries/start-live-refresh';
@@ -85,6 +86,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     startTracking(services),
     startReminders(services),
     startNotifications(services),
+    startDraftCleanup(services),
   ];
 
   return {

@@ -7,7 +7,6 @@ const MAX_AGE_YEARS = 100;
 export const BIRTH_DATE_VIOLATION: Violation = {
   code: 'implausible_birth_date',
   message: `date_of_birth must give an age of ${MIN_AGE_YEARS} to ${MAX_AGE_YEARS} years.`,
-  field: 'date_of_birth',
 };
 
 export function isPlausibleBirthDate(

@@ -23,7 +23,7 @@ async function validateDetails(
   details: OnboardingDetails,
 ): Promise<void> {
   if (!isPlausibleBirthDate(details.date_of_birth, write.today)) {
-    throw createRuleError(BIRTH_DATE_VIOLATION);
+    throw createRuleError({ ...BIRTH_DATE_VIOLATION, field: 'date_of_birth' });
   }
   if (!details.bank_account && !employee.bank_account) {
     throw createRuleError({

@@ -1,3 +1,4 @@
+import { MAX_RECEIPT_COUNT } from '@muster/domain/expenses/schemas';
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -10,14 +11,14 @@ import { Notice } from '../../components/feedback/Notice';
 import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import {
-  useReceiptPicker,
-  type ReceiptSource,
-} from '../../hooks/expenses/useReceiptPicker';
+  useFilePicker,
+  type FileSource,
+} from '../../hooks/media/useFilePicker';
 import type { ReceiptQueue } from '../../services/expenses/receipt-queue';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, sizes, spacing } from '../../themes/metrics';
 
-const SOURCES: { source: ReceiptSource; icon: LucideIcon }[] = [
+const SOURCES: { source: FileSource; icon: LucideIcon }[] = [
   { source: 'camera', icon: Camera },
   { source: 'library', icon: Images },
   { source: 'pdf', icon: FileText },
@@ -31,7 +32,11 @@ interface ReceiptPickerProps {
 export function ReceiptPicker({ queue, isDisabled }: ReceiptPickerProps) {
   const { t } = useTranslation(['expenses', 'common']);
   const styles = useStyles();
-  const picker = useReceiptPicker(queue);
+  const picker = useFilePicker({
+    getMaxPhotoCount: () =>
+      MAX_RECEIPT_COUNT - queue.getState().receipts.length,
+    onPick: queue.addFiles,
+  });
 
   return (
     <>
@@ -40,7 +45,7 @@ export function ReceiptPicker({ queue, isDisabled }: ReceiptPickerProps) {
           <Touchable
             key={source}
             disabled={isDisabled || picker.isPicking}
-            onPress={() => picker.pickReceipts(source)}
+            onPress={() => picker.pickFiles(source)}
             style={styles.button}
           >
             <Icon icon={icon} color="good" size={sizes.iconLarge} />

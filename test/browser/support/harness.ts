@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach } from 'node:test';
 import { seedDemoCompany } from '../../../dev/demo/company';
+import type { PushSender } from '../../../server/src/notifications/push-sender';
 import {
   startTestServer,
   type TestServer,
@@ -13,10 +14,14 @@ import { buildWebBundle } from './web-bundle';
 interface HarnessOptions {
   /** Defaults to `TEST_START_TIME`, a Monday at 09:00 in Kolkata. */
   startTime?: string | number;
+  pushSender?: PushSender;
 }
 
 /** Starts Chromium and a real server on its own database. */
-export async function startHarness({ startTime }: HarnessOptions = {}) {
+export async function startHarness({
+  startTime,
+  pushSender,
+}: HarnessOptions = {}) {
   const appServer = await startAppServer(
     await buildWebBundle(),
     () => server.url,
@@ -24,6 +29,7 @@ export async function startHarness({ startTime }: HarnessOptions = {}) {
   const browser = await launchChromium();
   const server: TestServer = await startTestServer({
     startTime,
+    pushSender,
     environment: { ALLOWED_ORIGINS: appServer.url },
   });
   const phones: Phone[] = [];

@@ -1,41 +1,43 @@
-import { MAX_RECEIPT_COUNT } from '@muster/domain/expenses/schemas';
 import { useMutation } from '@tanstack/react-query';
 import type { PickedFile } from '../../device/pickers';
-import type { ReceiptQueue } from '../../services/expenses/receipt-queue';
 import { useDevice } from '../app/useDevice';
 import { usePermission } from '../app/usePermission';
 import { useWithoutLocking } from '../auth/useWithoutLocking';
 
-export type ReceiptSource = 'camera' | 'library' | 'pdf';
+export type FileSource = 'camera' | 'library' | 'pdf';
 
-/** Opens the phone's pickers, and adds the picked files to `queue`. */
-export function useReceiptPicker(queue: ReceiptQueue) {
+interface FilePickerOptions {
+  getMaxPhotoCount(): number;
+  /** `files` is empty after a cancellation. */
+  onPick(files: PickedFile[]): Promise<unknown>;
+}
+
+/** Opens the phone's camera and pickers without locking the app. */
+export function useFilePicker({ getMaxPhotoCount, onPick }: FilePickerOptions) {
   const { pickers } = useDevice();
   const camera = usePermission('camera');
   const runWithoutLocking = useWithoutLocking();
 
-  async function openPicker(source: ReceiptSource): Promise<PickedFile[]> {
+  async function openPicker(source: FileSource): Promise<PickedFile[]> {
     switch (source) {
       case 'camera':
         return (await camera.requestPermission()) === 'granted'
           ? pickers.takePhoto()
           : [];
       case 'library':
-        return pickers.pickPhotos(
-          MAX_RECEIPT_COUNT - queue.getState().receipts.length,
-        );
+        return pickers.pickPhotos(getMaxPhotoCount());
       case 'pdf':
         return pickers.pickPdfs();
     }
   }
 
   const picking = useMutation({
-    mutationFn: async (source: ReceiptSource) =>
-      queue.addFiles(await runWithoutLocking(() => openPicker(source))),
+    mutationFn: async (source: FileSource) =>
+      onPick(await runWithoutLocking(() => openPicker(source))),
   });
 
   return {
-    pickReceipts: picking.mutate,
+    pickFiles: picking.mutate,
     isPicking: picking.isPending,
     hasFailed: picking.isError,
     isCameraDenied:

@@ -1,0 +1,64 @@
+import type { Profile } from '@muster/domain/employees/schemas';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/cards/Card';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { Thumbnail } from '../../components/media/Thumbnail';
+import { useFormat } from '../../hooks/format/useFormat';
+import { scale } from '../../themes/scale';
+import { DetailRow } from './DetailRow';
+
+interface PersonalDetailsProps {
+  profile: Profile;
+}
+
+export function PersonalDetails({ profile }: PersonalDetailsProps) {
+  const { t } = useTranslation(['profile', 'onboarding']);
+  const { formatShortDate } = useFormat();
+
+  return (
+    <>
+      <SectionHeader title={t('onboarding:personal.title')} />
+      <Card>
+        <DetailRow field="full_name" value={profile.full_name} />
+        <DetailRow
+          field="date_of_birth"
+          value={
+            profile.date_of_birth && formatShortDate(profile.date_of_birth)
+          }
+        />
+        <DetailRow field="phone" value={profile.phone} />
+        <DetailRow field="address" value={profile.address} />
+      </Card>
+
+      <SectionHeader title={t('details.work')} />
+      <Card>
+        <DetailRow field="company" value={profile.company.name} />
+        <DetailRow field="code" value={profile.code} />
+        <DetailRow field="email" value={profile.email} />
+        <DetailRow field="site" value={profile.site?.name} />
+        <DetailRow
+          field="joined_on"
+          value={formatShortDate(profile.joined_on)}
+        />
+      </Card>
+
+      <SectionHeader title={t('onboarding:bank.title')} />
+      <Card>
+        <DetailRow field="bank_account" value={profile.bank_account} />
+        <DetailRow field="bank_code" value={profile.bank_code} />
+      </Card>
+
+      {profile.id_doc_path !== null && (
+        <>
+          <SectionHeader title={t('onboarding:identity.title')} />
+          <Thumbnail
+            path={profile.id_doc_path}
+            mime="image/jpeg"
+            label={t('onboarding:identity.title')}
+            size={scale(96)}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Profile } from '@muster/domain/employees/schemas';
+import {
+  onboardingInputSchema,
+  type IdPhoto,
+  type OnboardingInput,
+} from '@muster/domain/onboarding/form-schema';
+import { canSubmitOnboarding } from '@muster/domain/onboarding/status';
+import { v4 as createUuid } from 'uuid';
+import { z } from 'zod';
+import { CACHE_DIRECTORY } from '../../constants/files';
+import type { PickedFile } from '../../device/pickers';
+import type { Unsubscribe } from '../../device/types';
+import { createStoredValue } from '../storage/stored-value';
+import type { Services } from '../types';
+
+const PHOTO_DIRECTORY = `${CACHE_DIRECTORY}/onboarding`;
+
+const draftSchema = z.object({
+  employeeId: z.string(),
+  input: onboardingInputSchema,
+});
+
+/** The draft is persisted, because Android can end the app while the camera is open. */
+export function getStoredDraft({ stateStore }: Services) {
+  return createStoredValue(stateStore, 'onboarding-draft', draftSchema);
+}
+
+/** The employee's unsent input, or else what the server already holds. */
+export function loadInitialInput(
+  services: Services,
+  profile: Profile,
+): OnboardingInput {
+  const draft = getStoredDraft(services).read();
+  if (draft?.employeeId === profile.id) {
+    return draft.input;
+  }
+  return {
+    full_name: profile.full_name ?? '',
+    date_of_birth: profile.date_of_birth ?? '',
+    phone: profile.phone ?? '',
+    address: profile.address ?? '',
+    bank_account: '',
+    repeatedBankAccount: '',
+    bank_code: profile.bank_code ?? '',
+    idPhoto: profile.id_doc_path
+      ? { location: 'server', path: profile.id_doc_path }
+      : null,
+  };
+}
+
+/** Moves a picker's temporary file to the draft's directory. */
+export async function importIdPhoto(
+  { device: { files } }: Services,
+  { uri, name, mime }: PickedFile,
+): Promise<IdPhoto> {
+  const path = `${PHOTO_DIRECTORY}/${createUuid()}.${mime.split('/')[1]}`;
+  await files.importFile(uri, path);
+  await files.deleteTemporaryFile(uri);
+  return { location: 'phone', path, name, mime };
+}
+
+/** Deletes the draft, with its full account number, once it is sent or at sign-out. */
+export function startDraftCleanup(services: Services): Unsubscribe {
+  const storedDraft = getStoredDraft(services);
+  return services.profile.subscribe(() => {
+    const profile = services.profile.getProfile();
+    const isNeeded = profile && canSubmitOnboarding(profile.onboarding_status);
+    if (!isNeeded && storedDraft.read()) {
+      storedDraft.remove();
+      void services.device.files.deletePath(PHOTO_DIRECTORY);
+    }
+  });
+}
