@@ -39,14 +39,11 @@ export function useOnboardingForm() {
     }
     return form.watch((_values, { type }) => {
       if (type === 'change') {
-        getStoredDraft(services).write({
-          employeeId: profile.id,
-          input: form.getValues(),
-        });
+        getStoredDraft(services).write(form.getValues());
         revalidateInvalidFields();
       }
     }).unsubscribe;
-  }, [form, services, profile.id]);
+  }, [form, services]);
 
   return form;
 }

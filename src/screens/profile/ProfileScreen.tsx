@@ -31,7 +31,11 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           onPress={() => navigation.navigate('PersonalDetails')}
         />
         <Divider />
-        <SettingsRow {...trackingSummary} icon={Navigation} onPress={() => navigation.navigate('TrackingStatus')} />
+        <SettingsRow
+          {...trackingSummary}
+          icon={Navigation}
+          onPress={() => navigation.navigate('TrackingStatus')}
+        />
         <Divider />
         <PendingUploadsRow />
       </Card>
@@ -47,5 +51,5 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: spacing.xs, paddingVertical: spacing.sm },
+  rows: { paddingVertical: spacing.sm },
 });

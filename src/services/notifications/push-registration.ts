@@ -2,6 +2,7 @@ import { notificationEndpoints } from '@muster/domain/notifications/endpoints';
 import type { PushService } from '../../device/push-service';
 import type { Unsubscribe } from '../../device/types';
 import { watchStore, type StoreState } from '../../redux/store';
+import { createSerialTask } from '../events/serial-task';
 import {
   combineSubscriptions,
   onForegroundOrReconnect,
@@ -19,7 +20,6 @@ export function startPushRegistration(
 ): Unsubscribe {
   let token: string | undefined;
   let hasFailed = false;
-  let pendingUpdate = Promise.resolve();
 
   async function registerDevice(): Promise<void> {
     token = await push.registerDevice();
@@ -39,26 +39,25 @@ export function startPushRegistration(
     token = undefined;
   }
 
-  /** Updates run in sequence, so a slow registration cannot outlast a sign-out. */
-  function updateRegistration(): void {
-    hasFailed = false;
-    pendingUpdate = pendingUpdate
-      .then(() =>
-        selectShouldRegister(store.getState())
-          ? registerDevice()
-          : unregisterDevice(),
-      )
-      .catch(() => {
-        hasFailed = true;
-      });
-  }
+  // Updates run in sequence, so a slow registration cannot outlast a sign-out.
+  const updateRegistration = createSerialTask('Push registration', async () => {
+    const applyUpdate = selectShouldRegister(store.getState())
+      ? registerDevice
+      : unregisterDevice;
+    try {
+      await applyUpdate();
+      hasFailed = false;
+    } catch {
+      hasFailed = true;
+    }
+  });
 
-  updateRegistration();
+  void updateRegistration();
   return combineSubscriptions([
     watchStore(store, selectShouldRegister, updateRegistration),
     onForegroundOrReconnect(device, () => {
       if (hasFailed) {
-        updateRegistration();
+        void updateRegistration();
       }
     }),
   ]);

@@ -6,23 +6,21 @@ import {
 } from '@muster/domain/onboarding/form-schema';
 import { canSubmitOnboarding } from '@muster/domain/onboarding/status';
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
 import { CACHE_DIRECTORY } from '../../constants/files';
 import type { PickedFile } from '../../device/pickers';
 import type { Unsubscribe } from '../../device/types';
-import { createStoredValue } from '../storage/stored-value';
+import { createSessionValue } from '../storage/session-value';
 import type { Services } from '../types';
 
 const PHOTO_DIRECTORY = `${CACHE_DIRECTORY}/onboarding`;
 
-const draftSchema = z.object({
-  employeeId: z.string(),
-  input: onboardingInputSchema,
-});
-
 /** The draft is persisted, because Android can end the app while the camera is open. */
-export function getStoredDraft({ stateStore }: Services) {
-  return createStoredValue(stateStore, 'onboarding-draft', draftSchema);
+export function getStoredDraft(services: Services) {
+  return createSessionValue(
+    services,
+    'onboarding-draft',
+    onboardingInputSchema,
+  );
 }
 
 /** The employee's unsent input, or else what the server already holds. */
@@ -31,8 +29,8 @@ export function loadInitialInput(
   profile: Profile,
 ): OnboardingInput {
   const draft = getStoredDraft(services).read();
-  if (draft?.employeeId === profile.id) {
-    return draft.input;
+  if (draft) {
+    return draft;
   }
   return {
     full_name: profile.full_name ?? '',
