@@ -13,6 +13,7 @@ import { createDemoEmployees, TENURE_DAYS } from './employees';
 import { seedExpenses } from './expenses';
 import { seedLeave } from './leave';
 import { DEMO_TIME_ZONE } from './logins';
+import { seedNotifications } from './notifications';
 import { seedPayslips } from './payslips';
 import { seedSchedule } from './schedule';
 import { DEPOT, HEAD_OFFICE } from './sites';
@@ -34,6 +35,7 @@ const SEEDERS: Seeder[] = [
   seedTasks,
   seedAnnouncements,
   seedTickets,
+  seedNotifications,
 ];
 
 /** Creates the demo company, with history up to the time of `serverContext`. */

@@ -27,3 +27,22 @@
   font-family: 'NotoSansBengali-Bold';
   src: url('/fonts/NotoSansBengali-Bold.ttf');
 }
+
+/* A phone falls back to a system font for Bengali; a computer may have none. */
+@font-face {
+  font-family: 'NotoSans-Regular';
+  src: url('/fonts/NotoSansBengali-Regular.ttf');
+  unicode-range: U+0980-09FF;
+}
+
+@font-face {
+  font-family: 'NotoSans-Medium';
+  src: url('/fonts/NotoSansBengali-Medium.ttf');
+  unicode-range: U+0980-09FF;
+}
+
+@font-face {
+  font-family: 'NotoSans-Bold';
+  src: url('/fonts/NotoSansBengali-Bold.ttf');
+  unicode-range: U+0980-09FF;
+}
