@@ -22,6 +22,10 @@ async function openForm(): Promise<Phone> {
   return harness.openPhone({ employeeId: (await addJoiner()).id });
 }
 
+async function readStorage(phone: Phone): Promise<string> {
+  return JSON.stringify(await phone.page.context().storageState());
+}
+
 async function fillUpToBankStep(phone: Phone): Promise<void> {
   await phone.getField('Full name').fill(NAME);
   await phone.getButton(/^Date of birth/).click();
@@ -94,6 +98,18 @@ test('input survives the lock', async () => {
   );
 });
 
+test('Back goes one step back, with its input', async () => {
+  const phone = await openForm();
+  await fillUpToBankStep(phone);
+
+  await phone.getButton('Back').click();
+
+  assert.equal(
+    await phone.getField('Home address').inputValue(),
+    '1 Test Street',
+  );
+});
+
 test('input survives looking around and a restart', async () => {
   const phone = await openForm();
   await phone.getField('Full name').fill(NAME);
@@ -107,16 +123,24 @@ test('input survives looking around and a restart', async () => {
 
 test('signing out removes the typed account from the phone', async () => {
   const phone = await openForm();
-  const readStorage = async () =>
-    JSON.stringify(await phone.page.context().storageState());
   await fillUpToBankStep(phone);
   await phone.getButton('Settings and sign-out').click();
-  assert.match(await readStorage(), /001234567890/);
+  assert.match(await readStorage(phone), /001234567890/);
 
   await phone.getButton('Sign out').click();
   await phone.getField('Work e-mail').waitFor();
 
-  assert.doesNotMatch(await readStorage(), /001234567890/);
+  assert.doesNotMatch(await readStorage(phone), /001234567890/);
+});
+
+test('submitting removes the typed account from the phone', async () => {
+  const phone = await openForm();
+  await fillUpToReview(phone);
+
+  await phone.getButton('Send for review').click();
+  await phone.waitForText('Waiting for approval');
+
+  assert.doesNotMatch(await readStorage(phone), /001234567890/);
 });
 
 test('differing account numbers hold the step until they match', async () => {

@@ -9,6 +9,7 @@ import { v4 as createUuid } from 'uuid';
 import { CACHE_DIRECTORY } from '../../constants/files';
 import type { PickedFile } from '../../device/pickers';
 import type { Unsubscribe } from '../../device/types';
+import { combineSubscriptions } from '../events/subscriptions';
 import { createSessionValue } from '../storage/session-value';
 import type { Services } from '../types';
 
@@ -60,12 +61,17 @@ export async function importIdPhoto(
 /** Deletes the draft, with its full account number, once it is sent or at sign-out. */
 export function startDraftCleanup(services: Services): Unsubscribe {
   const storedDraft = getStoredDraft(services);
-  return services.profile.subscribe(() => {
-    const profile = services.profile.getProfile();
-    const isNeeded = profile && canSubmitOnboarding(profile.onboarding_status);
-    if (!isNeeded && storedDraft.read()) {
+
+  function removeSubmittedDraft(): void {
+    const status = services.profile.getProfile()?.onboarding_status;
+    if (status && !canSubmitOnboarding(status) && storedDraft.read()) {
       storedDraft.remove();
       void services.device.files.deletePath(PHOTO_DIRECTORY);
     }
-  });
+  }
+
+  return combineSubscriptions([
+    storedDraft.start(),
+    services.profile.subscribe(removeSubmittedDraft),
+  ]);
 }
