@@ -23,6 +23,7 @@ CREATE TABLE expense_claims (
 
 CREATE INDEX ON expense_claims (employee_id, created_at, id);
 CREATE INDEX ON expense_claims (company_id, submitted_at, id) WHERE status <> 'draft';
+CREATE INDEX ON expense_claims (company_id, approved_at, id);
 
 CREATE TABLE receipts (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -21,3 +21,4 @@ CREATE UNIQUE INDEX advances_one_pending_key ON advances (employee_id)
   WHERE status = 'pending';
 CREATE INDEX ON advances (employee_id, created_at, id);
 CREATE INDEX ON advances (company_id, created_at, id);
+CREATE INDEX ON advances (company_id, approved_at, id);

@@ -74,18 +74,22 @@ export function listAttendanceRows(
   );
 }
 
-/** Pages through those who were employed or punched in the range, leavers included. */
+/** Filters `employees` to those who were employed or punched in `range`, leavers included. */
+export function filterEmployedInRange(range: DateRange, timeZone: string): Sql {
+  return sql`
+    joined_on <= ${range.to} AND (left_on IS NULL OR left_on >= ${range.from})
+    OR EXISTS (
+      SELECT FROM punches
+      WHERE employee_id = employees.id AND ${filterByLocalDates('taken_at', range, timeZone)}
+    )`;
+}
+
 export function listAttendanceEmployees(
   db: Database,
   actor: AdminActor,
   query: AttendanceListQuery,
 ) {
-  const isInRange = sql`
-    joined_on <= ${query.to} AND (left_on IS NULL OR left_on >= ${query.from})
-    OR EXISTS (
-      SELECT FROM punches
-      WHERE employee_id = employees.id AND ${filterByLocalDates('taken_at', query, actor.timeZone)}
-    )`;
+  const isInRange = filterEmployedInRange(query, actor.timeZone);
   return queryPage<{ id: string }>(db, query, {
     select: sql`id`,
     from: sql`employees`,

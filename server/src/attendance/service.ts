@@ -26,7 +26,7 @@ import {
 /** Bounds a page's memory, and the time for which it blocks the event loop. */
 const MAX_DAYS_PER_PAGE = 5000;
 
-function toAttendanceInputs(
+export function toAttendanceInputs(
   row: AttendanceRow,
   range: DateRange,
 ): AttendanceInputs {

@@ -1,3 +1,11 @@
-import type { Route } from '../http/route';
+import { exportAdminEndpoints } from '@muster/domain/exports/admin-endpoints';
+import { defineRoute } from '../http/route';
+import { createExport } from './service';
 
-export const exportAdminRoutes: Route[] = [];
+export const exportAdminRoutes = [
+  defineRoute(
+    exportAdminEndpoints.downloadExport,
+    ({ context, actor, params, query }) =>
+      createExport(context, actor, { ...query, kind: params.kind }),
+  ),
+];

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { defineEndpoint } from '../api/endpoint';
+import { SPREADSHEET_MIME_TYPES } from '../imports/admin-endpoints';
+import { exportKindSchema, exportQuerySchema } from './schemas';
+
+export const exportAdminEndpoints = {
+  downloadExport: defineEndpoint({
+    method: 'GET',
+    path: '/admin/exports/:kind',
+    summary:
+      "Download a month's muster roll, or the claims or advances approved in it",
+    access: 'admin',
+    params: z.object({ kind: exportKindSchema }),
+    query: exportQuerySchema,
+    download: { mimeTypes: Object.values(SPREADSHEET_MIME_TYPES) },
+  }),
+};
