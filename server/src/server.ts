@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { startCleanup } from './cleanup/schedule';
 import type { Context } from './context';
 import { createApp } from './http/app';
 import { prepareDatabase } from './prepare-database';
@@ -51,9 +52,12 @@ export async function startServer(context: Context): Promise<RunningServer> {
     throw error;
   }
 
+  const stopCleanup = startCleanup(context);
+
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
+      stopCleanup();
       await Promise.all([drainHttpServer(httpServer), stopStreamServer()]);
     },
   };

@@ -45,6 +45,13 @@ const settingsSchema = z.object({
     .int()
     .min(2)
     .default(16),
+  /** For location points and selfies. Unset, they are kept indefinitely. */
+  RETENTION_DAYS: z.coerce
+    .number({ error: 'must be an integer from 1 to 36500' })
+    .int()
+    .min(1)
+    .max(36_500)
+    .optional(),
   LOG_LEVEL: z
     .enum(
       ['info', 'warn', 'error', 'silent'],

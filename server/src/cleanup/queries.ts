@@ -1,0 +1,97 @@
+import sql, { raw, type Sql } from 'sql-template-tag';
+import { executeStatement, queryRows, type Database } from '../db/query';
+
+// Each statement takes at most BATCH_SIZE rows and skips those that are locked,
+// so that several processes share the work and none waits for a request.
+export const BATCH_SIZE = 500;
+
+/** Returns the number of deleted rows. `table` and `keyColumn` are SQL text. */
+async function deleteBatch(
+  db: Database,
+  table: string,
+  keyColumn: string,
+  condition: Sql,
+): Promise<number> {
+  const rows = await queryRows(
+    db,
+    sql`
+      DELETE FROM ${raw(table)}
+      WHERE ${raw(keyColumn)} = ANY (ARRAY(
+        SELECT ${raw(keyColumn)} FROM ${raw(table)}
+        WHERE ${condition}
+        LIMIT ${BATCH_SIZE}
+        FOR UPDATE SKIP LOCKED
+      ))
+      RETURNING 1`,
+  );
+  return rows.length;
+}
+
+export function deleteExpiredCodes(db: Database, cutoff: Date) {
+  return deleteBatch(
+    db,
+    'sign_in_codes',
+    'employee_id',
+    sql`expires_at < ${cutoff}`,
+  );
+}
+
+export function deleteIdleSessions(db: Database, cutoff: Date) {
+  return deleteBatch(db, 'sessions', 'id', sql`refreshed_at < ${cutoff}`);
+}
+
+export function deleteOldPoints(db: Database, cutoff: Date) {
+  // Listing the companies lets the index on (company_id, recorded_at) find the rows.
+  const condition = sql`company_id = ANY (ARRAY(SELECT id FROM companies)) AND recorded_at < ${cutoff}`;
+  return deleteBatch(db, 'location_points', 'id', condition);
+}
+
+async function lockMediaBatch(
+  db: Database,
+  cutoff: Date,
+  condition: Sql,
+): Promise<string[]> {
+  const rows = await queryRows<{ path: string }>(
+    db,
+    sql`
+      SELECT path FROM media
+      WHERE created_at < ${cutoff} AND ${condition}
+      LIMIT ${BATCH_SIZE}
+      FOR UPDATE SKIP LOCKED`,
+  );
+  return rows.map(row => row.path);
+}
+
+export function lockUnattachedMedia(db: Database, cutoff: Date) {
+  return lockMediaBatch(
+    db,
+    cutoff,
+    sql`
+      NOT EXISTS (SELECT FROM punches WHERE selfie_path = media.path)
+      AND NOT EXISTS (SELECT FROM refused_punches WHERE selfie_path = media.path)
+      AND NOT EXISTS (SELECT FROM receipts WHERE receipts.path = media.path)
+      AND NOT EXISTS (SELECT FROM employees WHERE id_doc_path = media.path)`,
+  );
+}
+
+/** Locks a batch of selfies, removes them from their punches, and returns their paths. */
+export async function detachOldSelfies(
+  db: Database,
+  cutoff: Date,
+): Promise<string[]> {
+  const paths = await lockMediaBatch(db, cutoff, sql`kind = 'selfie'`);
+  for (const table of [sql`punches`, sql`refused_punches`]) {
+    await executeStatement(
+      db,
+      sql`UPDATE ${table} SET selfie_path = NULL WHERE selfie_path = ANY (${paths})`,
+    );
+  }
+  return paths;
+}
+
+export function deleteMediaRows(db: Database, paths: string[]) {
+  return executeStatement(
+    db,
+    sql`DELETE FROM media WHERE path = ANY (${paths})`,
+  );
+}
