@@ -1,6 +1,6 @@
 import type { Company } from '@muster/domain/company/schemas';
 import type { Employee } from '@muster/domain/employees/schemas';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import { queryRows, type Database } from '../db/query';
 
 export type EmployeeIdentity = Pick<
@@ -60,5 +60,24 @@ export function listUninvitedEmployees(db: Database, companyId: string) {
       AND NOT EXISTS (
         SELECT FROM audit_entries WHERE employee_id = employees.id AND action = ${INVITE_ACTION}
       )`,
+  );
+}
+
+/** `table` is SQL text, so it is always a literal. `hexPrefix` has no hyphens. */
+export function listRecordsByIdPrefix(
+  db: Database,
+  companyId: string,
+  table: string,
+  hexPrefix: string,
+) {
+  const employeeColumn = table === 'employees' ? 'id' : 'employee_id';
+  // A range, unlike LIKE, can use the primary key's index.
+  return queryRows<{ id: string; employee_id: string }>(
+    db,
+    sql`
+      SELECT id, ${raw(employeeColumn)} AS employee_id
+      FROM ${raw(table)}
+      WHERE company_id = ${companyId}
+        AND id BETWEEN ${hexPrefix.padEnd(32, '0')} AND ${hexPrefix.padEnd(32, 'f')}`,
   );
 }

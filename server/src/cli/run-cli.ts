@@ -1,10 +1,41 @@
 import { Command, CommanderError } from 'commander';
+import { getErrorMessage } from './command-error';
+import { addAnnouncementCommands } from './commands/announcement';
+import { addAuditCommands } from './commands/audit';
 import { addCompanyCommands } from './commands/company';
+import { addDecisionCommands } from './commands/decisions';
+import { addEmployeeCommands } from './commands/employee';
+import { addExportCommands } from './commands/export';
+import { addHolidayCommands } from './commands/holiday';
+import { addImportCommands } from './commands/import';
+import { addInboxCommands } from './commands/inbox';
+import { addKeyCommands } from './commands/key';
+import { addLeaveBalanceCommands } from './commands/leave-balance';
+import { addLeaveTypeCommands } from './commands/leave-type';
+import { addPunchCommands } from './commands/punch';
+import { addSiteCommands } from './commands/site';
+import { addTaskCommands } from './commands/task';
 import { formatExamples } from './format';
 import { createRuntime, type Host } from './runtime';
 import { sanitizeText } from './terminal-text';
 
-const COMMAND_GROUPS = [addCompanyCommands];
+const COMMAND_GROUPS = [
+  addCompanyCommands,
+  addKeyCommands,
+  addSiteCommands,
+  addLeaveTypeCommands,
+  addLeaveBalanceCommands,
+  addHolidayCommands,
+  addEmployeeCommands,
+  addInboxCommands,
+  addDecisionCommands,
+  addPunchCommands,
+  addTaskCommands,
+  addAnnouncementCommands,
+  addImportCommands,
+  addExportCommands,
+  addAuditCommands,
+];
 
 function createProgram({ stdout, stderr }: Host): Command {
   return new Command('admin')
@@ -39,9 +70,7 @@ export async function runCli(args: string[], host: Host): Promise<number> {
     if (error instanceof CommanderError) {
       return error.exitCode;
     }
-    runtime.printMessage(
-      `error: ${error instanceof Error ? error.message : error}`,
-    );
+    runtime.printMessage(`error: ${getErrorMessage(error)}`);
     return 1;
   } finally {
     await runtime.close();

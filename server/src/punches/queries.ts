@@ -35,10 +35,10 @@ const COLUMN_NAMES: (keyof AdminPunch)[] = [
   'rejection_code',
 ];
 
-const COLUMNS = raw(COLUMN_NAMES.join());
+export const PUNCH_COLUMNS = raw(COLUMN_NAMES.join());
 
 // A refusal is superseded once the same id has been stored as a punch.
-const REJECTED_PUNCHES = sql`(
+export const REJECTED_PUNCHES = sql`(
   SELECT * FROM punches WHERE rejection_code IS NOT NULL
   UNION ALL
   SELECT * FROM refused_punches AS refused
@@ -57,7 +57,7 @@ export function listPunches(
     ? 'coalesce(taken_at, synced_at)'
     : 'taken_at';
   return queryPage<AdminPunch>(db, query, {
-    select: COLUMNS,
+    select: PUNCH_COLUMNS,
     from: isRejectedList ? REJECTED_PUNCHES : sql`punches`,
     where: [
       sql`company_id = ${actor.companyId}`,
@@ -83,8 +83,8 @@ export async function insertPunches(
     db,
     sql`
       WITH inserted AS (
-        INSERT INTO punches (company_id, ${COLUMNS})
-        SELECT company_id, ${COLUMNS}
+        INSERT INTO punches (company_id, ${PUNCH_COLUMNS})
+        SELECT company_id, ${PUNCH_COLUMNS}
         FROM json_populate_recordset(NULL::punches, ${toJsonParameter(punches)})
         ORDER BY id
         RETURNING company_id, employee_id, id, synced_at
@@ -105,8 +105,8 @@ export function upsertRefusedPunches(
   return executeStatement(
     db,
     sql`
-      INSERT INTO refused_punches (company_id, ${COLUMNS})
-      SELECT ${companyId}, ${COLUMNS}
+      INSERT INTO refused_punches (company_id, ${PUNCH_COLUMNS})
+      SELECT ${companyId}, ${PUNCH_COLUMNS}
       FROM json_populate_recordset(NULL::refused_punches, ${toJsonParameter(refusals)})
       ORDER BY id
       ON CONFLICT (company_id, employee_id, id) DO UPDATE SET ${raw(assignments.join())}`,

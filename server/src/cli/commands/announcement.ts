@@ -1,0 +1,42 @@
+import { newAnnouncementSchema } from '@muster/domain/announcements/schemas';
+import type { Command } from 'commander';
+import { createAnnouncement } from '../../announcements/service';
+import {
+  addFieldOptions,
+  parseFieldOptions,
+  type FieldOptions,
+} from '../field-options';
+import { formatExamples } from '../format';
+import type { Runtime } from '../runtime';
+
+const ANNOUNCEMENT_OPTIONS: FieldOptions = {
+  title: ['--title <text>', 'the headline'],
+  body: ['--body <text>', 'the text'],
+};
+
+export function addAnnouncementCommands(
+  program: Command,
+  runtime: Runtime,
+): void {
+  addFieldOptions(program.command('announce'), ANNOUNCEMENT_OPTIONS, [
+    'title',
+    'body',
+  ])
+    .description('publish an announcement to every employee')
+    .addHelpText(
+      'after',
+      formatExamples(
+        'announce --title "Office closed" --body "$(cat notice.txt)"',
+      ),
+    )
+    .action(async (_options, command: Command) => {
+      const fields = parseFieldOptions(
+        command,
+        ANNOUNCEMENT_OPTIONS,
+        newAnnouncementSchema,
+      );
+      const { context, actor } = await runtime.openCompany();
+      const announcement = await createAnnouncement(context, actor, fields);
+      runtime.printResult(announcement, `Published "${announcement.title}".`);
+    });
+}

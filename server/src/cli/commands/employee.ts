@@ -1,0 +1,244 @@
+import {
+  employeePatchSchema,
+  newEmployeeSchema,
+  type Employee,
+  type EmployeePatch,
+} from '@muster/domain/employees/schemas';
+import { toLocalDate } from '@muster/domain/time/zone';
+import type { Command } from 'commander';
+import { collectPages } from '../../db/iterate-pages';
+import {
+  createEmployee,
+  listEmployees,
+  updateEmployee,
+} from '../../employees/service';
+import {
+  addFieldOptions,
+  assertHasOptions,
+  parseBoolean,
+  parseFieldOptions,
+  type FieldOptions,
+} from '../field-options';
+import { formatExamples, formatTable } from '../format';
+import { assertInvitationsSent, sendInvitations } from '../invitations';
+import type { EmployeeIdentity } from '../queries';
+import { profileKind } from '../records/profile';
+import {
+  printRecord,
+  SAVE_FILES_OPTION,
+  type ShowOptions,
+} from '../records/print-record';
+import { listAllSites, resolveEmployee, resolveSite } from '../resolve-names';
+import type { CompanySession, Runtime } from '../runtime';
+import { addInviteCommand } from './employee-invite';
+
+const LEAVER_OPTIONS: FieldOptions = {
+  left_on: ['--left-on <date>', 'last day of employment'],
+};
+
+const EMPLOYEE_OPTIONS: FieldOptions = {
+  email: ['--email <address>', 'work e-mail, for sign-in'],
+  full_name: ['--name <name>', 'full name'],
+  code: ['--code <code>', 'employee code'],
+  onboarding_status: [
+    '--status <status>',
+    'approved skips onboarding; a new employee is a draft',
+  ],
+  is_field: ['--field <yes|no>', 'tracked while punched in', parseBoolean],
+  joined_on: [
+    '--joined-on <date>',
+    'first day of employment; today for a new employee',
+  ],
+  ...LEAVER_OPTIONS,
+  phone: ['--phone <number>', 'phone number'],
+  date_of_birth: ['--born-on <date>', 'date of birth'],
+  address: ['--address <text>', 'home address'],
+  bank_account: ['--bank-account <number>', 'account number or IBAN'],
+  bank_code: ['--bank-code <code>', 'IFSC, SWIFT or sort code'],
+};
+
+async function resolveSiteField(
+  session: CompanySession,
+  name: string | undefined,
+): Promise<EmployeePatch> {
+  if (name === undefined) {
+    return {};
+  }
+  return {
+    site_id: name === '' ? null : (await resolveSite(session, name)).id,
+  };
+}
+
+/** Without `left_on`, a leaver would be absent in every later export. */
+function getDefaultLeavingDate(
+  { context, actor }: CompanySession,
+  employee: EmployeeIdentity,
+): string {
+  const today = toLocalDate(context.clock.now(), actor.timeZone);
+  return (
+    employee.left_on ??
+    (today > employee.joined_on ? today : employee.joined_on)
+  );
+}
+
+async function formatEmployees(
+  session: CompanySession,
+  employees: Employee[],
+): Promise<string> {
+  const sites = await listAllSites(session);
+  const rows = employees.map(employee => ({
+    Code: employee.code,
+    Name: employee.full_name,
+    'E-mail': employee.email,
+    Site: sites.find(site => site.id === employee.site_id)?.name,
+    Field: employee.is_field,
+    Status: employee.active ? employee.onboarding_status : 'deactivated',
+    Joined: employee.joined_on,
+    Left: employee.left_on,
+  }));
+  return formatTable(rows, 'No employees.');
+}
+
+export function addEmployeeCommands(program: Command, runtime: Runtime): void {
+  const group = program
+    .command('employee')
+    .description('employees, named by code or e-mail address');
+
+  async function saveEmployee(
+    session: CompanySession,
+    id: string,
+    patch: EmployeePatch,
+  ) {
+    const employee = await updateEmployee(
+      session.context,
+      session.actor,
+      id,
+      patch,
+    );
+    runtime.printResult(employee, await formatEmployees(session, [employee]));
+  }
+
+  addFieldOptions(group.command('add'), EMPLOYEE_OPTIONS, ['email'])
+    .description('add an employee')
+    .option('--site <name>', 'work site')
+    .option('--invite', 'send an invitation mail')
+    .addHelpText(
+      'after',
+      formatExamples(
+        'employee add --email ADDRESS --site "Head Office" --invite',
+        'employee add --email ADDRESS --name "Example Employee" --code E001 --status approved',
+      ),
+    )
+    .action(
+      async (
+        options: { site?: string; invite?: boolean },
+        command: Command,
+      ) => {
+        const session = await runtime.openCompany();
+        const siteField = await resolveSiteField(session, options.site);
+        const fields = parseFieldOptions(
+          command,
+          EMPLOYEE_OPTIONS,
+          newEmployeeSchema,
+          siteField,
+        );
+        const employee = await createEmployee(
+          session.context,
+          session.actor,
+          fields,
+        );
+        runtime.printResult(
+          employee,
+          await formatEmployees(session, [employee]),
+        );
+        if (options.invite) {
+          assertInvitationsSent(await sendInvitations(session, [employee]));
+          runtime.printMessage(`Invited ${employee.email}.`);
+        }
+      },
+    );
+
+  addFieldOptions(group.command('set <employee>'), EMPLOYEE_OPTIONS)
+    .description('change an employee; an empty value clears a field')
+    .option('--site <name>', 'work site')
+    .addHelpText(
+      'after',
+      formatExamples('employee set E001 --field yes --site ""'),
+    )
+    .action(
+      async (
+        reference: string,
+        options: { site?: string },
+        command: Command,
+      ) => {
+        assertHasOptions(command);
+        const session = await runtime.openCompany();
+        const { id } = await resolveEmployee(session, reference);
+        const siteField = await resolveSiteField(session, options.site);
+        await saveEmployee(
+          session,
+          id,
+          parseFieldOptions(
+            command,
+            EMPLOYEE_OPTIONS,
+            employeePatchSchema,
+            siteField,
+          ),
+        );
+      },
+    );
+
+  addFieldOptions(group.command('deactivate <employee>'), LEAVER_OPTIONS)
+    .description('end access at once; the last day defaults to today')
+    .action(async (reference: string, _options, command: Command) => {
+      const patch = parseFieldOptions(
+        command,
+        LEAVER_OPTIONS,
+        employeePatchSchema,
+      );
+      const session = await runtime.openCompany();
+      const employee = await resolveEmployee(session, reference);
+      const leftOn = patch.left_on ?? getDefaultLeavingDate(session, employee);
+      await saveEmployee(session, employee.id, {
+        active: false,
+        left_on: leftOn,
+      });
+    });
+
+  group
+    .command('reactivate <employee>')
+    .description('restore access, and clear the last day')
+    .action(async (reference: string) => {
+      const session = await runtime.openCompany();
+      const { id } = await resolveEmployee(session, reference);
+      await saveEmployee(session, id, { active: true, left_on: null });
+    });
+
+  group
+    .command('list')
+    .description('list the employees, leavers included')
+    .action(async () => {
+      const session = await runtime.openCompany();
+      const employees = await collectPages(page =>
+        listEmployees(session.context, session.actor, page),
+      );
+      runtime.printResult(employees, await formatEmployees(session, employees));
+    });
+
+  group
+    .command('show <employee>')
+    .description('show a profile, with its bank details in full')
+    .option(...SAVE_FILES_OPTION)
+    .action(async (reference: string, options: ShowOptions) => {
+      const session = await runtime.openCompany();
+      const { id } = await resolveEmployee(session, reference);
+      await printRecord(
+        runtime,
+        session,
+        { kind: profileKind, id, employee_id: id },
+        options,
+      );
+    });
+
+  addInviteCommand(group, runtime);
+}

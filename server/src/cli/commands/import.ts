@@ -1,0 +1,117 @@
+import { createReadStream, existsSync } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+import { MAX_IMPORT_BYTES } from '@muster/domain/imports/limits';
+import {
+  dateOrderSchema,
+  importKindSchema,
+  importReportSchema,
+  type DateOrder,
+  type ImportKind,
+  type ImportReport,
+} from '@muster/domain/imports/schemas';
+import { Argument, Option, type Command } from 'commander';
+import { ServiceError } from '../../errors';
+import { CommandError, getErrorMessage } from '../command-error';
+import { formatExamples, formatFields } from '../format';
+import { formatImportReport } from '../import-report';
+import { getSpreadsheetFormat, writeOutputFile } from '../output-file';
+import type { Runtime } from '../runtime';
+
+interface ImportOptions {
+  dryRun?: boolean;
+  dateOrder?: DateOrder;
+}
+
+/** Reads at most one byte past the limit, which is enough for the import to refuse the file. */
+function readImportFile(path: string): Promise<Buffer> {
+  return buffer(createReadStream(path, { end: MAX_IMPORT_BYTES })).catch(
+    (error: NodeJS.ErrnoException) => {
+      const reason =
+        error.code === 'ENOENT' ? 'it does not exist.' : getErrorMessage(error);
+      throw new CommandError(`Cannot read ${path}: ${reason}`);
+    },
+  );
+}
+
+/** Rethrows an error that holds no report. */
+function extractReport(error: unknown): ImportReport {
+  if (error instanceof ServiceError && error.code === 'import_invalid') {
+    return importReportSchema.parse(error.options.details);
+  }
+  throw error;
+}
+
+// The import modules are loaded on demand: their libraries would slow every command's start.
+export function addImportCommands(program: Command, runtime: Runtime): void {
+  const kindArgument = new Argument('<kind>', 'what the file holds').choices(
+    importKindSchema.options,
+  );
+
+  program
+    .command('import')
+    .description('import a spreadsheet, entirely or not at all')
+    .addArgument(kindArgument)
+    .argument('<file>', 'a CSV or XLSX file')
+    .option('--dry-run', 'check the file, and save nothing')
+    .addOption(
+      new Option('--date-order <order>', 'how to read 03/04/2027').choices(
+        dateOrderSchema.options,
+      ),
+    )
+    .addHelpText(
+      'after',
+      formatExamples(
+        'import employees staff.xlsx --dry-run',
+        'import roster february.csv --date-order dmy',
+      ),
+    )
+    .action(
+      async (
+        kind: ImportKind,
+        fileName: string,
+        { dryRun, dateOrder }: ImportOptions,
+      ) => {
+        const file = await readImportFile(runtime.resolvePath(fileName));
+        const { context, actor } = await runtime.openCompany();
+        const { importSpreadsheet } = await import('../../imports/service');
+        runtime.printMessage(`Reading ${fileName}…`);
+        const report = await importSpreadsheet(context, actor, {
+          kind,
+          file,
+          dateOrder,
+          isDryRun: dryRun,
+          onProgress: (count, totalCount) =>
+            runtime.printProgress(
+              `Processed ${count} of ${totalCount} records…`,
+            ),
+        }).catch(extractReport);
+        runtime.printResult(report, formatImportReport(report));
+        if (report.error_count > 0) {
+          throw new CommandError(
+            `${fileName} has errors, so nothing was imported.`,
+          );
+        }
+      },
+    );
+
+  program
+    .command('template')
+    .description("write an import's headings, with example rows")
+    .addArgument(kindArgument)
+    .argument('<file>', 'the .csv or .xlsx file to write')
+    .addHelpText('after', formatExamples('template employees staff.xlsx'))
+    .action(async (kind: ImportKind, fileName: string) => {
+      const path = runtime.resolvePath(fileName);
+      // The same arguments as `import`, so a slip must not replace a filled-in sheet.
+      if (existsSync(path)) {
+        throw new CommandError(`The file exists already: ${path}`);
+      }
+      const { buildImportTemplate } = await import('../../imports/template');
+      const { content } = await buildImportTemplate(
+        kind,
+        getSpreadsheetFormat(path),
+      );
+      await writeOutputFile(path, content);
+      runtime.printResult({ path }, formatFields({ File: path }));
+    });
+}

@@ -1,0 +1,146 @@
+import type { AdminListQuery } from '@muster/domain/api/pagination';
+import { Option, type Command } from 'commander';
+import { collectPages } from '../../db/iterate-pages';
+import { addFieldOptions } from '../field-options';
+import {
+  formatExamples,
+  formatInstant,
+  formatShortId,
+  formatTable,
+} from '../format';
+import {
+  LIMIT_OPTIONS,
+  TRUNCATION_MESSAGE,
+  addListFilters,
+  readListFilters,
+} from '../list-filters';
+import { RECORD_KINDS } from '../records/kinds';
+import {
+  SAVE_FILES_OPTION,
+  printRecord,
+  type ShowOptions,
+} from '../records/print-record';
+import type { RecordKind, RecordSummary } from '../records/record-kind';
+import { resolveRecord } from '../records/resolve-record';
+import { loadEmployeeLabels } from '../resolve-names';
+import type { CompanySession, Runtime } from '../runtime';
+
+type ListedRecord = RecordSummary & { kind: string };
+
+async function listWaitingRecords(
+  session: CompanySession,
+  kinds: RecordKind[],
+  filters: AdminListQuery,
+) {
+  const groups: ListedRecord[][] = [];
+  for (const kind of kinds) {
+    for (const status of kind.waitingStatuses) {
+      const records = await collectPages(page =>
+        kind.listPage(session, { ...filters, ...page, status }),
+      );
+      groups.push(
+        records.toReversed().map(record => ({ kind: kind.name, ...record })),
+      );
+    }
+  }
+  return groups.flat();
+}
+
+async function printRecords(
+  runtime: Runtime,
+  session: CompanySession,
+  records: ListedRecord[],
+  emptyMessage: string,
+) {
+  const labels = await loadEmployeeLabels(session, records);
+  const items = records.map(record => ({
+    ...record,
+    employee: labels.get(record.employee_id),
+  }));
+  const rows = items.map(item => ({
+    Id: formatShortId(item.id),
+    Kind: item.kind,
+    Status: item.status,
+    Employee: item.employee,
+    Summary: item.summary,
+    Received: formatInstant(item.received_at, session.actor.timeZone),
+  }));
+  runtime.printResult(items, formatTable(rows, emptyMessage));
+}
+
+export function addInboxCommands(program: Command, runtime: Runtime): void {
+  addListFilters(program.command('inbox'))
+    .description('list everything that waits for an admin')
+    .addOption(
+      new Option('--kind <kind>', 'only this kind').choices(
+        RECORD_KINDS.map(kind => kind.name),
+      ),
+    )
+    .addHelpText(
+      'after',
+      formatExamples(
+        'inbox --kind leave',
+        'inbox --kind punch --from 2027-02-01',
+      ),
+    )
+    .action(async (options: { kind?: string }, command: Command) => {
+      const session = await runtime.openCompany();
+      const kinds = RECORD_KINDS.filter(
+        kind => !options.kind || kind.name === options.kind,
+      );
+      const records = await listWaitingRecords(
+        session,
+        kinds,
+        await readListFilters(session, command),
+      );
+      await printRecords(runtime, session, records, 'Nothing is waiting.');
+    });
+
+  const listGroup = program
+    .command('list')
+    .description('list the records of one kind, decided ones included')
+    .addHelpText(
+      'after',
+      formatExamples(
+        'list advance --status disbursed',
+        'list leave --employee E001',
+      ),
+    );
+  for (const kind of RECORD_KINDS) {
+    addFieldOptions(addListFilters(listGroup.command(kind.name)), LIMIT_OPTIONS)
+      .description(`by status: ${kind.statuses.join(', ')}`)
+      .addOption(
+        new Option('--status <status>', 'only this status').choices(
+          kind.statuses,
+        ),
+      )
+      .action(async ({ status }: { status?: string }, command: Command) => {
+        const session = await runtime.openCompany();
+        const filters = await readListFilters(session, command);
+        const page = await kind.listPage(session, { ...filters, status });
+        const records = page.items.map(record => ({
+          kind: kind.name,
+          ...record,
+        }));
+        await printRecords(runtime, session, records, 'No records.');
+        if (page.next_cursor) {
+          runtime.printMessage(TRUNCATION_MESSAGE);
+        }
+      });
+  }
+
+  program
+    .command('show <id>')
+    .description('show a record with what is needed to decide on it')
+    .option(...SAVE_FILES_OPTION)
+    .addHelpText('after', formatExamples('show 3f2a9c1e --save-files review'))
+    .action(async (idPrefix: string, options: ShowOptions) => {
+      const session = await runtime.openCompany();
+      await printRecord(
+        runtime,
+        session,
+        await resolveRecord(session, idPrefix, RECORD_KINDS),
+        options,
+      );
+    });
+}

@@ -1,0 +1,73 @@
+import { createTextSchema } from '@muster/domain/api/fields';
+import type { Command } from 'commander';
+import { z } from 'zod';
+import { listAdminKeys } from '../../admin-keys/queries';
+import { issueAdminKey, revokeAdminKey } from '../../admin-keys/service';
+import { parseInput } from '../../errors';
+import { runWrite } from '../../writes/run-write';
+import {
+  formatExamples,
+  formatFields,
+  formatInstant,
+  formatShortId,
+  formatTable,
+} from '../format';
+import type { Runtime } from '../runtime';
+import { selectByName } from '../select-by-name';
+
+const newKeySchema = z.object({ name: createTextSchema(100) });
+
+export function addKeyCommands(program: Command, runtime: Runtime): void {
+  const group = program
+    .command('key')
+    .description('admin keys, for dashboards and scripts')
+    .addHelpText(
+      'after',
+      formatExamples('key create payroll', 'key revoke payroll'),
+    );
+
+  group
+    .command('create <name>')
+    .description('create a key; the audit log shows its name')
+    .action(async (name: string) => {
+      const fields = parseInput(newKeySchema, { name });
+      const { context, actor } = await runtime.openCompany();
+      const key = await runWrite(context, actor, write =>
+        issueAdminKey(write, fields.name),
+      );
+      runtime.printResult(
+        key,
+        formatFields({
+          Name: key.name,
+          'Admin key (shown once)': key.admin_key,
+        }),
+      );
+    });
+
+  group
+    .command('list')
+    .description('list the keys, without their secrets')
+    .action(async () => {
+      const { context, actor } = await runtime.openCompany();
+      const keys = await listAdminKeys(context.db, actor.companyId);
+      const rows = keys.map(key => ({
+        Id: formatShortId(key.id),
+        Name: key.name,
+        Created: formatInstant(key.created_at, actor.timeZone),
+        Revoked: formatInstant(key.revoked_at, actor.timeZone),
+      }));
+      runtime.printResult(keys, formatTable(rows, 'No keys.'));
+    });
+
+  group
+    .command('revoke <name-or-id>')
+    .description('revoke a key, and close its streams')
+    .action(async (reference: string) => {
+      const { context, actor } = await runtime.openCompany();
+      const keys = await listAdminKeys(context.db, actor.companyId);
+      const activeKeys = keys.filter(key => !key.revoked_at);
+      const { id } = selectByName(activeKeys, reference, 'active key');
+      const revokedKey = await revokeAdminKey(context, actor, id);
+      runtime.printResult(revokedKey, `Revoked the key "${revokedKey.name}".`);
+    });
+}

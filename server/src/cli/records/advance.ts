@@ -1,0 +1,71 @@
+import {
+  advanceDecisionSchema,
+  advanceStatusSchema,
+  type Advance,
+  type AdvanceStatus,
+} from '@muster/domain/advances/schemas';
+import { formatMoney } from '@muster/domain/money/format';
+import {
+  decideAdvance,
+  getAdvance,
+  listAdvances,
+} from '../../advances/service';
+import { collectPages } from '../../db/iterate-pages';
+import { parseInput } from '../../errors';
+import { buildSummary, summarizePage, type RecordKind } from './record-kind';
+
+const OUTSTANDING_STATUSES: AdvanceStatus[] = ['approved', 'disbursed'];
+
+function describeAdvance({ amount, currency, months }: Advance): string {
+  return `${formatMoney(amount, currency)} over ${months} ${months === 1 ? 'month' : 'months'}`;
+}
+
+export const advanceKind: RecordKind<AdvanceStatus> = {
+  name: 'advance',
+  tables: ['advances'],
+  statuses: advanceStatusSchema.options,
+  waitingStatuses: ['pending', 'approved'],
+  decisionStatuses: ['approved', 'rejected', 'disbursed', 'repaid'],
+
+  async listPage({ context, actor }, query) {
+    const page = await listAdvances(context, actor, query);
+    return summarizePage(page, advance =>
+      buildSummary(advance, advance.created_at, describeAdvance(advance)),
+    );
+  },
+
+  async getDetail({ context, actor }, id) {
+    const advance = await getAdvance(context, actor, id);
+    const employeeAdvances = await collectPages(page =>
+      listAdvances(context, actor, {
+        ...page,
+        employee_id: advance.employee_id,
+      }),
+    );
+    const outstanding = employeeAdvances.filter(
+      other => other.id !== id && OUTSTANDING_STATUSES.includes(other.status),
+    );
+    return {
+      record: advance,
+      fields: {
+        Status: advance.status,
+        Advance: describeAdvance(advance),
+        Instalments: advance.instalments
+          .map(amount => formatMoney(amount, advance.currency))
+          .join(' + '),
+        Reason: advance.reason,
+        'Others not repaid':
+          outstanding.map(describeAdvance).join('\n') || 'none',
+        Note: advance.reviewer_note,
+      },
+    };
+  },
+
+  saveDecision: ({ context, actor }, id, decision) =>
+    decideAdvance(
+      context,
+      actor,
+      id,
+      parseInput(advanceDecisionSchema, decision),
+    ),
+};

@@ -1,0 +1,47 @@
+import {
+  taskStatusSchema,
+  type TaskStatus,
+} from '@muster/domain/tasks/schemas';
+import { collectPages } from '../../db/iterate-pages';
+import {
+  createAdminComment,
+  getCommentPage,
+} from '../../tasks/activity-service';
+import { listCompanyTasks } from '../../tasks/queries';
+import { getTaskDetail } from '../../tasks/service';
+import { buildSummary, summarizePage, type RecordKind } from './record-kind';
+
+export const taskKind: RecordKind<TaskStatus> = {
+  name: 'task',
+  tables: ['tasks'],
+  statuses: taskStatusSchema.options,
+  waitingStatuses: ['blocked'],
+
+  async listPage({ context, actor }, query) {
+    const page = await listCompanyTasks(context.db, actor.companyId, query);
+    return summarizePage(page, task =>
+      buildSummary(task, task.created_at, task.title),
+    );
+  },
+
+  async getDetail({ context, actor }, id) {
+    const task = await getTaskDetail(context.db, actor, id);
+    const comments = await collectPages(page =>
+      getCommentPage(context.db, actor, id, page),
+    );
+    return {
+      record: task,
+      fields: {
+        Status: `${task.status}, ${task.progress_pct}%`,
+        Title: task.title,
+        Description: task.description,
+        Due: task.due_date,
+        Logged: `${task.logged_minutes} min`,
+      },
+      messages: comments.toReversed(),
+    };
+  },
+
+  saveReply: ({ context, actor }, id, body) =>
+    createAdminComment(context, actor, id, body),
+};

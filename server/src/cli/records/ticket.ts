@@ -1,0 +1,60 @@
+import {
+  ticketDecisionSchema,
+  ticketStatusSchema,
+  type TicketStatus,
+} from '@muster/domain/tickets/schemas';
+import { collectPages } from '../../db/iterate-pages';
+import { parseInput, requireRecord } from '../../errors';
+import {
+  createAdminReply,
+  getMessagePage,
+} from '../../tickets/message-service';
+import { findTicket, listCompanyTickets } from '../../tickets/queries';
+import { decideTicket } from '../../tickets/service';
+import { buildSummary, summarizePage, type RecordKind } from './record-kind';
+
+export const ticketKind: RecordKind<TicketStatus> = {
+  name: 'ticket',
+  tables: ['tickets'],
+  statuses: ticketStatusSchema.options,
+  waitingStatuses: ['open', 'in_progress'],
+  decisionStatuses: ['resolved', 'closed'],
+
+  async listPage({ context, actor }, query) {
+    const page = await listCompanyTickets(context.db, actor, query);
+    return summarizePage(page, ticket =>
+      buildSummary(ticket, ticket.updated_at, ticket.subject),
+    );
+  },
+
+  async getDetail({ context, actor }, id) {
+    const ticket = requireRecord(
+      await findTicket(context.db, actor, id),
+      'ticket',
+    );
+    const messages = await collectPages(page =>
+      getMessagePage(context.db, actor, id, page),
+    );
+    return {
+      record: ticket,
+      fields: {
+        Status: ticket.status,
+        Subject: ticket.subject,
+        Category: ticket.category,
+        Note: ticket.reviewer_note,
+      },
+      messages: messages.toReversed(),
+    };
+  },
+
+  saveDecision: ({ context, actor }, id, decision) =>
+    decideTicket(
+      context,
+      actor,
+      id,
+      parseInput(ticketDecisionSchema, decision),
+    ),
+
+  saveReply: ({ context, actor }, id, body) =>
+    createAdminReply(context, actor, id, body),
+};
