@@ -47,7 +47,10 @@ function createStore(stateStore: KeyValueStore) {
     reducer,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
+        // The state is small, so a slow check only means a busy machine.
+        immutableCheck: { warnAfter: Infinity },
         serializableCheck: {
+          warnAfter: Infinity,
           ignoredActions: [FLUSH, PAUSE, PERSIST, REHYDRATE],
         },
       }),
