@@ -1,4 +1,6 @@
+import type { PageQuery } from '@muster/domain/api/pagination';
 import sql, { raw, type Sql } from 'sql-template-tag';
+import { queryPage } from '../db/pagination';
 import { executeStatement, queryRows, type Database } from '../db/query';
 
 // Each statement takes at most BATCH_SIZE rows and skips those that are locked,
@@ -46,28 +48,31 @@ export function deleteOldPoints(db: Database, cutoff: Date) {
   return deleteBatch(db, 'location_points', 'id', condition);
 }
 
-async function lockMediaBatch(
-  db: Database,
-  cutoff: Date,
-  condition: Sql,
-): Promise<string[]> {
+export function listOldMedia(db: Database, cutoff: Date, query: PageQuery) {
+  return queryPage<{ path: string }>(db, query, {
+    select: sql`path`,
+    from: sql`media`,
+    where: [sql`created_at < ${cutoff}`],
+    orderBy: ['path'],
+    direction: 'ASC',
+  });
+}
+
+async function lockMediaBatch(db: Database, condition: Sql): Promise<string[]> {
   const rows = await queryRows<{ path: string }>(
     db,
-    sql`
-      SELECT path FROM media
-      WHERE created_at < ${cutoff} AND ${condition}
-      LIMIT ${BATCH_SIZE}
-      FOR UPDATE SKIP LOCKED`,
+    sql`SELECT path FROM media WHERE ${condition} LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED`,
   );
   return rows.map(row => row.path);
 }
 
-export function lockUnattachedMedia(db: Database, cutoff: Date) {
+/** Returns those of `paths` that no record refers to. */
+export function lockUnattachedMedia(db: Database, paths: string[]) {
   return lockMediaBatch(
     db,
-    cutoff,
     sql`
-      NOT EXISTS (SELECT FROM punches WHERE selfie_path = media.path)
+      path = ANY (${paths})
+      AND NOT EXISTS (SELECT FROM punches WHERE selfie_path = media.path)
       AND NOT EXISTS (SELECT FROM refused_punches WHERE selfie_path = media.path)
       AND NOT EXISTS (SELECT FROM receipts WHERE receipts.path = media.path)
       AND NOT EXISTS (SELECT FROM employees WHERE id_doc_path = media.path)`,
@@ -79,7 +84,10 @@ export async function detachOldSelfies(
   db: Database,
   cutoff: Date,
 ): Promise<string[]> {
-  const paths = await lockMediaBatch(db, cutoff, sql`kind = 'selfie'`);
+  const paths = await lockMediaBatch(
+    db,
+    sql`kind = 'selfie' AND created_at < ${cutoff}`,
+  );
   for (const table of [sql`punches`, sql`refused_punches`]) {
     await executeStatement(
       db,

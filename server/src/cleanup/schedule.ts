@@ -1,10 +1,8 @@
-import { HOUR_MS } from '@muster/domain/time/calendar';
+import { DAY_MS } from '@muster/domain/time/calendar';
 import type { Context } from '../context';
 import { runCleanup } from './service';
 
-const CLEANUP_INTERVAL_MS = 6 * HOUR_MS;
-
-/** Cleans up now and at an interval. The returned function stops it after the current batch. */
+/** Cleans up now and once a day. The returned function stops it after the current batch. */
 export function startCleanup(context: Context): () => void {
   const controller = new AbortController();
   const startRun = () =>
@@ -13,7 +11,7 @@ export function startCleanup(context: Context): () => void {
     );
 
   startRun();
-  const timer = setInterval(startRun, CLEANUP_INTERVAL_MS);
+  const timer = setInterval(startRun, DAY_MS);
   return () => {
     clearInterval(timer);
     controller.abort();

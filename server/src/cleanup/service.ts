@@ -1,6 +1,7 @@
 import { DAY_MS } from '@muster/domain/time/calendar';
 import { SESSION_IDLE_LIMIT_MS } from '../auth/service';
 import type { Context } from '../context';
+import { iteratePages } from '../db/iterate-pages';
 import type { Database } from '../db/query';
 import { runTransaction } from '../db/transaction';
 import {
@@ -10,14 +11,25 @@ import {
   deleteMediaRows,
   deleteOldPoints,
   detachOldSelfies,
+  listOldMedia,
   lockUnattachedMedia,
 } from './queries';
 
 /** A phone that stays offline for longer uploads its selfie again. */
 const UNATTACHED_UPLOAD_LIFETIME_MS = 7 * DAY_MS;
 
-/** Deletes one batch, and returns its size. */
-type CleanupJob = () => Promise<number>;
+/** Each iteration processes one batch, and yields the number of rows that it deleted. */
+type CleanupJob = AsyncGenerator<number>;
+
+async function* repeatWhileFull(
+  deleteBatch: () => Promise<number>,
+): CleanupJob {
+  let deletedCount: number;
+  do {
+    deletedCount = await deleteBatch();
+    yield deletedCount;
+  } while (deletedCount === BATCH_SIZE);
+}
 
 /**
  * The rows go first, so that a foreign key protects a file that was attached
@@ -25,11 +37,10 @@ type CleanupJob = () => Promise<number>;
  */
 function deleteMediaBatch(
   { db: pool, mediaStore }: Context,
-  lockPaths: (db: Database, cutoff: Date) => Promise<string[]>,
-  cutoff: Date,
+  lockPaths: (db: Database) => Promise<string[]>,
 ): Promise<number> {
   return runTransaction(pool, async db => {
-    const paths = await lockPaths(db, cutoff);
+    const paths = await lockPaths(db);
     await deleteMediaRows(db, paths);
     for (const path of paths) {
       await mediaStore.deleteFile(path);
@@ -38,39 +49,55 @@ function deleteMediaBatch(
   });
 }
 
+/** Pages through the uploads, since nearly all are attached and one search could take minutes. */
+async function* deleteUnattachedUploads(
+  context: Context,
+  cutoff: Date,
+): CleanupJob {
+  const pages = iteratePages(
+    query => listOldMedia(context.db, cutoff, query),
+    BATCH_SIZE,
+  );
+  for await (const uploads of pages) {
+    const paths = uploads.map(upload => upload.path);
+    yield deleteMediaBatch(context, db => lockUnattachedMedia(db, paths));
+  }
+}
+
 function listJobs(context: Context): Record<string, CleanupJob> {
-  const { db, clock, settings } = context;
+  const { db: pool, clock, settings } = context;
   const getCutoff = (ageMs: number) => new Date(clock.now() - ageMs);
   const jobs: Record<string, CleanupJob> = {
-    expired_codes: () => deleteExpiredCodes(db, getCutoff(0)),
-    idle_sessions: () =>
-      deleteIdleSessions(db, getCutoff(SESSION_IDLE_LIMIT_MS)),
-    unattached_uploads: () =>
-      deleteMediaBatch(
-        context,
-        lockUnattachedMedia,
-        getCutoff(UNATTACHED_UPLOAD_LIFETIME_MS),
-      ),
+    expired_codes: repeatWhileFull(() =>
+      deleteExpiredCodes(pool, getCutoff(0)),
+    ),
+    idle_sessions: repeatWhileFull(() =>
+      deleteIdleSessions(pool, getCutoff(SESSION_IDLE_LIMIT_MS)),
+    ),
+    unattached_uploads: deleteUnattachedUploads(
+      context,
+      getCutoff(UNATTACHED_UPLOAD_LIFETIME_MS),
+    ),
   };
   if (settings.RETENTION_DAYS !== undefined) {
     const cutoff = getCutoff(settings.RETENTION_DAYS * DAY_MS);
-    jobs.old_location_points = () => deleteOldPoints(db, cutoff);
-    jobs.old_selfies = () =>
-      deleteMediaBatch(context, detachOldSelfies, cutoff);
+    jobs.old_location_points = repeatWhileFull(() =>
+      deleteOldPoints(pool, cutoff),
+    );
+    jobs.old_selfies = repeatWhileFull(() =>
+      deleteMediaBatch(context, db => detachOldSelfies(db, cutoff)),
+    );
   }
   return jobs;
 }
 
-async function runBatches(
-  deleteBatch: CleanupJob,
-  signal?: AbortSignal,
-): Promise<number> {
+async function runJob(job: CleanupJob, signal?: AbortSignal): Promise<number> {
   let deletedCount = 0;
-  let hasMore = true;
-  while (hasMore && !signal?.aborted) {
-    const batchCount = await deleteBatch();
+  for await (const batchCount of job) {
     deletedCount += batchCount;
-    hasMore = batchCount === BATCH_SIZE;
+    if (signal?.aborted) {
+      break;
+    }
   }
   return deletedCount;
 }
@@ -80,14 +107,20 @@ export async function runCleanup(
   context: Context,
   signal?: AbortSignal,
 ): Promise<void> {
-  for (const [job, deleteBatch] of Object.entries(listJobs(context))) {
+  for (const [name, job] of Object.entries(listJobs(context))) {
+    if (signal?.aborted) {
+      return;
+    }
     try {
-      const deletedCount = await runBatches(deleteBatch, signal);
+      const deletedCount = await runJob(job, signal);
       if (deletedCount > 0) {
-        context.logger.info({ job, deleted_count: deletedCount }, 'cleanup');
+        context.logger.info(
+          { job: name, deleted_count: deletedCount },
+          'cleanup',
+        );
       }
     } catch (error) {
-      context.logger.warn({ job, err: error }, 'cleanup failed');
+      context.logger.warn({ job: name, err: error }, 'cleanup failed');
     }
   }
 }
