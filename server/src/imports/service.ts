@@ -13,7 +13,7 @@ import { runWrite, type Write } from '../writes/run-write';
 import { deserializeBatch } from './file/batches';
 import { createTooLargeError } from './file/file-errors';
 import type { ParsedFile } from './file/parse-file';
-import { parseFileInWorker } from './file/parse-pool';
+import { parseFileInChildProcess } from './file/parser-process';
 import { getCompanyData, lockCompanyImports } from './queries';
 import { RECORD_STORES } from './stores';
 
@@ -101,7 +101,7 @@ async function runImport(
   const { kind, file, dateOrder } = request;
   await lockCompanyImports(db, actor.companyId);
   const companyData = await getCompanyData(db, actor.companyId);
-  const parsedFile = await parseFileInWorker({
+  const parsedFile = await parseFileInChildProcess({
     kind,
     file,
     context: { ...companyData, today, dateOrder },

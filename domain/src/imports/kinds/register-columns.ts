@@ -7,12 +7,15 @@ import type { PayslipField } from './headings';
 const NON_AMOUNT_HEADING =
   /\b(days?|hours|hrs|no|number|id|code|date|year|rate|name)\W*$|^(#|s\W*[lr]?\W*(no)?\W*|(no\.? of |total )?(days|hours) .*|date of .*|present|absent|department|designation|grade|site|location|branch|phone|mobile|doj|dob|uan|pan|ifsc|iban|ctc|bank( account| a\/c)?|employer.*)$/i;
 
-function holdsOnlyWords(table: Table<PayslipField>, column: Column): boolean {
+/** A number with at most a currency mark beside it, or a formula's error. */
+const AMOUNT_LIKE_TEXT = /^#|^[^\p{N} ]{0,3} ?[-(]?\p{N}\P{L}*\p{L}{0,3}$/u;
+
+function holdsOnlyText(table: Table<PayslipField>, column: Column): boolean {
   const texts = table
     .listCells(column)
     .filter(cell => !isBlank(cell))
     .map(getText);
-  return texts.length > 0 && !texts.some(text => /\p{N}|^#/u.test(text));
+  return texts.length > 0 && !texts.some(text => AMOUNT_LIKE_TEXT.test(text));
 }
 
 /**
@@ -40,15 +43,15 @@ export function classifyRegisterColumns(
       .filter(index => index > grossIndex),
   );
 
-  // A column of words is ignored only where a total shows that no amount is missing.
+  // A column of text is ignored only where a total shows that no amount is missing.
   return {
     earning: candidates
       .filter(({ index }) => index < grossIndex)
-      .filter(column => !holdsOnlyWords(table, column)),
+      .filter(column => !holdsOnlyText(table, column)),
     deduction: candidates
       .filter(({ index }) => index > grossIndex && index < endIndex)
       .filter(
-        column => closingTotals.length === 0 || !holdsOnlyWords(table, column),
+        column => closingTotals.length === 0 || !holdsOnlyText(table, column),
       ),
   };
 }

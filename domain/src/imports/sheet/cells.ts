@@ -70,7 +70,7 @@ export function getColumnName({ heading, index }: Column): string {
 /** Drops case, spacing, punctuation and Latin accents: "E-mail " is "email". */
 export function toComparisonKey(text: string): string {
   return text
-    .normalize('NFD')
+    .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '');
 }

@@ -1,16 +1,30 @@
 import { getText, type Row } from './cells';
+import type { Header } from './header';
 
 const TOTAL_LABEL =
-  /^((grand|sub)[ -]?)?(totals?|sum)( (general|employees|staff|rows|records))?[\s:\d]*(\(.*\))?$/i;
+  /^((grand|sub)[ -]?)?(totals?|sum)( (general|employees|staff|rows|records))?( ?:( ?\d+)?)? ?(\(.*\))?$/i;
 
 /** An amount with its currency, a count such as "12 employees", or nothing. */
 const TOTAL_VALUE = /^([^\d\s]{0,4}\s?\d[\d.,' ]*\D{0,10}|[-–—]?)$/;
 
-export function isTotalRow({ cells }: Row): boolean {
+/** Fields in which "Total" cannot be a real value. */
+const KEY_FIELDS = ['employee', 'code', 'email', 'date'];
+
+export function isTotalRow(
+  { cells }: Row,
+  { matches }: Header<string>,
+): boolean {
   const texts = cells.map(getText);
+  const labelIndex = texts.findIndex(text => TOTAL_LABEL.test(text));
+  if (labelIndex < 0) {
+    return false;
+  }
   return (
-    texts.some(text => TOTAL_LABEL.test(text)) &&
-    texts.every(text => TOTAL_LABEL.test(text) || TOTAL_VALUE.test(text))
+    matches.some(
+      ({ field, column }) =>
+        column.index === labelIndex && KEY_FIELDS.includes(field),
+    ) ||
+    texts.every((text, index) => index === labelIndex || TOTAL_VALUE.test(text))
   );
 }
 

@@ -39,7 +39,7 @@ function selectDataRows(
     if (row.number < headerRow.number || isRepeatedHeader(row, headerRow)) {
       return false;
     }
-    if (isTotalRow(row)) {
+    if (isTotalRow(row, header)) {
       addNotice(log, { row }, 'This row of totals was skipped.');
       return false;
     }

@@ -3,6 +3,9 @@ import { CellError, getText, quoteCell, type Cell } from '../sheet/cells';
 import type { CellParser } from '../sheet/table';
 import { readDateText, type DateReadings } from './dates';
 
+/** What a spreadsheet shows for a date cell that lost its format. */
+const SERIAL_NUMBER = /^\d{5}$/;
+
 const ORDER_NAMES = { dmy: 'day first', mdy: 'month first' };
 
 export interface DateOptions {
@@ -38,6 +41,11 @@ export function createDateParser(
   return cell => {
     const readings = readingsByText.get(getText(cell)) ?? {};
     const { dmy, mdy } = readings;
+    if (SERIAL_NUMBER.test(getText(cell))) {
+      throw new CellError(
+        `${quoteCell(cell)} is a number, not a date. Give the column a date format and save the file again.`,
+      );
+    }
     if (!dmy && !mdy) {
       throw new CellError(
         `There is no such date as ${quoteCell(cell)}. Write it like 2027-01-26 or 26 Jan 2027.`,

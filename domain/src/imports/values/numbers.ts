@@ -22,7 +22,7 @@ interface NumberOptions {
 }
 
 function readNumberText(text: string): Record<Notation, string | undefined> {
-  const digits = normalizeDigits(text)
+  const digits = normalizeDigits(text.normalize('NFKC'))
     .replace(/['’]/g, ' ')
     .replace(/^\+/, '')
     .trim();

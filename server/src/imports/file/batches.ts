@@ -2,7 +2,7 @@ import { deserialize, serialize } from 'node:v8';
 import type { RecordByKind } from '@muster/domain/imports/parse-sheets';
 import type { ImportKind } from '@muster/domain/imports/schemas';
 
-// Records leave the worker serialized, so that the main thread decodes one
+// Records leave the parser process serialized, so that the server decodes one
 // batch at a time and answers other requests between batches.
 
 const BATCH_SIZE = 1000;

@@ -19,12 +19,11 @@ export interface ParsedFile extends Omit<ParsedImport<ImportKind>, 'records'> {
   recordCount: number;
 }
 
-/** A thrown `ServiceError` would lose its class and fields between threads. */
+/** A thrown `ServiceError` would lose its class and fields between processes. */
 export type ParseResult =
   ParsedFile | { error: Pick<ServiceError, 'status' | 'code' | 'message'> };
 
-/** Runs in a worker thread. */
-export async function parseFile({
+async function parseFile({
   kind,
   file,
   context,
@@ -49,3 +48,8 @@ export async function parseFile({
     return { error: { status, code, message } };
   }
 }
+
+// This module is the parser process's main module.
+process.on('message', async (task: ParseTask) => {
+  process.send?.(await parseFile(task));
+});

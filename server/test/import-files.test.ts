@@ -1,0 +1,291 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, describe, test } from 'node:test';
+import { utils, write } from '@e965/xlsx';
+import {
+  MAX_IMPORT_BYTES,
+  MAX_ROW_COUNT,
+  MAX_UNPACKED_BYTES,
+} from '@muster/domain/imports/limits';
+import { importKindSchema } from '@muster/domain/imports/schemas';
+import { assertError } from './support/assert-error';
+import { createJpeg } from './support/sample-files';
+import {
+  addSheet,
+  createWorkbook,
+  readSample,
+  type WorkbookCell,
+} from './support/spreadsheets';
+import { requireSuccess } from './support/test-client';
+import {
+  assertIssues,
+  createImportCompany,
+  type ImportCompany,
+} from './support/test-imports';
+import { startTestServer } from './support/test-server';
+
+// East of UTC, unlike the samples' tests.
+process.env.TZ = 'Pacific/Auckland';
+
+const HOLIDAY_ROWS = [
+  ['date', 'name'],
+  ['2027-01-26', 'Republic Day'],
+];
+
+const server = await startTestServer();
+after(server.stop);
+
+let company: ImportCompany;
+beforeEach(async () => {
+  company = await createImportCompany(server);
+});
+
+async function importHolidayNames(file: Buffer | string): Promise<string[]> {
+  await company.importFile('holidays', file);
+  return company.listStored('holidays', ['name']);
+}
+
+function createAccountWorkbook(account: WorkbookCell) {
+  return createWorkbook([
+    ['email', 'bank_account'],
+    ['e1@example.com', account],
+  ]);
+}
+
+/** Overwrites the unpacked size that the ZIP directory states for the sheet. */
+async function createWorkbookDeclaringSize(byteCount: number): Promise<Buffer> {
+  const workbook = await createWorkbook(HOLIDAY_ROWS);
+  const sizeOffsetFromName = -22;
+  workbook.writeUInt32LE(
+    byteCount,
+    workbook.lastIndexOf('xl/worksheets/sheet1.xml') + sizeOffsetFromName,
+  );
+  return workbook;
+}
+
+describe('CSV', () => {
+  for (const encoding of ['latin1', 'utf8'] as const) {
+    for (const name of ['Zoë', 'Año Nuevo', 'São João', 'Søren']) {
+      test(`a short file with ${name} is read in ${encoding}`, async () => {
+        const file = Buffer.from(`date,name\n2027-01-26,${name}`, encoding);
+        assert.deepEqual(await importHolidayNames(file), [name]);
+      });
+    }
+  }
+
+  test('the characters that Windows-1252 adds to Latin-1 are read', async () => {
+    const file = Buffer.from(
+      'date,name\n2027-01-01,Year\x92s \x96 \x80',
+      'latin1',
+    );
+    assert.deepEqual(await importHolidayNames(file), ['Year’s – €']);
+  });
+
+  test('an unclosed quote is an error at its row', async () => {
+    const file = 'date,name\n2027-01-01,"New Year\n2027-01-26,Republic Day';
+    assertIssues(await company.listErrors('holidays', file), [
+      [2, null, /quote/],
+    ]);
+  });
+
+  test('an unquoted separator is an error at its row', async () => {
+    const file = 'date,name\n2027-01-01,New Year, observed';
+    assertIssues(await company.listErrors('holidays', file), [
+      [2, null, /more values/],
+    ]);
+  });
+
+  test('row numbers count titles and empty rows', async () => {
+    const file = 'Calendar\n\ndate,name\n\n2027-02-30,Test Day';
+    assertIssues(await company.listErrors('holidays', file), [
+      [5, 'date', /no such date/],
+    ]);
+  });
+
+  test('a file of several chunks and batches loses no row', async () => {
+    const rows = Array.from(
+      { length: 2500 },
+      (_item, index) =>
+        `e${index}@example.com,"${'Test, Street\n'.repeat(10)}"`,
+    );
+    const report = await company.importFile(
+      'employees',
+      ['email,address', ...rows].join('\n'),
+    );
+    assert.equal(report.created, 2500);
+  });
+});
+
+describe('XLSX', () => {
+  test('a number of 15 digits is read in full', async () => {
+    await company.importFile(
+      'employees',
+      await createAccountWorkbook(123456789012345),
+    );
+    assert.deepEqual(await company.listStored('employees', ['bank_account']), [
+      '123456789012345',
+    ]);
+  });
+
+  const invalidCells: [string, WorkbookCell, RegExp][] = [
+    ['a number of 16 digits', [1234567890123450, '0'], /rounded/],
+    ['a formula without a result', { formula: 'A1' }, /no saved result/],
+    [
+      'a failed formula',
+      { formula: 'NA()', result: { error: '#N/A' } },
+      /#N\/A/,
+    ],
+  ];
+  for (const [description, cell, message] of invalidCells) {
+    test(`${description} is an error`, async () => {
+      const errors = await company.listErrors(
+        'employees',
+        await createAccountWorkbook(cell),
+      );
+      assertIssues(errors, [[2, 'bank_account', message]]);
+    });
+  }
+
+  test('a link and rich text are read as their text', async () => {
+    const workbook = await createWorkbook([
+      ['email', 'name'],
+      [
+        { text: 'e1@example.com', hyperlink: 'mailto:other@example.com' },
+        {
+          richText: [
+            { text: 'Test ' },
+            { text: 'Employee', font: { bold: true } },
+          ],
+        },
+      ],
+    ]);
+    await company.importFile('employees', workbook);
+    assert.deepEqual(
+      await company.listStored('employees', ['email', 'full_name']),
+      ['e1@example.com | Test Employee'],
+    );
+  });
+
+  test('dates follow the 1904 date system', async () => {
+    const workbook = await createWorkbook(
+      [
+        ['date', 'name'],
+        [[44951, 'd/m/yy'], 'Test Day'],
+      ],
+      sheet => {
+        sheet.workbook.properties.date1904 = true;
+      },
+    );
+    await company.importFile('holidays', workbook);
+    assert.deepEqual(await company.listStored('holidays', ['date']), [
+      '2027-01-26',
+    ]);
+  });
+
+  test('a cell that is merged down applies to each of its rows', async () => {
+    const workbook = await createWorkbook(
+      [...HOLIDAY_ROWS, ['2027-01-27']],
+      sheet => sheet.mergeCells('B2:B3'),
+    );
+    assert.deepEqual(await importHolidayNames(workbook), [
+      'Republic Day',
+      'Republic Day',
+    ]);
+  });
+
+  test('the visible sheet that fits is read, and the others are named', async () => {
+    const workbook = await createWorkbook([['Instructions']], sheet => {
+      addSheet(sheet.workbook, 'Old', HOLIDAY_ROWS).state = 'hidden';
+      addSheet(sheet.workbook, 'Current', HOLIDAY_ROWS);
+    });
+    const { sheet, ignored_sheets } = await company.importFile(
+      'holidays',
+      workbook,
+    );
+    assert.deepEqual([sheet, ignored_sheets], ['Current', ['Sheet1', 'Old']]);
+  });
+
+  test("a formula's long decimals round half-up for each line", async () => {
+    await company.importFile('employees', readSample('employees'));
+    const workbook = await createWorkbook([
+      ['Emp Code', 'Month', 'Basic', 'HRA', 'Gross'],
+      [
+        '007',
+        'Dec-2026',
+        [
+          { formula: '24691.35/2', result: 12345.675 },
+          '[>=100000]##\\,##\\,##0.00;##,##0.00',
+        ],
+        { formula: '16001/8', result: 2000.125 },
+        { formula: 'C2+D2', result: 14345.8 },
+      ],
+    ]);
+    await company.importFile('payslips', workbook);
+    assert.deepEqual(await company.listStored('payslips', ['gross']), [
+      '14345.81',
+    ]);
+  });
+});
+
+describe('refused files', () => {
+  const createOtherWorkbook = (bookType: 'xls' | 'ods'): Buffer =>
+    write(utils.book_new(utils.aoa_to_sheet(HOLIDAY_ROWS)), {
+      type: 'buffer',
+      bookType,
+    });
+
+  const unreadableFiles = {
+    'an old .xls workbook': () => createOtherWorkbook('xls'),
+    'an OpenDocument spreadsheet': () => createOtherWorkbook('ods'),
+    'a photo': createJpeg,
+    'a PDF': () => '%PDF-1.7\ndate,name',
+    'a truncated workbook': async () =>
+      (await createWorkbook(HOLIDAY_ROWS)).subarray(0, 3000),
+    'a workbook whose directory understates a size': () =>
+      createWorkbookDeclaringSize(10),
+  };
+  for (const [description, createFile] of Object.entries(unreadableFiles)) {
+    test(`${description} gets a 415`, async () => {
+      assertError(
+        await company.uploadFile('holidays', await createFile()),
+        415,
+        'unsupported_media_type',
+      );
+    });
+  }
+
+  const oversizedFiles = {
+    'too many bytes': () => Buffer.alloc(MAX_IMPORT_BYTES + 1),
+    'too many rows': () => 'a,b\n'.repeat(MAX_ROW_COUNT + 1),
+    'too many columns': () => 'a,'.repeat(1000),
+    'an overlong line': () => ','.repeat(1_000_000),
+    'too many unpacked bytes': () =>
+      createWorkbookDeclaringSize(MAX_UNPACKED_BYTES + 1),
+  };
+  for (const [description, createFile] of Object.entries(oversizedFiles)) {
+    test(`a file with ${description} gets a 413`, async () => {
+      assertError(
+        await company.uploadFile('holidays', await createFile()),
+        413,
+        'payload_too_large',
+      );
+    });
+  }
+
+  test('an empty file gets the expected headings', async () => {
+    assertIssues(await company.listErrors('holidays', ''), [
+      [null, null, /date, name/],
+    ]);
+  });
+});
+
+for (const format of ['csv', 'xlsx']) {
+  test(`every ${format} template imports with no column ignored`, async () => {
+    for (const kind of importKindSchema.options) {
+      const template = await requireSuccess(
+        company.admin.get(`/admin/imports/${kind}/template?format=${format}`),
+      );
+      const report = await company.importFile(kind, template);
+      assert.deepEqual(report.ignored_columns, [], kind);
+    }
+  });
+}

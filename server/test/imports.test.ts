@@ -1,0 +1,211 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, test } from 'node:test';
+import { importSpreadsheet } from '../src/imports/service';
+import { assertError } from './support/assert-error';
+import { readSample } from './support/spreadsheets';
+import { requireSuccess } from './support/test-client';
+import {
+  assertIssues,
+  createImportCompany,
+  type ImportCompany,
+} from './support/test-imports';
+import { startTestServer } from './support/test-server';
+
+const server = await startTestServer();
+after(server.stop);
+
+let company: ImportCompany;
+beforeEach(async () => {
+  company = await createImportCompany(server);
+  await company.importFile('employees', readSample('employees'));
+});
+
+test('a dry run counts what it would create, and stores nothing', async () => {
+  const report = await company.importFile(
+    'roster',
+    readSample('roster'),
+    '?dry_run=true',
+  );
+
+  assert.deepEqual([report.dry_run, report.created], [true, 4]);
+  assert.deepEqual(await company.listStored('shifts', ['date']), []);
+});
+
+test('a misspelt dry_run is refused', async () => {
+  assertError(
+    await company.uploadFile('roster', readSample('roster'), '?dryrun=true'),
+    400,
+    'invalid_request',
+  );
+});
+
+test('one bad row keeps the good rows from being stored', async () => {
+  await company.listErrors(
+    'holidays',
+    'date,name\n2027-01-26,Good\n2027-02-30,Bad',
+  );
+
+  assert.deepEqual(await company.listStored('holidays', ['date']), []);
+});
+
+test('the report names the ignored columns', async () => {
+  const report = await company.importFile(
+    'holidays',
+    'Date,Day,Holiday,\n2027-01-26,Tue,Test Day,note',
+  );
+
+  assert.deepEqual(report.ignored_columns, ['Day', 'Column D']);
+});
+
+test('the same file sent twice at once is stored once', async () => {
+  const file = 'code,email\n100,e100@example.com';
+  const reports = await Promise.all([
+    company.importFile('employees', file),
+    company.importFile('employees', file),
+  ]);
+
+  assert.deepEqual(reports.map(report => report.created).sort(), [0, 1]);
+});
+
+test('progress runs from no records to all of them', async () => {
+  const progress: number[][] = [];
+  await importSpreadsheet(server.context, company.adminActor, {
+    kind: 'roster',
+    file: readSample('roster'),
+    onProgress: (...counts) => progress.push(counts),
+  });
+
+  assert.deepEqual(progress, [
+    [0, 4],
+    [4, 4],
+  ]);
+});
+
+test('a missing column and a blank cell keep the stored values', async () => {
+  await company.importFile(
+    'employees',
+    'code,name,phone\n007,Renamed,\n012,,N/A',
+  );
+
+  assert.deepEqual(
+    await company.listStored('employees', [
+      'code',
+      'full_name',
+      'phone',
+      'bank_account',
+    ]),
+    [
+      '007 | Renamed | +919800000007 | 000123456789012345',
+      '012 | Muñoz, Ejemplo | +919800000012 | 0098765432',
+    ],
+  );
+});
+
+test('numbers that lost their leading zeros do not replace the stored ones', async () => {
+  const report = await company.importFile(
+    'employees',
+    'code,email,phone,bank_account\n12,e012@example.com,919800000012,98765432',
+  );
+
+  assert.deepEqual([report.unchanged, report.notice_count], [1, 3]);
+});
+
+test('conflicts with stored data are listed beside the other errors', async () => {
+  const otherCompany = await server.createCompany();
+  const { email } = await otherCompany.addEmployee();
+  const file = [
+    'code,email,left_on',
+    '007,e012@example.com,',
+    `100,${email},`,
+    '012,,2026-01-01',
+    '101,not an address,',
+  ].join('\n');
+
+  assertIssues(await company.listErrors('employees', file), [
+    [2, 'email', /Another active employee/],
+    [3, 'email', /Another active employee/],
+    [4, 'left_on', /before the joining date, 2026-11-23/],
+    [5, 'email', /email/i],
+  ]);
+});
+
+test("a file cannot name another company's employee", async () => {
+  const otherCompany = await server.createCompany();
+  const { email } = await otherCompany.addEmployee();
+
+  assertIssues(
+    await company.listErrors(
+      'roster',
+      `employee,date,kind\n${email},2027-02-12,WO`,
+    ),
+    [[2, 'employee', /No employee/]],
+  );
+});
+
+for (const sample of ['roster', 'roster-grid']) {
+  test(`work on a holiday in ${sample}.csv is flagged and reported`, async () => {
+    await company.importFile('holidays', 'date,name\n2027-02-13,Test Day');
+    const { notices } = await company.importFile('roster', readSample(sample));
+
+    assert.deepEqual(
+      notices.map(notice => notice.message),
+      ['The employee works on a holiday: Test Day, 2027-02-13.'],
+    );
+    assert.deepEqual(
+      await company.listStored('shifts?from=2027-02-13', [
+        'code',
+        'works_on_holiday',
+      ]),
+      ['007 | false', '012 | true'],
+    );
+  });
+}
+
+test('a roster without time columns keeps the stored times', async () => {
+  await company.importFile('roster', readSample('roster'));
+  const report = await company.importFile(
+    'roster',
+    'employee,date,kind\n012,2027-02-12,work',
+  );
+
+  assert.equal(report.unchanged, 1);
+});
+
+test('importing balances again does not undo an approval', async () => {
+  const employee = await company.addEmployee({ code: '100' });
+  const file =
+    'employee,year,type,entitled_days,used_days\n100,2027,Casual,8,1.5';
+  await company.importFile('leave-balances', file);
+  const request = await requireSuccess(
+    employee.post('/leave-requests', {
+      leave_type_id: company.leaveType.id,
+      unit: 'full',
+      start_date: '2027-03-08',
+      end_date: '2027-03-08',
+      reason: 'Test reason',
+    }),
+  );
+  await requireSuccess(
+    company.admin.patch(`/admin/leave-requests/${request.id}`, {
+      status: 'approved',
+    }),
+  );
+  await company.importFile('leave-balances', file);
+
+  assert.deepEqual(await company.listStored('leave-balances', ['used_hours']), [
+    '20',
+  ]);
+});
+
+test("a payslip's new lines replace its stored ones", async () => {
+  await company.importFile('payslips', readSample('payslips'));
+  await company.importFile(
+    'payslips',
+    'employee,month,kind,label,amount\n012,2026-12,earning,Basic,21000',
+  );
+
+  assert.deepEqual(await company.listStored('payslips', ['code', 'net']), [
+    '007 | 109656.50',
+    '012 | 21000.00',
+  ]);
+});
