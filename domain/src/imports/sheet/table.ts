@@ -31,9 +31,10 @@ function assertNoFormulaError(cell: Cell): void {
 }
 
 function selectDataRows(
-  { sheet, row: headerRow }: Header<string>,
+  header: Header<string>,
   log: IssueLog,
 ): Row[] {
+  const { sheet, row: headerRow } = header;
   const isDelimitedText = sheet.name === null;
   return sheet.rows.filter(row => {
     if (row.number < headerRow.number || isRepeatedHeader(row, headerRow)) {
