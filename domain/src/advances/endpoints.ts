@@ -1,9 +1,10 @@
 import { defineEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
-import { createPageSchema, pageQuerySchema } from '../api/pagination';
+import { createPageSchema, datedListQuerySchema } from '../api/pagination';
 import {
   advanceEligibilitySchema,
   advanceSchema,
+  advanceStatusSchema,
   newAdvanceSchema,
 } from './schemas';
 
@@ -13,7 +14,9 @@ export const advanceEndpoints = {
     path: '/advances',
     summary: "List the employee's salary advances, newest first",
     access: 'employee',
-    query: pageQuerySchema,
+    query: datedListQuerySchema.extend({
+      status: advanceStatusSchema.optional(),
+    }),
     response: createPageSchema(advanceSchema),
   }),
   getEligibility: defineEndpoint({

@@ -6,6 +6,8 @@ const MIN_YEAR = 1900;
 const MAX_YEAR = 2199;
 export const MAX_DATE = `${MAX_YEAR}-12-31`;
 export const MAX_RANGE_DAYS = 366;
+/** The longest list that any request may hold. */
+export const MAX_LIST_LENGTH = 50_000;
 
 // PostgreSQL stores neither a NUL character nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;

@@ -10,17 +10,20 @@ export const pageQuerySchema = z.object({
     .number<number>()
     .int()
     .min(1)
-    .max(MAX_PAGE_SIZE)
+    .overwrite(limit => Math.min(limit, MAX_PAGE_SIZE))
     .default(DEFAULT_PAGE_SIZE),
 });
 
 export type PageQuery = z.output<typeof pageQuerySchema>;
 
-/** The filters that admin lists share; extend it with a list's `status`. */
-export const adminListQuerySchema = pageQuerySchema.extend({
-  employee_id: idSchema.optional(),
+export const datedListQuerySchema = pageQuerySchema.extend({
   from: dateSchema.optional(),
   to: dateSchema.optional(),
+});
+
+/** The filters that admin lists share; extend it with a list's `status`. */
+export const adminListQuerySchema = datedListQuerySchema.extend({
+  employee_id: idSchema.optional(),
 });
 
 export type AdminListQuery = z.output<typeof adminListQuerySchema>;

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
-import { dateRangeSchema, idSchema } from '../api/fields';
-import { createPageSchema, pageQuerySchema } from '../api/pagination';
-import { attendanceSchema } from './schemas';
+import { idSchema } from '../api/fields';
+import { adminListQuerySchema, createPageSchema } from '../api/pagination';
+import { attendanceSchema, dayStatusSchema } from './schemas';
 
-const listQuerySchema = dateRangeSchema.safeExtend({
-  ...pageQuerySchema.shape,
-  employee_id: idSchema.optional(),
+/** `to` defaults to today, and `from` to the first day of its month. */
+const listQuerySchema = adminListQuerySchema.extend({
+  /** Keeps the employees who have a day of this status in the range. */
+  status: dayStatusSchema.optional(),
 });
 
 export type AttendanceListQuery = z.output<typeof listQuerySchema>;

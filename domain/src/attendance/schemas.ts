@@ -23,7 +23,7 @@ export const attendanceInputsSchema = z
 
 export type AttendanceInputs = z.infer<typeof attendanceInputsSchema>;
 
-const dayStatusSchema = z.enum([
+export const dayStatusSchema = z.enum([
   'present',
   'working',
   'missing_punch',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import { idParamsSchema, idSchema } from '../api/fields';
-import { createPageSchema, pageQuerySchema } from '../api/pagination';
+import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 import {
   employeePatchSchema,
   employeeSchema,
@@ -9,7 +9,8 @@ import {
   onboardingStatusSchema,
 } from './schemas';
 
-const employeeListQuerySchema = pageQuerySchema.extend({
+/** `from` and `to` match those who were employed on any date of the range. */
+const employeeListQuerySchema = adminListQuerySchema.extend({
   status: onboardingStatusSchema.optional(),
   site_id: idSchema.optional(),
   active: z.stringbool().optional(),

@@ -1,8 +1,9 @@
 import { defineEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
-import { createPageSchema, pageQuerySchema } from '../api/pagination';
+import { createPageSchema, datedListQuerySchema } from '../api/pagination';
 import {
   claimInputSchema,
+  claimStatusSchema,
   expenseClaimSchema,
   newClaimSchema,
 } from './schemas';
@@ -13,7 +14,9 @@ export const expenseEndpoints = {
     path: '/expense-claims',
     summary: "List the employee's expense claims and drafts, newest first",
     access: 'employee',
-    query: pageQuerySchema,
+    query: datedListQuerySchema.extend({
+      status: claimStatusSchema.optional(),
+    }),
     response: createPageSchema(expenseClaimSchema),
   }),
   getClaim: defineEndpoint({

@@ -13,14 +13,15 @@ import {
   leaveTypeSchema,
   newLeaveTypeSchema,
 } from './balance-schemas';
+import { leaveEndpoints } from './endpoints';
 import {
   leaveDecisionSchema,
   leaveRequestSchema,
   leaveStatusSchema,
 } from './schemas';
 
-const balanceListQuerySchema = pageQuerySchema.extend({
-  employee_id: idSchema.optional(),
+/** `from` and `to` match every year that the range touches. */
+const balanceListQuerySchema = adminListQuerySchema.extend({
   leave_type_id: idSchema.optional(),
   year: yearQuerySchema.optional(),
 });
@@ -83,6 +84,12 @@ export const leaveAdminEndpoints = {
     access: 'admin',
     query: requestListQuerySchema,
     response: createPageSchema(leaveRequestSchema),
+  }),
+  getRequest: defineEndpoint({
+    ...leaveEndpoints.getRequest,
+    path: '/admin/leave-requests/:id',
+    summary: 'Get a leave request',
+    access: 'admin',
   }),
   decideRequest: defineEndpoint({
     method: 'PATCH',

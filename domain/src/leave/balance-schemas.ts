@@ -17,7 +17,7 @@ export type NewLeaveType = z.infer<typeof newLeaveTypeSchema>;
 export const leaveTypePatchSchema = leaveTypeFieldsSchema.partial();
 
 export const leaveTypeSchema = leaveTypeFieldsSchema
-  .extend({ id: idSchema })
+  .extend({ id: idSchema, company_id: idSchema })
   .meta({ id: 'LeaveType' });
 
 export type LeaveType = z.infer<typeof leaveTypeSchema>;

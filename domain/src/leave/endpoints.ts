@@ -1,8 +1,8 @@
 import { defineEndpoint } from '../api/endpoint';
 import { idParamsSchema, yearQuerySchema } from '../api/fields';
 import {
-  adminListQuerySchema,
   createPageSchema,
+  datedListQuerySchema,
   pageQuerySchema,
 } from '../api/pagination';
 import { leaveBalanceSchema } from './balance-schemas';
@@ -26,9 +26,9 @@ export const leaveEndpoints = {
     path: '/leave-requests',
     summary: "List the employee's leave requests, latest start date first",
     access: 'employee',
-    query: adminListQuerySchema
-      .omit({ employee_id: true })
-      .extend({ status: leaveStatusSchema.optional() }),
+    query: datedListQuerySchema.extend({
+      status: leaveStatusSchema.optional(),
+    }),
     response: createPageSchema(leaveRequestSchema),
   }),
   getRequest: defineEndpoint({

@@ -1,7 +1,11 @@
 import { defineEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
 import { createPageSchema, pageQuerySchema } from '../api/pagination';
-import { deviceTokenSchema, notificationSchema } from './schemas';
+import {
+  deviceTokenSchema,
+  notificationSchema,
+  storedDeviceTokenSchema,
+} from './schemas';
 
 export const notificationEndpoints = {
   listNotifications: defineEndpoint({
@@ -25,7 +29,7 @@ export const notificationEndpoints = {
     summary: "Register a phone's push token for the current session",
     access: 'employee',
     body: deviceTokenSchema,
-    response: deviceTokenSchema,
+    response: storedDeviceTokenSchema,
   }),
   deleteDeviceToken: defineEndpoint({
     method: 'DELETE',

@@ -45,3 +45,8 @@ export const deviceTokenSchema = z.object({
 });
 
 export type DeviceToken = z.infer<typeof deviceTokenSchema>;
+
+export const storedDeviceTokenSchema = deviceTokenSchema
+  .extend({ employee_id: idSchema, updated_at: instantSchema })
+  .meta({ id: 'DeviceToken' });
+export type StoredDeviceToken = z.infer<typeof storedDeviceTokenSchema>;

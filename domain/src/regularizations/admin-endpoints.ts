@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
+import { regularizationEndpoints } from './endpoints';
 import {
   regularizationDecisionSchema,
   regularizationSchema,
@@ -22,6 +23,12 @@ export const regularizationAdminEndpoints = {
     access: 'admin',
     query: listQuerySchema,
     response: createPageSchema(regularizationSchema),
+  }),
+  getRegularization: defineEndpoint({
+    ...regularizationEndpoints.getRegularization,
+    path: '/admin/regularizations/:id',
+    summary: 'Get a regularization',
+    access: 'admin',
   }),
   decideRegularization: defineEndpoint({
     method: 'PATCH',

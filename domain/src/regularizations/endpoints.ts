@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
-import { dateSchema, idParamsSchema } from '../api/fields';
-import { createPageSchema, pageQuerySchema } from '../api/pagination';
+import { idParamsSchema } from '../api/fields';
+import { createPageSchema, datedListQuerySchema } from '../api/pagination';
 import {
   newRegularizationSchema,
   regularizationSchema,
@@ -14,10 +14,8 @@ export const regularizationEndpoints = {
     path: '/regularizations',
     summary: "List the employee's regularizations, newest first",
     access: 'employee',
-    query: pageQuerySchema.extend({
+    query: datedListQuerySchema.extend({
       status: regularizationStatusSchema.optional(),
-      from: dateSchema.optional(),
-      to: dateSchema.optional(),
     }),
     response: createPageSchema(regularizationSchema),
   }),

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
-import { dateSchema, idParamsSchema, yearQuerySchema } from '../api/fields';
+import {
+  MAX_LIST_LENGTH,
+  dateSchema,
+  idParamsSchema,
+  yearQuerySchema,
+} from '../api/fields';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 import { datePageQuerySchema } from './endpoints';
 import {
@@ -9,8 +14,6 @@ import {
   newShiftSchema,
   shiftSchema,
 } from './schemas';
-
-const MAX_SHIFTS_PER_REQUEST = 50_000;
 
 const holidayListQuerySchema = datePageQuerySchema.extend({
   year: yearQuerySchema.optional(),
@@ -27,7 +30,7 @@ export const scheduleAdminEndpoints = {
     summary: 'Create or replace shifts, one per employee and date',
     access: 'admin',
     body: z.object({
-      shifts: z.array(newShiftSchema).max(MAX_SHIFTS_PER_REQUEST),
+      shifts: z.array(newShiftSchema).max(MAX_LIST_LENGTH),
     }),
     response: z.object({ items: z.array(shiftSchema) }),
   }),

@@ -53,7 +53,7 @@ export const newHolidaySchema = z.object({
 export type NewHoliday = z.infer<typeof newHolidaySchema>;
 
 export const holidaySchema = newHolidaySchema
-  .extend({ id: idSchema })
+  .extend({ id: idSchema, company_id: idSchema })
   .meta({ id: 'Holiday' });
 
 export type Holiday = z.infer<typeof holidaySchema>;

@@ -16,7 +16,7 @@ export const newSiteSchema = z.object({
 export type NewSite = z.infer<typeof newSiteSchema>;
 
 export const siteSchema = newSiteSchema
-  .extend({ id: idSchema })
+  .extend({ id: idSchema, company_id: idSchema })
   .meta({ id: 'Site' });
 
 export type Site = z.infer<typeof siteSchema>;

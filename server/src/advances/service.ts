@@ -25,6 +25,7 @@ import {
   requireRecord,
 } from '../errors';
 import { createRecordOnce } from '../writes/create-once';
+import { resolveReviewerNote } from '../writes/reviewer-note';
 import { runWrite, type Write } from '../writes/run-write';
 import {
   findAdvanceRow,
@@ -104,7 +105,6 @@ export async function createAdvance(
   return addInstalments(row);
 }
 
-/** A decision without `reviewer_note` keeps the earlier note. */
 export function decideAdvance(
   context: Context,
   actor: AdminActor,
@@ -116,14 +116,14 @@ export function decideAdvance(
       await lockAdvance(write.db, actor, id),
       'advance',
     );
-    const { status, reviewer_note = previous.reviewer_note } = decision;
+    const { status } = decision;
     assertTransition(ADVANCE_TRANSITIONS, previous.status, status);
 
     const row = await updateAdvanceStatus(
       write.db,
       id,
       status,
-      reviewer_note || null,
+      resolveReviewerNote(previous.reviewer_note, decision),
       write.now,
     );
     const employeeId = row.employee_id;

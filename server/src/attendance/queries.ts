@@ -87,7 +87,7 @@ export function filterEmployedInRange(range: DateRange, timeZone: string): Sql {
 export function listAttendanceEmployees(
   db: Database,
   actor: AdminActor,
-  query: AttendanceListQuery,
+  query: AttendanceListQuery & DateRange,
 ) {
   const isInRange = filterEmployedInRange(query, actor.timeZone);
   return queryPage<{ id: string }>(db, query, {

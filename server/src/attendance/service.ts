@@ -1,4 +1,4 @@
-import type { DateRange } from '@muster/domain/api/fields';
+import { dateRangeSchema, type DateRange } from '@muster/domain/api/fields';
 import type { Page } from '@muster/domain/api/pagination';
 import type {
   AttendanceListQuery,
@@ -11,10 +11,16 @@ import type {
   AttendanceInputs,
 } from '@muster/domain/attendance/schemas';
 import { buildDayPlans } from '@muster/domain/schedule/day-plans';
-import { countDaysBetween } from '@muster/domain/time/calendar';
+import {
+  countDaysBetween,
+  getMonth,
+  getMonthRange,
+} from '@muster/domain/time/calendar';
+import { toLocalDate } from '@muster/domain/time/zone';
 import type { AdminActor, EmployeeActor } from '../auth/actors';
 import type { Context } from '../context';
 import type { Database } from '../db/query';
+import { parseInput } from '../errors';
 import type { EmployeeScope } from '../schedule/plan-queries';
 import {
   getAttendanceRow,
@@ -61,11 +67,10 @@ export async function getAttendance(
   return { ...computeAttendance(inputs, clock.now()), inputs };
 }
 
-/** A page can hold fewer than `query.limit` employees; follow `next_cursor`. */
-export async function listAttendance(
+async function computeAttendancePage(
   { db, clock }: Context,
   actor: AdminActor,
-  query: AttendanceListQuery,
+  query: AttendanceListQuery & DateRange,
 ): Promise<Page<EmployeeAttendance>> {
   const dayCount = countDaysBetween(query.from, query.to) + 1;
   const limit = Math.min(query.limit, Math.floor(MAX_DAYS_PER_PAGE / dayCount));
@@ -90,4 +95,25 @@ export async function listAttendance(
     })),
     next_cursor: employees.next_cursor,
   };
+}
+
+function resolveRange(query: AttendanceListQuery, today: string): DateRange {
+  const { to = today, from = getMonthRange(getMonth(to)).from } = query;
+  return parseInput(dateRangeSchema, { from, to });
+}
+
+/** A page can hold fewer than `query.limit` employees; follow `next_cursor`. */
+export async function listAttendance(
+  context: Context,
+  actor: AdminActor,
+  query: AttendanceListQuery,
+): Promise<Page<EmployeeAttendance>> {
+  const today = toLocalDate(context.clock.now(), actor.timeZone);
+  const page = await computeAttendancePage(context, actor, {
+    ...query,
+    ...resolveRange(query, today),
+  });
+  const hasStatus = ({ days }: Attendance) =>
+    days.some(day => day.status === query.status);
+  return query.status ? { ...page, items: page.items.filter(hasStatus) } : page;
 }

@@ -14,7 +14,11 @@ export type Session = AccessClaims & RefreshClaims;
 const SESSION_COLUMNS = sql`id AS "sessionId", employee_id AS "employeeId", generation`;
 
 /** Selects one `EmployeeActor` row, or none when the session has ended. */
-export function selectEmployeeActor({ sessionId }: AccessClaims): Sql {
+export function selectEmployeeActor({
+  sessionId,
+}: {
+  sessionId: string | Sql;
+}): Sql {
   return sql`
     SELECT
       'employee' AS kind,

@@ -3,7 +3,7 @@ import type { Employee, Profile } from '@muster/domain/employees/schemas';
 import sql, { raw } from 'sql-template-tag';
 import type { EmployeeActor } from '../auth/actors';
 import { selectCompany } from '../company/queries';
-import { filterByValue } from '../db/filters';
+import { filterByDates, filterByValue } from '../db/filters';
 import { toJsonObject } from '../db/json';
 import { queryPage } from '../db/pagination';
 import {
@@ -54,6 +54,9 @@ export function listEmployeeRows(
     from: sql`employees`,
     where: [
       sql`company_id = ${companyId}`,
+      filterByValue('id', query.employee_id),
+      filterByDates("coalesce(left_on, 'infinity')", { from: query.from }),
+      filterByDates('joined_on', { to: query.to }),
       filterByValue('onboarding_status', query.status),
       filterByValue('site_id', query.site_id),
       filterByValue('active', query.active),

@@ -16,6 +16,7 @@ import {
 } from '../errors';
 import { applyPatch } from '../writes/apply-patch';
 import { createRecordOnce } from '../writes/create-once';
+import { resolveReviewerNote } from '../writes/reviewer-note';
 import { runWrite, type Write } from '../writes/run-write';
 import {
   deleteClaim,
@@ -122,7 +123,6 @@ export function discardDraft(
   });
 }
 
-/** A decision without `reviewer_note` keeps the earlier note. */
 export function decideClaim(
   context: Context,
   actor: AdminActor,
@@ -131,7 +131,8 @@ export function decideClaim(
 ): Promise<ExpenseClaim> {
   return runWrite(context, actor, async write => {
     const claim = await getLockedClaim(write, id);
-    const { status, reviewer_note = claim.reviewer_note } = decision;
+    const { status } = decision;
+    const reviewer_note = resolveReviewerNote(claim.reviewer_note, decision);
     assertTransition(CLAIM_TRANSITIONS, claim.status, status);
     await updateClaimStatus(write.db, id, { status, reviewer_note }, write.now);
 

@@ -2,7 +2,7 @@ import { leaveAdminEndpoints } from '@muster/domain/leave/admin-endpoints';
 import { defineRoute } from '../http/route';
 import { listCompanyBalances, putLeaveBalance } from './balance-service';
 import { listLeaveRequests } from './request-queries';
-import { changeLeaveStatus } from './request-service';
+import { changeLeaveStatus, getLeaveRequest } from './request-service';
 import { listLeaveTypes } from './type-queries';
 import { createLeaveType, updateLeaveType } from './type-service';
 
@@ -26,6 +26,9 @@ export const leaveAdminRoutes = [
   ),
   defineRoute(leaveAdminEndpoints.listRequests, ({ context, actor, query }) =>
     listLeaveRequests(context.db, actor.companyId, query),
+  ),
+  defineRoute(leaveAdminEndpoints.getRequest, ({ context, actor, params }) =>
+    getLeaveRequest(context.db, actor, params.id),
   ),
   defineRoute(
     leaveAdminEndpoints.decideRequest,

@@ -7,7 +7,7 @@ import type {
 } from '@muster/domain/leave/balance-schemas';
 import sql, { type Sql } from 'sql-template-tag';
 import type { EmployeeActor } from '../auth/actors';
-import { filterByValue } from '../db/filters';
+import { filterByDates, filterByValue } from '../db/filters';
 import { queryPage } from '../db/pagination';
 import { queryRows, toJsonParameter, type Database } from '../db/query';
 
@@ -101,6 +101,8 @@ export function listCompanyBalanceRows(
       filterByValue('employee_id', query.employee_id),
       filterByValue('leave_type_id', query.leave_type_id),
       filterByValue('year', query.year?.toString()),
+      filterByDates('make_date(year, 12, 31)', { from: query.from }),
+      filterByDates('make_date(year, 1, 1)', { to: query.to }),
     ],
     orderBy: ['employee_id', 'year', 'balance.leave_type_id'],
     direction: 'ASC',

@@ -4,6 +4,7 @@ import type { LeaveRequest, LeaveStatus } from '@muster/domain/leave/schemas';
 import type { LeaveTerms } from '@muster/domain/leave/terms';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Actor, EmployeeActor } from '../auth/actors';
+import { filterByActor } from '../db/actor-filter';
 import { filterByDates, filterByValue } from '../db/filters';
 import { queryPage } from '../db/pagination';
 import {
@@ -55,15 +56,11 @@ export function listLeaveRequests(
   });
 }
 
-/** An admin sees the company's requests; an employee sees only their own. */
 function selectVisibleRequest(actor: Actor, id: string): Sql {
-  const employeeId = actor.kind === 'employee' ? actor.employeeId : undefined;
   return sql`
     SELECT ${REQUEST_COLUMNS}
     FROM leave_requests
-    WHERE id = ${id}
-      AND company_id = ${actor.companyId}
-      AND ${filterByValue('employee_id', employeeId)}`;
+    WHERE id = ${id} AND ${filterByActor(actor)}`;
 }
 
 export function findLeaveRequest(db: Database, actor: Actor, id: string) {

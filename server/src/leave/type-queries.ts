@@ -7,7 +7,7 @@ import sql from 'sql-template-tag';
 import { queryPage } from '../db/pagination';
 import { queryOptionalRow, queryRow, type Database } from '../db/query';
 
-const TYPE_COLUMNS = sql`id, name, allow_hourly`;
+const TYPE_COLUMNS = sql`id, company_id, name, allow_hourly`;
 
 export function listLeaveTypes(
   db: Database,

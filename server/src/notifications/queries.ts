@@ -2,6 +2,7 @@ import type { PageQuery } from '@muster/domain/api/pagination';
 import type {
   DeviceToken,
   Notification,
+  StoredDeviceToken,
 } from '@muster/domain/notifications/schemas';
 import sql from 'sql-template-tag';
 import type { EmployeeActor } from '../auth/actors';
@@ -91,7 +92,7 @@ export function upsertDeviceToken(
   { token, platform }: DeviceToken,
   now: Date,
 ) {
-  return queryRow<DeviceToken>(
+  return queryRow<StoredDeviceToken>(
     db,
     sql`
       INSERT INTO device_tokens (token, platform, employee_id, session_id, updated_at)
@@ -101,7 +102,7 @@ export function upsertDeviceToken(
         employee_id = excluded.employee_id,
         session_id = excluded.session_id,
         updated_at = excluded.updated_at
-      RETURNING token, platform`,
+      RETURNING token, platform, employee_id, updated_at`,
   );
 }
 

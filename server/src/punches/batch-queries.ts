@@ -5,7 +5,6 @@ import type { Interval } from '@muster/domain/schedule/interval';
 import sql from 'sql-template-tag';
 import type { EmployeeActor } from '../auth/actors';
 import { selectEmployeeActor } from '../auth/session-queries';
-import type { AccessClaims } from '../auth/tokens';
 import { toJsonArray, toJsonObject } from '../db/json';
 import { queryRows, toJsonParameter, type Database } from '../db/query';
 import { getHistoryBounds, selectBoundedHistory } from './history-queries';
@@ -62,14 +61,9 @@ const HISTORY = selectBoundedHistory({
   end: sql`request."end"`,
 });
 
-// selectEmployeeActor only interpolates sessionId, so a column can take its place.
-const REQUEST_CLAIMS = {
-  sessionId: sql`request."sessionId"`,
-} as unknown as AccessClaims;
-
 const FACTS = toJsonObject(sql`
   SELECT actor.*, history.*, ${POLICIES} AS policies, ${SITE} AS site, ${LOOKUPS} AS lookups
-  FROM (${selectEmployeeActor(REQUEST_CLAIMS)}) AS actor
+  FROM (${selectEmployeeActor({ sessionId: sql`request."sessionId"` })}) AS actor
   JOIN employees ON employees.id = actor."employeeId"
   CROSS JOIN LATERAL (${HISTORY}) AS history`);
 

@@ -15,7 +15,7 @@ export interface ChangedHoliday extends Holiday {
   is_new: boolean;
 }
 
-const HOLIDAY_COLUMNS = sql`id, date, name`;
+const HOLIDAY_COLUMNS = sql`id, company_id, date, name`;
 
 export function listHolidays(
   db: Database,

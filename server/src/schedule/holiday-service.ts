@@ -39,13 +39,13 @@ export async function saveHolidays(
     write.actor.companyId,
     holidays,
   );
-  for (const { id, is_new, ...details } of changedHolidays) {
+  for (const { id, is_new, date, name } of changedHolidays) {
     write.recordChange({
       entity: 'holiday',
       id,
       employeeId: null,
       action: is_new ? 'create' : 'update',
-      details,
+      details: { date, name },
     });
   }
   const newHolidays = changedHolidays.filter(holiday => holiday.is_new);

@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import { queryPage } from '../db/pagination';
 import { queryOptionalRow, queryRow, type Database } from '../db/query';
 
-export const SITE_COLUMNS = sql`id, name, lat, lng, radius_m`;
+export const SITE_COLUMNS = sql`id, company_id, name, lat, lng, radius_m`;
 
 export function listSites(db: Database, companyId: string, query: PageQuery) {
   return queryPage<Site>(db, query, {

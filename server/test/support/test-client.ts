@@ -17,14 +17,14 @@ export function createTestClient(serverUrl: string, getToken?: () => string) {
     body?: unknown,
   ): Promise<TestResponse> {
     const url = new URL(path, serverUrl);
-    const isForm = body instanceof FormData;
+    const isEncoded = body instanceof FormData || body instanceof Blob;
     const response = await fetch(url, {
       method,
       headers: {
         ...(getToken && { authorization: `Bearer ${getToken()}` }),
-        ...(!isForm && { 'content-type': 'application/json' }),
+        ...(!isEncoded && { 'content-type': 'application/json' }),
       },
-      body: isForm ? body : JSON.stringify(body),
+      body: isEncoded ? body : JSON.stringify(body),
     });
 
     const { status, headers } = response;

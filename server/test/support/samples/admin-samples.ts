@@ -1,0 +1,135 @@
+import { randomUUID } from 'node:crypto';
+import { buildPayslip } from '../payslips';
+import { TEST_SITE } from '../test-company';
+import type { SampleBuilders } from './sample-request';
+import {
+  OWNER_DETAILS,
+  OWNER_SALARY,
+  type SampleScenario,
+} from './sample-scenario';
+
+function buildApprovalRequest() {
+  return { body: { status: 'approved', reviewer_note: 'Checked' } };
+}
+
+function buildSiteRequest() {
+  return { body: { ...TEST_SITE, name: `Site ${randomUUID()}` } };
+}
+
+function buildLeaveTypeRequest() {
+  return { body: { name: `Leave ${randomUUID()}`, allow_hourly: true } };
+}
+
+function buildEmployeeRequest({ company }: SampleScenario) {
+  const code = randomUUID();
+  const body = {
+    ...OWNER_DETAILS,
+    email: `${code}@example.com`,
+    code,
+    date_of_birth: '1990-05-17',
+    site_id: company.site.id,
+    joined_on: '2026-01-01',
+    left_on: '2027-12-31',
+    onboarding_status: 'approved',
+  };
+  return { body };
+}
+
+function buildTaskRequest({ owner }: SampleScenario) {
+  const body = {
+    employee_id: owner.id,
+    title: 'Survey the depot',
+    description: 'Count the pallets.',
+    due_date: '2027-02-10',
+    progress_pct: 10,
+  };
+  return { body };
+}
+
+function buildAnnouncementRequest() {
+  const body = {
+    title: 'Fire drill',
+    body: 'On Friday at 11:00.',
+    published_at: '2027-02-07T10:00:00+05:30',
+  };
+  return { body };
+}
+
+export const ADMIN_SAMPLES: SampleBuilders = {
+  'PATCH /admin/company': () => ({
+    body: {
+      name: 'Test Company',
+      attendance_mode: 'location',
+      late_grace_min: 10,
+      timezone: 'Asia/Kolkata',
+      currency: 'INR',
+      fiscal_year_start_month: 1,
+      shift_start: '09:00',
+      shift_end: '17:00',
+      week_offs: [],
+      expense_categories: ['travel'],
+      ticket_categories: ['payroll'],
+    },
+  }),
+  'POST /admin/sites': buildSiteRequest,
+  'PATCH /admin/sites/:id': buildSiteRequest,
+  'POST /admin/employees': buildEmployeeRequest,
+  'PATCH /admin/employees/:id': buildEmployeeRequest,
+  'POST /admin/punches': ({ owner, takePastDate }) => ({
+    body: {
+      employee_id: owner.id,
+      type: 'in',
+      taken_at: `${takePastDate()}T09:00:00+05:30`,
+      reason: 'Phone was broken',
+    },
+  }),
+  'PUT /admin/shifts': ({ owner }) => {
+    const shift = {
+      employee_id: owner.id,
+      date: '2027-02-08',
+      kind: 'work',
+      start_time: '22:00',
+      end_time: '06:00',
+      works_on_holiday: true,
+    };
+    return { body: { shifts: [shift] } };
+  },
+  'POST /admin/holidays': ({ takeFutureDate }) => ({
+    body: { date: takeFutureDate(), name: 'Test Holiday' },
+  }),
+  'POST /admin/leave-types': buildLeaveTypeRequest,
+  'PATCH /admin/leave-types/:id': buildLeaveTypeRequest,
+  'PUT /admin/leave-balances': ({ owner, leaveType }) => ({
+    body: {
+      employee_id: owner.id,
+      leave_type_id: leaveType.id,
+      year: 2028,
+      entitled_hours: 96,
+      prior_used_hours: 4.5,
+    },
+  }),
+  'PUT /admin/payslips': ({ owner }) => ({
+    body: buildPayslip(owner, {
+      month: '2026-12',
+      earnings: { Basic: OWNER_SALARY },
+    }),
+  }),
+  'PATCH /admin/leave-requests/:id': buildApprovalRequest,
+  'PATCH /admin/regularizations/:id': buildApprovalRequest,
+  'PATCH /admin/expense-claims/:id': buildApprovalRequest,
+  'PATCH /admin/advances/:id': buildApprovalRequest,
+  'PATCH /admin/tickets/:id': () => ({
+    body: { status: 'resolved', reviewer_note: 'Paid' },
+  }),
+  'POST /admin/tickets/:id/messages': () => ({ body: { body: 'Checking.' } }),
+  'POST /admin/tasks': buildTaskRequest,
+  'PATCH /admin/tasks/:id': buildTaskRequest,
+  'POST /admin/tasks/:id/comments': () => ({ body: { body: 'Any news?' } }),
+  'POST /admin/announcements': buildAnnouncementRequest,
+  'PATCH /admin/announcements/:id': buildAnnouncementRequest,
+  'POST /admin/imports/:kind': ({ owner }) => ({
+    file: Buffer.from(
+      `email,name,code\n${owner.email},${OWNER_DETAILS.full_name},${randomUUID()}\n`,
+    ),
+  }),
+};
