@@ -36,10 +36,15 @@ describe('leave types', () => {
   });
 
   test('a rename keeps allow_hourly', async () => {
-    const { admin, casualId } = await createLeaveFixture(server);
+    const { admin, casualId, company } = await createLeaveFixture(server);
     await admin.patch(`/admin/leave-types/${casualId}`, { name: 'Personal' });
     assert.deepEqual((await admin.get('/admin/leave-types')).body.items, [
-      { id: casualId, name: 'Personal', allow_hourly: true },
+      {
+        id: casualId,
+        company_id: company.id,
+        name: 'Personal',
+        allow_hourly: true,
+      },
     ]);
   });
 });

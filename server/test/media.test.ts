@@ -3,7 +3,12 @@ import { after, describe, it } from 'node:test';
 import { MAX_MEDIA_BYTES } from '@muster/domain/media/schemas';
 import sharp from 'sharp';
 import { assertError } from './support/assert-error';
-import { SAMPLE_PDF, createImage, createJpeg } from './support/sample-files';
+import {
+  SAMPLE_PDF,
+  createEnormousJpeg,
+  createImage,
+  createJpeg,
+} from './support/sample-files';
 import { requireSuccess } from './support/test-client';
 import { startTestServer } from './support/test-server';
 
@@ -97,10 +102,7 @@ describe('POST /media', () => {
   });
 
   it('refuses an image whose header declares enormous dimensions', async () => {
-    const photo = await createJpeg();
-    const frameHeaderIndex = photo.indexOf(Buffer.from([0xff, 0xc0]));
-    photo.writeUInt16BE(60_000, frameHeaderIndex + 5);
-    photo.writeUInt16BE(60_000, frameHeaderIndex + 7);
+    const photo = await createEnormousJpeg();
     assertError(await uploadReceipt(photo), 413, 'image_too_large');
   });
 

@@ -12,9 +12,17 @@ export const MAX_LIST_LENGTH = 50_000;
 // PostgreSQL stores neither a NUL character nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 
-function hasSupportedYear(isoText: string): boolean {
-  const year = Number(isoText.slice(0, 4));
+function isSupportedYear(year: number): boolean {
   return year >= MIN_YEAR && year <= MAX_YEAR;
+}
+
+function hasSupportedYear(isoText: string): boolean {
+  return isSupportedYear(Number(isoText.slice(0, 4)));
+}
+
+/** An instant is stored and answered in UTC, where its year can differ. */
+function hasSupportedUtcYear(instant: string): boolean {
+  return isSupportedYear(new Date(instant).getUTCFullYear());
 }
 
 const unsupportedYearIssue = describeIssue({
@@ -40,7 +48,7 @@ export const timeSchema = z.iso.time({ precision: -1 });
 /** Accepts any offset; compare instants with `Date.parse`, not as text. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(hasSupportedYear, unsupportedYearIssue);
+  .refine(hasSupportedUtcYear, unsupportedYearIssue);
 
 export const yearSchema = z.number().int().min(MIN_YEAR).max(MAX_YEAR);
 

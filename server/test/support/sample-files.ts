@@ -8,6 +8,15 @@ export function createJpeg(): Promise<Buffer> {
   return createImage(48, 64).jpeg().toBuffer();
 }
 
+/** A small file whose header declares 60,000 × 60,000 pixels. */
+export async function createEnormousJpeg(): Promise<Buffer> {
+  const photo = await createJpeg();
+  const frameHeaderIndex = photo.indexOf(Buffer.from([0xff, 0xc0]));
+  photo.writeUInt16BE(60_000, frameHeaderIndex + 5);
+  photo.writeUInt16BE(60_000, frameHeaderIndex + 7);
+  return photo;
+}
+
 export const SAMPLE_PDF = Buffer.from(
   [
     '%PDF-1.4',
