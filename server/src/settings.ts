@@ -52,6 +52,12 @@ const settingsSchema = z.object({
     .min(1)
     .max(36_500)
     .optional(),
+  DATABASE_TIMEOUT_SECONDS: z.coerce
+    .number({ error: 'must be an integer from 0 (no timeout) to 3600' })
+    .int()
+    .min(0)
+    .max(3600)
+    .default(30),
   LOG_LEVEL: z
     .enum(
       ['info', 'warn', 'error', 'silent'],

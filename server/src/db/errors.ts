@@ -1,8 +1,9 @@
 import pg from 'pg';
 
-// SQLSTATE prefixes: connection exception, transaction rollback (deadlock),
-// insufficient resources, connections disallowed, operator intervention.
-const TRANSIENT_SQL_STATES = ['08', '40', '53', '55000', '57'];
+// SQLSTATE prefixes: connection exception, idle transaction timeout, transaction
+// rollback (deadlock), insufficient resources, connections disallowed, operator
+// intervention.
+const TRANSIENT_SQL_STATES = ['08', '25P03', '40', '53', '55000', '57'];
 
 const SOCKET_ERROR_CODES = [
   'EAI_AGAIN',
@@ -17,7 +18,7 @@ const SOCKET_ERROR_CODES = [
 
 // pg gives these errors no code.
 const CONNECTION_ERROR_MESSAGE =
-  /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
+  /^Connection terminated|^Query read timeout|^timeout exceeded when trying to connect|is not queryable$/;
 
 /** True when the same request can succeed once PostgreSQL recovers. */
 export function isDatabaseUnavailable(error: unknown): boolean {

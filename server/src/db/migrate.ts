@@ -2,10 +2,16 @@ import { join } from 'node:path';
 import { runner } from 'node-pg-migrate';
 import type { Context } from '../context';
 import { SERVER_DIRECTORY } from '../paths';
+import { createPool } from './pool';
 
 /** Safe when several processes start together: they wait on an advisory lock. */
-export async function migrateDatabase({ db, logger }: Context): Promise<void> {
-  const client = await db.connect();
+export async function migrateDatabase({
+  settings,
+  logger,
+}: Context): Promise<void> {
+  // A migration, or the wait for another process's, can outlast any timeout.
+  const pool = createPool({ ...settings, DATABASE_TIMEOUT_SECONDS: 0 }, logger);
+  const client = await pool.connect();
   try {
     const migrations = await runner({
       dbClient: client,
@@ -21,5 +27,6 @@ export async function migrateDatabase({ db, logger }: Context): Promise<void> {
     }
   } finally {
     client.release();
+    await pool.end();
   }
 }

@@ -2,7 +2,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+const MAX_CONNECTION_TIMEOUT_MS = 10_000;
 
 /** Rows arrive in the API's formats. `numeric` stays a string, for money. */
 function createTypeParsers(): pg.CustomTypesConfig {
@@ -20,10 +20,19 @@ function createTypeParsers(): pg.CustomTypesConfig {
 }
 
 export function createPool(settings: Settings, logger: Logger): pg.Pool {
+  const timeoutMs = settings.DATABASE_TIMEOUT_SECONDS * 1000;
   const pool = new pg.Pool({
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: Math.min(
+      timeoutMs || Infinity,
+      MAX_CONNECTION_TIMEOUT_MS,
+    ),
+    // After a failover or a dropped route, a connection stays open but silent.
+    // The first timeout frees its pool slot; the others release its locks.
+    query_timeout: timeoutMs,
+    statement_timeout: timeoutMs,
+    idle_in_transaction_session_timeout: timeoutMs,
     keepAlive: true,
     options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
     types: createTypeParsers(),

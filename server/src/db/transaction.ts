@@ -1,4 +1,5 @@
 import type { Pool, PoolClient } from 'pg';
+import { isDatabaseUnavailable } from './errors';
 
 /** Rolls back when `work` throws, and always when `isDryRun` is set. */
 export async function runTransaction<Result>(
@@ -14,9 +15,13 @@ export async function runTransaction<Result>(
     await client.query(isDryRun ? 'ROLLBACK' : 'COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => {
-      isConnectionBroken = true;
-    });
+    // Closing the connection rolls back too, without waiting for a second timeout.
+    isConnectionBroken = isDatabaseUnavailable(error);
+    if (!isConnectionBroken) {
+      await client.query('ROLLBACK').catch(() => {
+        isConnectionBroken = true;
+      });
+    }
     throw error;
   } finally {
     client.release(isConnectionBroken);
