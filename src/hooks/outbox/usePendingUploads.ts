@@ -13,6 +13,10 @@ export function usePendingUploads() {
   const punches = useOutboxPunches();
   const clockOffsetMs = useClockOffset();
   const pointCount = useSyncExternalStore(outbox.subscribe, outbox.countPoints);
+  const unreadableCount = useSyncExternalStore(
+    outbox.subscribe,
+    outbox.countUnreadablePunches,
+  );
   const { isUploading, errorCode } = useStoreSelector(state => state.uploads);
 
   return {
@@ -24,9 +28,11 @@ export function usePendingUploads() {
       rejectionCode: punch.answer?.rejectionCode ?? undefined,
     })),
     pointCount,
+    unreadableCount,
     isUploading,
     errorCode,
     retryUpload: outbox.flush,
+    dismissUnreadablePunches: outbox.removeUnreadablePunches,
     dismissRefusedPunch: (id: string) =>
       outbox.removeAnsweredPunches(punch => punch.record.id === id),
   };

@@ -16,16 +16,25 @@ export function PendingUploadsPill() {
   const { t } = useTranslation('uploads');
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { queuedPunches, refusedPunches, pointCount, errorCode } =
-    usePendingUploads();
+  const {
+    queuedPunches,
+    refusedPunches,
+    pointCount,
+    unreadableCount,
+    errorCode,
+  } = usePendingUploads();
   // Points count only after a failure, or the pill would flash at every point.
   const queuedCount = queuedPunches.length + (errorCode ? pointCount : 0);
-  const isRefused = refusedPunches.length > 0;
-  if (!isRefused && queuedCount === 0) {
+  const needsAttention = refusedPunches.length + unreadableCount > 0;
+  if (!needsAttention && queuedCount === 0) {
     return null;
   }
 
-  const tone = isRefused ? 'bad' : 'waiting';
+  const attentionLabel =
+    refusedPunches.length > 0
+      ? t('pill.refused', { count: refusedPunches.length })
+      : t('pill.unreadable', { count: unreadableCount });
+  const tone = needsAttention ? 'bad' : 'waiting';
   return (
     <Touchable
       onPress={() => navigation.navigate('PendingUploads')}
@@ -33,7 +42,7 @@ export function PendingUploadsPill() {
     >
       <View style={[styles.pill, { backgroundColor: toTint(colors[tone]) }]}>
         <Icon
-          icon={isRefused ? CircleAlert : CloudUpload}
+          icon={needsAttention ? CircleAlert : CloudUpload}
           color={tone}
           size={sizes.iconSmall}
         />
@@ -43,8 +52,8 @@ export function PendingUploadsPill() {
           color={tone}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
         >
-          {isRefused
-            ? t('pill.refused', { count: refusedPunches.length })
+          {needsAttention
+            ? attentionLabel
             : t('pill.queued', { count: queuedCount })}
         </Text>
       </View>

@@ -23,6 +23,7 @@ export function PendingUploadsScreen() {
   const uploads = usePendingUploads();
   const { queuedPunches, refusedPunches, pointCount, errorCode } = uploads;
   const hasQueuedRecords = queuedPunches.length + pointCount > 0;
+  const needsAttention = refusedPunches.length + uploads.unreadableCount > 0;
   const failureText = errorCode
     ? translateErrorCode(i18n, errorCode)
     : undefined;
@@ -43,7 +44,7 @@ export function PendingUploadsScreen() {
         )
       }
     >
-      {!hasQueuedRecords && refusedPunches.length === 0 && (
+      {!hasQueuedRecords && !needsAttention && (
         <EmptyState
           icon={CloudCheck}
           iconColor="good"
@@ -51,8 +52,17 @@ export function PendingUploadsScreen() {
           message={t('empty.message')}
         />
       )}
-      {refusedPunches.length > 0 && (
-        <SectionHeader title={t('sections.refused')} />
+      {needsAttention && <SectionHeader title={t('sections.refused')} />}
+      {uploads.unreadableCount > 0 && (
+        <Notice
+          tone="bad"
+          title={t('unreadable.title', { count: uploads.unreadableCount })}
+          message={t('unreadable.message')}
+          action={{
+            label: t('dismiss'),
+            onPress: uploads.dismissUnreadablePunches,
+          }}
+        />
       )}
       {refusedPunches.map(({ punch, rejectionCode }) => (
         <RefusedPunchCard

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 /**
  * The stored format. Every later version of the app must read it. A record that
- * does not parse is left in storage untouched.
+ * does not parse stays in storage, unless the employee dismisses it.
  */
 export const FORMAT_VERSION = 1;
 

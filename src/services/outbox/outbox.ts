@@ -1,5 +1,4 @@
 import type { NewLocationPoint } from '@muster/domain/tracking/schemas';
-import { OUTBOX_DIRECTORY } from '../../constants/files';
 import type { Device } from '../../device/device';
 import type { KeyValueStore } from '../../device/storage';
 import type { Store } from '../../redux/store';
@@ -15,6 +14,7 @@ import type { HttpClient } from '../http/http-client';
 import { isQueued, type NewPunch, type OutboxPunch } from './outbox-format';
 import { openPointQueue } from './point-queue';
 import { openPunchQueue } from './punch-queue';
+import { buildSelfiePath, deleteSelfieFile } from './selfie-file';
 import { createUploader } from './uploader';
 
 const NO_PUNCHES: OutboxPunch[] = [];
@@ -82,11 +82,18 @@ export function createOutbox({
       return;
     }
     let selfieFile = null;
-    if (selfieUri) {
-      selfieFile = `${OUTBOX_DIRECTORY}/${employeeId}/${punch.id}.jpg`;
-      await device.files.importFile(selfieUri, selfieFile);
+    try {
+      if (selfieUri) {
+        selfieFile = buildSelfiePath(employeeId, punch.id);
+        await device.files.importFile(selfieUri, selfieFile);
+      }
+      punchQueue.addPunch(punch, selfieFile);
+    } catch (error) {
+      if (!punchQueue.hasPunch(punch.id)) {
+        await deleteSelfieFile(device.files, selfieFile);
+      }
+      throw error;
     }
-    punchQueue.addPunch(punch, selfieFile);
     void flush();
   }
 
@@ -132,6 +139,11 @@ export function createOutbox({
       currentSession?.punchQueue.removePunches(
         punch => !isQueued(punch) && shouldRemove(punch),
       ),
+    /** Stored punches that are damaged, or in a format that this version lacks. */
+    countUnreadablePunches: () =>
+      currentSession?.punchQueue.countUnreadablePunches() ?? 0,
+    removeUnreadablePunches: () =>
+      currentSession?.punchQueue.removeUnreadablePunches(),
     subscribe: changes.subscribe,
     /** Reports each batch in which the server refused a point. */
     onPointsRefused: pointRefusals.subscribe,

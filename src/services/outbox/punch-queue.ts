@@ -1,5 +1,9 @@
 import type { KeyValueStore } from '../../device/storage';
-import { listKeys, parseStoredJson } from '../storage/stored-value';
+import {
+  listKeys,
+  parseStoredJson,
+  tryWriteJson,
+} from '../storage/stored-value';
 import {
   FORMAT_VERSION,
   buildKey,
@@ -24,6 +28,8 @@ export function openPunchQueue(
   let punches = storedKeys.flatMap(
     key => parseStoredJson(outboxStore.getItem(key), outboxPunchSchema) ?? [],
   );
+  const readableKeys = new Set(punches.map(getKey));
+  let unreadableKeys = storedKeys.filter(key => !readableKeys.has(key));
 
   const hasPunch = (id: string) =>
     punches.some(punch => punch.record.id === id);
@@ -42,8 +48,9 @@ export function openPunchQueue(
     onChange();
   }
 
+  /** A failed write is harmless: after a restart, the upload step is repeated. */
   function updatePunch(punch: OutboxPunch): void {
-    outboxStore.setItem(getKey(punch), JSON.stringify(punch));
+    tryWriteJson(outboxStore, getKey(punch), punch);
     punches = punches.map(other =>
       other.record.id === punch.record.id ? punch : other,
     );
@@ -59,12 +66,20 @@ export function openPunchQueue(
     }
   }
 
+  function removeUnreadablePunches(): void {
+    unreadableKeys.forEach(key => outboxStore.removeItem(key));
+    unreadableKeys = [];
+    onChange();
+  }
+
   return {
     getPunches: () => punches,
     hasPunch,
     addPunch,
     updatePunch,
     removePunches,
+    countUnreadablePunches: () => unreadableKeys.length,
+    removeUnreadablePunches,
   };
 }
 

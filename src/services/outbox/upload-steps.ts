@@ -10,6 +10,7 @@ import type { HttpClient } from '../http/http-client';
 import { isQueued, type OutboxPunch } from './outbox-format';
 import type { PointQueue } from './point-queue';
 import type { PunchQueue } from './punch-queue';
+import { deleteSelfieFile } from './selfie-file';
 
 const MAX_SELFIE_UPLOADS = 3;
 
@@ -25,6 +26,14 @@ export interface UploadContext {
   /** Aborts when the session of the queues' owner ends. */
   signal: AbortSignal;
   onPointsRefused(): void;
+}
+
+/**
+ * The server reads any age of `sent_at` as clock skew. The app can be suspended
+ * for hours during a token refresh, so each attempt needs its own value.
+ */
+function getSentAt(device: Device): string {
+  return toIsoInstant(device.clock.now());
 }
 
 function findResult(results: BatchResult[], id: string): BatchResult {
@@ -67,8 +76,8 @@ async function uploadSelfie(
     if (!hasStatus(error, ...FILE_REFUSAL_STATUSES)) {
       throw error;
     }
+    await deleteSelfieFile(device.files, selfieFile);
     punchQueue.updatePunch({ ...punch, selfieFile: null });
-    await device.files.deletePath(selfieFile);
   }
 }
 
@@ -90,6 +99,9 @@ async function applyPunchResult(
     });
     return;
   }
+  // The file goes first. A kill in between then repeats the punch, which the
+  // server ignores, and leaves no photo that nothing refers to.
+  await deleteSelfieFile(device.files, selfieFile);
   punchQueue.updatePunch({
     ...punch,
     selfieFile: null,
@@ -99,21 +111,21 @@ async function applyPunchResult(
       rejectionCode,
     },
   });
-  if (selfieFile) {
-    await device.files.deletePath(selfieFile);
-  }
 }
 
 async function uploadPunches(
   context: UploadContext,
   punches: OutboxPunch[],
 ): Promise<void> {
-  const { results } = await context.http.request(punchEndpoints.uploadPunches, {
-    body: {
-      sent_at: toIsoInstant(context.device.clock.now()),
-      punches: punches.map(punch => punch.record),
-    },
-  });
+  const { results } = await context.http.requestWithFreshInput(
+    punchEndpoints.uploadPunches,
+    () => ({
+      body: {
+        sent_at: getSentAt(context.device),
+        punches: punches.map(punch => punch.record),
+      },
+    }),
+  );
   await Promise.all(
     punches.map(punch =>
       applyPunchResult(context, punch, findResult(results, punch.record.id)),
@@ -131,12 +143,15 @@ async function uploadPoints({
   if (points.length === 0) {
     return;
   }
-  const { results } = await http.request(trackingEndpoints.uploadPoints, {
-    body: {
-      sent_at: toIsoInstant(device.clock.now()),
-      points: points.map(point => point.record),
-    },
-  });
+  const { results } = await http.requestWithFreshInput(
+    trackingEndpoints.uploadPoints,
+    () => ({
+      body: {
+        sent_at: getSentAt(device),
+        points: points.map(point => point.record),
+      },
+    }),
+  );
   points.forEach(point => findResult(results, point.record.id));
   pointQueue.removePoints(points);
   if (results.some(result => result.status === 'rejected')) {

@@ -13,16 +13,40 @@ export function parseStoredJson<Value>(
   }
 }
 
-/** One JSON value under `key`. A damaged value reads as undefined. */
+/** Returns false when the write fails, as it does on a full disk. */
+export function tryWriteJson(
+  store: KeyValueStore,
+  key: string,
+  value: unknown,
+): boolean {
+  try {
+    store.setItem(key, JSON.stringify(value));
+    return true;
+  } catch (error) {
+    console.warn(`Writing the storage key ${key} failed.`, error);
+    return false;
+  }
+}
+
+/**
+ * One JSON value under `key`. A damaged value reads as undefined. A value that
+ * cannot be written is kept in memory, so that a full disk stops no service.
+ */
 export function createStoredValue<Value>(
   store: KeyValueStore,
   key: string,
   schema: z.ZodType<Value>,
 ) {
+  let unsavedValue: Value | undefined;
   return {
-    read: () => parseStoredJson(store.getItem(key), schema),
-    write: (value: Value) => store.setItem(key, JSON.stringify(value)),
-    remove: () => store.removeItem(key),
+    read: () => unsavedValue ?? parseStoredJson(store.getItem(key), schema),
+    write(value: Value): void {
+      unsavedValue = tryWriteJson(store, key, value) ? undefined : value;
+    },
+    remove(): void {
+      unsavedValue = undefined;
+      store.removeItem(key);
+    },
   };
 }
 
