@@ -1,14 +1,20 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
-import type { Punch, PunchType } from '@muster/domain/punches/schemas';
 import { HOUR_MS, MINUTE_MS, toIsoInstant } from '@muster/domain/time/calendar';
 import { TEST_SITE } from '../../server/test/support/test-company';
 import { waitUntil } from '../../server/test/support/wait-until';
-import { SAMPLE_JPEG } from '../stand-ins/fake-media';
 import { ANY_PATH } from '../stand-ins/fault-proxy';
 import { startPhoneFixture } from './support/phone-fixture';
+import { buildSitePunch } from './support/site-punch';
 import type { TestPhone } from './support/test-phone';
+import {
+  addSelfiePunch,
+  listRejectionCodes,
+  listStoredIds,
+  listStoredPunches,
+  waitUntilUploaded,
+} from './support/uploads';
 
 const POSITION = { lat: TEST_SITE.lat, lng: TEST_SITE.lng, accuracy_m: 8 };
 const POINT_PATH = '/location-points/batch';
@@ -17,28 +23,6 @@ const PUNCH_PATH = '/punches/batch';
 const { server, company, startSignedInPhone } = await startPhoneFixture({
   attendance_mode: 'selfie_location',
 });
-
-function buildPunch({ device }: TestPhone, type: PunchType) {
-  return {
-    id: randomUUID(),
-    type,
-    taken_at: toIsoInstant(device.clock.now()),
-    ...POSITION,
-  };
-}
-
-async function addPunch(
-  phone: TestPhone,
-  punch = buildPunch(phone, 'in'),
-  selfie = SAMPLE_JPEG,
-) {
-  await phone.services.outbox.addPunch(
-    punch,
-    phone.device.files.createTemporaryFile(selfie),
-  );
-  await phone.services.outbox.flush();
-  return punch;
-}
 
 function addPoint({ device, services }: TestPhone, lat = POSITION.lat): void {
   services.outbox.addPoint({
@@ -54,19 +38,6 @@ function advanceClocks(phone: TestPhone, durationMs: number): void {
   phone.device.clock.advanceTime(durationMs);
 }
 
-async function listStoredPunches(employeeId: string): Promise<Punch[]> {
-  return (await company.admin.get(`/admin/punches?employee_id=${employeeId}`))
-    .body.items;
-}
-
-async function listStoredIds(employeeId: string): Promise<string[]> {
-  return (await listStoredPunches(employeeId)).map(punch => punch.id);
-}
-
-const waitUntilUploaded = (phone: TestPhone) =>
-  waitUntil(() => !phone.services.outbox.hasQueuedRecords());
-const listRejectionCodes = (phone: TestPhone) =>
-  phone.services.outbox.getPunches().map(punch => punch.answer?.rejectionCode);
 const isUploading = (phone: TestPhone) =>
   phone.services.store.getState().uploads.isUploading;
 
@@ -74,19 +45,22 @@ describe('punches', () => {
   test('an offline punch survives a restart and is uploaded once', async t => {
     const { phone, employee } = await startSignedInPhone(t);
     phone.goOffline();
-    const { id } = await addPunch(phone);
+    const { id } = await addSelfiePunch(phone);
     await phone.restartApp(() => phone.device.files.temporaryFiles.clear());
     phone.goOnline();
     await waitUntilUploaded(phone);
-    assert.deepEqual(await listStoredIds(employee.id), [id]);
+    assert.deepEqual(await listStoredIds(company, employee.id), [id]);
     assert.equal(phone.proxy.listRequests(PUNCH_PATH).length, 1);
   });
 
   test('a punch that is confirmed three times is queued once', async t => {
     const { phone } = await startSignedInPhone(t);
-    const punch = buildPunch(phone, 'in');
-    await Promise.all([addPunch(phone, punch), addPunch(phone, punch)]);
-    await addPunch(phone, punch);
+    const punch = buildSitePunch(phone, 'in');
+    await Promise.all([
+      addSelfiePunch(phone, punch),
+      addSelfiePunch(phone, punch),
+    ]);
+    await addSelfiePunch(phone, punch);
     assert.equal(phone.services.outbox.getPunches().length, 1);
   });
 
@@ -94,7 +68,7 @@ describe('punches', () => {
     const { phone } = await startSignedInPhone(t);
     await assert.rejects(
       phone.services.outbox.addPunch(
-        buildPunch(phone, 'in'),
+        buildSitePunch(phone, 'in'),
         'memory://missing',
       ),
     );
@@ -104,19 +78,22 @@ describe('punches', () => {
   test('a lost reply leaves one row after the retry', async t => {
     const { phone, employee } = await startSignedInPhone(t);
     phone.proxy.injectFault(PUNCH_PATH, 'drop_response', 1);
-    const { id } = await addPunch(phone);
+    const { id } = await addSelfiePunch(phone);
     await phone.services.outbox.flush();
     assert.equal(phone.proxy.listRequests(PUNCH_PATH).length, 2);
-    assert.deepEqual(await listStoredIds(employee.id), [id]);
+    assert.deepEqual(await listStoredIds(company, employee.id), [id]);
     assert.deepEqual(listRejectionCodes(phone), [null]);
   });
 
   test('a refused punch is kept with its reason and does not hold up the next', async t => {
     const { phone } = await startSignedInPhone(t);
     phone.goOffline();
-    await addPunch(phone, { ...buildPunch(phone, 'in'), accuracy_m: 500 });
+    await addSelfiePunch(phone, {
+      ...buildSitePunch(phone, 'in'),
+      accuracy_m: 500,
+    });
     advanceClocks(phone, MINUTE_MS);
-    await addPunch(phone);
+    await addSelfiePunch(phone);
     phone.goOnline();
     await waitUntilUploaded(phone);
     await phone.restartApp();
@@ -127,20 +104,20 @@ describe('punches', () => {
     const { phone, employee } = await startSignedInPhone(t);
     phone.goOffline();
     phone.device.clock.advanceTime(-52 * MINUTE_MS);
-    await addPunch(phone);
+    await addSelfiePunch(phone);
     advanceClocks(phone, 8 * HOUR_MS);
-    await addPunch(phone, buildPunch(phone, 'out'));
+    await addSelfiePunch(phone, buildSitePunch(phone, 'out'));
     phone.goOnline();
     await waitUntilUploaded(phone);
 
-    const minutesAgoByType = (await listStoredPunches(employee.id)).map(
-      punch => [
-        punch.type,
-        Math.round(
-          Math.abs(server.clock.now() - Date.parse(punch.taken_at)) / MINUTE_MS,
-        ),
-      ],
-    );
+    const minutesAgoByType = (
+      await listStoredPunches(company, employee.id)
+    ).map(punch => [
+      punch.type,
+      Math.round(
+        Math.abs(server.clock.now() - Date.parse(punch.taken_at)) / MINUTE_MS,
+      ),
+    ]);
     assert.deepEqual(Object.fromEntries(minutesAgoByType), { in: 480, out: 0 });
   });
 });
@@ -149,7 +126,7 @@ test('a selfie is sent before its punch, and the punch before its points', async
   const { phone } = await startSignedInPhone(t, { is_field: true });
   const expectedPaths = ['/media', PUNCH_PATH, POINT_PATH];
   phone.goOffline();
-  await addPunch(phone);
+  await addSelfiePunch(phone);
   addPoint(phone);
   phone.goOnline();
   await waitUntil(() => phone.proxy.listRequests(POINT_PATH).length);
@@ -163,7 +140,7 @@ describe('selfies', () => {
   test('the selfie file stays until its punch is answered', async t => {
     const { phone } = await startSignedInPhone(t);
     phone.proxy.injectFault(PUNCH_PATH, 'drop_request', 1);
-    await addPunch(phone);
+    await addSelfiePunch(phone);
     assert.equal(phone.device.files.storedFiles.size, 1);
     await phone.services.outbox.flush();
     assert.equal(phone.device.files.storedFiles.size, 0);
@@ -172,7 +149,7 @@ describe('selfies', () => {
   test('an uploaded selfie is not sent again after a restart', async t => {
     const { phone } = await startSignedInPhone(t);
     phone.proxy.injectFault(PUNCH_PATH, 'drop_request', 1);
-    await addPunch(phone);
+    await addSelfiePunch(phone);
     await phone.restartApp();
     await waitUntilUploaded(phone);
     assert.equal(phone.proxy.listRequests('/media').length, 1);
@@ -185,21 +162,25 @@ describe('selfies', () => {
         employee.id,
       ]);
     phone.proxy.injectFault('/media', deleteMedia, 1);
-    await addPunch(phone);
+    await addSelfiePunch(phone);
     assert.equal(phone.proxy.listRequests('/media').length, 2);
     assert.deepEqual(listRejectionCodes(phone), [null]);
   });
 
   test('a punch with an unreadable selfie still reaches the server', async t => {
     const { phone } = await startSignedInPhone(t);
-    await addPunch(phone, buildPunch(phone, 'in'), Buffer.from('not an image'));
+    await addSelfiePunch(
+      phone,
+      buildSitePunch(phone, 'in'),
+      Buffer.from('not an image'),
+    );
     assert.deepEqual(listRejectionCodes(phone), ['selfie_required']);
   });
 
   test('a punch whose selfie file is missing still reaches the server', async t => {
     const { phone } = await startSignedInPhone(t);
     phone.goOffline();
-    await addPunch(phone);
+    await addSelfiePunch(phone);
     phone.device.files.storedFiles.clear();
     phone.goOnline();
     await waitUntilUploaded(phone);
@@ -211,11 +192,11 @@ describe('triggers', () => {
   test('the backoff timer uploads when the internet returns without a network event', async t => {
     const { phone, employee } = await startSignedInPhone(t);
     phone.proxy.injectFault(ANY_PATH, 'captive_portal');
-    const punch = await addPunch(phone);
+    const punch = await addSelfiePunch(phone);
     advanceClocks(phone, 5 * MINUTE_MS);
     phone.proxy.removeFault(ANY_PATH);
     await waitUntilUploaded(phone);
-    const storedPunches = await listStoredPunches(employee.id);
+    const storedPunches = await listStoredPunches(company, employee.id);
     assert.deepEqual(
       storedPunches.map(stored => stored.taken_at),
       [punch.taken_at],
@@ -233,7 +214,7 @@ describe('triggers', () => {
     test(`${name} starts an upload at once`, async t => {
       const { phone } = await startSignedInPhone(t);
       phone.goOffline();
-      await addPunch(phone);
+      await addSelfiePunch(phone);
       assert.equal(isUploading(phone), false);
       fireTrigger(phone);
       assert.equal(isUploading(phone), true);
@@ -245,7 +226,7 @@ describe('ownership', () => {
   test('a colleague neither sees nor sends a queued punch', async t => {
     const { phone } = await startSignedInPhone(t);
     phone.goOffline();
-    await addPunch(phone);
+    await addSelfiePunch(phone);
     await phone.services.auth.signOut();
     phone.goOnline();
 
@@ -258,19 +239,19 @@ describe('ownership', () => {
   test('a punch outlives a sign-out and uploads at its owner’s next sign-in', async t => {
     const { phone, employee } = await startSignedInPhone(t);
     phone.goOffline();
-    const { id } = await addPunch(phone);
+    const { id } = await addSelfiePunch(phone);
     await phone.services.auth.signOut();
     phone.goOnline();
 
     await phone.signIn(employee.email);
     await waitUntilUploaded(phone);
-    assert.deepEqual(await listStoredIds(employee.id), [id]);
+    assert.deepEqual(await listStoredIds(company, employee.id), [id]);
   });
 
   test('a punch outlives an expired session', async t => {
     const { phone, employee } = await startSignedInPhone(t);
     phone.goOffline();
-    const { id } = await addPunch(phone);
+    const { id } = await addSelfiePunch(phone);
     const email = `renamed-${employee.email}`;
     await company.admin.patch(`/admin/employees/${employee.id}`, { email });
     phone.goOnline();
@@ -278,7 +259,7 @@ describe('ownership', () => {
 
     await phone.signIn(email);
     await waitUntilUploaded(phone);
-    assert.deepEqual(await listStoredIds(employee.id), [id]);
+    assert.deepEqual(await listStoredIds(company, employee.id), [id]);
   });
 });
 
@@ -305,15 +286,15 @@ describe('storage', () => {
     const key = `${employee.id}/punch/000000000000/${randomUUID()}`;
     await phone.restartApp(() => outbox.setItem(key, '{"version":99}'));
 
-    const { id } = await addPunch(phone);
-    assert.deepEqual(await listStoredIds(employee.id), [id]);
+    const { id } = await addSelfiePunch(phone);
+    assert.deepEqual(await listStoredIds(company, employee.id), [id]);
     assert.equal(outbox.getItem(key), '{"version":99}');
   });
 });
 
 test('450 points with one bad latitude go in batches of 200, 200 and 50', async t => {
   const { phone, employee } = await startSignedInPhone(t, { is_field: true });
-  await addPunch(phone);
+  await addSelfiePunch(phone);
   for (let index = 0; index < 450; index++) {
     addPoint(phone, index === 6 ? 123 : POSITION.lat);
   }

@@ -1,13 +1,6 @@
-import { once } from 'node:events';
-import {
-  createServer,
-  request as sendHttpRequest,
-  type IncomingMessage,
-  type ServerResponse,
-} from 'node:http';
-import { connect, type AddressInfo } from 'node:net';
-import { pipeline, type Duplex } from 'node:stream';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+import { sendToServer, startHttpProxy } from './http-proxy';
 
 /**
  * `drop_response` lets the server commit first. A function runs between the
@@ -24,10 +17,8 @@ export const ANY_PATH = '*';
 
 /** The network between one test phone and the server at `serverUrl`. */
 export async function startFaultProxy(serverUrl: string) {
-  const { hostname, port } = new URL(serverUrl);
   const faults = new Map<string, { fault: Fault; remainingCount: number }>();
   const forwardedRequests: { path: string; body: Buffer }[] = [];
-  const openSockets = new Set<Duplex>();
 
   function takeFault(path: string): Fault | undefined {
     const entry = [faults.get(ANY_PATH), faults.get(path)].find(
@@ -56,50 +47,22 @@ export async function startFaultProxy(serverUrl: string) {
     }
 
     forwardedRequests.push({ path: url.pathname, body });
-    const serverRequest = sendHttpRequest(url, {
-      method: request.method,
-      headers: request.headers,
-    }).end(body);
-    const [serverResponse] = await once(serverRequest, 'response');
-    const responseBody = await buffer(serverResponse);
+    const reply = await sendToServer(serverUrl, request, body);
     if (fault === 'drop_response') {
       response.destroy();
       return;
     }
     await fault?.();
-    response
-      .writeHead(serverResponse.statusCode, serverResponse.headers)
-      .end(responseBody);
+    response.writeHead(reply.status, reply.headers).end(reply.body);
   }
 
-  function forwardSocket(
-    { url = '', headers }: IncomingMessage,
-    socket: Duplex,
-  ): void {
-    if (takeFault(url)) {
-      socket.destroy();
-      return;
-    }
-    const serverSocket = connect(Number(port), hostname);
-    const headerLines = Object.entries(headers).map(
-      ([name, value]) => `${name}: ${value}\r\n`,
-    );
-    serverSocket.write(`GET ${url} HTTP/1.1\r\n${headerLines.join('')}\r\n`);
-    openSockets.add(socket);
-    pipeline(socket, serverSocket, socket, () => openSockets.delete(socket));
-  }
-
-  const proxy = createServer((request, response) =>
-    forwardRequest(request, response).catch(() => response.destroy()),
-  )
-    .on('upgrade', forwardSocket)
-    .listen(0, '127.0.0.1');
-  await once(proxy, 'listening');
-
-  const dropSockets = () => openSockets.forEach(socket => socket.destroy());
+  const proxy = await startHttpProxy({
+    forwardRequest,
+    routeSocket: path => (takeFault(path) ? undefined : serverUrl),
+  });
 
   return {
-    url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
+    ...proxy,
     forwardedRequests,
     listPaths: () => forwardedRequests.map(request => request.path),
     listRequests: (path: string) =>
@@ -109,12 +72,5 @@ export async function startFaultProxy(serverUrl: string) {
       faults.set(path, { fault, remainingCount: requestCount });
     },
     removeFault: (path: string) => faults.delete(path),
-    dropSockets,
-    async stop(): Promise<void> {
-      proxy.close();
-      proxy.closeAllConnections();
-      dropSockets();
-      await once(proxy, 'close');
-    },
   };
 }

@@ -1,10 +1,5 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import type { CompanyPatch } from '@muster/domain/company/schemas';
 import { createAdjustableClock } from '../../../dev/adjustable-clock';
-import { createTemporaryDatabase, dropDatabase } from '../../../dev/database';
-import { startMailCatcher } from '../../../dev/mail/mail-catcher';
 import { closeContext, createContext } from '../../src/context';
 import { createLogger } from '../../src/logger';
 import type { PushSender } from '../../src/notifications/push-sender';
@@ -12,14 +7,20 @@ import { startServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
 import { createTestClient, requireSuccess } from './test-client';
 import { createTestCompany } from './test-company';
+import {
+  createTestEnvironment,
+  type TestEnvironment,
+} from './test-environment';
 
 /** A Monday, at the start of the test company's shift. */
 export const TEST_START_TIME = '2027-02-08T09:00:00+05:30';
 
-interface TestServerOptions {
+export interface TestServerOptions {
   startTime?: string | number;
   /** Overrides settings, such as ALLOWED_ORIGINS. */
   environment?: Record<string, string>;
+  /** Defaults to a new one. Stopping the server removes it. */
+  testEnvironment?: TestEnvironment;
   pushSender?: PushSender;
 }
 
@@ -39,19 +40,11 @@ function createTestLogger(logLines: string[]) {
 
 /** Starts the real server in this process, on its own database and SMTP server. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const [databaseUrl, mailCatcher, mediaDirectory] = await Promise.all([
-    createTemporaryDatabase(),
-    startMailCatcher(),
-    mkdtemp(join(tmpdir(), 'muster-media-')),
-  ]);
+  const testEnvironment =
+    options.testEnvironment ?? (await createTestEnvironment());
+  const { mailCatcher, removeEnvironment } = testEnvironment;
   const environment = {
-    DATABASE_URL: databaseUrl,
-    DATABASE_POOL_SIZE: '5',
-    SMTP_URL: mailCatcher.smtpUrl,
-    MAIL_FROM: 'Muster <muster@example.com>',
-    SECRET_KEY: 'a-secret-key-that-only-tests-use-0123456789',
-    MEDIA_DIR: mediaDirectory,
-    PORT: '0',
+    ...testEnvironment.environment,
     ...options.environment,
   };
   const clock = createAdjustableClock();
@@ -88,11 +81,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     async stop() {
       await server.stop();
       await closeContext(context);
-      await Promise.all([
-        dropDatabase(databaseUrl),
-        mailCatcher.stop(),
-        rm(mediaDirectory, { recursive: true, force: true }),
-      ]);
+      await removeEnvironment();
     },
   };
 }

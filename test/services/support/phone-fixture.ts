@@ -1,7 +1,10 @@
 import { after, type TestContext } from 'node:test';
 import type { CompanyPatch } from '@muster/domain/company/schemas';
 import type { EmployeePatch } from '@muster/domain/employees/schemas';
-import { startTestServer } from '../../../server/test/support/test-server';
+import {
+  startTestServer,
+  type TestServerOptions,
+} from '../../../server/test/support/test-server';
 import { waitUntil } from '../../../server/test/support/wait-until';
 import type { MemoryPush } from '../../stand-ins/memory-push';
 import { startTestPhone, type TestPhone } from './test-phone';
@@ -15,8 +18,11 @@ export async function waitUntilSynchronized({
 }
 
 /** Starts one server and one company for a test file. */
-export async function startPhoneFixture(companyOverrides?: CompanyPatch) {
-  const server = await startTestServer();
+export async function startPhoneFixture(
+  companyOverrides?: CompanyPatch,
+  serverOptions?: TestServerOptions,
+) {
+  const server = await startTestServer(serverOptions);
   after(() => server.stop());
   const company = await server.createCompany(companyOverrides);
 
