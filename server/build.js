@@ -14,6 +14,8 @@ await build({
     'payslip-worker': 'src/payslips/pdf/render-payslip.ts',
     'import-worker': 'src/imports/file/parse-file.ts',
   },
+  // The root's tsconfig.json extends a package that a server-only install lacks.
+  tsconfig: 'tsconfig.json',
   outdir: 'dist',
   bundle: true,
   platform: 'node',
