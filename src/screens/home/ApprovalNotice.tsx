@@ -30,7 +30,8 @@ export function ApprovalNotice() {
       message={message}
       action={{
         label: t(`approval.${status}.action`),
-        onPress: () => navigation.navigate('Onboarding'),
+        onPress: () =>
+          navigation.navigate('Onboarding', undefined, { pop: true }),
       }}
     />
   );
