@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { startAnnouncementSchedule } from './announcements/schedule';
 import { startCleanup } from './cleanup/schedule';
 import type { Context } from './context';
 import { createApp } from './http/app';
@@ -53,11 +54,13 @@ export async function startServer(context: Context): Promise<RunningServer> {
   }
 
   const stopCleanup = startCleanup(context);
+  const stopAnnouncementSchedule = startAnnouncementSchedule(context);
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
       stopCleanup();
+      stopAnnouncementSchedule();
       await Promise.all([drainHttpServer(httpServer), stopStreamServer()]);
     },
   };

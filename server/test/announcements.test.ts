@@ -39,6 +39,7 @@ before(async () => {
 });
 
 beforeEach(async () => {
+  pushes.length = 0;
   company = await server.createCompany();
   employee = await company.addEmployee();
 });
@@ -68,6 +69,11 @@ async function listUnreadTitles(reader: TestEmployee) {
   return announcements.filter(({ read }) => !read).map(({ title }) => title);
 }
 
+function scheduleAnnouncement() {
+  const published_at = toIsoInstant(server.clock.now() + HOUR_MS);
+  return publishAnnouncement({ published_at });
+}
+
 describe('publishing', () => {
   it('lists announcements by publication time, newest first', async () => {
     await publishAnnouncement({ title: 'now' });
@@ -82,13 +88,30 @@ describe('publishing', () => {
     );
   });
 
-  it('refuses a publication time in the future', async () => {
-    const published_at = toIsoInstant(server.clock.now() + HOUR_MS);
-    assertError(
-      await sendAnnouncement({ published_at }),
-      422,
-      'announcement_in_future',
-    );
+  it('hides a scheduled announcement from employees', async () => {
+    const { id } = await scheduleAnnouncement();
+    await company.admin.patch(`/admin/announcements/${id}`, { title: 'Drill' });
+    for (const path of [
+      '/announcements',
+      `/announcements/${id}`,
+      '/home',
+      '/changes',
+    ]) {
+      const { body } = await employee.get(path);
+      assert.ok(!JSON.stringify(body).includes(id), path);
+    }
+  });
+
+  it('publishes a scheduled announcement at its time', async () => {
+    await employee.put('/device-tokens', {
+      token: 'scheduled',
+      platform: 'ios',
+    });
+    const { id } = await scheduleAnnouncement();
+    server.clock.advanceTime(HOUR_MS);
+    await waitUntil(() => pushes.some(push => push.data.id === id));
+    assert.equal((await employee.get('/announcements')).body.items[0].id, id);
+    assert.equal((await employee.get('/changes')).body.items.at(-1).id, id);
   });
 
   it('publishes at once for a dashboard whose clock is seconds fast', async () => {

@@ -46,8 +46,15 @@ export const monthSchema = z
 export const timeSchema = z.iso.time({ precision: -1 });
 
 /** Accepts any offset; compare instants with `Date.parse`, not as text. */
-export const instantSchema = z.iso
-  .datetime({ offset: true, abort: true })
+export const instantSchema = z
+  .union(
+    [
+      z.iso.datetime({ offset: true, abort: true }),
+      // Java, for one, leaves out seconds that are zero.
+      z.iso.datetime({ offset: true, abort: true, precision: -1 }),
+    ],
+    'Expected an ISO 8601 instant with an offset, such as 2027-02-08T09:00:00+05:30.',
+  )
   .refine(hasSupportedUtcYear, unsupportedYearIssue);
 
 export const yearSchema = z.number().int().min(MIN_YEAR).max(MAX_YEAR);

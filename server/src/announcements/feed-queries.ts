@@ -35,7 +35,7 @@ function selectFeed(employeeId: EmployeeId): Sql {
           AND published_at < ${selectEmployeeColumn(employeeId, 'created_at')}
       ) AS read
     FROM announcements
-    WHERE company_id = ${selectEmployeeColumn(employeeId, 'company_id')}
+    WHERE company_id = ${selectEmployeeColumn(employeeId, 'company_id')} AND NOT is_scheduled
   ) AS feed`;
 }
 

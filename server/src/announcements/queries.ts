@@ -1,3 +1,4 @@
+import type { Publication } from '@muster/domain/announcements/publication';
 import type {
   AnnouncementPatch,
   CompanyAnnouncement,
@@ -8,7 +9,12 @@ import sql from 'sql-template-tag';
 import type { AdminActor } from '../auth/actors';
 import { filterByLocalDates } from '../db/filters';
 import { queryPage } from '../db/pagination';
-import { queryOptionalRow, queryRow, type Database } from '../db/query';
+import {
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Database,
+} from '../db/query';
 
 export const ANNOUNCEMENT_COLUMNS = sql`id, company_id, title, body, published_at`;
 
@@ -47,15 +53,27 @@ export function insertAnnouncement(
   db: Database,
   { companyId, timeZone }: AdminActor,
   { title, body }: Pick<CompanyAnnouncement, 'title' | 'body'>,
-  publishedAt: Date,
+  { publishedAtMs, isScheduled }: Publication,
 ) {
-  const publishedOn = toLocalDate(publishedAt.getTime(), timeZone);
+  const publishedOn = toLocalDate(publishedAtMs, timeZone);
   return queryRow<CompanyAnnouncement>(
     db,
     sql`
-      INSERT INTO announcements (company_id, title, body, published_at, published_on)
-      VALUES (${companyId}, ${title}, ${body}, ${publishedAt}, ${publishedOn})
+      INSERT INTO announcements (company_id, title, body, published_at, published_on, is_scheduled)
+      VALUES (${companyId}, ${title}, ${body}, ${new Date(publishedAtMs)}, ${publishedOn}, ${isScheduled})
       RETURNING ${ANNOUNCEMENT_COLUMNS}`,
+  );
+}
+
+/** Of several processes that call this at once, only one gets each row. */
+export function markDueAnnouncementsPublished(db: Database, now: Date) {
+  return queryRows<Pick<CompanyAnnouncement, 'id' | 'company_id'>>(
+    db,
+    sql`
+      UPDATE announcements
+      SET is_scheduled = false
+      WHERE is_scheduled AND published_at <= ${now}
+      RETURNING id, company_id`,
   );
 }
 
@@ -65,12 +83,12 @@ export function patchAnnouncement(
   id: string,
   { title, body }: AnnouncementPatch,
 ) {
-  return queryOptionalRow<CompanyAnnouncement>(
+  return queryOptionalRow<CompanyAnnouncement & { is_scheduled: boolean }>(
     db,
     sql`
       UPDATE announcements
       SET title = coalesce(${title}, title), body = coalesce(${body}, body)
       WHERE company_id = ${companyId} AND id = ${id}
-      RETURNING ${ANNOUNCEMENT_COLUMNS}`,
+      RETURNING ${ANNOUNCEMENT_COLUMNS}, is_scheduled`,
   );
 }

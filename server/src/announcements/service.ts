@@ -1,4 +1,4 @@
-import { findPublicationTimeViolation } from '@muster/domain/announcements/publication-time';
+import { planPublication } from '@muster/domain/announcements/publication';
 import type {
   Announcement,
   AnnouncementPatch,
@@ -8,14 +8,14 @@ import type {
 import type { AdminActor, EmployeeActor } from '../auth/actors';
 import type { Context } from '../context';
 import type { Database } from '../db/query';
-import { assertNoViolation, requireRecord } from '../errors';
-import { runWrite } from '../writes/run-write';
+import { requireRecord } from '../errors';
+import { pushAnnouncement } from '../notifications/push';
+import { runWrite, type Write } from '../writes/run-write';
 import {
   findAnnouncement,
   insertReadMark,
   insertReadMarksUpTo,
 } from './feed-queries';
-import { pushAnnouncement } from './push';
 import {
   findCompanyAnnouncement,
   insertAnnouncement,
@@ -44,6 +44,19 @@ export async function getCompanyAnnouncement(
   );
 }
 
+/** A scheduled announcement enters the change feed only when it is published. */
+function recordAnnouncementChange(
+  write: Write,
+  { id, isScheduled }: { id: string; isScheduled: boolean },
+  action: string,
+  details: object,
+): void {
+  write.recordAudit({ entity: 'announcement', id, action, details });
+  if (!isScheduled) {
+    write.publishChange({ entity: 'announcement', id, employeeId: null });
+  }
+}
+
 export async function createAnnouncement(
   context: Context,
   actor: AdminActor,
@@ -51,26 +64,27 @@ export async function createAnnouncement(
 ): Promise<CompanyAnnouncement> {
   const nowMs = context.clock.now();
   const requestedMs = new Date(newAnnouncement.published_at ?? nowMs).getTime();
-  assertNoViolation(findPublicationTimeViolation(requestedMs, nowMs));
-  const publishedAt = new Date(Math.min(requestedMs, nowMs));
+  const publication = planPublication(requestedMs, nowMs);
+  const { isScheduled } = publication;
 
   const announcement = await runWrite(context, actor, async write => {
     const inserted = await insertAnnouncement(
       write.db,
       actor,
       newAnnouncement,
-      publishedAt,
+      publication,
     );
-    write.recordChange({
-      entity: 'announcement',
-      id: inserted.id,
-      employeeId: null,
-      action: 'create',
-      details: newAnnouncement,
-    });
+    recordAnnouncementChange(
+      write,
+      { id: inserted.id, isScheduled },
+      'create',
+      newAnnouncement,
+    );
     return inserted;
   });
-  pushAnnouncement(context, actor.companyId, announcement.id);
+  if (!isScheduled) {
+    pushAnnouncement(context, actor.companyId, announcement.id);
+  }
   return announcement;
 }
 
@@ -81,17 +95,11 @@ export function updateAnnouncement(
   patch: AnnouncementPatch,
 ): Promise<CompanyAnnouncement> {
   return runWrite(context, actor, async write => {
-    const announcement = requireRecord(
+    const { is_scheduled: isScheduled, ...announcement } = requireRecord(
       await patchAnnouncement(write.db, actor.companyId, id, patch),
       'announcement',
     );
-    write.recordChange({
-      entity: 'announcement',
-      id,
-      employeeId: null,
-      action: 'update',
-      details: patch,
-    });
+    recordAnnouncementChange(write, { id, isScheduled }, 'update', patch);
     return announcement;
   });
 }

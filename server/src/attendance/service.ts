@@ -43,8 +43,13 @@ export function toAttendanceInputs(
     joined_on: row.joined_on,
     left_on: row.left_on,
     plans: buildDayPlans(row, getPlanRange(range)),
-    punches: row.punches,
-    pending_regularizations: row.pending_regularizations,
+    punches: row.punches.toSorted(
+      (left, right) => Date.parse(left.taken_at) - Date.parse(right.taken_at),
+    ),
+    pending_regularizations: row.pending_regularizations.toSorted(
+      (left, right) =>
+        Date.parse(left.proposed_time) - Date.parse(right.proposed_time),
+    ),
     approved_leave: row.approved_leave,
   };
 }

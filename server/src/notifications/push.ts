@@ -1,15 +1,47 @@
+import type { DeviceToken } from '@muster/domain/notifications/schemas';
+import pLimit from 'p-limit';
 import type { Context } from '../context';
-import { listDeviceTokens, type NewNotification } from './queries';
+import {
+  listCompanyDevices,
+  listDeviceTokens,
+  type NewNotification,
+} from './queries';
 
-/** Best effort: the stream and `GET /notifications` deliver the same records. */
-export function pushNotifications(
-  { db, pushSender, backgroundTasks, logger }: Context,
-  notifications: NewNotification[],
+const CONCURRENT_PUSH_COUNT = 50;
+
+interface Push {
+  device: DeviceToken;
+  data: Record<string, string>;
+}
+
+/** Best effort: the stream and the lists deliver the same records. */
+function pushInBackground(
+  { pushSender, backgroundTasks, logger }: Context,
+  listPushes: () => Promise<Push[]>,
 ): void {
   if (!pushSender) {
     return;
   }
-  backgroundTasks.runTask('push notifications', async () => {
+  const runLimited = pLimit(CONCURRENT_PUSH_COUNT);
+  const sendPush = ({ device, data }: Push) =>
+    runLimited(() => pushSender.sendPush(device, data)).catch(error =>
+      logger.warn({ err: error }, 'push refused'),
+    );
+  backgroundTasks.runTask('push', async () => {
+    const pushes = await listPushes();
+    await Promise.all(pushes.map(sendPush));
+  });
+}
+
+export function pushNotifications(
+  context: Context,
+  notifications: NewNotification[],
+): void {
+  if (notifications.length === 0) {
+    return;
+  }
+  pushInBackground(context, async () => {
+    const pushes: Push[] = [];
     for (const { employeeId, id, entity, recordId, event } of notifications) {
       const data = {
         type: 'notification',
@@ -18,11 +50,23 @@ export function pushNotifications(
         record_id: recordId,
         event,
       };
-      for (const device of await listDeviceTokens(db, employeeId)) {
-        await pushSender
-          .sendPush(device, data)
-          .catch(error => logger.warn({ err: error }, 'push refused'));
-      }
+      const devices = await listDeviceTokens(context.db, employeeId);
+      pushes.push(...devices.map(device => ({ device, data })));
     }
+    return pushes;
+  });
+}
+
+export function pushAnnouncement(
+  context: Context,
+  companyId: string,
+  id: string,
+): void {
+  pushInBackground(context, async () => {
+    const devices = await listCompanyDevices(context.db, companyId);
+    return devices.map(device => ({
+      device,
+      data: { type: 'announcement', id },
+    }));
   });
 }

@@ -123,3 +123,14 @@ export function listDeviceTokens(db: Database, employeeId: string) {
     sql`SELECT token, platform FROM device_tokens WHERE employee_id = ${employeeId}`,
   );
 }
+
+export function listCompanyDevices(db: Database, companyId: string) {
+  return queryRows<DeviceToken>(
+    db,
+    sql`
+      SELECT token, platform
+      FROM device_tokens
+      JOIN employees ON employees.id = device_tokens.employee_id
+      WHERE company_id = ${companyId} AND active`,
+  );
+}
