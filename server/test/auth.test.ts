@@ -78,7 +78,7 @@ describe('sign-in codes', () => {
   for (const [wrongCount, expectedStatus] of [
     [4, 200],
     [5, 401],
-  ]) {
+  ] as const) {
     it(`answers ${expectedStatus} to the right code after ${wrongCount} wrong ones`, async () => {
       const { email, code } = await addEmployeeWithCode();
       for (let attempt = 0; attempt < wrongCount; attempt++) {

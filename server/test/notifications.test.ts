@@ -36,7 +36,7 @@ async function reviewProfile({ id }: TestEmployee, onboarding_status: string) {
   await server.context.backgroundTasks.waitForTasks();
 }
 
-function listPushedRecordIds(token: string): string[] {
+function listPushedRecordIds(token: string) {
   return pushes
     .filter(push => push.token === token)
     .map(push => push.data.record_id);

@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import { cp, readFile, readdir } from 'node:fs/promises';
+import { after, before, describe, it } from 'node:test';
+import pg from 'pg';
+import { createTemporaryDatabase, dropDatabase } from '../../dev/database';
+import {
+  FIXTURES_DIRECTORY,
+  fetchComparableBody,
+  getFixturePaths,
+  type FixtureManifest,
+} from './support/stored-installation';
+import { startTestServer, type TestServer } from './support/test-server';
+
+async function restoreDatabase(dumpPath: string): Promise<string> {
+  const databaseUrl = await createTemporaryDatabase();
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  try {
+    await client.query(await readFile(dumpPath, 'utf8'));
+  } finally {
+    await client.end();
+  }
+  return databaseUrl;
+}
+
+/** Removes the fields that a later version has added to a response. */
+function omitAddedFields(actual: unknown, expected: unknown): unknown {
+  if (Array.isArray(actual) && Array.isArray(expected)) {
+    return actual.map((item, index) => omitAddedFields(item, expected[index]));
+  }
+  if (!(actual instanceof Object && expected instanceof Object)) {
+    return actual;
+  }
+  return Object.fromEntries(
+    Object.entries(expected).map(([name, value]) => [
+      name,
+      omitAddedFields(Reflect.get(actual, name), value),
+    ]),
+  );
+}
+
+for (const version of await readdir(FIXTURES_DIRECTORY)) {
+  const paths = getFixturePaths(version);
+  const manifest: FixtureManifest = JSON.parse(
+    await readFile(paths.manifest, 'utf8'),
+  );
+  const { adminKey, employee } = manifest;
+
+  describe(`an installation stored by version ${version}`, () => {
+    let server: TestServer;
+
+    before(async () => {
+      server = await startTestServer({
+        startTime: manifest.storedAt,
+        environment: {
+          DATABASE_URL: await restoreDatabase(paths.database),
+          SECRET_KEY: manifest.secretKey,
+        },
+      });
+      await cp(paths.media, server.environment.MEDIA_DIR, { recursive: true });
+    });
+
+    after(async () => {
+      await server.stop();
+      await dropDatabase(server.environment.DATABASE_URL);
+    });
+
+    for (const [url, expectedBody] of Object.entries(manifest.responses)) {
+      it(`answers ${url} as it did`, async () => {
+        const token = url.startsWith('/admin/')
+          ? adminKey
+          : employee.accessToken;
+        const body = await fetchComparableBody(server.createClient(token), url);
+        assert.deepEqual(omitAddedFields(body, expectedBody), expectedBody);
+      });
+    }
+
+    it('decrypts bank details', async () => {
+      const { body } = await server
+        .createClient(adminKey)
+        .get(`/admin/employees/${employee.id}`);
+      assert.equal(body.bank_account, employee.bankAccount);
+    });
+
+    it('accepts a refresh token that it issued', async () => {
+      const { body } = await server.anonymous.post('/auth/refresh', {
+        refresh_token: employee.refreshToken,
+      });
+      assert.equal(body.employee_id, employee.id);
+    });
+
+    it('accepts a sign-in code that it mailed', async () => {
+      const { body } = await server.anonymous.post(
+        '/auth/verify',
+        manifest.unusedSignIn,
+      );
+      assert.equal(body.employee_id, employee.id);
+    });
+
+    it('appends a new write to its change feed', async () => {
+      const admin = server.createClient(adminKey);
+      const holiday = await admin.post('/admin/holidays', {
+        date: '2027-12-25',
+        name: 'Test Holiday',
+      });
+      const { body } = await admin.get('/admin/changes?limit=1000');
+      assert.equal(body.items.at(-1).id, holiday.body.id);
+    });
+  });
+}
