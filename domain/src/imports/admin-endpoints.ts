@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
+import { spreadsheetFormatSchema } from '../exports/schemas';
 import { MAX_IMPORT_BYTES } from './limits';
 import {
   dateOrderSchema,
   importKindSchema,
   importReportSchema,
-  templateFormatSchema,
 } from './schemas';
 
 export const SPREADSHEET_MIME_TYPES = {
@@ -37,7 +37,7 @@ export const importAdminEndpoints = {
     summary: "Download an import's headings, with example rows",
     access: 'admin',
     params: kindParamsSchema,
-    query: z.object({ format: templateFormatSchema.default('csv') }),
+    query: z.object({ format: spreadsheetFormatSchema.default('csv') }),
     download: { mimeTypes: Object.values(SPREADSHEET_MIME_TYPES) },
   }),
 };

@@ -14,10 +14,6 @@ export const dateOrderSchema = z.enum(['dmy', 'mdy']);
 
 export type DateOrder = z.infer<typeof dateOrderSchema>;
 
-export const templateFormatSchema = z.enum(['csv', 'xlsx']);
-
-export type TemplateFormat = z.infer<typeof templateFormatSchema>;
-
 const importIssueSchema = z.object({
   /** As a spreadsheet numbers it. Null for an issue of the whole file. */
   row: z.number().int().nullable(),

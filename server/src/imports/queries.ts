@@ -1,21 +1,8 @@
 import type { CompanyData } from '@muster/domain/imports/kinds/definition';
 import sql from 'sql-template-tag';
 import { toJsonArray } from '../db/json';
-import {
-  executeStatement,
-  queryRow,
-  queryRows,
-  type Database,
-} from '../db/query';
+import { queryRow, queryRows, type Database } from '../db/query';
 import type { EmployeeRow } from '../employees/queries';
-
-/** Makes an import see the result of any other that the company has running. */
-export function lockCompanyImports(db: Database, companyId: string) {
-  return executeStatement(
-    db,
-    sql`SELECT pg_advisory_xact_lock(hashtext('imports'), hashtext(${companyId}))`,
-  );
-}
 
 export function getCompanyData(db: Database, companyId: string) {
   const ofCompany = sql`WHERE company_id = companies.id`;

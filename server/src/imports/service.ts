@@ -5,6 +5,7 @@ import type {
   ImportReport,
 } from '@muster/domain/imports/schemas';
 import { sortByRow } from '@muster/domain/imports/sheet/issue-log';
+import { toLocalDate } from '@muster/domain/time/zone';
 import pLimit from 'p-limit';
 import type { AdminActor } from '../auth/actors';
 import type { Context } from '../context';
@@ -14,7 +15,7 @@ import { deserializeBatch } from './file/batches';
 import { createTooLargeError } from './file/file-errors';
 import type { ParsedFile } from './file/parse-file';
 import { parseFileInChildProcess } from './file/parser-process';
-import { getCompanyData, lockCompanyImports } from './queries';
+import { getCompanyData } from './queries';
 import { RECORD_STORES } from './stores';
 
 export interface ImportRequest {
@@ -94,19 +95,26 @@ async function storeRecords<Kind extends ImportKind>(
 }
 
 async function runImport(
-  write: Write,
+  context: Context,
+  actor: AdminActor,
   request: ImportRequest,
 ): Promise<ImportReport> {
-  const { db, actor, today } = write;
-  const { kind, file, dateOrder } = request;
-  await lockCompanyImports(db, actor.companyId);
-  const companyData = await getCompanyData(db, actor.companyId);
+  const { kind, file, dateOrder, isDryRun } = request;
+  const companyData = await getCompanyData(context.db, actor.companyId);
+  const today = toLocalDate(context.clock.now(), actor.timeZone);
+  // Parsing precedes the transaction, whose idle timeout it could outlast. If
+  // the company's data changes meanwhile, the tables' constraints still hold.
   const parsedFile = await parseFileInChildProcess({
     kind,
     file,
     context: { ...companyData, today, dateOrder },
   });
-  const counts = await storeRecords(write, request, parsedFile);
+  const counts = await runWrite(
+    context,
+    actor,
+    write => storeRecords(write, request, parsedFile),
+    { isDryRun },
+  );
   const report = buildReport(request, parsedFile, counts);
   if (report.error_count > 0) {
     throw createImportError(report);
@@ -123,13 +131,10 @@ export async function importSpreadsheet(
   actor: AdminActor,
   request: ImportRequest,
 ): Promise<ImportReport> {
-  const { file, isDryRun } = request;
-  if (file.length > MAX_IMPORT_BYTES) {
+  if (request.file.length > MAX_IMPORT_BYTES) {
     throw createTooLargeError(
       `The file is over ${MAX_IMPORT_BYTES / MEGABYTE} MB.`,
     );
   }
-  return runExclusively(() =>
-    runWrite(context, actor, write => runImport(write, request), { isDryRun }),
-  );
+  return runExclusively(() => runImport(context, actor, request));
 }

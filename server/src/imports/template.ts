@@ -1,8 +1,6 @@
+import type { SpreadsheetFormat } from '@muster/domain/exports/schemas';
 import { SPREADSHEET_MIME_TYPES } from '@muster/domain/imports/admin-endpoints';
-import type {
-  ImportKind,
-  TemplateFormat,
-} from '@muster/domain/imports/schemas';
+import type { ImportKind } from '@muster/domain/imports/schemas';
 import { listTemplateRows } from '@muster/domain/imports/templates';
 import { stringify } from 'csv-stringify/sync';
 import ExcelJS from 'exceljs';
@@ -28,7 +26,7 @@ async function buildWorkbook(sheetName: string, rows: string[][]) {
 
 export async function buildImportTemplate(
   kind: ImportKind,
-  format: TemplateFormat,
+  format: SpreadsheetFormat,
 ) {
   const rows = listTemplateRows(kind);
   return {
