@@ -22,7 +22,8 @@ export type PunchingRole = (typeof PUNCHING_ROLES)[number];
 
 /**
  * Keyed by a shift's age: 1 is the latest that has ended. A missed punch needs
- * an age of 2 or more, so that it is overdue at any hour.
+ * an age of 2 or more to be overdue at any hour, and of 7 or more to be too old
+ * for the prompt on Home.
  */
 export const SHIFT_SCENARIOS: Record<
   PunchingRole,
@@ -30,7 +31,6 @@ export const SHIFT_SCENARIOS: Record<
 > = {
   office: {
     1: { arrivalOffset: 25, departureOffset: -50 },
-    2: { arrivalOffset: -2, missedPunch: 'out' },
     4: { outsideSitePunch: 'out' },
     6: {
       missedPunch: 'out',
@@ -38,6 +38,7 @@ export const SHIFT_SCENARIOS: Record<
     },
     7: { offlinePunch: 'in' },
     8: { arrivalOffset: 18 },
+    9: { arrivalOffset: -2, missedPunch: 'out' },
     11: {
       missedPunch: 'in',
       regularization: {
@@ -66,8 +67,8 @@ export const SHIFT_SCENARIOS: Record<
   },
   night: {
     2: { arrivalOffset: 20, departureOffset: 10 },
-    3: { missedPunch: 'out' },
-    7: { departureOffset: -40 },
+    4: { departureOffset: -40 },
+    8: { missedPunch: 'out' },
     10: {
       missedPunch: 'out',
       regularization: {
