@@ -5,6 +5,7 @@ import { createLock } from './auth/lock';
 import { createProfileSource } from './auth/profile-source';
 import { createTokenManager } from './auth/token-manager';
 import { createCorrectedClock } from './clock/corrected-clock';
+import { startHomeRefresh } from './home/start-home-refresh';
 import { createHttpClient } from './http/http-client';
 import { createTransport } from './http/transport';
 import { createLocalization } from './localization/localization';
@@ -83,6 +84,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     outbox.start(),
     stream.start(),
     startLiveRefresh(queries.client, stream),
+    startHomeRefresh(services),
     startTracking(services),
     startReminders(services),
     startNotifications(services),

@@ -49,7 +49,7 @@ describe('the shift card', () => {
         now: '02-08 13:20',
         scenario: { punches: buildPair('02-08 09:00', '02-08 13:00') },
       },
-      ['Punched out', 'Break, with 4h left'],
+      ['Punched out', '4h of the shift left'],
     ],
     [
       'an early departure',
@@ -72,7 +72,7 @@ describe('the shift card', () => {
     [
       'leave',
       { scenario: { approved_leave: [buildLeave(MONDAY)] } },
-      ['On leave', 'Casual'],
+      ['On leave', 'Casual · Full day'],
     ],
     [
       'a night shift after midnight',
@@ -127,6 +127,31 @@ describe('an "in" without an "out" for 20 hours', () => {
       },
     });
     expect(screen.queryByText(promptTitle)).toBeNull();
+  });
+});
+
+describe('an "in" that is open after its shift', () => {
+  const scenario = { punches: [MONDAY_IN] };
+  const promptTitle = 'Still punched in for Mon 8 Feb';
+
+  test('is not prompted for 2 hours', async () => {
+    await renderHome({ now: '02-08 18:50', scenario });
+    expect(screen.queryByText(promptTitle)).toBeNull();
+  });
+
+  test('is prompted after 2 hours', async () => {
+    await renderHome({ now: '02-08 19:00', scenario });
+    expect(screen.getByText(promptTitle)).toBeOnTheScreen();
+  });
+});
+
+test('an "out" without an "in" opens Regularize with the start of that shift', async () => {
+  const punches = [buildPunch('out', '02-08 17:05')];
+  await renderHome({ now: '02-09 08:55', scenario: { punches } });
+  await pressButton('Regularize');
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Regularize',
+    params: { date: MONDAY, punchType: 'in', time: '09:00' },
   });
 });
 

@@ -317,3 +317,20 @@ test('a regularization waits for the punches in the outbox', async () => {
   await submitForm(phone);
   assert.equal((await fetchDay(employee, '2027-02-10')).punches.length, 1);
 });
+
+test('the form repeats the note of the rejected request', async () => {
+  const employee = await addEmployeeWithPunches(
+    buildPunchRecord('in', '02-08 09:00'),
+  );
+  const phone = await openMondayForm(employee);
+  await submitForm(phone);
+  await decideRequests(employee, {
+    status: 'rejected',
+    reviewer_note: 'The register shows 16:00.',
+  });
+
+  await phone.getButton('Regularize, Mon 8 Feb').click();
+
+  await phone.waitForText('Your request for 17:00 was rejected');
+  await phone.waitForText('The register shows 16:00.');
+});

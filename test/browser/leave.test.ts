@@ -150,3 +150,24 @@ test('withdrawing an application returns its day to the balance', async () => {
   await phone.getButton('Back').click();
   await phone.getButton('8 days Casual of 8 days left').waitFor();
 });
+
+test('the form reports an overlap that lies only on a day off', async () => {
+  const leave = await createLeaveFixture(harness.server);
+  await leave.addPendingRequest('2027-02-12', { end_date: '2027-02-13' });
+  const phone = await openLeaveTab(leave);
+
+  await fillApplication(phone, '2027-02-13', '2027-02-15');
+
+  await phone.waitForText(/^This overlaps leave/);
+  assert.equal(await phone.getButton('Submit').isDisabled(), true);
+});
+
+test('the day card names a half day of leave', async () => {
+  const leave = await createLeaveFixture(harness.server);
+  await leave.addApprovedRequest('2027-02-08', { unit: 'half', half: 'first' });
+  const phone = await harness.openPhone({ employeeId: leave.employee.id });
+
+  await phone.page.getByRole('tab', { name: 'Attendance' }).click();
+
+  await phone.getButton(/^8 Mon Not in yet Casual · First half/).waitFor();
+});

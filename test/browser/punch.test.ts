@@ -76,6 +76,17 @@ async function punchOutOffline() {
   return { employee, phone };
 }
 
+/** Another phone's "out" at 16:00 makes this phone's at 17:00 an extra. */
+async function openRefusedPunch(): Promise<Phone> {
+  const { employee, phone } = await punchOutOffline();
+  await sendPunchBatch(employee, server.clock.now(), [
+    buildPunchRecord('out', '02-08 16:00'),
+  ]);
+  await phone.controls.setState({ network: 'online' });
+  await phone.getButton('1 refused').click();
+  return phone;
+}
+
 test('acceptance check 1: three taps store a punch in with its selfie, inside the site', async () => {
   const company = await server.createCompany({
     attendance_mode: 'selfie_location',
@@ -196,4 +207,20 @@ test('a punch from another phone disables Confirm without changing its type', as
 
   await phone.waitForText(/^You’re already punched in/);
   assert.ok(await phone.getButton('Confirm punch in').isDisabled());
+});
+
+test('Regularize on an out-of-order "out" asks for the missing "in"', async () => {
+  const phone = await openRefusedPunch();
+
+  await phone.getButton('Regularize').click();
+
+  await phone.page.getByRole('radio', { name: 'In', checked: true }).waitFor();
+});
+
+test('Dismiss removes a refused punch', async () => {
+  const phone = await openRefusedPunch();
+
+  await phone.getButton('Dismiss').click();
+
+  await phone.waitForText('Everything is uploaded');
 });

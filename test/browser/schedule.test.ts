@@ -18,6 +18,17 @@ async function openTile({ employee }: LeaveFixture, name: string) {
   return phone;
 }
 
+function putNightShift({ admin, employee }: LeaveFixture, date: string) {
+  const shift = {
+    employee_id: employee.id,
+    date,
+    kind: 'work',
+    start_time: '22:00',
+    end_time: '06:00',
+  };
+  return requireSuccess(admin.put('/admin/shifts', { shifts: [shift] }));
+}
+
 /** The text of the innermost element that holds both texts. */
 async function readEnclosingText(phone: Phone, first: string, second: string) {
   const text = await phone.page
@@ -33,14 +44,7 @@ test('the roster shows a new night shift, holiday and leave without a refresh', 
   const phone = await openTile(leave, 'Roster');
   await phone.waitForText('8 Feb – 9 Apr');
 
-  const shift = {
-    employee_id: leave.employee.id,
-    date: '2027-02-09',
-    kind: 'work',
-    start_time: '22:00',
-    end_time: '06:00',
-  };
-  await requireSuccess(leave.admin.put('/admin/shifts', { shifts: [shift] }));
+  await putNightShift(leave, '2027-02-09');
   await phone.waitForText('Night shift · 8h · ends Wed');
 
   await leave.addHoliday('2027-02-10', 'Founders’ Day');
@@ -81,4 +85,14 @@ test("next year's first holiday is marked when this year has none left", async (
     'New Year’s Day',
     'Next',
   ]);
+});
+
+test('after midnight the roster starts with the night shift in progress', async () => {
+  const leave = await createLeaveFixture(harness.server);
+  await putNightShift(leave, '2027-02-08');
+  await harness.setTime('2027-02-09T02:00:00+05:30');
+
+  const phone = await openTile(leave, 'Roster');
+
+  await phone.waitForText('Night shift · 8h · ends Tue');
 });

@@ -1,10 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getPunchState } from '@muster/domain/punches/punch-state';
-import { DAY_MS } from '@muster/domain/time/calendar';
+import {
+  DAY_MS,
+  HOUR_MS,
+  toIsoInstant,
+  truncateToMinute,
+} from '@muster/domain/time/calendar';
+import { toLocalDate } from '@muster/domain/time/zone';
+import { requireSuccess } from '../../server/test/support/test-client';
+import type { TestEmployee } from '../../server/test/support/test-company';
 import { waitUntil } from '../../server/test/support/wait-until';
-import { createAttendanceObserver } from '../../src/services/home/attendance-observer';
 import { getCurrentDay } from '../../src/services/home/current-day';
+import { createDurableAttendance } from '../../src/services/home/durable-attendance';
 import { buildHomeQuery } from '../../src/services/home/home-query';
 import { invalidateUpToCursor } from '../../src/services/queries/invalidation';
 import { startPhoneFixture } from './support/phone-fixture';
@@ -20,8 +28,26 @@ function fetchHome({ services }: TestPhone) {
   });
 }
 
+function regularizePunchIn(employee: TestEmployee, epochMs: number) {
+  return requireSuccess(
+    employee.post('/regularizations', {
+      date: toLocalDate(epochMs, 'Asia/Kolkata'),
+      punch_type: 'in',
+      proposed_time: toIsoInstant(truncateToMinute(epochMs)),
+      reason: 'The GPS failed',
+    }),
+  );
+}
+
+function listRejectionCodes({ services }: TestPhone) {
+  return services.outbox.getPunches().map(punch => punch.answer?.rejectionCode);
+}
+
 function readAttendance({ services }: TestPhone) {
-  const attendance = createAttendanceObserver(services).getAttendance();
+  const attendance = createDurableAttendance(
+    services,
+    () => {},
+  ).getAttendance();
   assert.ok(attendance);
   const { inputs, profile } = attendance;
   const nowMs = services.clock.now();
@@ -103,4 +129,52 @@ test('an old acknowledged punch leaves the outbox only after Home is fetched', a
   phone.goOnline();
   await fetchHome(phone);
   assert.equal(phone.services.outbox.getPunches().length, 0);
+});
+
+test('a refused punch leaves the outbox once it counts', async t => {
+  const { phone, employee } = await startSignedInPhone(t);
+  await addSitePunch(phone, 'out');
+  await fetchHome(phone);
+  assert.deepEqual(listRejectionCodes(phone), ['punch_order']);
+
+  await regularizePunchIn(employee, server.clock.now() - HOUR_MS);
+
+  await waitUntil(() => listRejectionCodes(phone).length === 0);
+});
+
+test('a refused punch leaves the outbox once it is regularized', async t => {
+  const { phone, employee } = await startSignedInPhone(t);
+  const takenAtMs = server.clock.now() - HOUR_MS;
+  await addSitePunch(phone, 'in', {
+    taken_at: toIsoInstant(takenAtMs),
+    accuracy_m: 500,
+  });
+  assert.deepEqual(listRejectionCodes(phone), ['location_inaccurate']);
+
+  await regularizePunchIn(employee, takenAtMs);
+
+  await waitUntil(() => listRejectionCodes(phone).length === 0);
+});
+
+test('a clock that was corrected in settings is noticed on return', async t => {
+  const { phone } = await startSignedInPhone(t);
+  phone.device.clock.advanceTime(-HOUR_MS);
+  await fetchHome(phone);
+  assert.notEqual(phone.services.clock.getOffsetMs(), 0);
+
+  phone.device.lifecycle.setState('background');
+  phone.device.clock.setTime(server.clock.now());
+  phone.device.lifecycle.setState('active');
+
+  await waitUntil(() => phone.services.clock.getOffsetMs() === 0);
+});
+
+test('a new date refetches Home although no record changed', async t => {
+  const { phone } = await startSignedInPhone(t);
+
+  server.clock.advanceTime(DAY_MS);
+  phone.device.clock.advanceTime(DAY_MS);
+  phone.device.lifecycle.setState('active');
+
+  await waitUntil(() => phone.proxy.listPaths().includes('/home'));
 });

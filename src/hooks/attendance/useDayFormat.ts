@@ -38,7 +38,8 @@ export function useDayFormat() {
   /** "09:01 – 18:01", "09:04 – now" or "08:58 – ?" */
   function formatSpan(date: string, first: DayStretch, last = first): string {
     const missingEnd = last.state === 'open' ? t('day.now') : '?';
-    const end = last.out_at ? formatTimeOn(date, last.out_at) : missingEnd;
+    const startDate = toLocalDate(Date.parse(first.in_at), timeZone);
+    const end = last.out_at ? formatTimeOn(startDate, last.out_at) : missingEnd;
     return `${formatTimeOn(date, first.in_at)} – ${end}`;
   }
 

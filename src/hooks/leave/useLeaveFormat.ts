@@ -78,8 +78,13 @@ export function useLeaveFormat() {
       : t('unit.full');
   }
 
+  /** "Casual · Second half" */
+  function formatDayLabel(leave: DescribedLeave): string {
+    return `${leave.leave_type_name} · ${formatDayPart(leave)}`;
+  }
+
   return {
-    formatDayPart,
+    formatDayLabel,
     formatAmount,
     formatCompactAmount,
     formatTitle,

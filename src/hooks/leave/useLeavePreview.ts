@@ -3,12 +3,14 @@ import {
   assessLeave,
   type LeaveAssessment,
 } from '@muster/domain/leave/assessment';
+import type { LeaveRequest } from '@muster/domain/leave/schemas';
 import { toDateRange, toLeavePeriod } from '@muster/domain/leave/terms';
-import type { DayPlan } from '@muster/domain/schedule/schemas';
+import type { DayPlan, RosterDay } from '@muster/domain/schedule/schemas';
 import { useTimeZone } from '../app/useTimeZone';
 import { useRoster, useUpcomingRange } from '../schedule/useRoster';
 import { useLeaveBalances } from './useLeaveBalances';
 import type { LeaveDraft } from './useLeaveDraft';
+import { useLeaveRequests } from './useLeaveRequests';
 
 export interface LeavePreview {
   status: 'incomplete' | 'loading' | 'unavailable' | 'ready';
@@ -16,6 +18,23 @@ export interface LeavePreview {
   firstPlan?: DayPlan;
   /** Present when `status` is `ready`. */
   assessment?: LeaveAssessment;
+}
+
+/**
+ * Neither source is complete: the roster omits leave on days off, and only some
+ * pages of the list are loaded.
+ */
+function listOtherLeave(
+  days: RosterDay[],
+  listedRequests: readonly LeaveRequest[],
+) {
+  const requests = [
+    ...days.flatMap(day => day.leave),
+    ...listedRequests.filter(
+      ({ status }) => status === 'pending' || status === 'approved',
+    ),
+  ];
+  return [...new Map(requests.map(leave => [leave.id, leave])).values()];
 }
 
 /** Runs the server's rules on a draft, with the roster and balances in cache. */
@@ -29,6 +48,7 @@ export function useLeavePreview({
   const upcomingRange = useUpcomingRange();
   // Until dates are chosen, the roster that they most likely fall in is preloaded.
   const roster = useRoster(hasValidRange ? range : upcomingRange);
+  const { data: listedRequests = [] } = useLeaveRequests();
   const startBalances = useLeaveBalances(range.from);
   const endBalances = useLeaveBalances(range.to);
 
@@ -51,7 +71,7 @@ export function useLeavePreview({
     timeZone,
     allowsHourly,
     plans,
-    otherLeave: plans.flatMap(day => day.leave),
+    otherLeave: listOtherLeave(plans, listedRequests),
     balances: [...startBalances.data, ...endBalances.data].filter(
       balance => balance.leave_type_id === terms.leave_type_id,
     ),

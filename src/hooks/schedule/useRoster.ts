@@ -3,6 +3,7 @@ import { scheduleEndpoints } from '@muster/domain/schedule/endpoints';
 import { addDays, getMonth, getMonthRange } from '@muster/domain/time/calendar';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useToday } from '../app/useToday';
+import { useCurrentWorkDate } from '../attendance/useCurrentWorkDate';
 
 const UPCOMING_DAY_COUNT = 60;
 
@@ -16,16 +17,24 @@ function containsDate({ from, to }: DateRange, date: string): boolean {
  */
 function getRequestRange(range: DateRange, today: string): DateRange {
   const { from, to } = getMonthRange(getMonth(today));
-  const sharedRange = { from, to: addDays(to, UPCOMING_DAY_COUNT) };
+  const sharedRange = {
+    from: addDays(from, -1),
+    to: addDays(to, UPCOMING_DAY_COUNT),
+  };
   const isNearby =
     containsDate(sharedRange, range.from) &&
     containsDate(sharedRange, range.to);
   return isNearby ? sharedRange : range;
 }
 
+/** Starts yesterday while that date's night shift is still the current one. */
 export function useUpcomingRange(): DateRange {
   const today = useToday();
-  return { from: today, to: addDays(today, UPCOMING_DAY_COUNT) };
+  const { workDate } = useCurrentWorkDate();
+  return {
+    from: workDate < today ? workDate : today,
+    to: addDays(today, UPCOMING_DAY_COUNT),
+  };
 }
 
 /** `data` holds one item for each date of `range`. */

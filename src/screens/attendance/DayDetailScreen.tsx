@@ -1,8 +1,6 @@
 import type { DaySummary } from '@muster/domain/attendance/schemas';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
-import { TextButton } from '../../components/buttons/TextButton';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { needsRegularization } from '../../hooks/attendance/day-outcome';
@@ -12,6 +10,7 @@ import { useFormat } from '../../hooks/format/useFormat';
 import { useRegularizations } from '../../hooks/regularizations/useRegularizations';
 import type { ScreenProps } from '../../types/navigation';
 import { RegularizationCard } from '../regularizations/RegularizationCard';
+import { AskHrButton } from './AskHrButton';
 import { DayOverview } from './DayOverview';
 import { DayPunches } from './DayPunches';
 import { PunctualityCards } from './PunctualityCards';
@@ -27,13 +26,6 @@ export function DayDetailScreen({
   const isApproved = useIsApproved();
   const query = useAttendanceDay(date);
   const requests = useRegularizations({ from: date, to: date });
-
-  function openTicketForm() {
-    navigation.navigate('TicketForm', {
-      subject: t('detail.ticketSubject', { date: formatDate(date) }),
-      category: 'attendance',
-    });
-  }
 
   function renderFooter(day: DaySummary) {
     return (
@@ -69,13 +61,7 @@ export function DayDetailScreen({
           {requests.data?.map(request => (
             <RegularizationCard key={request.id} request={request} />
           ))}
-          {isApproved && (
-            <TextButton
-              icon={LifeBuoy}
-              label={t('detail.askHr')}
-              onPress={openTicketForm}
-            />
-          )}
+          {isApproved && <AskHrButton date={date} />}
         </>
       )}
     </DetailScreen>

@@ -27,7 +27,7 @@ export function DayOverview({ day }: DayOverviewProps) {
   const { t } = useTranslation('attendance');
   const { formatDuration, formatShortDuration } = useFormat();
   const { formatOutcome, formatPlan } = useDayFormat();
-  const { formatDayPart } = useLeaveFormat();
+  const { formatDayLabel } = useLeaveFormat();
   const outcome = getDayOutcome(day);
   const { tone } = OUTCOME_STYLES[outcome];
   const hasNotice =
@@ -59,7 +59,7 @@ export function DayOverview({ day }: DayOverviewProps) {
           <IconText
             key={leave.id}
             icon={TreePalm}
-            text={`${leave.leave_type_name} · ${formatDayPart(leave)}`}
+            text={formatDayLabel(leave)}
           />
         ))}
       </Card>

@@ -1,9 +1,11 @@
 import type { DaySummary } from '@muster/domain/attendance/schemas';
 import { useNavigation } from '@react-navigation/native';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/buttons/Touchable';
 import { DayCard } from '../../components/cards/DayCard';
+import { IconText } from '../../components/text/IconText';
 import { Text } from '../../components/text/Text';
 import {
   getDayOutcome,
@@ -14,6 +16,7 @@ import {
 import { useDayFormat } from '../../hooks/attendance/useDayFormat';
 import { useIsApproved } from '../../hooks/auth/useIsApproved';
 import { useFormat } from '../../hooks/format/useFormat';
+import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat';
 import { spacing } from '../../themes/metrics';
 import { COMPACT_FONT_SCALE_LIMIT } from '../../themes/typography';
 import { OUTCOME_STYLES } from './outcome-styles';
@@ -27,11 +30,13 @@ export function DaySummaryCard({ day }: DaySummaryCardProps) {
   const navigation = useNavigation();
   const { formatDate, formatDuration, formatShortDuration } = useFormat();
   const { formatOutcome, formatPlan, formatSpan } = useDayFormat();
+  const { formatDayLabel } = useLeaveFormat();
   const canRegularize = useIsApproved() && needsRegularization(day);
   const { date, plan, stretches } = day;
   const [firstStretch] = stretches;
   const { tone } = OUTCOME_STYLES[getDayOutcome(day)];
   const isDayOff = !firstStretch && plan.kind !== 'work';
+  const partialLeave = day.status === 'on_leave' ? [] : day.leave;
 
   function getTitle(): string {
     if (firstStretch) {
@@ -40,7 +45,10 @@ export function DaySummaryCard({ day }: DaySummaryCardProps) {
     if (day.status === 'on_leave') {
       return day.leave.map(leave => leave.leave_type_name).join(', ');
     }
-    return isDayOff ? formatPlan(plan) : t('day.noPunchIn');
+    if (isDayOff) {
+      return formatPlan(plan);
+    }
+    return t(day.status === 'absent' ? 'day.noPunchIn' : 'day.notInYet');
   }
 
   function getCaption(): string {
@@ -63,6 +71,14 @@ export function DaySummaryCard({ day }: DaySummaryCardProps) {
         }
         onPress={() => navigation.navigate('DayDetail', { date })}
       >
+        {partialLeave.map(leave => (
+          <IconText
+            key={leave.id}
+            icon={TreePalm}
+            variant="caption"
+            text={formatDayLabel(leave)}
+          />
+        ))}
         {!isDayOff && (
           <View style={[styles.details, canRegularize && styles.besideAction]}>
             <Text variant="caption" color="muted" style={styles.caption}>

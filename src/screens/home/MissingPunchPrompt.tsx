@@ -4,29 +4,31 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
 import { useTimeZone } from '../../hooks/app/useTimeZone';
 import { useFormat } from '../../hooks/format/useFormat';
-import { useMissingOut } from '../../hooks/home/useMissingOut';
+import { useMissingPunch } from '../../hooks/home/useMissingPunch';
 
 export function MissingPunchPrompt() {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation('home', { keyPrefix: 'missingPunch' });
   const navigation = useNavigation();
   const { formatDate, formatTime } = useFormat();
   const timeZone = useTimeZone();
-  const missingOut = useMissingOut();
-  if (!missingOut) {
+  const missingPunch = useMissingPunch();
+  if (!missingPunch) {
     return null;
   }
 
-  const { date, inAtMs, shiftEndMs } = missingOut;
-  const time = shiftEndMs ? toLocalTime(shiftEndMs, timeZone) : undefined;
+  const { type, date, unpairedAtMs, suggestedAtMs, isStillPunchedIn } =
+    missingPunch;
+  const textKey = isStillPunchedIn ? 'stillPunchedIn' : type;
+  const time = suggestedAtMs ? toLocalTime(suggestedAtMs, timeZone) : undefined;
   return (
     <Notice
-      tone="bad"
-      title={t('missingPunch.title', { date: formatDate(date) })}
-      message={t('missingPunch.message', { time: formatTime(inAtMs) })}
+      tone={isStillPunchedIn ? 'waiting' : 'bad'}
+      title={t(`${textKey}.title`, { date: formatDate(date) })}
+      message={t(`${textKey}.message`, { time: formatTime(unpairedAtMs) })}
       action={{
-        label: t('missingPunch.action'),
+        label: t('action'),
         onPress: () =>
-          navigation.navigate('Regularize', { date, punchType: 'out', time }),
+          navigation.navigate('Regularize', { date, punchType: type, time }),
       }}
     />
   );

@@ -15,6 +15,7 @@ import { useProfile } from '../../hooks/auth/useProfile';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useCurrentDay } from '../../hooks/home/useCurrentDay';
 import { useDayNote } from '../../hooks/home/useDayNote';
+import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat';
 import type { DayPhase } from '../../services/home/current-day';
 import { spacing } from '../../themes/metrics';
 import { scale } from '../../themes/scale';
@@ -40,6 +41,7 @@ const TITLE_COLORS: Record<DayPhase, TextColor> = {
 export function ShiftCard() {
   const { t } = useTranslation('home');
   const { formatTime } = useFormat();
+  const { formatDayLabel } = useLeaveFormat();
   const { fontScale } = useWindowDimensions();
   const { company, site } = useProfile();
   const isApproved = useIsApproved();
@@ -75,7 +77,7 @@ export function ShiftCard() {
           <IconText
             key={leave.id}
             icon={TreePalm}
-            text={leave.leave_type_name}
+            text={formatDayLabel(leave)}
           />
         ))}
         <IconText

@@ -13,6 +13,7 @@ import { useTimeZone } from '../../hooks/app/useTimeZone';
 import { useErrorMessage } from '../../hooks/format/useErrorMessage';
 import { useFormat } from '../../hooks/format/useFormat';
 import type { RegularizationForm } from '../../hooks/regularizations/useRegularizationForm';
+import { AskHrButton } from '../attendance/AskHrButton';
 
 /** The missing punches, their times, and the rule that refuses them. */
 export function MissingPunchFields({
@@ -61,6 +62,9 @@ export function MissingPunchFields({
         ))}
       </Columns>
       <FormError message={violation && getErrorMessage(violation)} />
+      {violation?.code === 'regularization_order' && (
+        <AskHrButton date={draft.date} />
+      )}
     </>
   );
 }

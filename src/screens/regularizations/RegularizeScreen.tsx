@@ -13,6 +13,7 @@ import { useSendRegularizations } from '../../hooks/regularizations/useSendRegul
 import type { ScreenProps } from '../../types/navigation';
 import { DayPreview } from './DayPreview';
 import { MissingPunchFields } from './MissingPunchFields';
+import { RejectionNotice } from './RejectionNotice';
 
 export function RegularizeScreen({
   navigation,
@@ -55,6 +56,7 @@ export function RegularizeScreen({
         hint={day && formatPlan(day.plan)}
         maximumDate={latestDate}
       />
+      {day && <RejectionNotice date={day.date} />}
       {day ? (
         <MissingPunchFields {...regularizationForm} />
       ) : (

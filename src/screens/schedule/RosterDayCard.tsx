@@ -32,7 +32,7 @@ function getDayStatus({ kind, leave }: RosterDay): keyof typeof DAY_TONES {
 
 export function RosterDayCard({ day }: RosterDayCardProps) {
   const { t } = useTranslation(['schedule', 'common']);
-  const { formatDayPart } = useLeaveFormat();
+  const { formatDayLabel } = useLeaveFormat();
   const navigation = useNavigation();
   const isToday = useToday() === day.date;
   const status = getDayStatus(day);
@@ -83,7 +83,7 @@ export function RosterDayCard({ day }: RosterDayCardProps) {
           key={leave.id}
           icon={TreePalm}
           variant="caption"
-          text={`${leave.leave_type_name} · ${formatDayPart(leave)}`}
+          text={formatDayLabel(leave)}
         />
       ))}
     </DayCard>

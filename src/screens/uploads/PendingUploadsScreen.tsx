@@ -3,17 +3,20 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { ListCard } from '../../components/cards/ListCard';
 import type { StatusBadgeProps } from '../../components/cards/StatusBadge';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
-import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { Screen } from '../../components/layout/Screen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
+import { useScreenLayout } from '../../components/layout/useScreenLayout';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { useFormat } from '../../hooks/format/useFormat';
 import { usePendingUploads } from '../../hooks/outbox/usePendingUploads';
 import { translateErrorCode } from '../../i18n/translate-error';
+import { spacing } from '../../themes/metrics';
 import { RefusedPunchCard } from './RefusedPunchCard';
 
 export function PendingUploadsScreen() {
@@ -23,7 +26,8 @@ export function PendingUploadsScreen() {
   const uploads = usePendingUploads();
   const { queuedPunches, refusedPunches, pointCount, errorCode } = uploads;
   const hasQueuedRecords = queuedPunches.length + pointCount > 0;
-  const needsAttention = refusedPunches.length + uploads.unreadableCount > 0;
+  const isEmpty = !hasQueuedRecords && refusedPunches.length === 0;
+  const layout = useScreenLayout(hasQueuedRecords);
   const failureText = errorCode
     ? translateErrorCode(i18n, errorCode)
     : undefined;
@@ -31,38 +35,10 @@ export function PendingUploadsScreen() {
     ? { label: t('status.uploading'), tone: 'neutral' }
     : { label: t('status.queued'), tone: 'waiting' };
 
-  return (
-    <ScrollScreen
-      title={t('title')}
-      footer={
-        hasQueuedRecords && (
-          <Button
-            label={t('retry')}
-            isBusy={uploads.isUploading}
-            onPress={uploads.retryUpload}
-          />
-        )
-      }
-    >
-      {!hasQueuedRecords && !needsAttention && (
-        <EmptyState
-          icon={CloudCheck}
-          iconColor="good"
-          title={t('empty.title')}
-          message={t('empty.message')}
-        />
-      )}
-      {needsAttention && <SectionHeader title={t('sections.refused')} />}
-      {uploads.unreadableCount > 0 && (
-        <Notice
-          tone="bad"
-          title={t('unreadable.title', { count: uploads.unreadableCount })}
-          message={t('unreadable.message')}
-          action={{
-            label: t('dismiss'),
-            onPress: uploads.dismissUnreadablePunches,
-          }}
-        />
+  const header = (
+    <View style={styles.header}>
+      {refusedPunches.length > 0 && (
+        <SectionHeader title={t('sections.refused')} />
       )}
       {refusedPunches.map(({ punch, rejectionCode }) => (
         <RefusedPunchCard
@@ -81,15 +57,6 @@ export function PendingUploadsScreen() {
           />
         </>
       )}
-      {queuedPunches.map(punch => (
-        <ListCard
-          key={punch.id}
-          icon={punch.type === 'in' ? LogIn : LogOut}
-          title={t(`punch.${punch.type}`)}
-          subtitle={formatDateTime(punch.taken_at)}
-          badge={badge}
-        />
-      ))}
       {pointCount > 0 && (
         <ListCard
           icon={Route}
@@ -97,6 +64,50 @@ export function PendingUploadsScreen() {
           badge={badge}
         />
       )}
-    </ScrollScreen>
+    </View>
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        hasQueuedRecords && (
+          <Button
+            label={t('retry')}
+            isBusy={uploads.isUploading}
+            onPress={uploads.retryUpload}
+          />
+        )
+      }
+    >
+      {isEmpty ? (
+        <EmptyState
+          icon={CloudCheck}
+          iconColor="good"
+          title={t('empty.title')}
+          message={t('empty.message')}
+        />
+      ) : (
+        <FlatList
+          tabIndex={0}
+          data={queuedPunches}
+          keyExtractor={punch => punch.id}
+          renderItem={({ item: punch }) => (
+            <ListCard
+              icon={punch.type === 'in' ? LogIn : LogOut}
+              title={t(`punch.${punch.type}`)}
+              subtitle={formatDateTime(punch.taken_at)}
+              badge={badge}
+            />
+          )}
+          ListHeaderComponent={header}
+          contentContainerStyle={layout.contentStyle}
+        />
+      )}
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+});

@@ -30,11 +30,20 @@ export function RefusedPunchCard({
 
   function openRegularizeForm() {
     const takenAtMs = Date.parse(punch.taken_at);
-    navigation.navigate('Regularize', {
-      date: getWorkDate(listWorkShifts(plans, timezone), takenAtMs, timezone),
-      time: toLocalTime(takenAtMs, timezone),
-      punchType: punch.type,
-    });
+    const date = getWorkDate(
+      listWorkShifts(plans, timezone),
+      takenAtMs,
+      timezone,
+    );
+    const time = toLocalTime(takenAtMs, timezone);
+    // Requesting an out-of-order punch would be refused for the same reason.
+    // Given only a date, the form suggests the punch that it lacks.
+    navigation.navigate(
+      'Regularize',
+      rejectionCode === 'punch_order'
+        ? { date }
+        : { date, time, punchType: punch.type },
+    );
   }
 
   return (

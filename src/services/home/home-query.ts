@@ -1,5 +1,10 @@
 import { homeEndpoints, type Home } from '@muster/domain/home/endpoints';
-import { DAY_MS } from '@muster/domain/time/calendar';
+import {
+  listStretchEvents,
+  pairPunches,
+  type PunchHistory,
+} from '@muster/domain/punches/pairing';
+import { DAY_MS, truncateToMinute } from '@muster/domain/time/calendar';
 import type { OutboxPunch } from '../outbox/outbox-format';
 import type { QueryDependencies } from '../queries/query-client';
 import type { Services } from '../types';
@@ -35,6 +40,26 @@ function isPastRetention(
   );
 }
 
+/** A late arrival has made the refused punch count, or it has been regularized. */
+function isRefusalResolved(
+  { record, answer }: OutboxPunch,
+  history: PunchHistory,
+): boolean {
+  if (!answer?.rejectionCode) {
+    return false;
+  }
+  const minuteMs = truncateToMinute(
+    Date.parse(record.taken_at) + answer.correctionMs,
+  );
+  return pairPunches(history)
+    .stretches.flatMap(listStretchEvents)
+    .some(event =>
+      event.source === 'app'
+        ? event.id === record.id
+        : event.type === record.type && event.atMs === minuteMs,
+    );
+}
+
 /** Options for `useQuery` or, outside React, for a `QueryObserver`. */
 export function buildHomeQuery({ queries, profile, outbox, clock }: Services) {
   const options = queries.buildOptions(
@@ -51,7 +76,11 @@ export function buildHomeQuery({ queries, profile, outbox, clock }: Services) {
     const home = await options.queryFn();
     if (!signal.aborted) {
       profile.setProfile(home.profile);
-      outbox.removeAnsweredPunches(punch => expiredPunches.includes(punch));
+      outbox.removeAnsweredPunches(
+        punch =>
+          expiredPunches.includes(punch) ||
+          isRefusalResolved(punch, home.attendance),
+      );
     }
     return home;
   }

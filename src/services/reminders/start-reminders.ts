@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../../device/types';
 import { createSerialTask } from '../events/serial-task';
 import { combineSubscriptions, onForeground } from '../events/subscriptions';
-import { createDurableAttendance } from '../tracking/durable-attendance';
+import { createDurableAttendance } from '../home/durable-attendance';
 import type { Services } from '../types';
 import { createArrivalReminder } from './arrival-reminder';
 import {

@@ -14,9 +14,9 @@ import {
 } from '@muster/domain/tracking/tracking-log';
 import { v4 as createUuid } from 'uuid';
 import type { TrackerLocation } from '../../device/tracker';
+import type { EmployeeAttendance } from '../home/durable-attendance';
 import { createSessionValue } from '../storage/session-value';
 import type { Services } from '../types';
-import type { EmployeeAttendance } from './durable-attendance';
 import type { PhoneConditions } from './phone-conditions';
 
 /** Turns the tracker's locations into outbox points, and stores the day's log. */

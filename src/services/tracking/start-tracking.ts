@@ -7,9 +7,9 @@ import { runWhileSignedIn } from '../auth/run-while-signed-in';
 import { onMinuteChange } from '../clock/on-minute-change';
 import { createSerialTask } from '../events/serial-task';
 import { combineSubscriptions } from '../events/subscriptions';
+import { createDurableAttendance } from '../home/durable-attendance';
 import { onNotificationSettingsChange } from '../reminders/reminder-settings';
 import type { Services } from '../types';
-import { createDurableAttendance } from './durable-attendance';
 import {
   onLocationPermissionChange,
   readPhoneConditions,

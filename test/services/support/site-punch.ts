@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { PunchType } from '@muster/domain/punches/schemas';
 import { toIsoInstant } from '@muster/domain/time/calendar';
 import { TEST_SITE } from '../../../server/test/support/test-company';
+import type { NewPunch } from '../../../src/services/outbox/outbox-format';
 import type { TestPhone } from './test-phone';
 
 /** A punch at the test site, at the phone's current time. */
@@ -15,7 +16,11 @@ export function buildSitePunch({ device }: TestPhone, type: PunchType) {
 export async function addSitePunch(
   phone: TestPhone,
   type: PunchType,
+  overrides?: Partial<NewPunch>,
 ): Promise<void> {
-  await phone.services.outbox.addPunch(buildSitePunch(phone, type));
+  await phone.services.outbox.addPunch({
+    ...buildSitePunch(phone, type),
+    ...overrides,
+  });
   await phone.services.outbox.flush();
 }

@@ -1,4 +1,3 @@
-import { mergeLocalPunches } from '@muster/domain/attendance/compute';
 import {
   attendanceInputsSchema,
   type AttendanceInputs,
@@ -6,28 +5,31 @@ import {
 import type { Profile } from '@muster/domain/employees/schemas';
 import type { Home } from '@muster/domain/home/endpoints';
 import { toLocalDate } from '@muster/domain/time/zone';
+import { QueryObserver } from '@tanstack/query-core';
 import { runWhileSignedIn } from '../auth/run-while-signed-in';
 import { combineSubscriptions } from '../events/subscriptions';
-import { createAttendanceObserver } from '../home/attendance-observer';
-import { addFallbackPlans } from '../home/fallback-plans';
-import { buildHomeQuery } from '../home/home-query';
+import { addLocalPunches } from '../outbox/local-punches';
 import { createSessionValue } from '../storage/session-value';
 import type { Services } from '../types';
+import { addFallbackPlans } from './fallback-plans';
+import { buildHomeQuery } from './home-query';
 
 export interface EmployeeAttendance {
   profile: Profile;
+  /** Covers the dates around today, and includes the outbox's punches. */
   inputs: AttendanceInputs;
 }
 
 /**
  * The signed-in employee's attendance. It has a copy outside the query cache,
- * because a lost punch would silently start or stop tracking.
+ * because a lost punch would silently start or stop tracking. `onChange` reports
+ * changed records, not the passing of time.
  */
 export function createDurableAttendance(
   services: Services,
   onChange: () => void,
 ) {
-  const { clock, queryClient, store } = services;
+  const { clock, outbox, queryClient, store } = services;
   const homeQuery = buildHomeQuery(services);
   const { queryKey } = homeQuery;
   const backup = createSessionValue(
@@ -35,25 +37,25 @@ export function createDurableAttendance(
     'attendance',
     attendanceInputsSchema,
   );
-  let observer: ReturnType<typeof createAttendanceObserver> | undefined;
   let backedUpInputs: AttendanceInputs | undefined;
 
   const getCachedInputs = () =>
     queryClient.getQueryData<Home>(queryKey)?.attendance;
 
-  /** Null while nobody is signed in. */
+  /** Never waits for the network. Null while nobody is signed in. */
   function getAttendance(): EmployeeAttendance | null {
-    const attendance = observer?.getAttendance() ?? null;
-    if (!attendance || getCachedInputs()) {
-      return attendance;
+    const profile = services.profile.getProfile();
+    if (!profile || !store.getState().auth.employeeId) {
+      return null;
     }
-    const { profile, inputs } = attendance;
-    const today = toLocalDate(clock.now(), inputs.timezone);
-    const restoredInputs = addFallbackPlans(backup.read(), profile, today);
-    return {
-      profile,
-      inputs: mergeLocalPunches(restoredInputs, inputs.punches),
-    };
+    const today = toLocalDate(clock.now(), profile.company.timezone);
+    const inputs = addLocalPunches(
+      addFallbackPlans(getCachedInputs() ?? backup.read(), profile, today),
+      outbox.getPunches(),
+      profile.site,
+      clock.getOffsetMs(),
+    );
+    return { profile, inputs };
   }
 
   function handleChange(): void {
@@ -65,13 +67,17 @@ export function createDurableAttendance(
     onChange();
   }
 
+  // Sign-out clears the query cache, so each session needs a new observer.
   function startSession() {
-    observer = createAttendanceObserver(services);
-    const unsubscribe = observer.subscribe(handleChange);
+    const unsubscribe = combineSubscriptions([
+      new QueryObserver(queryClient, homeQuery).subscribe(handleChange),
+      services.profile.subscribe(handleChange),
+      outbox.subscribe(handleChange),
+      clock.subscribe(handleChange),
+    ]);
     handleChange();
     return () => {
       unsubscribe();
-      observer = undefined;
       onChange();
     };
   }

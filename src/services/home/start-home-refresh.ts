@@ -1,0 +1,44 @@
+import { toLocalDate } from '@muster/domain/time/zone';
+import type { Unsubscribe } from '../../device/types';
+import { onMinuteChange } from '../clock/on-minute-change';
+import { combineSubscriptions, onForeground } from '../events/subscriptions';
+import type { Services } from '../types';
+import { buildHomeQuery } from './home-query';
+
+/** Refetches `/home` for the two changes that the change stream cannot report. */
+export function startHomeRefresh(services: Services): Unsubscribe {
+  const { clock, device, profile, queryClient } = services;
+  const { queryKey } = buildHomeQuery(services);
+  let knownDate = getToday();
+
+  function getToday(): string | undefined {
+    const timeZone = profile.getProfile()?.company.timezone;
+    return timeZone && toLocalDate(clock.now(), timeZone);
+  }
+
+  function refetchHome(): void {
+    void queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
+  }
+
+  /** The response holds the plans around one date, and that year's balances. */
+  function refetchOnNewDate(): void {
+    const previousDate = knownDate;
+    knownDate = getToday();
+    if (previousDate && knownDate && previousDate !== knownDate) {
+      refetchHome();
+    }
+  }
+
+  /** Any response updates the offset, which a change in settings invalidates. */
+  function refetchOnWrongClock(): void {
+    if (clock.getOffsetMs() !== 0) {
+      refetchHome();
+    }
+  }
+
+  return combineSubscriptions([
+    profile.subscribe(refetchOnNewDate),
+    onMinuteChange(device, clock, refetchOnNewDate),
+    onForeground(device, refetchOnWrongClock),
+  ]);
+}
