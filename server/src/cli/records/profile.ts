@@ -11,7 +11,7 @@ import {
 import { parseInput } from '../../errors';
 import { CommandError } from '../command-error';
 import { listAllSites } from '../resolve-names';
-import { buildSummary, type RecordKind } from './record-kind';
+import { buildSummary, summarizePage, type RecordKind } from './record-kind';
 
 export const profileKind: RecordKind<OnboardingStatus> = {
   name: 'profile',
@@ -22,16 +22,13 @@ export const profileKind: RecordKind<OnboardingStatus> = {
 
   async listPage({ context, actor }, query) {
     const page = await listEmployees(context, actor, query);
-    const items = page.items
-      .filter(({ id }) => !query.employee_id || id === query.employee_id)
-      .map(({ id, email, onboarding_status: status }) =>
-        buildSummary(
-          { id, employee_id: id, status },
-          null,
-          `Onboarding of ${email}`,
-        ),
-      );
-    return { ...page, items };
+    return summarizePage(page, ({ id, email, onboarding_status: status }) =>
+      buildSummary(
+        { id, employee_id: id, status },
+        null,
+        `Onboarding of ${email}`,
+      ),
+    );
   },
 
   async getDetail(session, id) {
