@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import {
   SafeAreaProvider,
@@ -37,7 +37,7 @@ export function App({ device }: AppProps) {
 }
 
 function LoadedApp({ services }: { services: Services }) {
-  const { store } = services;
+  const { device, store } = services;
   const theme = useSyncExternalStore(
     store.subscribe,
     () => store.getState().preferences.theme,
@@ -46,6 +46,8 @@ function LoadedApp({ services }: { services: Services }) {
     services.profile.subscribe,
     services.profile.getProfile,
   );
+  useEffect(() => device.system.setColorScheme(theme), [device, theme]);
+
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>

@@ -1,4 +1,5 @@
 import 'react-native-get-random-values';
+import '../../src/configure-zod';
 import { DevSettings } from 'react-native';
 import { createNativeDevice } from '../../src/device/native/native-device';
 import { registerApp } from '../../src/register-app';

@@ -1,3 +1,5 @@
+import type { Unsubscribe } from './types';
+
 export interface System {
   platform: 'android' | 'ios';
   appVersion: string;
@@ -6,5 +8,9 @@ export interface System {
   getDecimalSeparator(): string;
   /** 0–100, or null when the level is unknown. */
   getBatteryPercent(): Promise<number | null>;
+  /** Reports whether a screen reader is running, at first and on each change. */
+  watchScreenReader(listener: (isEnabled: boolean) => void): Unsubscribe;
+  /** Themes what the system draws in the app: dialogs, menus and Android's navigation bar. */
+  setColorScheme(colorScheme: 'dark' | 'light' | 'system'): void;
   hideSplashScreen(): Promise<void>;
 }

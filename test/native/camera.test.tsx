@@ -65,6 +65,12 @@ it('is ready only when the camera session has started', () => {
   expect(onReady).toHaveBeenCalledTimes(1);
 });
 
+it('orients the photo by the screen instead of the motion sensor', () => {
+  renderViewfinder();
+
+  expect(getLastArguments(Camera)[0].orientationSource).toBe('interface');
+});
+
 it('captures HD JPEG instead of the default UHD HEIC', () => {
   renderViewfinder();
 

@@ -11,6 +11,7 @@ import BackgroundGeolocation from 'react-native-background-geolocation';
 import BootSplash from 'react-native-bootsplash';
 import { getGenericPassword } from 'react-native-keychain';
 import { createMMKV } from 'react-native-mmkv';
+import { z } from 'zod';
 import * as nativeDevice from '../../src/device/native/native-device';
 import { stopServices } from '../../src/services/services';
 import { getLastArguments } from './support/helpers';
@@ -33,6 +34,10 @@ const [handleNotificationEvent] = getLastArguments(notifee.onBackgroundEvent);
 const Root = getRootComponent();
 
 afterEach(() => stopServices(device));
+
+it("turns zod's code generation off", () => {
+  expect(z.config().jitless).toBe(true);
+});
 
 describe('index.js with a screen', () => {
   beforeEach(() => {

@@ -83,8 +83,16 @@ describe('downloadFile', () => {
     }));
   }
 
-  function mockResponse(status: number, body: string) {
-    mockDownload(({ toFile }) => writeFile(toFile, body).then(() => status));
+  function mockResponse(
+    statusCode: number,
+    body: string,
+    headers: Record<string, string> = { 'X-Server-Time': '1' },
+  ) {
+    mockDownload(async ({ toFile, begin }) => {
+      begin?.({ jobId: 1, statusCode, contentLength: body.length, headers });
+      await writeFile(toFile, body);
+      return statusCode;
+    });
   }
 
   it('stores a response with status 200, and nothing else', async () => {
@@ -100,6 +108,13 @@ describe('downloadFile', () => {
 
     expect(await files.downloadFile(request)).toEqual({ status });
     expect(fileContents.get(ABSOLUTE_PATH)).toBe('pdf');
+  });
+
+  it("does not store a captive portal's page", async () => {
+    mockResponse(200, '<html>', { 'Content-Type': 'text/html' });
+
+    await expect(files.downloadFile(request)).rejects.toThrow('x-server-time');
+    expect(fileContents.size).toBe(0);
   });
 
   it('leaves no partial file after a network failure', async () => {

@@ -35,6 +35,16 @@ describe('photo pickers', () => {
     ]);
   });
 
+  it('gives each photo its own name', async () => {
+    jest
+      .mocked(launchImageLibrary)
+      .mockResolvedValueOnce({ assets: [{ uri: URI }, { uri: URI }] });
+
+    const photos = await pickers.pickPhotos(2);
+
+    expect(new Set(photos.map(photo => photo.name)).size).toBe(2);
+  });
+
   it('enforces maxCount when the system picker does not', async () => {
     jest
       .mocked(launchImageLibrary)

@@ -1,5 +1,6 @@
 import './support/mock-libraries';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AccessibilityInfo, Appearance } from 'react-native';
 import Biometrics from 'react-native-biometrics';
 import Config from 'react-native-config';
 import { getBatteryLevel } from 'react-native-device-info';
@@ -7,7 +8,7 @@ import { createNetwork } from '../../src/device/native/network';
 import { getServerUrl } from '../../src/device/native/settings';
 import { system } from '../../src/device/native/system';
 import { unlock } from '../../src/device/native/unlock';
-import { getLastArguments } from './support/helpers';
+import { flushPromises, getLastArguments } from './support/helpers';
 
 const SERVER_URL = 'https://muster.example.com';
 
@@ -53,27 +54,26 @@ describe('network', () => {
     listener({ isConnected, isInternetReachable } as NetInfoState);
   }
 
-  it("sets the server's health route as the probe before it subscribes", () => {
+  it('turns the reachability probe off before it subscribes', () => {
     jest.mocked(NetInfo.configure).mockImplementationOnce(() => {
       expect(NetInfo.addEventListener).not.toHaveBeenCalled();
     });
 
-    createNetwork(SERVER_URL);
+    createNetwork();
 
-    expect(getLastArguments(NetInfo.configure)[0].reachabilityUrl).toBe(
-      `${SERVER_URL}/health`,
-    );
+    const [{ reachabilityShouldRun }] = getLastArguments(NetInfo.configure);
+    expect(reachabilityShouldRun?.()).toBe(false);
   });
 
   it.each([
     [null, null, true],
     [true, null, true],
-    [true, false, false],
+    [true, false, true],
     [false, null, false],
   ])(
     'with connected %p and reachable %p, isOnline is %p',
     (isConnected, isReachable, expected) => {
-      const network = createNetwork(SERVER_URL);
+      const network = createNetwork();
 
       emitState(isConnected, isReachable);
 
@@ -83,7 +83,7 @@ describe('network', () => {
 
   it('notifies listeners of changes only', () => {
     const listener = jest.fn();
-    createNetwork(SERVER_URL).subscribe(listener);
+    createNetwork().subscribe(listener);
 
     emitState(false, false);
     emitState(true, null);
@@ -138,4 +138,24 @@ describe('getBatteryPercent', () => {
 
     expect(await system.getBatteryPercent()).toBe(expectedPercent);
   });
+});
+
+it('reports a screen reader that was running before the app started', async () => {
+  jest
+    .mocked(AccessibilityInfo.isScreenReaderEnabled)
+    .mockResolvedValueOnce(true);
+  const listener = jest.fn();
+
+  system.watchScreenReader(listener);
+  await flushPromises();
+
+  expect(listener).toHaveBeenCalledWith(true);
+});
+
+it('removes the colour scheme override for the system theme', () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  system.setColorScheme('system');
+
+  expect(setColorScheme).toHaveBeenCalledWith('unspecified');
 });

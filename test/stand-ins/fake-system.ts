@@ -106,6 +106,8 @@ export class FakeSystem implements System {
   decimalSeparator = '.';
   batteryPercent: number | null = 80;
   isSplashVisible = true;
+  isScreenReaderEnabled = false;
+  colorScheme = 'system';
 
   getLanguageTags() {
     return this.languageTags;
@@ -117,6 +119,15 @@ export class FakeSystem implements System {
 
   async getBatteryPercent() {
     return this.batteryPercent;
+  }
+
+  watchScreenReader(listener: (isEnabled: boolean) => void) {
+    listener(this.isScreenReaderEnabled);
+    return () => {};
+  }
+
+  setColorScheme(colorScheme: string) {
+    this.colorScheme = colorScheme;
   }
 
   async hideSplashScreen() {

@@ -57,6 +57,16 @@ export function createSystem(store: PhoneStore): System {
     getDecimalSeparator: () =>
       (1.5).toLocaleString(store.getState().languageTag).charAt(1),
     getBatteryPercent: async () => store.getState().batteryPercent,
+    watchScreenReader(listener) {
+      const reportState = () =>
+        listener(store.getState().isScreenReaderEnabled);
+      reportState();
+      return store.subscribe(reportState);
+    },
+    setColorScheme(colorScheme) {
+      document.body.style.colorScheme =
+        colorScheme === 'system' ? 'light dark' : colorScheme;
+    },
     hideSplashScreen: async () => document.getElementById('splash')?.remove(),
   };
 }

@@ -28,6 +28,7 @@ export interface PhoneState {
   unlock: UnlockResult | 'no_lock';
   isKeystoreAvailable: boolean;
   batteryPercent: number;
+  isScreenReaderEnabled: boolean;
   isBatteryRestricted: boolean;
   lifecycle: LifecycleState;
   /** The phone's clock minus the computer's. */
@@ -61,6 +62,7 @@ export const INITIAL_PHONE_STATE: PhoneState = {
   unlock: 'unlocked',
   isKeystoreAvailable: true,
   batteryPercent: 80,
+  isScreenReaderEnabled: false,
   isBatteryRestricted: false,
   lifecycle: 'active',
   clockOffsetMs: 0,

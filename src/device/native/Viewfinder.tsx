@@ -33,6 +33,10 @@ export function Viewfinder({
       isActive={isActive}
       outputs={[photoOutput]}
       resizeMode="cover"
+      // The motion sensor, the default, can rotate the photo of a tilted phone.
+      orientationSource="interface"
+      // Android's default SurfaceView supports no view layering.
+      implementationMode="compatible"
       onStarted={onReady}
       onError={onError}
       style={style}

@@ -6,6 +6,7 @@ import {
   mkdir,
   moveFile,
 } from '@dr.pogodin/react-native-fs';
+import { SERVER_TIME_HEADER } from '@muster/domain/api/headers';
 import { saveDocuments } from '@react-native-documents/picker';
 import { v4 as createUuid } from 'uuid';
 import type { DownloadRequest, Files } from '../files';
@@ -49,12 +50,20 @@ async function runInTemporaryDirectory<Result>(
   }
 }
 
+/** False for the response of a captive portal or a proxy. */
+function isServerResponse(headers: Record<string, string>): boolean {
+  return Object.keys(headers).some(
+    name => name.toLowerCase() === SERVER_TIME_HEADER,
+  );
+}
+
 /** Resolves with the HTTP status, which can be an error status. */
 function fetchToFile(
   { url, headers, onProgress }: DownloadRequest,
   toFile: string,
 ): Promise<number> {
   return new Promise((resolve, reject) => {
+    let isIntercepted = false;
     const job = downloadFile({
       fromUrl: url,
       toFile,
@@ -63,6 +72,9 @@ function fetchToFile(
       connectionTimeout: DOWNLOAD_IDLE_TIMEOUT_MS,
       readTimeout: DOWNLOAD_IDLE_TIMEOUT_MS,
       backgroundTimeout: DOWNLOAD_TOTAL_TIMEOUT_MS,
+      begin: response => {
+        isIntercepted = !isServerResponse(response.headers);
+      },
       progressInterval: PROGRESS_INTERVAL_MS,
       progress: ({ bytesWritten, contentLength }) => {
         if (contentLength > 0) {
@@ -72,7 +84,15 @@ function fetchToFile(
       // On iOS a resumable failure calls this and never settles job.promise.
       resumable: () => reject(new Error('The download was interrupted.')),
     });
-    job.promise.then(({ statusCode }) => resolve(statusCode), reject);
+    job.promise.then(
+      ({ statusCode }) =>
+        isIntercepted
+          ? reject(
+              new Error(`The response has no ${SERVER_TIME_HEADER} header.`),
+            )
+          : resolve(statusCode),
+      reject,
+    );
   });
 }
 

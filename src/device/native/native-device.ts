@@ -39,7 +39,7 @@ export function createNativeDevice(): NativeDevice {
     files,
     keystore,
     lifecycle,
-    network: createNetwork(serverUrl),
+    network: createNetwork(),
     notifications: createNotifications(notificationPresses.subscribe),
     PdfView,
     permissions,

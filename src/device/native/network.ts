@@ -1,22 +1,23 @@
 import NetInfo from '@react-native-community/netinfo';
 import type { Network } from '../network';
 
-export function createNetwork(serverUrl: string): Network {
+/**
+ * Ignores `isInternetReachable`. Android derives it from a Google address that
+ * a company network can block, and on iOS a slow probe reads as offline. A
+ * request to an unreachable server fails by itself.
+ */
+export function createNetwork(): Network {
   const listeners = new Set<(isOnline: boolean) => void>();
   let isOnline = true;
 
-  // Replaces the Google URL that iOS polls by default. configure() removes
-  // existing subscriptions, so it comes first.
-  NetInfo.configure({
-    reachabilityUrl: `${serverUrl}/health`,
-    // Any response, 503 included, proves that the network works.
-    reachabilityTest: async () => true,
-  });
+  // iOS polls a Google address by default. configure() removes existing
+  // subscriptions, so it comes first.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+  NetInfo.addEventListener(({ isConnected }) => {
     const wasOnline = isOnline;
-    // Each field is null while its value is unknown.
-    isOnline = isConnected !== false && isInternetReachable !== false;
+    // isConnected is null while its value is unknown.
+    isOnline = isConnected !== false;
     if (isOnline !== wasOnline) {
       listeners.forEach(listener => listener(isOnline));
     }

@@ -27,6 +27,9 @@ const PHOTO_OPTIONS: OptionsCommon = {
   assetRepresentationMode: 'compatible',
 };
 
+/** Numbers the photos, because the library's file names are random. */
+let photoCount = 0;
+
 async function getSizeBytes(fileUri: string): Promise<number> {
   return (await stat(toFilePath(fileUri))).size;
 }
@@ -35,12 +38,13 @@ async function toPickedPhoto({ uri, type }: Asset): Promise<PickedFile> {
   if (uri === undefined) {
     throw new Error('The image picker returned an asset without a uri.');
   }
+  photoCount += 1;
   // A re-encoded JPEG is labelled image/jpg on iOS, and on Android keeps the
   // type and file name of its source.
   const format =
     type === 'image/png'
-      ? { name: 'photo.png', mime: 'image/png' }
-      : { name: 'photo.jpg', mime: 'image/jpeg' };
+      ? { name: `photo-${photoCount}.png`, mime: 'image/png' }
+      : { name: `photo-${photoCount}.jpg`, mime: 'image/jpeg' };
   return { uri, ...format, sizeBytes: await getSizeBytes(uri) };
 }
 

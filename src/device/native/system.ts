@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Appearance, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getBatteryLevel, getVersion } from 'react-native-device-info';
 import { getLocales, getNumberFormatSettings } from 'react-native-localize';
@@ -18,5 +18,17 @@ export const system: System = {
     return level > 0 ? Math.round(level * 100) : null;
   },
 
+  watchScreenReader(listener) {
+    void AccessibilityInfo.isScreenReaderEnabled().then(listener);
+    const subscription = AccessibilityInfo.addEventListener(
+      'screenReaderChanged',
+      listener,
+    );
+    return () => subscription.remove();
+  },
+  setColorScheme: colorScheme =>
+    Appearance.setColorScheme(
+      colorScheme === 'system' ? 'unspecified' : colorScheme,
+    ),
   hideSplashScreen: () => BootSplash.hide({ fade: true }),
 };
