@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { usePreferences } from '../hooks/app/usePreferences';
 import { useProfile } from '../hooks/auth/useProfile';
 import { useNotificationNavigation } from '../hooks/notifications/useNotificationNavigation';
@@ -33,9 +34,14 @@ import { TicketsScreen } from '../screens/tickets/TicketsScreen';
 import { TrackingStatusScreen } from '../screens/tracking/TrackingStatusScreen';
 import { PendingUploadsScreen } from '../screens/uploads/PendingUploadsScreen';
 import { navigationRef } from './navigation-ref';
+import { ScreenCoverProvider } from './ScreenCoverProvider';
 import { STACK_SCREEN_OPTIONS, Stack } from './Stack';
 import { getStartRouteName } from './start-route';
 import { TabNavigator } from './TabNavigator';
+
+const renderScreenLayout = ({ children }: PropsWithChildren) => (
+  <ScreenCoverProvider>{children}</ScreenCoverProvider>
+);
 
 export function SignedInNavigator() {
   const profile = useProfile();
@@ -48,6 +54,7 @@ export function SignedInNavigator() {
         hasSeenPrimer ? getStartRouteName(profile) : 'PermissionsPrimer'
       }
       screenOptions={STACK_SCREEN_OPTIONS}
+      screenLayout={renderScreenLayout}
     >
       <Stack.Screen
         name="PermissionsPrimer"

@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Touchable } from '../components/buttons/Touchable';
 import { Icon } from '../components/text/Icon';
 import { Text } from '../components/text/Text';
@@ -17,6 +17,9 @@ const ICONS_BY_TAB = {
   Leave: TreePalm,
   Pay: Wallet,
 };
+
+/** iOS has no trait for `tab`, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabButtonProps {
   name: TabName;
@@ -31,7 +34,7 @@ export function TabButton({ name, isSelected }: TabButtonProps) {
   return (
     <View role="tablist">
       <Touchable
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={isSelected}
         accessibilityShowsLargeContentViewer
         accessibilityLargeContentTitle={t(`tabs.${name}`)}

@@ -43,7 +43,7 @@ export function TabNavigator() {
             borderBottomWidth: insets.bottom,
             borderBottomColor: colors.tabBar,
           }}
-          shadowStyle={styles.shape}
+          shadowStyle={[styles.shape, { backgroundColor: colors.page }]}
           renderCircle={renderCircle}
           tabBar={renderTab}
         >

@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,12 +9,18 @@ import { IconButton } from '../buttons/IconButton';
 import { Text } from '../text/Text';
 import { Overlay, type ModalContentProps } from './Overlay';
 
+interface BottomSheetProps extends ModalContentProps {
+  /** Pinned above the content. The sheet then keeps its maximum height. */
+  searchBox?: ReactElement;
+}
+
 export function BottomSheet({
   isVisible,
   title,
   onClose,
+  searchBox,
   children,
-}: ModalContentProps) {
+}: BottomSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -25,13 +32,20 @@ export function BottomSheet({
       onClose={onClose}
       position="bottom"
     >
-      <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+      <View
+        style={[
+          styles.sheet,
+          searchBox && styles.expanded,
+          { paddingBottom: insets.bottom },
+        ]}
+      >
         <View style={styles.header}>
           <Text role="heading" variant="section" style={styles.title}>
             {title}
           </Text>
           <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
         </View>
+        {searchBox && <View style={styles.search}>{searchBox}</View>}
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"
@@ -53,6 +67,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radii.dialog,
     backgroundColor: colors.dialog,
   },
+  expanded: { flex: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -60,5 +75,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: spacing.gutter,
   },
   title: { flex: 1 },
+  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   content: { gap: spacing.md, padding: spacing.gutter, paddingTop: 0 },
 }));

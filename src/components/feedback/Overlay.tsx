@@ -37,7 +37,6 @@ export function Overlay({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCovered = useContext(IsCoveredContext);
-  // Unmounting skips the fade-out, which would play above the lock.
   if (isCovered) {
     return null;
   }

@@ -57,6 +57,8 @@ export function CodeInput({
         textInputProps={{
           'aria-label': label,
           keyboardAppearance: colorScheme,
+          caretHidden: true,
+          style: styles.input,
           ...(isSecret && NO_AUTOFILL),
         }}
         textProps={{ maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT }}
@@ -72,6 +74,8 @@ export function CodeInput({
 }
 
 const useStyles = createThemedStyles(({ colors, typography }) => ({
+  // TalkBack skips a view with an opacity of 0, which is the library's default.
+  input: { opacity: 0.02, color: 'transparent' },
   cells: { justifyContent: 'center', gap: spacing.sm },
   cell: { flex: 1, maxWidth: sizes.control, height: sizes.control },
   digit: { ...typography.title, color: colors.text },

@@ -9,6 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ConfirmDialog } from '../feedback/ConfirmDialog';
 
+/** A screen's guards all receive an action, but iOS presents only one modal. */
+const interceptedActions = new WeakSet<NavigationAction>();
+
 interface DiscardGuardProps<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;
 }
@@ -31,8 +34,11 @@ export function DiscardGuard<Input extends FieldValues, Output>({
   const hasUnsavedInput = isDirty && !isSubmitSuccessful;
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
-    Keyboard.dismiss();
-    setPendingAction(data.action);
+    if (!interceptedActions.has(data.action)) {
+      interceptedActions.add(data.action);
+      Keyboard.dismiss();
+      setPendingAction(data.action);
+    }
   });
 
   const resumeNavigation = useCallback(() => {

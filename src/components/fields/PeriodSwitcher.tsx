@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
+import { useChangeAnnouncement } from '../../hooks/feedback/useChangeAnnouncement';
 import { spacing } from '../../themes/metrics';
 import type { Action } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
@@ -15,12 +16,12 @@ interface PeriodSwitcherProps {
 }
 
 export function PeriodSwitcher({ title, previous, next }: PeriodSwitcherProps) {
+  useChangeAnnouncement(title);
   return (
     <View style={styles.row}>
       <IconButton icon={ChevronLeft} {...previous} />
       <Text
         role="heading"
-        aria-live="polite"
         variant="button"
         color="good"
         align="center"

@@ -62,10 +62,10 @@ export function ReplyComposer<Input extends FieldValues, Output>({
             label={label}
             placeholder={label}
             value={text}
-            // Text typed during a send would be cleared with the sent message.
-            readOnly={isSubmitting}
             isInvalid={fieldState.invalid}
-            onChangeText={field.onChange}
+            // Text typed during a send would be cleared with the sent message, so
+            // it is refused. `readOnly` would also close the keyboard.
+            onChangeText={isSubmitting ? undefined : field.onChange}
             style={styles.input}
           />
         </View>

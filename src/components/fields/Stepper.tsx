@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useChangeAnnouncement } from '../../hooks/feedback/useChangeAnnouncement';
 import { spacing } from '../../themes/metrics';
 import { clamp } from '../../utils/clamp';
 import { IconButton } from '../buttons/IconButton';
@@ -30,6 +31,7 @@ export function Stepper({
 }: StepperProps) {
   const { t } = useTranslation();
   const inputStyles = useInputStyles();
+  useChangeAnnouncement(formatValue(value));
   return (
     <View style={[inputStyles.box, inputStyles.row, styles.stepper]}>
       <IconButton
@@ -38,13 +40,7 @@ export function Stepper({
         isDisabled={value <= min}
         onPress={() => onChange(clamp(value - step, min, max))}
       />
-      <Text
-        aria-live="polite"
-        variant="input"
-        weight="medium"
-        align="center"
-        style={styles.value}
-      >
+      <Text variant="input" weight="medium" align="center" style={styles.value}>
         {formatValue(value)}
       </Text>
       <IconButton

@@ -26,7 +26,7 @@ export function TextField<Input extends FieldValues, Output>({
   ...textBoxProps
 }: TextFieldProps<Input, Output>) {
   const { field, fieldState } = useController({ control, name });
-  const { multiline } = textBoxProps;
+  const { multiline, returnKeyType } = textBoxProps;
 
   return (
     <Field
@@ -37,6 +37,8 @@ export function TextField<Input extends FieldValues, Output>({
       <TextBox
         // A multiline input grows instead, so that the screen follows the caret.
         scrollEnabled={!multiline}
+        // The default would close the keyboard before the next field opens it.
+        submitBehavior={returnKeyType === 'next' ? 'submit' : undefined}
         {...textBoxProps}
         ref={field.ref}
         label={label}

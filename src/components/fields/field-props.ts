@@ -25,3 +25,12 @@ export interface SelectionProps<Value extends string> {
   value: Value;
   onChange(value: NoInfer<Value>): void;
 }
+
+/** Props of a button that opens `options` in a modal list. */
+export interface SelectProps {
+  label: string;
+  options: readonly Option[];
+  selectedOption: Option | undefined;
+  isInvalid: boolean;
+  onChange(value: string): void;
+}

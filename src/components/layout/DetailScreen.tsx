@@ -1,5 +1,4 @@
-import type { ReactNode, Ref } from 'react';
-import type { ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
 import { QueryFallback } from '../feedback/QueryFallback';
 import { StaleDataBanner } from '../feedback/StaleDataBanner';
 import type { ScreenHeaderOptions } from './Screen';
@@ -14,7 +13,6 @@ interface DetailScreenProps<Data> extends ScreenHeaderOptions {
   /** Shown above the content in every state, such as a period selector. */
   header?: ReactNode;
   renderFooter?(data: Data): ReactNode;
-  scrollRef?: Ref<ScrollView>;
   children(data: Data): ReactNode;
 }
 

@@ -1,4 +1,3 @@
-import type { Ref } from 'react';
 import {
   ScrollView,
   type ScrollViewProps,
@@ -7,26 +6,26 @@ import {
 } from 'react-native';
 import { Screen, type ScreenProps } from './Screen';
 import { useScreenLayout } from './useScreenLayout';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 interface ScrollScreenProps extends ScreenProps {
-  scrollRef?: Ref<ScrollView>;
   refreshControl?: ScrollViewProps['refreshControl'];
   contentStyle?: StyleProp<ViewStyle>;
 }
 
 /** A `Screen` whose children form one evenly spaced, scrolling column. */
 export function ScrollScreen({
-  scrollRef,
   refreshControl,
   contentStyle,
   children,
   ...screenProps
 }: ScrollScreenProps) {
   const layout = useScreenLayout(Boolean(screenProps.footer));
+  const keyboardProps = useScrollToFocusedInput();
   return (
     <Screen {...screenProps}>
       <ScrollView
-        ref={scrollRef}
+        {...keyboardProps}
         // Lets a hardware keyboard scroll content that has no controls.
         tabIndex={0}
         keyboardShouldPersistTaps="handled"

@@ -19,7 +19,10 @@ function useBlockCoveredInput() {
     }
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
-      () => true,
+      () => {
+        BackHandler.exitApp();
+        return true;
+      },
     );
     return () => subscription.remove();
   }, []);

@@ -9,6 +9,7 @@ import { Text } from '../../components/text/Text';
 import { useDevice } from '../../hooks/app/useDevice';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
 import type { QueuedReceipt } from '../../services/expenses/receipt-queue';
+import { useChangeAnnouncement } from '../../hooks/feedback/useChangeAnnouncement';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, spacing } from '../../themes/metrics';
 
@@ -42,6 +43,7 @@ export function ReceiptRow({
   const label = t('receipts.numbered', { number });
   const status =
     receipt.status === 'failed' && !isOnline ? 'offline' : receipt.status;
+  const statusText = t(`receipts.upload.${status}`);
   const source =
     receipt.status === 'uploaded'
       ? {
@@ -51,6 +53,7 @@ export function ReceiptRow({
         }
       : { uri: files.getUri(receipt.file.path), mime: receipt.file.mime };
 
+  useChangeAnnouncement(`${label}, ${statusText}`);
   return (
     <View style={styles.row}>
       <Thumbnail {...source} label={label} />
@@ -58,8 +61,8 @@ export function ReceiptRow({
         <Text weight="medium" numberOfLines={1} ellipsizeMode="middle">
           {receipt.file?.name ?? label}
         </Text>
-        <Text aria-live="polite" variant="caption" color={UPLOAD_TONES[status]}>
-          {t(`receipts.upload.${status}`)}
+        <Text variant="caption" color={UPLOAD_TONES[status]}>
+          {statusText}
         </Text>
         {receipt.status === 'uploading' && (
           <ProgressBar label={label} value={receipt.progress} max={1} />

@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 import { Image, ScrollView, StyleSheet } from 'react-native';
 
+const MAX_PINCH_SCALE = 4;
+
 interface ZoomablePhotoProps {
   uri: string;
   label: string;
@@ -34,6 +36,7 @@ export function ZoomablePhoto({
   return (
     <ScrollView
       ref={verticalScrollRef}
+      maximumZoomScale={MAX_PINCH_SCALE}
       onLayout={event => setViewport(event.nativeEvent.layout)}
       style={styles.viewport}
     >

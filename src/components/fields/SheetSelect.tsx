@@ -1,0 +1,83 @@
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../feedback/BottomSheet';
+import { Text } from '../text/Text';
+import type { SelectProps } from './field-props';
+import { OptionList } from './OptionList';
+import { PickerButton } from './PickerButton';
+import { TextBox } from './TextBox';
+
+interface SheetSelectProps extends SelectProps {
+  isSearchable: boolean;
+}
+
+export function SheetSelect({
+  label,
+  options,
+  selectedOption,
+  isInvalid,
+  isSearchable,
+  onChange,
+}: SheetSelectProps) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const [searchText, setSearchText] = useState('');
+  const searchTerm = searchText.trim().toLowerCase();
+  const matchingOptions = options.filter(option =>
+    option.label.toLowerCase().includes(searchTerm),
+  );
+
+  function openSheet() {
+    setSearchText('');
+    setIsOpen(true);
+  }
+
+  function selectValue(value: string) {
+    setIsOpen(false);
+    onChange(value);
+  }
+
+  return (
+    <>
+      <PickerButton
+        label={label}
+        valueText={selectedOption?.label}
+        detail={selectedOption?.detail}
+        isInvalid={isInvalid}
+        onPress={openSheet}
+      />
+      <BottomSheet
+        isVisible={isOpen}
+        title={label}
+        searchBox={
+          isSearchable ? (
+            <TextBox
+              icon={Search}
+              label={t('fields.search')}
+              placeholder={t('fields.search')}
+              autoCorrect={false}
+              returnKeyType="search"
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          ) : undefined
+        }
+        onClose={() => setIsOpen(false)}
+      >
+        {matchingOptions.length > 0 ? (
+          <OptionList
+            label={label}
+            options={matchingOptions}
+            value={selectedOption?.value ?? ''}
+            onChange={selectValue}
+          />
+        ) : (
+          <Text color="muted" align="center">
+            {t('fields.noMatch')}
+          </Text>
+        )}
+      </BottomSheet>
+    </>
+  );
+}
