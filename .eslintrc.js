@@ -55,6 +55,96 @@ const IMPORT_ZONES = [
   { target: './server/src/**/*service.ts', from: './server/src/**/*routes.ts' },
 ];
 
+const BROWSER_GLOBALS = [
+  'alert',
+  'document',
+  'localStorage',
+  'location',
+  'navigator',
+  'sessionStorage',
+  'window',
+];
+
+/** Hermes lacks these, or its version gives other results than Node's. */
+const NON_PORTABLE_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'Intl',
+  'structuredClone',
+  'TextDecoder',
+  'URL',
+  'URLSearchParams',
+];
+
+const NON_PORTABLE_PROPERTIES = [
+  { object: 'AbortSignal' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Promise', property: 'withResolvers' },
+  { property: 'localeCompare' },
+  { property: 'throwIfAborted' },
+  { property: 'toLocaleDateString' },
+  { property: 'toLocaleString' },
+  { property: 'toLocaleTimeString' },
+  { property: 'toSorted' },
+];
+
+const PHONE_MESSAGE = 'This is missing or differs on a phone.';
+
+/** Rules for all code that Hermes runs. */
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...[...BROWSER_GLOBALS, ...NON_PORTABLE_GLOBALS].map(name => ({
+      name,
+      message: PHONE_MESSAGE,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...NON_PORTABLE_PROPERTIES.map(entry => ({
+      ...entry,
+      message: PHONE_MESSAGE,
+    })),
+  ],
+};
+
+/** Names that hold a number or a string, such as `length` or `unreadCount`. */
+const NON_BOOLEAN_NAME =
+  '/^(?!is|has|can|should).*(count|length|size|index|hours|minutes|amount|text|title|label|name|message)$/i';
+
+const RESTRICTED_SYNTAX = [
+  {
+    selector: `JSXExpressionContainer LogicalExpression[operator="&&"][right.type=/^JSX/]:matches([left.name=${NON_BOOLEAN_NAME}], [left.property.name=${NON_BOOLEAN_NAME}])`,
+    message:
+      'A falsy number or string renders outside <Text>. Use a comparison or a ternary.',
+  },
+  {
+    selector: 'Property[key.name="fontWeight"]',
+    message:
+      'fontWeight replaces the bundled font on Android. Use the weight prop of Text.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name="Text"] > JSXAttribute[name.name="aria-live"]',
+    message: 'A native Text ignores aria-live. Use useChangeAnnouncement.',
+  },
+  {
+    selector: 'ImportSpecifier[imported.name="Alert"]',
+    message: 'An Alert stays above the app lock. Use ConfirmDialog.',
+  },
+  {
+    selector:
+      'MemberExpression[object.name="Date"][property.name="now"], NewExpression[callee.name="Date"][arguments.length=0]',
+    message: "The phone's clock can be wrong. Use the clock service or useNow.",
+  },
+  {
+    selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
+    message: 'Shipped code has no browser branch.',
+  },
+];
+
 module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
@@ -82,9 +172,17 @@ module.exports = {
       rules: { '@typescript-eslint/no-non-null-assertion': 'error' },
     },
     {
+      files: ['App.tsx', 'src/**', 'domain/src/**'],
+      // Only the server runs the file imports, as test/release checks.
+      excludedFiles: ['domain/src/imports/**'],
+      rules: HERMES_RULES,
+    },
+    {
       files: ['App.tsx', 'src/**'],
       excludedFiles: ['src/device/native/**'],
       rules: {
+        'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
+        'react-native/no-raw-text': 'error',
         'no-restricted-imports': [
           'error',
           {

@@ -15,13 +15,30 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test'],
-  testMatch: ['<rootDir>/test/{app,native}/**/*.test.{ts,tsx}'],
-  testTimeout: 60_000,
   transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+  ],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'ios',
+      testMatch: ['<rootDir>/test/{app,native}/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['/android-[^/]*$'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      // Resolves the `.android.js` files of React Native and its libraries.
+      haste: { ...preset.haste, defaultPlatform: 'android' },
+      testMatch: ['<rootDir>/test/app/{every-screen,android-*}.test.tsx'],
+    },
   ],
 };

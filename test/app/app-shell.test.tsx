@@ -1,5 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
 import { loadServices } from '../../src/services/services';
 import { createTestDevice, type TestDevice } from '../stand-ins/test-device';
 import { renderApp } from './support/render-app';
@@ -38,6 +38,12 @@ describe('start-up', () => {
     await renderApp(device);
     expect(screen.getByText(SIGN_IN_TITLE)).toBeOnTheScreen();
     expect(device.system.isSplashVisible).toBe(false);
+  });
+
+  test('applies the app’s theme to the system’s dialogs', async () => {
+    const device = createTestDevice(server.url);
+    await renderApp(device);
+    expect(device.system.colorScheme).toBe('dark');
   });
 
   test('follows the phone’s language', async () => {
@@ -95,16 +101,5 @@ describe('the lock', () => {
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
     await moveToBackground(device);
     expect(dismissKeyboard).toHaveBeenCalled();
-  });
-
-  test('consumes Android’s back button', async () => {
-    const device = await renderUnlockedApp();
-    jest.replaceProperty(Platform, 'OS', 'android');
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    await moveToBackground(device);
-    const handleBackPress = addListener.mock.lastCall?.[1];
-    expect(handleBackPress?.({ type: 'hardwareBackPress', timeStamp: 0 })).toBe(
-      true,
-    );
   });
 });

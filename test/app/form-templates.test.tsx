@@ -213,3 +213,19 @@ describe('ReplyComposer', () => {
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('First');
   });
 });
+
+test('two edited forms on one screen ask once before it closes', async () => {
+  renderTemplate(
+    <>
+      <ReasonForm save={jest.fn()} />
+      <ReasonComposer save={jest.fn()} />
+    </>,
+  );
+  for (const input of screen.getAllByLabelText('Reason')) {
+    await userEvent.paste(input, 'Unwell');
+  }
+
+  await pressButton('Back');
+
+  expect(await screen.findAllByText(DISCARD_TITLE)).toHaveLength(1);
+});

@@ -21,8 +21,8 @@ const HERMESC_PATH = resolveProjectPath(
 
 const outputDirectory = createOutputDirectory();
 
-for (const platform of ['android', 'ios']) {
-  describe(`the ${platform} release bundle`, () => {
+function describeBundle(platform: 'android' | 'ios') {
+  describe(platform, () => {
     const bundlePath = path.join(outputDirectory, `${platform}.js`);
     let sourcePaths: string[];
 
@@ -52,6 +52,13 @@ for (const platform of ['android', 'ios']) {
     it('contains nothing from dev/, test/ or server/', () => {
       assert.deepEqual(
         sourcePaths.filter(source => !SHIPPED_PATH_PATTERN.test(source)),
+        [],
+      );
+    });
+
+    it('contains none of the file imports, which need Intl', () => {
+      assert.deepEqual(
+        sourcePaths.filter(source => source.startsWith('domain/src/imports/')),
         [],
       );
     });
@@ -86,3 +93,9 @@ for (const platform of ['android', 'ios']) {
     });
   });
 }
+
+// hermesc uses one core, so the two platforms build concurrently.
+describe('the release bundle', { concurrency: true }, () => {
+  describeBundle('android');
+  describeBundle('ios');
+});

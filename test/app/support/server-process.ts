@@ -11,14 +11,19 @@ interface AddedEmployee {
 /** Runs the real server for a test file, in a child process: Jest cannot load it. */
 export function setUpServer() {
   let child: ChildProcess;
+
+  async function sendCommand(command: string): Promise<AddedEmployee> {
+    child.send(command);
+    const [employee] = await once(child, 'message');
+    return employee;
+  }
+
   const server = {
     url: '',
     /** Adds an approved employee, with a sign-in code that was mailed to them. */
-    async addEmployee(): Promise<AddedEmployee> {
-      child.send('addEmployee');
-      const [employee] = await once(child, 'message');
-      return employee;
-    },
+    addEmployee: () => sendCommand('addEmployee'),
+    /** Seeds the demo company, once, and returns its office employee. */
+    addDemoEmployee: () => sendCommand('addDemoEmployee'),
   };
 
   beforeAll(async () => {
