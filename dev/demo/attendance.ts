@@ -157,19 +157,19 @@ async function seedShift(seed: EmployeeSeed, shift: WorkShift, age: number) {
 
 async function seedEmployee(seed: EmployeeSeed) {
   const { context, employee, role, today, now } = seed;
-  // Today's first punch of the office employee is left to whoever tries the app.
-  const lastDate = role === 'office' ? addDays(today, -1) : today;
   const inputs = await loadAttendanceInputs(context.db, employee, {
     from: addDays(today, -HISTORY_DAYS),
-    to: lastDate,
+    to: today,
   });
   const shifts = inputs.plans.flatMap(plan => {
-    const expected = plan.date <= lastDate && getExpectedWork(plan, inputs);
+    const expected = plan.date <= today && getExpectedWork(plan, inputs);
     return expected ? [{ date: plan.date, ...expected }] : [];
   });
-  const endedShiftCount = shifts.filter(shift => shift.endMs <= now).length;
-  for (const [index, shift] of shifts.entries()) {
-    await seedShift(seed, shift, endedShiftCount - index);
+  const endedShifts = shifts.filter(shift => shift.endMs <= now);
+  // The office employee's current shift is left to whoever tries the app.
+  const seededShifts = role === 'office' ? endedShifts : shifts;
+  for (const [index, shift] of seededShifts.entries()) {
+    await seedShift(seed, shift, endedShifts.length - index);
   }
 }
 

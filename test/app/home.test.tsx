@@ -165,7 +165,9 @@ describe('before approval', () => {
   test('a draft profile links to Onboarding', async () => {
     await renderHome({ profile: { onboarding_status: 'draft' } });
     await pressButton('Add your details');
-    expect(navigationRef.getCurrentRoute()?.name).toBe('Onboarding');
+    expect(navigationRef.getRootState()?.routes.slice(-1)).toMatchObject([
+      { name: 'Onboarding' },
+    ]);
   });
 
   test('a rejected profile shows the reviewer’s note', async () => {
