@@ -22,7 +22,9 @@ import type { Context } from '../context';
 import { createUnauthorizedError } from '../errors';
 import { findPointBatchFacts, insertPoints, type ParsedPoint } from './queries';
 
-const sentIdSchema = z.object({ id: z.string() });
+// Compiled, because each runs once per point.
+const pointSchema = z.compile(newLocationPointSchema);
+const sentIdSchema = z.compile(z.object({ id: z.string() }));
 
 interface BatchEntry {
   /** The id as it was sent, which the result echoes. */
@@ -42,7 +44,7 @@ function parseBatch(batch: LocationPointBatch, nowMs: number): BatchEntry[] {
     ? getClockCorrectionMs(Date.parse(batch.sent_at), nowMs)
     : 0;
   return batch.points.map(input => {
-    const record = newLocationPointSchema.safeParse(input).data;
+    const record = pointSchema.safeParse(input).data;
     return {
       sentId: sentIdSchema.safeParse(input).data?.id ?? null,
       point: record && {

@@ -12,7 +12,12 @@ import { selectEmployeeActor } from '../auth/session-queries';
 import type { AccessClaims } from '../auth/tokens';
 import { filterByLocalDates, filterByValue } from '../db/filters';
 import { queryPage } from '../db/pagination';
-import { queryOptionalRow, queryRows, type Database } from '../db/query';
+import {
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Database,
+} from '../db/query';
 import { selectPunchHistory } from '../punches/history-queries';
 
 /** The caller, and everything stored that bears on their batch. */
@@ -57,22 +62,25 @@ export function buildPointInsert(
 ): Sql {
   const records = points.map(point => point.record);
   return sql`
-    INSERT INTO location_points (
-      company_id, employee_id, synced_at, recorded_at, id, lat, lng, accuracy_m, battery_pct
+    WITH inserted AS (
+      INSERT INTO location_points (
+        company_id, employee_id, synced_at, recorded_at, id, lat, lng, accuracy_m, battery_pct
+      )
+      SELECT
+        ${companyId}, ${employeeId}, ${toIsoInstant(nowMs)}, to_timestamp(recorded_at_ms / 1000),
+        id, lat, lng, accuracy_m, battery_pct
+      FROM unnest(
+        ${toArrayLiteral(points.map(point => point.recordedAtMs))}::float8[],
+        ${toArrayLiteral(records.map(record => record.id))}::uuid[],
+        ${toArrayLiteral(records.map(record => record.lat))}::float8[],
+        ${toArrayLiteral(records.map(record => record.lng))}::float8[],
+        ${toArrayLiteral(records.map(record => record.accuracy_m))}::float8[],
+        ${toArrayLiteral(records.map(record => record.battery_pct ?? 'NULL'))}::smallint[]
+      ) AS point (recorded_at_ms, id, lat, lng, accuracy_m, battery_pct)
+      ON CONFLICT (id) DO NOTHING
+      RETURNING id
     )
-    SELECT
-      ${companyId}, ${employeeId}, ${toIsoInstant(nowMs)}, to_timestamp(recorded_at_ms / 1000),
-      id, lat, lng, accuracy_m, battery_pct
-    FROM unnest(
-      ${toArrayLiteral(points.map(point => point.recordedAtMs))}::float8[],
-      ${toArrayLiteral(records.map(record => record.id))}::uuid[],
-      ${toArrayLiteral(records.map(record => record.lat))}::float8[],
-      ${toArrayLiteral(records.map(record => record.lng))}::float8[],
-      ${toArrayLiteral(records.map(record => record.accuracy_m))}::float8[],
-      ${toArrayLiteral(records.map(record => record.battery_pct ?? 'NULL'))}::smallint[]
-    ) AS point (recorded_at_ms, id, lat, lng, accuracy_m, battery_pct)
-    ON CONFLICT (id) DO NOTHING
-    RETURNING id`;
+    SELECT coalesce(json_agg(id), '[]') AS ids FROM inserted`;
 }
 
 /** Returns the ids that were not stored before. */
@@ -82,12 +90,12 @@ export async function insertPoints(
   points: ParsedPoint[],
   nowMs: number,
 ): Promise<Set<string>> {
-  const rows = await queryRows<{ id: string }>(
+  const { ids } = await queryRow<{ ids: string[] }>(
     db,
     buildPointInsert(owner, points, nowMs),
     'insert_location_points',
   );
-  return new Set(rows.map(row => row.id));
+  return new Set(ids);
 }
 
 /** Includes off-duty points, which the caller must remove. */
