@@ -16,6 +16,7 @@ const EMPLOYEE_COLLECTIONS = [
   'advances',
   'attendance',
   'audit',
+  'changes',
   'employees',
   'expense-claims',
   'leave-balances',

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import type { EmployeePatch } from '@muster/domain/employees/schemas';
 import { assertError } from './support/assert-error';
 import { requireSuccess } from './support/test-client';
 import { TEST_SITE } from './support/test-company';
@@ -170,5 +171,43 @@ describe('audit log', () => {
         .items,
       [],
     );
+  });
+});
+
+describe('left_on', () => {
+  async function patchNewEmployee(fields: EmployeePatch, patch: EmployeePatch) {
+    const { admin, addEmployee } = await server.createCompany();
+    const { id } = await addEmployee(fields);
+    server.clock.setTime('2027-02-08T09:00:00+05:30');
+    return requireSuccess(admin.patch(`/admin/employees/${id}`, patch));
+  }
+
+  it('becomes today at deactivation', async () => {
+    const { left_on } = await patchNewEmployee({}, { active: false });
+    assert.equal(left_on, '2027-02-08');
+  });
+
+  it('is not set before a future joining date', async () => {
+    const { left_on } = await patchNewEmployee(
+      { joined_on: '2027-06-01' },
+      { active: false },
+    );
+    assert.equal(left_on, '2027-06-01');
+  });
+
+  it('keeps its stored date at deactivation', async () => {
+    const { left_on } = await patchNewEmployee(
+      { left_on: '2027-01-31' },
+      { active: false },
+    );
+    assert.equal(left_on, '2027-01-31');
+  });
+
+  it('is cleared at reactivation', async () => {
+    const { left_on } = await patchNewEmployee(
+      { active: false },
+      { active: true },
+    );
+    assert.equal(left_on, null);
   });
 });

@@ -1,7 +1,9 @@
+import type { AdminListQuery } from '@muster/domain/api/pagination';
 import type { Change, Entity } from '@muster/domain/changes/schemas';
 import type { Pool } from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Actor } from '../auth/actors';
+import { filterByLocalDates, filterByValue } from '../db/filters';
 import {
   executeStatement,
   queryRow,
@@ -94,10 +96,17 @@ function selectChangesWhere(condition: Sql, { after, limit }: FeedRange): Sql {
   )`;
 }
 
-function selectVisibleChanges(actor: Actor, range: FeedRange): Sql {
+function selectVisibleChanges(
+  actor: Actor,
+  range: FeedRange & AdminListQuery,
+): Sql {
   const isInCompany = sql`company_id = ${actor.companyId}`;
   if (actor.kind === 'admin') {
-    return selectChangesWhere(isInCompany, range);
+    const matchesFilters = sql`
+      ${isInCompany}
+      AND ${filterByValue('employee_id', range.employee_id)}
+      AND ${filterByLocalDates('changed_at', range, actor.timeZone)}`;
+    return selectChangesWhere(matchesFilters, range);
   }
   // A union, unlike OR, lets each half stop at the limit in its own index.
   return sql`(
@@ -110,7 +119,7 @@ function selectVisibleChanges(actor: Actor, range: FeedRange): Sql {
 export function listVisibleChanges(
   db: Database,
   actor: Actor,
-  range: FeedRange,
+  range: FeedRange & AdminListQuery,
 ) {
   return queryRows<Change>(
     db,

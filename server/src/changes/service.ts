@@ -1,4 +1,5 @@
-import type { Page, PageQuery } from '@muster/domain/api/pagination';
+import type { Page } from '@muster/domain/api/pagination';
+import type { ChangeListQuery } from '@muster/domain/changes/admin-endpoints';
 import type { Change } from '@muster/domain/changes/schemas';
 import type { Actor } from '../auth/actors';
 import type { Context } from '../context';
@@ -8,10 +9,11 @@ import { listVisibleChanges, sequencePendingChanges } from './queries';
 export async function listChanges(
   { db }: Context,
   actor: Actor,
-  { since, cursor, limit }: PageQuery & { since?: string },
+  { since, cursor, limit, ...filters }: ChangeListQuery,
 ): Promise<Page<Change>> {
   await sequencePendingChanges(db);
   const changes = await listVisibleChanges(db, actor, {
+    ...filters,
     after: cursor ?? since ?? '0',
     limit: limit + 1,
   });

@@ -5,7 +5,7 @@ import { queryRows, type Database } from '../db/query';
 
 export type EmployeeIdentity = Pick<
   Employee,
-  'id' | 'code' | 'email' | 'full_name' | 'active' | 'joined_on' | 'left_on'
+  'id' | 'code' | 'email' | 'full_name' | 'active'
 >;
 
 export const INVITE_ACTION = 'invite';
@@ -21,7 +21,7 @@ function listEmployeesWhere(db: Database, companyId: string, condition: Sql) {
   return queryRows<EmployeeIdentity>(
     db,
     sql`
-      SELECT id, code, email, full_name, active, joined_on, left_on
+      SELECT id, code, email, full_name, active
       FROM employees
       WHERE company_id = ${companyId} AND (${condition})
       ORDER BY email, id`,

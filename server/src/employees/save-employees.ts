@@ -65,6 +65,20 @@ export function buildEmployee(write: Write, fields: NewEmployee): Employee {
   return applyPatch(defaults, fields);
 }
 
+/** Without `left_on`, a deactivated employee would be absent on every later day. */
+function resolveLeftOn(
+  { previous, next }: EmployeeRevision,
+  today: string,
+): string | null {
+  if (!next.active) {
+    return next.left_on ?? (today > next.joined_on ? today : next.joined_on);
+  }
+  const isReactivated = previous && !previous.active;
+  return isReactivated && next.left_on === previous.left_on
+    ? null
+    : next.left_on;
+}
+
 function listChangedFields({ previous, next }: EmployeeRevision): string[] {
   const fields = Object.keys(next) as (keyof Employee)[];
   return fields.filter(field => next[field] !== previous?.[field]);
@@ -113,9 +127,12 @@ export async function saveEmployees(
   write: Write,
   revisions: EmployeeRevision[],
 ): Promise<EmployeeRevision[]> {
-  const changed = revisions.filter(
-    revision => listChangedFields(revision).length > 0,
-  );
+  const changed = revisions
+    .map(revision => ({
+      ...revision,
+      next: { ...revision.next, left_on: resolveLeftOn(revision, write.today) },
+    }))
+    .filter(revision => listChangedFields(revision).length > 0);
   const rows = changed.map(({ next }) =>
     encryptEmployee(write.context.secrets, next),
   );

@@ -57,8 +57,8 @@ export function createEmployee(
 ): Promise<Employee> {
   return runWrite(context, actor, async write => {
     const next = buildEmployee(write, fields);
-    await saveEmployees(write, [{ next }]);
-    return maskEmployee(next);
+    const [saved] = await saveEmployees(write, [{ next }]);
+    return maskEmployee(saved?.next ?? next);
   });
 }
 
@@ -75,7 +75,7 @@ export function updateEmployee(
       requireRecord(row, 'employee'),
     );
     const next = applyPatch(previous, patch);
-    await saveEmployees(write, [{ previous, next }]);
-    return maskEmployee(next);
+    const [saved] = await saveEmployees(write, [{ previous, next }]);
+    return maskEmployee(saved?.next ?? previous);
   });
 }

@@ -4,7 +4,6 @@ import {
   type Employee,
   type EmployeePatch,
 } from '@muster/domain/employees/schemas';
-import { toLocalDate } from '@muster/domain/time/zone';
 import type { Command } from 'commander';
 import { collectPages } from '../../db/iterate-pages';
 import {
@@ -21,7 +20,6 @@ import {
 } from '../field-options';
 import { formatExamples, formatTable } from '../format';
 import { assertInvitationsSent, sendInvitations } from '../invitations';
-import type { EmployeeIdentity } from '../queries';
 import { profileKind } from '../records/profile';
 import {
   printRecord,
@@ -67,18 +65,6 @@ async function resolveSiteField(
   return {
     site_id: name === '' ? null : (await resolveSite(session, name)).id,
   };
-}
-
-/** Without `left_on`, a leaver would be absent in every later export. */
-function getDefaultLeavingDate(
-  { context, actor }: CompanySession,
-  employee: EmployeeIdentity,
-): string {
-  const today = toLocalDate(context.clock.now(), actor.timeZone);
-  return (
-    employee.left_on ??
-    (today > employee.joined_on ? today : employee.joined_on)
-  );
 }
 
 async function formatEmployees(
@@ -198,11 +184,7 @@ export function addEmployeeCommands(program: Command, runtime: Runtime): void {
       );
       const session = await runtime.openCompany();
       const employee = await resolveEmployee(session, reference);
-      const leftOn = patch.left_on ?? getDefaultLeavingDate(session, employee);
-      await saveEmployee(session, employee.id, {
-        active: false,
-        left_on: leftOn,
-      });
+      await saveEmployee(session, employee.id, { ...patch, active: false });
     });
 
   group
@@ -211,7 +193,7 @@ export function addEmployeeCommands(program: Command, runtime: Runtime): void {
     .action(async (reference: string) => {
       const session = await runtime.openCompany();
       const { id } = await resolveEmployee(session, reference);
-      await saveEmployee(session, id, { active: true, left_on: null });
+      await saveEmployee(session, id, { active: true });
     });
 
   group

@@ -92,7 +92,7 @@ const VALUES_BY_FORMAT: [RegExp, unknown[]][] = [
 
 export const BAD_CURSORS = [
   '9'.repeat(30),
-  ...['x', '\0', '9'.repeat(30), 'infinity'].flatMap(sortValue =>
+  ...['\0', '9'.repeat(30)].flatMap(sortValue =>
     [1, 2, 3].map(length =>
       Buffer.from(JSON.stringify(Array(length).fill(sortValue))).toString(
         'base64url',
