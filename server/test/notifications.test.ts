@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, describe, it } from 'node:test';
 import { requireSuccess } from './support/test-client';
 import type { TestEmployee } from './support/test-company';
+import { createLeaveFixture } from './support/test-leave';
 import { startTestServer } from './support/test-server';
 
 const pushes: { token: string; data: Record<string, string> }[] = [];
@@ -87,6 +88,18 @@ describe('GET /notifications', () => {
     assert.deepEqual(
       [notification.entity, notification.event],
       ['employee', 'approved'],
+    );
+  });
+
+  it('names the type and dates of a leave request', async () => {
+    const leave = await createLeaveFixture(server);
+    const { id } = await leave.addPendingRequest('2027-04-05');
+    await leave.sendDecision(id, 'approved');
+    const [{ record_name, record_date, record_end_date }] =
+      await listNotifications(leave.employee);
+    assert.deepEqual(
+      [record_name, record_date, record_end_date],
+      ['Casual', '2027-04-05', '2027-04-05'],
     );
   });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from '../api/fields';
+import { dateSchema, idSchema, instantSchema } from '../api/fields';
 
-/** It carries no text or amount: the app words it from `entity` and `event`. */
+/** It carries no amount, and the app words it from `entity` and `event`. */
 export const notificationSchema = z
   .object({
     id: idSchema,
@@ -16,6 +16,12 @@ export const notificationSchema = z
       'ticket',
     ]),
     record_id: idSchema,
+    /** The record's title, subject, reason, category or leave type. */
+    record_name: z.string().nullish(),
+    /** The record's date, or the first date of its period or month. */
+    record_date: dateSchema.nullish(),
+    /** The last date of a leave request. */
+    record_end_date: dateSchema.nullish(),
     event: z.enum([
       'approved',
       'assigned',

@@ -40,14 +40,32 @@ export function insertNotifications(
   );
 }
 
+// At most one branch runs for a notification, as a primary key lookup.
+const RECORD_SUMMARY = sql`
+  SELECT left(reason, 200) AS record_name, NULL::date AS record_date, NULL::date AS record_end_date
+  FROM advances WHERE entity = 'advance' AND id = record_id
+  UNION ALL
+  SELECT category, date, NULL FROM expense_claims WHERE entity = 'expense_claim' AND id = record_id
+  UNION ALL
+  SELECT (SELECT name FROM leave_types WHERE id = leave_type_id), start_date, end_date
+  FROM leave_requests WHERE entity = 'leave_request' AND id = record_id
+  UNION ALL
+  SELECT NULL, month, NULL FROM payslips WHERE entity = 'payslip' AND id = record_id
+  UNION ALL
+  SELECT NULL, date, NULL FROM regularizations WHERE entity = 'regularization' AND id = record_id
+  UNION ALL
+  SELECT title, NULL, NULL FROM tasks WHERE entity = 'task' AND id = record_id
+  UNION ALL
+  SELECT subject, NULL, NULL FROM tickets WHERE entity = 'ticket' AND id = record_id`;
+
 export function listNotifications(
   db: Database,
   employeeId: string,
   query: PageQuery,
 ) {
   return queryPage<Notification>(db, query, {
-    select: sql`id, entity, record_id, event, created_at, read`,
-    from: sql`notifications`,
+    select: sql`id, entity, record_id, event, created_at, read, summary.*`,
+    from: sql`notifications LEFT JOIN LATERAL (${RECORD_SUMMARY}) AS summary ON true`,
     where: [sql`employee_id = ${employeeId}`],
     orderBy: ['position'],
     direction: 'DESC',
