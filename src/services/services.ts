@@ -6,6 +6,7 @@ import { createProfileSource } from './auth/profile-source';
 import { createTokenManager } from './auth/token-manager';
 import { createCorrectedClock } from './clock/corrected-clock';
 import { startHomeRefresh } from './home/start-home-refresh';
+import { startUnsentClaimCleanup } from './expenses/unsent-claim';
 import { createHttpClient } from './http/http-client';
 import { createTransport } from './http/transport';
 import { createLocalization } from './localization/localization';
@@ -89,6 +90,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     startReminders(services),
     startNotifications(services),
     startDraftCleanup(services),
+    startUnsentClaimCleanup(services),
   ];
 
   return {

@@ -42,6 +42,14 @@ async function openFilledForm() {
   return { phone, listClaims };
 }
 
+async function openFormWithOfflineReceipt() {
+  const { phone, listClaims } = await openFilledForm();
+  await phone.controls.setState({ network: 'offline' });
+  await phone.chooseFiles(phone.getButton('Camera'), PHOTO);
+  await phone.waitForText('Uploads when you’re online');
+  return { phone, listClaims };
+}
+
 test('acceptance check 9: a claim with no receipt is blocked', async () => {
   const { phone, listClaims } = await openFilledForm();
 
@@ -81,6 +89,32 @@ test('a claim whose first upload fails is followed live to reimbursed', async ()
     claim?.receipts.map(receipt => receipt.mime),
     ['image/jpeg', 'application/pdf'],
   );
+});
+
+test('a claim and its failed upload survive a restart', async () => {
+  const { phone, listClaims } = await openFormWithOfflineReceipt();
+  await phone.restartApp();
+  await phone.controls.setState({ network: 'online' });
+
+  await phone.getButton('Expenses').click();
+  await phone.getButton('Finish unsent claim').click();
+  await phone.getButton('Submit claim').click();
+
+  await phone.getButton('New claim').waitFor();
+  const [claim] = await listClaims();
+  assert.deepEqual([claim?.amount, claim?.receipts.length], ['1250.50', 1]);
+});
+
+test('a claim left for later stays on the phone until it is discarded', async () => {
+  const { phone } = await openFormWithOfflineReceipt();
+  await phone.getButton('Finish later').click();
+  await phone.getButton('Finish unsent claim').click();
+  await phone.waitForText('taxi.jpg');
+
+  await phone.getButton('Back').click();
+  await phone.getButton('Discard').click();
+
+  await phone.getButton('New claim').waitFor();
 });
 
 test('a draft without receipts is saved, edited and submitted', async () => {

@@ -7,6 +7,7 @@ import {
 } from '../../server/test/support/payslips';
 import { requireSuccess } from '../../server/test/support/test-client';
 import { setUpHarness } from './support/harness';
+import { submitAndLoseResponse } from './support/lost-response';
 import type { Phone } from './support/phone';
 
 const harness = await setUpHarness();
@@ -120,6 +121,30 @@ test('an advance typed in Devanagari digits is stored exactly', async () => {
   await phone.waitForText('Requested');
   const [advance] = (await employee.get('/advances')).body.items;
   assert.equal(advance.amount, '10000.50');
+});
+
+test('an edit after a lost response opens the advance that was stored', async () => {
+  const phone = await openAdvanceForm((await addPaidEmployee()).id);
+  await submitAndLoseResponse(phone, '**/advances', () =>
+    submitAdvance(phone, '3000'),
+  );
+
+  await submitAdvance(phone, '6000');
+
+  await phone.waitForText(/^Your first try had gone through/);
+  await phone.waitForText('₹3,000.00');
+});
+
+test('"Ask HR about this" opens a ticket that names the payslip', async () => {
+  const phone = await openPayTab((await addPaidEmployee()).id);
+  await phone.getButton(/^January 2027/).click();
+
+  await phone.getButton('Ask HR about this').click();
+
+  assert.equal(
+    await phone.getField('Subject').inputValue(),
+    'Payslip for January 2027',
+  );
 });
 
 test('without a payslip, the advance form leads to a payroll ticket', async () => {

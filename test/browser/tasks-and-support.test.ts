@@ -4,6 +4,7 @@ import type { TicketMessage } from '@muster/domain/tickets/schemas';
 import { requireSuccess } from '../../server/test/support/test-client';
 import { waitUntil } from '../../server/test/support/wait-until';
 import { setUpHarness } from './support/harness';
+import { submitAndLoseResponse } from './support/lost-response';
 import type { Phone } from './support/phone';
 
 const TICKET = {
@@ -56,18 +57,10 @@ async function sendReply(phone: Phone, body: string) {
   await phone.getButton('Send').click();
 }
 
-/** The server stores the reply, but the phone sees the request fail. */
-async function sendReplyAndLoseResponse(phone: Phone, body: string) {
-  await phone.page.route(
-    '**/tickets/*/messages',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
+function sendReplyAndLoseResponse(phone: Phone, body: string) {
+  return submitAndLoseResponse(phone, '**/tickets/*/messages', () =>
+    sendReply(phone, body),
   );
-  await sendReply(phone, body);
-  await phone.waitForText(/couldn’t reach the server/);
 }
 
 async function listSentReplies(phone: Phone, adminPath: string) {
@@ -139,6 +132,68 @@ test('minutes typed in Devanagari digits add to the time logged', async () => {
 
   await phone.waitForText('1h 30m');
   assert.equal((await getTask()).logged_minutes, 90);
+});
+
+test('minutes corrected after a lost response are not added to the first', async () => {
+  const { phone, getTask } = await openTask();
+  const save = () => phone.getButton('Save').click();
+  await phone.getButton('Log time').click();
+  await phone.getField('Minutes').fill('45');
+  await submitAndLoseResponse(phone, '**/time-logs', save);
+
+  await phone.getField('Minutes').fill('50');
+  await save();
+
+  await phone.waitForText(/^Your first try had gone through/);
+  assert.equal((await getTask()).logged_minutes, 45);
+});
+
+test('a task that was only listed opens offline', async () => {
+  const employee = await company.addEmployee();
+  await company.admin.post('/admin/tasks', {
+    employee_id: employee.id,
+    title: 'Count the stock',
+    description: 'Start in aisle 4.',
+  });
+  const phone = await harness.openPhone({ employeeId: employee.id });
+  await phone.getButton(/^Tasks/).click();
+  await phone.waitForText('Count the stock');
+  await phone.controls.setState({ network: 'offline' });
+
+  await phone.getText('Count the stock').click();
+
+  await phone.waitForText('Start in aisle 4.');
+});
+
+test('a message edited after the ticket’s response was lost is added as a reply', async () => {
+  const { phone } = await openTicketList();
+  const send = () => phone.getButton('Send to HR').click();
+  await phone.getButton('New ticket').click();
+  await phone.getButton(/^Category/).click();
+  await phone.page.getByRole('radio', { name: 'Payroll' }).click();
+  await phone.getField('Subject').fill('Overtime');
+  await phone.getField('Message').fill('It was 5 hours.');
+  await submitAndLoseResponse(phone, '**/tickets', send);
+
+  await phone.getField('Message').fill('It was 6 hours.');
+  await send();
+
+  await phone.getField('Write a reply').waitFor();
+  await phone.waitForText('It was 6 hours.');
+});
+
+test('a ticket that was only listed opens offline', async () => {
+  const { phone } = await openTicketList(2);
+  await waitUntil(async () =>
+    JSON.stringify(await phone.page.context().storageState()).includes(
+      'Reply 1',
+    ),
+  );
+  await phone.controls.setState({ network: 'offline' });
+
+  await phone.getText(TICKET.subject).click();
+
+  await phone.waitForText('Reply 1');
 });
 
 test("acceptance check 12: an admin's reply appears in the thread, and the ticket is in progress", async () => {

@@ -7,7 +7,7 @@ const contentSchema = z.object({
 });
 
 export const newAnnouncementSchema = contentSchema.extend({
-  /** Defaults to now. It may be in the past, but not in the future. */
+  /** Defaults to now. A future time schedules the announcement. */
   published_at: instantSchema.nullish(),
 });
 

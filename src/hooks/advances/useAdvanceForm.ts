@@ -1,10 +1,12 @@
 import { advanceEndpoints } from '@muster/domain/advances/endpoints';
 import { createCappedAdvanceSchema } from '@muster/domain/advances/limits';
 import type { AdvanceCap, NewAdvance } from '@muster/domain/advances/schemas';
-import { splitIntoInstalments } from '@muster/domain/money/arithmetic';
+import {
+  compareAmounts,
+  splitIntoInstalments,
+} from '@muster/domain/money/arithmetic';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { v5 as deriveUuid } from 'uuid';
 import { useApiMutation } from '../api/useApiMutation';
 import { useClientId } from '../api/useClientId';
 import { useServices } from '../app/useServices';
@@ -35,16 +37,20 @@ export function useAdvanceForm(cap: AdvanceCap) {
       ),
   });
 
-  // The id depends on the values, so that an amount edited after a lost
-  // response is refused as a second advance, not taken for a retry.
-  function requestAdvance(values: NewAdvance) {
-    const id = deriveUuid(JSON.stringify(values), clientId);
-    return mutation.mutateAsync({ body: { ...values, id } });
+  async function requestAdvance(values: NewAdvance) {
+    const advance = await mutation.mutateAsync({
+      body: { ...values, id: clientId },
+    });
+    const isEarlierAttempt =
+      compareAmounts(advance.amount, values.amount) !== 0 ||
+      advance.months !== values.months ||
+      advance.reason !== values.reason;
+    return { advance, isEarlierAttempt };
   }
 
   return {
     form,
-    submittedId: mutation.variables?.body.id,
+    clientId,
     /** Undefined until the amount is valid. */
     instalments: schema.shape.amount.safeParse(amount).success
       ? splitIntoInstalments(amount, months, cap.currency)

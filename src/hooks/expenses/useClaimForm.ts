@@ -4,36 +4,33 @@ import {
   type ClaimFormValues,
 } from '@muster/domain/expenses/form-schema';
 import type { ExpenseClaim } from '@muster/domain/expenses/schemas';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  saveExistingDraft,
-  saveNewClaim,
-} from '../../services/expenses/claim-requests';
-import { createReceiptQueue } from '../../services/expenses/receipt-queue';
-import { useClientId } from '../api/useClientId';
+import { sendClaim } from '../../services/expenses/claim-requests';
+import { isNetworkError } from '../../utils/error-code';
 import { useOnlineMutation } from '../api/useOnlineMutation';
+import { useIsOnline } from '../app/useIsOnline';
 import { useServices } from '../app/useServices';
 import { useToday } from '../app/useToday';
 import { useProfile } from '../auth/useProfile';
 import { useToast } from '../feedback/useToast';
+import { useCreateToast } from '../forms/useCreateToast';
 import { useFormSubmit } from '../forms/useFormSubmit';
 import { useZodForm } from '../forms/useZodForm';
+import { useUnsentClaim } from './useUnsentClaim';
 
 /** The form of a new claim or, with `draft`, of a saved one. */
 export function useClaimForm(draft: ExpenseClaim | undefined) {
   const { t } = useTranslation('expenses');
   const navigation = useNavigation();
-  const services = useServices();
+  const { http } = useServices();
+  const isOnline = useIsOnline();
+  const showCreateToast = useCreateToast();
   const showToast = useToast();
   const today = useToday();
   const { company } = useProfile();
-  const { clientId } = useClientId();
-  const [receiptQueue] = useState(() =>
-    createReceiptQueue(services, draft?.receipts ?? []),
-  );
   const schema = useMemo(() => createClaimFormSchema(today), [today]);
   const form = useZodForm(schema, {
     status: 'submitted',
@@ -46,24 +43,38 @@ export function useClaimForm(draft: ExpenseClaim | undefined) {
     receiptKeys: draft?.receipt_paths ?? [],
   });
   const { control, setValue } = form;
-  const { submitCount } = useFormState({ control });
+  const { submitCount, isDirty } = useFormState({ control });
   const isSavingDraft = useWatch({ control, name: 'status' }) === 'draft';
 
+  const claim = useUnsentClaim(form, draft);
+  const { receiptQueue } = claim;
+  const hasFailedUpload = useSyncExternalStore(receiptQueue.subscribe, () =>
+    receiptQueue.getState().receipts.some(({ status }) => status === 'failed'),
+  );
+
   const mutation = useOnlineMutation(
-    async ({ receiptKeys, ...fields }: ClaimFormValues) => {
-      const receipt_paths = await receiptQueue.finishUploads(receiptKeys);
-      const input = { ...fields, receipt_paths };
-      return draft
-        ? saveExistingDraft(services.http, draft.id, input)
-        : saveNewClaim(services.http, clientId, input);
-    },
+    (values: ClaimFormValues) => sendClaim(http, claim, values),
     { changes: ['expense_claim'] },
   );
 
   async function saveClaim(values: ClaimFormValues) {
-    await mutation.mutateAsync(values);
-    showToast(t(`form.saved.${values.status}`));
-    navigation.goBack();
+    const { isEarlierAttempt } = await mutation.mutateAsync(values);
+    showCreateToast({
+      isEarlierAttempt,
+      successMessage: t(`form.saved.${values.status}`),
+    });
+    if (isEarlierAttempt) {
+      navigation.dispatch(
+        StackActions.replace('ExpenseDetail', { id: claim.id }),
+      );
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  function finishLater() {
+    showToast(t('unsent.kept'));
+    claim.closeAndKeep();
   }
 
   const { submit, isSubmitting } = useFormSubmit(form, saveClaim);
@@ -76,14 +87,18 @@ export function useClaimForm(draft: ExpenseClaim | undefined) {
   // `status` selects the validation rules, and is `draft` for one attempt only.
   useEffect(() => setValue('status', 'submitted'), [setValue, submitCount]);
 
-  useEffect(() => receiptQueue.start(), [receiptQueue]);
-
   return {
     form,
     receiptQueue,
     isSubmitting,
     isSavingDraft,
+    isRestored: claim.isRestored,
+    /** There is input, and a draft of it cannot be expected to reach the server. */
+    canFinishLater:
+      isDirty &&
+      (!isOnline || hasFailedUpload || isNetworkError(mutation.error)),
     saveClaim,
     saveDraft,
+    finishLater,
   };
 }

@@ -1,3 +1,4 @@
+import { describeIssue } from '@muster/domain/api/errors';
 import { newTimeLogSchema } from '@muster/domain/tasks/schemas';
 import { normalizeDigits } from '@muster/domain/text/digits';
 import { z } from 'zod';
@@ -6,6 +7,14 @@ import { z } from 'zod';
 export const timeLogFormSchema = newTimeLogSchema.extend({
   minutes: z
     .string()
-    .transform(text => Number(normalizeDigits(text)))
+    .overwrite(text => normalizeDigits(text).trim())
+    .refine(
+      text => /^\d+$/.test(text),
+      describeIssue({
+        code: 'minutes_not_whole',
+        message: 'minutes must consist of digits.',
+      }),
+    )
+    .transform(Number)
     .pipe(newTimeLogSchema.shape.minutes),
 });

@@ -4,6 +4,7 @@ import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useReadMark } from '../api/useReadMark';
+import { useTasks } from './useTasks';
 
 const dependsOn = ['task'] as const;
 
@@ -26,6 +27,7 @@ export function useTask(id: string) {
     { params, query: {} },
     { dependsOn, enabled: Boolean(task?.time_logs_next_cursor) },
   );
+  const listedTask = useTasks(undefined).data?.find(item => item.id === id);
   const { mutate: markRead } = useApiMutation(taskEndpoints.markRead, {
     changes: dependsOn,
   });
@@ -33,6 +35,8 @@ export function useTask(id: string) {
 
   return {
     task,
+    /** The list's copy until the task loads, so that it opens at once, and offline. */
+    overview: task ?? listedTask,
     comments: combineEmbeddedList(taskQuery, task?.comments, commentPages),
     timeLogs: combineEmbeddedList(taskQuery, task?.time_logs, timeLogPages),
   };

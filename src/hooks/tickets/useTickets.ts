@@ -1,10 +1,33 @@
 import { ticketEndpoints } from '@muster/domain/tickets/endpoints';
+import { useEffect } from 'react';
 import { usePagedQuery } from '../api/usePagedQuery';
+import { useServices } from '../app/useServices';
 
+const PREFETCHED_THREAD_COUNT = 5;
+
+const dependsOn = ['ticket'] as const;
+
+/** Also prefetches the newest threads, so that they open at once, and offline. */
 export function useTickets() {
-  return usePagedQuery(
+  const { queries } = useServices();
+  const query = usePagedQuery(
     ticketEndpoints.listTickets,
     { query: {} },
-    { dependsOn: ['ticket'] },
+    { dependsOn },
   );
+  const tickets = query.data;
+
+  useEffect(() => {
+    for (const { id } of tickets?.slice(0, PREFETCHED_THREAD_COUNT) ?? []) {
+      void queries.client.prefetchQuery(
+        queries.buildOptions(
+          ticketEndpoints.getTicket,
+          { params: { id } },
+          dependsOn,
+        ),
+      );
+    }
+  }, [queries, tickets]);
+
+  return query;
 }

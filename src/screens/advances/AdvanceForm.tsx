@@ -14,7 +14,7 @@ import { FormScreen } from '../../components/layout/FormScreen';
 import { HeadlineAmount } from '../../components/text/HeadlineAmount';
 import { Text } from '../../components/text/Text';
 import { useAdvanceForm } from '../../hooks/advances/useAdvanceForm';
-import { useToast } from '../../hooks/feedback/useToast';
+import { useCreateToast } from '../../hooks/forms/useCreateToast';
 import { useFormat } from '../../hooks/format/useFormat';
 import { InstalmentsCard } from './InstalmentsCard';
 
@@ -32,19 +32,18 @@ export function AdvanceForm({
   const { t } = useTranslation('advances');
   const { formatMonth } = useFormat();
   const navigation = useNavigation();
-  const showToast = useToast();
-  const { form, submittedId, instalments, requestAdvance } =
-    useAdvanceForm(cap);
+  const showCreateToast = useCreateToast();
+  const { form, clientId, instalments, requestAdvance } = useAdvanceForm(cap);
 
   async function submitRequest(values: NewAdvance) {
-    const advance = await requestAdvance(values);
-    showToast(t('form.sent'));
+    const { advance, isEarlierAttempt } = await requestAdvance(values);
+    showCreateToast({ isEarlierAttempt, successMessage: t('form.sent') });
     onCreated(advance.id);
   }
 
   return (
     <FormScreen title={t('request')} form={form} onSubmit={submitRequest}>
-      {pendingAdvanceId && pendingAdvanceId !== submittedId ? (
+      {pendingAdvanceId && pendingAdvanceId !== clientId ? (
         <Notice
           tone="waiting"
           message={t('form.anotherPending')}

@@ -5,18 +5,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { ListCard } from '../../components/cards/ListCard';
-import { Notice } from '../../components/feedback/Notice';
+import { ApprovedOnly } from '../../components/feedback/ApprovedOnly';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { useAdvances } from '../../hooks/advances/useAdvances';
-import { useIsApproved } from '../../hooks/auth/useIsApproved';
 import { useFormat } from '../../hooks/format/useFormat';
 import type { ScreenProps } from '../../types/navigation';
 import { ADVANCE_TONES } from './advance-tones';
 
 export function AdvancesScreen({ navigation }: ScreenProps<'Advances'>) {
-  const { t } = useTranslation(['advances', 'common']);
+  const { t } = useTranslation('advances');
   const { formatInstantDate } = useFormat();
-  const isApproved = useIsApproved();
   const query = useAdvances();
 
   function renderAdvance(advance: Advance) {
@@ -43,15 +41,13 @@ export function AdvancesScreen({ navigation }: ScreenProps<'Advances'>) {
         message: t('empty.message'),
       }}
       footer={
-        isApproved ? (
+        <ApprovedOnly>
           <Button
             icon={Plus}
             label={t('request')}
             onPress={() => navigation.navigate('AdvanceForm')}
           />
-        ) : (
-          <Notice message={t('common:errors.not_approved')} />
-        )
+        </ApprovedOnly>
       }
     />
   );

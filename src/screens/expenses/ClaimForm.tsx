@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../../components/buttons/TextButton';
+import { Notice } from '../../components/feedback/Notice';
 import { AmountField } from '../../components/fields/AmountField';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { DropdownField } from '../../components/fields/DropdownField';
@@ -48,8 +49,11 @@ export function ClaimForm({ draft }: ClaimFormProps) {
     receiptQueue,
     isSubmitting,
     isSavingDraft,
+    isRestored,
+    canFinishLater,
     saveClaim,
     saveDraft,
+    finishLater,
   } = useClaimForm(draft);
   const { control } = form;
   const currency = useWatch({ control, name: 'currency' });
@@ -75,13 +79,22 @@ export function ClaimForm({ draft }: ClaimFormProps) {
       onSubmit={saveClaim}
       submitLabel={isSavingDraft ? t('form.savingDraft') : t('form.submit')}
       secondaryAction={
-        <TextButton
-          label={t('form.saveDraft')}
-          isDisabled={isSubmitting || !isOnline}
-          onPress={saveDraft}
-        />
+        canFinishLater ? (
+          <TextButton
+            label={t('unsent.finishLater')}
+            isDisabled={isSubmitting}
+            onPress={finishLater}
+          />
+        ) : (
+          <TextButton
+            label={t('form.saveDraft')}
+            isDisabled={isSubmitting || !isOnline}
+            onPress={saveDraft}
+          />
+        )
       }
     >
+      {isRestored && <Notice message={t('unsent.restored')} />}
       <ReceiptsField
         control={control}
         queue={receiptQueue}

@@ -3,16 +3,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
-import { Notice } from '../../components/feedback/Notice';
+import { ApprovedOnly } from '../../components/feedback/ApprovedOnly';
 import { ListScreen } from '../../components/layout/ListScreen';
-import { useIsApproved } from '../../hooks/auth/useIsApproved';
 import { useExpenseClaims } from '../../hooks/expenses/useExpenseClaims';
+import { useHasUnsentClaim } from '../../hooks/expenses/useUnsentClaim';
 import type { ScreenProps } from '../../types/navigation';
 import { ClaimCard } from './ClaimCard';
 
 export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
-  const { t } = useTranslation(['expenses', 'common']);
-  const isApproved = useIsApproved();
+  const { t } = useTranslation('expenses');
+  const hasUnsentClaim = useHasUnsentClaim();
   const query = useExpenseClaims();
 
   function openClaim({ id, status }: ExpenseClaim) {
@@ -37,15 +37,13 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
         message: t('empty.message'),
       }}
       footer={
-        isApproved ? (
+        <ApprovedOnly>
           <Button
-            icon={Plus}
-            label={t('newClaim')}
+            icon={hasUnsentClaim ? undefined : Plus}
+            label={t(hasUnsentClaim ? 'unsent.continue' : 'newClaim')}
             onPress={() => navigation.navigate('ExpenseForm')}
           />
-        ) : (
-          <Notice message={t('common:errors.not_approved')} />
-        )
+        </ApprovedOnly>
       }
     />
   );

@@ -8,8 +8,8 @@ import { Thumbnail } from '../../components/media/Thumbnail';
 import { Text } from '../../components/text/Text';
 import { useDevice } from '../../hooks/app/useDevice';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
-import type { QueuedReceipt } from '../../services/expenses/receipt-queue';
 import { useChangeAnnouncement } from '../../hooks/feedback/useChangeAnnouncement';
+import type { QueuedReceipt } from '../../services/expenses/queued-receipt';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, spacing } from '../../themes/metrics';
 

@@ -20,7 +20,7 @@ const TAB_ICONS = { comments: MessageSquare, timeLogs: Timer };
 export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
   const { id } = route.params;
   const { t } = useTranslation('tasks');
-  const { task, ...queriesByTab } = useTask(id);
+  const { task, overview, ...queriesByTab } = useTask(id);
   const addComment = useAddComment(id, task);
   const [tab, setTab] = useState<(typeof TABS)[number]>('comments');
   const [overviewHeight, setOverviewHeight] = useState(0);
@@ -39,14 +39,14 @@ export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
       title={t('detailTitle')}
       listRef={listRef}
       header={
-        task && (
+        overview && (
           <>
             <View
               onLayout={event =>
                 setOverviewHeight(event.nativeEvent.layout.height)
               }
             >
-              <TaskOverview task={task} />
+              <TaskOverview task={overview} />
             </View>
             <SegmentedControl
               label={t('activity')}

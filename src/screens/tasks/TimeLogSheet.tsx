@@ -11,7 +11,7 @@ import { FormError } from '../../components/feedback/FormError';
 import { DiscardGuard } from '../../components/fields/DiscardGuard';
 import { FilterChips } from '../../components/fields/FilterChips';
 import { TextField } from '../../components/fields/TextField';
-import { useToast } from '../../hooks/feedback/useToast';
+import { useCreateToast } from '../../hooks/forms/useCreateToast';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useZodForm } from '../../hooks/forms/useZodForm';
@@ -33,7 +33,7 @@ export function TimeLogSheet({
 }: TimeLogSheetProps) {
   const { t } = useTranslation(['tasks', 'common']);
   const { formatShortDuration } = useFormat();
-  const showToast = useToast();
+  const showCreateToast = useCreateToast();
   const logTime = useLogTime(taskId);
   const form = useZodForm(timeLogFormSchema, { minutes: '', note: '' });
   const { control, reset, setValue } = form;
@@ -45,11 +45,13 @@ export function TimeLogSheet({
   );
 
   async function saveTimeLog(timeLog: NewTimeLog) {
-    await logTime(timeLog);
+    const { isEarlierAttempt } = await logTime(timeLog);
+    const duration = formatShortDuration(timeLog.minutes);
     onClose();
-    showToast(
-      t('time.saved', { duration: formatShortDuration(timeLog.minutes) }),
-    );
+    showCreateToast({
+      isEarlierAttempt,
+      successMessage: t('time.saved', { duration }),
+    });
   }
 
   useEffect(() => {

@@ -10,7 +10,7 @@ import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { useIsApproved } from '../../hooks/auth/useIsApproved';
 import { useProfile } from '../../hooks/auth/useProfile';
-import { useToast } from '../../hooks/feedback/useToast';
+import { useCreateToast } from '../../hooks/forms/useCreateToast';
 import { useZodForm } from '../../hooks/forms/useZodForm';
 import { useCreateTicket } from '../../hooks/tickets/useCreateTicket';
 import { useTicketCategoryLabel } from '../../hooks/tickets/useTicketCategoryLabel';
@@ -22,7 +22,7 @@ export function TicketFormScreen({
 }: ScreenProps<'TicketForm'>) {
   const { subject = '', category = '' } = route.params ?? {};
   const { t } = useTranslation(['tickets', 'common']);
-  const showToast = useToast();
+  const showCreateToast = useCreateToast();
   const isApproved = useIsApproved();
   const categories = useProfile().company.ticket_categories;
   const getCategoryLabel = useTicketCategoryLabel();
@@ -34,9 +34,9 @@ export function TicketFormScreen({
   });
 
   async function sendTicket(newTicket: NewTicket) {
-    const { id } = await createTicket(newTicket);
-    showToast(t('form.sent'));
-    navigation.replace('TicketThread', { id });
+    const { ticket, isEarlierAttempt } = await createTicket(newTicket);
+    showCreateToast({ isEarlierAttempt, successMessage: t('form.sent') });
+    navigation.replace('TicketThread', { id: ticket.id });
   }
 
   return (

@@ -2,16 +2,14 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
-import { Notice } from '../../components/feedback/Notice';
+import { ApprovedOnly } from '../../components/feedback/ApprovedOnly';
 import { ListScreen } from '../../components/layout/ListScreen';
-import { useIsApproved } from '../../hooks/auth/useIsApproved';
 import { useTickets } from '../../hooks/tickets/useTickets';
 import type { ScreenProps } from '../../types/navigation';
 import { TicketCard } from './TicketCard';
 
 export function TicketsScreen({ navigation }: ScreenProps<'Tickets'>) {
-  const { t } = useTranslation(['tickets', 'common']);
-  const isApproved = useIsApproved();
+  const { t } = useTranslation('tickets');
   const query = useTickets();
 
   return (
@@ -26,15 +24,13 @@ export function TicketsScreen({ navigation }: ScreenProps<'Tickets'>) {
         message: t('empty.message'),
       }}
       footer={
-        isApproved ? (
+        <ApprovedOnly>
           <Button
             icon={Plus}
             label={t('new')}
             onPress={() => navigation.navigate('TicketForm')}
           />
-        ) : (
-          <Notice message={t('common:errors.not_approved')} />
-        )
+        </ApprovedOnly>
       }
     />
   );

@@ -1,39 +1,17 @@
 import { mediaEndpoints } from '@muster/domain/media/endpoints';
-import type { Media } from '@muster/domain/media/schemas';
 import { v4 as createUuid } from 'uuid';
-import { CACHE_DIRECTORY } from '../../constants/files';
-import type { StoredFile } from '../../device/files';
 import type { PickedFile } from '../../device/pickers';
 import { createEmitter } from '../events/emitter';
-import {
-  combineSubscriptions,
-  onForegroundOrReconnect,
-} from '../events/subscriptions';
+import { onForegroundOrReconnect } from '../events/subscriptions';
 import { ApiError, assertOnline } from '../http/api-error';
 import type { Services } from '../types';
+import type { PendingReceipt, QueuedReceipt } from './queued-receipt';
 import {
   checkPickedFile,
   toRejectionReason,
   type ReceiptRejection,
 } from './receipt-rejection';
-
-interface PendingReceipt {
-  key: string;
-  status: 'uploading' | 'failed';
-  file: StoredFile;
-  /** From 0 to 1. */
-  progress: number;
-}
-
-interface UploadedReceipt {
-  key: string;
-  status: 'uploaded';
-  /** Undefined for a receipt that came with a saved draft. */
-  file?: StoredFile;
-  media: Media;
-}
-
-export type QueuedReceipt = PendingReceipt | UploadedReceipt;
+import { getReceiptDirectory } from './unsent-claim';
 
 interface QueueState {
   receipts: QueuedReceipt[];
@@ -42,18 +20,23 @@ interface QueueState {
 }
 
 /** The receipts of one claim form. Each is uploaded as soon as it is picked. */
-export function createReceiptQueue(services: Services, savedReceipts: Media[]) {
+export function createReceiptQueue(
+  services: Services,
+  claimId: string,
+  initialReceipts: QueuedReceipt[],
+) {
   const { device, http } = services;
   const { files } = device;
-  const directory = `${CACHE_DIRECTORY}/receipts/${createUuid()}`;
+  const directory = getReceiptDirectory(claimId);
   const emitter = createEmitter();
   const uploadsByKey = new Map<string, Promise<void>>();
   let state: QueueState = {
-    receipts: savedReceipts.map(media => ({
-      key: media.path,
-      status: 'uploaded',
-      media,
-    })),
+    // An upload that an earlier form began is no longer running.
+    receipts: initialReceipts.map(receipt =>
+      receipt.status === 'uploading'
+        ? { ...receipt, status: 'failed' }
+        : receipt,
+    ),
     rejections: [],
   };
 
@@ -158,6 +141,15 @@ export function createReceiptQueue(services: Services, savedReceipts: Media[]) {
     }
   }
 
+  /** Marks every receipt whose file is on the phone for another upload. */
+  function invalidateUploads(): void {
+    for (const { key, file } of state.receipts) {
+      if (file) {
+        replaceReceipt({ key, file, status: 'failed', progress: 0 });
+      }
+    }
+  }
+
   function getUploadedPath(key: string): string {
     const receipt = findReceipt(key);
     if (receipt?.status !== 'uploaded') {
@@ -182,12 +174,12 @@ export function createReceiptQueue(services: Services, savedReceipts: Media[]) {
     addFiles,
     removeReceipt,
     retryUploads,
+    invalidateUploads,
     finishUploads,
-    start: () =>
-      combineSubscriptions([
-        onForegroundOrReconnect(device, retryUploads),
-        () => files.deletePath(directory),
-      ]),
+    start() {
+      retryUploads();
+      return onForegroundOrReconnect(device, retryUploads);
+    },
   };
 }
 
