@@ -155,6 +155,9 @@ describe('parseTypedAmount', () => {
     ['12.50', ',', 'EUR', '12.50'],
     ['13,75', '.', 'INR', '13.75'],
     ['1.250', '.', 'KWD', '1.250'],
+    ['₹ 1,250.50', '.', 'INR', '1250.50'],
+    ['12,50 €', ',', 'EUR', '12.50'],
+    ['\u200eKWD 50', '.', 'KWD', '50'],
     ['.5', '.', 'INR', '0.5'],
     ['12.', '.', 'INR', '12'],
     ['१२५०.५०', '.', 'INR', '1250.50'],
@@ -182,7 +185,16 @@ describe('parseTypedAmount', () => {
     });
   }
 
-  for (const text of ['.', '1.2.3', '1,2,3', '12 50', '-5', '5k']) {
+  for (const text of [
+    '.',
+    '1.2.3',
+    '1,2,3',
+    '12 50',
+    '-5',
+    '5k',
+    '$5',
+    '1₹5',
+  ]) {
     test(`refuses the malformed "${text}"`, () => {
       assert.equal(parseTypedAmount(text, '.', 'INR'), undefined);
     });

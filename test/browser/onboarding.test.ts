@@ -121,6 +121,15 @@ test('input survives looking around and a restart', async () => {
   assert.equal(await phone.getField('Full name').inputValue(), NAME);
 });
 
+test('a restart resumes at the first unfinished step', async () => {
+  const phone = await openForm();
+  await fillUpToBankStep(phone);
+
+  await phone.restartApp();
+
+  await phone.waitForText('Step 4 of 5');
+});
+
 test('signing out removes the typed account from the phone', async () => {
   const phone = await openForm();
   await fillUpToBankStep(phone);

@@ -10,7 +10,7 @@ import {
 } from '../api/fields';
 import { companySchema } from '../company/schemas';
 import { siteSchema } from '../sites/schemas';
-import { normalizeDigits } from '../text/digits';
+import { compactNumber } from '../text/compact-number';
 
 export const onboardingStatusSchema = z.enum([
   'draft',
@@ -25,7 +25,7 @@ export const fullNameSchema = createTextSchema(200);
 
 export const phoneSchema = z
   .string()
-  .overwrite(text => normalizeDigits(text).replace(/[\s().-]/g, ''))
+  .overwrite(text => compactNumber(text).replace(/[().]/g, ''))
   .refine(
     text => /^\+?\d{6,15}$/.test(text),
     describeIssue({
@@ -37,7 +37,7 @@ export const phoneSchema = z
 /** Letters are allowed for IBANs. */
 export const bankAccountSchema = z
   .string()
-  .overwrite(text => normalizeDigits(text).replace(/[\s-]/g, '').toUpperCase())
+  .overwrite(text => compactNumber(text).toUpperCase())
   .refine(
     text => /^[A-Z\d]{5,34}$/.test(text) && /\d/.test(text),
     describeIssue({

@@ -87,6 +87,11 @@ export function formatMoney(amount: string, currency: string): string {
   return sign + template.replace('#', number).replace(/ /g, NO_BREAK_SPACE);
 }
 
+/** The symbol that `formatMoney` writes, which may be the currency's code. */
+export function getCurrencySymbol(currency: string): string {
+  return FORMATS[currency]?.[0].replace('#', '').trim() ?? currency;
+}
+
 /** `formatMoney`, with a plus sign before an increase. */
 export function formatMoneyChange(change: string, currency: string): string {
   const sign = compareAmounts(change, '0') > 0 ? '+' : '';

@@ -1,5 +1,7 @@
 import { normalizeDigits } from '../text/digits';
+import { removeInvisibleMarks } from '../text/invisible-marks';
 import { getDecimalCount } from './currency';
+import { getCurrencySymbol } from './format';
 
 const GROUP_SIZE = 3;
 
@@ -12,6 +14,16 @@ function normalizeSeparators(text: string): string {
     .replace(/[٫．]/g, '.')
     .replace(/，/g, ',')
     .replace(/[\s'’٬]/g, ' ');
+}
+
+/** Another currency's mark stays, so that the amount is refused. */
+function removeCurrencyMark(text: string, currency: string): string {
+  for (const mark of [currency, getCurrencySymbol(currency)]) {
+    if (text.startsWith(mark) || text.endsWith(mark)) {
+      return text.replace(mark, '').trim();
+    }
+  }
+  return text;
 }
 
 export function readPointNotation(text: string): string | undefined {
@@ -38,7 +50,11 @@ export function parseTypedAmount(
   decimalSeparator: string,
   currency: string,
 ): string | undefined {
-  const text = normalizeSeparators(normalizeDigits(typedText.trim()));
+  const numberText = removeCurrencyMark(
+    removeInvisibleMarks(typedText).trim(),
+    currency,
+  );
+  const text = normalizeSeparators(normalizeDigits(numberText));
   const pointReading = readPointNotation(text);
   const commaReading = readCommaNotation(text);
   if (!pointReading || !commaReading || pointReading === commaReading) {

@@ -6,11 +6,11 @@ import {
   phoneSchema,
 } from '../employees/schemas';
 import { mediaPathSchema } from '../media/schemas';
-import { normalizeDigits } from '../text/digits';
+import { compactNumber } from '../text/compact-number';
 
 /** IFSC, SWIFT or sort code; empty for none. */
 export const bankCodeSchema = createTextSchema(20, 0).overwrite(text =>
-  normalizeDigits(text).replace(/[\s-]/g, '').toUpperCase(),
+  compactNumber(text).toUpperCase(),
 );
 
 export const onboardingDetailsSchema = z.object({

@@ -1,4 +1,5 @@
 import type { OnboardingInput } from '@muster/domain/onboarding/form-schema';
+import type { ZodError } from 'zod';
 
 export const STEPS = [
   'personal',
@@ -27,3 +28,14 @@ export const INPUT_STEPS: Record<
   },
   identity: { fields: ['idPhoto'], nextStep: 'review' },
 };
+
+/** The first step with a field that `error` names, or else the review. */
+export function findFirstInvalidStep(error: ZodError | undefined): Step {
+  const invalidFields = error?.issues.map(issue => issue.path[0]) ?? [];
+  const invalidStep = STEPS.find(
+    step =>
+      step !== 'review' &&
+      INPUT_STEPS[step].fields.some(name => invalidFields.includes(name)),
+  );
+  return invalidStep ?? 'review';
+}

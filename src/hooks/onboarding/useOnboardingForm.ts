@@ -13,7 +13,11 @@ import { useServices } from '../app/useServices';
 import { useToday } from '../app/useToday';
 import { useProfile } from '../auth/useProfile';
 import { useZodForm } from '../forms/useZodForm';
-import { INPUT_STEPS } from './onboarding-steps';
+import {
+  findFirstInvalidStep,
+  INPUT_STEPS,
+  type Step,
+} from './onboarding-steps';
 
 const FIELD_NAMES = Object.values(INPUT_STEPS).flatMap(step => step.fields);
 
@@ -29,6 +33,15 @@ export function useOnboardingForm() {
   );
   const [initialInput] = useState(() => loadInitialInput(services, profile));
   const form = useZodForm(schema, initialInput);
+  const [initialStep] = useState((): Step => {
+    if (profile.onboarding_status === 'rejected') {
+      return 'review';
+    }
+    const draft = getStoredDraft(services).read();
+    return draft
+      ? findFirstInvalidStep(schema.safeParse(draft).error)
+      : 'personal';
+  });
 
   useEffect(() => {
     // react-hook-form revalidates only after a submit, which is the last step.
@@ -45,7 +58,7 @@ export function useOnboardingForm() {
     }).unsubscribe;
   }, [form, services]);
 
-  return form;
+  return { form, initialStep };
 }
 
 export function useOnboardingFormContext() {

@@ -11,6 +11,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/cards/ListCard';
 import { useFormat } from '../../hooks/format/useFormat';
+import { useRecordLabel } from '../../hooks/notifications/useRecordLabel';
 import type { Tone } from '../../themes/colors';
 
 const ICONS_BY_ENTITY: Record<Notification['entity'], LucideIcon> = {
@@ -46,18 +47,21 @@ interface NotificationCardProps {
 }
 
 export function NotificationCard({
-  notification: { entity, event, created_at },
+  notification,
   ...cardProps
 }: NotificationCardProps) {
+  const { entity, event, created_at } = notification;
   const { t } = useTranslation('notifications');
-  const { formatDateTime } = useFormat();
+  const { formatRelativeTime } = useFormat();
+  const recordLabel = useRecordLabel(notification);
   return (
     <ListCard
       {...cardProps}
       icon={ICONS_BY_ENTITY[entity]}
       iconColor={TONES_BY_EVENT[event]}
       title={t(`titles.${entity}`, { context: event })}
-      subtitle={formatDateTime(created_at)}
+      subtitle={recordLabel}
+      caption={formatRelativeTime(created_at)}
     />
   );
 }

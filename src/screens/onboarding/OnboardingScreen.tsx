@@ -18,7 +18,7 @@ const StepStack = createNativeStackNavigator<StepParamList>();
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const { onboarding_status: status } = useProfile();
-  const form = useOnboardingForm();
+  const { form, initialStep } = useOnboardingForm();
 
   // The status also arrives by the stream, when the submission's reply is lost.
   useEffect(() => {
@@ -30,7 +30,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   return (
     <FormProvider {...form}>
       <StepStack.Navigator
-        initialRouteName={status === 'rejected' ? 'review' : 'personal'}
+        initialRouteName={initialStep}
         screenOptions={STACK_SCREEN_OPTIONS}
       >
         <StepStack.Screen name="personal" component={PersonalStep} />
