@@ -3,7 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { CurvedBottomBar } from 'react-native-curved-bottom-bar';
 import { scale as scaleForScreen } from 'react-native-size-scaling';
-import type { TabParamList } from '../types/navigation';
+import type { TabParamList } from '../types/routes';
 
 export type TabName = keyof TabParamList;
 

@@ -10,10 +10,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '../../src/navigation/navigation-ref';
 import { loadServices } from '../../src/services/services';
 import type { Services } from '../../src/services/types';
-import type {
-  RootStackParamList,
-  TabParamList,
-} from '../../src/types/navigation';
+import type { RootStackParamList } from '../../src/types/navigation';
+import type { TabParamList } from '../../src/types/routes';
 import { createTestDevice, type TestDevice } from '../stand-ins/test-device';
 import { renderApp } from './support/render-app';
 import { setUpServer } from './support/server-process';
