@@ -38,5 +38,6 @@ CREATE TABLE media (
 );
 
 CREATE INDEX ON media (created_at);
+CREATE INDEX ON media (created_at) WHERE kind <> 'selfie';
 
 ALTER TABLE employees ADD FOREIGN KEY (id_doc_path) REFERENCES media;

@@ -48,14 +48,35 @@ export function deleteOldPoints(db: Database, cutoff: Date) {
   return deleteBatch(db, 'location_points', 'id', condition);
 }
 
-export function listOldMedia(db: Database, cutoff: Date, query: PageQuery) {
+function listMediaWhere(db: Database, condition: Sql, query: PageQuery) {
   return queryPage<{ path: string }>(db, query, {
     select: sql`path`,
     from: sql`media`,
-    where: [sql`created_at < ${cutoff}`],
-    orderBy: ['path'],
+    where: [condition],
+    orderBy: ['created_at', 'path'],
     direction: 'ASC',
   });
+}
+
+/** Receipts and ID photos. */
+export function listOldDocuments(db: Database, cutoff: Date, query: PageQuery) {
+  const condition = sql`kind <> 'selfie' AND created_at < ${cutoff}`;
+  return listMediaWhere(db, condition, query);
+}
+
+/**
+ * A punch keeps its selfie, so the millions that earlier runs checked are skipped.
+ * The window counts back from an upload, so that it also covers a long downtime.
+ */
+export function listUncheckedSelfies(
+  db: Database,
+  cutoff: Date,
+  query: PageQuery,
+) {
+  const windowStart = sql`
+    SELECT max(created_at) - interval '14 days' FROM media WHERE created_at < ${cutoff}`;
+  const condition = sql`kind = 'selfie' AND created_at >= (${windowStart}) AND created_at < ${cutoff}`;
+  return listMediaWhere(db, condition, query);
 }
 
 async function lockMediaBatch(db: Database, condition: Sql): Promise<string[]> {

@@ -1,3 +1,4 @@
+import type { Page, PageQuery } from '@muster/domain/api/pagination';
 import { DAY_MS } from '@muster/domain/time/calendar';
 import { SESSION_IDLE_LIMIT_MS } from '../auth/service';
 import type { Context } from '../context';
@@ -11,7 +12,8 @@ import {
   deleteMediaRows,
   deleteOldPoints,
   detachOldSelfies,
-  listOldMedia,
+  listOldDocuments,
+  listUncheckedSelfies,
   lockUnattachedMedia,
 } from './queries';
 
@@ -52,13 +54,9 @@ function deleteMediaBatch(
 /** Pages through the uploads, since nearly all are attached and one search could take minutes. */
 async function* deleteUnattachedUploads(
   context: Context,
-  cutoff: Date,
+  listUploads: (query: PageQuery) => Promise<Page<{ path: string }>>,
 ): CleanupJob {
-  const pages = iteratePages(
-    query => listOldMedia(context.db, cutoff, query),
-    BATCH_SIZE,
-  );
-  for await (const uploads of pages) {
+  for await (const uploads of iteratePages(listUploads, BATCH_SIZE)) {
     const paths = uploads.map(upload => upload.path);
     yield deleteMediaBatch(context, db => lockUnattachedMedia(db, paths));
   }
@@ -67,6 +65,7 @@ async function* deleteUnattachedUploads(
 function listJobs(context: Context): Record<string, CleanupJob> {
   const { db: pool, clock, settings } = context;
   const getCutoff = (ageMs: number) => new Date(clock.now() - ageMs);
+  const uploadCutoff = getCutoff(UNATTACHED_UPLOAD_LIFETIME_MS);
   const jobs: Record<string, CleanupJob> = {
     expired_codes: repeatWhileFull(() =>
       deleteExpiredCodes(pool, getCutoff(0)),
@@ -74,9 +73,11 @@ function listJobs(context: Context): Record<string, CleanupJob> {
     idle_sessions: repeatWhileFull(() =>
       deleteIdleSessions(pool, getCutoff(SESSION_IDLE_LIMIT_MS)),
     ),
-    unattached_uploads: deleteUnattachedUploads(
-      context,
-      getCutoff(UNATTACHED_UPLOAD_LIFETIME_MS),
+    unattached_documents: deleteUnattachedUploads(context, query =>
+      listOldDocuments(pool, uploadCutoff, query),
+    ),
+    unattached_selfies: deleteUnattachedUploads(context, query =>
+      listUncheckedSelfies(pool, uploadCutoff, query),
     ),
   };
   if (settings.RETENTION_DAYS !== undefined) {
