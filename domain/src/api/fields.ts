@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { countDaysBetween } from '../time/calendar';
 import { describeIssue } from './errors';
 
-const MIN_YEAR = 1900;
-const MAX_YEAR = 2199;
+export const MIN_YEAR = 1900;
+export const MAX_YEAR = 2199;
 export const MAX_DATE = `${MAX_YEAR}-12-31`;
 export const MAX_RANGE_DAYS = 366;
 /** The longest list that any request may hold. */

@@ -1,7 +1,11 @@
-// The only importer of moment-timezone. Its bundled zone data makes the phone
+// The only shipped importer of moment-timezone. Bundled zone data makes the phone
 // and the server agree, whatever Hermes's Intl supports.
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/moment-timezone.js';
 import { MINUTE_MS, toIsoInstant } from './calendar';
+import zoneData from './zone-data.json';
+
+// Written by `npm run zones`. It is half the size of the library's own data.
+moment.tz.load(zoneData);
 
 function getZone(timeZone: string): moment.MomentZone {
   const zone = moment.tz.zone(timeZone);
