@@ -1,4 +1,5 @@
-import type { Ref } from 'react';
+import { normalizeDigits } from '@muster/domain/text/digits';
+import type { RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { useTheme } from '../../hooks/theme/useTheme';
@@ -10,7 +11,7 @@ import { Field } from './Field';
 import { useInputStyles } from './useInputStyles';
 
 interface CodeInputProps {
-  ref?: Ref<OtpInputRef>;
+  ref: RefObject<OtpInputRef | null>;
   /** Accessible name of the input. */
   label: string;
   length: number;
@@ -57,6 +58,11 @@ export function CodeInput({
         textInputProps={{
           'aria-label': label,
           keyboardAppearance: colorScheme,
+          // The library truncates a pasted "123 456", and refuses any text that
+          // has a space or a non-ASCII digit.
+          maxLength: undefined,
+          onChangeText: text =>
+            ref.current?.setValue(normalizeDigits(text).replace(/\D/g, '')),
           caretHidden: true,
           style: styles.input,
           ...(isSecret && NO_AUTOFILL),

@@ -1,10 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { SettingsRow } from '../../components/cards/SettingsRow';
 import { BottomSheet } from '../../components/feedback/BottomSheet';
 import type { SelectionProps } from '../../components/fields/field-props';
-import { OptionRow } from '../../components/fields/OptionRow';
+import { OptionList } from '../../components/fields/OptionList';
 
 interface ChoiceSettingProps<
   Value extends string,
@@ -40,16 +39,12 @@ export function ChoiceSetting<Value extends string>({
         title={label}
         onClose={() => setIsOpen(false)}
       >
-        <View role="radiogroup" aria-label={label}>
-          {options.map(option => (
-            <OptionRow
-              key={option.value}
-              option={option}
-              isSelected={option.value === value}
-              onPress={() => selectValue(option.value)}
-            />
-          ))}
-        </View>
+        <OptionList
+          label={label}
+          options={options}
+          value={value}
+          onChange={selectValue}
+        />
       </BottomSheet>
     </>
   );
