@@ -117,6 +117,18 @@ test('a claim left for later stays on the phone until it is discarded', async ()
   await phone.getButton('New claim').waitFor();
 });
 
+test('signing out removes an unsent claim from the phone', async () => {
+  const { phone } = await openFormWithOfflineReceipt();
+  await phone.restartApp();
+
+  await phone.getButton(/^Profile/).click();
+  await phone.getButton('Sign out').click();
+  await phone.getField('Work e-mail').waitFor();
+
+  const storage = await phone.page.context().storageState();
+  assert.doesNotMatch(JSON.stringify(storage), /taxi\.jpg/);
+});
+
 test('a draft without receipts is saved, edited and submitted', async () => {
   const { phone, listClaims } = await openFilledForm();
   await phone.getButton('Save as draft').click();

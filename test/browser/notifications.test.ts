@@ -83,7 +83,7 @@ test('the bell’s list opens the record, and clears the unread count', async ()
   await approveLeave();
 
   await phone.getButton('Notifications, 1 unread').click();
-  await phone.getButton(/^Leave approved/).click();
+  await phone.getButton(/^Leave approved.*Casual · 5 Apr/).click();
   await phone.waitForText('Leave application');
   await phone.getButton('Back').click();
   await phone.getButton('Back').click();

@@ -51,6 +51,18 @@ test('the mailed code leads through the unlock and the primer to Home', async ()
   });
 });
 
+test('a sixth request for a code says to wait', async () => {
+  const { email } = await company.addEmployee();
+  for (let index = 0; index < 5; index++) {
+    await harness.server.anonymous.post('/auth/request-link', { email });
+  }
+  const phone = await harness.openPhone();
+
+  await submitEmail(phone, email);
+
+  await phone.waitForText('Too many attempts. Wait a little and try again.');
+});
+
 test('an expired code shows an inline error, and a resent one works', async () => {
   const { phone, email, code } = await openCodeEntry();
   assert.equal(await phone.getButton(/^Resend code in/).isDisabled(), true);

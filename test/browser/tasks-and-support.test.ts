@@ -134,6 +134,16 @@ test('minutes typed in Devanagari digits add to the time logged', async () => {
   assert.equal((await getTask()).logged_minutes, 90);
 });
 
+test('minutes with a separator are refused', async () => {
+  const { phone } = await openTask();
+
+  await phone.getButton('Log time').click();
+  await phone.getField('Minutes').fill('1.00');
+  await phone.getButton('Save').click();
+
+  await phone.waitForText(/^Enter whole minutes/);
+});
+
 test('minutes corrected after a lost response are not added to the first', async () => {
   const { phone, getTask } = await openTask();
   const save = () => phone.getButton('Save').click();

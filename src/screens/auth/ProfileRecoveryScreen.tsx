@@ -1,15 +1,18 @@
+import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../../components/feedback/ErrorState';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useProfileQuery } from '../../hooks/auth/useProfileQuery';
 import { useErrorMessage } from '../../hooks/format/useErrorMessage';
+import { SignInAgainButton } from './SignInAgainButton';
 
 /** Shown while a session whose stored profile is unreadable fetches it again. */
 export function ProfileRecoveryScreen() {
+  const { t } = useTranslation('auth');
   const { error, refetch } = useProfileQuery();
   const getErrorMessage = useErrorMessage();
   return (
-    <ScrollScreen>
+    <ScrollScreen footer={<SignInAgainButton label={t('lock.signInAgain')} />}>
       {error ? (
         <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
       ) : (
