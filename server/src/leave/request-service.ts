@@ -5,13 +5,13 @@ import type {
   LeaveRequest,
   NewLeaveRequest,
 } from '@muster/domain/leave/schemas';
+import { LEAVE_TRANSITIONS } from '@muster/domain/leave/status';
 import {
   toDateRange,
   toLeavePeriod,
   toLeaveTerms,
   type LeaveTerms,
 } from '@muster/domain/leave/terms';
-import { LEAVE_TRANSITIONS } from '@muster/domain/leave/transitions';
 import { buildDayPlans } from '@muster/domain/schedule/day-plans';
 import type { Actor, EmployeeActor } from '../auth/actors';
 import type { Context } from '../context';

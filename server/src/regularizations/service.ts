@@ -7,6 +7,7 @@ import type {
   Regularization,
   RegularizationDecision,
 } from '@muster/domain/regularizations/schemas';
+import { REGULARIZATION_TRANSITIONS } from '@muster/domain/regularizations/status';
 import type { Actor, AdminActor, EmployeeActor } from '../auth/actors';
 import type { Context } from '../context';
 import type { Database } from '../db/query';
@@ -21,12 +22,6 @@ import {
   insertRegularization,
   saveDecision,
 } from './queries';
-
-const TRANSITIONS = {
-  pending: ['approved', 'rejected'],
-  approved: [],
-  rejected: [],
-} as const;
 
 export async function getRegularization(
   db: Database,
@@ -123,7 +118,11 @@ export function decideRegularization(
     await lockEmployee(db, actor.companyId, employeeId);
     // Read again under the lock: a concurrent decision may have committed.
     const request = await getRegularization(db, actor, id);
-    assertTransition(TRANSITIONS, request.status, decision.status);
+    assertTransition(
+      REGULARIZATION_TRANSITIONS,
+      request.status,
+      decision.status,
+    );
 
     const isApproval = decision.status === 'approved';
     const punchId = isApproval ? await addApprovedPunch(write, request) : null;

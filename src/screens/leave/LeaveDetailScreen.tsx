@@ -1,4 +1,4 @@
-import { LEAVE_TRANSITIONS } from '@muster/domain/leave/transitions';
+import { LEAVE_TRANSITIONS } from '@muster/domain/leave/status';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/cards/Card';
@@ -8,9 +8,9 @@ import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Text } from '../../components/text/Text';
 import { useLeaveRequest } from '../../hooks/leave/useLeaveRequests';
 import type { ScreenProps } from '../../types/navigation';
+import { LEAVE_TONES } from './leave-tones';
 import { LeaveRequestCard } from './LeaveRequestCard';
 import { LeaveTimeline } from './LeaveTimeline';
-import { LEAVE_STATUS_TONES } from './status-tones';
 import { WithdrawButton } from './WithdrawButton';
 
 export function LeaveDetailScreen({ route }: ScreenProps<'LeaveDetail'>) {
@@ -33,7 +33,7 @@ export function LeaveDetailScreen({ route }: ScreenProps<'LeaveDetail'>) {
           {request.reviewer_note ? (
             <Notice
               icon={MessageSquare}
-              tone={LEAVE_STATUS_TONES[request.status]}
+              tone={LEAVE_TONES[request.status]}
               title={t('detail.reviewerNote')}
               message={request.reviewer_note}
             />

@@ -7,8 +7,8 @@ import { ValueRow } from '../../components/cards/ValueRow';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat';
+import { LEAVE_TONES } from './leave-tones';
 import { LeaveCountRows } from './LeaveCountRows';
-import { LEAVE_STATUS_TONES } from './status-tones';
 
 interface LeaveRequestCardProps {
   request: LeaveRequest;
@@ -23,10 +23,7 @@ export function LeaveRequestCard({ request }: LeaveRequestCardProps) {
 
   return (
     <Card>
-      <StatusBadge
-        label={t(`status.${status}`)}
-        tone={LEAVE_STATUS_TONES[status]}
-      />
+      <StatusBadge label={t(`status.${status}`)} tone={LEAVE_TONES[status]} />
       <Text role="heading" variant="title">
         {formatTitle(request)}
       </Text>

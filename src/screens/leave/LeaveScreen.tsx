@@ -13,7 +13,7 @@ import { useLeaveBalances } from '../../hooks/leave/useLeaveBalances';
 import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat';
 import { useLeaveRequests } from '../../hooks/leave/useLeaveRequests';
 import { Balances } from './Balances';
-import { LEAVE_STATUS_TONES } from './status-tones';
+import { LEAVE_TONES } from './leave-tones';
 
 export function LeaveScreen() {
   const { t } = useTranslation(['leave', 'common']);
@@ -54,7 +54,7 @@ export function LeaveScreen() {
           subtitle={formatPeriod(request)}
           badge={{
             label: t(`status.${request.status}`),
-            tone: LEAVE_STATUS_TONES[request.status],
+            tone: LEAVE_TONES[request.status],
           }}
           onPress={() => navigation.navigate('LeaveDetail', { id: request.id })}
         />

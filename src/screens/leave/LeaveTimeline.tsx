@@ -2,7 +2,7 @@ import type { LeaveRequest, LeaveStatus } from '@muster/domain/leave/schemas';
 import { useTranslation } from 'react-i18next';
 import { Timeline, type TimelineStep } from '../../components/cards/Timeline';
 import { useFormat } from '../../hooks/format/useFormat';
-import { LEAVE_STATUS_TONES } from './status-tones';
+import { LEAVE_TONES } from './leave-tones';
 
 interface LeaveTimelineProps {
   request: LeaveRequest;
@@ -17,7 +17,7 @@ export function LeaveTimeline({ request }: LeaveTimelineProps) {
     return {
       title: t(`status.${status}`),
       caption: formatDateTime(instant),
-      tone: LEAVE_STATUS_TONES[status],
+      tone: LEAVE_TONES[status],
     };
   }
 

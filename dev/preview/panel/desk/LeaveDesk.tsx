@@ -1,6 +1,6 @@
 import { leaveAdminEndpoints } from '@muster/domain/leave/admin-endpoints';
 import type { LeaveRequest } from '@muster/domain/leave/schemas';
-import { LEAVE_TRANSITIONS } from '@muster/domain/leave/transitions';
+import { LEAVE_TRANSITIONS } from '@muster/domain/leave/status';
 import { scheduleAdminEndpoints } from '@muster/domain/schedule/admin-endpoints';
 import { callAdmin } from './admin-client';
 import { DeskForm } from './parts/DeskForm';
