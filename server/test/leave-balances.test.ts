@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
-import { sumBy } from '@muster/domain/attendance/sum';
+import { sumBy } from '@muster/domain/collections/sum-by';
 import type { LeaveBalanceInput } from '@muster/domain/leave/balance-schemas';
 import { addDays } from '@muster/domain/time/calendar';
 import fc from 'fast-check';

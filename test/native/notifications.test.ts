@@ -1,4 +1,5 @@
 import './support/mock-libraries';
+import { HOUR_MS } from '@muster/domain/time/calendar';
 import notifee, { AlarmType, EventType } from '@notifee/react-native';
 import { createNotificationPresses } from '../../src/device/native/notification-presses';
 import { createNotifications } from '../../src/device/native/notifications';
@@ -10,7 +11,6 @@ import {
   setPlatform,
 } from './support/helpers';
 
-const HOUR_MS = 3_600_000;
 const REMINDER: LocalNotification = {
   id: 'shift-start',
   channel: { id: 'reminders', name: 'Reminders' },

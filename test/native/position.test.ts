@@ -1,4 +1,5 @@
 import './support/mock-libraries';
+import { HOUR_MS } from '@muster/domain/time/calendar';
 import { isLocationEnabledSync } from 'react-native-device-info';
 import Geolocation, {
   type GeoPosition,
@@ -6,7 +7,6 @@ import Geolocation, {
 import { position } from '../../src/device/native/position';
 import { getLastArguments, setPlatform } from './support/helpers';
 
-const HOUR_MS = 3_600_000;
 const WATCH_ID = 7;
 
 const observer = { onFix: jest.fn(), onFailure: jest.fn() };

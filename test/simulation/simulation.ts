@@ -1,4 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import { sumBy } from '@muster/domain/collections/sum-by';
 import { MINUTE_MS } from '@muster/domain/time/calendar';
 import {
   getLatestCursor,
@@ -61,9 +62,9 @@ function countRecords(participants: Participant[]) {
     'valid punches': punches.length - refusedCount,
     'punches to refuse': refusedCount,
     points: records.length - punches.length,
-    'changes received': participants.reduce(
-      (sum, { phone }) => sum + phone.receivedCursors.size,
-      0,
+    'changes received': sumBy(
+      participants,
+      ({ phone }) => phone.receivedCursors.size,
     ),
   };
 }

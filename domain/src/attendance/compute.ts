@@ -1,4 +1,6 @@
+import { sumBy } from '../collections/sum-by';
 import type { Punch } from '../punches/schemas';
+import { containsDate } from '../time/date-range';
 import { createEmptyDayRecords, groupRecordsByDate } from './day-records';
 import { summarizeDay } from './day-summary';
 import type {
@@ -8,7 +10,6 @@ import type {
   DayStatus,
   DaySummary,
 } from './schemas';
-import { sumBy } from './sum';
 
 function countDays(days: DaySummary[], status: DayStatus): number {
   return days.filter(day => day.status === status).length;
@@ -38,7 +39,7 @@ export function computeAttendance(
 ): Attendance {
   const recordsByDate = groupRecordsByDate(inputs);
   const days = inputs.plans
-    .filter(plan => inputs.from <= plan.date && plan.date <= inputs.to)
+    .filter(plan => containsDate(inputs, plan.date))
     .map(plan => {
       const records = recordsByDate.get(plan.date) ?? createEmptyDayRecords();
       return summarizeDay(plan, records, inputs, nowMs);

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections/sum-by';
 import { isStretchOpen, type Stretch } from '../punches/pairing';
 import { countMinutesBetween, type Interval } from '../schedule/interval';
 import { listLeaveOn } from '../schedule/leave-interval';
@@ -12,7 +13,6 @@ import type {
   DayStretch,
   DaySummary,
 } from './schemas';
-import { sumBy } from './sum';
 
 function getStretchState(stretch: Stretch, nowMs: number): DayStretch['state'] {
   if (stretch.out) {

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections/sum-by';
 import {
   countMinutesBetween,
   subtractIntervals,
@@ -7,7 +8,6 @@ import { getLeaveInterval, listLeaveOn } from '../schedule/leave-interval';
 import type { DayPlan } from '../schedule/schemas';
 import { getShiftInterval } from '../schedule/shift-interval';
 import type { AttendanceInputs } from './schemas';
-import { sumBy } from './sum';
 
 export interface ExpectedWork extends Interval {
   /** Excludes leave in the middle of the shift. */

@@ -1,5 +1,5 @@
 import type { DayStatus, DaySummary } from '../attendance/schemas';
-import { sumBy } from '../attendance/sum';
+import { sumBy } from '../collections/sum-by';
 import { FULL_DAY_HOURS, countLeave } from '../leave/count';
 
 const STATUS_MARKS: Record<DayStatus, string> = {

@@ -1,5 +1,5 @@
 import type { Violation } from '../api/errors';
-import { sumBy } from '../attendance/sum';
+import { sumBy } from '../collections/sum-by';
 import { containsInstant } from '../schedule/interval';
 import {
   getLeaveInterval,

@@ -1,4 +1,4 @@
-import { sumBy } from '../attendance/sum';
+import { sumBy } from '../collections/sum-by';
 import { getLeaveInterval, type LeavePeriod } from '../schedule/leave-interval';
 import type { DayPlan } from '../schedule/schemas';
 import { getShiftInterval } from '../schedule/shift-interval';

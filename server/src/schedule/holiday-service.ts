@@ -2,13 +2,13 @@ import type { Page } from '@muster/domain/api/pagination';
 import type { HolidayListQuery } from '@muster/domain/schedule/admin-endpoints';
 import type { Holiday, NewHoliday } from '@muster/domain/schedule/schemas';
 import { getYear } from '@muster/domain/time/calendar';
+import { getEnclosingRange } from '@muster/domain/time/date-range';
 import { toLocalDate } from '@muster/domain/time/zone';
 import type { Actor, AdminActor } from '../auth/actors';
 import type { Context } from '../context';
 import { requireRecord } from '../errors';
 import { recountLeave } from '../leave/recount';
 import { runWrite, type Write } from '../writes/run-write';
-import { getEnclosingRange } from './enclosing-range';
 import {
   deleteHolidayRow,
   getHolidayOn,

@@ -1,10 +1,10 @@
 import type { NewShift, Shift } from '@muster/domain/schedule/schemas';
+import { getEnclosingRange } from '@muster/domain/time/date-range';
 import type { AdminActor } from '../auth/actors';
 import type { Context } from '../context';
 import { createNotFoundError, createRuleError } from '../errors';
 import { recountLeave } from '../leave/recount';
 import { runWrite, type Write } from '../writes/run-write';
-import { getEnclosingRange } from './enclosing-range';
 import {
   findUnknownEmployee,
   listMatchingShifts,

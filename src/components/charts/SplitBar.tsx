@@ -1,3 +1,4 @@
+import { sumBy } from '@muster/domain/collections/sum-by';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../themes/colors';
 import { spacing } from '../../themes/metrics';
@@ -14,7 +15,7 @@ interface SplitBarProps {
 /** Shows how a whole divides into parts. */
 export function SplitBar({ segments }: SplitBarProps) {
   const visibleSegments = segments.filter(({ value }) => value > 0);
-  const total = visibleSegments.reduce((sum, { value }) => sum + value, 0);
+  const total = sumBy(visibleSegments, segment => segment.value);
   return (
     <View style={styles.container}>
       <View aria-hidden style={styles.bar}>

@@ -7,6 +7,7 @@ import {
   moveFile,
 } from '@dr.pogodin/react-native-fs';
 import { SERVER_TIME_HEADER } from '@muster/domain/api/headers';
+import { MINUTE_MS } from '@muster/domain/time/calendar';
 import { saveDocuments } from '@react-native-documents/picker';
 import { v4 as createUuid } from 'uuid';
 import type { DownloadRequest, Files } from '../files';
@@ -19,7 +20,7 @@ import {
 } from './file-system';
 
 const DOWNLOAD_IDLE_TIMEOUT_MS = 30_000;
-const DOWNLOAD_TOTAL_TIMEOUT_MS = 5 * 60_000;
+const DOWNLOAD_TOTAL_TIMEOUT_MS = 5 * MINUTE_MS;
 const PROGRESS_INTERVAL_MS = 200;
 
 function resolvePath(path: string): string {

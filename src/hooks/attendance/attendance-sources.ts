@@ -1,8 +1,8 @@
-import type { DateRange } from '@muster/domain/api/fields';
 import type {
   AttendanceInputs,
   DaySummary,
 } from '@muster/domain/attendance/schemas';
+import { containsDate } from '@muster/domain/time/date-range';
 
 /** One cached response, with the outbox's punches added. */
 export interface AttendanceSource {
@@ -16,10 +16,6 @@ interface AttendanceSources {
   /** The month's days as the server computed them when it was fetched. */
   fetchedDays: readonly DaySummary[];
   home: AttendanceSource | undefined;
-}
-
-export function containsDate({ from, to }: DateRange, date: string): boolean {
-  return from <= date && date <= to;
 }
 
 function isUnfinished(day: DaySummary): boolean {

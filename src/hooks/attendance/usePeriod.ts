@@ -1,7 +1,7 @@
 import { addDays } from '@muster/domain/time/calendar';
+import { containsDate } from '@muster/domain/time/date-range';
 import { useState } from 'react';
 import { useProfile } from '../auth/useProfile';
-import { containsDate } from './attendance-sources';
 import { getPeriodRange, type PeriodUnit } from './periods';
 import { useCurrentWorkDate } from './useCurrentWorkDate';
 

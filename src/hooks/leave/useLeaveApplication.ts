@@ -6,7 +6,7 @@ import {
   type LeaveTerms,
 } from '@muster/domain/leave/terms';
 import { useState } from 'react';
-import { ApiError } from '../../services/http/api-error';
+import { hasStatus } from '../../services/http/api-error';
 import { useApiMutation } from '../api/useApiMutation';
 import { useClientId } from '../api/useClientId';
 import type { LeaveDraft } from './useLeaveDraft';
@@ -19,7 +19,7 @@ interface Attempt {
 }
 
 function isRefusedByRule(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 422;
+  return hasStatus(error, 422);
 }
 
 /** Previews and sends a draft. Every attempt carries the same id. */

@@ -1,15 +1,12 @@
 import type { DateRange } from '@muster/domain/api/fields';
 import { scheduleEndpoints } from '@muster/domain/schedule/endpoints';
 import { addDays, getMonth, getMonthRange } from '@muster/domain/time/calendar';
+import { containsDate } from '@muster/domain/time/date-range';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useToday } from '../app/useToday';
 import { useCurrentWorkDate } from '../attendance/useCurrentWorkDate';
 
 const UPCOMING_DAY_COUNT = 60;
-
-function containsDate({ from, to }: DateRange, date: string): boolean {
-  return from <= date && date <= to;
-}
 
 /**
  * Widens a nearby `range` to one that stays the same all month. Its cached copy

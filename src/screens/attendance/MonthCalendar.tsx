@@ -5,9 +5,9 @@ import {
   getWeekday,
   listDates,
 } from '@muster/domain/time/calendar';
+import { containsDate } from '@muster/domain/time/date-range';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/text/Text';
-import { containsDate } from '../../hooks/attendance/attendance-sources';
 import { getCalendarRange } from '../../hooks/attendance/periods';
 import type { Period } from '../../hooks/attendance/usePeriod';
 import { useFormat } from '../../hooks/format/useFormat';

@@ -1,3 +1,4 @@
+import { sumBy } from '@muster/domain/collections/sum-by';
 import type { LabelledValue, Table } from './content';
 import {
   COLORS,
@@ -72,7 +73,7 @@ export function drawTable(
 
   let y = top;
   for (const [index, group] of unbreakableGroups.entries()) {
-    const height = group.reduce((sum, row) => sum + row.height, 0);
+    const height = sumBy(group, row => row.height);
     if (index === 0) {
       y = reserveHeight(document, y, HEADING_HEIGHT + height);
       y = drawHeading(document, table.title, y);

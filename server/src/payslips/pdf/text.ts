@@ -1,3 +1,4 @@
+import { sumBy } from '@muster/domain/collections/sum-by';
 import { splitIntoRuns, type FontWeight } from './fonts';
 
 export interface TextStyle {
@@ -20,10 +21,8 @@ export function measureText(
   text: string,
   style: TextStyle,
 ): number {
-  return splitIntoRuns(text, style.weight).reduce(
-    (width, run) =>
-      width + document.font(run.fontName, style.size).widthOfString(run.text),
-    0,
+  return sumBy(splitIntoRuns(text, style.weight), run =>
+    document.font(run.fontName, style.size).widthOfString(run.text),
   );
 }
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@muster/domain/time/calendar';
 import { Platform } from 'react-native';
 import {
   DesiredAccuracy,
@@ -24,7 +25,7 @@ const HEARTBEAT_DISABLED = -1;
 /** Android honours the interval only with a distance filter of 0. */
 function buildAndroidSampling(recording: TrackerRecording | null): GeoConfig {
   const intervalMs =
-    (recording?.intervalMinutes ?? IDLE_INTERVAL_MINUTES) * 60_000;
+    (recording?.intervalMinutes ?? IDLE_INTERVAL_MINUTES) * MINUTE_MS;
   return {
     distanceFilter: 0,
     locationUpdateInterval: intervalMs,

@@ -1,5 +1,5 @@
 export function sumBy<Item>(
-  items: Item[],
+  items: readonly Item[],
   getValue: (item: Item) => number,
 ): number {
   return items.reduce((total, item) => total + getValue(item), 0);

@@ -1,4 +1,4 @@
-import type { DateRange } from '@muster/domain/api/fields';
+import type { DateRange } from '../api/fields';
 
 /** From the earliest to the latest date of `records`, which must not be empty. */
 export function getEnclosingRange(records: { date: string }[]): DateRange {
@@ -7,4 +7,8 @@ export function getEnclosingRange(records: { date: string }[]): DateRange {
     from: dates.reduce((earliest, date) => (date < earliest ? date : earliest)),
     to: dates.reduce((latest, date) => (date > latest ? date : latest)),
   };
+}
+
+export function containsDate({ from, to }: DateRange, date: string): boolean {
+  return from <= date && date <= to;
 }
