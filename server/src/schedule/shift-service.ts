@@ -1,3 +1,4 @@
+import { groupBy } from '@muster/domain/collections/group-by';
 import type { NewShift, Shift } from '@muster/domain/schedule/schemas';
 import { getEnclosingRange } from '@muster/domain/time/date-range';
 import type { AdminActor } from '../auth/actors';
@@ -38,20 +39,6 @@ async function assertEmployeesExist(
   }
 }
 
-/** One change per employee, so that a month's roster refreshes a phone once. */
-function groupChangesByEmployee(shifts: Shift[]) {
-  const changes = new Map<string, { id: string; shifts: Shift[] }>();
-  for (const shift of shifts) {
-    const change = changes.get(shift.employee_id) ?? {
-      id: shift.id,
-      shifts: [],
-    };
-    change.shifts.push(shift);
-    changes.set(shift.employee_id, change);
-  }
-  return changes;
-}
-
 /**
  * Creates or replaces any number of shifts in one statement, and returns those
  * that changed. An unchanged row records no change and recounts no leave.
@@ -68,9 +55,10 @@ export async function saveShifts(
     shifts,
   );
 
-  const changes = groupChangesByEmployee(changedShifts);
-  for (const [employeeId, change] of changes) {
-    const values = change.shifts.map(shift => ({
+  // One change per employee, so that a month's roster refreshes a phone once.
+  const shiftsByEmployee = groupBy(changedShifts, shift => shift.employee_id);
+  for (const [employeeId, employeeShifts] of shiftsByEmployee) {
+    const values = employeeShifts.map(shift => ({
       date: shift.date,
       kind: shift.kind,
       start_time: shift.start_time,
@@ -79,7 +67,7 @@ export async function saveShifts(
     }));
     write.recordChange({
       entity: 'shift',
-      id: change.id,
+      id: employeeShifts[0].id,
       employeeId,
       action: 'update',
       details: { shifts: values },
@@ -87,7 +75,7 @@ export async function saveShifts(
   }
   if (changedShifts.length > 0) {
     await recountLeave(write, getEnclosingRange(changedShifts), [
-      ...changes.keys(),
+      ...shiftsByEmployee.keys(),
     ]);
   }
   return changedShifts;
