@@ -51,19 +51,19 @@ const invalidCallers = await createInvalidCallers(server, company);
 const colleague = await company.addEmployee({ is_field: true });
 const joiner = await company.addEmployee({ onboarding_status: 'draft' });
 const otherCompany = await server.createCompany();
-const outsider = await otherCompany.addEmployee({ is_field: true });
+const otherCompanyEmployee = await otherCompany.addEmployee({ is_field: true });
 
-interface Stranger {
+interface NonOwner {
   client: TestClient;
   /** The id of the employee or company whose records the client must not reach. */
   forbiddenId: string;
 }
 
-function listStrangers({ endpoint, employee }: SampleRequest): Stranger[] {
+function listNonOwners({ endpoint, employee }: SampleRequest): NonOwner[] {
   return isAdminRoute(endpoint)
     ? [{ client: otherCompany.admin, forbiddenId: company.id }]
     : [
-        { client: outsider, forbiddenId: company.id },
+        { client: otherCompanyEmployee, forbiddenId: company.id },
         { client: colleague, forbiddenId: employee.id },
         { client: joiner, forbiddenId: employee.id },
       ];
@@ -142,10 +142,10 @@ function assertUntouched(
   );
 }
 
-/** No stranger reads, changes, deletes or refers to a row of the owner. */
+/** No other caller reads, changes, deletes or refers to a row of the owner. */
 async function assertIsolated(request: SampleRequest): Promise<void> {
   let rowsBefore = await database.readRows();
-  for (const { client, forbiddenId } of listStrangers(request)) {
+  for (const { client, forbiddenId } of listNonOwners(request)) {
     const privateIds = collectOwnedIds(rowsBefore, forbiddenId);
     await assertHidden(client, request, privateIds);
     await assertHidden(client, addOwnerIds(request), privateIds);
@@ -196,7 +196,7 @@ for (const endpoint of ENDPOINTS) {
       endpoint.body &&
       !isAdminRoute(endpoint)
     ) {
-      it("does not take a stranger's copy of a request for the owner's retry", async () => {
+      it("does not take another caller's copy of a request for the owner's retry", async () => {
         const request = await samples.buildRequest(endpoint);
         await requireSuccess(samples.sendAsOwner(request));
         await assertIsolated(request);

@@ -101,7 +101,7 @@ describe('POST /media', () => {
     );
   });
 
-  it('refuses an image whose header declares enormous dimensions', async () => {
+  it('refuses an image whose header declares oversized dimensions', async () => {
     const photo = await createEnormousJpeg();
     assertError(await uploadReceipt(photo), 413, 'image_too_large');
   });

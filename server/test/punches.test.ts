@@ -284,11 +284,16 @@ describe("the admin's punches", () => {
   });
 
   it("does not list another company's", async () => {
-    const outsider = await selfieCompany.addEmployee();
-    const selfie = { selfie_path: await outsider.uploadPhoto('selfie') };
-    await sendPunches(outsider, buildIn(selfie), buildOut());
-    assert.deepEqual(await listPunches(outsider), []);
-    assert.deepEqual(await listPunches(outsider, 'status=rejected'), []);
+    const otherCompanyEmployee = await selfieCompany.addEmployee();
+    const selfie = {
+      selfie_path: await otherCompanyEmployee.uploadPhoto('selfie'),
+    };
+    await sendPunches(otherCompanyEmployee, buildIn(selfie), buildOut());
+    assert.deepEqual(await listPunches(otherCompanyEmployee), []);
+    assert.deepEqual(
+      await listPunches(otherCompanyEmployee, 'status=rejected'),
+      [],
+    );
   });
 
   function addPunch(employee: TestEmployee, time: string) {

@@ -104,10 +104,10 @@ describe('a blocked punch', () => {
     ],
   ])(
     'says "%s" and offers "%s" and Regularize',
-    async (message, remedy, setUpDevice) => {
+    async (message, buttonName, setUpDevice) => {
       await openPunchScreen({ mode: 'selfie_location' }, setUpDevice);
       await screen.findByText(message);
-      expect(screen.getByRole('button', { name: remedy })).toBeEnabled();
+      expect(screen.getByRole('button', { name: buttonName })).toBeEnabled();
       expect(screen.getByText('Regularize instead')).toBeOnTheScreen();
       expect(screen.queryByText(CONFIRM)).toBeNull();
     },

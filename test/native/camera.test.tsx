@@ -5,8 +5,8 @@ import { Camera, usePhotoOutput } from 'react-native-vision-camera';
 import { createImageFaceDetector } from 'react-native-vision-camera-face-detector';
 import type { ViewfinderHandle } from '../../src/device/camera';
 import { Viewfinder } from '../../src/device/native/Viewfinder';
-import { getLastArguments } from './support/helpers';
 import { fileContents } from './support/memory-file-system';
+import { getLastArguments } from './support/mock-controls';
 
 const SELFIE_PATH = '/tmp/selfie.jpg';
 

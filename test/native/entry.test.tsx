@@ -14,7 +14,7 @@ import { createMMKV } from 'react-native-mmkv';
 import { z } from 'zod';
 import * as nativeDevice from '../../src/device/native/native-device';
 import { stopServices } from '../../src/services/services';
-import { getLastArguments } from './support/helpers';
+import { getLastArguments } from './support/mock-controls';
 
 configure({ asyncUtilTimeout: 30_000 });
 

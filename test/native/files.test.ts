@@ -6,8 +6,8 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { saveDocuments } from '@react-native-documents/picker';
 import { files } from '../../src/device/native/files';
-import { getLastArguments } from './support/helpers';
 import { fileContents } from './support/memory-file-system';
+import { getLastArguments } from './support/mock-controls';
 
 const PATH = 'payslips/1.pdf';
 const ABSOLUTE_PATH = `/container/Documents/data/files/${PATH}`;

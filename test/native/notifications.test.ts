@@ -9,7 +9,7 @@ import {
   flushPromises,
   getLastArguments,
   setPlatform,
-} from './support/helpers';
+} from './support/mock-controls';
 
 const REMINDER: LocalNotification = {
   id: 'shift-start',

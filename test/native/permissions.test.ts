@@ -10,7 +10,7 @@ import {
   type PermissionStatus,
 } from 'react-native-permissions';
 import { permissions } from '../../src/device/native/permissions';
-import { setPlatform } from './support/helpers';
+import { setPlatform } from './support/mock-controls';
 
 const { ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION } = PERMISSIONS.ANDROID;
 

@@ -3,8 +3,8 @@ import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 import { pickers } from '../../src/device/native/pickers';
-import { getLastArguments } from './support/helpers';
 import { fileContents } from './support/memory-file-system';
+import { getLastArguments } from './support/mock-controls';
 
 const URI = 'file:///tmp/picked';
 

@@ -5,7 +5,7 @@ import Geolocation, {
   type GeoPosition,
 } from 'react-native-geolocation-service';
 import { position } from '../../src/device/native/position';
-import { getLastArguments, setPlatform } from './support/helpers';
+import { getLastArguments, setPlatform } from './support/mock-controls';
 
 const WATCH_ID = 7;
 

@@ -9,9 +9,9 @@ import {
 import { createMMKV } from 'react-native-mmkv';
 import { keystore } from '../../src/device/native/keystore';
 import { storage } from '../../src/device/native/storage';
-import { getLastArguments } from './support/helpers';
 import { resetFileSystem } from './support/memory-file-system';
 import { keychainItems } from './support/memory-keychain';
+import { getLastArguments } from './support/mock-controls';
 
 function failNextKeychainRead() {
   jest

@@ -8,7 +8,7 @@ import { createNetwork } from '../../src/device/native/network';
 import { getServerUrl } from '../../src/device/native/settings';
 import { system } from '../../src/device/native/system';
 import { unlock } from '../../src/device/native/unlock';
-import { flushPromises, getLastArguments } from './support/helpers';
+import { flushPromises, getLastArguments } from './support/mock-controls';
 
 const SERVER_URL = 'https://muster.example.com';
 

@@ -8,7 +8,7 @@ import {
   flushPromises,
   getLastArguments,
   setPlatform,
-} from './support/helpers';
+} from './support/mock-controls';
 
 const TIMESTAMP = '2027-02-08T04:00:00.000Z';
 const LOCATION: Location = {

@@ -10,12 +10,12 @@ import { lifecycle } from '../../src/device/native/app-lifecycle';
 import { permissions } from '../../src/device/native/permissions';
 import { createTracker } from '../../src/device/native/tracker/tracker';
 import type { Tracker } from '../../src/device/tracker';
+import { trackerState } from './support/memory-tracker';
 import {
   flushPromises,
   getLastArguments,
   setPlatform,
-} from './support/helpers';
-import { trackerState } from './support/memory-tracker';
+} from './support/mock-controls';
 
 const recording = {
   intervalMinutes: 2,

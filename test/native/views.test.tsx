@@ -5,7 +5,7 @@ import Pdf from 'react-native-pdf';
 import type { DateTimePickerProps } from '../../src/device/date-time-picker';
 import { DateTimePicker } from '../../src/device/native/date-time-picker/DateTimePicker';
 import { PdfView } from '../../src/device/native/PdfView';
-import { getLastArguments, setPlatform } from './support/helpers';
+import { getLastArguments, setPlatform } from './support/mock-controls';
 
 const CHANGE_EVENT = { nativeEvent: { timestamp: 0, utcOffset: 0 } };
 

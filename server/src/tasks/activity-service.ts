@@ -20,7 +20,7 @@ import {
   listTimeLogs,
 } from './activity-queries';
 import { saveTask } from './queries';
-import { recordTaskChange, requireLockedTask, requireTask } from './service';
+import { recordTaskChange, getLockedTask, getTask } from './service';
 
 export async function getTimeLogPage(
   db: Database,
@@ -28,7 +28,7 @@ export async function getTimeLogPage(
   taskId: string,
   query: PageQuery,
 ) {
-  await requireTask(db, actor, taskId);
+  await getTask(db, actor, taskId);
   return listTimeLogs(db, taskId, query);
 }
 
@@ -38,7 +38,7 @@ export async function getCommentPage(
   taskId: string,
   query: PageQuery,
 ) {
-  await requireTask(db, actor, taskId);
+  await getTask(db, actor, taskId);
   return listComments(db, taskId, query);
 }
 
@@ -52,7 +52,7 @@ export function createTimeLog(
     id: clientId,
     findRecord: (db, id) => findTimeLog(db, actor, taskId, id),
     async createRecord(write, id) {
-      const task = await requireLockedTask(write, taskId);
+      const task = await getLockedTask(write, taskId);
       await saveTask(write.db, {
         ...task,
         logged_minutes: task.logged_minutes + minutes,
@@ -79,7 +79,7 @@ export function createEmployeeComment(
     id: clientId,
     findRecord: (db, id) => findComment(db, actor, taskId, id),
     async createRecord(write, id) {
-      const task = await requireLockedTask(write, taskId);
+      const task = await getLockedTask(write, taskId);
       recordTaskChange(write, task, 'comment');
       return insertComment(write.db, {
         id,
@@ -100,7 +100,7 @@ export function createAdminComment(
   body: string,
 ): Promise<TaskComment> {
   return runWrite(context, actor, async write => {
-    const task = await requireLockedTask(write, taskId);
+    const task = await getLockedTask(write, taskId);
     await saveTask(write.db, { ...task, unread: true });
     recordTaskChange(write, task, 'comment', { body });
     write.notifyEmployee({

@@ -20,11 +20,11 @@ import { runWrite, type Write } from '../writes/run-write';
 import { listComments, listTimeLogs } from './activity-queries';
 import { findTask, insertTask, lockTask, saveTask } from './queries';
 
-export async function requireTask(db: Database, actor: Actor, id: string) {
+export async function getTask(db: Database, actor: Actor, id: string) {
   return requireRecord(await findTask(db, actor, id), 'task');
 }
 
-export async function requireLockedTask({ db, actor }: Write, id: string) {
+export async function getLockedTask({ db, actor }: Write, id: string) {
   return requireRecord(await lockTask(db, actor, id), 'task');
 }
 
@@ -42,7 +42,7 @@ export async function getTaskDetail(
   actor: Actor,
   id: string,
 ): Promise<TaskDetail> {
-  const task = await requireTask(db, actor, id);
+  const task = await getTask(db, actor, id);
   const timeLogs = await listTimeLogs(db, id, FIRST_PAGE);
   const comments = await listComments(db, id, FIRST_PAGE);
   return {
@@ -88,7 +88,7 @@ export function updateTask(
   patch: TaskPatch,
 ): Promise<TaskDetail> {
   return runWrite(context, actor, async write => {
-    const task = await requireLockedTask(write, id);
+    const task = await getLockedTask(write, id);
     assertNoViolation(findTaskStateViolation(task, patch));
     await saveTask(write.db, {
       ...applyPatch(task, patch),
@@ -105,7 +105,7 @@ export function markTaskRead(
   id: string,
 ): Promise<Task> {
   return runWrite(context, actor, async write => {
-    const task = await requireLockedTask(write, id);
+    const task = await getLockedTask(write, id);
     if (!task.unread) {
       return task;
     }

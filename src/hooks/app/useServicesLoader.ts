@@ -14,16 +14,16 @@ export function useServicesLoader(device: Device): LoaderState {
   const [state, setState] = useState<LoaderState>({ status: 'loading' });
 
   useEffect(() => {
-    function load() {
+    function attemptLoad() {
       loadServices(device).then(
         services => setState({ status: 'ready', services }),
         error => {
           console.warn('Loading the services failed.', error);
-          setState({ status: 'failed', retry: load });
+          setState({ status: 'failed', retry: attemptLoad });
         },
       );
     }
-    load();
+    attemptLoad();
   }, [device]);
 
   useEffect(() => {

@@ -21,12 +21,12 @@ export async function invalidateEntities(
   client: QueryClient,
   entities: readonly Entity[],
 ): Promise<void> {
-  const predicate = (query: Query) =>
+  const isQueryAffected = (query: Query) =>
     entities.some(entity => dependsOnEntity(query, entity));
   // A response in flight can predate the change, and invalidation alone does
   // not restart a query's first fetch.
-  await client.cancelQueries({ predicate });
-  await client.invalidateQueries({ predicate });
+  await client.cancelQueries({ predicate: isQueryAffected });
+  await client.invalidateQueries({ predicate: isQueryAffected });
 }
 
 /** Invalidates `query` unless its data reflects the change feed up to `cursor`. */
