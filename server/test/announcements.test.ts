@@ -136,14 +136,19 @@ describe('publishing', () => {
   });
 
   it("pushes to the company's own devices, also after a refused one", async () => {
-    const outsider = await (await server.createCompany()).addEmployee();
+    const otherCompanyEmployee = await (
+      await server.createCompany()
+    ).addEmployee();
     const platform = 'android';
     await employee.put('/device-tokens', {
       token: REFUSED_DEVICE_TOKEN,
       platform,
     });
     await employee.put('/device-tokens', { token: 'own', platform });
-    await outsider.put('/device-tokens', { token: 'foreign', platform });
+    await otherCompanyEmployee.put('/device-tokens', {
+      token: 'foreign',
+      platform,
+    });
     const { id } = await publishAnnouncement();
     await server.context.backgroundTasks.waitForTasks();
     assert.deepEqual(pushes, [
@@ -166,16 +171,16 @@ describe('publishing', () => {
   it('hides an announcement from other companies', async () => {
     const { id } = await publishAnnouncement();
     const { admin, addEmployee } = await server.createCompany();
-    const outsider = await addEmployee();
+    const otherCompanyEmployee = await addEmployee();
     const responses = await Promise.all([
-      outsider.get(`/announcements/${id}`),
-      outsider.post(`/announcements/${id}/read`),
-      outsider.post(`/announcements/${id}/read-all`),
+      otherCompanyEmployee.get(`/announcements/${id}`),
+      otherCompanyEmployee.post(`/announcements/${id}/read`),
+      otherCompanyEmployee.post(`/announcements/${id}/read-all`),
       admin.get(`/admin/announcements/${id}`),
       admin.patch(`/admin/announcements/${id}`, { title: 'Foreign' }),
     ]);
     responses.forEach(response => assertError(response, 404, 'not_found'));
-    assert.deepEqual(await listAnnouncements(outsider), []);
+    assert.deepEqual(await listAnnouncements(otherCompanyEmployee), []);
     assert.deepEqual((await admin.get('/admin/announcements')).body.items, []);
   });
 });

@@ -29,20 +29,12 @@ after(() => server.stop());
 const sendPunches = (employee: TestEmployee, ...punches: unknown[]) =>
   sendPunchBatch(employee, server.clock.now(), punches);
 
-function putShifts(
-  employee: TestEmployee,
-  shifts: object[],
-  admin = company.admin,
-) {
-  return admin.put('/admin/shifts', {
-    shifts: shifts.map(shift => ({ ...shift, employee_id: employee.id })),
-  });
-}
-
 describe("an employee's attendance", () => {
   it('counts a night shift whose "out" is past the range', async () => {
     const employee = await company.addEmployee();
-    await putShifts(employee, [NIGHT_SHIFT]);
+    await company.admin.put('/admin/shifts', {
+      shifts: [{ ...NIGHT_SHIFT, employee_id: employee.id }],
+    });
     await sendPunches(
       employee,
       buildPunchRecord('in', '02-08 22:20'),

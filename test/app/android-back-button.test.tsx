@@ -1,7 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
 import { navigationRef } from '../../src/navigation/navigation-ref';
-import { createPhoneWithCachedHome, pressButton } from './support/cached-home';
+import { pressButton } from './support/buttons';
+import { createPhoneWithCachedHome } from './support/cached-home';
 import { renderApp } from './support/render-app';
 import { setUpServer } from './support/server-process';
 

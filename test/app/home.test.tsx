@@ -10,9 +10,9 @@ import { navigationRef } from '../../src/navigation/navigation-ref';
 import { unlocked } from '../../src/redux/auth-slice';
 import { loadServices } from '../../src/services/services';
 import { ANY_PATH } from '../stand-ins/fault-proxy';
+import { pressButton } from './support/buttons';
 import {
   createPhoneWithCachedHome,
-  pressButton,
   type CachedHomeOptions,
 } from './support/cached-home';
 import { renderApp } from './support/render-app';

@@ -9,10 +9,9 @@ import {
 } from '../../src/services/punch/evidence';
 import { loadServices } from '../../src/services/services';
 import type { TestDevice } from '../stand-ins/test-device';
+import { findEnabledButton, pressButton } from './support/buttons';
 import {
   createPhoneWithCachedHome,
-  findEnabledButton,
-  pressButton,
   type CachedHomeOptions,
 } from './support/cached-home';
 import { renderApp } from './support/render-app';

@@ -12,6 +12,7 @@ import { requireSuccess } from '../../server/test/support/test-client';
 import type { TestEmployee } from '../../server/test/support/test-company';
 import { setUpHarness } from './support/harness';
 import type { Phone } from './support/phone';
+import { submitPunch } from './support/submit-punch';
 
 const REASON = 'The battery was empty';
 
@@ -49,11 +50,6 @@ async function openMondayForm(employee: TestEmployee): Promise<Phone> {
   await phone.getButton('Regularize, Mon 8 Feb').click();
   await phone.getField('Reason').fill(REASON);
   return phone;
-}
-
-async function confirmPunch(phone: Phone, type: 'in' | 'out') {
-  await phone.getButton(`Punch ${type}`).click();
-  await phone.getButton(`Confirm punch ${type}`).click();
 }
 
 function selectOption(phone: Phone, name: string) {
@@ -108,7 +104,7 @@ test('an offline punch counts in a week that was never opened', async () => {
   await phone.controls.setState({ network: 'offline' });
   await harness.setTime(toInstant('02-10 17:00'));
 
-  await confirmPunch(phone, 'out');
+  await submitPunch(phone, 'out');
   await selectAttendanceTab(phone);
 
   await phone.getButton(/^10 Wed 09:00 – 17:0\d Present .* 8h 0\dm$/).click();
@@ -304,7 +300,7 @@ test('a regularization waits for the punches in the outbox', async () => {
   const employee = await company.addEmployee();
   const phone = await openHome(employee);
   await phone.page.route('**/punches/batch', route => route.abort());
-  await confirmPunch(phone, 'in');
+  await submitPunch(phone, 'in');
   await selectAttendanceTab(phone);
   await phone.getButton('Regularize, Mon 8 Feb').click();
   await phone.getField('Reason').fill(REASON);

@@ -15,6 +15,7 @@ import {
 import { waitUntil } from '../../server/test/support/wait-until';
 import { setUpHarness } from './support/harness';
 import type { Phone } from './support/phone';
+import { submitPunch } from './support/submit-punch';
 
 const TODAY = '2027-02-08';
 const SITE_FIX = {
@@ -39,9 +40,8 @@ function openPhone(employee: TestEmployee): Promise<Phone> {
   });
 }
 
-async function submitPunch(phone: Phone, type: PunchType): Promise<void> {
-  await phone.getButton(`Punch ${type}`).click();
-  await phone.getButton(`Confirm punch ${type}`).click();
+async function completePunch(phone: Phone, type: PunchType): Promise<void> {
+  await submitPunch(phone, type);
   await phone.waitForText(`Punched ${type}`);
 }
 
@@ -71,7 +71,7 @@ async function punchOutOffline() {
   await phone.waitForText('Punched in');
   await phone.controls.setState({ network: 'offline' });
   await harness.setTime(toInstant('17:00'));
-  await submitPunch(phone, 'out');
+  await completePunch(phone, 'out');
   await phone.waitForText('1 to upload');
   return { employee, phone };
 }
@@ -170,7 +170,7 @@ test('Out works while the regularized in is pending', async () => {
   );
   const phone = await openPhone(employee);
 
-  await submitPunch(phone, 'out');
+  await completePunch(phone, 'out');
 
   await waitForEmptyOutbox(phone);
   const day = await fetchDay(employee, TODAY);
@@ -188,7 +188,7 @@ test('a phone whose clock is slow warns, and punches at the correct time', async
   await phone.restartApp();
   await phone.waitForText('Your phone’s clock is 52 min slow');
 
-  await submitPunch(phone, 'in');
+  await completePunch(phone, 'in');
 
   await phone.waitForText('In 09:50');
   await waitForEmptyOutbox(phone);

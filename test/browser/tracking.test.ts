@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@muster/domain/time/calendar';
 import type { LocationPoint } from '@muster/domain/tracking/schemas';
 import { waitUntil } from '../../server/test/support/wait-until';
 import { setUpHarness } from './support/harness';
-import type { Phone } from './support/phone';
+import { submitPunch } from './support/submit-punch';
 
 const harness = await setUpHarness();
 const company = await harness.server.createCompany();
@@ -16,11 +16,6 @@ async function fetchPointTimes(employeeId: string): Promise<number[]> {
   return body.items.map((point: LocationPoint) =>
     Date.parse(point.recorded_at),
   );
-}
-
-async function submitPunch(phone: Phone, type: 'in' | 'out'): Promise<void> {
-  await phone.getButton(`Punch ${type}`).click();
-  await phone.getButton(`Confirm punch ${type}`).click();
 }
 
 test('acceptance check 5: a backgrounded field phone records about every 2 minutes until punch-out', async () => {

@@ -18,6 +18,7 @@ import { invalidateUpToCursor } from '../../src/services/queries/invalidation';
 import { startPhoneFixture } from './support/phone-fixture';
 import { addSitePunch } from './support/site-punch';
 import type { TestPhone } from './support/test-phone';
+import { listRejectionCodes } from './support/uploads';
 
 const { server, startSignedInPhone } = await startPhoneFixture();
 
@@ -37,10 +38,6 @@ function regularizePunchIn(employee: TestEmployee, epochMs: number) {
       reason: 'The GPS failed',
     }),
   );
-}
-
-function listRejectionCodes({ services }: TestPhone) {
-  return services.outbox.getPunches().map(punch => punch.answer?.rejectionCode);
 }
 
 function readAttendance({ services }: TestPhone) {
@@ -172,8 +169,7 @@ test('a clock that was corrected in settings is noticed on return', async t => {
 test('a new date refetches Home although no record changed', async t => {
   const { phone } = await startSignedInPhone(t);
 
-  server.clock.advanceTime(DAY_MS);
-  phone.device.clock.advanceTime(DAY_MS);
+  phone.advanceClocks(DAY_MS);
   phone.device.lifecycle.setState('active');
 
   await waitUntil(() => phone.proxy.listPaths().includes('/home'));

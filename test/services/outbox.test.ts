@@ -33,11 +33,6 @@ function addPoint({ device, services }: TestPhone, lat = POSITION.lat): void {
   });
 }
 
-function advanceClocks(phone: TestPhone, durationMs: number): void {
-  server.clock.advanceTime(durationMs);
-  phone.device.clock.advanceTime(durationMs);
-}
-
 const isUploading = (phone: TestPhone) =>
   phone.services.store.getState().uploads.isUploading;
 
@@ -92,7 +87,7 @@ describe('punches', () => {
       ...buildSitePunch(phone, 'in'),
       accuracy_m: 500,
     });
-    advanceClocks(phone, MINUTE_MS);
+    phone.advanceClocks(MINUTE_MS);
     await addSelfiePunch(phone);
     phone.goOnline();
     await waitUntilUploaded(phone);
@@ -105,7 +100,7 @@ describe('punches', () => {
     phone.goOffline();
     phone.device.clock.advanceTime(-52 * MINUTE_MS);
     await addSelfiePunch(phone);
-    advanceClocks(phone, 8 * HOUR_MS);
+    phone.advanceClocks(8 * HOUR_MS);
     await addSelfiePunch(phone, buildSitePunch(phone, 'out'));
     phone.goOnline();
     await waitUntilUploaded(phone);
@@ -193,7 +188,7 @@ describe('triggers', () => {
     const { phone, employee } = await startSignedInPhone(t);
     phone.proxy.injectFault(ANY_PATH, 'captive_portal');
     const punch = await addSelfiePunch(phone);
-    advanceClocks(phone, 5 * MINUTE_MS);
+    phone.advanceClocks(5 * MINUTE_MS);
     phone.proxy.removeFault(ANY_PATH);
     await waitUntilUploaded(phone);
     const storedPunches = await listStoredPunches(company, employee.id);

@@ -15,7 +15,7 @@ import {
 
 const DAMAGED_TEXT = '{"version":1,"seq';
 
-const { server, company, startSignedInPhone } = await startPhoneFixture();
+const { company, startSignedInPhone } = await startPhoneFixture();
 
 async function startPhoneWithQueuedPunch(testContext: TestContext) {
   const { phone, employee } = await startSignedInPhone(testContext);
@@ -127,14 +127,10 @@ describe('damaged storage', () => {
 describe('the time of a punch', () => {
   test('is not moved by a suspension between a 401 and the retry', async t => {
     const { phone, employee } = await startSignedInPhone(t);
-    async function advanceClocks(durationMs: number) {
-      server.clock.advanceTime(durationMs);
-      phone.device.clock.advanceTime(durationMs);
-    }
-    await advanceClocks(HOUR_MS);
+    phone.advanceClocks(HOUR_MS);
     phone.proxy.injectFault(
       '/punches/batch',
-      () => advanceClocks(3 * HOUR_MS),
+      async () => phone.advanceClocks(3 * HOUR_MS),
       1,
     );
     await addSitePunch(phone, 'in');

@@ -75,7 +75,7 @@ describe('recording', () => {
     const field = await startFieldPhone(fixture, t);
     field.phone.device.clock.advanceTime(-52 * MINUTE_MS);
     await addSitePunch(field.phone, 'in');
-    field.advanceClocks(MINUTE_MS);
+    field.phone.advanceClocks(MINUTE_MS);
     await field.simulateMinutes(5);
     assert.deepEqual(await field.fetchIntervals(), [2, 2]);
   });
@@ -125,7 +125,7 @@ describe('health', () => {
 
   test('over 20 minutes without a fix is reported', async t => {
     const field = await startOnDuty(t);
-    field.advanceClocks(21 * MINUTE_MS);
+    field.phone.advanceClocks(21 * MINUTE_MS);
     await field.tracker.emitEvent({ type: 'heartbeat' });
     assert.deepEqual(field.getStatus()?.problems, ['no_signal']);
   });
@@ -166,7 +166,7 @@ describe('stopping', () => {
   test('headless, a punch-out on another phone stops it at the first refused point', async t => {
     const field = await startHeadless(t);
     await punchOnOtherPhone(field, 'out');
-    field.advanceClocks(MINUTE_MS);
+    field.phone.advanceClocks(MINUTE_MS);
     await field.emitFix();
     assert.equal(field.tracker.plan.recording, null);
   });
@@ -174,7 +174,7 @@ describe('stopping', () => {
   test('headless and without fixes, a punch-out on another phone stops it in 30 minutes', async t => {
     const field = await startHeadless(t);
     await punchOnOtherPhone(field, 'out');
-    field.advanceClocks(30 * MINUTE_MS);
+    field.phone.advanceClocks(30 * MINUTE_MS);
     await field.tracker.emitEvent({ type: 'heartbeat' });
     assert.equal(field.tracker.plan.recording, null);
   });
@@ -200,7 +200,7 @@ describe('stopping', () => {
   test('it stops offline after 20 hours', async t => {
     const field = await startHeadless(t);
     field.phone.goOffline();
-    field.advanceClocks(20 * HOUR_MS);
+    field.phone.advanceClocks(20 * HOUR_MS);
     await field.emitFix();
     assert.deepEqual(
       [field.tracker.plan.recording, field.phone.services.outbox.countPoints()],

@@ -1,7 +1,7 @@
 import type { AttendanceMode } from '@muster/domain/company/schemas';
 import type { Profile } from '@muster/domain/employees/schemas';
 import { homeEndpoints, type Home } from '@muster/domain/home/endpoints';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import {
   buildInputs,
   parseTime,
@@ -68,12 +68,4 @@ export async function createPhoneWithCachedHome(
   await stopServices(device);
   device.clock.setTime(parseTime(now));
   return { device, proxy };
-}
-
-export function findEnabledButton(name: string | RegExp) {
-  return screen.findByRole('button', { name, disabled: false });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await findEnabledButton(name));
 }

@@ -23,11 +23,6 @@ export async function startFieldPhone(
   let lat = TEST_SITE.lat;
   let minutesSinceFix = Infinity;
 
-  function advanceClocks(durationMs: number): void {
-    server.clock.advanceTime(durationMs);
-    clock.advanceTime(durationMs);
-  }
-
   function emitFix(): Promise<void> {
     minutesSinceFix = 0;
     return tracker.emitEvent({
@@ -51,7 +46,7 @@ export async function startFieldPhone(
       if (recording && minutesSinceFix >= recording.intervalMinutes) {
         await emitFix();
       }
-      advanceClocks(MINUTE_MS);
+      phone.advanceClocks(MINUTE_MS);
       minutesSinceFix += 1;
       lat += metersPerMinute / METERS_PER_DEGREE;
     }
@@ -78,7 +73,6 @@ export async function startFieldPhone(
     phone,
     employee,
     tracker,
-    advanceClocks,
     emitFix,
     simulateMinutes,
     fetchTrail,

@@ -40,6 +40,11 @@ export async function startTestPhone(
       await runWhileStopped?.();
       phone.services = await loadServices(device);
     },
+    /** Advances the server's clock and the phone's together. */
+    advanceClocks(durationMs: number): void {
+      server.clock.advanceTime(durationMs);
+      device.clock.advanceTime(durationMs);
+    },
     /** HTTP keeps working. `proxy.removeFault('/stream')` ends the outage. */
     disconnectStream(): void {
       proxy.injectFault('/stream', 'drop_request');
