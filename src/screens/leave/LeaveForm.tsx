@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedField } from '../../components/fields/SegmentedField';
 import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
-import { useToast } from '../../hooks/feedback/useToast';
+import { useCreateToast } from '../../hooks/forms/useCreateToast';
 import { useLeaveApplication } from '../../hooks/leave/useLeaveApplication';
 import { useLeaveDraft } from '../../hooks/leave/useLeaveDraft';
 import { LeavePeriodFields } from './LeavePeriodFields';
@@ -23,20 +23,19 @@ interface LeaveFormProps {
 export function LeaveForm({ balances }: LeaveFormProps) {
   const { t } = useTranslation('leave');
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showCreateToast = useCreateToast();
   const draft = useLeaveDraft(balances);
   const { preview, sendApplication } = useLeaveApplication(draft);
   const { form, terms, typeName, allowsHourly } = draft;
 
   async function submitApplication(values: NewLeaveRequest) {
     const { request, isEarlierAttempt } = await sendApplication(values);
+    showCreateToast({ isEarlierAttempt, successMessage: t('form.sent') });
     if (isEarlierAttempt) {
-      showToast(t('form.alreadySent'), 'bad');
       navigation.dispatch(
         StackActions.replace('LeaveDetail', { id: request.id }),
       );
     } else {
-      showToast(t('form.sent'));
       navigation.goBack();
     }
   }

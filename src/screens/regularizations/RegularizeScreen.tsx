@@ -7,7 +7,7 @@ import { FormScreen } from '../../components/layout/FormScreen';
 import { useCurrentWorkDate } from '../../hooks/attendance/useCurrentWorkDate';
 import { useDayFormat } from '../../hooks/attendance/useDayFormat';
 import { useIsApproved } from '../../hooks/auth/useIsApproved';
-import { useToast } from '../../hooks/feedback/useToast';
+import { useCreateToast } from '../../hooks/forms/useCreateToast';
 import { useRegularizationForm } from '../../hooks/regularizations/useRegularizationForm';
 import { useSendRegularizations } from '../../hooks/regularizations/useSendRegularizations';
 import type { ScreenProps } from '../../types/navigation';
@@ -20,7 +20,7 @@ export function RegularizeScreen({
   route,
 }: ScreenProps<'Regularize'>) {
   const { t } = useTranslation(['regularizations', 'common']);
-  const showToast = useToast();
+  const showCreateToast = useCreateToast();
   const { formatPlan } = useDayFormat();
   const isApproved = useIsApproved();
   const { latestDate } = useCurrentWorkDate();
@@ -36,7 +36,7 @@ export function RegularizeScreen({
     );
     // After a lost response, the server answers with the first attempt's record.
     const isEarlierAttempt = items.some(item => item.reason !== reason);
-    showToast(t(isEarlierAttempt ? 'form.alreadySent' : 'form.sent'));
+    showCreateToast({ isEarlierAttempt, successMessage: t('form.sent') });
     navigation.goBack();
   }
 
