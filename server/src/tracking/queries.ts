@@ -50,9 +50,9 @@ export function findPointBatchFacts(
   );
 }
 
-/** For UUIDs and numbers only, which need none of the quoting that pg applies. */
-function toArrayLiteral(values: (string | number)[]): string {
-  return `{${values.join()}}`;
+/** For UUIDs, numbers and null, which JSON writes as PostgreSQL does, and faster than pg. */
+function toArrayLiteral(values: (string | number | null)[]): string {
+  return `{${JSON.stringify(values).slice(1, -1)}}`;
 }
 
 export function buildPointInsert(
@@ -75,7 +75,7 @@ export function buildPointInsert(
         ${toArrayLiteral(records.map(record => record.lat))}::float8[],
         ${toArrayLiteral(records.map(record => record.lng))}::float8[],
         ${toArrayLiteral(records.map(record => record.accuracy_m))}::float8[],
-        ${toArrayLiteral(records.map(record => record.battery_pct ?? 'NULL'))}::smallint[]
+        ${toArrayLiteral(records.map(record => record.battery_pct ?? null))}::smallint[]
       ) AS point (recorded_at_ms, id, lat, lng, accuracy_m, battery_pct)
       ON CONFLICT (id) DO NOTHING
       RETURNING id
