@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { MAX_ISSUE_COUNT } from '../src/imports/limits';
 import { parseSheets } from '../src/imports/parse-sheets';
 import type { ImportKind } from '../src/imports/schemas';
 
@@ -287,4 +288,61 @@ describe('payslips', () => {
       /must not exceed/,
     );
   });
+});
+
+describe('printed sheets', () => {
+  for (const footnote of [
+    'Note: WO = weekly off',
+    'Prepared by HR|Approved by',
+  ]) {
+    test(`the footnote "${footnote}" is skipped`, () => {
+      const records = readRecords(
+        'employees',
+        'Code|Email',
+        'E1|a@example.com',
+        footnote,
+      );
+      assert.equal(records.length, 1);
+    });
+  }
+
+  test('a row with a remark beside its data is read', () => {
+    const records = readRecords(
+      'employees',
+      'Email|Remarks',
+      'a@example.com|Approved by HR',
+    );
+    assert.equal(records.length, 1);
+  });
+
+  test("a title's Dec'26 is the month", () => {
+    const [payslip] = readRecords(
+      'payslips',
+      "Salary for Dec'26",
+      'Code|Basic|Gross',
+      '007|100|100',
+    );
+    assert.equal(payslip?.month, '2026-12');
+  });
+
+  test('LOP before Gross counts days and makes no line', () => {
+    assert.deepEqual(
+      readLabels('Code|Month|LOP|Basic|Gross', '007|2026-12|2|100|100'),
+      ['Basic'],
+    );
+  });
+
+  test('LOP after Gross is a deduction', () => {
+    assert.deepEqual(
+      readLabels('Code|Month|Basic|Gross|LOP|Net', '007|2026-12|100|100|2|98'),
+      ['Basic', 'LOP'],
+    );
+  });
+});
+
+test('reading stops at the limit on errors', () => {
+  const lines = Array.from({ length: 2 * MAX_ISSUE_COUNT }, () => 'junk|junk');
+  const { log } = parseLines('holidays', ['date|name', ...lines]);
+  assert.equal(log.error_count, MAX_ISSUE_COUNT);
+  assert.match(log.notices[0]?.message ?? '', /was not checked/);
 });

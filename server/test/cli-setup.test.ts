@@ -106,7 +106,7 @@ describe('companies', () => {
       '--grace',
       '0',
       '--week-offs',
-      'Fri, Sat',
+      'Fri, Saturday',
     );
     assert.deepEqual(company, {
       ...previous,

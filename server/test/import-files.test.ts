@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, describe, test } from 'node:test';
 import { utils, write } from '@e965/xlsx';
 import {
+  MAX_CELL_COUNT,
   MAX_IMPORT_BYTES,
   MAX_ROW_COUNT,
   MAX_UNPACKED_BYTES,
@@ -87,6 +88,30 @@ describe('CSV', () => {
     ]);
   });
 
+  test('an unclosed quote in a file of several chunks is an error at its row', async () => {
+    const file = `date,name\n2027-01-01,"New Year\n${'a,b\n'.repeat(200_000)}`;
+    assertIssues(await company.listErrors('holidays', file), [
+      [2, null, /quote/],
+    ]);
+  });
+
+  test('a file in a single-byte encoding gets a notice that shows how it was read', async () => {
+    const windows1250File = Buffer.from(
+      'date,name\n2027-12-25,Bo\xbfe',
+      'latin1',
+    );
+    const { notices } = await company.importFile('holidays', windows1250File);
+    assertIssues(notices, [[2, null, /Windows-1252.*"Bo¿e"/]]);
+  });
+
+  for (const encoding of ['utf8', 'utf16le'] as const) {
+    test(`a file in ${encoding} gets no notice about its encoding`, async () => {
+      const file = Buffer.from('\ufeffdate,name\n2027-12-25,Boże', encoding);
+      const { notices } = await company.importFile('holidays', file);
+      assert.deepEqual(notices, []);
+    });
+  }
+
   test('an unquoted separator is an error at its row', async () => {
     const file = 'date,name\n2027-01-01,New Year, observed';
     assertIssues(await company.listErrors('holidays', file), [
@@ -112,6 +137,19 @@ describe('CSV', () => {
       ['email,address', ...rows].join('\n'),
     );
     assert.equal(report.created, 2500);
+  });
+
+  test('a file of several batches audits each record once', async () => {
+    const emails = Array.from(
+      { length: 1001 },
+      (_item, index) => `e${index}@example.com`,
+    );
+    await company.importFile('employees', ['email', ...emails].join('\n'));
+    const { rowCount } = await server.context.db.query(
+      "SELECT FROM audit_entries WHERE company_id = $1 AND entity = 'employee'",
+      [company.id],
+    );
+    assert.equal(rowCount, 1001);
   });
 });
 
@@ -257,6 +295,8 @@ describe('refused files', () => {
     'too many bytes': () => Buffer.alloc(MAX_IMPORT_BYTES + 1),
     'too many rows': () => 'a,b\n'.repeat(MAX_ROW_COUNT + 1),
     'too many columns': () => 'a,'.repeat(1000),
+    'too many cells': () =>
+      `${'a,'.repeat(99)}a\n`.repeat(MAX_CELL_COUNT / 100 + 1),
     'an overlong line': () => ','.repeat(1_000_000),
     'too many unpacked bytes': () =>
       createWorkbookDeclaringSize(MAX_UNPACKED_BYTES + 1),

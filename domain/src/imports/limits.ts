@@ -5,6 +5,10 @@ export const MEGABYTE = 1024 * 1024;
 export const MAX_IMPORT_BYTES = 32 * MEGABYTE;
 export const MAX_UNPACKED_BYTES = 128 * MEGABYTE;
 export const MAX_ROW_COUNT = 400_000;
+export const MAX_CELL_COUNT = 3_000_000;
 
 /** Admits a roster grid for a whole year. */
 export const MAX_COLUMN_COUNT = 500;
+
+/** A report lists no more errors or notices, and reading stops at this many errors. */
+export const MAX_ISSUE_COUNT = 10_000;

@@ -1,18 +1,27 @@
 import type { LeaveBalanceInput } from '../leave/balance-schemas';
 import type { NewPayslip } from '../payslips/schemas';
 import type { NewHoliday, NewShift } from '../schedule/schemas';
-import type { ImportContext, ImportDefinition } from './kinds/definition';
+import type {
+  ImportContext,
+  ImportDefinition,
+  SheetForm,
+} from './kinds/definition';
 import { employeeImport, type ImportedEmployee } from './kinds/employees';
 import { holidayImport } from './kinds/holidays';
 import { leaveBalanceImport } from './kinds/leave-balances';
 import { payslipImport } from './kinds/payslips';
 import { rosterImport } from './kinds/roster';
 import type { ImportKind, ImportReport } from './schemas';
-import type { Sheet } from './sheet/cells';
+import { getText, quoteCell, type Sheet } from './sheet/cells';
 import { checkRequiredColumns } from './sheet/field-columns';
 import { findHeader } from './sheet/header';
-import { addError, createIssueLog, type IssueLog } from './sheet/issue-log';
-import { Table } from './sheet/table';
+import {
+  addError,
+  addNotice,
+  createIssueLog,
+  type IssueLog,
+} from './sheet/issue-log';
+import { Table, TooManyErrorsError } from './sheet/table';
 import { listTemplateRows } from './templates';
 
 export interface RecordByKind {
@@ -53,6 +62,47 @@ function checkQuotes({ misquotedRowNumber }: Sheet, log: IssueLog): void {
   }
 }
 
+/** Any single-byte encoding decodes as Windows-1252, so only a reader can tell. */
+function reportAssumedEncoding(
+  { assumedEncoding, rows }: Sheet,
+  log: IssueLog,
+): void {
+  if (!assumedEncoding) {
+    return;
+  }
+  for (const row of rows) {
+    const sample = row.cells.find(cell => /\P{ASCII}/u.test(getText(cell)));
+    if (sample) {
+      addNotice(
+        log,
+        { row },
+        `The file is not UTF-8, so it was read as ${assumedEncoding}. If ${quoteCell(sample)} looks wrong, save it as "CSV UTF-8" and import it again.`,
+      );
+      return;
+    }
+  }
+}
+
+function readRecords<Item>(
+  form: SheetForm<string, Item>,
+  table: Table<string>,
+  context: ImportContext,
+): Item[] {
+  try {
+    return form.readRecords(table, context);
+  } catch (error) {
+    if (!(error instanceof TooManyErrorsError)) {
+      throw error;
+    }
+    addNotice(
+      table.log,
+      {},
+      'There are too many errors, so the rest of the file was not checked.',
+    );
+    return [];
+  }
+}
+
 /** Reads the records of `kind` from the sheet whose headings fit it best. */
 export function parseSheets<Kind extends ImportKind>(
   kind: Kind,
@@ -61,7 +111,10 @@ export function parseSheets<Kind extends ImportKind>(
 ): ParsedImport<Kind> {
   const definition = DEFINITIONS[kind];
   const log = createIssueLog();
-  sheets.forEach(sheet => checkQuotes(sheet, log));
+  for (const sheet of sheets) {
+    checkQuotes(sheet, log);
+    reportAssumedEncoding(sheet, log);
+  }
   const header = findHeader(sheets, definition.headings);
   const summary = {
     sheet: header?.sheet.name ?? null,
@@ -91,7 +144,7 @@ export function parseSheets<Kind extends ImportKind>(
     addError(log, { row: header.row }, 'There are no rows under the headings.');
     return emptyResult;
   }
-  const records = form.readRecords(table, context);
+  const records = readRecords(form, table, context);
   return {
     records,
     log,

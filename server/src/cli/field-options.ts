@@ -26,6 +26,16 @@ export function parseBoolean(text: string): boolean {
   return result.data;
 }
 
+/** Refuses "6:00", which could mean the evening. */
+export function parseTimeOfDay(text: string): string {
+  if (!z.iso.time({ precision: -1 }).safeParse(text).success) {
+    throw new InvalidArgumentError(
+      'Expected a 24-hour time, such as 09:30 or 18:00.',
+    );
+  }
+  return text;
+}
+
 export function parseList(text: string): string[] {
   return text
     .split(',')

@@ -1,11 +1,24 @@
 import type { ImportIssue, ImportReport } from '@muster/domain/imports/schemas';
 import { formatFields, indentLines } from './format';
 
+const MAX_UNABRIDGED_COUNT = 30;
+const MAX_REPEAT_COUNT = 3;
+
 function formatIssue({ row, column, message }: ImportIssue): string {
   const location = [row && `row ${row}`, column && `column "${column}"`]
     .filter(Boolean)
     .join(', ');
   return location ? `${location}: ${message}` : message;
+}
+
+/** One cause, such as a missing site, must not bury the other issues. */
+function dropRepeats(issues: ImportIssue[]): ImportIssue[] {
+  const countsByMessage = new Map<string, number>();
+  return issues.filter(({ message }) => {
+    const count = (countsByMessage.get(message) ?? 0) + 1;
+    countsByMessage.set(message, count);
+    return count <= MAX_REPEAT_COUNT;
+  });
 }
 
 /** `issues` is capped, and `totalCount` is not. */
@@ -17,9 +30,16 @@ function formatIssues(
   if (totalCount === 0) {
     return '';
   }
-  const lines = [`${heading} (${totalCount}):`, ...issues.map(formatIssue)];
-  if (totalCount > issues.length) {
-    lines.push(`and ${totalCount - issues.length} more`);
+  const shownIssues =
+    issues.length > MAX_UNABRIDGED_COUNT ? dropRepeats(issues) : issues;
+  const lines = [
+    `${heading} (${totalCount}):`,
+    ...shownIssues.map(formatIssue),
+  ];
+  if (totalCount > shownIssues.length) {
+    lines.push(
+      `and ${totalCount - shownIssues.length} more like these, which --json lists`,
+    );
   }
   return indentLines(lines.join('\n'), 2);
 }

@@ -82,6 +82,7 @@ async function storeRecords<Kind extends ImportKind>(
   for (const batch of batches) {
     const records = deserializeBatch<Kind>(batch);
     const changes = await store.saveRecords(write, records, log);
+    await write.flushLogs();
     const createdCount = changes.filter(change => change.is_new).length;
     counts.created += createdCount;
     counts.updated += changes.length - createdCount;

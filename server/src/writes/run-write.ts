@@ -29,6 +29,8 @@ export interface Write {
   recordAudit(entry: NewAuditEntry): void;
   /** Adds to the employee's notifications, and pushes it after the commit. */
   notifyEmployee(notification: Omit<NewNotification, 'id'>): void;
+  /** Inserts the logs so far, so that a bulk write holds one batch's at a time. */
+  flushLogs(): Promise<void>;
 }
 
 /** Runs `work` in one transaction. A dry run rolls back and has no effects. */
@@ -42,6 +44,24 @@ export async function runWrite<Result>(
   const changes: NewChange[] = [];
   const auditEntries: NewAuditEntry[] = [];
   const notifications: NewNotification[] = [];
+  let insertedNotificationCount = 0;
+
+  async function flushLogs(db: PoolClient): Promise<void> {
+    if (notifications.length > insertedNotificationCount) {
+      await insertNotifications(
+        db,
+        notifications.slice(insertedNotificationCount),
+        now,
+      );
+      insertedNotificationCount = notifications.length;
+    }
+    if (actor.kind === 'admin' && auditEntries.length > 0) {
+      await insertAuditEntries(db, actor, auditEntries.splice(0), now);
+    }
+    if (changes.length > 0) {
+      await insertPendingChanges(db, actor.companyId, changes.splice(0), now);
+    }
+  }
 
   async function runAndLog(db: PoolClient): Promise<Result> {
     const result = await work({
@@ -56,6 +76,7 @@ export async function runWrite<Result>(
       },
       publishChange: change => changes.push(change),
       recordAudit: entry => auditEntries.push(entry),
+      flushLogs: () => flushLogs(db),
       notifyEmployee(notification) {
         const id = randomUUID();
         notifications.push({ ...notification, id });
@@ -67,15 +88,7 @@ export async function runWrite<Result>(
       },
     });
 
-    if (notifications.length > 0) {
-      await insertNotifications(db, notifications, now);
-    }
-    if (actor.kind === 'admin' && auditEntries.length > 0) {
-      await insertAuditEntries(db, actor, auditEntries, now);
-    }
-    if (changes.length > 0) {
-      await insertPendingChanges(db, actor.companyId, changes, now);
-    }
+    await flushLogs(db);
     return result;
   }
 

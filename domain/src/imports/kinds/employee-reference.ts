@@ -31,7 +31,7 @@ export function createEmployeeIdReader(
 ): (row: Row) => string | undefined {
   const index = createEmployeeIndex(employees);
   const columns = listReferenceColumns(table);
-  const reportedCodes = new Set<string>();
+  let areLostZerosReported = false;
 
   function resolveReference(row: Row, column: Column, cell: Cell): string {
     const reference = parseIdentifier(cell);
@@ -43,16 +43,12 @@ export function createEmployeeIdReader(
       );
     }
     const { id, code } = employee;
-    if (
-      code &&
-      hasLostLeadingZeros(reference, code) &&
-      !reportedCodes.has(code)
-    ) {
-      reportedCodes.add(code);
+    if (code && hasLostLeadingZeros(reference, code) && !areLostZerosReported) {
+      areLostZerosReported = true;
       addNotice(
         table.log,
         { row, column },
-        `${reference} was read as the code ${code}.`,
+        `${reference} was read as the code ${code}, like any other code that lost its leading zeros.`,
       );
     }
     return id;

@@ -19,8 +19,8 @@ export const REFERENCE_FIELDS: ReferenceField[] = ['employee', 'code', 'email'];
 
 export const EMPLOYEE_HEADINGS = {
   ...IDENTITY_HEADINGS,
-  full_name:
-    'name, employee name, emp name, staff name, name of employee, nombre completo',
+  full_name: `name, employee name, employee full name, emp name, staff name,
+    name of employee, name of the employee, nombre completo`,
   first_name: 'given name, forename, nombre',
   middle_name: 'middle names',
   last_name: 'surname, family name, apellido, apellidos',

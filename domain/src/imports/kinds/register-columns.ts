@@ -7,6 +7,9 @@ import type { PayslipField } from './headings';
 const NON_AMOUNT_HEADING =
   /\b(days?|hours|hrs|no|number|id|code|date|year|rate|name)\W*$|^(#|s\W*[lr]?\W*(no)?\W*|(no\.? of |total )?(days|hours) .*|date of .*|present|absent|department|designation|grade|site|location|branch|phone|mobile|doj|dob|uan|pan|ifsc|iban|ctc|bank( account| a\/c)?|employer.*)$/i;
 
+/** Loss of pay counts days before Gross, and is a deduction after it. */
+const UNPAID_DAYS_HEADING = /^(lop|lwp)$/i;
+
 /** A number with at most a currency mark beside it, or a formula's error. */
 const AMOUNT_LIKE_TEXT = /^#|^[^\p{N} ]{0,3} ?[-(]?\p{N}\P{L}*\p{L}{0,3}$/u;
 
@@ -47,6 +50,7 @@ export function classifyRegisterColumns(
   return {
     earning: candidates
       .filter(({ index }) => index < grossIndex)
+      .filter(({ heading }) => !UNPAID_DAYS_HEADING.test(heading))
       .filter(column => !holdsOnlyText(table, column)),
     deduction: candidates
       .filter(({ index }) => index > grossIndex && index < endIndex)

@@ -27,6 +27,8 @@ export interface Sheet {
   rows: Row[];
   /** The CSV row at which an unbalanced quote made the rest unreadable. */
   misquotedRowNumber?: number;
+  /** Set when a CSV file's bytes do not determine its encoding. */
+  assumedEncoding?: string;
 }
 
 /** Stands for a formula that was saved without its result. */

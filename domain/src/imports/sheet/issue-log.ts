@@ -1,7 +1,6 @@
+import { MAX_ISSUE_COUNT } from '../limits';
 import type { ImportIssue, ImportReport } from '../schemas';
 import { getColumnName, type Column, type Row } from './cells';
-
-const MAX_LISTED_ISSUES = 10_000;
 
 export type IssueLog = Pick<
   ImportReport,
@@ -22,7 +21,7 @@ function appendIssue(
   { row, column }: CellAddress,
   message: string,
 ): void {
-  if (issues.length < MAX_LISTED_ISSUES) {
+  if (issues.length < MAX_ISSUE_COUNT) {
     issues.push({
       row: row?.number ?? null,
       column: column ? getColumnName(column) : null,

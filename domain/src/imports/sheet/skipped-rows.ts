@@ -7,6 +7,9 @@ const TOTAL_LABEL =
 /** An amount with its currency, a count such as "12 employees", or nothing. */
 const TOTAL_VALUE = /^([^\d\s]{0,4}\s?\d[\d.,' ]*\D{0,10}|[-–—]?)$/;
 
+const FOOTNOTE =
+  /^((notes?|legend) ?:|(prepared|checked|verified|approved) by\b|authori[sz]ed signatory)/i;
+
 /** Fields in which "Total" cannot be a real value. */
 const KEY_FIELDS = ['employee', 'code', 'email', 'date'];
 
@@ -26,6 +29,11 @@ export function isTotalRow(
     ) ||
     texts.every((text, index) => index === labelIndex || TOTAL_VALUE.test(text))
   );
+}
+
+/** A remark or a line for signatures, as printed under a table. */
+export function isFootnoteRow({ cells }: Row): boolean {
+  return cells.every(cell => !cell || FOOTNOTE.test(getText(cell)));
 }
 
 /** Paged reports, and files that were joined, repeat their header. */

@@ -1,3 +1,4 @@
+import { MAX_ISSUE_COUNT } from '../limits';
 import {
   CellError,
   UNCALCULATED_FORMULA,
@@ -12,12 +13,15 @@ import {
 import { assignColumns } from './field-columns';
 import type { Header } from './header';
 import { addError, addNotice, type IssueLog } from './issue-log';
-import { isRepeatedHeader, isTotalRow } from './skipped-rows';
+import { isFootnoteRow, isRepeatedHeader, isTotalRow } from './skipped-rows';
 
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?]|#{2,})$/;
 
 /** Throws a `CellError` for a cell that it cannot read. */
 export type CellParser<Value> = (cell: Cell) => Value | undefined;
+
+/** Ends the reading of a table whose log has `MAX_ISSUE_COUNT` errors. */
+export class TooManyErrorsError extends Error {}
 
 function assertNoFormulaError(cell: Cell): void {
   if (cell === UNCALCULATED_FORMULA) {
@@ -30,10 +34,7 @@ function assertNoFormulaError(cell: Cell): void {
   }
 }
 
-function selectDataRows(
-  header: Header<string>,
-  log: IssueLog,
-): Row[] {
+function selectDataRows(header: Header<string>, log: IssueLog): Row[] {
   const { sheet, row: headerRow } = header;
   const isDelimitedText = sheet.name === null;
   return sheet.rows.filter(row => {
@@ -42,6 +43,10 @@ function selectDataRows(
     }
     if (isTotalRow(row, header)) {
       addNotice(log, { row }, 'This row of totals was skipped.');
+      return false;
+    }
+    if (isFootnoteRow(row)) {
+      addNotice(log, { row }, 'This footnote was skipped.');
       return false;
     }
     if (
@@ -94,6 +99,9 @@ export class Table<Field extends string> {
     column: Column | undefined,
     parseCell: CellParser<Value>,
   ): Value | undefined {
+    if (this.log.error_count >= MAX_ISSUE_COUNT) {
+      throw new TooManyErrorsError();
+    }
     if (!column) {
       return undefined;
     }
@@ -140,7 +148,7 @@ export class Table<Field extends string> {
     keyName: string,
     key: string,
   ): boolean {
-    const qualifiedKey = `${column?.index} ${key}`;
+    const qualifiedKey = [column?.index, key].join();
     const firstRowNumber = this.rowNumbersByKey.get(qualifiedKey);
     if (firstRowNumber === undefined) {
       this.rowNumbersByKey.set(qualifiedKey, row.number);

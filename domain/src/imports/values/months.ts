@@ -13,6 +13,9 @@ import { buildDate, expandYear, splitDateText } from './dates';
 
 const FOUR_DIGIT_YEAR = /^\d{4}$/;
 
+/** As in "Dec'26". Without the apostrophe, 26 could be a day. */
+const ELIDED_YEAR = /['’](\d\d)\b/g;
+
 function readYearAndMonth(tokens: string[], today: string): string | undefined {
   const [first, second, ...extraTokens] = tokens;
   if (!first || !second || extraTokens.length > 0) {
@@ -54,7 +57,7 @@ export function createMonthParser(
 
 /** Leaves out a full date, which is usually the day of printing. */
 function listNamedMonths(text: string): string[] {
-  const tokens = splitDateText(text);
+  const tokens = splitDateText(text.replace(ELIDED_YEAR, ' 20$1'));
   return tokens.flatMap((token, index) => {
     const year = tokens[index + 1] ?? '';
     const followsDay = /^\d\d?$/.test(tokens[index - 1] ?? '');

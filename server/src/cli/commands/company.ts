@@ -12,6 +12,7 @@ import {
   parseFieldOptions,
   parseList,
   parseNumber,
+  parseTimeOfDay,
   type FieldOptions,
 } from '../field-options';
 import {
@@ -22,6 +23,13 @@ import {
 } from '../format';
 import { listCompanies } from '../queries';
 import type { Runtime } from '../runtime';
+
+/** Shortens "Sunday" to the API's "sun". */
+function parseWeekdays(text: string): string[] {
+  return parseList(text.toLowerCase()).map(name =>
+    name.replace(/^(\w{3})\w{0,3}day$/, '$1'),
+  );
+}
 
 const CREATE_OPTIONS: FieldOptions = {
   name: ['--name <name>', "the company's name"],
@@ -37,13 +45,13 @@ const SET_OPTIONS: FieldOptions = {
     'minutes before an arrival is late',
     parseNumber,
   ],
-  shift_start: ['--shift-start <HH:MM>', 'start of the usual shift'],
-  shift_end: ['--shift-end <HH:MM>', 'end of the usual shift'],
-  week_offs: [
-    '--week-offs <days>',
-    'such as sat,sun',
-    text => parseList(text.toLowerCase()),
+  shift_start: [
+    '--shift-start <HH:MM>',
+    'start of the usual shift',
+    parseTimeOfDay,
   ],
+  shift_end: ['--shift-end <HH:MM>', 'end of the usual shift', parseTimeOfDay],
+  week_offs: ['--week-offs <days>', 'such as sat,sun', parseWeekdays],
   fiscal_year_start_month: [
     '--fiscal-year-start <month>',
     '1 to 12',

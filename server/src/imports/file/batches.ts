@@ -1,4 +1,5 @@
 import { deserialize, serialize } from 'node:v8';
+import { constants, deflateSync, inflateSync } from 'node:zlib';
 import type { RecordByKind } from '@muster/domain/imports/parse-sheets';
 import type { ImportKind } from '@muster/domain/imports/schemas';
 
@@ -22,6 +23,11 @@ function groupByEmployee(
   return groups.values();
 }
 
+/** Compressed, because both processes copy the whole message several times. */
+function serializeBatch(batch: ImportedRecord[]): Uint8Array {
+  return deflateSync(serialize(batch), { level: constants.Z_BEST_SPEED });
+}
+
 /** An employee's records share a batch, so that a roster refreshes a phone once. */
 export function serializeBatches(records: ImportedRecord[]): Uint8Array[] {
   const batches: Uint8Array[] = [];
@@ -29,15 +35,15 @@ export function serializeBatches(records: ImportedRecord[]): Uint8Array[] {
   for (const group of groupByEmployee(records)) {
     group.forEach(record => batch.push(record));
     if (batch.length >= BATCH_SIZE) {
-      batches.push(serialize(batch));
+      batches.push(serializeBatch(batch));
       batch = [];
     }
   }
-  return batch.length > 0 ? [...batches, serialize(batch)] : batches;
+  return batch.length > 0 ? [...batches, serializeBatch(batch)] : batches;
 }
 
 export function deserializeBatch<Kind extends ImportKind>(
   batch: Uint8Array,
 ): RecordByKind[Kind][] {
-  return deserialize(batch);
+  return deserialize(inflateSync(batch));
 }

@@ -29,6 +29,8 @@ function acquireParser(): ChildProcess {
     execArgv: [
       `--max-old-space-size=${MAX_HEAP_MB}`,
       '--max-semi-space-size=8',
+      // By default, V8 lets garbage grow to a multiple of the live data.
+      '--heap-growing-percent=25',
     ],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

@@ -1,9 +1,10 @@
+import { isUtf8 } from 'node:buffer';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import type { Row, Sheet } from '@muster/domain/imports/sheet/cells';
+import type { Sheet } from '@muster/domain/imports/sheet/cells';
 import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 import { createTooLargeError, createUnreadableError } from './file-errors';
-import { appendRow, normalizeCellText } from './rows';
+import { createRowCollector, createTextNormalizer } from './rows';
 
 // A polyfill for the parser process: Node 20 decodes Windows-1252
 // as ISO-8859-1, which turns €, – and ’ into control characters.
@@ -15,6 +16,42 @@ const CHUNK_LENGTH = 256 * 1024;
 const MAX_LINE_COUNT = 2 ** 20;
 const OVERLONG_LINE = /^.{100000}/m;
 
+function splitRows(text: string): Pick<Sheet, 'rows' | 'misquotedRowNumber'> {
+  const { rows, appendRow } = createRowCollector();
+  const normalizeText = createTextNormalizer();
+  let rowNumber = 1;
+  let misquotedRowNumber: number | undefined;
+
+  function readChunk(
+    { data, errors }: Papa.ParseResult<string[]>,
+    parser: Papa.Parser,
+  ) {
+    const errorIndex = errors.find(error => error.type === 'Quotes')?.row;
+    const validRows = data.slice(0, errorIndex);
+    if (rowNumber + validRows.length - 1 > MAX_LINE_COUNT) {
+      throw createTooLargeError(`The file has over ${MAX_LINE_COUNT} lines.`);
+    }
+    validRows.forEach(cells =>
+      appendRow(rowNumber++, cells.map(normalizeText)),
+    );
+    // Lines are shorter than a chunk, so only an open quote leaves one without a row.
+    const isQuoteOpen = data.length === 0 && text.length > CHUNK_LENGTH;
+    if (isQuoteOpen || validRows.length < data.length) {
+      misquotedRowNumber = rowNumber;
+      parser.abort();
+    }
+  }
+
+  // Papa Parse's types allow `chunk` only for a file or a stream.
+  const config: Papa.ParseConfig<string[]> &
+    Record<'chunk' | 'chunkSize', unknown> = {
+    chunkSize: CHUNK_LENGTH,
+    chunk: readChunk,
+  };
+  Papa.parse(text, config);
+  return { rows, misquotedRowNumber };
+}
+
 export function readCsv(file: Uint8Array): Sheet {
   const text = ensureString(file);
   if (text.includes('\0')) {
@@ -25,25 +62,11 @@ export function readCsv(file: Uint8Array): Sheet {
   if (OVERLONG_LINE.test(text)) {
     throw createTooLargeError('The file has a line that is too long.');
   }
-
-  const rows: Row[] = [];
-  let rowNumber = 0;
-  let misquotedRowNumber: number | undefined;
-  const config: Papa.ParseConfig<string[]> & { chunkSize: number } = {
-    chunkSize: CHUNK_LENGTH,
-    step({ data, errors }, parser) {
-      rowNumber++;
-      if (rowNumber > MAX_LINE_COUNT) {
-        throw createTooLargeError(`The file has over ${MAX_LINE_COUNT} lines.`);
-      }
-      if (errors.some(error => error.type === 'Quotes')) {
-        misquotedRowNumber = rowNumber;
-        parser.abort();
-      } else {
-        appendRow(rows, rowNumber, data.map(normalizeCellText));
-      }
-    },
+  const isSingleByte = !isUtf8(file) && text.length === file.length;
+  return {
+    name: null,
+    isHidden: false,
+    assumedEncoding: isSingleByte ? 'Windows-1252' : undefined,
+    ...splitRows(text.replace(/\r\n?/g, '\n').replace(/\n$/, '')),
   };
-  Papa.parse(text.replace(/\r\n?/g, '\n').replace(/\n$/, ''), config);
-  return { name: null, isHidden: false, rows, misquotedRowNumber };
 }

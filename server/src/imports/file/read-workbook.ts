@@ -7,10 +7,12 @@ import {
 import type { Cell, Row, Sheet } from '@muster/domain/imports/sheet/cells';
 import { ServiceError } from '../../errors';
 import { createUnreadableError } from './file-errors';
-import { appendRow } from './rows';
+import { createRowCollector } from './rows';
 import { assertUnpackedSize } from './unpacked-size';
 import { createCellConverter } from './workbook-cells';
 
+// exceljs can stream a workbook, but then loses merged cells and formula errors,
+// and corrupts a multi-byte character that spans two chunks.
 async function parseWorkbook(file: Buffer): Promise<WorkBook> {
   try {
     await assertUnpackedSize(file);
@@ -44,9 +46,9 @@ function readRows(
     });
   }
 
-  const rows: Row[] = [];
+  const { rows, appendRow } = createRowCollector();
   grid.forEach((cells, index) => {
-    appendRow(rows, index + 1, Array.from(cells, convertCell));
+    appendRow(index + 1, Array.from(cells, convertCell));
     // Releases the library's copy, so that the sheet is not in memory twice.
     cells.length = 0;
   });

@@ -1,9 +1,19 @@
-import { finished } from 'node:stream/promises';
+import type { Readable } from 'node:stream';
 import { MAX_UNPACKED_BYTES, MEGABYTE } from '@muster/domain/imports/limits';
 import yauzl from 'yauzl';
 import { createTooLargeError } from './file-errors';
+import { assertCellCount } from './rows';
 
 const MAX_ENTRY_COUNT = 2000;
+
+/** A lower bound, which costs far less than parsing the cells. */
+async function countCells(xml: Readable): Promise<number> {
+  let cellCount = 0;
+  for await (const chunk of xml.setEncoding('latin1')) {
+    cellCount += chunk.split('</c>').length - 1;
+  }
+  return cellCount;
+}
 
 /**
  * Inflates each entry without keeping it. yauzl fails as soon as an entry
@@ -17,6 +27,7 @@ export async function assertUnpackedSize(file: Buffer): Promise<void> {
     );
   }
   let unpackedBytes = 0;
+  let cellCount = 0;
   for await (const entry of archive.eachEntry()) {
     unpackedBytes += entry.uncompressedSize;
     if (unpackedBytes > MAX_UNPACKED_BYTES) {
@@ -24,7 +35,7 @@ export async function assertUnpackedSize(file: Buffer): Promise<void> {
         `The workbook unpacks to over ${MAX_UNPACKED_BYTES / MEGABYTE} MB.`,
       );
     }
-    const content = await archive.openReadStreamPromise(entry);
-    await finished(content.resume());
+    cellCount += await countCells(await archive.openReadStreamPromise(entry));
+    assertCellCount(cellCount);
   }
 }

@@ -3,7 +3,7 @@ import {
   UNCALCULATED_FORMULA,
   type Cell,
 } from '@muster/domain/imports/sheet/cells';
-import { normalizeCellText } from './rows';
+import { createTextNormalizer } from './rows';
 
 const SECONDS_PER_DAY = 86_400;
 
@@ -52,6 +52,7 @@ function convertNumber(value: number, format: string, date1904: boolean): Cell {
 
 /** Returns the function that converts one workbook's cells. */
 export function createCellConverter(date1904: boolean) {
+  const normalizeText = createTextNormalizer();
   // A roster repeats a few dates and times up to a million times.
   const datesByKey = new Map<string, string>();
 
@@ -77,7 +78,7 @@ export function createCellConverter(date1904: boolean) {
       case 'n':
         return convertNumberCell(cell);
       default:
-        return normalizeCellText(String(cell?.v ?? ''));
+        return normalizeText(String(cell?.v ?? ''));
     }
   };
 }
