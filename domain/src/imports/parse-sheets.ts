@@ -11,6 +11,7 @@ import { holidayImport } from './kinds/holidays';
 import { leaveBalanceImport } from './kinds/leave-balances';
 import { payslipImport } from './kinds/payslips';
 import { rosterImport } from './kinds/roster';
+import { MAX_ISSUE_COUNT } from './limits';
 import type { ImportKind, ImportReport } from './schemas';
 import { getText, quoteCell, type Sheet } from './sheet/cells';
 import { checkRequiredColumns } from './sheet/field-columns';
@@ -51,6 +52,9 @@ const DEFINITIONS: {
   'leave-balances': leaveBalanceImport,
   payslips: payslipImport,
 };
+
+const SAMPLE_ROW_COUNT = 2 * MAX_ISSUE_COUNT;
+const MIN_SAMPLED_ROW_COUNT = 5 * SAMPLE_ROW_COUNT;
 
 function checkQuotes({ misquotedRowNumber }: Sheet, log: IssueLog): void {
   if (misquotedRowNumber) {
@@ -103,8 +107,7 @@ function readRecords<Item>(
   }
 }
 
-/** Reads the records of `kind` from the sheet whose headings fit it best. */
-export function parseSheets<Kind extends ImportKind>(
+function parseAllRows<Kind extends ImportKind>(
   kind: Kind,
   sheets: Sheet[],
   context: ImportContext,
@@ -154,4 +157,25 @@ export function parseSheets<Kind extends ImportKind>(
       ignored_columns: table.listIgnoredColumns(),
     },
   };
+}
+
+/** Reads the records of `kind` from the sheet whose headings fit it best. */
+export function parseSheets<Kind extends ImportKind>(
+  kind: Kind,
+  sheets: Sheet[],
+  context: ImportContext,
+): ParsedImport<Kind> {
+  // Inferring date order and notation scans whole columns, which is slow when
+  // every value differs. A long file of junk is refused by its first rows.
+  if (sheets.some(sheet => sheet.rows.length > MIN_SAMPLED_ROW_COUNT)) {
+    const samples = sheets.map(sheet => ({
+      ...sheet,
+      rows: sheet.rows.slice(0, SAMPLE_ROW_COUNT),
+    }));
+    const sampleResult = parseAllRows(kind, samples, context);
+    if (sampleResult.log.error_count >= MAX_ISSUE_COUNT) {
+      return sampleResult;
+    }
+  }
+  return parseAllRows(kind, sheets, context);
 }

@@ -14,7 +14,21 @@ Object.assign(globalThis, { TextDecoder });
 const CHUNK_LENGTH = 256 * 1024;
 /** Counts empty lines too, of which a spreadsheet can save a whole sheet. */
 const MAX_LINE_COUNT = 2 ** 20;
-const OVERLONG_LINE = /^.{100000}/m;
+const MAX_LINE_LENGTH = 100_000;
+
+/** Throws a 413 beyond the limits on lines. */
+function normalizeLineEnds(text: string): string {
+  const lines = text
+    .replace(/(\r\n?|\n)$/, '')
+    .split(/\r\n?|\n/, MAX_LINE_COUNT + 1);
+  if (lines.length > MAX_LINE_COUNT) {
+    throw createTooLargeError(`The file has over ${MAX_LINE_COUNT} lines.`);
+  }
+  if (lines.some(line => line.length > MAX_LINE_LENGTH)) {
+    throw createTooLargeError('The file has a line that is too long.');
+  }
+  return lines.join('\n');
+}
 
 function splitRows(text: string): Pick<Sheet, 'rows' | 'misquotedRowNumber'> {
   const { rows, appendRow } = createRowCollector();
@@ -28,9 +42,6 @@ function splitRows(text: string): Pick<Sheet, 'rows' | 'misquotedRowNumber'> {
   ) {
     const errorIndex = errors.find(error => error.type === 'Quotes')?.row;
     const validRows = data.slice(0, errorIndex);
-    if (rowNumber + validRows.length - 1 > MAX_LINE_COUNT) {
-      throw createTooLargeError(`The file has over ${MAX_LINE_COUNT} lines.`);
-    }
     validRows.forEach(cells =>
       appendRow(rowNumber++, cells.map(normalizeText)),
     );
@@ -59,14 +70,11 @@ export function readCsv(file: Uint8Array): Sheet {
       'The file is neither a workbook nor text in a known encoding.',
     );
   }
-  if (OVERLONG_LINE.test(text)) {
-    throw createTooLargeError('The file has a line that is too long.');
-  }
   const isSingleByte = !isUtf8(file) && text.length === file.length;
   return {
     name: null,
     isHidden: false,
     assumedEncoding: isSingleByte ? 'Windows-1252' : undefined,
-    ...splitRows(text.replace(/\r\n?/g, '\n').replace(/\n$/, '')),
+    ...splitRows(normalizeLineEnds(text)),
   };
 }
