@@ -8,6 +8,10 @@ import {
 } from '../../domain/test/support/attendance';
 import { navigationRef } from '../../src/navigation/navigation-ref';
 import { unlocked } from '../../src/redux/auth-slice';
+import {
+  buildKey,
+  buildKeyPrefix,
+} from '../../src/services/outbox/outbox-format';
 import { loadServices } from '../../src/services/services';
 import { ANY_PATH } from '../stand-ins/fault-proxy';
 import { pressButton } from './support/buttons';
@@ -231,5 +235,28 @@ describe('a cold start', () => {
     const { stream } = await loadServices(device);
     await waitFor(() => expect(stream.isLive()).toBe(true));
     expect(proxy.listPaths()).toEqual(['/home']);
+  });
+});
+
+describe('a stored punch that is unreadable', () => {
+  async function openPendingUploads(): Promise<void> {
+    const { device, employeeId } = await createPhoneWithCachedHome(server);
+    const key = buildKey(buildKeyPrefix(employeeId, 'punch'), 0, MONDAY_IN.id);
+    device.storage.stores.outbox.setItem(key, '{"version":');
+    await renderApp(device);
+    await pressButton('1 unreadable');
+  }
+
+  test('is reported in Pending uploads', async () => {
+    await openPendingUploads();
+    expect(
+      await screen.findByText('1 saved punch can’t be read'),
+    ).toBeOnTheScreen();
+  });
+
+  test('can be dismissed', async () => {
+    await openPendingUploads();
+    await pressButton('Dismiss');
+    expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
   });
 });

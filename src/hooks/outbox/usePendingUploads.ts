@@ -29,6 +29,7 @@ export function usePendingUploads() {
     })),
     pointCount,
     unreadableCount,
+    needsAttention: unreadableCount > 0 || punches.some(isRefused),
     isUploading,
     errorCode,
     retryUpload: outbox.flush,

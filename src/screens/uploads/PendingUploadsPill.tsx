@@ -21,11 +21,11 @@ export function PendingUploadsPill() {
     refusedPunches,
     pointCount,
     unreadableCount,
+    needsAttention,
     errorCode,
   } = usePendingUploads();
   // Points count only after a failure, or the pill would flash at every point.
   const queuedCount = queuedPunches.length + (errorCode ? pointCount : 0);
-  const needsAttention = refusedPunches.length + unreadableCount > 0;
   if (!needsAttention && queuedCount === 0) {
     return null;
   }

@@ -24,9 +24,15 @@ export function PendingUploadsScreen() {
   const { formatDateTime } = useFormat();
   const isOnline = useIsOnline();
   const uploads = usePendingUploads();
-  const { queuedPunches, refusedPunches, pointCount, errorCode } = uploads;
+  const {
+    queuedPunches,
+    refusedPunches,
+    pointCount,
+    unreadableCount,
+    errorCode,
+  } = uploads;
   const hasQueuedRecords = queuedPunches.length + pointCount > 0;
-  const isEmpty = !hasQueuedRecords && refusedPunches.length === 0;
+  const isEmpty = !hasQueuedRecords && !uploads.needsAttention;
   const layout = useScreenLayout(hasQueuedRecords);
   const failureText = errorCode
     ? translateErrorCode(i18n, errorCode)
@@ -37,8 +43,19 @@ export function PendingUploadsScreen() {
 
   const header = (
     <View style={styles.header}>
-      {refusedPunches.length > 0 && (
+      {uploads.needsAttention && (
         <SectionHeader title={t('sections.refused')} />
+      )}
+      {unreadableCount > 0 && (
+        <Notice
+          tone="bad"
+          title={t('unreadable.title', { count: unreadableCount })}
+          message={t('unreadable.message')}
+          action={{
+            label: t('dismiss'),
+            onPress: uploads.dismissUnreadablePunches,
+          }}
+        />
       )}
       {refusedPunches.map(({ punch, rejectionCode }) => (
         <RefusedPunchCard

@@ -67,5 +67,5 @@ export async function createPhoneWithCachedHome(
   services.store.dispatch(preferencesChanged({ hasSeenPrimer: true }));
   await stopServices(device);
   device.clock.setTime(parseTime(now));
-  return { device, proxy };
+  return { device, proxy, employeeId: profile.id };
 }
