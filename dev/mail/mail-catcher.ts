@@ -3,13 +3,12 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export interface CaughtMail {
+interface CaughtMail {
   to: string;
   subject: string;
   text: string;
   /** The sign-in code in the subject, if it has one. */
   code: string | undefined;
-  receivedAt: number;
 }
 
 export interface MailCatcher {
@@ -38,7 +37,6 @@ export async function startMailCatcher(
             subject,
             text,
             code,
-            receivedAt: Date.now(),
           });
         }
         callback();

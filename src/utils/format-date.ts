@@ -52,7 +52,7 @@ export function formatWeekday(
 }
 
 /** "December" */
-export function formatMonthName(t: TFunction, dateOrMonth: string): string {
+function formatMonthName(t: TFunction, dateOrMonth: string): string {
   return t(`calendar.months.${getMonthKey(dateOrMonth)}`);
 }
 

@@ -72,7 +72,7 @@ const earlyBreakdownSchema = z.object({
 
 export type EarlyBreakdown = z.infer<typeof earlyBreakdownSchema>;
 
-export const daySummarySchema = z
+const daySummarySchema = z
   .object({
     date: dateSchema,
     status: dayStatusSchema,

@@ -19,7 +19,7 @@ export const streamHandshakeSchema = z.object({
  * The first heartbeat confirms the subscription: every change after its
  * `cursor` arrives on the socket, and `GET /changes` has every change up to it.
  */
-export interface Heartbeat {
+interface Heartbeat {
   type: 'heartbeat';
   cursor: string;
 }

@@ -39,7 +39,7 @@ export const policySchema = z.object({
 export type Policy = z.infer<typeof policySchema>;
 
 /** The earliest version also covers all dates before `effective_on`. */
-export const policyVersionSchema = policySchema.extend({
+const policyVersionSchema = policySchema.extend({
   effective_on: dateSchema,
 });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, instantSchema } from '../api/fields';
 
-export const MAX_MESSAGE_LENGTH = 5000;
+const MAX_MESSAGE_LENGTH = 5000;
 
 export const messageBodySchema = createTextSchema(MAX_MESSAGE_LENGTH);
 

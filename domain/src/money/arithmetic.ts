@@ -12,7 +12,7 @@ function scaleToInteger(amount: string, decimalCount: number): bigint {
 }
 
 /** Throws, and never rounds, when `amount` fails `checkDecimals`. */
-export function toMinorUnits(amount: string, currency: string): bigint {
+function toMinorUnits(amount: string, currency: string): bigint {
   return scaleToInteger(amount, getDecimalCount(currency));
 }
 

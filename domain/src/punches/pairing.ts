@@ -9,7 +9,7 @@ const OVERDUE_AFTER_MS = 20 * HOUR_MS;
 /** The longest stretch that a regularized "out" can close. */
 export const MAX_STRETCH_MS = 48 * HOUR_MS;
 
-export type PairablePunch = Pick<
+type PairablePunch = Pick<
   Punch,
   'id' | 'type' | 'taken_at' | 'source' | 'regularized_date' | 'synced_at'
 >;

@@ -40,7 +40,7 @@ export function listDates(from: string, to: string): string[] {
 }
 
 /** 0 for Monday to 6 for Sunday. */
-export function getWeekdayIndex(date: string): number {
+function getWeekdayIndex(date: string): number {
   return (new Date(date).getUTCDay() + 6) % 7;
 }
 
@@ -70,10 +70,6 @@ export function addMonths(month: string, monthCount: number): string {
 
 export function getMonthRange(month: string): { from: string; to: string } {
   return { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) };
-}
-
-export function toMinuteOfDay(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }
 
 /** Formats minutes since midnight as `HH:mm`, wrapping at 24 hours. */

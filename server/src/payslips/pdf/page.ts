@@ -4,7 +4,7 @@ import type { TextStyle } from './text';
 export const PAGE_WIDTH = 595.28;
 export const PAGE_HEIGHT = 841.89;
 export const MARGIN = 48;
-export const CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN;
+const CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN;
 export const CONTENT_BOTTOM = PAGE_HEIGHT - 68;
 /** The edges of text, which is inset from the rules and shaded boxes. */
 export const TEXT_LEFT = MARGIN + 10;
