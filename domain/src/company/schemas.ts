@@ -1,11 +1,6 @@
 import { z } from 'zod';
 import { describeIssue } from '../api/errors';
-import {
-  createTextSchema,
-  dateSchema,
-  idSchema,
-  timeSchema,
-} from '../api/fields';
+import { createTextSchema, idSchema, timeSchema } from '../api/fields';
 import { currencySchema } from '../money/currency';
 import { WEEKDAYS } from '../time/calendar';
 import { isTimeZone } from '../time/zone';
@@ -39,11 +34,9 @@ export const policySchema = z.object({
 export type Policy = z.infer<typeof policySchema>;
 
 /** The earliest version also covers all dates before `effective_on`. */
-const policyVersionSchema = policySchema.extend({
-  effective_on: dateSchema,
-});
-
-export type PolicyVersion = z.infer<typeof policyVersionSchema>;
+export type PolicyVersion = z.infer<typeof policySchema> & {
+  effective_on: string;
+};
 
 /** A company with its current policy. */
 export const companySchema = policySchema

@@ -17,7 +17,6 @@ interface CodeInputProps {
   length: number;
   /** Masks the digits and turns off code autofill, for a PIN. */
   isSecret?: boolean;
-  isDisabled?: boolean;
   errorMessage?: string | null;
   onChange?(code: string): void;
   onFilled?(code: string): void;
@@ -30,7 +29,6 @@ export function CodeInput({
   label,
   length,
   isSecret = false,
-  isDisabled = false,
   errorMessage,
   onChange,
   onFilled,
@@ -51,7 +49,6 @@ export function CodeInput({
         type="numeric"
         numberOfDigits={length}
         secureTextEntry={isSecret}
-        disabled={isDisabled}
         focusColor={colors.good}
         onTextChange={onChange}
         onFilled={onFilled}
