@@ -146,13 +146,13 @@ test('minutes with a separator are refused', async () => {
 
 test('minutes corrected after a lost response are not added to the first', async () => {
   const { phone, getTask } = await openTask();
-  const save = () => phone.getButton('Save').click();
+  const pressSave = () => phone.getButton('Save').click();
   await phone.getButton('Log time').click();
   await phone.getField('Minutes').fill('45');
-  await submitAndLoseResponse(phone, '**/time-logs', save);
+  await submitAndLoseResponse(phone, '**/time-logs', pressSave);
 
   await phone.getField('Minutes').fill('50');
-  await save();
+  await pressSave();
 
   await phone.waitForText(/^Your first try had gone through/);
   assert.equal((await getTask()).logged_minutes, 45);
@@ -177,16 +177,16 @@ test('a task that was only listed opens offline', async () => {
 
 test('a message edited after the ticket’s response was lost is added as a reply', async () => {
   const { phone } = await openTicketList();
-  const send = () => phone.getButton('Send to HR').click();
+  const pressSend = () => phone.getButton('Send to HR').click();
   await phone.getButton('New ticket').click();
   await phone.getButton(/^Category/).click();
   await phone.page.getByRole('radio', { name: 'Payroll' }).click();
   await phone.getField('Subject').fill('Overtime');
   await phone.getField('Message').fill('It was 5 hours.');
-  await submitAndLoseResponse(phone, '**/tickets', send);
+  await submitAndLoseResponse(phone, '**/tickets', pressSend);
 
   await phone.getField('Message').fill('It was 6 hours.');
-  await send();
+  await pressSend();
 
   await phone.getField('Write a reply').waitFor();
   await phone.waitForText('It was 6 hours.');

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { PageQuery } from '@muster/domain/api/pagination';
 import type { NewMessage } from '@muster/domain/messages/schemas';
 import type { Ticket, TicketMessage } from '@muster/domain/tickets/schemas';
-import { getStatusAfterReply } from '@muster/domain/tickets/ticket-status';
+import { getStatusAfterReply } from '@muster/domain/tickets/status';
 import type { Actor, AdminActor, EmployeeActor } from '../auth/actors';
 import type { Context } from '../context';
 import type { Database } from '../db/query';

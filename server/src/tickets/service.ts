@@ -6,7 +6,7 @@ import type {
   TicketDecision,
   TicketDetail,
 } from '@muster/domain/tickets/schemas';
-import { isTicketReadOnly } from '@muster/domain/tickets/ticket-status';
+import { isTicketReadOnly } from '@muster/domain/tickets/status';
 import type { Actor, AdminActor, EmployeeActor } from '../auth/actors';
 import { getCompany } from '../company/queries';
 import type { Context } from '../context';

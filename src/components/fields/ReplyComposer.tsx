@@ -40,7 +40,10 @@ export function ReplyComposer<Input extends FieldValues, Output>({
   const styles = useStyles();
   const { control, reset } = form;
   const { field, fieldState, formState } = useController({ control, name });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, onSubmit);
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
+    form,
+    onSubmit,
+  );
   const { isSubmitSuccessful } = formState;
   const text: string = field.value ?? '';
   const isBlank = text.trim() === '';
@@ -73,7 +76,7 @@ export function ReplyComposer<Input extends FieldValues, Output>({
           aria-label={t('actions.send')}
           aria-busy={isSubmitting}
           disabled={isBlank || isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
           style={[styles.sendButton, isBlank && styles.disabled]}
         >
           {isSubmitting ? (

@@ -37,7 +37,10 @@ export function FormScreen<Input extends FieldValues, Output>({
 }: FormScreenProps<Input, Output>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, onSubmit);
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
+    form,
+    onSubmit,
+  );
   const { control, getValues, reset } = form;
   const { errors, isSubmitted, isSubmitSuccessful } = useFormState({ control });
   // An invalid field can be scrolled out of view when the button is pressed.
@@ -66,7 +69,7 @@ export function FormScreen<Input extends FieldValues, Output>({
             label={submitLabel ?? t('actions.submit')}
             isBusy={isSubmitting}
             isDisabled={isSubmitDisabled || !isOnline}
-            onPress={submit}
+            onPress={submitForm}
           />
           {secondaryAction}
           <DiscardGuard control={control} />

@@ -77,11 +77,11 @@ export function useClaimForm(draft: ExpenseClaim | undefined) {
     claim.closeAndKeep();
   }
 
-  const { submit, isSubmitting } = useFormSubmit(form, saveClaim);
+  const { submitForm, isSubmitting } = useFormSubmit(form, saveClaim);
 
   function saveDraft() {
     setValue('status', 'draft');
-    submit();
+    submitForm();
   }
 
   // `status` selects the validation rules, and is `draft` for one attempt only.

@@ -10,7 +10,7 @@ import { useErrorMessage } from '../format/useErrorMessage';
 import { FORM_ISSUE_KEY, type ZodForm } from './useZodForm';
 
 interface FormSubmission {
-  submit(): void;
+  submitForm(): void;
   isSubmitting: boolean;
   /** Why `onSubmit` rejected, or a validation issue that has no field. */
   errorMessage: string | undefined;
@@ -42,7 +42,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
     }
   }
 
-  function submit() {
+  function submitForm() {
     // The keyboard's return key stays active while the button is busy.
     if (!isSubmitting) {
       void form.handleSubmit(submitValues)();
@@ -50,7 +50,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   }
 
   return {
-    submit,
+    submitForm,
     isSubmitting,
     errorMessage: (errors.root ?? get(errors, FORM_ISSUE_KEY))?.message,
   };

@@ -18,7 +18,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const signOutReason = useStoreSelector(state => state.auth.signOutReason);
   const codeRequest = useRequestCode();
   const form = useZodForm(codeRequestSchema, { email: '' });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
     form,
     async ({ email }) => {
       await codeRequest.mutateAsync({ body: { email } });
@@ -40,10 +40,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <FormError message={errorMessage} align="center" />
-      <Button label={t('signIn.send')} isBusy={isSubmitting} onPress={submit} />
+      <Button
+        label={t('signIn.send')}
+        isBusy={isSubmitting}
+        onPress={submitForm}
+      />
       <Text variant="caption" color="muted" align="center">
         {t('signIn.hint')}
       </Text>

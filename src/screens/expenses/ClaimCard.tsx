@@ -8,7 +8,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/cards/ListCard';
-import { useCategoryLabel } from '../../hooks/expenses/useCategoryLabel';
+import { useExpenseCategoryLabel } from '../../hooks/expenses/useExpenseCategoryLabel';
 import { useFormat } from '../../hooks/format/useFormat';
 import { CLAIM_TONES } from './claim-tones';
 
@@ -28,7 +28,7 @@ interface ClaimCardProps {
 export function ClaimCard({ claim, onPress }: ClaimCardProps) {
   const { t } = useTranslation('expenses');
   const { formatShortDate } = useFormat();
-  const getCategoryLabel = useCategoryLabel();
+  const getCategoryLabel = useExpenseCategoryLabel();
   const { category, description, status } = claim;
 
   return (

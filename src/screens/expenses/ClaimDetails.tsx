@@ -17,7 +17,7 @@ import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { HeadlineAmount } from '../../components/text/HeadlineAmount';
 import { Text } from '../../components/text/Text';
-import { useCategoryLabel } from '../../hooks/expenses/useCategoryLabel';
+import { useExpenseCategoryLabel } from '../../hooks/expenses/useExpenseCategoryLabel';
 import { useFormat } from '../../hooks/format/useFormat';
 import { spacing } from '../../themes/metrics';
 import { scale } from '../../themes/scale';
@@ -30,7 +30,7 @@ interface ClaimDetailsProps {
 export function ClaimDetails({ claim }: ClaimDetailsProps) {
   const { t } = useTranslation('expenses');
   const { formatDate, formatDateTime } = useFormat();
-  const getCategoryLabel = useCategoryLabel();
+  const getCategoryLabel = useExpenseCategoryLabel();
 
   function toTimelineStep(status: ClaimStatus): TimelineStep {
     const title = t(`status.${status}`);

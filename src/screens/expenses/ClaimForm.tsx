@@ -15,8 +15,8 @@ import { FormScreen } from '../../components/layout/FormScreen';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { useToday } from '../../hooks/app/useToday';
 import { useProfile } from '../../hooks/auth/useProfile';
-import { useCategoryLabel } from '../../hooks/expenses/useCategoryLabel';
 import { useClaimForm } from '../../hooks/expenses/useClaimForm';
+import { useExpenseCategoryLabel } from '../../hooks/expenses/useExpenseCategoryLabel';
 import { spacing } from '../../themes/metrics';
 import { DiscardDraftButton } from './DiscardDraftButton';
 import { ReceiptsField } from './ReceiptsField';
@@ -43,7 +43,7 @@ export function ClaimForm({ draft }: ClaimFormProps) {
   const { company } = useProfile();
   const today = useToday();
   const isOnline = useIsOnline();
-  const getCategoryLabel = useCategoryLabel();
+  const getCategoryLabel = useExpenseCategoryLabel();
   const {
     form,
     receiptQueue,

@@ -22,7 +22,7 @@ export function ReviewStep() {
   const { control } = useOnboardingFormContext();
   const input = useWatch({ control, compute: values => values });
   const { errors } = useFormState({ control });
-  const { submit, isSubmitting, errorMessage } = useSubmitOnboarding();
+  const { submitForm, isSubmitting, errorMessage } = useSubmitOnboarding();
 
   return (
     <StepScreen
@@ -40,7 +40,7 @@ export function ReviewStep() {
             label={t('actions.submit')}
             isBusy={isSubmitting}
             isDisabled={!isOnline}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }

@@ -39,7 +39,7 @@ export function TimeLogSheet({
   const { control, reset, setValue } = form;
   const minutesText = useWatch({ control, name: 'minutes' });
   const { isSubmitSuccessful } = useFormState({ control });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
     form,
     saveTimeLog,
   );
@@ -88,13 +88,13 @@ export function TimeLogSheet({
           name="note"
           label={t('time.note')}
           returnKeyType="done"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
         />
         <FormError message={errorMessage} align="center" />
         <Button
           label={t('common:actions.save')}
           isBusy={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       </BottomSheet>
       <DiscardGuard control={control} />

@@ -1,6 +1,6 @@
 import type { NewMessage } from '@muster/domain/messages/schemas';
 import type { TicketMessage } from '@muster/domain/tickets/schemas';
-import { isTicketReadOnly } from '@muster/domain/tickets/ticket-status';
+import { isTicketReadOnly } from '@muster/domain/tickets/status';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,10 +1,10 @@
 import type { Phone } from './phone';
 
-/** Runs `submit`. The server stores its POST to `urlPattern`, but the phone sees a failure. */
+/** Runs `submitForm`. The server stores its POST to `urlPattern`, but the phone sees a failure. */
 export async function submitAndLoseResponse(
   phone: Phone,
   urlPattern: string,
-  submit: () => Promise<void>,
+  submitForm: () => Promise<void>,
 ): Promise<void> {
   await phone.page.route(urlPattern, async route => {
     if (route.request().method() !== 'POST') {
@@ -13,7 +13,7 @@ export async function submitAndLoseResponse(
     await route.fetch();
     return route.abort();
   });
-  await submit();
+  await submitForm();
   await phone.waitForText(/couldn’t reach the server/);
   await phone.page.unroute(urlPattern);
 }

@@ -24,7 +24,7 @@ export function AdvancesDesk() {
         actions: ADVANCE_TRANSITIONS[advance.status].map(status => ({
           label: `Mark ${status}`,
           tone: status === 'rejected' ? 'danger' : 'primary',
-          run: note =>
+          runAction: note =>
             callAdmin(advanceAdminEndpoints.decideAdvance, {
               params: { id: advance.id },
               body: { status, reviewer_note: note },

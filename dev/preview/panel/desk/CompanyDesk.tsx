@@ -29,12 +29,12 @@ function describeEmployee({
     actions: [
       {
         label: is_field ? 'Clear field flag' : 'Set field flag',
-        run: () => updateEmployee({ is_field: !is_field }),
+        runAction: () => updateEmployee({ is_field: !is_field }),
       },
       {
         label: active ? 'Deactivate' : 'Reactivate',
         tone: active ? 'danger' : 'primary',
-        run: () => updateEmployee({ active: !active }),
+        runAction: () => updateEmployee({ active: !active }),
       },
     ],
   };

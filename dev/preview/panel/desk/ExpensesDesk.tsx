@@ -36,7 +36,7 @@ function describeClaim(claim: ExpenseClaim): RecordRowProps {
     noteLabel: 'Note to the employee',
     actions: decisions.map(({ status, ...button }) => ({
       ...button,
-      run: reviewer_note =>
+      runAction: reviewer_note =>
         callAdmin(expenseAdminEndpoints.decideClaim, {
           params: { id: claim.id },
           body: { status, reviewer_note },

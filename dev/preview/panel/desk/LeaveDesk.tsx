@@ -37,7 +37,7 @@ function describeRequest(request: LeaveRequest): RecordRowProps {
     noteLabel: 'Reviewer’s note',
     actions: decisions.map(({ status, ...button }) => ({
       ...button,
-      run: note =>
+      runAction: note =>
         callAdmin(leaveAdminEndpoints.decideRequest, {
           params: { id: request.id },
           body: { status, reviewer_note: note },

@@ -42,7 +42,7 @@ function describeJoiner(joiner: Employee): RecordRowProps {
     noteLabel: 'What to correct',
     actions: DECISIONS.map(({ status, ...button }) => ({
       ...button,
-      run: reviewer_note =>
+      runAction: reviewer_note =>
         callAdmin(employeeAdminEndpoints.updateEmployee, {
           params: { id: joiner.id },
           body: { onboarding_status: status, reviewer_note },

@@ -19,12 +19,14 @@ function listActions(id: string): RecordRowProps['actions'] {
     {
       label: 'Approve',
       tone: 'primary',
-      run: note => sendDecision({ status: 'approved', reviewer_note: note }),
+      runAction: note =>
+        sendDecision({ status: 'approved', reviewer_note: note }),
     },
     {
       label: 'Reject',
       tone: 'danger',
-      run: note => sendDecision({ status: 'rejected', reviewer_note: note }),
+      runAction: note =>
+        sendDecision({ status: 'rejected', reviewer_note: note }),
     },
   ];
 }

@@ -34,7 +34,7 @@ function describeTask(task: Task): RecordRowProps {
     actions: [
       {
         label: 'Send',
-        run: (text = '') =>
+        runAction: (text = '') =>
           callAdmin(createComment, { params, body: { body: text } }),
       },
     ],

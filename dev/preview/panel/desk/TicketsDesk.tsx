@@ -1,6 +1,6 @@
 import { ticketAdminEndpoints } from '@muster/domain/tickets/admin-endpoints';
 import type { TicketStatus } from '@muster/domain/tickets/schemas';
-import { isTicketReadOnly } from '@muster/domain/tickets/ticket-status';
+import { isTicketReadOnly } from '@muster/domain/tickets/status';
 import { callAdmin } from './admin-client';
 import { MessageLog } from './parts/MessageLog';
 import { RecordList } from './parts/RecordList';
@@ -23,11 +23,15 @@ function listActions(id: string): RecordRowProps['actions'] {
     {
       label: 'Reply',
       tone: 'primary',
-      run: (text = '') =>
+      runAction: (text = '') =>
         callAdmin(createMessage, { params, body: { body: text } }),
     },
-    { label: 'Resolve', run: note => setStatus('resolved', note) },
-    { label: 'Close', tone: 'danger', run: note => setStatus('closed', note) },
+    { label: 'Resolve', runAction: note => setStatus('resolved', note) },
+    {
+      label: 'Close',
+      tone: 'danger',
+      runAction: note => setStatus('closed', note),
+    },
   ];
 }
 

@@ -7,7 +7,7 @@ interface RecordAction {
   label: string;
   tone?: 'primary' | 'danger';
   /** `note` is undefined while the note field is blank. */
-  run(note: string | undefined): Promise<unknown>;
+  runAction(note: string | undefined): Promise<unknown>;
 }
 
 export interface RecordRowProps {
@@ -32,7 +32,7 @@ export function RecordRow({
   const [note, setNote] = useState('');
   const mutation = useMutation({
     async mutationFn(action: RecordAction) {
-      await action.run(note.trim() || undefined);
+      await action.runAction(note.trim() || undefined);
       setNote('');
     },
   });
