@@ -9,7 +9,7 @@ export const ADVANCE_TRANSITIONS: Record<AdvanceStatus, AdvanceStatus[]> = {
 };
 
 /** The field that records when an advance entered each status. */
-export const TIMESTAMP_FIELDS = {
+export const ADVANCE_TIMESTAMP_FIELDS = {
   pending: 'created_at',
   approved: 'approved_at',
   rejected: 'rejected_at',
@@ -28,7 +28,7 @@ export function listAdvanceSteps(advance: Advance): AdvanceStep[] {
   const toSteps = (statuses: AdvanceStatus[]) =>
     statuses.map(status => ({
       status,
-      reachedAt: advance[TIMESTAMP_FIELDS[status]],
+      reachedAt: advance[ADVANCE_TIMESTAMP_FIELDS[status]],
     }));
   return advance.status === 'rejected'
     ? toSteps(['pending', 'approved', 'rejected']).filter(

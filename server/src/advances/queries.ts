@@ -4,7 +4,7 @@ import type {
   AdvanceEligibility,
   AdvanceStatus,
 } from '@muster/domain/advances/schemas';
-import { TIMESTAMP_FIELDS } from '@muster/domain/advances/status';
+import { ADVANCE_TIMESTAMP_FIELDS } from '@muster/domain/advances/status';
 import sql, { raw } from 'sql-template-tag';
 import type { Actor, EmployeeActor } from '../auth/actors';
 import { filterByActor } from '../db/actor-filter';
@@ -108,7 +108,7 @@ export function updateAdvanceStatus(
       UPDATE advances
       SET status = ${status},
         reviewer_note = ${reviewerNote},
-        ${raw(TIMESTAMP_FIELDS[status])} = ${now}
+        ${raw(ADVANCE_TIMESTAMP_FIELDS[status])} = ${now}
       WHERE id = ${id}
       RETURNING ${ADVANCE_COLUMNS}`,
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '../../components/layout/DetailScreen';
-import { useExpenseClaim } from '../../hooks/expenses/useExpenseClaim';
+import { useExpenseClaim } from '../../hooks/expenses/useExpenseClaims';
 import type { ScreenProps } from '../../types/navigation';
 import { ClaimDetails } from './ClaimDetails';
 

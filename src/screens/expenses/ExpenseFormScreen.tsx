@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { useExpenseClaim } from '../../hooks/expenses/useExpenseClaim';
+import { useExpenseClaim } from '../../hooks/expenses/useExpenseClaims';
 import type { ScreenProps } from '../../types/navigation';
 import { ClaimForm } from './ClaimForm';
 
