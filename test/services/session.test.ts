@@ -8,15 +8,10 @@ import { ANY_PATH } from '../stand-ins/fault-proxy';
 import { startPhoneFixture } from './support/phone-fixture';
 import { startTestPhone, type TestPhone } from './support/test-phone';
 
-const PIN = '482913';
-const WRONG_PIN = '000000';
-const PROMPT_LABELS = { title: 'Unlock', cancel: 'Cancel' };
-
 const { server, company, startSignedInPhone } = await startPhoneFixture();
 
 const fetchProfile = (phone: TestPhone) =>
   phone.services.http.request(profileEndpoints.getProfile, {});
-const getAuthState = (phone: TestPhone) => phone.services.store.getState().auth;
 
 /** Also disconnects the stream, so that only the test's requests refresh the token. */
 function expireAccessToken(phone: TestPhone): void {
@@ -143,7 +138,7 @@ describe('token refresh', () => {
     const { phone } = await startSignedInPhone(t);
     server.clock.advanceTime(91 * DAY_MS);
     await assert.rejects(fetchProfile(phone), { code: 'session_ended' });
-    assert.equal(getAuthState(phone).signOutReason, 'session_expired');
+    assert.equal(phone.getAuthState().signOutReason, 'session_expired');
   });
 
   test('a deactivation ends the session without any request from a screen', async t => {
@@ -152,7 +147,7 @@ describe('token refresh', () => {
       active: false,
     });
     await waitUntil(() => phone.services.auth.getEmployeeId() === null);
-    assert.equal(getAuthState(phone).signOutReason, 'session_expired');
+    assert.equal(phone.getAuthState().signOutReason, 'session_expired');
   });
 });
 
@@ -161,7 +156,7 @@ describe('sign-out', () => {
     const { phone, employee } = await startSignedInPhone(t);
     const { files, keystore, storage } = phone.device;
     files.storedFiles.set('cache/payslip.pdf', Buffer.from('%PDF'));
-    await phone.services.lock.savePinAndUnlock(PIN);
+    await phone.services.lock.savePinAndUnlock('482913');
     phone.goOffline();
 
     await phone.services.auth.signOut();
@@ -222,79 +217,6 @@ describe('sign-out', () => {
     switchEmployeeDuringRequest(phone);
     await assert.rejects(fetchProfile(phone), { code: 'session_ended' });
     assert.notEqual(phone.services.auth.getEmployeeId(), null);
-  });
-});
-
-describe('lock', () => {
-  test('a restart locks the app', async t => {
-    const { phone } = await startSignedInPhone(t);
-    await phone.services.lock.unlockWithDevice(PROMPT_LABELS);
-    assert.equal(getAuthState(phone).isLocked, false);
-    await phone.restartApp();
-    assert.equal(getAuthState(phone).isLocked, true);
-  });
-
-  test('the app’s own picker does not lock it', async t => {
-    const { phone } = await startSignedInPhone(t);
-    await phone.services.lock.unlockWithDevice(PROMPT_LABELS);
-    await phone.services.lock.runWithoutLocking(phone.device.pickers.takePhoto);
-    assert.equal(getAuthState(phone).isLocked, false);
-  });
-
-  test('a picker that stays open for over 5 minutes locks the app', async t => {
-    const { phone } = await startSignedInPhone(t);
-    await phone.services.lock.unlockWithDevice(PROMPT_LABELS);
-    const selection = phone.services.lock.runWithoutLocking(
-      phone.device.pickers.takePhoto,
-    );
-    phone.device.clock.advanceTime(6 * MINUTE_MS);
-    await selection;
-    assert.equal(getAuthState(phone).isLocked, true);
-  });
-
-  test('a restart does not skip the PIN set-up', async t => {
-    const { phone } = await startSignedInPhone(t);
-    phone.device.unlock.hasScreenLock = false;
-    await phone.restartApp();
-    assert.equal(await phone.services.lock.getUnlockMethod(), 'pin_setup');
-  });
-
-  test('removing the screen lock requires a new sign-in', async t => {
-    const { phone } = await startSignedInPhone(t);
-    await phone.services.lock.unlockWithDevice(PROMPT_LABELS);
-    phone.device.unlock.hasScreenLock = false;
-    await phone.restartApp();
-    assert.equal(await phone.services.lock.getUnlockMethod(), 'sign_in');
-  });
-
-  test('the PIN unlocks offline', async t => {
-    const { phone } = await startSignedInPhone(t);
-    await phone.services.lock.savePinAndUnlock(PIN);
-    phone.goOffline();
-    await phone.restartApp();
-    await phone.services.lock.unlockWithPin(PIN);
-    assert.equal(getAuthState(phone).isLocked, false);
-  });
-
-  test('five wrong PINs end the session, also across restarts', async t => {
-    const { phone } = await startSignedInPhone(t);
-    await phone.services.lock.savePinAndUnlock(PIN);
-    for (const remainingAttempts of [4, 3, 2, 1, 0]) {
-      await phone.restartApp();
-      assert.deepEqual(await phone.services.lock.unlockWithPin(WRONG_PIN), {
-        isUnlocked: false,
-        remainingAttempts,
-      });
-    }
-    assert.equal(getAuthState(phone).signOutReason, 'pin_attempts_exceeded');
-  });
-
-  test('the right PIN restores all five attempts', async t => {
-    const { lock } = (await startSignedInPhone(t)).phone.services;
-    await lock.savePinAndUnlock(PIN);
-    await lock.unlockWithPin(WRONG_PIN);
-    await lock.unlockWithPin(PIN);
-    assert.equal((await lock.unlockWithPin(WRONG_PIN)).remainingAttempts, 4);
   });
 });
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import type { TestContext } from 'node:test';
 import type { TestServer } from '../../../server/test/support/test-server';
+import type { StoreState } from '../../../src/redux/store';
 import { loadServices, stopServices } from '../../../src/services/services';
 import { ANY_PATH, startFaultProxy } from '../../stand-ins/fault-proxy';
 import type { MemoryPush } from '../../stand-ins/memory-push';
@@ -40,6 +41,8 @@ export async function startTestPhone(
       await runWhileStopped?.();
       phone.services = await loadServices(device);
     },
+    getAuthState: (): StoreState['auth'] =>
+      phone.services.store.getState().auth,
     /** Advances the server's clock and the phone's together. */
     advanceClocks(durationMs: number): void {
       server.clock.advanceTime(durationMs);
