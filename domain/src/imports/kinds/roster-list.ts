@@ -69,7 +69,8 @@ function readShifts(
       row,
       columns.date,
       'employee and date',
-      employee_id + date,
+      date,
+      employee_id,
     );
     return plan
       ? markHolidayWork(

@@ -72,7 +72,7 @@ export class Table<Field extends string> {
   readonly columns: Partial<Record<Field, Column>>;
   readonly allColumns: Column[];
   private readonly readColumnIndexes = new Set<number>();
-  private readonly rowNumbersByKey = new Map<string, number>();
+  private readonly rowNumbersByScope = new Map<string, Map<string, number>>();
 
   constructor(
     header: Header<Field>,
@@ -141,17 +141,21 @@ export class Table<Field extends string> {
     return column ? this.rows.map(row => getCell(row, column)) : [];
   }
 
-  /** Logs an error, and returns false, when `key` has occurred before. */
+  /** Logs an error, and returns false, when `key` has occurred before in `scope`. */
   checkUnique(
     row: Row,
     column: Column | undefined,
     keyName: string,
     key: string,
+    scope = '',
   ): boolean {
-    const qualifiedKey = [column?.index, key].join();
-    const firstRowNumber = this.rowNumbersByKey.get(qualifiedKey);
+    const columnScope = `${column?.index} ${scope}`;
+    const rowNumbersByKey =
+      this.rowNumbersByScope.get(columnScope) ?? new Map<string, number>();
+    this.rowNumbersByScope.set(columnScope, rowNumbersByKey);
+    const firstRowNumber = rowNumbersByKey.get(key);
     if (firstRowNumber === undefined) {
-      this.rowNumbersByKey.set(qualifiedKey, row.number);
+      rowNumbersByKey.set(key, row.number);
       return true;
     }
     addError(

@@ -10,6 +10,12 @@ const EARLIEST_PLAUSIBLE_START_MINUTE = 7 * 60;
 const TIME_PATTERN =
   /^(?!0\.)(\d\d?)(?:[:.h]?([0-5]\d))?(?::00)? ?(?:([ap])\.? ?(?:m\.?)?|h|hrs?)?$/i;
 
+/** Up to 400,000 shifts share these strings. */
+const TIMES_OF_DAY = Array.from(
+  { length: MINUTES_PER_DAY },
+  (_item, minuteOfDay) => toTimeOfDay(minuteOfDay),
+);
+
 export interface ClockTime {
   minuteOfDay: number;
   /** `unknown` is an hour from 1 to 12 with neither AM, PM nor a leading zero. */
@@ -67,7 +73,7 @@ export function toShiftTimes(start: ClockTime, end: ClockTime) {
     );
   }
   return {
-    start_time: toTimeOfDay(start.minuteOfDay),
-    end_time: toTimeOfDay(end.minuteOfDay),
+    start_time: TIMES_OF_DAY[start.minuteOfDay],
+    end_time: TIMES_OF_DAY[end.minuteOfDay],
   };
 }

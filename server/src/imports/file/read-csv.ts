@@ -51,6 +51,8 @@ function splitRows(text: string): Pick<Sheet, 'rows' | 'misquotedRowNumber'> {
       misquotedRowNumber = rowNumber;
       parser.abort();
     }
+    // Papa Parse recurses into the next chunk, so its stack would retain these rows.
+    data.length = 0;
   }
 
   // Papa Parse's types allow `chunk` only for a file or a stream.
