@@ -1,22 +1,9 @@
+import { groupBy } from '../../collections/group-by';
 import { CellError } from '../sheet/cells';
 import { stripLeadingZeros } from '../values/text';
 import type { StoredEmployee } from './definition';
 
 export type EmployeeIndex = ReturnType<typeof createEmployeeIndex>;
-
-function groupEmployees(
-  employees: StoredEmployee[],
-  getKey: (employee: StoredEmployee) => string | null,
-) {
-  const groups = new Map<string, StoredEmployee[]>();
-  for (const employee of employees) {
-    const key = getKey(employee);
-    if (key) {
-      groups.set(key, [...(groups.get(key) ?? []), employee]);
-    }
-  }
-  return groups;
-}
 
 function getOnlyMatch(reference: string, matches: StoredEmployee[] = []) {
   if (matches.length > 1) {
@@ -30,15 +17,12 @@ function getOnlyMatch(reference: string, matches: StoredEmployee[] = []) {
 
 /** Each lookup throws a `CellError` when several employees match. */
 export function createEmployeeIndex(employees: StoredEmployee[]) {
-  const byCode = groupEmployees(
-    employees,
-    ({ code }) => code && code.toLowerCase(),
-  );
-  const byStrippedCode = groupEmployees(
+  const byCode = groupBy(employees, ({ code }) => code && code.toLowerCase());
+  const byStrippedCode = groupBy(
     employees,
     ({ code }) => code && stripLeadingZeros(code),
   );
-  const byEmail = groupEmployees(employees, ({ email }) => email);
+  const byEmail = groupBy(employees, ({ email }) => email);
 
   return {
     /** Finds "007" by "7" as well, unless another employee's code is "7". */

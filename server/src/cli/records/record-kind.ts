@@ -12,7 +12,7 @@ export interface RecordSummary {
   summary: string;
 }
 
-export interface RecordDetail {
+interface RecordDetail {
   /** The record as the admin API returns it. */
   record: object;
   fields: Fields;

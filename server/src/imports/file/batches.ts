@@ -1,5 +1,6 @@
 import { deserialize, serialize } from 'node:v8';
 import { constants, deflateSync, inflateSync } from 'node:zlib';
+import { groupBy } from '@muster/domain/collections/group-by';
 import type { RecordByKind } from '@muster/domain/imports/parse-sheets';
 import type { ImportKind } from '@muster/domain/imports/schemas';
 
@@ -10,19 +11,6 @@ const BATCH_SIZE = 1000;
 
 type ImportedRecord = RecordByKind[ImportKind];
 
-function groupByEmployee(
-  records: ImportedRecord[],
-): Iterable<ImportedRecord[]> {
-  const groups = new Map<string | number, ImportedRecord[]>();
-  for (const [index, record] of records.entries()) {
-    const key = 'employee_id' in record ? record.employee_id : index;
-    const group = groups.get(key) ?? [];
-    group.push(record);
-    groups.set(key, group);
-  }
-  return groups.values();
-}
-
 /** Compressed, because both processes copy the whole message several times. */
 function serializeBatch(batch: ImportedRecord[]): Uint8Array {
   return deflateSync(serialize(batch), { level: constants.Z_BEST_SPEED });
@@ -32,7 +20,10 @@ function serializeBatch(batch: ImportedRecord[]): Uint8Array {
 export function serializeBatches(records: ImportedRecord[]): Uint8Array[] {
   const batches: Uint8Array[] = [];
   let batch: ImportedRecord[] = [];
-  for (const group of groupByEmployee(records)) {
+  const groups = groupBy(records, (record, index) =>
+    'employee_id' in record ? record.employee_id : index,
+  );
+  for (const group of groups.values()) {
     group.forEach(record => batch.push(record));
     if (batch.length >= BATCH_SIZE) {
       batches.push(serializeBatch(batch));
