@@ -33,11 +33,14 @@ export function TabHeader() {
   return (
     <View style={[styles.header, { marginTop: insets.top }]}>
       <Touchable
-        aria-label={t('header.profile')}
         onPress={() => navigation.navigate('Profile')}
         style={styles.avatar}
       >
-        <Avatar name={profile.full_name} hasRing={openSinceMs !== null} />
+        <Avatar
+          label={t('header.profile')}
+          name={profile.full_name}
+          hasRing={openSinceMs !== null}
+        />
       </Touchable>
       <View style={styles.texts}>
         <Text {...COMPACT_TEXT}>{formatDate(today)}</Text>

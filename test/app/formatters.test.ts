@@ -115,9 +115,9 @@ describe('quantities', () => {
   });
 
   test.each([
-    [32.4, '32 m'],
-    [999.6, '1 km'],
-    [1240, '1.2 km'],
+    [32.4, '32\u00a0m'],
+    [999.6, '1\u00a0km'],
+    [1240, '1.2\u00a0km'],
   ])('a distance of %d metres is "%s"', (meters, expected) => {
     expect(formatDistance(t, meters)).toBe(expected);
   });

@@ -83,7 +83,7 @@ test('a claim whose first upload fails is followed live to reimbursed', async ()
   await company.admin.patch(path, { status: 'reimbursed' });
   await phone.getText('Not yet').waitFor({ state: 'detached' });
 
-  await phone.getButton('Receipt 2').click();
+  await phone.getButton('Receipt 2, PDF').click();
   await phone.page.getByTestId('pdf-page').waitFor();
   assert.deepEqual(
     claim?.receipts.map(receipt => receipt.mime),

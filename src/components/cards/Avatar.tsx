@@ -12,12 +12,15 @@ interface AvatarProps {
   name?: string | null;
   size?: 'regular' | 'large';
   hasRing?: boolean;
+  /** Names the button around the avatar. Without it, the avatar is decorative. */
+  label?: string;
 }
 
 export function Avatar({
   name,
   size = 'regular',
   hasRing = false,
+  label,
 }: AvatarProps) {
   const styles = useStyles();
   const initials = getInitials(name ?? '');
@@ -25,11 +28,18 @@ export function Avatar({
 
   return (
     <View
-      aria-hidden
+      role="img"
+      aria-label={label}
+      aria-hidden={!label}
       style={[styles.avatar, styles[size], hasRing && styles.ring]}
     >
       {initials ? (
-        <Text variant={textVariant} weight="medium" allowFontScaling={false}>
+        <Text
+          aria-hidden
+          variant={textVariant}
+          weight="medium"
+          allowFontScaling={false}
+        >
           {initials}
         </Text>
       ) : (

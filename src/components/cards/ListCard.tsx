@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/theme/useHasLargeText';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, spacing } from '../../themes/metrics';
 import { Icon } from '../text/Icon';
@@ -43,6 +44,19 @@ export function ListCard({
   const styles = useStyles();
   // Text is truncated only when a press leads to the rest of it.
   const lineLimit = onPress ? 2 : undefined;
+  const isStacked = useHasLargeText();
+  const details =
+    value || caption || badge ? (
+      <View style={isStacked ? styles.stacked : styles.trailing}>
+        {value ? <Text weight="bold">{value}</Text> : null}
+        {caption ? (
+          <Text variant="caption" color="muted">
+            {caption}
+          </Text>
+        ) : null}
+        {badge && <StatusBadge {...badge} />}
+      </View>
+    ) : null;
 
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -57,16 +71,9 @@ export function ListCard({
               {subtitle}
             </Text>
           ) : null}
+          {isStacked && details}
         </View>
-        <View style={styles.trailing}>
-          {value ? <Text weight="bold">{value}</Text> : null}
-          {caption ? (
-            <Text variant="caption" color="muted">
-              {caption}
-            </Text>
-          ) : null}
-          {badge && <StatusBadge {...badge} />}
-        </View>
+        {!isStacked && details}
         {isUnread && (
           <View
             role="img"
@@ -90,6 +97,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
   trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: spacing.xs },
+  stacked: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+    marginTop: 2,
+  },
   unreadMark: {
     width: 8,
     height: 8,

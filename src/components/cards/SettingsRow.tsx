@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useHasLargeText } from '../../hooks/theme/useHasLargeText';
 import { spacing } from '../../themes/metrics';
 import type { Action } from '../buttons/Button';
 import { Touchable } from '../buttons/Touchable';
@@ -30,6 +31,7 @@ export function SettingsRow({
   isDisabled = false,
   ...touchableProps
 }: SettingsRowProps) {
+  const isStacked = useHasLargeText();
   const labelColor = isDisabled ? 'muted' : color;
   return (
     <Touchable {...touchableProps} disabled={isDisabled} style={styles.row}>
@@ -43,8 +45,9 @@ export function SettingsRow({
             {description}
           </Text>
         ) : null}
+        {value && isStacked ? <Text color="muted">{value}</Text> : null}
       </View>
-      {value ? (
+      {value && !isStacked ? (
         <Text color="muted" align="right" style={styles.value}>
           {value}
         </Text>

@@ -47,7 +47,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: scale(6),
     paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.md,
+    paddingVertical: scale(9),
     borderRadius: radii.input,
     backgroundColor: colors.tile,
   },

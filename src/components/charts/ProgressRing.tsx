@@ -11,6 +11,9 @@ const GEOMETRY_BY_SIZE = {
   large: { diameter: scale(132), strokeWidth: scale(11), textVariant: 'title' },
 } as const;
 
+/** A title with more digits, such as "10h 18m", would touch the large ring. */
+const MAX_FULL_SIZE_DIGIT_COUNT = 3;
+
 interface ProgressRingProps {
   /** The text equivalent of the whole ring, for screen readers. */
   label: string;
@@ -34,6 +37,8 @@ export function ProgressRing({
 }: ProgressRingProps) {
   const { colors } = useTheme();
   const { diameter, strokeWidth, textVariant } = GEOMETRY_BY_SIZE[size];
+  const isTitleLong =
+    title.replace(/\D/g, '').length > MAX_FULL_SIZE_DIGIT_COUNT;
   const center = diameter / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
@@ -66,7 +71,11 @@ export function ProgressRing({
           { padding: strokeWidth },
         ]}
       >
-        <Text variant={textVariant} align="center" allowFontScaling={false}>
+        <Text
+          variant={isTitleLong ? 'section' : textVariant}
+          align="center"
+          allowFontScaling={false}
+        >
           {title}
         </Text>
         {caption ? (

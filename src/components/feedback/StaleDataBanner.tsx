@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useClockOffset } from '../../hooks/app/useClockOffset';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { useFormat } from '../../hooks/format/useFormat';
 import { isNetworkError } from '../../utils/error-code';
@@ -14,12 +15,13 @@ export function StaleDataBanner({ query }: StaleDataBannerProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const isOnline = useIsOnline();
+  const clockOffsetMs = useClockOffset();
   const { data, dataUpdatedAt, error } = query;
   if (data === undefined || (isOnline && !error)) {
     return null;
   }
 
-  const time = formatDateTime(dataUpdatedAt);
+  const time = formatDateTime(dataUpdatedAt + clockOffsetMs);
   const isOffline = !isOnline || isNetworkError(error);
   return (
     <Banner

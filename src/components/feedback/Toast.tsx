@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenReaderAlert } from '../../hooks/feedback/useScreenReaderAlert';
 import type { ToastTone } from '../../hooks/feedback/useToast';
 import { createThemedStyles } from '../../themes/create-themed-styles';
-import { radii, sizes, spacing } from '../../themes/metrics';
+import { radii, sizes, spacing, TAB_BAR_CLEARANCE } from '../../themes/metrics';
 import { IconText } from '../text/IconText';
 
 export interface ToastProps {
@@ -13,43 +13,49 @@ export interface ToastProps {
   tone: ToastTone;
 }
 
-/** Shown at the top, where no keyboard, tab bar or pinned button covers it. */
+/** Shown above the keyboard, and above the tab bar or a pinned button. */
 export function Toast({ message, tone }: ToastProps) {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   useScreenReaderAlert(message);
 
   return (
-    <View style={[styles.container, { top }]}>
-      <View role="status" style={styles.toast}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, styles.container]}
+    >
+      <View
+        role="status"
+        style={[
+          styles.toast,
+          { marginBottom: bottom + TAB_BAR_CLEARANCE + spacing.sm },
+        ]}
+      >
         <IconText
           icon={tone === 'good' ? CircleCheck : CircleAlert}
           iconColor={tone}
           text={message}
         />
       </View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: {
-    position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
-    flexDirection: 'row',
-    justifyContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.gutter,
     pointerEvents: 'none',
   },
   toast: {
-    flexShrink: 1,
+    width: '100%',
     maxWidth: sizes.maxContentWidth,
-    marginTop: spacing.xs,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
-    borderRadius: radii.dialog,
+    borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.muted,
     backgroundColor: colors.dayCard,
     boxShadow: `0 6px 16px -6px ${colors.backdrop}`,
   },

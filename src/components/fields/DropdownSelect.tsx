@@ -6,6 +6,7 @@ import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, spacing } from '../../themes/metrics';
 import { scale } from '../../themes/scale';
 import { IsCoveredContext } from '../feedback/IsCoveredContext';
+import { Text } from '../text/Text';
 import type { Option, SelectProps } from './field-props';
 import { OptionRow } from './OptionRow';
 import { PickerButton } from './PickerButton';
@@ -61,7 +62,15 @@ export function DropdownSelect({
       itemContainerStyle={styles.item}
       placeholderStyle={styles.hidden}
       selectedTextStyle={styles.hidden}
-      flatListProps={{ role: 'radiogroup', accessibilityLabel: label }}
+      flatListProps={{
+        role: 'radiogroup',
+        accessibilityLabel: label,
+        ListHeaderComponent: (
+          <Text variant="section" style={styles.title}>
+            {label}
+          </Text>
+        ),
+      }}
       renderRightIcon={() => null}
       renderLeftIcon={() => (
         <PickerButton
@@ -92,6 +101,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.dayCard,
   },
+  title: { padding: spacing.lg, paddingBottom: spacing.md },
   item: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   hidden: { display: 'none' },
 }));

@@ -57,7 +57,7 @@ export function TextBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, style]}
+        style={[styles.input, inputProps.multiline && styles.multiline, style]}
       />
     </View>
   );
@@ -70,9 +70,10 @@ const useStyles = createThemedStyles(({ colors, typography }) => ({
     minWidth: 0,
     alignSelf: 'stretch',
     paddingHorizontal: 0,
-    paddingVertical: spacing.md + 2,
+    paddingVertical: spacing.xs,
     fontFamily: typography.input.fontFamily,
     fontSize: typography.input.fontSize,
     color: colors.text,
   },
+  multiline: { paddingVertical: spacing.md + 2 },
 }));

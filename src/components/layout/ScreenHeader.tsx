@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../themes/metrics';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../themes/typography';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../text/Text';
 
@@ -32,6 +33,7 @@ export function ScreenHeader({ title, action }: ScreenHeaderProps) {
         variant="section"
         align="center"
         numberOfLines={2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
         style={styles.title}
       >
         {title}

@@ -27,8 +27,11 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
   },
-  title: { flex: 1 },
+  title: { flexShrink: 1, paddingVertical: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { PDF_MIME_TYPE } from '@muster/domain/media/mime-types';
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMediaFile } from '../../hooks/media/useMediaFile';
 import { Touchable } from '../buttons/Touchable';
@@ -22,16 +23,18 @@ function UploadThumbnail({
   previewUri,
   ...options
 }: UploadThumbnailProps) {
+  const { t } = useTranslation('media');
   const navigation = useNavigation();
   const { label, mime } = options;
+  const isPdf = mime === PDF_MIME_TYPE;
   // A PDF is drawn as an icon, so only the viewer downloads it.
   const { data: uri, isError } = useMediaFile(path, {
-    enabled: mime !== PDF_MIME_TYPE && !previewUri,
+    enabled: !isPdf && !previewUri,
   });
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={isPdf ? `${label}, ${t('pdf')}` : label}
       onPress={() =>
         navigation.navigate('MediaViewer', { path, mime, title: label })
       }

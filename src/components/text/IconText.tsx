@@ -10,6 +10,7 @@ interface IconTextProps {
   variant?: 'body' | 'caption';
   color?: TextColor;
   iconColor?: TextColor;
+  numberOfLines?: number;
 }
 
 export function IconText({
@@ -18,11 +19,17 @@ export function IconText({
   variant,
   color,
   iconColor = 'muted',
+  numberOfLines,
 }: IconTextProps) {
   return (
     <View style={styles.row}>
       <Icon icon={icon} color={iconColor} size={sizes.iconSmall} />
-      <Text variant={variant} color={color} style={styles.text}>
+      <Text
+        variant={variant}
+        color={color}
+        numberOfLines={numberOfLines}
+        style={styles.text}
+      >
         {text}
       </Text>
     </View>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/cards/Card';
 import { StatusBadge } from '../../components/cards/StatusBadge';
-import { Notice } from '../../components/feedback/Notice';
+import { ReviewerNote } from '../../components/feedback/ReviewerNote';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { HeadlineAmount } from '../../components/text/HeadlineAmount';
@@ -35,9 +35,7 @@ export function AdvanceDetailScreen({ route }: ScreenProps<'AdvanceDetail'>) {
               />
             </View>
           </Card>
-          {advance.reviewer_note ? (
-            <Notice title={t('reviewerNote')} message={advance.reviewer_note} />
-          ) : null}
+          <ReviewerNote record={advance} />
           <SectionHeader title={t('progress')} />
           <Card>
             <AdvanceTimeline advance={advance} />

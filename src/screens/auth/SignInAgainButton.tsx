@@ -20,6 +20,7 @@ export function SignInAgainButton({ label }: SignInAgainButtonProps) {
         title={t('lock.signInAgainTitle')}
         message={t('lock.signInAgainMessage')}
         confirmLabel={t('signOut.action')}
+        isDestructive
         isBusy={signOut.isPending}
         onConfirm={signOut.mutate}
         onCancel={() => setIsConfirming(false)}

@@ -6,13 +6,12 @@ import {
   CLAIM_TIMESTAMP_FIELDS,
   listTimelineStatuses,
 } from '@muster/domain/expenses/status';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/cards/Card';
 import { StatusBadge } from '../../components/cards/StatusBadge';
 import { Timeline, type TimelineStep } from '../../components/cards/Timeline';
-import { Notice } from '../../components/feedback/Notice';
+import { ReviewerNote } from '../../components/feedback/ReviewerNote';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { HeadlineAmount } from '../../components/text/HeadlineAmount';
@@ -55,14 +54,7 @@ export function ClaimDetails({ claim }: ClaimDetailsProps) {
           tone={CLAIM_TONES[claim.status]}
         />
       </Card>
-      {claim.reviewer_note ? (
-        <Notice
-          icon={MessageSquareText}
-          tone={claim.status === 'rejected' ? 'bad' : 'neutral'}
-          title={t('detail.reviewerNote')}
-          message={claim.reviewer_note}
-        />
-      ) : null}
+      <ReviewerNote record={claim} />
       <SectionHeader title={t('receipts.title')} />
       <View style={styles.receipts}>
         {claim.receipts.map(({ id, path, mime }, index) => (

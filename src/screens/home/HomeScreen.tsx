@@ -1,4 +1,4 @@
-import { QueryFallback } from '../../components/feedback/QueryFallback';
+import { SectionFallback } from '../../components/feedback/SectionFallback';
 import { StaleDataBanner } from '../../components/feedback/StaleDataBanner';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useRefreshControl } from '../../components/layout/useRefreshControl';
@@ -38,7 +38,7 @@ export function HomeScreen() {
           />
         </>
       ) : (
-        <QueryFallback query={query} />
+        <SectionFallback query={query} />
       )}
     </ScrollScreen>
   );

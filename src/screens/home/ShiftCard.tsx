@@ -84,6 +84,7 @@ export function ShiftCard() {
           icon={MapPin}
           color={site ? 'text' : 'muted'}
           text={site?.name ?? t('shift.noSite')}
+          numberOfLines={2}
         />
         {note && (
           <IconText

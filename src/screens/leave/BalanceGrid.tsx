@@ -1,8 +1,8 @@
 import type { LeaveBalance } from '@muster/domain/leave/balance-schemas';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/theme/useHasLargeText';
 import { scale } from '../../themes/scale';
-import { COMPACT_FONT_SCALE_LIMIT } from '../../themes/typography';
 
 interface BalanceGridProps {
   balances: readonly LeaveBalance[];
@@ -11,9 +11,8 @@ interface BalanceGridProps {
 
 /** Three to a row; two with large text, or when four would leave one alone. */
 export function BalanceGrid({ balances, renderBalance }: BalanceGridProps) {
-  const { fontScale } = useWindowDimensions();
-  const hasTwoColumns =
-    balances.length === 4 || fontScale > COMPACT_FONT_SCALE_LIMIT;
+  const hasLargeText = useHasLargeText();
+  const hasTwoColumns = balances.length === 4 || hasLargeText;
 
   return (
     <View style={styles.grid}>

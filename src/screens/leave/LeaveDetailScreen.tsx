@@ -1,14 +1,13 @@
 import { LEAVE_TRANSITIONS } from '@muster/domain/leave/status';
-import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/cards/Card';
 import { Notice } from '../../components/feedback/Notice';
+import { ReviewerNote } from '../../components/feedback/ReviewerNote';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Text } from '../../components/text/Text';
 import { useLeaveRequest } from '../../hooks/leave/useLeaveRequests';
 import type { ScreenProps } from '../../types/navigation';
-import { LEAVE_TONES } from './leave-tones';
 import { LeaveRequestCard } from './LeaveRequestCard';
 import { LeaveTimeline } from './LeaveTimeline';
 import { WithdrawButton } from './WithdrawButton';
@@ -30,14 +29,7 @@ export function LeaveDetailScreen({ route }: ScreenProps<'LeaveDetail'>) {
       {request => (
         <>
           <LeaveRequestCard request={request} />
-          {request.reviewer_note ? (
-            <Notice
-              icon={MessageSquare}
-              tone={LEAVE_TONES[request.status]}
-              title={t('detail.reviewerNote')}
-              message={request.reviewer_note}
-            />
-          ) : null}
+          <ReviewerNote record={request} />
           {request.hours === 0 && <Notice message={t('detail.notCounted')} />}
           <SectionHeader title={t('form.reason')} />
           <Card>

@@ -4,9 +4,9 @@ import {
 } from '@muster/domain/leave/schemas';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../components/fields/DateTimeField';
+import { FieldRow } from '../../components/fields/FieldRow';
 import { SegmentedField } from '../../components/fields/SegmentedField';
 import { StepperField } from '../../components/fields/StepperField';
-import { Columns } from '../../components/layout/Columns';
 import type { LeaveDraft } from '../../hooks/leave/useLeaveDraft';
 import type { LeavePreview } from '../../hooks/leave/useLeavePreview';
 import { LeaveViolation } from './LeaveViolation';
@@ -35,7 +35,7 @@ export function LeavePeriodFields({ draft, preview }: LeavePeriodFieldsProps) {
   return (
     <>
       {unit === 'full' ? (
-        <Columns>
+        <FieldRow>
           <DateTimeField
             control={control}
             name="start_date"
@@ -50,7 +50,7 @@ export function LeavePeriodFields({ draft, preview }: LeavePeriodFieldsProps) {
             minimumDate={startDate}
             isInvalid={invalidField === 'end_date'}
           />
-        </Columns>
+        </FieldRow>
       ) : (
         <DateTimeField
           control={control}
@@ -73,7 +73,7 @@ export function LeavePeriodFields({ draft, preview }: LeavePeriodFieldsProps) {
         />
       )}
       {unit === 'hourly' && (
-        <Columns>
+        <FieldRow>
           <DateTimeField
             control={control}
             name="start_time"
@@ -89,7 +89,7 @@ export function LeavePeriodFields({ draft, preview }: LeavePeriodFieldsProps) {
             min={MIN_HOURLY_HOURS}
             max={MAX_HOURLY_HOURS}
           />
-        </Columns>
+        </FieldRow>
       )}
       {assessment?.violation && <LeaveViolation assessment={assessment} />}
     </>

@@ -23,10 +23,10 @@ export function LeaveRequestCard({ request }: LeaveRequestCardProps) {
 
   return (
     <Card>
-      <StatusBadge label={t(`status.${status}`)} tone={LEAVE_TONES[status]} />
       <Text role="heading" variant="title">
         {formatTitle(request)}
       </Text>
+      <StatusBadge label={t(`status.${status}`)} tone={LEAVE_TONES[status]} />
       <Divider />
       <ValueRow
         label={t(isSingleDate ? 'form.date' : 'form.from')}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { ListCard } from '../../components/cards/ListCard';
 import { Notice } from '../../components/feedback/Notice';
-import { QueryFallback } from '../../components/feedback/QueryFallback';
+import { SectionFallback } from '../../components/feedback/SectionFallback';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { useIsApproved } from '../../hooks/auth/useIsApproved';
@@ -28,12 +28,12 @@ export function LeaveScreen() {
       {balances.data ? (
         <Balances balances={balances.data} />
       ) : (
-        <QueryFallback query={balances} />
+        <SectionFallback query={balances} />
       )}
       <Button
         icon={Plus}
         label={t('apply')}
-        isDisabled={!isApproved}
+        isDisabled={!isApproved || balances.data?.length === 0}
         onPress={() => navigation.navigate('LeaveForm')}
       />
       {!isApproved && <Notice message={t('common:errors.not_approved')} />}

@@ -1,6 +1,6 @@
 import type { YearToDate } from '@muster/domain/payslips/schemas';
 import { useTranslation } from 'react-i18next';
-import { QueryFallback } from '../../components/feedback/QueryFallback';
+import { SectionFallback } from '../../components/feedback/SectionFallback';
 import type { ScreenQuery } from '../../components/layout/screen-query';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { YearToDateCard } from './YearToDateCard';
@@ -26,7 +26,7 @@ export function YearToDateSection({ query }: YearToDateSectionProps) {
           />
         ))
       ) : (
-        <QueryFallback query={query} />
+        <SectionFallback query={query} />
       )}
     </>
   );

@@ -62,7 +62,12 @@ export function PunchForm({ navigation }: PunchFormProps) {
         />
       }
     >
-      <View style={styles.preview}>
+      <View
+        style={[
+          styles.preview,
+          flow.selfieCheck.viewfinderProps && styles.viewfinder,
+        ]}
+      >
         {flow.needsSelfie ? (
           <SelfiePreview check={flow.selfieCheck} />
         ) : (
@@ -101,5 +106,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.card,
   },
+  // A shorter viewfinder would crop the face.
+  viewfinder: { minHeight: scale(250) },
   checks: { gap: spacing.md },
 }));

@@ -7,8 +7,8 @@ import { toLocalDate } from '@muster/domain/time/zone';
 import { useTranslation } from 'react-i18next';
 import { FormError } from '../../components/feedback/FormError';
 import { DateTimeField } from '../../components/fields/DateTimeField';
+import { FieldRow } from '../../components/fields/FieldRow';
 import { SegmentedField } from '../../components/fields/SegmentedField';
-import { Columns } from '../../components/layout/Columns';
 import { useTimeZone } from '../../hooks/app/useTimeZone';
 import { useErrorMessage } from '../../hooks/format/useErrorMessage';
 import { useFormat } from '../../hooks/format/useFormat';
@@ -48,7 +48,7 @@ export function MissingPunchFields({
           label: t(`form.missingOptions.${value}`),
         }))}
       />
-      <Columns>
+      <FieldRow>
         {listMissingTypes(draft.missing).map(type => (
           <DateTimeField
             key={type}
@@ -60,7 +60,7 @@ export function MissingPunchFields({
             isInvalid={violation !== null}
           />
         ))}
-      </Columns>
+      </FieldRow>
       <FormError message={violation && getErrorMessage(violation)} />
       {violation?.code === 'regularization_order' && (
         <AskHrButton date={draft.date} />

@@ -42,7 +42,7 @@ export function RegularizationCard({
           <Divider />
           <View>
             <Text variant="caption" color="muted">
-              {t('reviewerNote')}
+              {t('labels.reviewerNote', { ns: 'common' })}
             </Text>
             <Text>{reviewerNote}</Text>
           </View>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
-import { QueryFallback } from '../../components/feedback/QueryFallback';
+import { SectionFallback } from '../../components/feedback/SectionFallback';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
@@ -60,7 +60,7 @@ export function RegularizeScreen({
       {day ? (
         <MissingPunchFields {...regularizationForm} />
       ) : (
-        <QueryFallback query={dayQuery} />
+        <SectionFallback query={dayQuery} />
       )}
       <TextField
         control={form.control}
