@@ -23,7 +23,6 @@ test('Home reports a damaged punch until it is dismissed', async () => {
 
   await phone.getButton('1 unreadable').click();
   await phone.page.getByText('1 saved punch can’t be read').waitFor();
-  await phone.saveScreenshot('uploads-unreadable');
   await phone.getButton('Dismiss').click();
   await phone.page.getByText('Everything is uploaded').waitFor();
 });

@@ -14,9 +14,10 @@ body,
   scrollbar-width: none;
 }
 
-/* A phone draws no focus ring around a text field. */
+/* A phone draws no focus ring around a text field or a backdrop. */
 input,
-textarea {
+textarea,
+[tabindex='-1'] {
   outline: none;
 }
 

@@ -35,7 +35,7 @@ export interface PhoneState {
   clockOffsetMs: number;
   /** Read when the app starts. */
   languageTag: string;
-  /** Read when the app starts; effective under Chromium's mobile emulation. */
+  /** Read when the app starts. */
   textScale: number;
   trackerPlan: TrackerPlan;
   /** Displayed notifications, newest first. */

@@ -16,10 +16,14 @@ const RENDERER_MESSAGES = [
   /^BackHandler is not supported on web/,
 ];
 
-/** Returns a live list of the page's warnings, errors and uncaught exceptions. */
+/**
+ * Returns a live list of the page's warnings, errors and uncaught exceptions,
+ * without the console messages that match `ignoredPatterns` when logged.
+ */
 export function collectConsoleProblems(
   page: Page,
   serverUrl: string,
+  ignoredPatterns: readonly RegExp[] = [],
 ): string[] {
   const problems: string[] = [];
   const serverHost = new URL(serverUrl).host;
@@ -38,9 +42,10 @@ export function collectConsoleProblems(
       message.type() === 'warning' || message.type() === 'error';
     const concernsServer =
       url.includes(serverHost) || text.includes(serverHost);
-    const expectedMessages = concernsServer
-      ? NETWORK_MESSAGES
-      : RENDERER_MESSAGES;
+    const expectedMessages = [
+      ...(concernsServer ? NETWORK_MESSAGES : RENDERER_MESSAGES),
+      ...ignoredPatterns,
+    ];
     if (isProblem && !expectedMessages.some(pattern => pattern.test(text))) {
       recordProblem(`${text} (${url})`);
     }

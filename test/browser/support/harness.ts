@@ -17,6 +17,8 @@ interface HarnessOptions {
   pushSender?: PushSender;
 }
 
+export type Harness = Awaited<ReturnType<typeof startHarness>>;
+
 /** Starts Chromium and a real server on its own database. */
 export async function startHarness({
   startTime,

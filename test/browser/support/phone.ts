@@ -9,7 +9,6 @@ import { waitUntil } from '../../../server/test/support/wait-until';
 import { collectConsoleProblems } from './console-problems';
 import { buildPhoneStorage, type PhoneSetup } from './phone-storage';
 import { createRemoteControls } from './remote-controls';
-import { createScreenshotSaver } from './screenshots';
 
 const ACTION_TIMEOUT_MS = 20_000;
 const LAUNCH_TIMEOUT_MS = 60_000;
@@ -39,6 +38,7 @@ export async function createPhone(
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const page = await context.newPage();
+  const ignoredPatterns: RegExp[] = [];
 
   // Screens lower in a navigation stack stay in the DOM, hidden.
   const getButton = (name: string | RegExp) =>
@@ -49,9 +49,9 @@ export async function createPhone(
   return {
     page,
     controls: createRemoteControls(page),
-    /** Must be empty when the test ends; a test removes those it expects. */
-    consoleProblems: collectConsoleProblems(page, server.url),
-    saveScreenshot: createScreenshotSaver(page),
+    /** Must be empty when the test ends. */
+    consoleProblems: collectConsoleProblems(page, server.url, ignoredPatterns),
+    ignoreConsoleMessage: (pattern: RegExp) => ignoredPatterns.push(pattern),
     getButton,
     getText,
     getField: (name: string | RegExp) => page.getByRole('textbox', { name }),

@@ -1,0 +1,15 @@
+import type { Catalogue } from './scenario';
+import { ACCOUNT_SCENARIOS } from './scenarios/account';
+import { ATTENDANCE_SCENARIOS } from './scenarios/attendance';
+import { LEAVE_AND_PAY_SCENARIOS } from './scenarios/leave-and-pay';
+import { PUNCH_SCENARIOS } from './scenarios/punch';
+import { TASKS_AND_SUPPORT_SCENARIOS } from './scenarios/tasks-and-support';
+
+/** A route without a scenario fails the type check. */
+export const CATALOGUE: Catalogue = {
+  ...PUNCH_SCENARIOS,
+  ...ATTENDANCE_SCENARIOS,
+  ...LEAVE_AND_PAY_SCENARIOS,
+  ...TASKS_AND_SUPPORT_SCENARIOS,
+  ...ACCOUNT_SCENARIOS,
+};

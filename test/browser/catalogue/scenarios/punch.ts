@@ -1,0 +1,143 @@
+import { DEPOT, HEAD_OFFICE_ENTRANCE } from '../../../../dev/demo/sites';
+import {
+  buildPunchRecord,
+  sendPunchBatch,
+} from '../../../../server/test/support/punches';
+import {
+  EMPTY,
+  ERROR,
+  FILLED,
+  goOffline,
+  LOADING,
+  pressButton,
+  type Catalogue,
+  type Step,
+} from '../scenario';
+import { createEmployeeClient } from '../users';
+
+const DISTANT_FIX = {
+  lat: DEPOT.lat,
+  lng: DEPOT.lng,
+  accuracyMeters: 8,
+  isMocked: false,
+};
+const INACCURATE_FIX = {
+  ...HEAD_OFFICE_ENTRANCE,
+  accuracyMeters: 400,
+  isMocked: false,
+};
+
+const waitForLocation: Step = async ({ phone, translate }) => {
+  await phone.waitForText(/^\d\d:\d\d$/);
+  await phone
+    .getText(translate('punch:location.captions.searching'))
+    .waitFor({ state: 'detached' });
+};
+
+const takeSelfie: Step = async ({ getButton }) => {
+  await getButton('punch:actions.takeSelfie').click();
+  await getButton('punch:actions.retake').first().waitFor();
+};
+
+/** Another phone's earlier "out" makes the queued one an extra. */
+const refuseQueuedPunch: Step = async driver => {
+  const { server, phone, user, waitForText } = driver;
+  const client = await createEmployeeClient(server, user.id);
+  await sendPunchBatch(client, server.clock.now(), [
+    buildPunchRecord('out', '02-11 11:00'),
+  ]);
+  await phone.controls.setState({ network: 'online' });
+  await waitForText('uploads:sections.refused');
+};
+
+export const PUNCH_SCENARIOS = {
+  Home: [
+    { ...FILLED, steps: { offline: goOffline } },
+    EMPTY,
+    LOADING,
+    ERROR,
+    { name: 'tracking', user: 'field' },
+    { name: 'nightShift', user: 'night' },
+    { name: 'stillPunchedIn', user: 'pastShiftEnd' },
+  ],
+  Punch: [
+    {
+      name: 'viewfinder',
+      waitForContent: waitForLocation,
+      steps: { ready: takeSelfie },
+    },
+    {
+      name: 'outsideSite',
+      waitForContent: waitForLocation,
+      phoneState: { position: DISTANT_FIX, faceCount: 2 },
+      steps: { twoFaces: takeSelfie },
+    },
+    {
+      name: 'cameraAndGpsFaults',
+      waitForContent: waitForLocation,
+      phoneState: { isCameraWorking: false, position: INACCURATE_FIX },
+    },
+    {
+      name: 'permissionsBlocked',
+      permissions: { camera: 'blocked', location: 'blocked' },
+    },
+    {
+      name: 'locationOnly',
+      user: 'withoutRecords',
+      waitForContent: waitForLocation,
+    },
+    {
+      name: 'locationOff',
+      waitForContent: waitForLocation,
+      user: 'withoutRecords',
+      phoneState: { gps: 'services_disabled' },
+    },
+    { name: 'lateOutDialog', user: 'pastShiftEnd' },
+  ],
+  PendingUploads: [
+    {
+      name: 'empty',
+      user: 'pastShiftEnd',
+      steps: {
+        async pillAndToast(driver) {
+          const { getButton, waitForText } = driver;
+          await goOffline(driver);
+          await getButton('common:actions.back').click();
+          await getButton('navigation:punchAction.out').click();
+          await getButton('punch:lateOut.punchNow').click();
+          await getButton('punch:actions.confirm.out').click();
+          await waitForText('home:shift.phases.punched_out');
+        },
+        async signOutDialog({ getButton }) {
+          await getButton('navigation:header.profile').click();
+          await getButton('auth:signOut.action').click();
+          await getButton('auth:signOut.cancel').waitFor();
+        },
+        async queued({ phone, getButton, translate }) {
+          await getButton('auth:signOut.cancel').click();
+          await getButton('common:actions.back').click();
+          await phone
+            .getButton(translate('uploads:pill.queued', { count: 1 }))
+            .click();
+        },
+        refused: refuseQueuedPunch,
+      },
+    },
+  ],
+  TrackingStatus: [
+    { name: 'on', user: 'field' },
+    {
+      name: 'limited',
+      user: 'field',
+      phoneState: { isBatteryRestricted: true },
+      permissions: { backgroundLocation: 'denied' },
+    },
+    {
+      name: 'notTracked',
+      permissions: { backgroundLocation: 'denied' },
+      steps: {
+        disclosureSheet: pressButton('tracking:actions.enableReminder'),
+      },
+    },
+  ],
+} satisfies Partial<Catalogue>;

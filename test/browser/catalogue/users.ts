@@ -1,0 +1,102 @@
+import type { EmployeePatch } from '@muster/domain/employees/schemas';
+import sharp from 'sharp';
+import { drawCameraScene } from '../../../dev/demo/camera-scene';
+import { DEMO_LOGINS } from '../../../dev/demo/logins';
+import { insertSession } from '../../../server/src/auth/session-queries';
+import {
+  buildPunchRecord,
+  sendPunchBatch,
+} from '../../../server/test/support/punches';
+import {
+  requireSuccess,
+  type TestClient,
+} from '../../../server/test/support/test-client';
+import type { TestCompany } from '../../../server/test/support/test-company';
+import type { TestServer } from '../../../server/test/support/test-server';
+import type { Harness } from '../support/harness';
+
+/** A Thursday afternoon, so that the week and the shift are both under way. */
+export const CATALOGUE_START_TIME = '2027-02-11T14:16:00+05:30';
+
+export interface User {
+  id: string;
+  email: string;
+  /** The admin client of the user's company. */
+  admin: TestClient;
+  isSignedOut?: boolean;
+}
+
+export type UserFactories = Awaited<ReturnType<typeof seedUsers>>;
+export type UserName = keyof UserFactories;
+
+export async function createEmployeeClient(server: TestServer, id: string) {
+  const { db, tokens, clock } = server.context;
+  const session = await insertSession(db, id, new Date(clock.now()));
+  return server.createClient(tokens.signAccessToken(session, clock.now()));
+}
+
+async function punchInWithSelfie(server: TestServer, employeeId: string) {
+  const client = await createEmployeeClient(server, employeeId);
+  const photo = await sharp(Buffer.from(drawCameraScene(1)))
+    .jpeg()
+    .toBuffer();
+  const selfie = await requireSuccess(
+    client.upload('/media', photo, { kind: 'selfie' }),
+  );
+  await sendPunchBatch(client, server.clock.now(), [
+    buildPunchRecord('in', '02-11 09:04', { selfie_path: selfie.path }),
+  ]);
+}
+
+/**
+ * Adds the demo company, and returns a factory for each user. Scenarios that
+ * write records use the factories that create a new employee on every call.
+ */
+export async function seedUsers({ server, seedDemoCompany }: Harness) {
+  const demo = await seedDemoCompany();
+  await punchInWithSelfie(server, demo.employees.office.employeeId);
+  const emptyCompany = await server.createCompany();
+  const earlyShiftCompany = await server.createCompany({
+    shift_start: '04:00',
+    shift_end: '11:00',
+  });
+
+  function getDemoUser(role: keyof typeof demo.employees): User {
+    return {
+      id: demo.employees[role].employeeId,
+      email: DEMO_LOGINS[role].email,
+      admin: demo.admin,
+    };
+  }
+
+  async function addUser(
+    company: TestCompany,
+    fields?: EmployeePatch,
+  ): Promise<User> {
+    const { id, email } = await company.addEmployee(fields);
+    return { id, email, admin: company.admin };
+  }
+
+  return {
+    office: async () => getDemoUser('office'),
+    field: async () => getDemoUser('field'),
+    night: async () => getDemoUser('night'),
+    withoutRecords: () => addUser(emptyCompany),
+    joiner: () =>
+      addUser(emptyCompany, {
+        onboarding_status: 'draft',
+        full_name: undefined,
+      }),
+    async signedOut(): Promise<User> {
+      return { ...(await addUser(emptyCompany)), isSignedOut: true };
+    },
+    async pastShiftEnd() {
+      const user = await addUser(earlyShiftCompany);
+      const client = await createEmployeeClient(server, user.id);
+      await sendPunchBatch(client, server.clock.now(), [
+        buildPunchRecord('in', '02-11 04:00'),
+      ]);
+      return user;
+    },
+  };
+}
