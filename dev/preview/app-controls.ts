@@ -5,6 +5,8 @@ export interface AppControls {
    * place of it. Returns false if a form with unsaved input prevented that.
    */
   openRoute(name: string, params: object | undefined): boolean;
+  /** The routes of the stack, and of the tabs if they are mounted. */
+  listRouteNames(): string[];
   isFetching(): Promise<boolean>;
   clearQueryCache(): Promise<void>;
 }

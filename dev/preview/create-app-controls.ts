@@ -26,6 +26,11 @@ export function createAppControls(device: Device): AppControls {
       });
       return getStackState().routes.at(-1)?.key === route.key;
     },
+    listRouteNames() {
+      const { routeNames, routes } = getStackState();
+      const tabNames = routes.flatMap(route => route.state?.routeNames ?? []);
+      return [...routeNames, ...tabNames];
+    },
     async isFetching() {
       const { queryClient } = await loadServices(device);
       return queryClient.isFetching() > 0;

@@ -5,7 +5,7 @@ import { LEAVE_AND_PAY_SCENARIOS } from './scenarios/leave-and-pay';
 import { PUNCH_SCENARIOS } from './scenarios/punch';
 import { TASKS_AND_SUPPORT_SCENARIOS } from './scenarios/tasks-and-support';
 
-/** A route without a scenario fails the type check. */
+/** Every route needs a scenario: both the type and `walkScenarios` require it. */
 export const CATALOGUE: Catalogue = {
   ...PUNCH_SCENARIOS,
   ...ATTENDANCE_SCENARIOS,

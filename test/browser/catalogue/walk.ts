@@ -1,5 +1,4 @@
 import type { Route } from 'playwright-core';
-import { waitUntil } from '../../../server/test/support/wait-until';
 import type { TabParamList } from '../../../src/types/routes';
 import type { Harness } from '../support/harness';
 import type { Phone, PhoneOptions } from '../support/phone';
@@ -7,6 +6,7 @@ import { CATALOGUE } from './catalogue';
 import { createDriver, type Driver } from './driver';
 import type { Scenario } from './scenario';
 import type { UserFactories, UserName } from './users';
+import { waitForPaint, waitForQueries } from './wait-for-idle';
 
 const TAB_NAMES: string[] = [
   'Home',
@@ -65,35 +65,6 @@ async function openRoute(driver: Driver, scenario: RouteScenario) {
   await waitForContent?.(driver);
 }
 
-function waitForPaint({ page }: Phone): Promise<void> {
-  return page.evaluate(async () => {
-    await new Promise(requestAnimationFrame);
-    const transitions = document
-      .getAnimations()
-      .filter(({ effect }) => effect?.getTiming().iterations !== Infinity);
-    transitions.forEach(transition => transition.finish());
-    await Promise.allSettled([
-      document.fonts.ready,
-      ...Array.from(document.images, image => image.decode()),
-    ]);
-    await new Promise(requestAnimationFrame);
-  });
-}
-
-/** A response can mount a component that starts another query. */
-async function waitForQueries({ phone, translate }: Driver): Promise<void> {
-  const placeholders = phone.page
-    .locator(`[aria-label="${translate('common:states.loading')}"]`)
-    .filter({ visible: true });
-  await waitUntil(async () => {
-    await waitForPaint(phone);
-    const isFetching = await phone.page.evaluate(() =>
-      window.appControls.isFetching(),
-    );
-    return !isFetching && (await placeholders.count()) === 0;
-  });
-}
-
 /** Applies the scenario's conditions, and returns a function that reverts them. */
 async function applyConditions({ phone, server }: Driver, scenario: Scenario) {
   const { page, controls } = phone;
@@ -139,6 +110,11 @@ async function runScenario(
   }
 }
 
+async function listUncataloguedRoutes({ page }: Phone): Promise<string[]> {
+  const names = await page.evaluate(() => window.appControls.listRouteNames());
+  return names.filter(name => name !== 'Tabs' && !(name in CATALOGUE));
+}
+
 interface WalkOptions {
   harness: Harness;
   createUser: UserFactories[UserName];
@@ -149,7 +125,7 @@ interface WalkOptions {
 
 /**
  * Runs one user's scenarios on one phone, which the caller closes. Returns a
- * description of each scenario that threw.
+ * description of each scenario that threw, and of each route without any.
  */
 export async function walkScenarios({
   harness,
@@ -167,7 +143,9 @@ export async function walkScenarios({
   const driver = createDriver(harness.server, phone, user, language);
   await waitForQueries(driver);
 
-  const failures: string[] = [];
+  const failures = (await listUncataloguedRoutes(phone)).map(
+    route => `${route} has no scenario in CATALOGUE.`,
+  );
   for (const scenario of scenarios) {
     const revertConditions = await applyConditions(driver, scenario);
     try {
