@@ -28,7 +28,7 @@
   src: url('/fonts/NotoSansBengali-Bold.ttf');
 }
 
-/* A phone falls back to a system font for Bengali; a computer may have none. */
+/* A phone falls back to a system font for other scripts; a computer may have none. */
 @font-face {
   font-family: 'NotoSans-Regular';
   src: url('/fonts/NotoSansBengali-Regular.ttf');
@@ -45,4 +45,22 @@
   font-family: 'NotoSans-Bold';
   src: url('/fonts/NotoSansBengali-Bold.ttf');
   unicode-range: U+0980-09FF;
+}
+
+@font-face {
+  font-family: 'NotoSansBengali-Regular';
+  src: url('/fonts/NotoSans-Regular.ttf');
+  unicode-range: U+0900-0963, U+0966-097F;
+}
+
+@font-face {
+  font-family: 'NotoSansBengali-Medium';
+  src: url('/fonts/NotoSans-Medium.ttf');
+  unicode-range: U+0900-0963, U+0966-097F;
+}
+
+@font-face {
+  font-family: 'NotoSansBengali-Bold';
+  src: url('/fonts/NotoSans-Bold.ttf');
+  unicode-range: U+0900-0963, U+0966-097F;
 }

@@ -102,6 +102,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.dayCard,
   },
   title: { padding: spacing.lg, paddingBottom: spacing.md },
-  item: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  item: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   hidden: { display: 'none' },
 }));

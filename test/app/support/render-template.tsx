@@ -31,7 +31,11 @@ function createServicesStub(isOnline: boolean): Services {
       network: { isOnline: () => isOnline, subscribe },
       lifecycle: { subscribe },
     },
-    clock: { now: () => Date.parse('2027-01-07T14:00:00Z'), subscribe },
+    clock: {
+      now: () => Date.parse('2027-01-07T14:00:00Z'),
+      getOffsetMs: () => 0,
+      subscribe,
+    },
   } as unknown as Services;
 }
 
