@@ -28,8 +28,8 @@ export function createAppControls(device: Device): AppControls {
     },
     listRouteNames() {
       const { routeNames, routes } = getStackState();
-      const tabNames = routes.flatMap(route => route.state?.routeNames ?? []);
-      return [...routeNames, ...tabNames];
+      const tabsRoute = routes.find(route => route.name === 'Tabs');
+      return [...routeNames, ...(tabsRoute?.state?.routeNames ?? [])];
     },
     async isFetching() {
       const { queryClient } = await loadServices(device);

@@ -9,6 +9,7 @@ import {
 } from '../../hooks/attendance/day-outcome';
 import type { PeriodUnit } from '../../hooks/attendance/periods';
 import { useFormat } from '../../hooks/format/useFormat';
+import { useHasLargeText } from '../../hooks/theme/useHasLargeText';
 import { spacing } from '../../themes/metrics';
 
 interface PeriodTotalsProps {
@@ -19,6 +20,7 @@ interface PeriodTotalsProps {
 export function PeriodTotals({ unit, days }: PeriodTotalsProps) {
   const { t } = useTranslation('attendance');
   const { formatDuration, formatShortDuration } = useFormat();
+  const hasLargeText = useHasLargeText();
   const totals = computeTotals(
     days.map(day => ({ ...day, early_minutes: getLeftEarlyMinutes(day) })),
   );
@@ -50,7 +52,7 @@ export function PeriodTotals({ unit, days }: PeriodTotalsProps) {
   ];
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasLargeText && styles.wideGaps]}>
       {figures.map(({ label, value }) => (
         <View
           key={label}
@@ -73,7 +75,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.gutter,
-    rowGap: spacing.sm,
+    gap: spacing.sm,
   },
+  wideGaps: { columnGap: spacing.xl },
 });
