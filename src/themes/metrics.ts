@@ -1,13 +1,13 @@
-import { scale } from './scale';
+import { scaleSize } from './scale';
 
 export const spacing = {
-  xs: scale(4),
-  sm: scale(8),
-  md: scale(12),
-  lg: scale(16),
-  gutter: scale(18),
-  xl: scale(24),
-  xxl: scale(36),
+  xs: scaleSize(4),
+  sm: scaleSize(8),
+  md: scaleSize(12),
+  lg: scaleSize(16),
+  gutter: scaleSize(18),
+  xl: scaleSize(24),
+  xxl: scaleSize(36),
 };
 
 export const radii = {
@@ -21,11 +21,11 @@ export const radii = {
 export const sizes = {
   touchTarget: 44,
   /** Height of a pill button and of an input. */
-  control: scale(56),
-  header: scale(52),
-  iconSmall: scale(16),
-  icon: scale(20),
-  iconLarge: scale(24),
+  control: scaleSize(56),
+  header: scaleSize(52),
+  iconSmall: scaleSize(16),
+  icon: scaleSize(20),
+  iconLarge: scaleSize(24),
   /** Height of the tab bar above the bottom safe-area inset. */
   tabBar: 64,
   punchCircle: 68,

@@ -1,4 +1,4 @@
-import { scale } from './scale';
+import { scaleSize } from './scale';
 
 export type FontWeight = 'regular' | 'medium' | 'bold';
 
@@ -26,7 +26,7 @@ export function createTypography(language: string) {
   const lineHeightRatio = language === 'hi' || language === 'bn' ? 1.55 : 1.4;
 
   function createStyle(designSize: number, weight: FontWeight) {
-    const fontSize = Math.max(MIN_FONT_SIZE, scale(designSize));
+    const fontSize = Math.max(MIN_FONT_SIZE, scaleSize(designSize));
     return {
       fontFamily: fonts[weight],
       fontSize,

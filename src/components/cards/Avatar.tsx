@@ -2,7 +2,7 @@ import User from 'lucide-react-native/icons/user';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 import { getInitials } from '../../utils/initials';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -56,7 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.avatar,
   },
-  regular: { width: scale(40), height: scale(40) },
-  large: { width: scale(80), height: scale(80) },
+  regular: { width: scaleSize(40), height: scaleSize(40) },
+  large: { width: scaleSize(80), height: scaleSize(80) },
   ring: { borderWidth: 2, borderColor: colors.accent },
 }));

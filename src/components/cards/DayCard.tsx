@@ -6,7 +6,7 @@ import { useTheme } from '../../hooks/theme/useTheme';
 import type { Tone } from '../../themes/colors';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, spacing } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 import { COMPACT_FONT_SCALE_LIMIT } from '../../themes/typography';
 import { Touchable } from '../buttons/Touchable';
 import { Text } from '../text/Text';
@@ -91,7 +91,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   stripe: { width: 4 },
   date: {
-    width: scale(64),
+    width: scaleSize(64),
     marginVertical: spacing.sm + 2,
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,7 +5,7 @@ import { useTheme } from '../../hooks/theme/useTheme';
 import type { Pastel } from '../../themes/colors';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, spacing } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 import type { Action } from '../buttons/Button';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../text/Icon';
@@ -31,7 +31,7 @@ export function Tile({ icon, label, pastel, count = 0, onPress }: TileProps) {
       style={styles.tile}
     >
       <View style={[styles.iconCircle, { backgroundColor }]}>
-        <Icon icon={icon} color="onAccent" size={scale(22)} />
+        <Icon icon={icon} color="onAccent" size={scaleSize(22)} />
       </View>
       <Text variant="caption" align="center">
         {label}
@@ -45,12 +45,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    gap: scale(6),
+    gap: scaleSize(6),
     paddingHorizontal: spacing.xs,
-    paddingVertical: scale(9),
+    paddingVertical: scaleSize(9),
     borderRadius: radii.input,
     backgroundColor: colors.tile,
   },
-  iconCircle: { padding: scale(10), borderRadius: radii.pill },
+  iconCircle: { padding: scaleSize(10), borderRadius: radii.pill },
   badge: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 }));

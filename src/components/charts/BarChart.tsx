@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../themes/colors';
 import { spacing } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 import { COMPACT_FONT_SCALE_LIMIT } from '../../themes/typography';
 import { toFraction } from '../../utils/clamp';
 import { Text } from '../text/Text';
 import { Bar } from './Bar';
 
-const PLOT_HEIGHT = scale(64);
+const PLOT_HEIGHT = scaleSize(64);
 const MIN_BAR_HEIGHT = 3;
 
 interface BarChartProps {
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, alignItems: 'center', gap: spacing.xs },
   plot: {
     width: '66%',
-    maxWidth: scale(30),
+    maxWidth: scaleSize(30),
     height: PLOT_HEIGHT,
     justifyContent: 'flex-end',
   },

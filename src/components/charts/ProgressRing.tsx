@@ -2,13 +2,21 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../hooks/theme/useTheme';
 import type { Tone } from '../../themes/colors';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 import { toFraction } from '../../utils/clamp';
 import { Text } from '../text/Text';
 
 const GEOMETRY_BY_SIZE = {
-  small: { diameter: scale(76), strokeWidth: scale(7), textVariant: 'section' },
-  large: { diameter: scale(132), strokeWidth: scale(11), textVariant: 'title' },
+  small: {
+    diameter: scaleSize(76),
+    strokeWidth: scaleSize(7),
+    textVariant: 'section',
+  },
+  large: {
+    diameter: scaleSize(132),
+    strokeWidth: scaleSize(11),
+    textVariant: 'title',
+  },
 } as const;
 
 /** A title with more digits, such as "10h 18m", would touch the large ring. */

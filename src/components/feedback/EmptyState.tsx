@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, spacing } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 import { Button, type Action } from '../buttons/Button';
 import { Icon } from '../text/Icon';
 import { Text, type TextColor } from '../text/Text';
@@ -27,7 +27,7 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <View style={styles.iconCircle}>
-        <Icon icon={icon} color={iconColor} size={scale(32)} />
+        <Icon icon={icon} color={iconColor} size={scaleSize(32)} />
       </View>
       <Text role="heading" variant="section" align="center">
         {title}

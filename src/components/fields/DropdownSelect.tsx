@@ -4,7 +4,7 @@ import { useTheme } from '../../hooks/theme/useTheme';
 import { toTint } from '../../themes/colors';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, spacing } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 import { IsCoveredContext } from '../feedback/IsCoveredContext';
 import { Text } from '../text/Text';
 import type { Option, SelectProps } from './field-props';
@@ -94,7 +94,7 @@ export function DropdownSelect({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   list: {
-    maxHeight: scale(460),
+    maxHeight: scaleSize(460),
     overflow: 'hidden',
     borderRadius: radii.card,
     borderWidth: 1,

@@ -12,7 +12,7 @@ import type { ZodForm } from '../../hooks/forms/useZodForm';
 import { useTheme } from '../../hooks/theme/useTheme';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, sizes, spacing } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 import { Touchable } from '../buttons/Touchable';
 import { FormError } from '../feedback/FormError';
 import { Icon } from '../text/Icon';
@@ -94,7 +94,7 @@ export function ReplyComposer<Input extends FieldValues, Output>({
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   inputColumn: { flex: 1 },
-  input: { maxHeight: scale(120) },
+  input: { maxHeight: scaleSize(120) },
   sendButton: {
     width: sizes.control - spacing.xs,
     height: sizes.control - spacing.xs,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useChangeAnnouncement } from '../../hooks/feedback/useChangeAnnouncement';
 import { spacing } from '../../themes/metrics';
-import { clamp } from '../../utils/clamp';
+import { clampNumber } from '../../utils/clamp';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../text/Text';
 import { useInputStyles } from './useInputStyles';
@@ -38,7 +38,7 @@ export function Stepper({
         icon={Minus}
         label={t('fields.decrease', { label })}
         isDisabled={value <= min}
-        onPress={() => onChange(clamp(value - step, min, max))}
+        onPress={() => onChange(clampNumber(value - step, min, max))}
       />
       <Text variant="input" weight="medium" align="center" style={styles.value}>
         {formatValue(value)}
@@ -47,7 +47,7 @@ export function Stepper({
         icon={Plus}
         label={t('fields.increase', { label })}
         isDisabled={value >= max}
-        onPress={() => onChange(clamp(value + step, min, max))}
+        onPress={() => onChange(clampNumber(value + step, min, max))}
       />
     </View>
   );

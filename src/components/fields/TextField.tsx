@@ -1,6 +1,6 @@
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 import { Field } from './Field';
 import type { BoundFieldProps } from './field-props';
 import { TextBox, type TextBoxProps } from './TextBox';
@@ -53,5 +53,5 @@ export function TextField<Input extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: scale(96) },
+  multiline: { minHeight: scaleSize(96) },
 });

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 
 interface ColumnsProps {
   children: ReactNode;
@@ -18,6 +18,6 @@ export function Columns({ children }: ColumnsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: scale(10) },
+  row: { flexDirection: 'row', gap: scaleSize(10) },
   column: { flex: 1 },
 });

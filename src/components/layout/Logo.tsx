@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../hooks/theme/useTheme';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 
 interface LogoProps {
   size?: number;
 }
 
-export function Logo({ size = scale(110) }: LogoProps) {
+export function Logo({ size = scaleSize(110) }: LogoProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>

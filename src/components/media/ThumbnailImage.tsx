@@ -7,7 +7,7 @@ import { ActivityIndicator, Image, View } from 'react-native';
 import { useTheme } from '../../hooks/theme/useTheme';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 
@@ -28,7 +28,7 @@ interface ThumbnailImageProps extends ThumbnailOptions {
 export function ThumbnailImage({
   label,
   mime,
-  size = scale(56),
+  size = scaleSize(56),
   uri,
   hasDownloadFailed = false,
 }: ThumbnailImageProps) {

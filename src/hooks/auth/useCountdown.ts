@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { clamp } from '../../utils/clamp';
+import { clampNumber } from '../../utils/clamp';
 import { useDevice } from '../app/useDevice';
 
 const SECOND_MS = 1000;
@@ -10,7 +10,7 @@ export function useCountdown(durationSeconds: number) {
   const [startedAt, setStartedAt] = useState(() => clock.now());
   const [now, setNow] = useState(startedAt);
   const elapsedSeconds = Math.round((now - startedAt) / SECOND_MS);
-  const remainingSeconds = clamp(
+  const remainingSeconds = clampNumber(
     durationSeconds - elapsedSeconds,
     0,
     durationSeconds,

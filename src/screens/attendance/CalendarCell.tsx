@@ -12,11 +12,11 @@ import { useTheme } from '../../hooks/theme/useTheme';
 import { toTint } from '../../themes/colors';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, spacing } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 import { COMPACT_FONT_SCALE_LIMIT } from '../../themes/typography';
 import { OUTCOME_STYLES } from './outcome-styles';
 
-const ICON_SIZE = scale(12);
+const ICON_SIZE = scaleSize(12);
 
 interface CalendarCellProps {
   date: string;

@@ -11,10 +11,10 @@ import { useFormat } from '../../hooks/format/useFormat';
 import { useTheme } from '../../hooks/theme/useTheme';
 import type { Tone } from '../../themes/colors';
 import { spacing } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 import { toFraction } from '../../utils/clamp';
 
-const BAR_HEIGHT = scale(20);
+const BAR_HEIGHT = scaleSize(20);
 const BAR_RADIUS = 5;
 const MIN_WIDTH_PERCENT = 2;
 

@@ -1,9 +1,9 @@
 import type { Punch } from '@muster/domain/punches/schemas';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { useQueuedSelfieUri } from '../../hooks/attendance/useQueuedSelfieUri';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 
-const THUMBNAIL_OPTIONS = { mime: 'image/jpeg', size: scale(64) };
+const THUMBNAIL_OPTIONS = { mime: 'image/jpeg', size: scaleSize(64) };
 
 interface PunchSelfieProps {
   punch: Punch;

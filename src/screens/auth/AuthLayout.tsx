@@ -4,7 +4,7 @@ import { Logo } from '../../components/layout/Logo';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { Text } from '../../components/text/Text';
 import { spacing } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 
 /** Below this window height, the full-size logo would push the input under the keyboard. */
 const COMPACT_HEIGHT = 740;
@@ -23,7 +23,7 @@ export function AuthLayout({ title, message, children }: AuthLayoutProps) {
       contentStyle={[styles.content, isCompact && styles.compactContent]}
     >
       <View style={[styles.heading, !isCompact && styles.spacedHeading]}>
-        <Logo size={isCompact ? scale(64) : undefined} />
+        <Logo size={isCompact ? scaleSize(64) : undefined} />
         <Text
           role="heading"
           variant="welcome"
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   content: {
     maxWidth: 480,
     gap: spacing.gutter,
-    paddingTop: scale(76),
+    paddingTop: scaleSize(76),
     paddingHorizontal: spacing.xxl,
   },
   compactContent: { paddingTop: spacing.lg, paddingHorizontal: spacing.xl },

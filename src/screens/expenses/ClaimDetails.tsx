@@ -19,7 +19,7 @@ import { Text } from '../../components/text/Text';
 import { useExpenseCategoryLabel } from '../../hooks/expenses/useExpenseCategoryLabel';
 import { useFormat } from '../../hooks/format/useFormat';
 import { spacing } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 import { CLAIM_TONES } from './claim-tones';
 
 interface ClaimDetailsProps {
@@ -63,7 +63,7 @@ export function ClaimDetails({ claim }: ClaimDetailsProps) {
             path={path}
             mime={mime}
             label={t('receipts.numbered', { number: index + 1 })}
-            size={scale(96)}
+            size={scaleSize(96)}
           />
         ))}
       </View>

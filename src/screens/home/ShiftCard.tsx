@@ -18,12 +18,12 @@ import { useDayNote } from '../../hooks/home/useDayNote';
 import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat';
 import type { DayPhase } from '../../services/home/current-day';
 import { spacing } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 import { TrackingIndicator } from '../tracking/TrackingIndicator';
 import { ShiftRing } from './ShiftRing';
 
 /** At 100% text size. With less room, the details wrap below the ring. */
-const MIN_DETAILS_WIDTH = scale(125);
+const MIN_DETAILS_WIDTH = scaleSize(125);
 
 const TITLE_COLORS: Record<DayPhase, TextColor> = {
   before_shift: 'text',
@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.gutter,
   },
-  details: { flexGrow: 1, flexShrink: 1, gap: scale(6) },
+  details: { flexGrow: 1, flexShrink: 1, gap: scaleSize(6) },
 });

@@ -2,7 +2,7 @@ import type { LeaveBalance } from '@muster/domain/leave/balance-schemas';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHasLargeText } from '../../hooks/theme/useHasLargeText';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 
 interface BalanceGridProps {
   balances: readonly LeaveBalance[];
@@ -29,7 +29,7 @@ export function BalanceGrid({ balances, renderBalance }: BalanceGridProps) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: scale(10) },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: scaleSize(10) },
   halfCell: { flexGrow: 1, flexBasis: '40%' },
   thirdCell: { flexGrow: 1, flexBasis: '28%' },
 });

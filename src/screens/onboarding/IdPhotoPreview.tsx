@@ -8,7 +8,7 @@ import { useDevice } from '../../hooks/app/useDevice';
 import { useMediaFile } from '../../hooks/media/useMediaFile';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, spacing } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 
 const ID_CARD_ASPECT_RATIO = 1.586;
 
@@ -29,7 +29,7 @@ export function IdPhotoPreview({ photo }: IdPhotoPreviewProps) {
   if (!uri) {
     return (
       <View style={[styles.frame, styles.emptyFrame]}>
-        <Icon icon={IdCard} color="muted" size={scale(56)} />
+        <Icon icon={IdCard} color="muted" size={scaleSize(56)} />
         <Text color="muted" align="center">
           {t(photo ? 'identity.stored' : 'identity.empty')}
         </Text>

@@ -4,7 +4,7 @@ import { Card } from '../../components/cards/Card';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { useFormat } from '../../hooks/format/useFormat';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 import { DetailRow } from './DetailRow';
 
 interface PersonalDetailsProps {
@@ -55,7 +55,7 @@ export function PersonalDetails({ profile }: PersonalDetailsProps) {
             path={profile.id_doc_path}
             mime="image/jpeg"
             label={t('onboarding:identity.title')}
-            size={scale(96)}
+            size={scaleSize(96)}
           />
         </>
       )}

@@ -12,7 +12,7 @@ import { useLateOutPrompt } from '../../hooks/punch/useLateOutPrompt';
 import { usePunchFlow } from '../../hooks/punch/usePunchFlow';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { spacing } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 import type { ScreenProps } from '../../types/navigation';
 import { LateOutDialog } from './LateOutDialog';
 import { LocationRow } from './LocationRow';
@@ -98,8 +98,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { paddingTop: 0 },
   preview: {
     flexGrow: 1,
-    minHeight: scale(170),
-    maxHeight: scale(420),
+    minHeight: scaleSize(170),
+    maxHeight: scaleSize(420),
     marginHorizontal: -spacing.gutter,
     alignItems: 'center',
     justifyContent: 'center',
@@ -107,6 +107,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   // A shorter viewfinder would crop the face.
-  viewfinder: { minHeight: scale(250) },
+  viewfinder: { minHeight: scaleSize(250) },
   checks: { gap: spacing.md },
 }));

@@ -10,7 +10,7 @@ import type { SelfieCheck } from '../../hooks/punch/useSelfieCheck';
 import { useTheme } from '../../hooks/theme/useTheme';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, spacing } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
+import { scaleSize } from '../../themes/scale';
 
 interface SelfiePreviewProps {
   check: SelfieCheck;
@@ -24,7 +24,7 @@ export function SelfiePreview({ check }: SelfiePreviewProps) {
   const { Viewfinder } = useDevice().camera;
   const { status, selfie, viewfinderProps } = check;
   if (status === 'denied' || status === 'camera_error') {
-    return <Icon icon={CameraOff} color="muted" size={scale(56)} />;
+    return <Icon icon={CameraOff} color="muted" size={scaleSize(56)} />;
   }
 
   const resultColor = colors.fills[status === 'accepted' ? 'good' : 'bad'];

@@ -15,8 +15,8 @@ import type { LocationCheck } from '../../hooks/punch/useLocationCheck';
 import { useTheme } from '../../hooks/theme/useTheme';
 import { toTint } from '../../themes/colors';
 import { sizes } from '../../themes/metrics';
-import { scale } from '../../themes/scale';
-import { clamp } from '../../utils/clamp';
+import { scaleSize } from '../../themes/scale';
+import { clampNumber } from '../../utils/clamp';
 import { LOCATION_CHECK_STATES } from './check-states';
 
 // In units of the view box, whose origin is the site's centre.
@@ -36,7 +36,7 @@ function getMarkerCenter(position: Coordinates, site: SiteArea) {
     (position.lng - site.lng) * lngScale,
     position.lat - site.lat,
   );
-  const offset = clamp(
+  const offset = clampNumber(
     (SITE_RADIUS * getDistanceMeters(position, site)) / site.radius_m,
     MIN_MARKER_OFFSET,
     MAX_MARKER_OFFSET,
@@ -49,7 +49,7 @@ export function SiteDiagram({ check: { status, fix } }: SiteDiagramProps) {
   const { colors } = useTheme();
   const { site } = useProfile();
   if (LOCATION_CHECK_STATES[status] === 'failed') {
-    return <Icon icon={MapPinOff} color="muted" size={scale(56)} />;
+    return <Icon icon={MapPinOff} color="muted" size={scaleSize(56)} />;
   }
 
   const marker = site && fix && getMarkerCenter(fix, site);

@@ -1,4 +1,4 @@
-import { clamp } from '../../../utils/clamp';
+import { clampNumber } from '../../../utils/clamp';
 import type { DateTimePickerProps } from '../../date-time-picker';
 
 // Values are wall-clock text in the company's time zone, which the phone's zone
@@ -26,7 +26,7 @@ export function buildPickerOptions({
   const earliest = minimumDate ? toLocalNoon(minimumDate) : undefined;
   const latest = maximumDate ? toLocalNoon(maximumDate) : undefined;
   // iOS shows an out-of-range value clamped, but reports no change.
-  const initialTime = clamp(
+  const initialTime = clampNumber(
     toLocalNoon(value).getTime(),
     earliest?.getTime() ?? -Infinity,
     latest?.getTime() ?? Infinity,
