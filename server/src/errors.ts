@@ -1,6 +1,4 @@
 import type { Violation } from '@muster/domain/api/errors';
-import type { z } from 'zod';
-import { deleteFieldIfNull, findOversizedList } from './input-fields';
 
 interface ServiceErrorOptions extends ErrorOptions {
   fields?: Record<string, string>;
@@ -86,50 +84,4 @@ export function assertTransition<Status extends string>(
       message: `The status cannot change from ${from} to ${to}.`,
     });
   }
-}
-
-function createInvalidRequestError(
-  problems: [field: string, message: string][],
-): ServiceError {
-  const message = problems.map(problem => problem.join(': ')).join('; ');
-  return new ServiceError(400, 'invalid_request', message, {
-    fields: Object.fromEntries(problems),
-  });
-}
-
-/** Many JSON clients send an unset field as null. Deletes those that `schema` refuses. */
-function parseIgnoringNulls<Schema extends z.ZodType>(
-  schema: Schema,
-  input: unknown,
-) {
-  const result = schema.safeParse(input);
-  if (result.success) {
-    return result;
-  }
-  for (const issue of result.error.issues) {
-    deleteFieldIfNull(input, issue.path);
-  }
-  return schema.safeParse(input);
-}
-
-/** Parses `input`, or throws a 400 that names each invalid field. */
-export function parseInput<Schema extends z.ZodType>(
-  schema: Schema,
-  input: unknown,
-): z.output<Schema> {
-  // zod checks a list's length last, after keeping an issue for each bad item.
-  const oversizedList = findOversizedList(input);
-  if (oversizedList) {
-    throw createInvalidRequestError([[oversizedList, 'The list is too long.']]);
-  }
-  const result = parseIgnoringNulls(schema, input);
-  if (result.success) {
-    return result.data;
-  }
-  const maxReportedIssues = 20;
-  throw createInvalidRequestError(
-    result.error.issues
-      .slice(0, maxReportedIssues)
-      .map(issue => [issue.path.join('.') || 'body', issue.message]),
-  );
 }

@@ -20,7 +20,7 @@ import { toLocalDate } from '@muster/domain/time/zone';
 import type { AdminActor, EmployeeActor } from '../auth/actors';
 import type { Context } from '../context';
 import type { Database } from '../db/query';
-import { parseInput } from '../errors';
+import { parseInput } from '../parse-input';
 import type { EmployeeScope } from '../schedule/plan-queries';
 import {
   getAttendanceRow,

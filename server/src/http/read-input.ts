@@ -6,7 +6,8 @@ import express, {
   type Response,
 } from 'express';
 import multer from 'multer';
-import { ServiceError, parseInput } from '../errors';
+import { ServiceError } from '../errors';
+import { parseInput } from '../parse-input';
 
 const MAX_JSON_BYTES = 256 * 1024;
 /** Leaves room for a bulk `PUT /admin/shifts`. */

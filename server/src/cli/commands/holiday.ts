@@ -4,7 +4,7 @@ import {
 } from '@muster/domain/schedule/schemas';
 import type { Command } from 'commander';
 import { collectPages } from '../../db/iterate-pages';
-import { parseInput } from '../../errors';
+import { parseInput } from '../../parse-input';
 import { listHolidays } from '../../schedule/holiday-queries';
 import { createHoliday, deleteHoliday } from '../../schedule/holiday-service';
 import { CommandError } from '../command-error';

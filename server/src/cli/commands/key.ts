@@ -3,7 +3,7 @@ import type { Command } from 'commander';
 import { z } from 'zod';
 import { listAdminKeys } from '../../admin-keys/queries';
 import { issueAdminKey, revokeAdminKey } from '../../admin-keys/service';
-import { parseInput } from '../../errors';
+import { parseInput } from '../../parse-input';
 import { runWrite } from '../../writes/run-write';
 import {
   formatExamples,

@@ -11,7 +11,7 @@ import {
   listAdvances,
 } from '../../advances/service';
 import { collectPages } from '../../db/iterate-pages';
-import { parseInput } from '../../errors';
+import { parseInput } from '../../parse-input';
 import { buildSummary, summarizePage, type RecordKind } from './record-kind';
 
 const OUTSTANDING_STATUSES: AdvanceStatus[] = ['approved', 'disbursed'];

@@ -5,13 +5,13 @@ import {
   type LeaveStatus,
 } from '@muster/domain/leave/schemas';
 import { collectPages } from '../../db/iterate-pages';
-import { parseInput } from '../../errors';
 import { listCompanyBalances } from '../../leave/balance-service';
 import { listLeaveRequests } from '../../leave/request-queries';
 import {
   changeLeaveStatus,
   getLeaveRequest,
 } from '../../leave/request-service';
+import { parseInput } from '../../parse-input';
 import type { CompanySession } from '../runtime';
 import { buildSummary, summarizePage, type RecordKind } from './record-kind';
 

@@ -8,7 +8,7 @@ import {
   listEmployees,
   updateEmployee,
 } from '../../employees/service';
-import { parseInput } from '../../errors';
+import { parseInput } from '../../parse-input';
 import { CommandError } from '../command-error';
 import { listAllSites } from '../resolve-names';
 import { buildSummary, summarizePage, type RecordKind } from './record-kind';

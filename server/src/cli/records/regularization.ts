@@ -3,7 +3,7 @@ import {
   regularizationStatusSchema,
   type Regularization,
 } from '@muster/domain/regularizations/schemas';
-import { parseInput } from '../../errors';
+import { parseInput } from '../../parse-input';
 import { listRegularizations } from '../../regularizations/queries';
 import {
   decideRegularization,

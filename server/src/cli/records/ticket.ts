@@ -4,7 +4,8 @@ import {
   type TicketStatus,
 } from '@muster/domain/tickets/schemas';
 import { collectPages } from '../../db/iterate-pages';
-import { parseInput, requireRecord } from '../../errors';
+import { requireRecord } from '../../errors';
+import { parseInput } from '../../parse-input';
 import {
   createAdminReply,
   getMessagePage,
