@@ -16,6 +16,7 @@ for (const [userName, scenarios] of groupScenarios()) {
       harness,
       createUser: users[userName],
       scenarios,
+      phoneOptions: { state: { isScreenReaderEnabled: true } },
       async visitState(stateId, { page }) {
         const stateFaults = [
           ...(await listAxeFaults(page)),

@@ -4,9 +4,6 @@ import type { Page } from 'playwright-core';
 const MIN_TARGET_SIZE = 44;
 const TARGET_SELECTOR =
   'button, input, textarea, [role=button], [role=radio], [role=switch], [role=tab]';
-/** react-native-element-dropdown passes no props to its modal; its list has the name. */
-const DROPDOWN_LIST_SELECTOR =
-  '[aria-modal]:not([aria-label]) [role=radiogroup][aria-label]';
 
 declare global {
   interface Window {
@@ -19,19 +16,14 @@ export async function listAxeFaults(page: Page): Promise<string[]> {
   if (!(await page.evaluate(() => 'axe' in window))) {
     await page.addScriptTag({ content: axe.source });
   }
-  const isDropdownOpen = await page.locator(DROPDOWN_LIST_SELECTOR).isVisible();
-  const violations = await page.evaluate(
-    async rules => {
-      const results = await window.axe.run({
-        resultTypes: ['violations'],
-        selectors: false,
-        preload: false,
-        rules,
-      });
-      return results.violations;
-    },
-    { 'aria-dialog-name': { enabled: !isDropdownOpen } },
-  );
+  const violations = await page.evaluate(async () => {
+    const results = await window.axe.run({
+      resultTypes: ['violations'],
+      selectors: false,
+      preload: false,
+    });
+    return results.violations;
+  });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id} at ${node.html}`));

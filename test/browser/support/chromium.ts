@@ -1,7 +1,9 @@
 import { chromium, type Browser } from 'playwright-core';
 import which from 'which';
 
+// The headless shell comes first because it opens a page with less CPU time.
 const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
