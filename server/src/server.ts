@@ -1,16 +1,15 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { startAnnouncementSchedule } from './announcements/schedule';
 import { startCleanup } from './cleanup/schedule';
 import type { Context } from './context';
 import { createApp } from './http/app';
+import { createHttpServer } from './http/http-server';
 import { prepareDatabase } from './prepare-database';
 import { routeTable } from './route-table';
 import { startStreamServer } from './stream/stream-server';
 
-/** Above a proxy's usual 60 seconds, so that the proxy closes an idle connection first. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
 const LISTEN_BACKLOG = 4096;
@@ -39,10 +38,7 @@ async function drainHttpServer(httpServer: Server): Promise<void> {
 /** Migrates the database, then listens on the settings' HOST and PORT. */
 export async function startServer(context: Context): Promise<RunningServer> {
   await prepareDatabase(context);
-  const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createApp(context, routeTable),
-  );
+  const httpServer = createHttpServer(createApp(context, routeTable));
   const stopStreamServer = await startStreamServer(context, httpServer);
 
   const { HOST, PORT } = context.settings;

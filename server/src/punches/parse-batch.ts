@@ -20,6 +20,10 @@ const readableFieldsSchema = z
   })
   .catch({ id: null, type: null, taken_at: null });
 
+// Compiled, because they run for every punch.
+const recordSchema = z.compile(punchRecordSchema);
+const supportedInstantSchema = z.compile(instantSchema);
+
 export interface BatchEntry {
   /** The id as it was sent, which the result echoes. */
   sentId: string | null;
@@ -38,7 +42,7 @@ export interface ParsedBatch {
 /** Returns the instant in UTC, or null when it leaves the supported years. */
 function shiftInstant(instant: string | null, offsetMs: number): string | null {
   const shifted = instant && toIsoInstant(Date.parse(instant) + offsetMs);
-  return instantSchema.safeParse(shifted).data ?? null;
+  return supportedInstantSchema.safeParse(shifted).data ?? null;
 }
 
 export function parseBatch(
@@ -66,9 +70,7 @@ export function parseBatch(
       device_sent_at: deviceSentAt,
       synced_at: syncedAt,
     });
-    const record = row.taken_at
-      ? punchRecordSchema.safeParse(input).data
-      : null;
+    const record = row.taken_at ? recordSchema.safeParse(input).data : null;
     return { sentId: sent.id, record: record ?? null, row };
   }
 
