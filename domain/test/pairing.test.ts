@@ -88,7 +88,6 @@ describe('the punch state', () => {
     assert.deepEqual(getPunchState(punchedIn, parseTime('02-09 04:59')), {
       nextType: 'out',
       openSinceMs: parseTime('02-08 09:00'),
-      overdueAtMs: parseTime('02-09 05:00'),
       overdueInMs: null,
     });
   });
@@ -97,7 +96,6 @@ describe('the punch state', () => {
     assert.deepEqual(getPunchState(punchedIn, parseTime('02-09 05:00')), {
       nextType: 'in',
       openSinceMs: null,
-      overdueAtMs: null,
       overdueInMs: parseTime('02-08 09:00'),
     });
   });

@@ -11,8 +11,6 @@ export interface PunchState {
   nextType: PunchType;
   /** The time of the open "in"; null when punched out. */
   openSinceMs: number | null;
-  /** When the open "in" will be flagged as a missing punch. */
-  overdueAtMs: number | null;
   /** The time of the latest "in", if it has had no "out" for 20 hours. */
   overdueInMs: number | null;
 }
@@ -26,14 +24,12 @@ export function getPunchState(
     return {
       nextType: 'out',
       openSinceMs: latest.in.atMs,
-      overdueAtMs: getOverdueAtMs(latest),
       overdueInMs: null,
     };
   }
   return {
     nextType: 'in',
     openSinceMs: null,
-    overdueAtMs: null,
     overdueInMs: latest && !latest.out ? latest.in.atMs : null,
   };
 }

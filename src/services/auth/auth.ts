@@ -4,7 +4,6 @@ import { profileEndpoints } from '@muster/domain/employees/endpoints';
 import type { Persistor } from 'redux-persist';
 import { CACHE_DIRECTORY } from '../../constants/files';
 import type { Device } from '../../device/device';
-import type { Unsubscribe } from '../../device/types';
 import {
   signedIn,
   signedOut,
@@ -18,9 +17,7 @@ import type { Queries } from '../queries/queries';
 import type { ProfileSource } from './profile-source';
 import type { TokenManager } from './token-manager';
 
-const SIGN_OUT_STEP_TIMEOUT_MS = 4000;
-
-type SignOutTask = () => Promise<unknown>;
+const REVOCATION_TIMEOUT_MS = 4000;
 
 interface Dependencies {
   device: Device;
@@ -41,7 +38,6 @@ export function createAuth({
   queries,
   profile,
 }: Dependencies) {
-  const signOutTasks = new Set<SignOutTask>();
   let redeemedCode: (CodeVerification & { tokenPair: TokenPair }) | undefined;
   let pendingSignOut: Promise<void> | undefined;
 
@@ -93,11 +89,7 @@ export function createAuth({
   }
 
   async function runSignOut(reason: SignOutReason | null): Promise<void> {
-    const tasks = Promise.allSettled(
-      [...signOutTasks].map(async runTask => runTask()),
-    );
-    await waitUntilSettled(tasks, SIGN_OUT_STEP_TIMEOUT_MS);
-    await waitUntilSettled(tokens.revokeSession(), SIGN_OUT_STEP_TIMEOUT_MS);
+    await waitUntilSettled(tokens.revokeSession(), REVOCATION_TIMEOUT_MS);
     await clearSession(reason);
   }
 
@@ -117,14 +109,6 @@ export function createAuth({
     /** Reports every sign-in, sign-out and expired session. */
     subscribe: (listener: (employeeId: string | null) => void) =>
       watchStore(store, state => state.auth.employeeId, listener),
-    /**
-     * `task` runs while requests are still authorized; its failure or timeout
-     * does not stop the sign-out. It does not run for an expired session.
-     */
-    onBeforeSignOut(task: SignOutTask): Unsubscribe {
-      signOutTasks.add(task);
-      return () => signOutTasks.delete(task);
-    },
     start: () =>
       tokens.onExpired(() => {
         if (!pendingSignOut) {
