@@ -1,5 +1,5 @@
 import { toLocalDate, toLocalTime } from '@muster/domain/time/zone';
-import Table from 'cli-table3';
+import { getBorderCharacters, table } from 'table';
 import { sanitizeText } from './terminal-text';
 
 type Value = string | number | boolean | null | undefined;
@@ -8,10 +8,6 @@ type Value = string | number | boolean | null | undefined;
 export type Fields = Record<string, Value>;
 
 const SHORT_ID_LENGTH = 8;
-const TABLE_STYLE = { head: [], border: [], compact: true };
-
-/** cli-table3's layout takes quadratic time, so a long list is several tables. */
-const MAX_TABLE_ROWS = 100;
 
 function formatValue(value: Value): string {
   if (typeof value === 'boolean') {
@@ -22,17 +18,18 @@ function formatValue(value: Value): string {
 
 /** The labels of the first row are the headings. */
 export function formatTable(rows: Fields[], emptyMessage: string): string {
-  const head = Object.keys(rows[0] ?? {});
+  const [firstRow] = rows;
+  if (!firstRow) {
+    return emptyMessage;
+  }
   const cells = rows.map(row =>
     Object.values(row).map(value => formatValue(value).replaceAll('\n', ' ')),
   );
-  const tables: string[] = [];
-  for (let index = 0; index < cells.length; index += MAX_TABLE_ROWS) {
-    const table = new Table({ head, style: TABLE_STYLE });
-    table.push(...cells.slice(index, index + MAX_TABLE_ROWS));
-    tables.push(table.toString());
-  }
-  return tables.join('\n') || emptyMessage;
+  const text = table([Object.keys(firstRow), ...cells], {
+    border: getBorderCharacters('norc'),
+    drawHorizontalLine: (index, rowCount) => index <= 1 || index === rowCount,
+  });
+  return text.trimEnd();
 }
 
 /** Indents continuation lines, so that a user's text cannot pass for a label. */
