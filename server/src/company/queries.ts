@@ -1,5 +1,6 @@
 import type { Company, Policy } from '@muster/domain/company/schemas';
 import sql, { type Sql } from 'sql-template-tag';
+import { formatTimeColumn } from '../db/json';
 import { executeStatement, queryRow, type Database } from '../db/query';
 
 /** Selects one `Company` row. Times are formatted so that it can be nested as JSON. */
@@ -9,8 +10,8 @@ export function selectCompany(companyId: string): Sql {
       id, name, timezone, currency, fiscal_year_start_month,
       expense_categories, ticket_categories,
       attendance_mode, late_grace_min, week_offs,
-      to_char(shift_start, 'HH24:MI') AS shift_start,
-      to_char(shift_end, 'HH24:MI') AS shift_end
+      ${formatTimeColumn('shift_start')},
+      ${formatTimeColumn('shift_end')}
     FROM companies
     JOIN company_policies ON company_policies.company_id = companies.id
     WHERE companies.id = ${companyId}
