@@ -5,14 +5,17 @@ import {
   MAX_CELL_COUNT,
   MAX_IMPORT_BYTES,
   MAX_ROW_COUNT,
+  MAX_SHARED_PART_BYTES,
   MAX_UNPACKED_BYTES,
 } from '@muster/domain/imports/limits';
 import { importKindSchema } from '@muster/domain/imports/schemas';
+import { zipSync } from 'fflate';
 import { assertError } from './support/assert-error';
 import { createJpeg } from './support/sample-files';
 import {
   addSheet,
   createWorkbook,
+  editWorkbookPart,
   readSample,
   type WorkbookCell,
 } from './support/spreadsheets';
@@ -203,6 +206,15 @@ describe('XLSX', () => {
     );
   });
 
+  test('a workbook with a picture is read', async () => {
+    const buffer = await createJpeg();
+    const workbook = await createWorkbook(HOLIDAY_ROWS, sheet => {
+      const imageId = sheet.workbook.addImage({ buffer, extension: 'jpeg' });
+      sheet.addImage(imageId, 'D1:E3');
+    });
+    assert.deepEqual(await importHolidayNames(workbook), ['Republic Day']);
+  });
+
   test('dates follow the 1904 date system', async () => {
     const workbook = await createWorkbook(
       [
@@ -228,6 +240,14 @@ describe('XLSX', () => {
       'Republic Day',
       'Republic Day',
     ]);
+  });
+
+  test('a record whose cells are all merged over two rows is read once', async () => {
+    const workbook = await createWorkbook(HOLIDAY_ROWS, sheet => {
+      sheet.mergeCells('A2:A3');
+      sheet.mergeCells('B2:B3');
+    });
+    assert.deepEqual(await importHolidayNames(workbook), ['Republic Day']);
   });
 
   test('the visible sheet that fits is read, and the others are named', async () => {
@@ -276,6 +296,8 @@ describe('refused files', () => {
     'an OpenDocument spreadsheet': () => createOtherWorkbook('ods'),
     'a photo': createJpeg,
     'a PDF': () => '%PDF-1.7\ndate,name',
+    'a ZIP archive of CSV files': () =>
+      Buffer.from(zipSync({ 'holidays.csv': readSample('holidays') })),
     'a truncated workbook': async () =>
       (await createWorkbook(HOLIDAY_ROWS)).subarray(0, 3000),
     'a workbook whose directory understates a size': () =>
@@ -300,6 +322,12 @@ describe('refused files', () => {
     'an overlong line': () => ','.repeat(1_000_000),
     'too many unpacked bytes': () =>
       createWorkbookDeclaringSize(MAX_UNPACKED_BYTES + 1),
+    'too large a string table': async () =>
+      editWorkbookPart(
+        await createWorkbook(HOLIDAY_ROWS),
+        'xl/sharedStrings.xml',
+        xml => xml.padEnd(MAX_SHARED_PART_BYTES),
+      ),
   };
   for (const [description, createFile] of Object.entries(oversizedFiles)) {
     test(`a file with ${description} gets a 413`, async () => {

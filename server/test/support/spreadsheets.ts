@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import ExcelJS from 'exceljs';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 
 /** A plain value, or a value with its number format. */
@@ -17,21 +18,20 @@ export function readSampleRows(name: string): string[][] {
     .data;
 }
 
+export function fillRow(row: ExcelJS.Row, cells: WorkbookCell[]): void {
+  for (const [columnIndex, content] of cells.entries()) {
+    const [value, numFmt] = Array.isArray(content) ? content : [content];
+    Object.assign(row.getCell(columnIndex + 1), { value, numFmt });
+  }
+}
+
 export function addSheet(
   workbook: ExcelJS.Workbook,
   name: string,
   rows: WorkbookCell[][],
 ): ExcelJS.Worksheet {
   const sheet = workbook.addWorksheet(name);
-  for (const [rowIndex, row] of rows.entries()) {
-    for (const [columnIndex, content] of row.entries()) {
-      const [value, numFmt] = Array.isArray(content) ? content : [content];
-      Object.assign(sheet.getCell(rowIndex + 1, columnIndex + 1), {
-        value,
-        numFmt,
-      });
-    }
-  }
+  rows.forEach((cells, index) => fillRow(sheet.getRow(index + 1), cells));
   return sheet;
 }
 
@@ -43,6 +43,17 @@ export async function createWorkbook(
   const sheet = addSheet(workbook, 'Sheet1', rows);
   editSheet?.(sheet);
   return Buffer.from(await workbook.xlsx.writeBuffer());
+}
+
+/** Returns a copy of `workbook` in which `editXml` has rewritten one part. */
+export function editWorkbookPart(
+  workbook: Buffer,
+  path: string,
+  editXml: (xml: string) => string,
+): Buffer {
+  const parts = unzipSync(workbook);
+  const xml = editXml(strFromU8(parts[path]));
+  return Buffer.from(zipSync({ ...parts, [path]: strToU8(xml) }, { level: 1 }));
 }
 
 /** The typed cell in which a spreadsheet would show a sample's text. */

@@ -28,7 +28,7 @@ function acquireParser(): ChildProcess {
   return fork(join(import.meta.dirname, 'import-worker.js'), {
     execArgv: [
       `--max-old-space-size=${MAX_HEAP_MB}`,
-      '--max-semi-space-size=8',
+      '--max-semi-space-size=4',
       // By default, V8 lets garbage grow to a multiple of the live data.
       '--heap-growing-percent=25',
     ],

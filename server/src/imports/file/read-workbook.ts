@@ -1,29 +1,32 @@
-import {
-  read,
-  type CellObject,
-  type WorkBook,
-  type WorkSheet,
-} from '@e965/xlsx';
-import type { Cell, Row, Sheet } from '@muster/domain/imports/sheet/cells';
+import { read, type CellObject, type WorkBook } from '@e965/xlsx';
+import { MEGABYTE } from '@muster/domain/imports/limits';
+import type { Sheet } from '@muster/domain/imports/sheet/cells';
 import { ServiceError } from '../../errors';
 import { createUnreadableError } from './file-errors';
+import { fillMergedCells } from './merged-cells';
 import { createRowCollector } from './rows';
-import { assertUnpackedSize } from './unpacked-size';
 import { createCellConverter } from './workbook-cells';
+import { splitWorkbook } from './workbook-pages';
+
+const MIN_PAGE_BYTES = 4 * MEGABYTE;
 
 // exceljs can stream a workbook, but then loses merged cells and formula errors,
 // and corrupts a multi-byte character that spans two chunks.
-async function parseWorkbook(file: Buffer): Promise<WorkBook> {
+async function* parsePages(
+  file: Buffer,
+  minPageBytes: number,
+): AsyncGenerator<WorkBook> {
   try {
-    await assertUnpackedSize(file);
-    return read(file, {
-      dense: true,
-      cellNF: true,
-      cellText: false,
-      cellHTML: false,
-      // Keeps the formulas that have no result, which would otherwise look blank.
-      sheetStubs: true,
-    });
+    for await (const page of splitWorkbook(file, minPageBytes)) {
+      yield read(page, {
+        dense: true,
+        cellNF: true,
+        cellText: false,
+        cellHTML: false,
+        // Keeps the formulas that have no result, which would otherwise look blank.
+        sheetStubs: true,
+      });
+    }
   } catch (error) {
     throw error instanceof ServiceError
       ? error
@@ -33,41 +36,42 @@ async function parseWorkbook(file: Buffer): Promise<WorkBook> {
   }
 }
 
-function readRows(
-  worksheet: WorkSheet,
-  convertCell: (cell: CellObject | undefined) => Cell,
-): Row[] {
-  const grid: CellObject[][] = worksheet['!data'] ?? [];
-  // A cell that is merged down several rows applies to each of them.
-  for (const { s: start, e: end } of worksheet['!merges'] ?? []) {
-    const cell = grid[start.r]?.[start.c] ?? { t: 'z' };
-    grid.slice(start.r + 1, end.r + 1).forEach(cells => {
-      cells[start.c] = cell;
-    });
-  }
-
-  const { rows, appendRow } = createRowCollector();
-  grid.forEach((cells, index) => {
-    appendRow(index + 1, Array.from(cells, convertCell));
-    // Releases the library's copy, so that the sheet is not in memory twice.
-    cells.length = 0;
-  });
-  return rows;
-}
-
-export async function readWorkbook(file: Buffer): Promise<Sheet[]> {
-  const { SheetNames, Sheets, Workbook } = await parseWorkbook(file);
+/** Returns one builder for each sheet, which collects its rows from the pages. */
+function createSheetBuilders({ SheetNames, Workbook }: WorkBook) {
   const convertCell = createCellConverter(Boolean(Workbook?.WBProps?.date1904));
 
-  return SheetNames.map((name, index) => {
-    const worksheet = Sheets[name];
-    if (!worksheet) {
-      throw createUnreadableError(`The workbook's sheet "${name}" is damaged.`);
+  return SheetNames.map((name, sheetIndex) => {
+    const { rows, appendRow } = createRowCollector();
+    const isHidden = Boolean(Workbook?.Sheets?.[sheetIndex]?.Hidden);
+
+    function appendPage({ Sheets }: WorkBook): void {
+      const worksheet = Sheets[name];
+      if (!worksheet) {
+        throw createUnreadableError(
+          `The workbook's sheet "${name}" is damaged.`,
+        );
+      }
+      const grid: CellObject[][] = worksheet['!data'] ?? [];
+      grid.forEach((cells, rowIndex) =>
+        appendRow(rowIndex + 1, Array.from(cells, convertCell)),
+      );
+      if (worksheet['!merges']) {
+        fillMergedCells(rows, worksheet['!merges']);
+      }
     }
-    return {
-      name,
-      isHidden: Boolean(Workbook?.Sheets?.[index]?.Hidden),
-      rows: readRows(worksheet, convertCell),
-    };
+
+    return { sheet: { name, isHidden, rows }, appendPage };
   });
+}
+
+export async function readWorkbook(
+  file: Buffer,
+  minPageBytes = MIN_PAGE_BYTES,
+): Promise<Sheet[]> {
+  let builders: ReturnType<typeof createSheetBuilders> | undefined;
+  for await (const page of parsePages(file, minPageBytes)) {
+    builders ??= createSheetBuilders(page);
+    builders.forEach(builder => builder.appendPage(page));
+  }
+  return builders?.map(builder => builder.sheet) ?? [];
 }

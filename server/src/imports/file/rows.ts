@@ -42,6 +42,12 @@ export function createTextNormalizer(): (text: string) => string {
   };
 }
 
+export function assertRowCount(rowCount: number): void {
+  if (rowCount > MAX_ROW_COUNT) {
+    throw createTooLargeError(`The file has over ${MAX_ROW_COUNT} rows.`);
+  }
+}
+
 export function assertCellCount(cellCount: number): void {
   if (cellCount > MAX_CELL_COUNT) {
     throw createTooLargeError(`The file has over ${MAX_CELL_COUNT} cells.`);
@@ -64,9 +70,7 @@ export function createRowCollector() {
         `The file has over ${MAX_COLUMN_COUNT} columns.`,
       );
     }
-    if (rows.length === MAX_ROW_COUNT) {
-      throw createTooLargeError(`The file has over ${MAX_ROW_COUNT} rows.`);
-    }
+    assertRowCount(rows.length + 1);
     const keptCells = cells.slice(0, MAX_COLUMN_COUNT);
     cellCount += keptCells.length;
     assertCellCount(cellCount);
