@@ -1,51 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { MAX_ISSUE_COUNT } from '../src/imports/limits';
-import { parseSheets } from '../src/imports/parse-sheets';
-import type { ImportKind } from '../src/imports/schemas';
-
-const CONTEXT = {
-  today: '2027-02-08',
-  currency: 'INR',
-  employees: ['007', '08', '008'].map(code => ({
-    id: `id-${code}`,
-    code,
-    email: `e${code}@example.com`,
-    active: true,
-    joined_on: '2026-01-01',
-    left_on: null,
-  })),
-  sites: [{ id: 'id-depot', name: 'Depot' }],
-  leaveTypes: [{ id: 'id-casual', name: 'Casual' }],
-  holidays: [],
-};
-
-function parseLines<Kind extends ImportKind>(kind: Kind, lines: string[]) {
-  const rows = lines.map((line, index) => ({
-    number: index + 1,
-    cells: line.split('|'),
-  }));
-  return parseSheets(
-    kind,
-    [{ name: 'Sheet1', isHidden: false, rows }],
-    CONTEXT,
-  );
-}
-
-function readRecords<Kind extends ImportKind>(kind: Kind, ...lines: string[]) {
-  const { records, log } = parseLines(kind, lines);
-  assert.deepEqual(log.errors, []);
-  return records;
-}
-
-/** One "row, column: message" line for each error. */
-function readErrors(kind: ImportKind, ...lines: string[]): string {
-  return parseLines(kind, lines)
-    .log.errors.map(
-      ({ row, column, message }) => `${row}, ${column}: ${message}`,
-    )
-    .join('\n');
-}
+import { parseLines, readErrors, readRecords } from './support/import-sheets';
 
 function readLabels(...lines: string[]) {
   return readRecords('payslips', ...lines).flatMap(payslip =>

@@ -275,6 +275,24 @@ describe('imports', () => {
     assert.match(stdout, /row 3, column "Date"/);
   });
 
+  test('a roster is read with the names that --shifts defines', async () => {
+    const { cli } = await createFixture();
+    await writeFile(
+      join(cli.workingDirectory, 'roster.csv'),
+      'employee,2027-02-12\nE1,N',
+    );
+    assert.match(
+      await cli.readText(
+        'import',
+        'roster',
+        'roster.csv',
+        '--shifts',
+        'N=22:00-06:00',
+      ),
+      / 1 new/,
+    );
+  });
+
   test('a template never replaces a file', async () => {
     const cli = await createImportFixture(VALID_CSV);
     assert.match(

@@ -161,6 +161,27 @@ for (const sample of ['roster', 'roster-grid']) {
   });
 }
 
+test('a roster is read with the shift names that the query defines', async () => {
+  await company.importFile(
+    'roster',
+    'employee,2027-02-12\n007,N',
+    '?shifts=G=09:00-18:00,N=22:00-06:00',
+  );
+
+  assert.deepEqual(
+    await company.listStored('shifts', ['start_time', 'end_time']),
+    ['22:00 | 06:00'],
+  );
+});
+
+test('a malformed definition of shifts is refused', async () => {
+  assertError(
+    await company.uploadFile('roster', readSample('roster'), '?shifts=G'),
+    400,
+    'invalid_request',
+  );
+});
+
 test('a roster without time columns keeps the stored times', async () => {
   await company.importFile('roster', readSample('roster'));
   const report = await company.importFile(

@@ -7,6 +7,7 @@ import {
   importKindSchema,
   importReportSchema,
 } from './schemas';
+import { namedShiftsSchema } from './values/named-shifts';
 
 export const SPREADSHEET_MIME_TYPES = {
   csv: 'text/csv',
@@ -27,6 +28,7 @@ export const importAdminEndpoints = {
     query: z.strictObject({
       dry_run: z.stringbool().default(false),
       date_order: dateOrderSchema.optional(),
+      shifts: namedShiftsSchema.optional(),
     }),
     upload: { maxBytes: MAX_IMPORT_BYTES },
     response: importReportSchema,

@@ -12,6 +12,7 @@ export const importAdminRoutes: Route[] = [
         file,
         isDryRun: query.dry_run,
         dateOrder: query.date_order,
+        namedShifts: query.shifts,
       }),
   ),
   defineRoute(endpoints.downloadTemplate, ({ params, query }) =>

@@ -5,6 +5,7 @@ import type {
   ImportReport,
 } from '@muster/domain/imports/schemas';
 import { sortByRow } from '@muster/domain/imports/sheet/issue-log';
+import type { NamedShifts } from '@muster/domain/imports/values/shifts';
 import { toLocalDate } from '@muster/domain/time/zone';
 import pLimit from 'p-limit';
 import type { AdminActor } from '../auth/actors';
@@ -24,6 +25,7 @@ export interface ImportRequest {
   file: Buffer;
   isDryRun?: boolean;
   dateOrder?: DateOrder;
+  namedShifts?: NamedShifts;
   /** Called once the file has been read, and after each batch of records. */
   onProgress?(savedCount: number, recordCount: number): void;
 }
@@ -100,7 +102,7 @@ async function runImport(
   actor: AdminActor,
   request: ImportRequest,
 ): Promise<ImportReport> {
-  const { kind, file, dateOrder, isDryRun } = request;
+  const { kind, file, dateOrder, namedShifts, isDryRun } = request;
   const companyData = await getCompanyData(context.db, actor.companyId);
   const today = toLocalDate(context.clock.now(), actor.timeZone);
   // Parsing precedes the transaction, whose idle timeout it could outlast. If
@@ -108,7 +110,7 @@ async function runImport(
   const parsedFile = await parseFileInChildProcess({
     kind,
     file,
-    context: { ...companyData, today, dateOrder },
+    context: { ...companyData, today, dateOrder, namedShifts },
   });
   const counts = await runWrite(
     context,

@@ -4,6 +4,7 @@ import type { Synonyms } from '../sheet/synonyms';
 import type { Table } from '../sheet/table';
 import type { NamedRecord } from '../values/choices';
 import type { DateOptions } from '../values/date-order';
+import type { NamedShifts } from '../values/shifts';
 
 export type StoredEmployee = Pick<
   Employee,
@@ -19,7 +20,9 @@ export interface CompanyData {
   holidays: NewHoliday[];
 }
 
-export type ImportContext = CompanyData & DateOptions;
+export interface ImportContext extends CompanyData, DateOptions {
+  namedShifts?: NamedShifts;
+}
 
 /** One layout of a sheet, such as a roster's list or its grid. */
 export interface SheetForm<Field extends string, Item> {

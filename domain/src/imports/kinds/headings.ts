@@ -63,10 +63,7 @@ export const HOLIDAY_HEADINGS = {
 
 export type HolidayField = keyof typeof HOLIDAY_HEADINGS;
 
-export const LEAVE_BALANCE_HEADINGS = {
-  ...REFERENCE_HEADINGS,
-  year: 'leave year, calendar year, año',
-  type: 'leave type, leave, leave name, type of leave, tipo',
+export const LEAVE_QUANTITY_HEADINGS = {
   entitled_days:
     'days entitled, entitlement days, allotted days, allocated days',
   entitled_hours:
@@ -76,6 +73,13 @@ export const LEAVE_BALANCE_HEADINGS = {
   used_hours:
     'hours used, taken hours, hours taken, availed hours, prior used hours',
   used: 'taken, availed',
+};
+
+export const LEAVE_BALANCE_HEADINGS = {
+  ...REFERENCE_HEADINGS,
+  ...LEAVE_QUANTITY_HEADINGS,
+  year: 'leave year, calendar year, año',
+  type: 'leave type, leave, leave name, type of leave, tipo',
 };
 
 export type LeaveBalanceField = keyof typeof LEAVE_BALANCE_HEADINGS;

@@ -7,6 +7,7 @@ import { isWeekdayName } from '../values/calendar-names';
 import { createDateParser } from '../values/date-order';
 import { resemblesDate, splitDateText } from '../values/dates';
 import { findTitleMonth } from '../values/months';
+import { createShiftParsers } from '../values/shifts';
 import type { ImportContext, SheetForm } from './definition';
 import {
   createEmployeeIdReader,
@@ -14,7 +15,6 @@ import {
 } from './employee-reference';
 import { REFERENCE_FIELDS, type RosterField } from './headings';
 import { createHolidayWorkMarker } from './holiday-work';
-import { parseShift } from '../values/shifts';
 
 export function listDateColumns(table: Table<RosterField>): Column[] {
   return table.allColumns.filter(column => resemblesDate(column.heading));
@@ -74,6 +74,7 @@ function readShifts(
   }
   const [employeeColumn] = listReferenceColumns(table);
   const readEmployeeId = createEmployeeIdReader(table, context.employees);
+  const { parsePlan } = createShiftParsers(context.namedShifts);
   const markHolidayWork = createHolidayWorkMarker(context.holidays, table.log);
 
   return rows.flatMap(row => {
@@ -82,7 +83,7 @@ function readShifts(
       table.checkUnique(row, employeeColumn, 'employee', employee_id);
     }
     return columnDates.flatMap(({ column, date }) => {
-      const plan = table.readCell(row, column, parseShift);
+      const plan = table.readCell(row, column, parsePlan);
       return employee_id && date && plan
         ? markHolidayWork({ employee_id, date, ...plan }, { row, column })
         : [];

@@ -3,7 +3,7 @@ import { getCell, isBlank, type Row } from '../sheet/cells';
 import { addError } from '../sheet/issue-log';
 import type { Table } from '../sheet/table';
 import { createDateParser } from '../values/date-order';
-import { findDayKind, parseShift, type ShiftPlan } from '../values/shifts';
+import { createShiftParsers, type ShiftPlan } from '../values/shifts';
 import { parseTime, toShiftTimes } from '../values/times';
 import type { ImportContext, SheetForm } from './definition';
 import { createEmployeeIdReader } from './employee-reference';
@@ -24,20 +24,21 @@ function readTimeColumns(
 function readShiftPlan(
   table: Table<RosterField>,
   row: Row,
+  { parsePlan, findKind }: ReturnType<typeof createShiftParsers>,
 ): ShiftPlan | undefined {
   const { start, end, shift, kind } = table.columns;
   const hasTimes = !isBlank(getCell(row, start)) || !isBlank(getCell(row, end));
   if (!hasTimes && isBlank(getCell(row, shift))) {
-    return table.readRequiredCell(row, kind ?? shift ?? start, parseShift);
+    return table.readRequiredCell(row, kind ?? shift ?? start, parsePlan);
   }
 
   // Beside start and end times, "Shift" holds a name such as "Morning".
   const plan = hasTimes
     ? readTimeColumns(table, row)
-    : table.readCell(row, shift, parseShift);
+    : table.readCell(row, shift, parsePlan);
   const statedKind =
-    table.readCell(row, kind, parseShift)?.kind ??
-    table.readCell(row, shift, findDayKind);
+    table.readCell(row, kind, parsePlan)?.kind ??
+    table.readCell(row, shift, findKind);
   if (plan && statedKind && plan.kind !== statedKind) {
     addError(
       table.log,
@@ -55,13 +56,14 @@ function readShifts(
   const { columns } = table;
   const readEmployeeId = createEmployeeIdReader(table, context.employees);
   const parseDate = createDateParser(table.listCells(columns.date), context);
+  const shiftParsers = createShiftParsers(context.namedShifts);
   const markHolidayWork = createHolidayWorkMarker(context.holidays, table.log);
   table.markAsRead([columns.start, columns.end, columns.shift]);
 
   return table.rows.flatMap(row => {
     const employee_id = readEmployeeId(row);
     const date = table.readRequiredCell(row, columns.date, parseDate);
-    const plan = readShiftPlan(table, row);
+    const plan = readShiftPlan(table, row, shiftParsers);
     if (!employee_id || !date) {
       return [];
     }

@@ -4,7 +4,7 @@ import { addError, type IssueLog } from './issue-log';
 
 /** A field's own name wins over a synonym, so "Site" wins over "Location". */
 export function assignColumns<Field extends string>(
-  { row, matches }: Header<Field>,
+  { row, matches }: Pick<Header<Field>, 'row' | 'matches'>,
   log: IssueLog,
 ): Partial<Record<Field, Column>> {
   const exactMatches = matches.filter(

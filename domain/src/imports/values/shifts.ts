@@ -14,7 +14,10 @@ const lookUpDayKind = createSynonymLookup({
 
 export type ShiftPlan = Pick<NewShift, 'kind' | 'start_time' | 'end_time'>;
 
-export function findDayKind(cell: Cell): ShiftPlan['kind'] | undefined {
+/** A company's own names for shifts, in lower case. */
+export type NamedShifts = Map<string, ShiftPlan>;
+
+function findDayKind(cell: Cell): ShiftPlan['kind'] | undefined {
   return lookUpDayKind(getText(cell));
 }
 
@@ -27,8 +30,18 @@ export function parseShift(cell: Cell): ShiftPlan {
   const [start, end, ...extraParts] = getText(cell).split(RANGE_SEPARATOR);
   if (!start || !end || extraParts.length > 0) {
     throw new CellError(
-      `${quoteCell(cell)} is not a shift. Write times like 09:00-18:00, or one of: work, week_off (WO), holiday (H).`,
+      `${quoteCell(cell)} is not a shift. Write times like 09:00-18:00, or one of: work, week_off (WO), holiday (H). To use a name, define it in the shifts option, like G=09:00-18:00.`,
     );
   }
   return { kind: 'work', ...toShiftTimes(parseTime(start), parseTime(end)) };
+}
+
+/** A name in `namedShifts` wins over a built-in one, such as "H". */
+export function createShiftParsers(namedShifts: NamedShifts | undefined) {
+  const findNamedShift = (cell: Cell) =>
+    namedShifts?.get(getText(cell).toLowerCase());
+  return {
+    parsePlan: (cell: Cell) => findNamedShift(cell) ?? parseShift(cell),
+    findKind: (cell: Cell) => findNamedShift(cell)?.kind ?? findDayKind(cell),
+  };
 }

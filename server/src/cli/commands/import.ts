@@ -9,7 +9,14 @@ import {
   type ImportKind,
   type ImportReport,
 } from '@muster/domain/imports/schemas';
-import { Argument, Option, type Command } from 'commander';
+import { namedShiftsSchema } from '@muster/domain/imports/values/named-shifts';
+import type { NamedShifts } from '@muster/domain/imports/values/shifts';
+import {
+  Argument,
+  InvalidArgumentError,
+  Option,
+  type Command,
+} from 'commander';
 import { ServiceError } from '../../errors';
 import { CommandError, getErrorMessage } from '../command-error';
 import { formatExamples, formatFields } from '../format';
@@ -20,6 +27,15 @@ import type { Runtime } from '../runtime';
 interface ImportOptions {
   dryRun?: boolean;
   dateOrder?: DateOrder;
+  shifts?: NamedShifts;
+}
+
+function parseShiftsOption(text: string): NamedShifts {
+  const { data, error } = namedShiftsSchema.safeParse(text);
+  if (error) {
+    throw new InvalidArgumentError(error.issues[0]?.message ?? '');
+  }
+  return data;
 }
 
 /** Reads at most one byte past the limit, which is enough for the import to refuse the file. */
@@ -58,18 +74,24 @@ export function addImportCommands(program: Command, runtime: Runtime): void {
         dateOrderSchema.options,
       ),
     )
+    .option(
+      '--shifts <definitions>',
+      "what a roster's shift names mean",
+      parseShiftsOption,
+    )
     .addHelpText(
       'after',
       formatExamples(
         'import employees staff.xlsx --dry-run',
         'import roster february.csv --date-order dmy',
+        'import roster march.xlsx --shifts "G=09:00-18:00, N=22:00-06:00, R=WO"',
       ),
     )
     .action(
       async (
         kind: ImportKind,
         fileName: string,
-        { dryRun, dateOrder }: ImportOptions,
+        { dryRun, dateOrder, shifts }: ImportOptions,
       ) => {
         const file = await readImportFile(runtime.resolvePath(fileName));
         const { context, actor } = await runtime.openCompany();
@@ -79,6 +101,7 @@ export function addImportCommands(program: Command, runtime: Runtime): void {
           kind,
           file,
           dateOrder,
+          namedShifts: shifts,
           isDryRun: dryRun,
           onProgress: (count, totalCount) =>
             runtime.printProgress(
