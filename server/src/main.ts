@@ -1,25 +1,16 @@
 import { once } from 'node:events';
-import { access, constants, mkdir } from 'node:fs/promises';
 import { closeContext, createContext } from './context';
+import { prepareMediaDirectory } from './media/prepare-directory';
+import { prepareDatabase } from './prepare-database';
 import { startServer } from './server';
 import { SettingsError, readSettings } from './settings';
 
-async function prepareMediaDirectory(directory: string): Promise<void> {
-  try {
-    await mkdir(directory, { recursive: true });
-    await access(directory, constants.W_OK);
-  } catch {
-    throw new SettingsError(
-      `MEDIA_DIR is not a writable directory: ${directory}`,
-    );
-  }
-}
-
 async function serveUntilSignal(): Promise<void> {
   const settings = readSettings(process.env);
-  await prepareMediaDirectory(settings.MEDIA_DIR);
   const context = createContext(settings);
   try {
+    await prepareDatabase(context);
+    await prepareMediaDirectory(context);
     const server = await startServer(context);
     context.logger.info(
       { host: settings.HOST, port: server.port },

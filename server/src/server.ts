@@ -8,6 +8,7 @@ import { createApp } from './http/app';
 import { createHttpServer } from './http/http-server';
 import { prepareDatabase } from './prepare-database';
 import { routeTable } from './route-table';
+import { SettingsError } from './settings';
 import { startStreamServer } from './stream/stream-server';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -42,12 +43,11 @@ export async function startServer(context: Context): Promise<RunningServer> {
   const stopStreamServer = await startStreamServer(context, httpServer);
 
   const { HOST, PORT } = context.settings;
-  try {
-    await once(httpServer.listen(PORT, HOST, LISTEN_BACKLOG), 'listening');
-  } catch (error) {
+  httpServer.listen(PORT, HOST, LISTEN_BACKLOG);
+  await once(httpServer, 'listening').catch(async (error: Error) => {
     await stopStreamServer();
-    throw error;
-  }
+    throw new SettingsError(`Cannot listen on HOST and PORT: ${error.message}`);
+  });
 
   const stopCleanup = startCleanup(context);
   const stopAnnouncementSchedule = startAnnouncementSchedule(context);

@@ -156,6 +156,29 @@ describe('the release build', () => {
     ]);
   });
 
+  it('names PORT and exits when the port is in use', async () => {
+    const { exitCode, output } = spawnServer({
+      ...settings,
+      PORT: new URL(first.url).port,
+    });
+    assert.equal(await exitCode, 1);
+    assert.match(
+      output.stderr,
+      /^Cannot listen on HOST and PORT: .*EADDRINUSE.*\n$/,
+    );
+  });
+
+  it('refuses an empty MEDIA_DIR when the database has uploads', async () => {
+    const employee = await company.addEmployee();
+    await employee.uploadPhoto('selfie');
+    const { exitCode, output } = spawnServer({
+      ...settings,
+      MEDIA_DIR: join(settings.MEDIA_DIR, 'mistyped'),
+    });
+    assert.equal(await exitCode, 1);
+    assert.match(output.stderr, /^MEDIA_DIR is empty/);
+  });
+
   it('exits cleanly on SIGTERM while a socket is open', async () => {
     await openTestSocket(first.url, company.adminKey);
     first.child.kill('SIGTERM');

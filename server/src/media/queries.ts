@@ -20,6 +20,13 @@ export function insertMedia(
   );
 }
 
+export function findAnyMedia(db: Database) {
+  return queryOptionalRow<Media>(
+    db,
+    sql`SELECT path, mime FROM media ORDER BY path LIMIT 1`,
+  );
+}
+
 /** A file is visible to its uploader and to the admins of the uploader's company. */
 export function findVisibleMedia(db: Database, actor: Actor, path: string) {
   const isVisible =
