@@ -81,7 +81,10 @@ export function assertTransition<Status extends string>(
   if (!transitions[from].includes(to)) {
     throw createConflictError({
       code: 'invalid_transition',
-      message: `The status cannot change from ${from} to ${to}.`,
+      message:
+        from === to
+          ? `The status is already ${to}.`
+          : `The status cannot change from ${from} to ${to}.`,
     });
   }
 }

@@ -82,6 +82,15 @@ describe('companies', () => {
     assert.deepEqual([company.id, otherFields], [id, {}]);
   });
 
+  test('create refuses a name that a company has', async () => {
+    const cli = await createTestCli(server);
+    await cli.readText(...COMPANY_ARGS, '--name', 'Repeated');
+    assert.match(
+      await cli.readError(...COMPANY_ARGS, '--name', 'REPEATED'),
+      /exists already/,
+    );
+  });
+
   test('--company is needed only once there are several', async t => {
     const emptyServer = await startTestServer();
     t.after(() => emptyServer.stop());
@@ -273,6 +282,20 @@ describe('imports', () => {
     );
     assert.equal(exitCode, 1);
     assert.match(stdout, /row 3, column "Date"/);
+  });
+
+  test('errors that differ only in their value are abridged', async () => {
+    const rows = Array.from(
+      { length: 50 },
+      (_item, index) => `day${index},Other\n`,
+    );
+    const cli = await createImportFixture(VALID_CSV + rows.join(''));
+    const { stdout } = await cli.runCommand(
+      'import',
+      'holidays',
+      'holidays.csv',
+    );
+    assert.match(stdout, /"day19".*\n\s+and 30 more like these/);
   });
 
   test('a roster is read with the names that --shifts defines', async () => {

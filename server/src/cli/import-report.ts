@@ -3,6 +3,10 @@ import { formatFields, indentLines } from './format';
 
 const MAX_UNABRIDGED_COUNT = 30;
 const MAX_REPEAT_COUNT = 3;
+/** For messages that differ only in the value that they quote. */
+const MAX_SIMILAR_COUNT = 20;
+
+const QUOTED_VALUE = /".*"/;
 
 function formatIssue({ row, column, message }: ImportIssue): string {
   const location = [row && `row ${row}`, column && `column "${column}"`]
@@ -11,14 +15,31 @@ function formatIssue({ row, column, message }: ImportIssue): string {
   return location ? `${location}: ${message}` : message;
 }
 
+/** Keeps the first `maxCount` issues of each key, in their order. */
+function limitGroups(
+  issues: ImportIssue[],
+  getKey: (issue: ImportIssue) => string,
+  maxCount: number,
+): ImportIssue[] {
+  const countsByKey = new Map<string, number>();
+  return issues.filter(issue => {
+    const key = getKey(issue);
+    const count = (countsByKey.get(key) ?? 0) + 1;
+    countsByKey.set(key, count);
+    return count <= maxCount;
+  });
+}
+
 /** One cause, such as a missing site, must not bury the other issues. */
 function dropRepeats(issues: ImportIssue[]): ImportIssue[] {
-  const countsByMessage = new Map<string, number>();
-  return issues.filter(({ message }) => {
-    const count = (countsByMessage.get(message) ?? 0) + 1;
-    countsByMessage.set(message, count);
-    return count <= MAX_REPEAT_COUNT;
-  });
+  const getTemplate = ({ message }: ImportIssue) =>
+    message.replace(QUOTED_VALUE, '');
+  const variedIssues = limitGroups(
+    issues,
+    issue => issue.message,
+    MAX_REPEAT_COUNT,
+  );
+  return limitGroups(variedIssues, getTemplate, MAX_SIMILAR_COUNT);
 }
 
 /** `issues` is capped, and `totalCount` is not. */

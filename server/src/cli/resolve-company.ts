@@ -25,3 +25,18 @@ export async function resolveCompany(
   }
   return firstCompany;
 }
+
+/** A company cannot be removed, and a shared name would resolve to neither. */
+export async function assertCompanyNameUnused(
+  db: Database,
+  name: string,
+): Promise<void> {
+  const companies = await listCompanies(db);
+  if (
+    companies.some(company => company.name.toLowerCase() === name.toLowerCase())
+  ) {
+    throw new CommandError(
+      `A company named "${name}" exists already. Change it with "company set", or get a new admin key with "key create".`,
+    );
+  }
+}

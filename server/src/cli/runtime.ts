@@ -39,8 +39,8 @@ export function createRuntime(
   host: Host,
   getGlobalOptions: () => { company?: string; json?: boolean },
 ): Runtime {
-  const { SUDO_USER, USER, USERNAME } = host.environment;
-  const operatorName = `cli:${SUDO_USER ?? USER ?? USERNAME ?? 'unknown'}`;
+  const { SUDO_USER, USER, LOGNAME, USERNAME } = host.environment;
+  const operatorName = `cli:${SUDO_USER ?? USER ?? LOGNAME ?? USERNAME ?? 'unknown'}`;
   let openedContext: Context | undefined;
 
   async function openContext(): Promise<Context> {

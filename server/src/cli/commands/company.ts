@@ -22,6 +22,7 @@ import {
   formatTable,
 } from '../format';
 import { listCompanies } from '../queries';
+import { assertCompanyNameUnused } from '../resolve-company';
 import type { Runtime } from '../runtime';
 
 /** Shortens "Sunday" to the API's "sun". */
@@ -108,8 +109,10 @@ export function addCompanyCommands(program: Command, runtime: Runtime): void {
         CREATE_OPTIONS,
         newCompanySchema,
       );
+      const context = await runtime.openContext();
+      await assertCompanyNameUnused(context.db, fields.name);
       const company = await createCompany(
-        await runtime.openContext(),
+        context,
         runtime.operatorName,
         fields,
       );
