@@ -145,6 +145,18 @@ describe('roster', () => {
     );
   });
 
+  test("a grid's day numbers that run into another month are an error", () => {
+    assert.match(
+      readErrors(
+        'roster',
+        'Roster for March 2027',
+        'Emp Code|27|28|1',
+        '007|WO|WO|WO',
+      ),
+      /^2, 1: The days run into another month.*$/,
+    );
+  });
+
   test('a grid heading without a year is an error', () => {
     assert.match(
       readErrors('roster', 'Emp Code|12-Feb', '007|WO'),
@@ -197,6 +209,36 @@ describe('payslips', () => {
     assert.equal(payslip?.month, '2026-12');
   });
 
+  for (const title of ['Salary for March 2026-27', 'Salary for Nov-Dec 2026']) {
+    test(`the title "${title}" names no month`, () => {
+      assert.match(
+        readErrors('payslips', title, 'Emp Code|Basic|Gross', '007|900|900'),
+        /"month" is required/,
+      );
+    });
+  }
+
+  test('deductions without a total to check them are an error', () => {
+    assert.match(
+      readErrors(
+        'payslips',
+        'Emp Code|Month|Basic|Gross|PF|Amount Paid',
+        '007|2026-12|900|900|100|800',
+      ),
+      /^1, null: A column named "Net Pay" or "Total Deductions" is required/,
+    );
+  });
+
+  test("the employer's share and a bare Total are not deductions", () => {
+    assert.deepEqual(
+      readLabels(
+        'Emp Code|Month|Basic|Gross|PF|PF Employer|Total|In Hand',
+        '007|2026-12|900|900|100|110|100|800',
+      ),
+      ['Basic', 'PF'],
+    );
+  });
+
   const wrongTotals = {
     Gross: '901|100|100|800',
     'Total Deductions': '900|100|101|800',
@@ -238,8 +280,8 @@ describe('payslips', () => {
     assert.match(
       readErrors(
         'payslips',
-        'Emp Code|Month|Basic|Gross|Loan',
-        '007|2026-12|900|900|901',
+        'Emp Code|Month|Basic|Gross|Loan|Total Deductions',
+        '007|2026-12|900|900|901|901',
       ),
       /must not exceed/,
     );

@@ -24,6 +24,8 @@ describe('dates', () => {
     '26.01.2027',
     '1/26/27',
     '26-JAN-27',
+    'Jan-26-27',
+    "Jan 26 '27",
     'Tuesday, January 26th, 2027',
     '26 de enero de 2027',
     '२६ जनवरी २०२७',
@@ -41,6 +43,8 @@ describe('dates', () => {
     '46413',
     '2027-01-25T18:30:00Z',
     '26-27 Jan 2027',
+    'Oct 28-29',
+    'January 14 & 15',
   ]) {
     test(`${text} is refused`, () => {
       assert.throws(() => parseDate(text), /no such date|not a date/);
@@ -136,6 +140,20 @@ describe('amounts', () => {
     assert.equal(createAmountParser([cell], 'INR')(cell)?.amount, '1.01');
   });
 
+  for (const text of ['$100.00', '100.00 USD']) {
+    test(`a number cell that shows ${text} is refused`, () => {
+      const cell = { value: 100, text };
+      assert.throws(() => createAmountParser([cell], 'INR')(cell), /in INR/);
+    });
+  }
+
+  for (const text of ['₹100.00', 'INR 100', '100.00 Dr']) {
+    test(`a number cell that shows ${text} is 100.00`, () => {
+      const cell = { value: 100, text };
+      assert.equal(createAmountParser([cell], 'INR')(cell)?.amount, '100.00');
+    });
+  }
+
   test('a currency with three decimals keeps them', () => {
     assert.equal(
       createAmountParser(['350.125'], 'KWD')('350.125')?.amount,
@@ -145,6 +163,10 @@ describe('amounts', () => {
 });
 
 describe('shifts', () => {
+  test('a time that could be decimal hours is refused', () => {
+    assert.throws(() => parseShift('9.50-17.50'), /fraction of an hour/);
+  });
+
   for (const text of [
     '09:00-18:00',
     '9:00 AM – 6:00 PM',

@@ -55,6 +55,15 @@ function createAccountWorkbook(account: WorkbookCell) {
   ]);
 }
 
+function createTwoSheetWorkbook() {
+  return createWorkbook(HOLIDAY_ROWS, sheet =>
+    addSheet(sheet.workbook, 'Depot', [
+      ['date', 'name'],
+      ['2027-03-01', 'Depot Day'],
+    ]),
+  );
+}
+
 /** Overwrites the unpacked size that the ZIP directory states for the sheet. */
 async function createWorkbookDeclaringSize(byteCount: number): Promise<Buffer> {
   const workbook = await createWorkbook(HOLIDAY_ROWS);
@@ -260,6 +269,90 @@ describe('XLSX', () => {
       workbook,
     );
     assert.deepEqual([sheet, ignored_sheets], ['Current', ['Sheet1', 'Old']]);
+  });
+
+  test('sheets that fit equally well are an error', async () => {
+    assertIssues(
+      await company.listErrors('holidays', await createTwoSheetWorkbook()),
+      [[null, null, /"Sheet1", "Depot" fit equally well/]],
+    );
+  });
+
+  test('the sheet parameter selects a sheet', async () => {
+    await company.importFile(
+      'holidays',
+      await createTwoSheetWorkbook(),
+      '?sheet=depot',
+    );
+    assert.deepEqual(await company.listStored('holidays', ['name']), [
+      'Depot Day',
+    ]);
+  });
+
+  test("an unknown sheet name gets the workbook's own", async () => {
+    const { body } = await company.uploadFile(
+      'holidays',
+      await createTwoSheetWorkbook(),
+      '?sheet=Other',
+    );
+    assertIssues(body.error.details.errors, [
+      [null, null, /has "Sheet1", "Depot"/],
+    ]);
+  });
+
+  test('a shift that is merged across dates applies to each of them', async () => {
+    await company.importFile('employees', readSample('employees'));
+    const workbook = await createWorkbook(
+      [
+        ['Emp Code', '2027-02-12', '2027-02-13', '2027-02-14'],
+        ['007', 'WO'],
+      ],
+      sheet => sheet.mergeCells('B2:C2'),
+    );
+    await company.importFile('roster', workbook);
+    assert.deepEqual(await company.listStored('shifts', ['date', 'kind']), [
+      '2027-02-12 | week_off',
+      '2027-02-13 | week_off',
+    ]);
+  });
+
+  test('an amount that is merged over two lines is an error', async () => {
+    await company.importFile('employees', readSample('employees'));
+    const workbook = await createWorkbook(
+      [
+        ['employee', 'month', 'kind', 'label', 'amount'],
+        ['007', '2026-12', 'earning', 'Basic', 20000],
+        ['007', '2026-12', 'earning', 'DA'],
+      ],
+      sheet => sheet.mergeCells('E2:E3'),
+    );
+    assertIssues(await company.listErrors('payslips', workbook), [
+      [2, 'amount', /merged/],
+    ]);
+  });
+
+  test("a formula's placeholder result is an error", async () => {
+    const workbook = await createWorkbook(
+      [
+        ['email', 'bank_account'],
+        ['e1@example.com', { formula: '6+2', result: 0 }],
+      ],
+      sheet => {
+        sheet.workbook.calcProperties.fullCalcOnLoad = true;
+      },
+    );
+    assertIssues(await company.listErrors('employees', workbook), [
+      [2, 'bank_account', /no saved result/],
+    ]);
+  });
+
+  test('character references above U+FFFF are read', async () => {
+    const workbook = editWorkbookPart(
+      await createWorkbook(HOLIDAY_ROWS),
+      'xl/sharedStrings.xml',
+      xml => xml.replace('Republic Day', '&#129684; &#x20BB7; &#21513;'),
+    );
+    assert.deepEqual(await importHolidayNames(workbook), ['🪔 𠮷 吉']);
   });
 
   test("a formula's long decimals round half-up for each line", async () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_ROW_COUNT } from '@muster/domain/imports/limits';
+import { UNCALCULATED_FORMULA } from '@muster/domain/imports/sheet/cells';
 import type ExcelJS from 'exceljs';
 import { readWorkbook } from '../src/imports/file/read-workbook';
 import { splitWorkbook } from '../src/imports/file/workbook-pages';
@@ -100,6 +101,15 @@ test('a cell that is merged across pages applies to each of its rows', async () 
   );
   const [sheet] = await readInPages(workbook);
   assert.deepEqual(sheet.rows, EXPECTED_ROWS);
+});
+
+test('a shared formula without a result is marked on a later page than its text', async () => {
+  const workbook = await createWorkbook([
+    ...WORKBOOK_ROWS,
+    [null, null, { sharedFormula: 'C1' }],
+  ]);
+  const [sheet] = await readInPages(workbook);
+  assert.equal(sheet.rows[ROW_COUNT].cells[2], UNCALCULATED_FORMULA);
 });
 
 // SheetJS adds an empty cell for each of these to pages that lack its row.

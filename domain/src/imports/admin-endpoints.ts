@@ -28,6 +28,7 @@ export const importAdminEndpoints = {
     query: z.strictObject({
       dry_run: z.stringbool().default(false),
       date_order: dateOrderSchema.optional(),
+      sheet: z.string().optional(),
       shifts: namedShiftsSchema.optional(),
     }),
     upload: { maxBytes: MAX_IMPORT_BYTES },

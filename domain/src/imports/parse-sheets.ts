@@ -13,9 +13,9 @@ import { payslipImport } from './kinds/payslips';
 import { rosterImport } from './kinds/roster';
 import { MAX_ISSUE_COUNT } from './limits';
 import type { ImportKind, ImportReport } from './schemas';
+import { selectHeader } from './select-header';
 import { getText, quoteCell, type Sheet } from './sheet/cells';
 import { checkRequiredColumns } from './sheet/field-columns';
-import { findHeader } from './sheet/header';
 import {
   addError,
   addNotice,
@@ -23,7 +23,6 @@ import {
   type IssueLog,
 } from './sheet/issue-log';
 import { Table, TooManyErrorsError } from './sheet/table';
-import { listTemplateRows } from './templates';
 
 export interface RecordByKind {
   employees: ImportedEmployee;
@@ -118,7 +117,11 @@ function parseAllRows<Kind extends ImportKind>(
     checkQuotes(sheet, log);
     reportAssumedEncoding(sheet, log);
   }
-  const header = findHeader(sheets, definition.headings);
+  const header = selectHeader(
+    sheets,
+    { kind, headings: definition.headings, sheetName: context.sheetName },
+    log,
+  );
   const summary = {
     sheet: header?.sheet.name ?? null,
     row_count: 0,
@@ -129,12 +132,6 @@ function parseAllRows<Kind extends ImportKind>(
   };
   const emptyResult = { records: [], log, summary };
   if (!header) {
-    const [headings = []] = listTemplateRows(kind);
-    addError(
-      log,
-      {},
-      `No row of headings was found. Expected separate columns named: ${headings.join(', ')}.`,
-    );
     return emptyResult;
   }
 

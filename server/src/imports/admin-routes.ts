@@ -11,8 +11,11 @@ export const importAdminRoutes: Route[] = [
         kind: params.kind,
         file,
         isDryRun: query.dry_run,
-        dateOrder: query.date_order,
-        namedShifts: query.shifts,
+        readOptions: {
+          dateOrder: query.date_order,
+          sheetName: query.sheet,
+          namedShifts: query.shifts,
+        },
       }),
   ),
   defineRoute(endpoints.downloadTemplate, ({ params, query }) =>

@@ -1,11 +1,7 @@
+import type { ReadOptions } from '@muster/domain/imports/kinds/definition';
 import { MAX_IMPORT_BYTES, MEGABYTE } from '@muster/domain/imports/limits';
-import type {
-  DateOrder,
-  ImportKind,
-  ImportReport,
-} from '@muster/domain/imports/schemas';
+import type { ImportKind, ImportReport } from '@muster/domain/imports/schemas';
 import { sortByRow } from '@muster/domain/imports/sheet/issue-log';
-import type { NamedShifts } from '@muster/domain/imports/values/shifts';
 import { toLocalDate } from '@muster/domain/time/zone';
 import pLimit from 'p-limit';
 import type { AdminActor } from '../auth/actors';
@@ -24,8 +20,7 @@ export interface ImportRequest {
   /** CSV or XLSX, as judged by its bytes. */
   file: Buffer;
   isDryRun?: boolean;
-  dateOrder?: DateOrder;
-  namedShifts?: NamedShifts;
+  readOptions?: ReadOptions;
   /** Called once the file has been read, and after each batch of records. */
   onProgress?(savedCount: number, recordCount: number): void;
 }
@@ -102,7 +97,7 @@ async function runImport(
   actor: AdminActor,
   request: ImportRequest,
 ): Promise<ImportReport> {
-  const { kind, file, dateOrder, namedShifts, isDryRun } = request;
+  const { kind, file, readOptions, isDryRun } = request;
   const companyData = await getCompanyData(context.db, actor.companyId);
   const today = toLocalDate(context.clock.now(), actor.timeZone);
   // Parsing precedes the transaction, whose idle timeout it could outlast. If
@@ -110,7 +105,7 @@ async function runImport(
   const parsedFile = await parseFileInChildProcess({
     kind,
     file,
-    context: { ...companyData, today, dateOrder, namedShifts },
+    context: { ...companyData, ...readOptions, today },
   });
   const counts = await runWrite(
     context,

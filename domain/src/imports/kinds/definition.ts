@@ -20,9 +20,13 @@ export interface CompanyData {
   holidays: NewHoliday[];
 }
 
-export interface ImportContext extends CompanyData, DateOptions {
+/** What the operator says about a file, where the file itself is ambiguous. */
+export interface ReadOptions extends Pick<DateOptions, 'dateOrder'> {
+  sheetName?: string;
   namedShifts?: NamedShifts;
 }
+
+export type ImportContext = CompanyData & DateOptions & ReadOptions;
 
 /** One layout of a sheet, such as a roster's list or its grid. */
 export interface SheetForm<Field extends string, Item> {

@@ -33,7 +33,7 @@ const parseBankAccount = createIdentifierParser(shape.bank_account);
 const parseBankCode = createIdentifierParser(shape.bank_code);
 const parseIsField = createYesNoParser({ yes: 'field', no: 'office' });
 const parseActive = createYesNoParser({
-  yes: 'active, activo',
+  yes: 'active, confirmed, permanent, probation, on probation, activo',
   no: 'inactive, left, resigned, terminated, inactivo',
 });
 const parseOnboarding = createChoiceParser({

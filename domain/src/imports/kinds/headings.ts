@@ -56,9 +56,10 @@ export const ROSTER_HEADINGS = {
 export type RosterField = keyof typeof ROSTER_HEADINGS;
 
 export const HOLIDAY_HEADINGS = {
-  date: 'holiday date, date of holiday, fecha, दिनांक, तारीख, তারিখ',
+  date: 'holiday date, date of holiday, date & day, day & date, fecha, दिनांक, तारीख, তারিখ',
   name: `holiday, holidays, holiday name, name of holiday, name of the holiday,
-    occasion, festival, description, nombre, festivo, अवकाश, ছুটির দিন`,
+    occasion, festival, occasion/festival, description, holiday description,
+    nombre, festivo, अवकाश, ছুটির দিন`,
 };
 
 export type HolidayField = keyof typeof HOLIDAY_HEADINGS;
@@ -67,11 +68,11 @@ export const LEAVE_QUANTITY_HEADINGS = {
   entitled_days:
     'days entitled, entitlement days, allotted days, allocated days',
   entitled_hours:
-    'hours entitled, entitlement hours, allotted hours, allocated hours',
+    'hours entitled, entitled hrs, entitlement hours, allotted hours, allocated hours',
   entitled: 'entitlement, allotted, allocated',
   used_days: 'days used, taken days, days taken, availed days, days availed',
   used_hours:
-    'hours used, taken hours, hours taken, availed hours, prior used hours',
+    'hours used, used hrs, taken hours, hours taken, availed hours, prior used hours',
   used: 'taken, availed',
 };
 
@@ -90,7 +91,7 @@ export const PAY_TOTAL_HEADINGS = {
   total_deductions:
     'total deduction, deductions total, gross deductions, total ded',
   net: `net pay, net salary, net wages, net amount, net payable, net paid,
-    take home, take home pay, neto`,
+    net salary payable, net amount payable, take home, take home pay, in hand, neto`,
 };
 
 export const PAYSLIP_HEADINGS = {

@@ -7,6 +7,7 @@ import {
   type Row,
 } from '../sheet/cells';
 import { addError } from '../sheet/issue-log';
+import { listMergedCells } from '../sheet/merged-cells';
 import { createSynonymLookup } from '../sheet/synonyms';
 import type { Table } from '../sheet/table';
 import { createChoiceParser } from '../values/choices';
@@ -43,6 +44,26 @@ function parseLineLabel(cell: Cell): string | undefined {
   return parseLabel(cell);
 }
 
+function checkMergedAmounts({
+  rows,
+  mergedRanges,
+  columns,
+  log,
+}: Table<PayslipField>): void {
+  const amountRanges = mergedRanges.filter(
+    range => range.firstColumnIndex === columns.amount?.index,
+  );
+  for (const { coveredRows } of listMergedCells(rows, amountRanges)) {
+    if (coveredRows.length > 1) {
+      addError(
+        log,
+        { row: coveredRows[0], column: columns.amount },
+        'The amount is merged over several lines. Give each line its own amount.',
+      );
+    }
+  }
+}
+
 /** Reads one row for each line. A payslip's rows need not be adjacent. */
 export function readPayslipList(
   table: Table<PayslipField>,
@@ -53,6 +74,7 @@ export function readPayslipList(
     columns.amount,
   ]);
   const draftsByKey = new Map<string, PayslipDraft>();
+  checkMergedAmounts(table);
 
   for (const row of table.rows) {
     const { employee_id, month, currency, parseAmount } = readPayslipRow(row);

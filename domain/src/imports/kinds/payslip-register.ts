@@ -116,6 +116,19 @@ export function readPayslipRegister(
   const { columns, log } = table;
   const [employeeColumn] = listReferenceColumns(table);
   const lineColumns = classifyRegisterColumns(table);
+  if (
+    lineColumns.deduction.length > 0 &&
+    !columns.total_deductions &&
+    !columns.net
+  ) {
+    // Otherwise a net pay under an unknown heading would be deducted.
+    addError(
+      log,
+      { row: table.headerRow },
+      'A column named "Net Pay" or "Total Deductions" is required, to check the deductions after Gross.',
+    );
+    return [];
+  }
   const labelColumns = Object.values(lineColumns).flat();
   labelColumns.forEach(column =>
     table.readCell(table.headerRow, column, parseLabel),

@@ -5,7 +5,7 @@ import type { PayslipField } from './headings';
 
 /** Headings of numbers that are not pay: counts, rates, dates and identifiers. */
 const NON_AMOUNT_HEADING =
-  /\b(days?|hours|hrs|no|number|id|code|date|year|rate|name)\W*$|^(#|s\W*[lr]?\W*(no)?\W*|(no\.? of |total )?(days|hours) .*|date of .*|present|absent|department|designation|grade|site|location|branch|phone|mobile|doj|dob|uan|pan|ifsc|iban|ctc|bank( account| a\/c)?|employer.*)$/i;
+  /\b(days?|hours|hrs|no|number|id|code|date|year|rate|name)\W*$|^(#|s\W*[lr]?\W*(no)?\W*|(no\.? of |total )?(days|hours) .*|date of .*|present|absent|department|designation|grade|site|location|branch|phone|mobile|doj|dob|uan|pan|ifsc|iban|ctc|bank( account| a\/c)?|.*employer.*|total)$/i;
 
 /** Loss of pay counts days before Gross, and is a deduction after it. */
 const UNPAID_DAYS_HEADING = /^(lop|lwp)$/i;

@@ -2,6 +2,7 @@ import type { NewShift } from '../../schedule/schemas';
 import { MAX_ROW_COUNT } from '../limits';
 import { getText, type Column, type Row } from '../sheet/cells';
 import { addError } from '../sheet/issue-log';
+import { fillMergedColumns } from '../sheet/merged-cells';
 import type { Table } from '../sheet/table';
 import { isWeekdayName } from '../values/calendar-names';
 import { createDateParser } from '../values/date-order';
@@ -20,17 +21,41 @@ export function listDateColumns(table: Table<RosterField>): Column[] {
   return table.allColumns.filter(column => resemblesDate(column.heading));
 }
 
+/** Returns undefined for a heading that says more than a day of the month. */
+function findDayNumber({ heading }: Column): number | undefined {
+  const tokens = splitDateText(heading);
+  return tokens.length === 1 ? Number(tokens[0]) : undefined;
+}
+
+/** In a pay cycle's "26, 27, …, 1, 2", the title names only one of two months. */
+function checkDayOrder(
+  { headerRow, log }: Table<RosterField>,
+  columns: Column[],
+): void {
+  let previousDay = 0;
+  for (const column of columns) {
+    const day = findDayNumber(column) ?? previousDay;
+    if (day < previousDay) {
+      addError(
+        log,
+        { row: headerRow, column },
+        'The days run into another month. Write each heading as a date, like 2027-01-26.',
+      );
+    }
+    previousDay = day;
+  }
+}
+
 /** A heading is a date, or a day of the month that the title names. */
 function readColumnDates(table: Table<RosterField>, context: ImportContext) {
   const { headerRow, log } = table;
   const titleMonth = findTitleMonth(table.titleRows);
-  const getDateText = ({ heading }: Column) => {
-    const [day, ...otherTokens] = splitDateText(heading);
-    return titleMonth && otherTokens.length === 0
-      ? `${titleMonth}-${day}`
-      : heading;
+  const getDateText = (column: Column) => {
+    const day = findDayNumber(column);
+    return titleMonth && day ? `${titleMonth}-${day}` : column.heading;
   };
   const columns = listDateColumns(table);
+  checkDayOrder(table, columns);
   const parseDate = createDateParser(columns.map(getDateText), context);
   const seenDates = new Set<string | undefined>();
 
@@ -72,6 +97,11 @@ function readShifts(
     );
     return [];
   }
+  fillMergedColumns(
+    rows,
+    table.mergedRanges,
+    columnDates.map(({ column }) => column.index),
+  );
   const [employeeColumn] = listReferenceColumns(table);
   const readEmployeeId = createEmployeeIdReader(table, context.employees);
   const { parsePlan } = createShiftParsers(context.namedShifts);

@@ -19,12 +19,22 @@ export interface Column {
   heading: string;
 }
 
+/** Both ends are inclusive. */
+export interface MergedRange {
+  firstRowNumber: number;
+  lastRowNumber: number;
+  firstColumnIndex: number;
+  lastColumnIndex: number;
+}
+
 export interface Sheet {
   /** Null for CSV. */
   name: string | null;
   isHidden: boolean;
   /** Only the rows that hold something. */
   rows: Row[];
+  /** A workbook's. `rows` repeat a merged cell down its first column. */
+  mergedRanges?: MergedRange[];
   /** The CSV row at which an unbalanced quote made the rest unreadable. */
   misquotedRowNumber?: number;
   /** Set when a CSV file's bytes do not determine its encoding. */

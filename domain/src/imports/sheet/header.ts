@@ -1,10 +1,8 @@
 import { getText, type Column, type Row, type Sheet } from './cells';
+import { isAboutOtherPerson, stripFormatHint } from './heading-qualifiers';
 import { createSynonymLookup, type Synonyms } from './synonyms';
 
 const MAX_TITLE_ROW_COUNT = 30;
-
-/** A hint at the end of a heading, as in "Date (dd/mm/yyyy)". */
-const HEADING_HINT = /\([^()]*\)$/;
 
 export interface Header<Field extends string> {
   sheet: Sheet;
@@ -22,34 +20,44 @@ function countHeadings({ row }: Header<string>): number {
 }
 
 /**
- * The header is the row near the top of a visible sheet that names the most
- * fields. Of a header in two tiers, the tier with more headings is taken.
+ * The header is the row near the top that names the most fields. Of a header in
+ * two tiers, the tier with more headings is taken.
  */
-export function findHeader<Field extends string>(
-  sheets: Sheet[],
-  headings: Synonyms<Field>,
+function findHeader<Field extends string>(
+  sheet: Sheet,
+  findField: (heading: string) => Field | undefined,
 ): Header<Field> | undefined {
-  const findField = createSynonymLookup(headings);
-
-  function matchColumns(row: Row) {
+  function matchColumns(row: Row, previousRow: Row | undefined) {
     return row.cells.map(getText).flatMap((heading, index) => {
-      const field =
-        findField(heading) ?? findField(heading.replace(HEADING_HINT, ''));
-      return field ? [{ field, column: { index, heading } }] : [];
+      const field = findField(heading) ?? findField(stripFormatHint(heading));
+      return field && !isAboutOtherPerson(row, index, previousRow)
+        ? [{ field, column: { index, heading } }]
+        : [];
     });
   }
 
-  return sheets
-    .filter(sheet => !sheet.isHidden)
-    .flatMap(sheet =>
-      sheet.rows
-        .slice(0, MAX_TITLE_ROW_COUNT + 1)
-        .map(row => ({ sheet, row, matches: matchColumns(row) })),
-    )
+  return sheet.rows
+    .slice(0, MAX_TITLE_ROW_COUNT + 1)
+    .map((row, index, rows) => ({
+      sheet,
+      row,
+      matches: matchColumns(row, rows[index - 1]),
+    }))
     .filter(candidate => candidate.matches.length > 0)
     .sort(
       (left, right) =>
         countFields(right) - countFields(left) ||
         countHeadings(right) - countHeadings(left),
     )[0];
+}
+
+/** Returns the header that names the most fields, or several if sheets tie. */
+export function listBestHeaders<Field extends string>(
+  sheets: Sheet[],
+  headings: Synonyms<Field>,
+): Header<Field>[] {
+  const findField = createSynonymLookup(headings);
+  const headers = sheets.flatMap(sheet => findHeader(sheet, findField) ?? []);
+  const maxFieldCount = Math.max(...headers.map(countFields));
+  return headers.filter(header => countFields(header) === maxFieldCount);
 }

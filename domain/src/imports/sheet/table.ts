@@ -8,6 +8,7 @@ import {
   isBlank,
   type Cell,
   type Column,
+  type MergedRange,
   type Row,
 } from './cells';
 import { assignColumns } from './field-columns';
@@ -26,7 +27,7 @@ export class TooManyErrorsError extends Error {}
 function assertNoFormulaError(cell: Cell): void {
   if (cell === UNCALCULATED_FORMULA) {
     throw new CellError(
-      'The formula has no saved result. Open the workbook in a spreadsheet program and save it again.',
+      'The formula has no saved result. Open the workbook in a spreadsheet program, recalculate it and save it again.',
     );
   }
   if (typeof cell === 'string' && FORMULA_ERROR.test(cell)) {
@@ -69,6 +70,7 @@ export class Table<Field extends string> {
   readonly headerRow: Row;
   readonly titleRows: Row[];
   readonly rows: Row[];
+  readonly mergedRanges: MergedRange[];
   readonly columns: Partial<Record<Field, Column>>;
   readonly allColumns: Column[];
   private readonly readColumnIndexes = new Set<number>();
@@ -82,6 +84,7 @@ export class Table<Field extends string> {
     this.headerRow = headerRow;
     this.titleRows = sheet.rows.slice(0, sheet.rows.indexOf(headerRow));
     this.rows = selectDataRows(header, log);
+    this.mergedRanges = sheet.mergedRanges ?? [];
     this.columns = assignColumns(header, log);
     const columnCount = this.rows.reduce(
       (count, row) => Math.max(count, row.cells.length),

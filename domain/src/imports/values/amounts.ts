@@ -3,7 +3,7 @@ import { fromMinorUnits } from '../../money/arithmetic';
 import { getDecimalCount } from '../../money/currency';
 import { formatMoney } from '../../money/format';
 import { parseTypedAmount } from '../../money/typed-amount';
-import { CellError, quoteCell, type Cell } from '../sheet/cells';
+import { CellError, getText, quoteCell, type Cell } from '../sheet/cells';
 import type { CellParser } from '../sheet/table';
 import { createNumberParser } from './numbers';
 import { validateValue } from './text';
@@ -11,6 +11,8 @@ import { validateValue } from './text';
 const EXACT_DECIMAL_COUNT = 9;
 
 const CURRENCY_MARK = /[\p{L}\p{Sc}?]+[./]?/gu;
+/** Narrower, because a number format can add other letters, such as "Dr". */
+const FORMATTED_CURRENCY = /\p{Sc}|[A-Z]{3}/u;
 
 export interface ImportedAmount {
   /** Rounded half-up to the currency's minor unit. */
@@ -77,7 +79,9 @@ export function createAmountParser(
   });
 
   return cell => {
-    if (typeof cell === 'string' && stripUnit(cell).match(CURRENCY_MARK)) {
+    const foreignMark =
+      typeof cell === 'string' ? CURRENCY_MARK : FORMATTED_CURRENCY;
+    if (stripUnit(getText(cell)).match(foreignMark)) {
       throw new CellError(
         `${quoteCell(cell)} is not an amount in ${currency}.`,
       );

@@ -48,7 +48,7 @@ export function createDateParser(
     }
     if (!dmy && !mdy) {
       throw new CellError(
-        `There is no such date as ${quoteCell(cell)}. Write it like 2027-01-26 or 26 Jan 2027.`,
+        `There is no such date as ${quoteCell(cell)}. Write one day with its month and year, like 2027-01-26 or 26 Jan 2027.`,
       );
     }
     if (dmy === mdy) {

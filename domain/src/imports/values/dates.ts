@@ -11,6 +11,9 @@ const MAX_YEARS_AHEAD = 10;
 const TIME_SUFFIX =
   /[T ](00:00(:00(\.0+)?)?(Z|[+-]\d\d:?\d\d)|\d\d?:\d\d(:\d\d(\.\d+)?)?( ?[ap]m)?)$/i;
 
+/** As in "Jan-26-27" and "Jan 26 '27". */
+const CLEAR_SHORT_YEAR = /([-/.])\d+\1\d\d|['’]\d\d/;
+
 /** The date that a text means in each order. Undefined where it means none. */
 export type DateReadings = Partial<Record<DateOrder, string>>;
 
@@ -56,6 +59,14 @@ export function readDateText(text: string, today: string): DateReadings {
   if (/^\d{4}$/.test(first)) {
     const date = buildDate(first, second, third);
     return { dmy: date, mdy: date };
+  }
+  // "Oct 28-29" and "Oct 28, 29" can be two days.
+  if (
+    findMonthNumber(first) &&
+    third.length < 4 &&
+    !CLEAR_SHORT_YEAR.test(text)
+  ) {
+    return {};
   }
   const year = expandYear(third, today);
   const dmy = buildDate(year, second, first);

@@ -16,6 +16,9 @@ const FOUR_DIGIT_YEAR = /^\d{4}$/;
 /** As in "Dec'26". Without the apostrophe, 26 could be a day. */
 const ELIDED_YEAR = /['’](\d\d)\b/g;
 
+/** As in "March 2026-27", where the month could lie in either year. */
+const FISCAL_YEAR = /\b\d{4}[-–/](\d\d){1,2}\b/g;
+
 function readYearAndMonth(tokens: string[], today: string): string | undefined {
   const [first, second, ...extraTokens] = tokens;
   if (!first || !second || extraTokens.length > 0) {
@@ -55,14 +58,18 @@ export function createMonthParser(
   };
 }
 
-/** Leaves out a full date, which is usually the day of printing. */
+/** Leaves out a full date, usually the day of printing, and a span such as "Feb-Mar 2027". */
 function listNamedMonths(text: string): string[] {
-  const tokens = splitDateText(text.replace(ELIDED_YEAR, ' 20$1'));
+  const tokens = splitDateText(
+    text.replace(ELIDED_YEAR, ' 20$1').replace(FISCAL_YEAR, ''),
+  );
   return tokens.flatMap((token, index) => {
     const year = tokens[index + 1] ?? '';
-    const followsDay = /^\d\d?$/.test(tokens[index - 1] ?? '');
+    const previousToken = tokens[index - 1] ?? '';
+    const standsAlone =
+      !/^\d\d?$/.test(previousToken) && !findMonthNumber(previousToken);
     const firstDate =
-      findMonthNumber(token) && !followsDay && buildDate(year, token, '1');
+      findMonthNumber(token) && standsAlone && buildDate(year, token, '1');
     return firstDate ? [getMonth(firstDate)] : [];
   });
 }

@@ -10,6 +10,9 @@ const EARLIEST_PLAUSIBLE_START_MINUTE = 7 * 60;
 const TIME_PATTERN =
   /^(?!0\.)(\d\d?)(?:[:.h]?([0-5]\d))?(?::00)? ?(?:([ap])\.? ?(?:m\.?)?|h|hrs?)?$/i;
 
+/** 9.50 is a time of day, and also nine and a half hours. */
+const DECIMAL_HOURS = /^[1-9]\d?\.(25|50)$/;
+
 /** Up to 400,000 shifts share these strings. */
 const TIMES_OF_DAY = Array.from(
   { length: MINUTES_PER_DAY },
@@ -23,8 +26,13 @@ export interface ClockTime {
 }
 
 export function parseTime(cell: Cell): ClockTime {
-  const [, hourText, minuteText, meridiem] =
-    TIME_PATTERN.exec(normalizeDigits(getText(cell))) ?? [];
+  const text = normalizeDigits(getText(cell));
+  if (DECIMAL_HOURS.test(text)) {
+    throw new CellError(
+      `${quoteCell(cell)} could end in minutes or in a fraction of an hour. Write it with a colon, like 09:30.`,
+    );
+  }
+  const [, hourText, minuteText, meridiem] = TIME_PATTERN.exec(text) ?? [];
   const hour = Number(hourText);
   const minute = Number(minuteText ?? 0);
   if (

@@ -27,6 +27,7 @@ import type { Runtime } from '../runtime';
 interface ImportOptions {
   dryRun?: boolean;
   dateOrder?: DateOrder;
+  sheet?: string;
   shifts?: NamedShifts;
 }
 
@@ -74,6 +75,7 @@ export function addImportCommands(program: Command, runtime: Runtime): void {
         dateOrderSchema.options,
       ),
     )
+    .option('--sheet <name>', "which of a workbook's sheets to read")
     .option(
       '--shifts <definitions>',
       "what a roster's shift names mean",
@@ -91,7 +93,7 @@ export function addImportCommands(program: Command, runtime: Runtime): void {
       async (
         kind: ImportKind,
         fileName: string,
-        { dryRun, dateOrder, shifts }: ImportOptions,
+        { dryRun, dateOrder, sheet, shifts }: ImportOptions,
       ) => {
         const file = await readImportFile(runtime.resolvePath(fileName));
         const { context, actor } = await runtime.openCompany();
@@ -100,8 +102,7 @@ export function addImportCommands(program: Command, runtime: Runtime): void {
         const report = await importSpreadsheet(context, actor, {
           kind,
           file,
-          dateOrder,
-          namedShifts: shifts,
+          readOptions: { dateOrder, sheetName: sheet, namedShifts: shifts },
           isDryRun: dryRun,
           onProgress: (count, totalCount) =>
             runtime.printProgress(

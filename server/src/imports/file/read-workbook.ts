@@ -1,9 +1,9 @@
-import { read, type CellObject, type WorkBook } from '@e965/xlsx';
+import { read, type CellObject, type Range, type WorkBook } from '@e965/xlsx';
 import { MEGABYTE } from '@muster/domain/imports/limits';
-import type { Sheet } from '@muster/domain/imports/sheet/cells';
+import type { MergedRange, Sheet } from '@muster/domain/imports/sheet/cells';
+import { fillMergedRows } from '@muster/domain/imports/sheet/merged-cells';
 import { ServiceError } from '../../errors';
 import { createUnreadableError } from './file-errors';
-import { fillMergedCells } from './merged-cells';
 import { createRowCollector } from './rows';
 import { createCellConverter } from './workbook-cells';
 import { splitWorkbook } from './workbook-pages';
@@ -36,13 +36,23 @@ async function* parsePages(
   }
 }
 
+function toMergedRange({ s: start, e: end }: Range): MergedRange {
+  return {
+    firstRowNumber: start.r + 1,
+    lastRowNumber: end.r + 1,
+    firstColumnIndex: start.c,
+    lastColumnIndex: end.c,
+  };
+}
+
 /** Returns one builder for each sheet, which collects its rows from the pages. */
 function createSheetBuilders({ SheetNames, Workbook }: WorkBook) {
-  const convertCell = createCellConverter(Boolean(Workbook?.WBProps?.date1904));
+  const convertCell = createCellConverter(Workbook);
 
   return SheetNames.map((name, sheetIndex) => {
     const { rows, appendRow } = createRowCollector();
     const isHidden = Boolean(Workbook?.Sheets?.[sheetIndex]?.Hidden);
+    const sheet: Sheet = { name, isHidden, rows };
 
     function appendPage({ Sheets }: WorkBook): void {
       const worksheet = Sheets[name];
@@ -56,11 +66,12 @@ function createSheetBuilders({ SheetNames, Workbook }: WorkBook) {
         appendRow(rowIndex + 1, Array.from(cells, convertCell)),
       );
       if (worksheet['!merges']) {
-        fillMergedCells(rows, worksheet['!merges']);
+        sheet.mergedRanges = worksheet['!merges'].map(toMergedRange);
+        fillMergedRows(rows, sheet.mergedRanges);
       }
     }
 
-    return { sheet: { name, isHidden, rows }, appendPage };
+    return { sheet, appendPage };
   });
 }
 

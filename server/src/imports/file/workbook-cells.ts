@@ -1,4 +1,4 @@
-import { SSF, utils, type CellObject } from '@e965/xlsx';
+import { SSF, utils, type CellObject, type WBProps } from '@e965/xlsx';
 import {
   UNCALCULATED_FORMULA,
   type Cell,
@@ -16,6 +16,9 @@ const formatter: {
     options?: { date1904: boolean },
   ): string;
 } = SSF;
+
+/** SheetJS's types leave out the calculation settings. */
+type WorkbookSettings = WBProps & { CalcPr?: { fullCalcOnLoad?: string } };
 
 /** Works on the serial number, so the server's time zone plays no part. */
 function formatDateSerial(
@@ -51,7 +54,12 @@ function convertNumber(value: number, format: string, date1904: boolean): Cell {
 }
 
 /** Returns the function that converts one workbook's cells. */
-export function createCellConverter(date1904: boolean) {
+export function createCellConverter(settings: WorkbookSettings = {}) {
+  const date1904 = Boolean(settings.WBProps?.date1904);
+  // A program that cannot calculate saves 0 for a formula, and asks for a recalculation.
+  const hasPlaceholderResults = ['1', 'true'].includes(
+    settings.CalcPr?.fullCalcOnLoad ?? '',
+  );
   const normalizeText = createTextNormalizer();
   // A roster repeats a few dates and times up to a million times.
   const datesByKey = new Map<string, string>();
@@ -76,7 +84,9 @@ export function createCellConverter(date1904: boolean) {
       case 'e':
         return utils.format_cell(cell) || '#VALUE!';
       case 'n':
-        return convertNumberCell(cell);
+        return hasPlaceholderResults && cell.f && cell.v === 0
+          ? UNCALCULATED_FORMULA
+          : convertNumberCell(cell);
       default:
         return normalizeText(String(cell?.v ?? ''));
     }

@@ -1,6 +1,7 @@
 import { text } from 'node:stream/consumers';
 import { zipSync } from 'fflate';
 import { openWorkbook, sumBytes, type WorkbookPart } from './workbook-parts';
+import { patchXml } from './workbook-xml';
 
 // SheetJS cannot stream, and needs about five times a sheet's unpacked size in
 // memory. It is therefore given pages: copies of the workbook that each hold one
@@ -38,6 +39,10 @@ async function* splitSheet(
   yield sheetStart + xml;
 }
 
+function encodePart(xml: string): Buffer {
+  return Buffer.from(patchXml(xml), 'latin1');
+}
+
 /** A workbook whose sheets unpack to at most `minPageBytes` is its own only page. */
 export async function* splitWorkbook(
   file: Buffer,
@@ -54,7 +59,7 @@ export async function* splitWorkbook(
 
   const contentsByPath: Record<string, Buffer> = {};
   for (const { path, readChunks } of sharedParts) {
-    contentsByPath[path] = Buffer.from(await text(readChunks()), 'latin1');
+    contentsByPath[path] = encodePart(await text(readChunks()));
   }
 
   /** Returns false when no sheet has a page left. */
@@ -62,7 +67,7 @@ export async function* splitWorkbook(
     let hasPage = false;
     for (const { path, pages } of sheets) {
       const { done, value: xml = SHEET_START + SHEET_END } = await pages.next();
-      contentsByPath[path] = Buffer.from(xml, 'latin1');
+      contentsByPath[path] = encodePart(xml);
       hasPage ||= !done;
     }
     return hasPage;
