@@ -314,6 +314,20 @@ test('a regularization waits for the punches in the outbox', async () => {
   assert.equal((await fetchDay(employee, '2027-02-10')).punches.length, 1);
 });
 
+test('a punch that arrives while the form is open changes its suggestion and keeps the reason', async () => {
+  const employee = await company.addEmployee();
+  const phone = await openMondayForm(employee);
+
+  await sendPunchBatch(employee, harness.server.clock.now(), [
+    buildPunchRecord('in', '02-08 09:00'),
+  ]);
+
+  await phone.page
+    .getByRole('radio', { name: 'Out', exact: true, checked: true })
+    .waitFor();
+  assert.equal(await phone.getField('Reason').inputValue(), REASON);
+});
+
 test('the form repeats the note of the rejected request', async () => {
   const employee = await addEmployeeWithPunches(
     buildPunchRecord('in', '02-08 09:00'),

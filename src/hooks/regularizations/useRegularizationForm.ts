@@ -1,3 +1,4 @@
+import type { DaySummary } from '@muster/domain/attendance/schemas';
 import { previewApproval } from '@muster/domain/regularizations/approval-preview';
 import {
   regularizationDraftSchema,
@@ -15,6 +16,12 @@ import { useCurrentWorkDate } from '../attendance/useCurrentWorkDate';
 import { useZodForm } from '../forms/useZodForm';
 
 export type RegularizationForm = ReturnType<typeof useRegularizationForm>;
+
+/** Ignores pending requests, so that a retry after a lost response keeps its values. */
+function getPunchesKey({ date, punches, extra_punches }: DaySummary): string {
+  const ids = [...punches, ...extra_punches].map(punch => punch.id);
+  return [date, ...ids.sort()].join();
+}
 
 /** The Regularize form, prefilled from its day and checked on every change. */
 export function useRegularizationForm(
@@ -35,23 +42,29 @@ export function useRegularizationForm(
   const dayQuery = useAttendanceDay(draft.date);
   const { data: day, inputs } = dayQuery;
 
-  // Each date is prefilled once, when it has loaded, and never over the user's input.
-  const prefilledDate = useRef(time ? date : null);
+  // A date is prefilled when it has loaded, and again when its cached punches turn
+  // out to be stale, but never over the user's input or the route's `time`.
+  const prefilledKey = useRef<string>(undefined);
   const isEdited = Boolean(
     dirtyFields.missing || dirtyFields.times?.in || dirtyFields.times?.out,
   );
   useEffect(() => {
-    if (!day || !inputs || isEdited || prefilledDate.current === day.date) {
+    if (!day || !inputs || isEdited) {
       return;
     }
-    prefilledDate.current = day.date;
+    const key = getPunchesKey(day);
+    const showsRouteTime = time && day.date === date && !prefilledKey.current;
+    if (showsRouteTime || prefilledKey.current === key) {
+      return;
+    }
+    prefilledKey.current = key;
     const { missing, times } = suggestMissingPunches(day, inputs, nowMs);
     const requestedType = day.date === date ? punchType : undefined;
     form.reset(
       { date: day.date, missing: requestedType ?? missing, times, reason: '' },
       { keepDirtyValues: true },
     );
-  }, [form, day, inputs, isEdited, nowMs, date, punchType]);
+  }, [form, day, inputs, isEdited, nowMs, date, punchType, time]);
 
   if (!inputs) {
     return { form, draft, dayQuery, proposals: [], violation: null };
