@@ -46,7 +46,11 @@ test("the columns under another person's group heading are ignored", () => {
   );
 });
 
-for (const title of ['|List of managers', 'Depot||Supervisor: Test']) {
+for (const title of [
+  '|List of managers',
+  '|Mother Example Ltd',
+  'Depot||Supervisor: Test',
+]) {
   test(`the title "${title}" hides no column`, () => {
     assert.deepEqual(
       listIgnoredColumns(title, '|Code|Name', '|007|Test Employee'),

@@ -65,6 +65,7 @@ const invalidDefinitions = {
   G: /does not define a shift/,
   '=WO': /does not define a shift/,
   'G=09:00-18:00 N=22:00-06:00': /does not define a shift/,
+  '-=WO': /marks a blank cell/,
   'G=9-6': /AM or PM/,
   'G=WO, g=H': /defined twice/,
 };

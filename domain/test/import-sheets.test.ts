@@ -157,6 +157,17 @@ describe('roster', () => {
     );
   });
 
+  test("a grid's empty columns past the month's end are skipped", () => {
+    const shifts = readRecords(
+      'roster',
+      'Roster for February 2027',
+      'Emp Code|27|28|29|30',
+      '|S|S',
+      '007|WO|WO',
+    );
+    assert.equal(shifts.length, 2);
+  });
+
   test('a grid heading without a year is an error', () => {
     assert.match(
       readErrors('roster', 'Emp Code|12-Feb', '007|WO'),
@@ -209,7 +220,11 @@ describe('payslips', () => {
     assert.equal(payslip?.month, '2026-12');
   });
 
-  for (const title of ['Salary for March 2026-27', 'Salary for Nov-Dec 2026']) {
+  for (const title of [
+    'Salary for March 2026-27',
+    'Salary for Nov-Dec 2026',
+    'Salary for Dec-26, payable in January 2027',
+  ]) {
     test(`the title "${title}" names no month`, () => {
       assert.match(
         readErrors('payslips', title, 'Emp Code|Basic|Gross', '007|900|900'),

@@ -25,6 +25,7 @@ describe('dates', () => {
     '1/26/27',
     '26-JAN-27',
     'Jan-26-27',
+    'Tues 1/26/2027',
     "Jan 26 '27",
     'Tuesday, January 26th, 2027',
     '26 de enero de 2027',
@@ -84,6 +85,13 @@ describe('months', () => {
       assert.equal(createMonthParser([text], OPTIONS)(text), '2026-12');
     });
   }
+
+  test('a day within the month is refused', () => {
+    assert.throws(
+      () => createMonthParser(['12/15/2026'], OPTIONS)('12/15/2026'),
+      /whole month/,
+    );
+  });
 
   test('two numbers of two digits are refused', () => {
     assert.throws(

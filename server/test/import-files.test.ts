@@ -271,6 +271,19 @@ describe('XLSX', () => {
     assert.deepEqual([sheet, ignored_sheets], ['Current', ['Sheet1', 'Old']]);
   });
 
+  test('a merged group heading ends with its range', async () => {
+    const workbook = await createWorkbook(
+      [
+        [null, 'Nominee'],
+        ['Email', 'Name', 'Phone', 'Address'],
+        ['e1@example.com', 'Test Nominee', '9800000999', 'Test Street'],
+      ],
+      sheet => sheet.mergeCells('B1:C1'),
+    );
+    const report = await company.importFile('employees', workbook);
+    assert.deepEqual(report.ignored_columns, ['Name', 'Phone']);
+  });
+
   test('sheets that fit equally well are an error', async () => {
     assertIssues(
       await company.listErrors('holidays', await createTwoSheetWorkbook()),

@@ -11,10 +11,11 @@ import { holidayImport } from './kinds/holidays';
 import { leaveBalanceImport } from './kinds/leave-balances';
 import { payslipImport } from './kinds/payslips';
 import { rosterImport } from './kinds/roster';
+import { checkUnreadColumns } from './kinds/unread-columns';
 import { MAX_ISSUE_COUNT } from './limits';
 import type { ImportKind, ImportReport } from './schemas';
 import { selectHeader } from './select-header';
-import { getText, quoteCell, type Sheet } from './sheet/cells';
+import { getColumnName, getText, quoteCell, type Sheet } from './sheet/cells';
 import { checkRequiredColumns } from './sheet/field-columns';
 import {
   addError,
@@ -145,13 +146,17 @@ function parseAllRows<Kind extends ImportKind>(
     return emptyResult;
   }
   const records = readRecords(form, table, context);
+  // An error can end the reading early, and leave any column unread.
+  if (log.error_count === 0) {
+    checkUnreadColumns(kind, table);
+  }
   return {
     records,
     log,
     summary: {
       ...summary,
       row_count: table.rows.length,
-      ignored_columns: table.listIgnoredColumns(),
+      ignored_columns: table.listUnreadColumns().map(getColumnName),
     },
   };
 }

@@ -23,7 +23,9 @@ export function selectHeader(
   log: IssueLog,
 ): Header<string> | undefined {
   const candidates = sheets.filter(({ name, isHidden }) =>
-    sheetName ? name?.toLowerCase() === sheetName.toLowerCase() : !isHidden,
+    sheetName
+      ? name?.trim().toLowerCase() === sheetName.trim().toLowerCase()
+      : !isHidden,
   );
   if (sheetName && candidates.length === 0) {
     addError(

@@ -92,6 +92,9 @@ export function formatImportReport(report: ImportReport): string {
     }),
     formatIssues('Notices', report.notices, report.notice_count),
     formatIssues('Errors', report.errors, report.error_count),
+    report.error_count > 0 &&
+      report.ignored_sheets.length > 0 &&
+      'To read another sheet, name it with --sheet.',
   ];
   return sections.filter(Boolean).join('\n');
 }

@@ -45,12 +45,13 @@ const parseOnboarding = createChoiceParser({
 
 /** Beside "Surname" and without "First name", "Name" holds the given name. */
 function listNameColumns({ columns }: Table<EmployeeField>) {
-  const { full_name, first_name, middle_name, last_name } = columns;
+  const { full_name, first_name, middle_name, last_name, second_last_name } =
+    columns;
   const isComplete =
     full_name && (first_name || !/^name$/i.test(full_name.heading));
   return isComplete
     ? [full_name]
-    : [first_name ?? full_name, middle_name, last_name];
+    : [first_name ?? full_name, middle_name, last_name, second_last_name];
 }
 
 /** Returns a function that reads a row's fields, other than its code and e-mail address. */

@@ -23,7 +23,9 @@ export const EMPLOYEE_HEADINGS = {
     name of employee, name of the employee, nombre completo`,
   first_name: 'given name, forename, nombre',
   middle_name: 'middle names',
-  last_name: 'surname, family name, apellido, apellidos',
+  last_name:
+    'surname, family name, apellido, apellidos, primer apellido, apellido 1, apellido paterno',
+  second_last_name: 'segundo apellido, apellido 2, apellido materno',
   phone: `phone no, phone number, mobile, mobile no, mobile number, mobile phone,
     contact no, contact number, telephone, cell phone, teléfono, móvil`,
   site: 'site name, work site, location, work location, branch, office, centro',
@@ -59,7 +61,7 @@ export const HOLIDAY_HEADINGS = {
   date: 'holiday date, date of holiday, date & day, day & date, fecha, दिनांक, तारीख, তারিখ',
   name: `holiday, holidays, holiday name, name of holiday, name of the holiday,
     occasion, festival, occasion/festival, description, holiday description,
-    nombre, festivo, अवकाश, ছুটির দিন`,
+    nombre, festivo, festividad, अवकाश, ছুটির দিন`,
 };
 
 export type HolidayField = keyof typeof HOLIDAY_HEADINGS;
@@ -87,11 +89,13 @@ export type LeaveBalanceField = keyof typeof LEAVE_BALANCE_HEADINGS;
 
 export const PAY_TOTAL_HEADINGS = {
   gross: `gross pay, gross salary, gross earnings, gross wages, gross amount,
-    gross total, total gross, total earnings, total earning, bruto`,
+    gross total, total gross, total earnings, total earning, bruto,
+    total devengado`,
   total_deductions:
-    'total deduction, deductions total, gross deductions, total ded',
+    'total deduction, deductions total, gross deductions, total ded, total deducciones',
   net: `net pay, net salary, net wages, net amount, net payable, net paid,
-    net salary payable, net amount payable, take home, take home pay, in hand, neto`,
+    net salary payable, net amount payable, take home, take home pay, in hand, neto,
+    líquido a percibir`,
 };
 
 export const PAYSLIP_HEADINGS = {

@@ -4,7 +4,7 @@ import {
 } from '../../leave/balance-schemas';
 import { FULL_DAY_HOURS } from '../../leave/count';
 import type { Cell, Column, Row } from '../sheet/cells';
-import { addError } from '../sheet/issue-log';
+import { addError, addNotice } from '../sheet/issue-log';
 import type { Table } from '../sheet/table';
 import { createNumberParser } from '../values/numbers';
 import { validateValue } from '../values/text';
@@ -27,10 +27,19 @@ type BalanceHours = Pick<
 
 const hoursSchema = leaveBalanceInputSchema.shape.entitled_hours;
 
-function checkUnits(
+function checkColumns(
   { headerRow, log }: Table<LeaveBalanceField>,
-  { entitled, used }: BalanceColumns,
+  columns: BalanceColumns,
 ): void {
+  const { entitled, used } = columns;
+  const usedColumn = columns.used_days ?? columns.used_hours;
+  if (usedColumn && !columns.entitled_days && !columns.entitled_hours) {
+    addNotice(
+      log,
+      { row: headerRow, column: usedColumn },
+      'No column holds the entitlement for this one, so a new balance is entitled to nothing.',
+    );
+  }
   for (const column of [entitled, used].filter(item => item !== undefined)) {
     addError(
       log,
@@ -45,7 +54,7 @@ export function createHoursReader(
   table: Table<LeaveBalanceField>,
   columnGroups: BalanceColumns[],
 ): (row: Row, columns: BalanceColumns) => BalanceHours {
-  columnGroups.forEach(columns => checkUnits(table, columns));
+  columnGroups.forEach(columns => checkColumns(table, columns));
   const parseNumber = createNumberParser(
     columnGroups.flatMap(columns =>
       QUANTITY_FIELDS.flatMap(field => table.listCells(columns[field])),

@@ -17,6 +17,8 @@ import {
 import { REFERENCE_FIELDS, type RosterField } from './headings';
 import { createHolidayWorkMarker } from './holiday-work';
 
+const WEEKDAY_INITIALS = /^(mo?|t[uh]?|we?|fr?|s[au]?)$/i;
+
 export function listDateColumns(table: Table<RosterField>): Column[] {
   return table.allColumns.filter(column => resemblesDate(column.heading));
 }
@@ -54,7 +56,11 @@ function readColumnDates(table: Table<RosterField>, context: ImportContext) {
     const day = findDayNumber(column);
     return titleMonth && day ? `${titleMonth}-${day}` : column.heading;
   };
-  const columns = listDateColumns(table);
+  // A reused sheet keeps empty columns for the days that a short month lacks.
+  const columns = listDateColumns(table).filter(column =>
+    table.listCells(column).some(Boolean),
+  );
+  table.markAsRead(listDateColumns(table));
   checkDayOrder(table, columns);
   const parseDate = createDateParser(columns.map(getDateText), context);
   const seenDates = new Set<string | undefined>();
@@ -79,7 +85,10 @@ function readColumnDates(table: Table<RosterField>, context: ImportContext) {
 function isWeekdayRow(row: Row, headerRow: Row): boolean {
   return row.cells.every(
     (cell, index) =>
-      !cell || cell === headerRow.cells[index] || isWeekdayName(getText(cell)),
+      !cell ||
+      cell === headerRow.cells[index] ||
+      isWeekdayName(getText(cell)) ||
+      WEEKDAY_INITIALS.test(getText(cell)),
   );
 }
 
@@ -87,6 +96,11 @@ function readShifts(
   table: Table<RosterField>,
   context: ImportContext,
 ): NewShift[] {
+  fillMergedColumns(
+    table.rows,
+    table.mergedRanges,
+    listDateColumns(table).map(column => column.index),
+  );
   const columnDates = readColumnDates(table, context);
   const rows = table.rows.filter(row => !isWeekdayRow(row, table.headerRow));
   if (rows.length * columnDates.length > MAX_ROW_COUNT) {
@@ -97,11 +111,6 @@ function readShifts(
     );
     return [];
   }
-  fillMergedColumns(
-    rows,
-    table.mergedRanges,
-    columnDates.map(({ column }) => column.index),
-  );
   const [employeeColumn] = listReferenceColumns(table);
   const readEmployeeId = createEmployeeIdReader(table, context.employees);
   const { parsePlan } = createShiftParsers(context.namedShifts);

@@ -30,7 +30,7 @@ function findHeader<Field extends string>(
   function matchColumns(row: Row, previousRow: Row | undefined) {
     return row.cells.map(getText).flatMap((heading, index) => {
       const field = findField(heading) ?? findField(stripFormatHint(heading));
-      return field && !isAboutOtherPerson(row, index, previousRow)
+      return field && !isAboutOtherPerson(sheet, previousRow, index)
         ? [{ field, column: { index, heading } }]
         : [];
     });

@@ -1,22 +1,22 @@
 import { currencySchema } from '../../money/currency';
-import { getText, type Row } from './cells';
+import { getText, type Row, type Sheet } from './cells';
 
 const TRAILING_BRACKET = /\(([^()]*)\)$/;
 
 /** How to fill in a column, as opposed to whose or which value it holds. */
 const FORMAT_HINTS = [
   /^(?=.*mm)[dmyhs\W]+$/i,
-  /^(optional|required|mandatory|if any|work|official)$/i,
+  /^(optional|required|mandatory|if any|work|official|legal|rounded)$/i,
   /^(y\/n|yes\/no|true\/false|am\/pm|active\/inactive|earning\/deduction)$/i,
   /^\d+ ?(digits?|h|hrs?|hours?)$/i,
-  /^as (per|in|on) /i,
+  /^as (per|in|on) |^in (block |full|capital)|^with(out)? country code$/i,
   /^(in )?(rs\.?|rupees|\p{Sc})$/iu,
   // A register's own arithmetic, as in "Net Pay (A-B)".
   /^[A-Z]( ?[-+=] ?[A-Z])*$/,
 ];
 
-const OTHER_PERSON =
-  /emergency|nominee|next of kin|guardian|spouse|father|mother|dependent|reference|manager|supervisor|reporting/i;
+const OTHER_PERSON_GROUP =
+  /^(emergency|nominee|next of kin|guardian|spouse|father|mother|dependent|reference|(reporting )?(manager|supervisor))('?s)?( (contacts?|details|info|information))*$/i;
 
 function isFormatHint(hint: string): boolean {
   return (
@@ -32,19 +32,21 @@ export function stripFormatHint(heading: string): string {
   );
 }
 
-/** True for a heading in `row` under a group heading such as "Emergency contact". */
+/** True for a column under a group heading such as "Emergency contact". */
 export function isAboutOtherPerson(
-  row: Row,
+  { mergedRanges }: Sheet,
+  groupRow: Row | undefined,
   columnIndex: number,
-  previousRow: Row | undefined,
 ): boolean {
-  if (previousRow?.number !== row.number - 1) {
+  const texts = groupRow?.cells.slice(0, columnIndex + 1).map(getText) ?? [];
+  const groupIndex = texts.map(Boolean).lastIndexOf(true);
+  if (!OTHER_PERSON_GROUP.test(texts[groupIndex] ?? '')) {
     return false;
   }
-  // Text over the first heading, or with a colon ("Manager: …"), belongs to a title.
-  const groupHeading = previousRow.cells
-    .slice(row.cells.findIndex(Boolean) + 1, columnIndex + 1)
-    .findLast(Boolean);
-  const text = getText(groupHeading ?? '');
-  return OTHER_PERSON.test(text) && !text.includes(':');
+  // Unless it is merged, a group heading extends to the next one.
+  const range = mergedRanges?.find(
+    ({ firstRowNumber, firstColumnIndex }) =>
+      firstRowNumber === groupRow?.number && firstColumnIndex === groupIndex,
+  );
+  return !range || columnIndex <= range.lastColumnIndex;
 }

@@ -3,7 +3,6 @@ import {
   CellError,
   UNCALCULATED_FORMULA,
   getCell,
-  getColumnName,
   getText,
   isBlank,
   type Cell,
@@ -170,10 +169,9 @@ export class Table<Field extends string> {
   }
 
   /** The columns that hold something and that `readCell` never read. */
-  listIgnoredColumns(): string[] {
+  listUnreadColumns(): Column[] {
     return this.allColumns
       .filter(column => !this.readColumnIndexes.has(column.index))
-      .filter(column => column.heading || this.listCells(column).some(Boolean))
-      .map(getColumnName);
+      .filter(column => column.heading || this.listCells(column).some(Boolean));
   }
 }

@@ -24,11 +24,12 @@ const MONTH_NUMBERS = new Map(
   ).flat(),
 );
 
-const WEEKDAY_KEYS = new Set(
-  Array.from({ length: 7 }, (_item, index) =>
+const WEEKDAY_KEYS = new Set([
+  ...Array.from({ length: 7 }, (_item, index) =>
     listNameKeys('weekday', Date.UTC(2000, 0, index + 1)),
   ).flat(),
-);
+  ...['tues', 'weds', 'thur', 'thurs'],
+]);
 
 /** 1 for January. */
 export function findMonthNumber(word: string): number | undefined {

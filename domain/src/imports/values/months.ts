@@ -1,4 +1,4 @@
-import { getMonth } from '../../time/calendar';
+import { getMonth, getMonthRange } from '../../time/calendar';
 import {
   CellError,
   getText,
@@ -15,6 +15,10 @@ const FOUR_DIGIT_YEAR = /^\d{4}$/;
 
 /** As in "Dec'26". Without the apostrophe, 26 could be a day. */
 const ELIDED_YEAR = /['’](\d\d)\b/g;
+
+/** As in "paid in January 2027", which is not the month of the work. */
+const PAYMENT_CLAUSE =
+  /\b(paid|payable|payment|printed|generated)\b(?! for).*/i;
 
 /** As in "March 2026-27", where the month could lie in either year. */
 const FISCAL_YEAR = /\b\d{4}[-–/](\d\d){1,2}\b/g;
@@ -34,7 +38,7 @@ function readYearAndMonth(tokens: string[], today: string): string | undefined {
     : undefined;
 }
 
-/** Reads "2026-12", "202612", "12/2026", "Dec-26" or any date in the month. */
+/** Reads "2026-12", "202612", "12/2026", "Dec-26" or the month's first or last date. */
 export function createMonthParser(
   cells: Cell[],
   options: DateOptions,
@@ -46,6 +50,15 @@ export function createMonthParser(
     );
     if (tokens.length === 3) {
       const date = parseDate(cell);
+      // A spreadsheet saves a typed "Dec-26" as 26 December of the current year.
+      if (
+        date &&
+        !Object.values(getMonthRange(getMonth(date))).includes(date)
+      ) {
+        throw new CellError(
+          `${quoteCell(cell)} is a day within a month, and a payslip is for a whole month. Write it like 2026-12 or Dec 2026.`,
+        );
+      }
       return date && getMonth(date);
     }
     const firstDate = readYearAndMonth(tokens, options.today);
@@ -61,7 +74,10 @@ export function createMonthParser(
 /** Leaves out a full date, usually the day of printing, and a span such as "Feb-Mar 2027". */
 function listNamedMonths(text: string): string[] {
   const tokens = splitDateText(
-    text.replace(ELIDED_YEAR, ' 20$1').replace(FISCAL_YEAR, ''),
+    text
+      .replace(ELIDED_YEAR, ' 20$1')
+      .replace(FISCAL_YEAR, '')
+      .replace(PAYMENT_CLAUSE, ''),
   );
   return tokens.flatMap((token, index) => {
     const year = tokens[index + 1] ?? '';

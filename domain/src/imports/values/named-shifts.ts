@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CellError } from '../sheet/cells';
+import { CellError, isBlank } from '../sheet/cells';
 import { parseShift, type NamedShifts } from './shifts';
 
 const MAX_LENGTH = 4000;
@@ -13,6 +13,11 @@ function parseNamedShifts(text: string): NamedShifts {
     if (!name || !shift || extraParts.length > 0) {
       throw new CellError(
         `"${definition.trim()}" does not define a shift. Write it like G=09:00-18:00.`,
+      );
+    }
+    if (isBlank(name)) {
+      throw new CellError(
+        `"${name}" cannot name a shift, because it marks a blank cell.`,
       );
     }
     if (namedShifts.has(name.toLowerCase())) {

@@ -17,7 +17,7 @@ export type ShiftPlan = Pick<NewShift, 'kind' | 'start_time' | 'end_time'>;
 /** A company's own names for shifts, in lower case. */
 export type NamedShifts = Map<string, ShiftPlan>;
 
-function findDayKind(cell: Cell): ShiftPlan['kind'] | undefined {
+export function findDayKind(cell: Cell): ShiftPlan['kind'] | undefined {
   return lookUpDayKind(getText(cell));
 }
 
