@@ -102,9 +102,8 @@ async function runImport(
   const today = toLocalDate(context.clock.now(), actor.timeZone);
   // Parsing precedes the transaction, whose idle timeout it could outlast. If
   // the company's data changes meanwhile, the tables' constraints still hold.
-  const parsedFile = await parseFileInChildProcess({
+  const parsedFile = await parseFileInChildProcess(file, {
     kind,
-    file,
     context: { ...companyData, ...readOptions, today },
   });
   const counts = await runWrite(

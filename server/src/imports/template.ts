@@ -3,12 +3,13 @@ import { SPREADSHEET_MIME_TYPES } from '@muster/domain/imports/admin-endpoints';
 import type { ImportKind } from '@muster/domain/imports/schemas';
 import { listTemplateRows } from '@muster/domain/imports/templates';
 import { stringify } from 'csv-stringify/sync';
-import ExcelJS from 'exceljs';
 
 const COLUMN_WIDTH = 22;
 
 async function buildWorkbook(sheetName: string, rows: string[][]) {
   const [headings = [], ...exampleRows] = rows;
+  // Loaded on demand, because it would add to the memory of every server process.
+  const { default: ExcelJS } = await import('exceljs');
   const workbook = new ExcelJS.Workbook();
   const sheet = workbook.addWorksheet(sheetName, {
     views: [{ state: 'frozen', ySplit: 1 }],

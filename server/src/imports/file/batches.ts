@@ -1,4 +1,3 @@
-import { deserialize, serialize } from 'node:v8';
 import { constants, deflateSync, inflateSync } from 'node:zlib';
 import { groupBy } from '@muster/domain/collections/group-by';
 import type { RecordByKind } from '@muster/domain/imports/parse-sheets';
@@ -13,7 +12,7 @@ type ImportedRecord = RecordByKind[ImportKind];
 
 /** Compressed, because both processes copy the whole message several times. */
 function serializeBatch(batch: ImportedRecord[]): Uint8Array {
-  return deflateSync(serialize(batch), { level: constants.Z_BEST_SPEED });
+  return deflateSync(JSON.stringify(batch), { level: constants.Z_BEST_SPEED });
 }
 
 /** An employee's records share a batch, so that a roster refreshes a phone once. */
@@ -36,5 +35,5 @@ export function serializeBatches(records: ImportedRecord[]): Uint8Array[] {
 export function deserializeBatch<Kind extends ImportKind>(
   batch: Uint8Array,
 ): RecordByKind[Kind][] {
-  return deserialize(inflateSync(batch));
+  return JSON.parse(inflateSync(batch).toString());
 }

@@ -1,4 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
+import { inflateSync } from 'node:zlib';
 import type { ImportContext } from '@muster/domain/imports/kinds/definition';
+import { MAX_IMPORT_BYTES } from '@muster/domain/imports/limits';
 import {
   parseSheets,
   type ParsedImport,
@@ -8,9 +11,10 @@ import { ServiceError } from '../../errors';
 import { serializeBatches } from './batches';
 import { readSheets } from './read-sheets';
 
-export interface ParseTask {
+export interface ParseMessage {
   kind: ImportKind;
-  file: Uint8Array;
+  /** Deflated, because both processes copy the whole message. */
+  compressedFile: Uint8Array;
   context: ImportContext;
 }
 
@@ -25,15 +29,17 @@ export type ParseResult =
 
 async function parseFile({
   kind,
-  file,
+  compressedFile,
   context,
-}: ParseTask): Promise<ParseResult> {
+}: ParseMessage): Promise<ParseResult> {
   try {
-    const { records, log, summary } = parseSheets(
-      kind,
-      await readSheets(file),
-      context,
+    const sheets = await readSheets(
+      // One chunk, because joining several would copy the file.
+      inflateSync(compressedFile, { chunkSize: MAX_IMPORT_BYTES }),
     );
+    // Lets the readers' streams close, which releases the file's text.
+    await setImmediate();
+    const { records, log, summary } = parseSheets(kind, sheets, context);
     return {
       log,
       summary,
@@ -50,6 +56,6 @@ async function parseFile({
 }
 
 // This module is the parser process's main module.
-process.on('message', async (task: ParseTask) => {
-  process.send?.(await parseFile(task));
+process.on('message', async (message: ParseMessage) => {
+  process.send?.(await parseFile(message));
 });

@@ -1,10 +1,12 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { constants, deflate } from 'node:zlib';
 import { MEGABYTE } from '@muster/domain/imports/limits';
 import { ServiceError } from '../../errors';
 import { createTooLargeError } from './file-errors';
-import type { ParsedFile, ParseResult, ParseTask } from './parse-file';
+import type { ParsedFile, ParseMessage, ParseResult } from './parse-file';
 
 // A large file takes seconds of CPU time, which must not delay punches. It gets
 // a process, because a worker thread that exhausts its heap can abort the server.
@@ -63,11 +65,11 @@ async function waitForCrash(
 
 async function sendTask(
   child: ChildProcess,
-  task: ParseTask,
+  message: ParseMessage,
 ): Promise<ParseResult> {
   const listeners = new AbortController();
   const { signal } = listeners;
-  child.send(task);
+  child.send(message);
   const [result] = await Promise.race([
     once(child, 'message', { signal }),
     waitForCrash(child, signal),
@@ -77,13 +79,18 @@ async function sendTask(
 
 /** Calls must not overlap. */
 export async function parseFileInChildProcess(
-  task: ParseTask,
+  file: Uint8Array,
+  options: Omit<ParseMessage, 'compressedFile'>,
 ): Promise<ParsedFile> {
+  const compressedFile = await promisify(deflate)(file, {
+    level: constants.Z_BEST_SPEED,
+  });
   const child = acquireParser();
-  const result = await sendTask(child, task).finally(() =>
-    task.file.length > MAX_REUSE_FILE_BYTES
-      ? stopParser(child)
-      : releaseParser(child),
+  const result = await sendTask(child, { ...options, compressedFile }).finally(
+    () =>
+      file.length > MAX_REUSE_FILE_BYTES
+        ? stopParser(child)
+        : releaseParser(child),
   );
   if ('error' in result) {
     const { status, code, message } = result.error;

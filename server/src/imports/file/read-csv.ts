@@ -1,4 +1,5 @@
 import { isUtf8 } from 'node:buffer';
+import { Readable } from 'node:stream';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import type { Sheet } from '@muster/domain/imports/sheet/cells';
 import { ensureString } from 'ensure-string';
@@ -16,28 +17,35 @@ const CHUNK_LENGTH = 256 * 1024;
 const MAX_LINE_COUNT = 2 ** 20;
 const MAX_LINE_LENGTH = 100_000;
 
-/** Throws a 413 beyond the limits on lines. */
-function normalizeLineEnds(text: string): string {
-  const lines = text
-    .replace(/(\r\n?|\n)$/, '')
-    .split(/\r\n?|\n/, MAX_LINE_COUNT + 1);
-  if (lines.length > MAX_LINE_COUNT) {
-    throw createTooLargeError(`The file has over ${MAX_LINE_COUNT} lines.`);
+/** Does not split `text`, because a large file's lines would double its memory. */
+function assertLineLimits(text: string): void {
+  let lineCount = 0;
+  for (const [line] of text.matchAll(/[^\n]*\n|[^\n]+/g)) {
+    if (++lineCount > MAX_LINE_COUNT) {
+      throw createTooLargeError(`The file has over ${MAX_LINE_COUNT} lines.`);
+    }
+    if (line.length > MAX_LINE_LENGTH) {
+      throw createTooLargeError('The file has a line that is too long.');
+    }
   }
-  if (lines.some(line => line.length > MAX_LINE_LENGTH)) {
-    throw createTooLargeError('The file has a line that is too long.');
-  }
-  return lines.join('\n');
 }
 
-function splitRows(text: string): Pick<Sheet, 'rows' | 'misquotedRowNumber'> {
+function* sliceChunks(text: string): Generator<string> {
+  for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
+    yield text.slice(start, start + CHUNK_LENGTH);
+  }
+}
+
+async function splitRows(
+  text: string,
+): Promise<Pick<Sheet, 'rows' | 'misquotedRowNumber'>> {
   const { rows, appendRow } = createRowCollector();
   const normalizeText = createTextNormalizer();
   let rowNumber = 1;
   let misquotedRowNumber: number | undefined;
 
   function readChunk(
-    { data, errors }: Papa.ParseResult<string[]>,
+    { data, errors, meta }: Papa.ParseResult<string[]>,
     parser: Papa.Parser,
   ) {
     const errorIndex = errors.find(error => error.type === 'Quotes')?.row;
@@ -46,37 +54,41 @@ function splitRows(text: string): Pick<Sheet, 'rows' | 'misquotedRowNumber'> {
       appendRow(rowNumber++, cells.map(normalizeText)),
     );
     // Lines are shorter than a chunk, so only an open quote leaves one without a row.
-    const isQuoteOpen = data.length === 0 && text.length > CHUNK_LENGTH;
+    const isQuoteOpen =
+      data.length === 0 && text.length - meta.cursor > CHUNK_LENGTH;
     if (isQuoteOpen || validRows.length < data.length) {
       misquotedRowNumber = rowNumber;
       parser.abort();
     }
-    // Papa Parse recurses into the next chunk, so its stack would retain these rows.
-    data.length = 0;
   }
 
-  // Papa Parse's types allow `chunk` only for a file or a stream.
-  const config: Papa.ParseConfig<string[]> &
-    Record<'chunk' | 'chunkSize', unknown> = {
-    chunkSize: CHUNK_LENGTH,
-    chunk: readChunk,
-  };
-  Papa.parse(text, config);
+  // Given a string, Papa Parse would recurse through the chunks and retain them all.
+  await new Promise((resolve, reject) =>
+    Papa.parse<string[]>(Readable.from(sliceChunks(text)), {
+      // The "\r" of a "\r\n" is trimmed with the last cell's white space.
+      newline: '\n',
+      chunk: readChunk,
+      complete: resolve,
+      error: reject,
+    }),
+  );
   return { rows, misquotedRowNumber };
 }
 
-export function readCsv(file: Uint8Array): Sheet {
-  const text = ensureString(file);
+export async function readCsv(file: Uint8Array): Promise<Sheet> {
+  const text = ensureString(file).replace(/\r(?!\n)/g, '\n');
   if (text.includes('\0')) {
     throw createUnreadableError(
       'The file is neither a workbook nor text in a known encoding.',
     );
   }
+  assertLineLimits(text);
   const isSingleByte = !isUtf8(file) && text.length === file.length;
   return {
     name: null,
     isHidden: false,
     assumedEncoding: isSingleByte ? 'Windows-1252' : undefined,
-    ...splitRows(normalizeLineEnds(text)),
+    // An empty last line would count against the right separator in a short file.
+    ...(await splitRows(text.trimEnd())),
   };
 }

@@ -26,5 +26,5 @@ export async function readSheets(file: Uint8Array): Promise<Sheet[]> {
   }
   return WORKBOOK_EXTENSIONS.includes(extension)
     ? readWorkbook(Buffer.from(file.buffer, file.byteOffset, file.byteLength))
-    : [readCsv(file)];
+    : [await readCsv(file)];
 }

@@ -8,7 +8,7 @@ import { createRowCollector } from './rows';
 import { createCellConverter } from './workbook-cells';
 import { splitWorkbook } from './workbook-pages';
 
-const MIN_PAGE_BYTES = 4 * MEGABYTE;
+const MIN_PAGE_BYTES = 2 * MEGABYTE;
 
 // exceljs can stream a workbook, but then loses merged cells and formula errors,
 // and corrupts a multi-byte character that spans two chunks.

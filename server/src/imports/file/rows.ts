@@ -33,9 +33,11 @@ export function createTextNormalizer(): (text: string) => string {
   return text => {
     let result = text && resultsByText.get(text);
     if (result === undefined) {
-      result = normalizeCellText(text);
+      // V8 keeps a whole string alive for any slice of it, such as a cell of the file.
+      const copy = Buffer.from(text).toString();
+      result = normalizeCellText(copy);
       if (resultsByText.size < MAX_CACHED_TEXT_COUNT) {
-        resultsByText.set(text, result);
+        resultsByText.set(copy, result);
       }
     }
     return result;
