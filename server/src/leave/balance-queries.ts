@@ -124,8 +124,14 @@ export function upsertBalanceRows(
           coalesce(input.entitled_hours, stored.entitled_hours, 0) AS entitled_hours,
           coalesce(input.prior_used_hours, stored.prior_used_hours, 0) AS prior_used_hours
         FROM json_populate_recordset(NULL::leave_balances, ${toJsonParameter(inputs)}) AS input
-        LEFT JOIN (SELECT * FROM leave_balances WHERE company_id = ${companyId}) AS stored
-          USING (employee_id, year, leave_type_id)
+        -- LIMIT forces a lookup for each input; a join would read all of the company's rows.
+        LEFT JOIN LATERAL (
+          SELECT entitled_hours, prior_used_hours
+          FROM leave_balances
+          WHERE (company_id, employee_id, year, leave_type_id)
+            = (${companyId}, input.employee_id, input.year, input.leave_type_id)
+          LIMIT 1
+        ) AS stored ON true
       )
       INSERT INTO leave_balances AS balance (
         company_id, employee_id, year, leave_type_id, entitled_hours, prior_used_hours
