@@ -168,6 +168,15 @@ describe('roster', () => {
     assert.equal(shifts.length, 2);
   });
 
+  test("an empty column's date settles a grid's date order", () => {
+    const [shift] = readRecords(
+      'roster',
+      'Emp Code|12/02/2027|13/02/2027',
+      '007|WO',
+    );
+    assert.equal(shift?.date, '2027-02-12');
+  });
+
   test('a grid heading without a year is an error', () => {
     assert.match(
       readErrors('roster', 'Emp Code|12-Feb', '007|WO'),

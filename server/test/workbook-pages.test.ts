@@ -127,6 +127,15 @@ for (const [name, annotation] of Object.entries(annotations)) {
   });
 }
 
+test('a sheet that breaks off on its last page is refused', async () => {
+  const workbook = editWorkbookPart(
+    await createWorkbook(WORKBOOK_ROWS),
+    SHEET_PATH,
+    xml => xml.slice(0, xml.lastIndexOf('</row>')),
+  );
+  await assert.rejects(readWorkbook(workbook, PAGE_BYTES), { status: 415 });
+});
+
 test('a workbook under minPageBytes has one page', async () => {
   const workbook = await createWorkbook(WORKBOOK_ROWS);
   assert.equal(await countPages(workbook, 32 * PAGE_BYTES), 1);

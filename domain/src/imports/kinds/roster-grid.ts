@@ -56,13 +56,14 @@ function readColumnDates(table: Table<RosterField>, context: ImportContext) {
     const day = findDayNumber(column);
     return titleMonth && day ? `${titleMonth}-${day}` : column.heading;
   };
+  const dateColumns = listDateColumns(table);
   // A reused sheet keeps empty columns for the days that a short month lacks.
-  const columns = listDateColumns(table).filter(column =>
+  const columns = dateColumns.filter(column =>
     table.listCells(column).some(Boolean),
   );
-  table.markAsRead(listDateColumns(table));
+  table.markAsRead(dateColumns);
   checkDayOrder(table, columns);
-  const parseDate = createDateParser(columns.map(getDateText), context);
+  const parseDate = createDateParser(dateColumns.map(getDateText), context);
   const seenDates = new Set<string | undefined>();
 
   return columns.map(column => {

@@ -8,6 +8,7 @@ import { patchXml } from './workbook-xml';
 // range of every sheet's rows.
 
 const ROW_END_TAG = /<\/(?:\w+:)?row>/;
+const SHEET_DATA_END_TAG = /<\/(?:\w+:)?sheetData>/;
 const SHEET_START = '<worksheet><sheetData>';
 const SHEET_END = '</sheetData></worksheet>';
 
@@ -24,7 +25,8 @@ async function* splitSheet(
   let sheetStart = '';
   for await (const chunk of part.readChunks()) {
     const rowEnd = xml.length > minLength && ROW_END_TAG.exec(chunk);
-    if (!rowEnd) {
+    // A drawing's anchor after the rows has a "row" element too.
+    if (!rowEnd || SHEET_DATA_END_TAG.test(xml + chunk)) {
       xml += chunk;
       continue;
     }
@@ -35,6 +37,10 @@ async function* splitSheet(
     // A row may omit its number, and then continues from the previous row's.
     sheetStart = `${SHEET_START}<row r="${rowCount}"></row>`;
     xml = chunk.slice(cutIndex);
+  }
+  // SheetJS would skip the rows of this page, after accepting the earlier ones.
+  if (rowCount > 0 && !SHEET_DATA_END_TAG.test(xml)) {
+    throw new Error(`${part.path} ends inside its rows.`);
   }
   yield sheetStart + xml;
 }
