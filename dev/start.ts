@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { closeContext } from '../server/src/context';
+import { prepareDatabase } from '../server/src/prepare-database';
 import { startServer } from '../server/src/server';
 import { SettingsError } from '../server/src/settings';
 import { ensureDemoCompany, issuePanelKey } from './demo/ensure-company';
@@ -60,6 +61,7 @@ async function startEverything(): Promise<void> {
   cleanupTasks.push(mailCatcher.stop);
   const context = await createDevContext(settings, mailCatcher.smtpUrl);
   cleanupTasks.push(() => closeContext(context));
+  await prepareDatabase(context);
   const server = await startServer(context);
   cleanupTasks.push(server.stop);
 

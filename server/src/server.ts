@@ -6,7 +6,6 @@ import { startCleanup } from './cleanup/schedule';
 import type { Context } from './context';
 import { createApp } from './http/app';
 import { createHttpServer } from './http/http-server';
-import { prepareDatabase } from './prepare-database';
 import { routeTable } from './route-table';
 import { SettingsError } from './settings';
 import { startStreamServer } from './stream/stream-server';
@@ -36,9 +35,8 @@ async function drainHttpServer(httpServer: Server): Promise<void> {
   clearTimeout(deadlineTimer);
 }
 
-/** Migrates the database, then listens on the settings' HOST and PORT. */
+/** Listens on the settings' HOST and PORT. The caller has run `prepareDatabase`. */
 export async function startServer(context: Context): Promise<RunningServer> {
-  await prepareDatabase(context);
   const httpServer = createHttpServer(createApp(context, routeTable));
   const stopStreamServer = await startStreamServer(context, httpServer);
 

@@ -3,6 +3,7 @@ import { createAdjustableClock } from '../../../dev/adjustable-clock';
 import { closeContext, createContext } from '../../src/context';
 import { createLogger } from '../../src/logger';
 import type { PushSender } from '../../src/notifications/push-sender';
+import { prepareDatabase } from '../../src/prepare-database';
 import { startServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
 import { createTestClient, requireSuccess } from './test-client';
@@ -55,6 +56,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     logger: createTestLogger(logLines),
     pushSender: options.pushSender,
   });
+  await prepareDatabase(context);
   const server = await startServer(context);
   const url = `http://127.0.0.1:${server.port}`;
   const anonymous = createTestClient(url);
