@@ -36,6 +36,6 @@ function readLeaveBalances(
 
 /** One row for each employee, year and leave type. */
 export const leaveListForm: SheetForm<LeaveBalanceField, LeaveBalanceInput> = {
-  requiredFields: [REFERENCE_FIELDS, ['year'], ['type'], QUANTITY_FIELDS],
+  requiredFields: [REFERENCE_FIELDS, ['year'], QUANTITY_FIELDS],
   readRecords: readLeaveBalances,
 };

@@ -49,14 +49,17 @@ function checkDayOrder(
 }
 
 /** A heading is a date, or a day of the month that the title names. */
-function readColumnDates(table: Table<RosterField>, context: ImportContext) {
+function readColumnDates(
+  table: Table<RosterField>,
+  dateColumns: Column[],
+  context: ImportContext,
+) {
   const { headerRow, log } = table;
   const titleMonth = findTitleMonth(table.titleRows);
   const getDateText = (column: Column) => {
     const day = findDayNumber(column);
     return titleMonth && day ? `${titleMonth}-${day}` : column.heading;
   };
-  const dateColumns = listDateColumns(table);
   // A reused sheet keeps empty columns for the days that a short month lacks.
   const columns = dateColumns.filter(column =>
     table.listCells(column).some(Boolean),
@@ -97,12 +100,13 @@ function readShifts(
   table: Table<RosterField>,
   context: ImportContext,
 ): NewShift[] {
+  const dateColumns = listDateColumns(table);
   fillMergedColumns(
     table.rows,
     table.mergedRanges,
-    listDateColumns(table).map(column => column.index),
+    dateColumns.map(column => column.index),
   );
-  const columnDates = readColumnDates(table, context);
+  const columnDates = readColumnDates(table, dateColumns, context);
   const rows = table.rows.filter(row => !isWeekdayRow(row, table.headerRow));
   if (rows.length * columnDates.length > MAX_ROW_COUNT) {
     addError(

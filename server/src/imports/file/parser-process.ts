@@ -63,7 +63,7 @@ async function waitForCrash(
     : new Error(`The import parser exited with ${signalName ?? exitCode}.`);
 }
 
-async function sendTask(
+async function sendMessage(
   child: ChildProcess,
   message: ParseMessage,
 ): Promise<ParseResult> {
@@ -86,11 +86,13 @@ export async function parseFileInChildProcess(
     level: constants.Z_BEST_SPEED,
   });
   const child = acquireParser();
-  const result = await sendTask(child, { ...options, compressedFile }).finally(
-    () =>
-      file.length > MAX_REUSE_FILE_BYTES
-        ? stopParser(child)
-        : releaseParser(child),
+  const result = await sendMessage(child, {
+    ...options,
+    compressedFile,
+  }).finally(() =>
+    file.length > MAX_REUSE_FILE_BYTES
+      ? stopParser(child)
+      : releaseParser(child),
   );
   if ('error' in result) {
     const { status, code, message } = result.error;

@@ -16,7 +16,7 @@ const REFUSED_FORMATS: Record<string, string> = {
   xml: 'an XML document',
 };
 
-export async function readSheets(file: Uint8Array): Promise<Sheet[]> {
+export async function readSheets(file: Buffer): Promise<Sheet[]> {
   const fileType = await fileTypeFromBuffer(file).catch(() => {
     throw createUnreadableError('The file is damaged.');
   });
@@ -25,6 +25,6 @@ export async function readSheets(file: Uint8Array): Promise<Sheet[]> {
     throw createUnreadableError(`The file is ${REFUSED_FORMATS[extension]}.`);
   }
   return WORKBOOK_EXTENSIONS.includes(extension)
-    ? readWorkbook(Buffer.from(file.buffer, file.byteOffset, file.byteLength))
+    ? readWorkbook(file)
     : [await readCsv(file)];
 }
