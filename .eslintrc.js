@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const APP_SOURCE = ['./index.js', './App.tsx', './src'];
 
 const DEVICE_LIBRARIES = [
@@ -24,6 +26,36 @@ const DEVICE_LIBRARIES = [
   'react-native-vision-camera*',
 ];
 
+const FEATURES_DIRECTORY = './server/src/features';
+
+/**
+ * A server feature imports only those of earlier layers, so no two can import
+ * each other. One that is not listed belongs to the last layer.
+ */
+const FEATURE_LAYERS = [
+  ['admin-keys', 'audit', 'changes', 'media', 'notifications', 'plans'],
+  ['attendance', 'auth', 'sites'],
+  ['announcements', 'leave'],
+  ['company', 'schedule'],
+  ['employees'],
+  ['expenses', 'onboarding', 'punches', 'tasks', 'tickets'],
+  ['regularizations'],
+  ['timesheets'],
+  ['payslips'],
+  ['advances'],
+];
+
+function createFeatureZone(feature) {
+  const index = FEATURE_LAYERS.findIndex(layer => layer.includes(feature));
+  const earlierLayers = FEATURE_LAYERS.slice(0, index < 0 ? undefined : index);
+  return {
+    target: `${FEATURES_DIRECTORY}/${feature}`,
+    from: FEATURES_DIRECTORY,
+    except: [feature, ...earlierLayers.flat()],
+    message: 'A feature imports only those of earlier FEATURE_LAYERS.',
+  };
+}
+
 /** Each zone forbids files under `target` to import files under `from`. */
 const IMPORT_ZONES = [
   {
@@ -48,6 +80,12 @@ const IMPORT_ZONES = [
   },
   { target: './src/!(screens|navigation)/**/*', from: './src/screens' },
   { target: './src/hooks', from: './src/components' },
+  { target: './server/src/core', from: FEATURES_DIRECTORY },
+  {
+    target: ['./server/src/core', FEATURES_DIRECTORY],
+    from: './server/src/cli',
+  },
+  ...readdirSync(`${__dirname}/${FEATURES_DIRECTORY}`).map(createFeatureZone),
   {
     target: './server/src/**/*queries.ts',
     from: ['./server/src/**/*service.ts', './server/src/**/*routes.ts'],
@@ -173,8 +211,6 @@ module.exports = {
     },
     {
       files: ['App.tsx', 'src/**', 'domain/src/**'],
-      // Only the server runs the file imports, as test/release checks.
-      excludedFiles: ['domain/src/imports/**'],
       rules: HERMES_RULES,
     },
     {

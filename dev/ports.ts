@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { SettingsError } from '../server/src/settings';
+import { SettingsError } from '../server/src/core/settings';
 import { LOOPBACK_ADDRESS } from './loopback-server';
 import type { DevSettings } from './settings';
 

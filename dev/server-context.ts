@@ -1,8 +1,8 @@
 import { createWriteStream } from 'node:fs';
 import path from 'node:path';
-import { createContext, type Context } from '../server/src/context';
-import { createLogger } from '../server/src/logger';
-import { readSettings, SettingsError } from '../server/src/settings';
+import { createContext, type Context } from '../server/src/core/context';
+import { createLogger } from '../server/src/core/logger';
+import { readSettings, SettingsError } from '../server/src/core/settings';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './database';
 import { LOOPBACK_HOSTNAMES } from './loopback-server';
 import { LOCAL_DIRECTORY } from './paths';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { SettingsError } from '../server/src/settings';
+import { SettingsError } from '../server/src/core/settings';
 import { LOOPBACK_ADDRESS } from './loopback-server';
 
 const portSchema = z.coerce.number().int().min(1).max(65_535);

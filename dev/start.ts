@@ -1,9 +1,9 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import { closeContext } from '../server/src/context';
+import { closeContext } from '../server/src/core/context';
 import { prepareDatabase } from '../server/src/prepare-database';
 import { startServer } from '../server/src/server';
-import { SettingsError } from '../server/src/settings';
+import { SettingsError } from '../server/src/core/settings';
 import { ensureDemoCompany, issuePanelKey } from './demo/ensure-company';
 import { DEMO_LOGINS } from './demo/logins';
 import { startMailCatcher } from './mail/mail-catcher';

@@ -11,8 +11,8 @@ await build({
   absWorkingDir: serverDirectory,
   entryPoints: {
     main: 'src/main.ts',
-    'payslip-worker': 'src/payslips/pdf/render-payslip.ts',
-    'import-worker': 'src/imports/file/parse-file.ts',
+    'payslip-worker': 'src/features/payslips/pdf/render-payslip.ts',
+    'import-worker': 'src/features/imports/file/parse-file.ts',
   },
   // The root's tsconfig.json extends a package that a server-only install lacks.
   tsconfig: 'tsconfig.json',

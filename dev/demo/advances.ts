@@ -7,7 +7,7 @@ import { toEpochMs } from '@muster/domain/time/zone';
 import {
   createAdvance,
   decideAdvance,
-} from '../../server/src/advances/service';
+} from '../../server/src/features/advances/service';
 import type { Seeder } from './demo-seed';
 import { DEMO_TIME_ZONE, type DemoRole } from './logins';
 

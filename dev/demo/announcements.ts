@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '@muster/domain/time/calendar';
 import {
   createAnnouncement,
   markAnnouncementRead,
-} from '../../server/src/announcements/service';
+} from '../../server/src/features/announcements/service';
 import type { Seeder } from './demo-seed';
 
 const ANNOUNCEMENTS = [

@@ -10,15 +10,15 @@ import {
   toIsoInstant,
 } from '@muster/domain/time/calendar';
 import sharp from 'sharp';
-import { loadAttendanceInputs } from '../../server/src/attendance/service';
-import type { EmployeeActor } from '../../server/src/auth/actors';
-import type { Context } from '../../server/src/context';
-import { storeMedia } from '../../server/src/media/service';
-import { uploadPunches } from '../../server/src/punches/batch-service';
+import { loadAttendanceInputs } from '../../server/src/features/attendance/service';
+import type { EmployeeActor } from '../../server/src/core/auth/actors';
+import type { Context } from '../../server/src/core/context';
+import { storeMedia } from '../../server/src/features/media/service';
+import { uploadPunches } from '../../server/src/features/punches/batch-service';
 import {
   createRegularization,
   decideRegularization,
-} from '../../server/src/regularizations/service';
+} from '../../server/src/features/regularizations/service';
 import {
   PUNCHING_ROLES,
   SHIFT_SCENARIOS,

@@ -1,9 +1,12 @@
 import { DAY_MS } from '@muster/domain/time/calendar';
 import { toLocalDate } from '@muster/domain/time/zone';
-import { authenticateAdmin } from '../../server/src/auth/authenticate';
-import { createCompany, updateCompany } from '../../server/src/company/service';
-import type { Context } from '../../server/src/context';
-import { createSite } from '../../server/src/sites/service';
+import { authenticateAdmin } from '../../server/src/core/auth/authenticate';
+import {
+  createCompany,
+  updateCompany,
+} from '../../server/src/features/company/service';
+import type { Context } from '../../server/src/core/context';
+import { createSite } from '../../server/src/features/sites/service';
 import { createAdjustableClock } from '../adjustable-clock';
 import { seedAdvances } from './advances';
 import { seedAnnouncements } from './announcements';

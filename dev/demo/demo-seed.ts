@@ -1,6 +1,9 @@
 import type { Site } from '@muster/domain/sites/schemas';
-import type { AdminActor, EmployeeActor } from '../../server/src/auth/actors';
-import type { Context } from '../../server/src/context';
+import type {
+  AdminActor,
+  EmployeeActor,
+} from '../../server/src/core/auth/actors';
+import type { Context } from '../../server/src/core/context';
 import type { AdjustableClock } from '../adjustable-clock';
 import type { DemoRole } from './logins';
 

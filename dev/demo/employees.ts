@@ -1,8 +1,8 @@
 import type { NewEmployee } from '@muster/domain/employees/schemas';
 import { addDays } from '@muster/domain/time/calendar';
-import type { EmployeeActor } from '../../server/src/auth/actors';
-import { insertSession } from '../../server/src/auth/session-queries';
-import { createEmployee } from '../../server/src/employees/service';
+import type { EmployeeActor } from '../../server/src/core/auth/actors';
+import { insertSession } from '../../server/src/features/auth/session-queries';
+import { createEmployee } from '../../server/src/features/employees/service';
 import type { DemoSeed } from './demo-seed';
 import { DEMO_LOGINS } from './logins';
 

@@ -1,8 +1,8 @@
-import { issueAdminKey } from '../../server/src/admin-keys/service';
-import type { AdminActor } from '../../server/src/auth/actors';
-import type { Context } from '../../server/src/context';
-import { SettingsError } from '../../server/src/settings';
-import { runWrite } from '../../server/src/writes/run-write';
+import { issueAdminKey } from '../../server/src/features/admin-keys/service';
+import type { AdminActor } from '../../server/src/core/auth/actors';
+import type { Context } from '../../server/src/core/context';
+import { SettingsError } from '../../server/src/core/settings';
+import { runWrite } from '../../server/src/core/writes/run-write';
 import { DEMO_COMPANY_NAME, seedDemoCompany } from './company';
 import { DEMO_TIME_ZONE } from './logins';
 

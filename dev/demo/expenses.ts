@@ -2,8 +2,11 @@ import type { ClaimDecision } from '@muster/domain/expenses/schemas';
 import { sumAmounts } from '@muster/domain/money/arithmetic';
 import { addDays } from '@muster/domain/time/calendar';
 import { toEpochMs } from '@muster/domain/time/zone';
-import { createClaim, decideClaim } from '../../server/src/expenses/service';
-import { storeMedia } from '../../server/src/media/service';
+import {
+  createClaim,
+  decideClaim,
+} from '../../server/src/features/expenses/service';
+import { storeMedia } from '../../server/src/features/media/service';
 import type { DemoSeed, Seeder } from './demo-seed';
 import { DEMO_TIME_ZONE, type DemoRole } from './logins';
 import {

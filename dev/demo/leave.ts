@@ -7,15 +7,15 @@ import {
   addDays,
   getYear,
 } from '@muster/domain/time/calendar';
-import { saveLeaveBalances } from '../../server/src/leave/balance-service';
-import type { StatusChange } from '../../server/src/leave/request-queries';
+import { saveLeaveBalances } from '../../server/src/features/leave/balance-service';
+import type { StatusChange } from '../../server/src/features/leave/request-queries';
 import {
   changeLeaveStatus,
   createLeaveRequest,
-} from '../../server/src/leave/request-service';
-import { createLeaveType } from '../../server/src/leave/type-service';
-import { listRoster } from '../../server/src/schedule/roster-service';
-import { runWrite } from '../../server/src/writes/run-write';
+} from '../../server/src/features/leave/request-service';
+import { createLeaveType } from '../../server/src/features/leave/type-service';
+import { listRoster } from '../../server/src/features/schedule/roster-service';
+import { runWrite } from '../../server/src/core/writes/run-write';
 import type { DemoSeed, Seeder } from './demo-seed';
 import type { DemoRole } from './logins';
 

@@ -5,8 +5,8 @@ import {
   getMonthRange,
 } from '@muster/domain/time/calendar';
 import { toEpochMs } from '@muster/domain/time/zone';
-import { publishPayslips } from '../../server/src/payslips/publish';
-import { runWrite } from '../../server/src/writes/run-write';
+import { publishPayslips } from '../../server/src/features/payslips/publish';
+import { runWrite } from '../../server/src/core/writes/run-write';
 import type { Seeder } from './demo-seed';
 import { DEMO_TIME_ZONE } from './logins';
 

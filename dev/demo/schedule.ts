@@ -6,9 +6,9 @@ import {
   listDates,
   type Weekday,
 } from '@muster/domain/time/calendar';
-import { saveHolidays } from '../../server/src/schedule/holiday-service';
-import { saveShifts } from '../../server/src/schedule/shift-service';
-import { runWrite } from '../../server/src/writes/run-write';
+import { saveHolidays } from '../../server/src/features/schedule/holiday-service';
+import { saveShifts } from '../../server/src/features/schedule/shift-service';
+import { runWrite } from '../../server/src/core/writes/run-write';
 import type { Seeder } from './demo-seed';
 
 /** Only holidays that fall on the same date every year. */

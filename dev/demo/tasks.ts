@@ -5,12 +5,12 @@ import {
   createAdminComment,
   createEmployeeComment,
   createTimeLog,
-} from '../../server/src/tasks/activity-service';
+} from '../../server/src/features/tasks/activity-service';
 import {
   createTask,
   markTaskRead,
   updateTask,
-} from '../../server/src/tasks/service';
+} from '../../server/src/features/tasks/service';
 import type { DemoSeed, Seeder } from './demo-seed';
 import type { DemoRole } from './logins';
 

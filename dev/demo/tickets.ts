@@ -1,12 +1,12 @@
 import type { NewTicket, TicketStatus } from '@muster/domain/tickets/schemas';
 import { addDays, MINUTE_MS } from '@muster/domain/time/calendar';
 import { toEpochMs } from '@muster/domain/time/zone';
-import { createAdminReply } from '../../server/src/tickets/message-service';
+import { createAdminReply } from '../../server/src/features/tickets/message-service';
 import {
   createTicket,
   decideTicket,
   markTicketRead,
-} from '../../server/src/tickets/service';
+} from '../../server/src/features/tickets/service';
 import type { DemoSeed, Seeder } from './demo-seed';
 import type { DemoRole } from './logins';
 

@@ -5,8 +5,8 @@ import type { Coordinates } from '@muster/domain/sites/distance';
 import { DAY_MS, MINUTE_MS, toIsoInstant } from '@muster/domain/time/calendar';
 import { INTERVAL_MINUTES } from '@muster/domain/tracking/policy';
 import type { NewLocationPoint } from '@muster/domain/tracking/schemas';
-import { loadPunchHistory } from '../../server/src/punches/history-queries';
-import { uploadPoints } from '../../server/src/tracking/batch-service';
+import { loadPunchHistory } from '../../server/src/features/attendance/history-queries';
+import { uploadPoints } from '../../server/src/features/tracking/batch-service';
 import type { Seeder } from './demo-seed';
 
 const HISTORY_MS = 3 * DAY_MS;

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { closeContext, createContext } from './context';
-import { prepareMediaDirectory } from './media/prepare-directory';
+import { closeContext, createContext } from './core/context';
+import { prepareMediaDirectory } from './features/media/prepare-directory';
 import { prepareDatabase } from './prepare-database';
 import { startServer } from './server';
-import { SettingsError, readSettings } from './settings';
+import { SettingsError, readSettings } from './core/settings';
 
 async function serveUntilSignal(): Promise<void> {
   const settings = readSettings(process.env);

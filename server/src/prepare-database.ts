@@ -1,7 +1,7 @@
-import type { Context } from './context';
-import { migrateDatabase } from './db/migrate';
-import { findAnyEncryptedBankAccount } from './employees/queries';
-import { SettingsError } from './settings';
+import type { Context } from './core/context';
+import { migrateDatabase } from './core/db/migrate';
+import { findAnyEncryptedBankAccount } from './features/employees/queries';
+import { SettingsError } from './core/settings';
 
 async function assertReachable({ db }: Context): Promise<void> {
   await db.query('SELECT 1').catch((error: NodeJS.ErrnoException) => {

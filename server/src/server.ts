@@ -1,14 +1,14 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { startAnnouncementSchedule } from './announcements/schedule';
-import { startCleanup } from './cleanup/schedule';
-import type { Context } from './context';
-import { createApp } from './http/app';
-import { createHttpServer } from './http/http-server';
+import { startAnnouncementSchedule } from './features/announcements/schedule';
+import { startCleanup } from './features/cleanup/schedule';
+import type { Context } from './core/context';
+import { createApp } from './core/http/app';
+import { createHttpServer } from './core/http/http-server';
 import { routeTable } from './route-table';
-import { SettingsError } from './settings';
-import { startStreamServer } from './stream/stream-server';
+import { SettingsError } from './core/settings';
+import { startStreamServer } from './features/stream/stream-server';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_SWEEP_INTERVAL_MS = 50;

@@ -9,8 +9,8 @@ import sql from 'sql-template-tag';
 import {
   selectUnreadAnnouncementCount,
   selectLatestAnnouncement,
-} from '../src/announcements/feed-queries';
-import { queryRow } from '../src/db/query';
+} from '../src/features/announcements/feed-queries';
+import { queryRow } from '../src/core/db/query';
 import { assertError } from './support/assert-error';
 import { requireSuccess } from './support/test-client';
 import type { TestCompany, TestEmployee } from './support/test-company';

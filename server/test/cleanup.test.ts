@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, test } from 'node:test';
 import { DAY_MS } from '@muster/domain/time/calendar';
-import { BATCH_SIZE } from '../src/cleanup/queries';
-import { runCleanup } from '../src/cleanup/service';
-import type { Context } from '../src/context';
+import { BATCH_SIZE } from '../src/features/cleanup/queries';
+import { runCleanup } from '../src/features/cleanup/service';
+import type { Context } from '../src/core/context';
 import { startServer } from '../src/server';
 import { submitTestClaim } from './support/money-requests';
 import { buildIn, fetchDay, sendPunchBatch } from './support/punches';

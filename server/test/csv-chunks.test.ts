@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readCsv } from '../src/imports/file/read-csv';
+import { readCsv } from '../src/features/imports/file/read-csv';
 
 const ROW_COUNT = 12_000;
 const EXPECTED_CELLS = ['007', '🪔 a b', 'say "x"; y'];

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import { createContext } from '../src/context';
+import { createContext } from '../src/core/context';
 import { prepareDatabase } from '../src/prepare-database';
 import { startServer } from '../src/server';
-import { readSettings } from '../src/settings';
+import { readSettings } from '../src/core/settings';
 import { assertError } from './support/assert-error';
 import { createTestClient } from './support/test-client';
 import { startTestServer } from './support/test-server';

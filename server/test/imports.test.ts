@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
-import { importSpreadsheet } from '../src/imports/service';
+import { importSpreadsheet } from '../src/features/imports/service';
 import { assertError } from './support/assert-error';
 import { readSample } from './support/spreadsheets';
 import { requireSuccess } from './support/test-client';

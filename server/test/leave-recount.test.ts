@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import type { NewShift } from '@muster/domain/schedule/schemas';
-import { runTransaction } from '../src/db/transaction';
-import { saveHolidays } from '../src/schedule/holiday-service';
-import { runWrite } from '../src/writes/run-write';
+import { runTransaction } from '../src/core/db/transaction';
+import { saveHolidays } from '../src/features/schedule/holiday-service';
+import { runWrite } from '../src/core/writes/run-write';
 import { requireSuccess } from './support/test-client';
 import { createLeaveFixture, type LeaveFixture } from './support/test-leave';
 import { startTestServer } from './support/test-server';

@@ -6,8 +6,8 @@ import type { Payslip } from '@muster/domain/payslips/schemas';
 import {
   MAX_QUEUED_RENDERS,
   renderPayslipInWorker,
-} from '../src/payslips/pdf/render-pool';
-import { spellAmount } from '../src/payslips/pdf/spell-amount';
+} from '../src/features/payslips/pdf/render-pool';
+import { spellAmount } from '../src/features/payslips/pdf/spell-amount';
 import { publishTestPayslip, readPdfPages } from './support/payslips';
 import { requireSuccess } from './support/test-client';
 import { startTestServer } from './support/test-server';

@@ -7,8 +7,8 @@ import type {
   Payslip,
 } from '@muster/domain/payslips/schemas';
 import { addMonths } from '@muster/domain/time/calendar';
-import { publishPayslips } from '../src/payslips/publish';
-import { runWrite } from '../src/writes/run-write';
+import { publishPayslips } from '../src/features/payslips/publish';
+import { runWrite } from '../src/core/writes/run-write';
 import { assertError } from './support/assert-error';
 import { buildPayslip, publishTestPayslip } from './support/payslips';
 import type { TestClient } from './support/test-client';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { toIsoInstant } from '@muster/domain/time/calendar';
 import { toInstant } from '../../domain/test/support/attendance';
-import { uploadPunches } from '../src/punches/batch-service';
+import { uploadPunches } from '../src/features/punches/batch-service';
 import { buildIn, buildOut, fetchDay, sendPunchBatch } from './support/punches';
 import type { TestEmployee } from './support/test-company';
 import { startTestServer } from './support/test-server';

@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import sql from 'sql-template-tag';
-import { findEmployeeActor, insertSession } from '../src/auth/session-queries';
-import { executeStatement, queryRow, type Database } from '../src/db/query';
-import { runTransaction } from '../src/db/transaction';
-import { listNotifications } from '../src/notifications/queries';
+import { findEmployeeActor } from '../src/core/auth/queries';
+import { insertSession } from '../src/features/auth/session-queries';
+import {
+  executeStatement,
+  queryRow,
+  type Database,
+} from '../src/core/db/query';
+import { runTransaction } from '../src/core/db/transaction';
+import { listNotifications } from '../src/features/notifications/queries';
 import { startTestServer } from './support/test-server';
 
 /** PostgreSQL keeps a prepared statement's plan from its sixth call on. */

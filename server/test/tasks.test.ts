@@ -8,8 +8,8 @@ import type {
   TaskPatch,
 } from '@muster/domain/tasks/schemas';
 import sql from 'sql-template-tag';
-import { queryRow } from '../src/db/query';
-import { selectUnreadTaskCount } from '../src/tasks/queries';
+import { queryRow } from '../src/core/db/query';
+import { selectUnreadTaskCount } from '../src/features/tasks/queries';
 import { assertError } from './support/assert-error';
 import { requireSuccess, type TestClient } from './support/test-client';
 import type { TestEmployee } from './support/test-company';

@@ -9,8 +9,8 @@ import type {
   TicketStatus,
 } from '@muster/domain/tickets/schemas';
 import sql from 'sql-template-tag';
-import { queryRow } from '../src/db/query';
-import { selectUnreadReplyCount } from '../src/tickets/queries';
+import { queryRow } from '../src/core/db/query';
+import { selectUnreadReplyCount } from '../src/features/tickets/queries';
 import { assertError } from './support/assert-error';
 import { requireSuccess } from './support/test-client';
 import type { TestEmployee } from './support/test-company';

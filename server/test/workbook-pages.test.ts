@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_ROW_COUNT } from '@muster/domain/imports/limits';
-import { UNCALCULATED_FORMULA } from '@muster/domain/imports/sheet/cells';
+import { UNCALCULATED_FORMULA } from '../src/features/imports/sheet/cells';
 import type ExcelJS from 'exceljs';
-import { readWorkbook } from '../src/imports/file/read-workbook';
-import { splitWorkbook } from '../src/imports/file/workbook-pages';
+import { readWorkbook } from '../src/features/imports/file/read-workbook';
+import { splitWorkbook } from '../src/features/imports/file/workbook-pages';
 import {
   addSheet,
   createWorkbook,

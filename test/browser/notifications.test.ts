@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listDeviceTokens } from '../../server/src/notifications/queries';
+import { listDeviceTokens } from '../../server/src/core/push/queries';
 import { createLeaveFixture } from '../../server/test/support/test-leave';
 import { waitUntil } from '../../server/test/support/wait-until';
 import { setUpHarness } from './support/harness';

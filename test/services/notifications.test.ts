@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test, type TestContext } from 'node:test';
 import { DAY_MS } from '@muster/domain/time/calendar';
-import { listDeviceTokens } from '../../server/src/notifications/queries';
+import { listDeviceTokens } from '../../server/src/core/push/queries';
 import { requireSuccess } from '../../server/test/support/test-client';
 import { createLeaveFixture } from '../../server/test/support/test-leave';
 import { startTestServer } from '../../server/test/support/test-server';

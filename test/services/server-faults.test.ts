@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, describe, test, type TestContext } from 'node:test';
 import { authEndpoints } from '@muster/domain/auth/endpoints';
-import {
-  insertPendingChanges,
-  sequencePendingChanges,
-} from '../../server/src/changes/queries';
-import { isDatabaseUnavailable } from '../../server/src/db/errors';
-import { runTransaction } from '../../server/src/db/transaction';
+import { insertPendingChanges } from '../../server/src/core/writes/log-queries';
+import { sequencePendingChanges } from '../../server/src/features/changes/queries';
+import { isDatabaseUnavailable } from '../../server/src/core/db/errors';
+import { runTransaction } from '../../server/src/core/db/transaction';
 import { assertError } from '../../server/test/support/assert-error';
 import { createTestEnvironment } from '../../server/test/support/test-environment';
 import { openTestSocket } from '../../server/test/support/test-socket';

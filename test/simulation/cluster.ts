@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { startServerProcess } from '../../bench/support/server-process';
-import { closeContext, createContext } from '../../server/src/context';
+import { closeContext, createContext } from '../../server/src/core/context';
 import { SERVER_DIRECTORY } from '../../server/src/paths';
-import { readSettings } from '../../server/src/settings';
+import { readSettings } from '../../server/src/core/settings';
 import { createTestEnvironment } from '../../server/test/support/test-environment';
 import { startTcpProxy } from '../stand-ins/tcp-proxy';
 

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@muster/domain/time/calendar';
 import type { Pool } from 'pg';
 import sql from 'sql-template-tag';
-import { sequencePendingChanges } from '../../server/src/changes/queries';
-import { queryRows } from '../../server/src/db/query';
+import { sequencePendingChanges } from '../../server/src/features/changes/queries';
+import { queryRows } from '../../server/src/core/db/query';
 import { isRefused } from '../../src/services/outbox/outbox-format';
 import type { SimulatedPhone } from './simulated-phone';
 import type { PlannedRecord } from './workload';

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@muster/domain/time/calendar';
 import {
   getLatestCursor,
   sequencePendingChanges,
-} from '../../server/src/changes/queries';
+} from '../../server/src/features/changes/queries';
 import { createTestCompany } from '../../server/test/support/test-company';
 import { startCluster, type Cluster } from './cluster';
 import { createFaultCounter } from './fault-counter';

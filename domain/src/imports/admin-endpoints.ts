@@ -7,12 +7,13 @@ import {
   importKindSchema,
   importReportSchema,
 } from './schemas';
-import { namedShiftsSchema } from './values/named-shifts';
 
 export const SPREADSHEET_MIME_TYPES = {
   csv: 'text/csv',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
+
+const MAX_LEGEND_LENGTH = 4000;
 
 const kindParamsSchema = z.object({ kind: importKindSchema });
 
@@ -29,7 +30,7 @@ export const importAdminEndpoints = {
       dry_run: z.stringbool().default(false),
       date_order: dateOrderSchema.optional(),
       sheet: z.string().optional(),
-      shifts: namedShiftsSchema.optional(),
+      shifts: z.string().max(MAX_LEGEND_LENGTH).optional(),
     }),
     upload: { maxBytes: MAX_IMPORT_BYTES },
     response: importReportSchema,

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
-import { getCompany } from '../company/queries';
-import type { Mail } from '../mail/mailer';
-import { runWrite } from '../writes/run-write';
+import { getCompany } from '../features/company/queries';
+import type { Mail } from '../core/mail/mailer';
+import { runWrite } from '../core/writes/run-write';
 import { CommandError, getErrorMessage } from './command-error';
 import { INVITE_ACTION, type EmployeeIdentity } from './queries';
 import type { CompanySession } from './runtime';

@@ -1,7 +1,7 @@
 import type { Company } from '@muster/domain/company/schemas';
 import type { Employee } from '@muster/domain/employees/schemas';
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { queryRows, type Database } from '../db/query';
+import { queryRows, type Database } from '../core/db/query';
 
 export type EmployeeIdentity = Pick<
   Employee,

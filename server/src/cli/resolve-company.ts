@@ -1,4 +1,4 @@
-import type { Database } from '../db/query';
+import type { Database } from '../core/db/query';
 import { CommandError } from './command-error';
 import { listCompanies } from './queries';
 import { formatCandidates, selectByName } from './select-by-name';

@@ -1,6 +1,6 @@
-import { collectPages } from '../db/iterate-pages';
-import { listLeaveTypes } from '../leave/type-queries';
-import { listSites } from '../sites/queries';
+import { collectPages } from '../core/db/iterate-pages';
+import { listLeaveTypes } from '../features/leave/type-queries';
+import { listSites } from '../features/sites/queries';
 import { CommandError } from './command-error';
 import {
   listEmployeesByIds,

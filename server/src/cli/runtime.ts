@@ -1,14 +1,14 @@
 import { resolve } from 'node:path';
-import type { AdminActor } from '../auth/actors';
+import type { AdminActor } from '../core/auth/actors';
 import {
   closeContext,
   createContext,
   type Clock,
   type Context,
-} from '../context';
-import { createLogger } from '../logger';
+} from '../core/context';
+import { createLogger } from '../core/logger';
 import { prepareDatabase } from '../prepare-database';
-import { readSettings } from '../settings';
+import { readSettings } from '../core/settings';
 import { createOutput, type Output, type OutputStreams } from './output';
 import { resolveCompany } from './resolve-company';
 

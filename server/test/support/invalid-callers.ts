@@ -1,7 +1,10 @@
 import { HOUR_MS } from '@muster/domain/time/calendar';
-import { issueAdminKey, revokeAdminKey } from '../../src/admin-keys/service';
-import { createTokens } from '../../src/auth/tokens';
-import { runWrite } from '../../src/writes/run-write';
+import {
+  issueAdminKey,
+  revokeAdminKey,
+} from '../../src/features/admin-keys/service';
+import { createTokens } from '../../src/core/auth/tokens';
+import { runWrite } from '../../src/core/writes/run-write';
 import { requireSuccess, type TestClient } from './test-client';
 import type { TestCompany } from './test-company';
 import type { TestServer } from './test-server';

@@ -3,10 +3,10 @@ import type { CompanyPatch } from '@muster/domain/company/schemas';
 import type { Employee, EmployeePatch } from '@muster/domain/employees/schemas';
 import type { MediaKind } from '@muster/domain/media/schemas';
 import type { Site } from '@muster/domain/sites/schemas';
-import { authenticateAdmin } from '../../src/auth/authenticate';
-import { insertSession } from '../../src/auth/session-queries';
-import { createCompany } from '../../src/company/service';
-import type { Context } from '../../src/context';
+import { authenticateAdmin } from '../../src/core/auth/authenticate';
+import { insertSession } from '../../src/features/auth/session-queries';
+import { createCompany } from '../../src/features/company/service';
+import type { Context } from '../../src/core/context';
 import { createJpeg } from './sample-files';
 import { createTestClient, requireSuccess } from './test-client';
 

@@ -1,11 +1,11 @@
 import type { CompanyPatch } from '@muster/domain/company/schemas';
 import { createAdjustableClock } from '../../../dev/adjustable-clock';
-import { closeContext, createContext } from '../../src/context';
-import { createLogger } from '../../src/logger';
-import type { PushSender } from '../../src/notifications/push-sender';
+import { closeContext, createContext } from '../../src/core/context';
+import { createLogger } from '../../src/core/logger';
+import type { PushSender } from '../../src/core/push/push-sender';
 import { prepareDatabase } from '../../src/prepare-database';
 import { startServer } from '../../src/server';
-import { readSettings } from '../../src/settings';
+import { readSettings } from '../../src/core/settings';
 import { createTestClient, requireSuccess } from './test-client';
 import { createTestCompany } from './test-company';
 import {

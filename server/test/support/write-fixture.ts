@@ -6,7 +6,7 @@ import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
 import type { Endpoint } from '@muster/domain/api/endpoint';
 import { toIsoInstant } from '@muster/domain/time/calendar';
 import packageManifest from '../../package.json';
-import { runTransaction } from '../../src/db/transaction';
+import { runTransaction } from '../../src/core/db/transaction';
 import { listTableNames } from './database-snapshot';
 import { sendPunchBatch } from './punches';
 import {

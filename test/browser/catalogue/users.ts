@@ -2,7 +2,7 @@ import type { EmployeePatch } from '@muster/domain/employees/schemas';
 import sharp from 'sharp';
 import { drawCameraScene } from '../../../dev/demo/camera-scene';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
-import { insertSession } from '../../../server/src/auth/session-queries';
+import { insertSession } from '../../../server/src/features/auth/session-queries';
 import {
   buildPunchRecord,
   sendPunchBatch,

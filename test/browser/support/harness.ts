@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach } from 'node:test';
 import { seedDemoCompany } from '../../../dev/demo/company';
-import type { PushSender } from '../../../server/src/notifications/push-sender';
+import type { PushSender } from '../../../server/src/core/push/push-sender';
 import {
   startTestServer,
   type TestServer,

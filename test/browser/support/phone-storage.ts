@@ -5,7 +5,7 @@ import {
 } from '../../../dev/preview/device/storage';
 import type { PhoneState } from '../../../dev/preview/simulator/phone-state';
 import { PHONE_STATE_KEY } from '../../../dev/preview/simulator/phone-store';
-import { insertSession } from '../../../server/src/auth/session-queries';
+import { insertSession } from '../../../server/src/features/auth/session-queries';
 import { requireSuccess } from '../../../server/test/support/test-client';
 import type { TestServer } from '../../../server/test/support/test-server';
 import type { Preferences } from '../../../src/redux/preferences-slice';

@@ -1,6 +1,6 @@
 import { newAnnouncementSchema } from '@muster/domain/announcements/schemas';
 import type { Command } from 'commander';
-import { createAnnouncement } from '../../announcements/service';
+import { createAnnouncement } from '../../features/announcements/service';
 import {
   addFieldOptions,
   parseFieldOptions,

@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { listAuditEntries } from '../../audit/queries';
+import { listAuditEntries } from '../../features/audit/queries';
 import { addFieldOptions } from '../field-options';
 import {
   formatExamples,

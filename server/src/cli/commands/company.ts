@@ -4,8 +4,8 @@ import {
   type Company,
 } from '@muster/domain/company/schemas';
 import type { Command } from 'commander';
-import { getCompany } from '../../company/queries';
-import { createCompany, updateCompany } from '../../company/service';
+import { getCompany } from '../../features/company/queries';
+import { createCompany, updateCompany } from '../../features/company/service';
 import {
   addFieldOptions,
   assertHasOptions,

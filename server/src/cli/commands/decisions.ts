@@ -1,6 +1,6 @@
 import { newAdminMessageSchema } from '@muster/domain/messages/schemas';
 import type { Command } from 'commander';
-import { parseInput } from '../../parse-input';
+import { parseInput } from '../../core/parse-input';
 import { CommandError, getErrorMessage } from '../command-error';
 import { formatExamples, formatShortId } from '../format';
 import { RECORD_KINDS } from '../records/kinds';

@@ -5,12 +5,12 @@ import {
   type EmployeePatch,
 } from '@muster/domain/employees/schemas';
 import type { Command } from 'commander';
-import { collectPages } from '../../db/iterate-pages';
+import { collectPages } from '../../core/db/iterate-pages';
 import {
   createEmployee,
   listEmployees,
   updateEmployee,
-} from '../../employees/service';
+} from '../../features/employees/service';
 import {
   addFieldOptions,
   assertHasOptions,

@@ -4,7 +4,7 @@ import {
   type ExportKind,
 } from '@muster/domain/exports/schemas';
 import { Argument, type Command } from 'commander';
-import { createExport } from '../../exports/service';
+import { createExport } from '../../features/exports/service';
 import {
   addFieldOptions,
   parseFieldOptions,

@@ -3,10 +3,13 @@ import {
   type Holiday,
 } from '@muster/domain/schedule/schemas';
 import type { Command } from 'commander';
-import { collectPages } from '../../db/iterate-pages';
-import { parseInput } from '../../parse-input';
-import { listHolidays } from '../../schedule/holiday-queries';
-import { createHoliday, deleteHoliday } from '../../schedule/holiday-service';
+import { collectPages } from '../../core/db/iterate-pages';
+import { parseInput } from '../../core/parse-input';
+import { listHolidays } from '../../features/schedule/holiday-queries';
+import {
+  createHoliday,
+  deleteHoliday,
+} from '../../features/schedule/holiday-service';
 import { CommandError } from '../command-error';
 import { formatExamples, formatTable } from '../format';
 import type { CompanySession, Runtime } from '../runtime';

@@ -9,15 +9,15 @@ import {
   type ImportKind,
   type ImportReport,
 } from '@muster/domain/imports/schemas';
-import { namedShiftsSchema } from '@muster/domain/imports/values/named-shifts';
-import type { NamedShifts } from '@muster/domain/imports/values/shifts';
+import { namedShiftsSchema } from '../../features/imports/values/named-shifts';
+import type { NamedShifts } from '../../features/imports/values/shifts';
 import {
   Argument,
   InvalidArgumentError,
   Option,
   type Command,
 } from 'commander';
-import { ServiceError } from '../../errors';
+import { ServiceError } from '../../core/errors';
 import { CommandError, getErrorMessage } from '../command-error';
 import { formatExamples, formatFields } from '../format';
 import { formatImportReport } from '../import-report';
@@ -97,7 +97,8 @@ export function addImportCommands(program: Command, runtime: Runtime): void {
       ) => {
         const file = await readImportFile(runtime.resolvePath(fileName));
         const { context, actor } = await runtime.openCompany();
-        const { importSpreadsheet } = await import('../../imports/service');
+        const { importSpreadsheet } =
+          await import('../../features/imports/service');
         runtime.printMessage(`Reading ${fileName}…`);
         const report = await importSpreadsheet(context, actor, {
           kind,
@@ -130,7 +131,8 @@ export function addImportCommands(program: Command, runtime: Runtime): void {
       if (existsSync(path)) {
         throw new CommandError(`The file exists already: ${path}`);
       }
-      const { buildImportTemplate } = await import('../../imports/template');
+      const { buildImportTemplate } =
+        await import('../../features/imports/template');
       const { content } = await buildImportTemplate(
         kind,
         getSpreadsheetFormat(path),

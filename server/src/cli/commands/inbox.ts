@@ -1,6 +1,6 @@
 import type { AdminListQuery } from '@muster/domain/api/pagination';
 import { Option, type Command } from 'commander';
-import { collectPages } from '../../db/iterate-pages';
+import { collectPages } from '../../core/db/iterate-pages';
 import { addFieldOptions } from '../field-options';
 import {
   formatExamples,

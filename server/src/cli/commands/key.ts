@@ -1,10 +1,13 @@
 import { createTextSchema } from '@muster/domain/api/fields';
 import type { Command } from 'commander';
 import { z } from 'zod';
-import { listAdminKeys } from '../../admin-keys/queries';
-import { issueAdminKey, revokeAdminKey } from '../../admin-keys/service';
-import { parseInput } from '../../parse-input';
-import { runWrite } from '../../writes/run-write';
+import { listAdminKeys } from '../../features/admin-keys/queries';
+import {
+  issueAdminKey,
+  revokeAdminKey,
+} from '../../features/admin-keys/service';
+import { parseInput } from '../../core/parse-input';
+import { runWrite } from '../../core/writes/run-write';
 import {
   formatExamples,
   formatFields,

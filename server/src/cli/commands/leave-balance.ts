@@ -1,11 +1,11 @@
 import { leaveAdminEndpoints } from '@muster/domain/leave/admin-endpoints';
 import type { AdminLeaveBalance } from '@muster/domain/leave/balance-schemas';
 import type { Command } from 'commander';
-import { collectPages } from '../../db/iterate-pages';
+import { collectPages } from '../../core/db/iterate-pages';
 import {
   listCompanyBalances,
   putLeaveBalance,
-} from '../../leave/balance-service';
+} from '../../features/leave/balance-service';
 import {
   addFieldOptions,
   parseFieldOptions,

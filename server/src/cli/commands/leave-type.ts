@@ -4,7 +4,10 @@ import {
   type LeaveType,
 } from '@muster/domain/leave/balance-schemas';
 import type { Command } from 'commander';
-import { createLeaveType, updateLeaveType } from '../../leave/type-service';
+import {
+  createLeaveType,
+  updateLeaveType,
+} from '../../features/leave/type-service';
 import {
   addFieldOptions,
   assertHasOptions,

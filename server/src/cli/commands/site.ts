@@ -1,6 +1,6 @@
 import { newSiteSchema, type Site } from '@muster/domain/sites/schemas';
 import type { Command } from 'commander';
-import { createSite, updateSite } from '../../sites/service';
+import { createSite, updateSite } from '../../features/sites/service';
 import {
   addFieldOptions,
   assertHasOptions,

@@ -1,6 +1,6 @@
 import { newTaskSchema } from '@muster/domain/tasks/schemas';
 import type { Command } from 'commander';
-import { createTask } from '../../tasks/service';
+import { createTask } from '../../features/tasks/service';
 import {
   addFieldOptions,
   parseFieldOptions,

@@ -9,9 +9,9 @@ import {
   decideAdvance,
   getAdvance,
   listAdvances,
-} from '../../advances/service';
-import { collectPages } from '../../db/iterate-pages';
-import { parseInput } from '../../parse-input';
+} from '../../features/advances/service';
+import { collectPages } from '../../core/db/iterate-pages';
+import { parseInput } from '../../core/parse-input';
 import { buildSummary, summarizePage, type RecordKind } from './record-kind';
 
 const OUTSTANDING_STATUSES: AdvanceStatus[] = ['approved', 'disbursed'];

@@ -5,9 +5,9 @@ import {
   type ExpenseClaim,
 } from '@muster/domain/expenses/schemas';
 import { formatMoney } from '@muster/domain/money/format';
-import { listClaims } from '../../expenses/queries';
-import { decideClaim, getClaim } from '../../expenses/service';
-import { parseInput } from '../../parse-input';
+import { listClaims } from '../../features/expenses/queries';
+import { decideClaim, getClaim } from '../../features/expenses/service';
+import { parseInput } from '../../core/parse-input';
 import { buildSummary, summarizePage, type RecordKind } from './record-kind';
 
 function describeClaim({

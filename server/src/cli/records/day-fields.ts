@@ -1,4 +1,4 @@
-import { listAttendance } from '../../attendance/service';
+import { listAttendance } from '../../features/attendance/service';
 import { formatInstant, type Fields } from '../format';
 import type { CompanySession } from '../runtime';
 

@@ -4,14 +4,14 @@ import {
   type LeaveRequest,
   type LeaveStatus,
 } from '@muster/domain/leave/schemas';
-import { collectPages } from '../../db/iterate-pages';
-import { listCompanyBalances } from '../../leave/balance-service';
-import { listLeaveRequests } from '../../leave/request-queries';
+import { collectPages } from '../../core/db/iterate-pages';
+import { listCompanyBalances } from '../../features/leave/balance-service';
+import { listLeaveRequests } from '../../features/leave/request-queries';
 import {
   changeLeaveStatus,
   getLeaveRequest,
-} from '../../leave/request-service';
-import { parseInput } from '../../parse-input';
+} from '../../features/leave/request-service';
+import { parseInput } from '../../core/parse-input';
 import type { CompanySession } from '../runtime';
 import { buildSummary, summarizePage, type RecordKind } from './record-kind';
 

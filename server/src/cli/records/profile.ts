@@ -7,8 +7,8 @@ import {
   getUnmaskedEmployee,
   listEmployees,
   updateEmployee,
-} from '../../employees/service';
-import { parseInput } from '../../parse-input';
+} from '../../features/employees/service';
+import { parseInput } from '../../core/parse-input';
 import { CommandError } from '../command-error';
 import { listAllSites } from '../resolve-names';
 import { buildSummary, summarizePage, type RecordKind } from './record-kind';

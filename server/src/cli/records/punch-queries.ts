@@ -1,11 +1,14 @@
 import type { AdminListQuery } from '@muster/domain/api/pagination';
 import type { AdminPunch } from '@muster/domain/punches/schemas';
 import sql from 'sql-template-tag';
-import type { AdminActor } from '../../auth/actors';
-import { filterByLocalDates, filterByValue } from '../../db/filters';
-import { queryPage } from '../../db/pagination';
-import { queryOptionalRow, type Database } from '../../db/query';
-import { PUNCH_COLUMNS, REJECTED_PUNCHES } from '../../punches/queries';
+import type { AdminActor } from '../../core/auth/actors';
+import { filterByLocalDates, filterByValue } from '../../core/db/filters';
+import { queryPage } from '../../core/db/pagination';
+import { queryOptionalRow, type Database } from '../../core/db/query';
+import {
+  PUNCH_COLUMNS,
+  REJECTED_PUNCHES,
+} from '../../features/punches/queries';
 
 export type ReviewStatus = 'refused' | 'flagged';
 

@@ -1,7 +1,7 @@
 import type { AdminPunch } from '@muster/domain/punches/schemas';
 import { addDays, addMonths, getMonth } from '@muster/domain/time/calendar';
 import { toLocalDate } from '@muster/domain/time/zone';
-import { requireRecord } from '../../errors';
+import { requireRecord } from '../../core/errors';
 import { formatInstant } from '../format';
 import { loadDayFields } from './day-fields';
 import {

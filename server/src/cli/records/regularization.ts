@@ -3,12 +3,12 @@ import {
   regularizationStatusSchema,
   type Regularization,
 } from '@muster/domain/regularizations/schemas';
-import { parseInput } from '../../parse-input';
-import { listRegularizations } from '../../regularizations/queries';
+import { parseInput } from '../../core/parse-input';
+import { listRegularizations } from '../../features/regularizations/queries';
 import {
   decideRegularization,
   getRegularization,
-} from '../../regularizations/service';
+} from '../../features/regularizations/service';
 import { formatInstant } from '../format';
 import { loadDayFields } from './day-fields';
 import { buildSummary, summarizePage, type RecordKind } from './record-kind';

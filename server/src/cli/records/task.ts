@@ -2,13 +2,13 @@ import {
   taskStatusSchema,
   type TaskStatus,
 } from '@muster/domain/tasks/schemas';
-import { collectPages } from '../../db/iterate-pages';
+import { collectPages } from '../../core/db/iterate-pages';
 import {
   createAdminComment,
   getCommentPage,
-} from '../../tasks/activity-service';
-import { listCompanyTasks } from '../../tasks/queries';
-import { getTaskDetail } from '../../tasks/service';
+} from '../../features/tasks/activity-service';
+import { listCompanyTasks } from '../../features/tasks/queries';
+import { getTaskDetail } from '../../features/tasks/service';
 import { buildSummary, summarizePage, type RecordKind } from './record-kind';
 
 export const taskKind: RecordKind<TaskStatus> = {

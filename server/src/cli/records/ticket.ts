@@ -3,15 +3,15 @@ import {
   ticketStatusSchema,
   type TicketStatus,
 } from '@muster/domain/tickets/schemas';
-import { collectPages } from '../../db/iterate-pages';
-import { requireRecord } from '../../errors';
-import { parseInput } from '../../parse-input';
+import { collectPages } from '../../core/db/iterate-pages';
+import { requireRecord } from '../../core/errors';
+import { parseInput } from '../../core/parse-input';
 import {
   createAdminReply,
   getMessagePage,
-} from '../../tickets/message-service';
-import { findTicket, listCompanyTickets } from '../../tickets/queries';
-import { decideTicket } from '../../tickets/service';
+} from '../../features/tickets/message-service';
+import { findTicket, listCompanyTickets } from '../../features/tickets/queries';
+import { decideTicket } from '../../features/tickets/service';
 import { buildSummary, summarizePage, type RecordKind } from './record-kind';
 
 export const ticketKind: RecordKind<TicketStatus> = {

@@ -1,9 +1,0 @@
-import { auditAdminEndpoints } from '@muster/domain/audit/admin-endpoints';
-import { defineRoute } from '../http/route';
-import { listAuditEntries } from './queries';
-
-export const auditAdminRoutes = [
-  defineRoute(auditAdminEndpoints.listEntries, ({ context, actor, query }) =>
-    listAuditEntries(context.db, actor, query),
-  ),
-];

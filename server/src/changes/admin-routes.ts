@@ -1,9 +1,0 @@
-import { changeAdminEndpoints } from '@muster/domain/changes/admin-endpoints';
-import { defineRoute } from '../http/route';
-import { listChanges } from './service';
-
-export const changeAdminRoutes = [
-  defineRoute(changeAdminEndpoints.listChanges, ({ context, actor, query }) =>
-    listChanges(context, actor, query),
-  ),
-];

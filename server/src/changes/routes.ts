@@ -1,9 +1,0 @@
-import { changeEndpoints } from '@muster/domain/changes/endpoints';
-import { defineRoute } from '../http/route';
-import { listChanges } from './service';
-
-export const changeRoutes = [
-  defineRoute(changeEndpoints.listChanges, ({ context, actor, query }) =>
-    listChanges(context, actor, query),
-  ),
-];

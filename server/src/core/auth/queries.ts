@@ -1,0 +1,49 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { queryOptionalRow, type Database } from '../db/query';
+import type { AdminActor, EmployeeActor } from './actors';
+import type { AccessClaims } from './tokens';
+
+/** Selects one `EmployeeActor` row, or none when the session has ended. */
+export function selectEmployeeActor({
+  sessionId,
+}: {
+  sessionId: string | Sql;
+}): Sql {
+  return sql`
+    SELECT
+      'employee' AS kind,
+      sessions.id AS "sessionId",
+      employees.id AS "employeeId",
+      employees.onboarding_status = 'approved' AS "isApproved",
+      companies.id AS "companyId",
+      companies.timezone AS "timeZone"
+    FROM sessions
+    JOIN employees ON employees.id = sessions.employee_id
+    JOIN companies ON companies.id = employees.company_id
+    WHERE sessions.id = ${sessionId} AND employees.active`;
+}
+
+export function findEmployeeActor(db: Database, claims: AccessClaims) {
+  return queryOptionalRow<EmployeeActor>(
+    db,
+    selectEmployeeActor(claims),
+    'find_employee_actor',
+  );
+}
+
+export function findAdminActor(db: Database, keyHash: string) {
+  return queryOptionalRow<AdminActor>(
+    db,
+    sql`
+      SELECT
+        'admin' AS kind,
+        admin_keys.id AS "adminKeyId",
+        admin_keys.name,
+        companies.id AS "companyId",
+        companies.timezone AS "timeZone"
+      FROM admin_keys
+      JOIN companies ON companies.id = admin_keys.company_id
+      WHERE key_hash = ${keyHash} AND revoked_at IS NULL`,
+    'find_admin_actor',
+  );
+}

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import type { Entity } from '@muster/domain/changes/schemas';
+import { toLocalDate } from '@muster/domain/time/zone';
+import type { PoolClient } from 'pg';
+import {
+  insertAuditEntries,
+  type NewAuditEntry,
+  insertPendingChanges,
+  type NewChange,
+  insertNotifications,
+  type NewNotification,
+} from './log-queries';
+import type { Actor } from '../auth/actors';
+import type { Context } from '../context';
+import { runTransaction } from '../db/transaction';
+import { pushNotifications } from '../push/push';
+
+/** An open transaction, with the logs that are committed together with it. */
+export interface Write {
+  context: Context;
+  actor: Actor;
+  db: PoolClient;
+  now: Date;
+  /** The date of `now` in the company's time zone. */
+  today: string;
+  /** The usual call: `publishChange` and `recordAudit` together. */
+  recordChange(change: NewChange & NewAuditEntry & { entity: Entity }): void;
+  /** Adds to the change feed only, for a side effect of a recorded change. */
+  publishChange(change: NewChange): void;
+  /** Adds to the audit log only. Has no effect when the actor is an employee. */
+  recordAudit(entry: NewAuditEntry): void;
+  /** Adds to the employee's notifications, and pushes it after the commit. */
+  notifyEmployee(notification: Omit<NewNotification, 'id'>): void;
+  /** Inserts the logs so far, so that a bulk write holds one batch's at a time. */
+  flushLogs(): Promise<void>;
+}
+
+/** Runs `work` in one transaction. A dry run rolls back and has no effects. */
+export async function runWrite<Result>(
+  context: Context,
+  actor: Actor,
+  work: (write: Write) => Promise<Result>,
+  { isDryRun = false } = {},
+): Promise<Result> {
+  const now = new Date(context.clock.now());
+  const changes: NewChange[] = [];
+  const auditEntries: NewAuditEntry[] = [];
+  const notifications: NewNotification[] = [];
+  let insertedNotificationCount = 0;
+
+  async function flushLogs(db: PoolClient): Promise<void> {
+    if (notifications.length > insertedNotificationCount) {
+      await insertNotifications(
+        db,
+        notifications.slice(insertedNotificationCount),
+        now,
+      );
+      insertedNotificationCount = notifications.length;
+    }
+    if (actor.kind === 'admin' && auditEntries.length > 0) {
+      await insertAuditEntries(db, actor, auditEntries.splice(0), now);
+    }
+    if (changes.length > 0) {
+      await insertPendingChanges(db, actor.companyId, changes.splice(0), now);
+    }
+  }
+
+  async function runAndLog(db: PoolClient): Promise<Result> {
+    const result = await work({
+      context,
+      actor,
+      db,
+      now,
+      today: toLocalDate(now.getTime(), actor.timeZone),
+      recordChange(change) {
+        changes.push(change);
+        auditEntries.push(change);
+      },
+      publishChange: change => changes.push(change),
+      recordAudit: entry => auditEntries.push(entry),
+      flushLogs: () => flushLogs(db),
+      notifyEmployee(notification) {
+        const id = randomUUID();
+        notifications.push({ ...notification, id });
+        changes.push({
+          entity: 'notification',
+          id,
+          employeeId: notification.employeeId,
+        });
+      },
+    });
+
+    await flushLogs(db);
+    return result;
+  }
+
+  const result = await runTransaction(context.db, runAndLog, { isDryRun });
+  if (!isDryRun) {
+    context.writeEvents.emit('commit');
+    pushNotifications(context, notifications);
+  }
+  return result;
+}

@@ -1,9 +1,0 @@
-import { profileEndpoints } from '@muster/domain/employees/endpoints';
-import { defineRoute } from '../http/route';
-import { getProfile } from './service';
-
-export const employeeRoutes = [
-  defineRoute(profileEndpoints.getProfile, ({ context, actor }) =>
-    getProfile(context, actor),
-  ),
-];

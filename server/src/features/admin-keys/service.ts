@@ -1,0 +1,47 @@
+import type { AdminActor } from '../../core/auth/actors';
+import { REVOCATION_ENTITY } from '../../core/writes/log-queries';
+import type { Context } from '../../core/context';
+import { requireRecord } from '../../core/errors';
+import { runWrite, type Write } from '../../core/writes/run-write';
+import {
+  generateAdminKey,
+  hashAdminKey,
+} from '../../core/auth/admin-key-format';
+import { insertAdminKey, markAdminKeyRevoked, type AdminKey } from './queries';
+
+/** `admin_key` is the secret. Only its hash is stored, so it is shown once. */
+export async function issueAdminKey(
+  write: Write,
+  name: string,
+): Promise<AdminKey & { admin_key: string }> {
+  const secret = generateAdminKey();
+  const key = await insertAdminKey(write.db, {
+    companyId: write.actor.companyId,
+    name,
+    keyHash: hashAdminKey(secret),
+    createdAt: write.now,
+  });
+  write.recordAudit({
+    entity: 'admin_key',
+    id: key.id,
+    action: 'create',
+    details: { name },
+  });
+  return { ...key, admin_key: secret };
+}
+
+export function revokeAdminKey(
+  context: Context,
+  actor: AdminActor,
+  id: string,
+): Promise<AdminKey> {
+  return runWrite(context, actor, async write => {
+    const key = requireRecord(
+      await markAdminKeyRevoked(write.db, actor.companyId, id, write.now),
+      'admin key',
+    );
+    write.recordAudit({ entity: 'admin_key', id, action: 'revoke' });
+    write.publishChange({ entity: REVOCATION_ENTITY, id, employeeId: null });
+    return key;
+  });
+}

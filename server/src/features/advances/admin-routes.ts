@@ -1,0 +1,15 @@
+import { advanceAdminEndpoints as endpoints } from '@muster/domain/advances/admin-endpoints';
+import { defineRoute } from '../../core/http/route';
+import { decideAdvance, getAdvance, listAdvances } from './service';
+
+export const advanceAdminRoutes = [
+  defineRoute(endpoints.listAdvances, ({ context, actor, query }) =>
+    listAdvances(context, actor, query),
+  ),
+  defineRoute(endpoints.getAdvance, ({ context, actor, params }) =>
+    getAdvance(context, actor, params.id),
+  ),
+  defineRoute(endpoints.decideAdvance, ({ context, actor, params, body }) =>
+    decideAdvance(context, actor, params.id, body),
+  ),
+];

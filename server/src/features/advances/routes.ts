@@ -1,0 +1,20 @@
+import { advanceEndpoints } from '@muster/domain/advances/endpoints';
+import { defineRoute } from '../../core/http/route';
+import { getEligibility } from './queries';
+import { createAdvance, getAdvance, listAdvances } from './service';
+
+export const advanceRoutes = [
+  defineRoute(advanceEndpoints.listAdvances, ({ context, actor, query }) =>
+    listAdvances(context, actor, query),
+  ),
+  // Precedes getAdvance, whose `:id` would match "eligibility".
+  defineRoute(advanceEndpoints.getEligibility, ({ context, actor }) =>
+    getEligibility(context.db, actor),
+  ),
+  defineRoute(advanceEndpoints.getAdvance, ({ context, actor, params }) =>
+    getAdvance(context, actor, params.id),
+  ),
+  defineRoute(advanceEndpoints.createAdvance, ({ context, actor, body }) =>
+    createAdvance(context, actor, body),
+  ),
+];

@@ -1,0 +1,100 @@
+import type { DateRange } from '@muster/domain/api/fields';
+import type {
+  AttendanceListQuery,
+  EmployeeAttendance,
+} from '@muster/domain/attendance/admin-endpoints';
+import {
+  getPlanRange,
+  getPunchInterval,
+} from '@muster/domain/attendance/input-bounds';
+import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
+import type { ScheduleSources } from '@muster/domain/schedule/day-plans';
+import sql, { type Sql } from 'sql-template-tag';
+import type { AdminActor } from '../../core/auth/actors';
+import { filterByLocalDates } from '../../core/db/filters';
+import { queryPage } from '../../core/db/pagination';
+import { queryRow, queryRows, type Database } from '../../core/db/query';
+import { NESTED_PUNCH_COLUMNS, selectPunchHistory } from './history-queries';
+import {
+  selectScheduleColumns,
+  selectScheduledLeave,
+  type EmployeeScope,
+} from '../plans/queries';
+
+export interface AttendanceRow
+  extends
+    ScheduleSources,
+    Omit<AttendanceInputs, 'from' | 'to' | 'plans'>,
+    Pick<EmployeeAttendance, 'employee_id' | 'code' | 'full_name'> {}
+
+function selectAttendanceRows(companyId: string, range: DateRange): Sql {
+  const planRange = getPlanRange(range);
+  const history = selectPunchHistory(
+    getPunchInterval(range),
+    NESTED_PUNCH_COLUMNS,
+  );
+  return sql`
+    SELECT
+      employees.id AS employee_id, code, full_name, joined_on, left_on, timezone,
+      history.*,
+      ${selectScheduleColumns(companyId, planRange)},
+      ${selectScheduledLeave(planRange, ['approved'])} AS approved_leave
+    FROM employees
+    JOIN companies ON companies.id = employees.company_id
+    CROSS JOIN LATERAL (${history}) AS history
+    WHERE employees.company_id = ${companyId}`;
+}
+
+export function getAttendanceRow(
+  db: Database,
+  { companyId, employeeId }: EmployeeScope,
+  range: DateRange,
+) {
+  return queryRow<AttendanceRow>(
+    db,
+    sql`${selectAttendanceRows(companyId, range)} AND employees.id = ${employeeId}`,
+    'get_attendance_row',
+  );
+}
+
+export function listAttendanceRows(
+  db: Database,
+  companyId: string,
+  employeeIds: string[],
+  range: DateRange,
+) {
+  return queryRows<AttendanceRow>(
+    db,
+    sql`
+      ${selectAttendanceRows(companyId, range)} AND employees.id = ANY (${employeeIds})
+      ORDER BY email, employees.id`,
+  );
+}
+
+/** Filters `employees` to those who were employed or punched in `range`, leavers included. */
+export function filterEmployedInRange(range: DateRange, timeZone: string): Sql {
+  return sql`
+    joined_on <= ${range.to} AND (left_on IS NULL OR left_on >= ${range.from})
+    OR EXISTS (
+      SELECT FROM punches
+      WHERE employee_id = employees.id AND ${filterByLocalDates('taken_at', range, timeZone)}
+    )`;
+}
+
+export function listAttendanceEmployees(
+  db: Database,
+  actor: AdminActor,
+  query: AttendanceListQuery & DateRange,
+) {
+  const isInRange = filterEmployedInRange(query, actor.timeZone);
+  return queryPage<{ id: string }>(db, query, {
+    select: sql`id`,
+    from: sql`employees`,
+    where: [
+      sql`company_id = ${actor.companyId}`,
+      query.employee_id ? sql`id = ${query.employee_id}` : isInRange,
+    ],
+    orderBy: ['email', 'id'],
+    direction: 'ASC',
+  });
+}

@@ -1,0 +1,124 @@
+import { dateRangeSchema, type DateRange } from '@muster/domain/api/fields';
+import type { Page } from '@muster/domain/api/pagination';
+import type {
+  AttendanceListQuery,
+  EmployeeAttendance,
+} from '@muster/domain/attendance/admin-endpoints';
+import { computeAttendance } from '@muster/domain/attendance/compute';
+import { getPlanRange } from '@muster/domain/attendance/input-bounds';
+import type {
+  Attendance,
+  AttendanceInputs,
+} from '@muster/domain/attendance/schemas';
+import { buildDayPlans } from '@muster/domain/schedule/day-plans';
+import {
+  countDaysBetween,
+  getMonth,
+  getMonthRange,
+} from '@muster/domain/time/calendar';
+import { toLocalDate } from '@muster/domain/time/zone';
+import type { AdminActor, EmployeeActor } from '../../core/auth/actors';
+import type { Context } from '../../core/context';
+import type { Database } from '../../core/db/query';
+import { parseInput } from '../../core/parse-input';
+import type { EmployeeScope } from '../plans/queries';
+import {
+  getAttendanceRow,
+  listAttendanceEmployees,
+  listAttendanceRows,
+  type AttendanceRow,
+} from './queries';
+
+/** Bounds a page's memory, and the time for which it blocks the event loop. */
+const MAX_DAYS_PER_PAGE = 5000;
+
+export function toAttendanceInputs(
+  row: AttendanceRow,
+  range: DateRange,
+): AttendanceInputs {
+  return {
+    from: range.from,
+    to: range.to,
+    timezone: row.timezone,
+    joined_on: row.joined_on,
+    left_on: row.left_on,
+    plans: buildDayPlans(row, getPlanRange(range)),
+    punches: row.punches.toSorted(
+      (left, right) => Date.parse(left.taken_at) - Date.parse(right.taken_at),
+    ),
+    pending_regularizations: row.pending_regularizations.toSorted(
+      (left, right) =>
+        Date.parse(left.proposed_time) - Date.parse(right.proposed_time),
+    ),
+    approved_leave: row.approved_leave,
+  };
+}
+
+/** Takes one round trip, whose cost does not grow with the employee's history. */
+export async function loadAttendanceInputs(
+  db: Database,
+  employee: EmployeeScope,
+  range: DateRange,
+): Promise<AttendanceInputs> {
+  return toAttendanceInputs(await getAttendanceRow(db, employee, range), range);
+}
+
+export async function getAttendance(
+  { db, clock }: Context,
+  actor: EmployeeActor,
+  range: DateRange,
+): Promise<Attendance & { inputs: AttendanceInputs }> {
+  const inputs = await loadAttendanceInputs(db, actor, range);
+  return { ...computeAttendance(inputs, clock.now()), inputs };
+}
+
+async function computeAttendancePage(
+  { db, clock }: Context,
+  actor: AdminActor,
+  query: AttendanceListQuery & DateRange,
+): Promise<Page<EmployeeAttendance>> {
+  const dayCount = countDaysBetween(query.from, query.to) + 1;
+  const limit = Math.min(query.limit, Math.floor(MAX_DAYS_PER_PAGE / dayCount));
+  const employees = await listAttendanceEmployees(db, actor, {
+    ...query,
+    limit,
+  });
+  const employeeIds = employees.items.map(employee => employee.id);
+  const rows = await listAttendanceRows(
+    db,
+    actor.companyId,
+    employeeIds,
+    query,
+  );
+  const nowMs = clock.now();
+  return {
+    items: rows.map(row => ({
+      employee_id: row.employee_id,
+      code: row.code,
+      full_name: row.full_name,
+      ...computeAttendance(toAttendanceInputs(row, query), nowMs),
+    })),
+    next_cursor: employees.next_cursor,
+  };
+}
+
+function resolveRange(query: AttendanceListQuery, today: string): DateRange {
+  const { to = today, from = getMonthRange(getMonth(to)).from } = query;
+  return parseInput(dateRangeSchema, { from, to });
+}
+
+/** A page can hold fewer than `query.limit` employees; follow `next_cursor`. */
+export async function listAttendance(
+  context: Context,
+  actor: AdminActor,
+  query: AttendanceListQuery,
+): Promise<Page<EmployeeAttendance>> {
+  const today = toLocalDate(context.clock.now(), actor.timeZone);
+  const page = await computeAttendancePage(context, actor, {
+    ...query,
+    ...resolveRange(query, today),
+  });
+  const hasStatus = ({ days }: Attendance) =>
+    days.some(day => day.status === query.status);
+  return query.status ? { ...page, items: page.items.filter(hasStatus) } : page;
+}

@@ -1,0 +1,82 @@
+import type { Company, Policy } from '@muster/domain/company/schemas';
+import sql, { type Sql } from 'sql-template-tag';
+import { formatTimeColumn } from '../../core/db/json';
+import { executeStatement, queryRow, type Database } from '../../core/db/query';
+
+/** Selects one `Company` row. Times are formatted so that it can be nested as JSON. */
+export function selectCompany(companyId: string): Sql {
+  return sql`
+    SELECT
+      id, name, timezone, currency, fiscal_year_start_month,
+      expense_categories, ticket_categories,
+      attendance_mode, late_grace_min, week_offs,
+      ${formatTimeColumn('shift_start')},
+      ${formatTimeColumn('shift_end')}
+    FROM companies
+    JOIN company_policies ON company_policies.company_id = companies.id
+    WHERE companies.id = ${companyId}
+    ORDER BY effective_on DESC
+    LIMIT 1`;
+}
+
+export function getCompany(db: Database, companyId: string) {
+  return queryRow<Company>(db, selectCompany(companyId));
+}
+
+export function lockCompany(db: Database, companyId: string) {
+  return executeStatement(
+    db,
+    sql`SELECT FROM companies WHERE id = ${companyId} FOR NO KEY UPDATE`,
+  );
+}
+
+export function upsertCompany(db: Database, company: Company) {
+  return executeStatement(
+    db,
+    sql`
+      INSERT INTO companies (
+        id, name, timezone, currency, fiscal_year_start_month,
+        expense_categories, ticket_categories
+      )
+      VALUES (
+        ${company.id}, ${company.name}, ${company.timezone}, ${company.currency},
+        ${company.fiscal_year_start_month},
+        ${company.expense_categories}, ${company.ticket_categories}
+      )
+      ON CONFLICT (id) DO UPDATE
+      SET name = excluded.name,
+        timezone = excluded.timezone,
+        currency = excluded.currency,
+        fiscal_year_start_month = excluded.fiscal_year_start_month,
+        expense_categories = excluded.expense_categories,
+        ticket_categories = excluded.ticket_categories`,
+  );
+}
+
+/** Makes `policy` the latest version, in effect from `effectiveOn`. */
+export async function replaceLatestPolicy(
+  db: Database,
+  companyId: string,
+  effectiveOn: string,
+  policy: Policy,
+): Promise<void> {
+  // A later date exists when the company has just moved to a zone further west.
+  await executeStatement(
+    db,
+    sql`
+      DELETE FROM company_policies
+      WHERE company_id = ${companyId} AND effective_on >= ${effectiveOn}`,
+  );
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO company_policies (
+        company_id, effective_on, attendance_mode, late_grace_min,
+        shift_start, shift_end, week_offs
+      )
+      VALUES (
+        ${companyId}, ${effectiveOn}, ${policy.attendance_mode}, ${policy.late_grace_min},
+        ${policy.shift_start}, ${policy.shift_end}, ${policy.week_offs}
+      )`,
+  );
+}

@@ -1,0 +1,81 @@
+import type { Page } from '@muster/domain/api/pagination';
+import type { EmployeeListQuery } from '@muster/domain/employees/admin-endpoints';
+import type {
+  Employee,
+  EmployeePatch,
+  NewEmployee,
+  Profile,
+} from '@muster/domain/employees/schemas';
+import type { AdminActor, EmployeeActor } from '../../core/auth/actors';
+import type { Context } from '../../core/context';
+import { requireRecord } from '../../core/errors';
+import { applyPatch } from '../../core/writes/apply-patch';
+import { runWrite } from '../../core/writes/run-write';
+import { decryptEmployee, maskEmployee } from './bank-details';
+import {
+  findEmployeeRow,
+  getProfileRow,
+  listEmployeeRows,
+  lockEmployee,
+} from './queries';
+import { buildEmployee, saveEmployees } from './save-employees';
+
+export async function getProfile(
+  { db, secrets }: Context,
+  actor: EmployeeActor,
+): Promise<Profile> {
+  const { company, site, ...row } = await getProfileRow(db, actor);
+  return { ...maskEmployee(decryptEmployee(secrets, row)), company, site };
+}
+
+export async function listEmployees(
+  { db, secrets }: Context,
+  actor: AdminActor,
+  query: EmployeeListQuery,
+): Promise<Page<Employee>> {
+  const page = await listEmployeeRows(db, actor.companyId, query);
+  return {
+    ...page,
+    items: page.items.map(row => maskEmployee(decryptEmployee(secrets, row))),
+  };
+}
+
+/** The only read that returns the bank account in full. */
+export async function getUnmaskedEmployee(
+  { db, secrets }: Context,
+  actor: AdminActor,
+  id: string,
+): Promise<Employee> {
+  const row = await findEmployeeRow(db, actor.companyId, id);
+  return decryptEmployee(secrets, requireRecord(row, 'employee'));
+}
+
+export function createEmployee(
+  context: Context,
+  actor: AdminActor,
+  fields: NewEmployee,
+): Promise<Employee> {
+  return runWrite(context, actor, async write => {
+    const next = buildEmployee(write, fields);
+    const [saved] = await saveEmployees(write, [{ next }]);
+    return maskEmployee(saved?.next ?? next);
+  });
+}
+
+export function updateEmployee(
+  context: Context,
+  actor: AdminActor,
+  id: string,
+  patch: EmployeePatch,
+): Promise<Employee> {
+  return runWrite(context, actor, async write => {
+    const row = await lockEmployee(write.db, actor.companyId, id);
+    const previous = decryptEmployee(
+      context.secrets,
+      requireRecord(row, 'employee'),
+    );
+    const next = applyPatch(previous, patch);
+    const [saved] = await saveEmployees(write, [{ previous, next }]);
+    return maskEmployee(saved?.next ?? previous);
+  });
+}

@@ -1,0 +1,103 @@
+import { MAX_REPAYMENT_MONTHS } from '@muster/domain/advances/schemas';
+import type { DateRange } from '@muster/domain/api/fields';
+import { splitIntoInstalments } from '@muster/domain/money/arithmetic';
+import { toLocalDate } from '@muster/domain/time/zone';
+import type { AdminActor } from '../../core/auth/actors';
+import type { Context } from '../../core/context';
+import { iteratePages } from '../../core/db/iterate-pages';
+import {
+  listApprovedAdvances,
+  listApprovedClaims,
+  type ApprovedAdvance,
+  type ApprovedClaim,
+} from './queries';
+import {
+  EMPLOYEE_COLUMNS,
+  createSheet,
+  defineColumn,
+  type Column,
+  type Sheet,
+} from './sheet';
+
+const RECORDS_PER_BATCH = 200;
+
+const INSTALMENT_COLUMNS = Array.from(
+  { length: MAX_REPAYMENT_MONTHS },
+  (_item, index) =>
+    defineColumn<ApprovedAdvance>(
+      `Instalment ${index + 1}`,
+      'amount',
+      ({ amount, months, currency }) =>
+        splitIntoInstalments(amount, months, currency)[index] ?? null,
+    ),
+);
+
+function toOptionalDate(
+  instant: string | null,
+  { timeZone }: AdminActor,
+): string | null {
+  return instant && toLocalDate(Date.parse(instant), timeZone);
+}
+
+export function createClaimSheet(
+  { db }: Context,
+  actor: AdminActor,
+  range: DateRange,
+): Sheet {
+  const columns: Column<ApprovedClaim>[] = [
+    ...EMPLOYEE_COLUMNS,
+    defineColumn('Date', 'date', claim => claim.date),
+    defineColumn('Category', 'text', claim => claim.category, 16),
+    defineColumn('Description', 'text', claim => claim.description, 40),
+    defineColumn('Amount', 'amount', claim => claim.amount, 16),
+    defineColumn('Currency', 'text', claim => claim.currency),
+    defineColumn('Status', 'text', claim => claim.status),
+    defineColumn('Approved', 'date', claim =>
+      toOptionalDate(claim.approved_at, actor),
+    ),
+    defineColumn('Reimbursed', 'date', claim =>
+      toOptionalDate(claim.reimbursed_at, actor),
+    ),
+    defineColumn('Id', 'text', claim => claim.id, 38),
+  ];
+  return createSheet(
+    columns,
+    iteratePages(
+      page => listApprovedClaims(db, actor, { ...range, ...page }),
+      RECORDS_PER_BATCH,
+    ),
+  );
+}
+
+export function createAdvanceSheet(
+  { db }: Context,
+  actor: AdminActor,
+  range: DateRange,
+): Sheet {
+  const columns: Column<ApprovedAdvance>[] = [
+    ...EMPLOYEE_COLUMNS,
+    defineColumn('Reason', 'text', advance => advance.reason, 40),
+    defineColumn('Amount', 'amount', advance => advance.amount, 16),
+    defineColumn('Currency', 'text', advance => advance.currency),
+    defineColumn('Status', 'text', advance => advance.status),
+    defineColumn('Approved', 'date', advance =>
+      toOptionalDate(advance.approved_at, actor),
+    ),
+    defineColumn('Disbursed', 'date', advance =>
+      toOptionalDate(advance.disbursed_at, actor),
+    ),
+    defineColumn('Repaid', 'date', advance =>
+      toOptionalDate(advance.repaid_at, actor),
+    ),
+    defineColumn('Months', 'number', advance => advance.months),
+    ...INSTALMENT_COLUMNS,
+    defineColumn('Id', 'text', advance => advance.id, 38),
+  ];
+  return createSheet(
+    columns,
+    iteratePages(
+      page => listApprovedAdvances(db, actor, { ...range, ...page }),
+      RECORDS_PER_BATCH,
+    ),
+  );
+}

@@ -1,0 +1,80 @@
+import type { Advance } from '@muster/domain/advances/schemas';
+import type { DateRange } from '@muster/domain/api/fields';
+import type { PageQuery } from '@muster/domain/api/pagination';
+import type { Employee } from '@muster/domain/employees/schemas';
+import type { ExpenseClaim } from '@muster/domain/expenses/schemas';
+import sql, { type Sql } from 'sql-template-tag';
+import { filterEmployedInRange } from '../attendance/queries';
+import type { AdminActor } from '../../core/auth/actors';
+import { filterByLocalDates } from '../../core/db/filters';
+import { queryPage } from '../../core/db/pagination';
+import { queryRows, type Database } from '../../core/db/query';
+import type { ExportedEmployee } from './sheet';
+
+export type RollEmployee = ExportedEmployee &
+  Pick<Employee, 'id' | 'joined_on' | 'left_on'> & { site_name: string | null };
+
+export type ApprovedClaim = ExportedEmployee &
+  Omit<ExpenseClaim, 'receipts' | 'receipt_paths'>;
+
+export type ApprovedAdvance = ExportedEmployee & Omit<Advance, 'instalments'>;
+
+type ApprovalQuery = DateRange & PageQuery;
+
+export function listRollEmployees(
+  db: Database,
+  actor: AdminActor,
+  range: DateRange,
+) {
+  return queryRows<RollEmployee>(
+    db,
+    sql`
+      SELECT
+        id, code, full_name, email, joined_on, left_on,
+        (SELECT name FROM sites WHERE id = site_id) AS site_name
+      FROM employees
+      WHERE company_id = ${actor.companyId} AND (${filterEmployedInRange(range, actor.timeZone)})
+      ORDER BY length(code), code, email, id`,
+  );
+}
+
+/** A record that was rejected after its approval keeps `approved_at`, and is left out. */
+function listApprovedRecords<Row>(
+  db: Database,
+  actor: AdminActor,
+  table: Sql,
+  query: ApprovalQuery,
+) {
+  return queryPage<Row>(db, query, {
+    select: sql`record.*, code, full_name, email`,
+    from: sql`${table} AS record JOIN employees ON employees.id = employee_id`,
+    where: [
+      sql`record.company_id = ${actor.companyId}`,
+      sql`status <> 'rejected'`,
+      filterByLocalDates('approved_at', query, actor.timeZone),
+    ],
+    orderBy: ['approved_at', 'record.id'],
+    direction: 'ASC',
+  });
+}
+
+export function listApprovedClaims(
+  db: Database,
+  actor: AdminActor,
+  query: ApprovalQuery,
+) {
+  return listApprovedRecords<ApprovedClaim>(
+    db,
+    actor,
+    sql`expense_claims`,
+    query,
+  );
+}
+
+export function listApprovedAdvances(
+  db: Database,
+  actor: AdminActor,
+  query: ApprovalQuery,
+) {
+  return listApprovedRecords<ApprovedAdvance>(db, actor, sql`advances`, query);
+}

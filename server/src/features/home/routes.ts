@@ -1,0 +1,9 @@
+import { homeEndpoints } from '@muster/domain/home/endpoints';
+import { defineRoute } from '../../core/http/route';
+import { getHome } from './service';
+
+export const homeRoutes = [
+  defineRoute(homeEndpoints.getHome, ({ context, actor }) =>
+    getHome(context, actor),
+  ),
+];

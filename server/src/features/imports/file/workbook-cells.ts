@@ -1,0 +1,91 @@
+import { SSF, utils, type CellObject, type WBProps } from '@e965/xlsx';
+import { UNCALCULATED_FORMULA, type Cell } from '../sheet/cells';
+import { createTextNormalizer } from './rows';
+
+const SECONDS_PER_DAY = 86_400;
+
+/** SheetJS leaves its number formatter untyped. */
+const formatter: {
+  is_date(format: string): boolean;
+  format(
+    format: string,
+    value: number,
+    options?: { date1904: boolean },
+  ): string;
+} = SSF;
+
+/** SheetJS's types leave out the calculation settings. */
+type WorkbookSettings = WBProps & { CalcPr?: { fullCalcOnLoad?: string } };
+
+/** Works on the serial number, so the server's time zone plays no part. */
+function formatDateSerial(
+  serial: number,
+  format: string,
+  date1904: boolean,
+): string {
+  const roundedSerial = Math.round(serial * SECONDS_PER_DAY) / SECONDS_PER_DAY;
+  const formatCodes = format.replace(/\[\$.*?\]|".*?"/g, '');
+  const isTimeOfDay = /h/i.test(formatCodes) && !/[dy]/i.test(formatCodes);
+  return formatter.format(
+    isTimeOfDay || serial < 1 ? 'hh:mm' : 'yyyy-mm-dd',
+    roundedSerial,
+    { date1904 },
+  );
+}
+
+function convertNumber(value: number, format: string, date1904: boolean): Cell {
+  if (formatter.is_date(format)) {
+    // A serial number outside the calendar formats as an empty string.
+    return formatDateSerial(value, format, date1904) || String(value);
+  }
+  // "General" abbreviates a number of 12 digits or more, though the cell holds them all.
+  if (format === 'General' || format === '@') {
+    return { value, text: String(value) };
+  }
+  try {
+    return { value, text: formatter.format(format, value).trim() };
+  } catch {
+    // The formatter refuses a few valid formats, the lakh grouping among them.
+    return { value, text: String(value) };
+  }
+}
+
+/** Returns the function that converts one workbook's cells. */
+export function createCellConverter(settings: WorkbookSettings = {}) {
+  const date1904 = Boolean(settings.WBProps?.date1904);
+  // A program that cannot calculate saves 0 for a formula, and asks for a recalculation.
+  const hasPlaceholderResults = ['1', 'true'].includes(
+    settings.CalcPr?.fullCalcOnLoad ?? '',
+  );
+  const normalizeText = createTextNormalizer();
+  // A roster repeats a few dates and times up to a million times.
+  const datesByKey = new Map<string, string>();
+
+  function convertNumberCell({ v: value, z: format = 'General' }: CellObject) {
+    const key = `${value} ${format}`;
+    const cell =
+      datesByKey.get(key) ??
+      convertNumber(Number(value), String(format), date1904);
+    if (typeof cell === 'string') {
+      datesByKey.set(key, cell);
+    }
+    return cell;
+  }
+
+  return (cell: CellObject | undefined): Cell => {
+    switch (cell?.t) {
+      case undefined:
+        return '';
+      case 'z':
+        return cell.f ? UNCALCULATED_FORMULA : '';
+      case 'e':
+        return utils.format_cell(cell) || '#VALUE!';
+      case 'n':
+        return hasPlaceholderResults && cell.f && cell.v === 0
+          ? UNCALCULATED_FORMULA
+          : convertNumberCell(cell);
+      default:
+        return normalizeText(String(cell?.v ?? ''));
+    }
+  };
+}

@@ -1,0 +1,42 @@
+import type { Employee } from '@muster/domain/employees/schemas';
+import type { NewHoliday } from '@muster/domain/schedule/schemas';
+import type { Synonyms } from '../sheet/synonyms';
+import type { Table } from '../sheet/table';
+import type { NamedRecord } from '../values/choices';
+import type { DateOptions } from '../values/date-order';
+import type { NamedShifts } from '../values/shifts';
+
+export type StoredEmployee = Pick<
+  Employee,
+  'id' | 'code' | 'email' | 'active' | 'joined_on' | 'left_on'
+>;
+
+/** The company's stored data that a file can refer to. */
+export interface CompanyData {
+  currency: string;
+  employees: StoredEmployee[];
+  sites: NamedRecord[];
+  leaveTypes: NamedRecord[];
+  holidays: NewHoliday[];
+}
+
+/** What the operator says about a file, where the file itself is ambiguous. */
+export interface ReadOptions extends Pick<DateOptions, 'dateOrder'> {
+  sheetName?: string;
+  namedShifts?: NamedShifts;
+}
+
+export type ImportContext = CompanyData & DateOptions & ReadOptions;
+
+/** One layout of a sheet, such as a roster's list or its grid. */
+export interface SheetForm<Field extends string, Item> {
+  /** The header must have one field of each list. */
+  requiredFields: Field[][];
+  /** The records are complete only if `table.log` has no errors. */
+  readRecords(table: Table<Field>, context: ImportContext): Item[];
+}
+
+export interface ImportDefinition<Field extends string, Item> {
+  headings: Synonyms<Field>;
+  selectForm(table: Table<Field>): SheetForm<Field, Item>;
+}

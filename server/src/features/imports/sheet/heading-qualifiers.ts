@@ -1,0 +1,52 @@
+import { currencySchema } from '@muster/domain/money/currency';
+import { getText, type Row, type Sheet } from './cells';
+
+const TRAILING_BRACKET = /\(([^()]*)\)$/;
+
+/** How to fill in a column, as opposed to whose or which value it holds. */
+const FORMAT_HINTS = [
+  /^(?=.*mm)[dmyhs\W]+$/i,
+  /^(optional|required|mandatory|if any|work|official|legal|rounded)$/i,
+  /^(y\/n|yes\/no|true\/false|am\/pm|active\/inactive|earning\/deduction)$/i,
+  /^\d+ ?(digits?|h|hrs?|hours?)$/i,
+  /^as (per|in|on) |^in (block |full|capital)|^with(out)? country code$/i,
+  /^(in )?(rs\.?|rupees|\p{Sc})$/iu,
+  // A register's own arithmetic, as in "Net Pay (A-B)".
+  /^[A-Z]( ?[-+=] ?[A-Z])*$/,
+];
+
+const OTHER_PERSON_GROUP =
+  /^(emergency|nominee|next of kin|guardian|spouse|father|mother|dependent|reference|(reporting )?(manager|supervisor))('?s)?( (contacts?|details|info|information))*$/i;
+
+function isFormatHint(hint: string): boolean {
+  return (
+    FORMAT_HINTS.some(pattern => pattern.test(hint)) ||
+    currencySchema.safeParse(hint.replace(/^in /i, '')).success
+  );
+}
+
+/** Shortens "Date (dd/mm/yyyy)" to "Date", but leaves "Name (Nominee)" whole. */
+export function stripFormatHint(heading: string): string {
+  return heading.replace(TRAILING_BRACKET, (bracket, hint: string) =>
+    isFormatHint(hint.trim()) ? '' : bracket,
+  );
+}
+
+/** True for a column under a group heading such as "Emergency contact". */
+export function isAboutOtherPerson(
+  { mergedRanges }: Sheet,
+  groupRow: Row | undefined,
+  columnIndex: number,
+): boolean {
+  const texts = groupRow?.cells.slice(0, columnIndex + 1).map(getText) ?? [];
+  const groupIndex = texts.map(Boolean).lastIndexOf(true);
+  if (!OTHER_PERSON_GROUP.test(texts[groupIndex] ?? '')) {
+    return false;
+  }
+  // Unless it is merged, a group heading extends to the next one.
+  const range = mergedRanges?.find(
+    ({ firstRowNumber, firstColumnIndex }) =>
+      firstRowNumber === groupRow?.number && firstColumnIndex === groupIndex,
+  );
+  return !range || columnIndex <= range.lastColumnIndex;
+}

@@ -1,0 +1,70 @@
+import type { RecordByKind } from './parse-sheets';
+import type { ImportKind } from '@muster/domain/imports/schemas';
+import type { IssueLog } from './sheet/issue-log';
+import type { NewShift } from '@muster/domain/schedule/schemas';
+import { saveLeaveBalances } from '../leave/balance-service';
+import { publishPayslips } from '../payslips/publish';
+import { saveHolidays } from '../schedule/holiday-service';
+import { listMatchingShifts } from '../schedule/shift-queries';
+import { saveShifts } from '../schedule/shift-service';
+import type { Write } from '../../core/writes/run-write';
+import { checkEmailOwners, storeEmployees } from './store-employees';
+
+interface RecordStore<Item> {
+  /** Logs the conflicts that the company's own data could not show. */
+  checkRecords?(write: Write, records: Item[], log: IssueLog): Promise<void>;
+  /** Returns one entry for each record that it created or changed. */
+  saveRecords(
+    write: Write,
+    records: Item[],
+    log: IssueLog,
+  ): Promise<{ is_new: boolean }[]>;
+}
+
+/** "Work" without times keeps the times of a stored shift. */
+async function keepStoredTimes(
+  { db }: Write,
+  shifts: NewShift[],
+): Promise<NewShift[]> {
+  const untimedShifts = shifts.filter(
+    shift => shift.kind === 'work' && !shift.start_time,
+  );
+  if (untimedShifts.length === 0) {
+    return shifts;
+  }
+  const getKey = (shift: NewShift) => shift.employee_id + shift.date;
+  const storedShifts = await listMatchingShifts(db, untimedShifts);
+  const storedByKey = new Map(
+    storedShifts.map(shift => [getKey(shift), shift]),
+  );
+  return shifts.map(shift => {
+    const { start_time, end_time } = storedByKey.get(getKey(shift)) ?? shift;
+    return { ...shift, start_time, end_time };
+  });
+}
+
+export const RECORD_STORES: {
+  [Kind in ImportKind]: RecordStore<RecordByKind[Kind]>;
+} = {
+  employees: {
+    checkRecords: checkEmailOwners,
+    async saveRecords(write, employees, log) {
+      const revisions = await storeEmployees(write, employees, log);
+      return revisions.map(({ previous }) => ({ is_new: !previous }));
+    },
+  },
+  roster: {
+    saveRecords: async (write, shifts) =>
+      saveShifts(write, await keepStoredTimes(write, shifts)),
+  },
+  holidays: { saveRecords: saveHolidays },
+  'leave-balances': { saveRecords: saveLeaveBalances },
+  payslips: {
+    async saveRecords(write, payslips) {
+      const changedPayslips = await publishPayslips(write, payslips);
+      return changedPayslips.map(({ revision }) => ({
+        is_new: revision === 1,
+      }));
+    },
+  },
+};

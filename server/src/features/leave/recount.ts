@@ -1,0 +1,71 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { DateRange } from '@muster/domain/api/fields';
+import { countLeave } from '@muster/domain/leave/count';
+import type { LeaveRequest } from '@muster/domain/leave/schemas';
+import { toDateRange, toLeavePeriod } from '@muster/domain/leave/terms';
+import { buildDayPlans } from '@muster/domain/schedule/day-plans';
+import { getEnclosingRange } from '@muster/domain/time/date-range';
+import { requireRecord } from '../../core/errors';
+import type { Write } from '../../core/writes/run-write';
+import { lockLeaveInputs } from './locks';
+import { listActiveRequests, updateRequestCounts } from './request-queries';
+import { getSchedulesByEmployee } from '../plans/queries';
+
+/** Those of `requests` whose count has changed, with their new count. */
+async function listRecountedRequests(
+  { db, actor }: Write,
+  requests: LeaveRequest[],
+): Promise<LeaveRequest[]> {
+  const boundaries = requests.flatMap(({ start_date, end_date }) => [
+    { date: start_date },
+    { date: end_date },
+  ]);
+  const schedules = await getSchedulesByEmployee(
+    db,
+    actor.companyId,
+    requests.map(request => request.employee_id),
+    getEnclosingRange(boundaries),
+  );
+
+  return requests.flatMap(request => {
+    const plans = buildDayPlans(
+      requireRecord(schedules.get(request.employee_id), 'employee'),
+      toDateRange(request),
+    );
+    const period = toLeavePeriod(request);
+    const { hours, charges } = countLeave(period, plans, actor.timeZone);
+    return isDeepStrictEqual(charges, request.charges)
+      ? []
+      : [{ ...request, hours, charges }];
+  });
+}
+
+/**
+ * Recounts the requests in `range`, of `employeeIds` or of the whole company.
+ * Call it after `write` has changed the schedule.
+ */
+export async function recountLeave(
+  write: Write,
+  range: DateRange,
+  employeeIds?: string[],
+): Promise<void> {
+  const { db } = write;
+  const { companyId } = write.actor;
+  await lockLeaveInputs(db, companyId, 'exclusive');
+  const requests = await listActiveRequests(db, companyId, range, employeeIds);
+  if (requests.length === 0) {
+    return;
+  }
+
+  const recountedRequests = await listRecountedRequests(write, requests);
+  await updateRequestCounts(db, recountedRequests);
+  for (const { id, employee_id, hours, charges } of recountedRequests) {
+    write.recordChange({
+      entity: 'leave_request',
+      id,
+      employeeId: employee_id,
+      action: 'recount',
+      details: { hours, charges },
+    });
+  }
+}

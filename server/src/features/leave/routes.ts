@@ -1,0 +1,30 @@
+import { leaveEndpoints } from '@muster/domain/leave/endpoints';
+import { defineRoute } from '../../core/http/route';
+import { listEmployeeBalances } from './balance-service';
+import { listLeaveRequests } from './request-queries';
+import {
+  changeLeaveStatus,
+  createLeaveRequest,
+  getLeaveRequest,
+} from './request-service';
+
+export const leaveRoutes = [
+  defineRoute(leaveEndpoints.listBalances, ({ context, actor, query }) =>
+    listEmployeeBalances(context, actor, query),
+  ),
+  defineRoute(leaveEndpoints.listRequests, ({ context, actor, query }) =>
+    listLeaveRequests(context.db, actor.companyId, {
+      ...query,
+      employee_id: actor.employeeId,
+    }),
+  ),
+  defineRoute(leaveEndpoints.getRequest, ({ context, actor, params }) =>
+    getLeaveRequest(context.db, actor, params.id),
+  ),
+  defineRoute(leaveEndpoints.createRequest, ({ context, actor, body }) =>
+    createLeaveRequest(context, actor, body),
+  ),
+  defineRoute(leaveEndpoints.withdrawRequest, ({ context, actor, params }) =>
+    changeLeaveStatus(context, actor, params.id, { status: 'withdrawn' }),
+  ),
+];

@@ -1,0 +1,20 @@
+import { payslipAdminEndpoints as endpoints } from '@muster/domain/payslips/admin-endpoints';
+import { defineRoute } from '../../core/http/route';
+import { publishPayslip } from './publish';
+import { listCompanyPayslips } from './queries';
+import { getPayslip, getPayslipPdf } from './service';
+
+export const payslipAdminRoutes = [
+  defineRoute(endpoints.listPayslips, ({ context, actor, query }) =>
+    listCompanyPayslips(context.db, actor.companyId, query),
+  ),
+  defineRoute(endpoints.publishPayslip, ({ context, actor, body }) =>
+    publishPayslip(context, actor, body),
+  ),
+  defineRoute(endpoints.getPayslip, ({ context, actor, params }) =>
+    getPayslip(context, actor, params.id),
+  ),
+  defineRoute(endpoints.downloadPayslip, ({ context, actor, params }) =>
+    getPayslipPdf(context, actor, params.id),
+  ),
+];

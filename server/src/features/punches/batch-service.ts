@@ -1,0 +1,112 @@
+import type { BatchResult } from '@muster/domain/api/batch';
+import { punchEndpoints } from '@muster/domain/punches/endpoints';
+import type { PunchBatch } from '@muster/domain/punches/schemas';
+import { DAY_MS } from '@muster/domain/time/calendar';
+import pg from 'pg';
+import { authorizeEmployee } from '../../core/auth/authenticate';
+import type { AccessClaims } from '../../core/auth/tokens';
+import type { Context } from '../../core/context';
+import { ServiceError, createUnauthorizedError } from '../../core/errors';
+import { getLoaders } from './batch-loaders';
+import type { BatchFacts } from './batch-queries';
+import { decideBatch, type BatchDecision } from './decide-batch';
+import { parseBatch, type ParsedBatch } from './parse-batch';
+import {
+  clearRejectionCodes,
+  insertPunches,
+  upsertRefusedPunches,
+} from './queries';
+
+const MAX_ATTEMPTS = 5;
+
+/** The constraints that a commit between the read and the write can violate. */
+const RACE_CONSTRAINTS = [
+  'punches_pkey',
+  'punches_selfie_path_key',
+  'punches_selfie_path_fkey',
+  'refused_punches_selfie_path_fkey',
+];
+
+function isRaceError(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError &&
+    RACE_CONSTRAINTS.includes(error.constraint ?? '')
+  );
+}
+
+async function loadAuthorizedFacts(
+  db: pg.Pool,
+  claims: AccessClaims,
+  { entries, correctionMs, nowMs }: ParsedBatch,
+): Promise<BatchFacts> {
+  const records = entries.flatMap(entry => entry.record ?? []);
+  const takenTimes = records.map(
+    record => Date.parse(record.taken_at) + correctionMs,
+  );
+  const facts = await getLoaders(db).facts.load({
+    sessionId: claims.sessionId,
+    records,
+    interval: {
+      startMs: Math.min(nowMs, ...takenTimes),
+      endMs: nowMs + DAY_MS,
+    },
+  });
+  if (!facts) {
+    throw createUnauthorizedError();
+  }
+  authorizeEmployee(facts, punchEndpoints.uploadPunches.access);
+  return facts;
+}
+
+/** Needs no transaction: after a partial write, the phone's retry does the rest. */
+async function saveDecision(
+  db: pg.Pool,
+  companyId: string,
+  { newPunches, refusalsById, reinstatedIds }: BatchDecision,
+  { isRetry }: { isRetry: boolean },
+): Promise<void> {
+  if (refusalsById.size > 0) {
+    await upsertRefusedPunches(db, companyId, [...refusalsById.values()]);
+  }
+  if (newPunches.length > 0) {
+    const rows = newPunches.map(punch => ({ ...punch, company_id: companyId }));
+    // A retry has its own statement, so that another request cannot fail it again.
+    await (isRetry
+      ? insertPunches(db, rows)
+      : getLoaders(db).inserts.load(rows));
+  }
+  if (reinstatedIds.length > 0) {
+    await clearRejectionCodes(db, reinstatedIds);
+  }
+}
+
+/**
+ * Takes one read and one write, and no lock. When a concurrent request claims an
+ * id or a selfie in between, the write fails and the batch is decided again.
+ */
+export async function uploadPunches(
+  { db, clock }: Context,
+  claims: AccessClaims,
+  body: PunchBatch,
+): Promise<{ results: BatchResult[] }> {
+  const batch = parseBatch(body, claims.employeeId, clock.now());
+  for (let attempt = 1; attempt <= MAX_ATTEMPTS; attempt++) {
+    const facts = await loadAuthorizedFacts(db, claims, batch);
+    const decision = decideBatch(batch, facts);
+    try {
+      await saveDecision(db, facts.companyId, decision, {
+        isRetry: attempt > 1,
+      });
+      return { results: decision.results };
+    } catch (error) {
+      if (!isRaceError(error)) {
+        throw error;
+      }
+    }
+  }
+  throw new ServiceError(
+    503,
+    'service_unavailable',
+    `The batch conflicted with concurrent uploads ${MAX_ATTEMPTS} times. Retry shortly.`,
+  );
+}

@@ -1,0 +1,26 @@
+import type { DateRange } from '@muster/domain/api/fields';
+import type { Page, PageQuery } from '@muster/domain/api/pagination';
+import { buildDayPlans } from '@muster/domain/schedule/day-plans';
+import { listLeaveOn } from '@muster/domain/schedule/leave-interval';
+import type { RosterDay } from '@muster/domain/schedule/schemas';
+import type { EmployeeActor } from '../../core/auth/actors';
+import type { Context } from '../../core/context';
+import { getRosterSources } from '../plans/queries';
+
+/** The cursor is the first date of a page. */
+export async function listRoster(
+  { db }: Context,
+  actor: EmployeeActor,
+  { from, to, cursor = from, limit }: DateRange & PageQuery,
+): Promise<Page<RosterDay>> {
+  const sources = await getRosterSources(db, actor, { from, to });
+  const plans = buildDayPlans(sources, { from, to }).filter(
+    plan => plan.date >= cursor,
+  );
+  return {
+    items: plans
+      .slice(0, limit)
+      .map(plan => ({ ...plan, leave: listLeaveOn(sources.leave, plan) })),
+    next_cursor: plans[limit]?.date ?? null,
+  };
+}

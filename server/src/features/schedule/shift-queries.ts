@@ -1,0 +1,94 @@
+import type { AdminListQuery } from '@muster/domain/api/pagination';
+import type { NewShift, Shift } from '@muster/domain/schedule/schemas';
+import sql from 'sql-template-tag';
+import { filterByDates, filterByValue } from '../../core/db/filters';
+import { queryPage } from '../../core/db/pagination';
+import {
+  queryOptionalRow,
+  queryRows,
+  toJsonParameter,
+  type Database,
+} from '../../core/db/query';
+
+export interface ChangedShift extends Shift {
+  is_new: boolean;
+}
+
+const SHIFT_COLUMNS = sql`id, employee_id, date, kind, start_time, end_time, works_on_holiday`;
+
+export function listShifts(
+  db: Database,
+  companyId: string,
+  query: AdminListQuery,
+) {
+  return queryPage<Shift>(db, query, {
+    select: SHIFT_COLUMNS,
+    from: sql`shifts`,
+    where: [
+      sql`company_id = ${companyId}`,
+      filterByValue('employee_id', query.employee_id),
+      filterByDates('date', query),
+    ],
+    orderBy: ['date', 'employee_id'],
+    direction: 'ASC',
+  });
+}
+
+/** The stored rows with the employee and date of `shifts`. */
+export function listMatchingShifts(db: Database, shifts: NewShift[]) {
+  return queryRows<Shift>(
+    db,
+    sql`
+      SELECT ${SHIFT_COLUMNS}
+      FROM json_to_recordset(${toJsonParameter(shifts)}) AS keys (employee_id uuid, date date)
+      JOIN shifts USING (employee_id, date)
+      ORDER BY date, employee_id`,
+  );
+}
+
+export function findUnknownEmployee(
+  db: Database,
+  companyId: string,
+  employeeIds: string[],
+) {
+  return queryOptionalRow<{ id: string }>(
+    db,
+    sql`
+      SELECT unnest(${employeeIds}::uuid[]) AS id
+      EXCEPT
+      SELECT id FROM employees WHERE company_id = ${companyId} AND id = ANY (${employeeIds})
+      LIMIT 1`,
+  );
+}
+
+/**
+ * Returns only the rows that changed, by employee and date. Writing in that
+ * order also keeps two concurrent calls from deadlocking.
+ */
+export function upsertShifts(
+  db: Database,
+  companyId: string,
+  shifts: NewShift[],
+) {
+  return queryRows<ChangedShift>(
+    db,
+    sql`
+      INSERT INTO shifts (company_id, employee_id, date, kind, start_time, end_time, works_on_holiday)
+      SELECT
+        ${companyId}, employee_id, date, kind,
+        CASE WHEN kind = 'work' THEN start_time END,
+        CASE WHEN kind = 'work' THEN end_time END,
+        coalesce(works_on_holiday, false)
+      FROM json_populate_recordset(NULL::shifts, ${toJsonParameter(shifts)})
+      ORDER BY employee_id, date
+      ON CONFLICT (employee_id, date) DO UPDATE
+      SET kind = excluded.kind,
+        start_time = excluded.start_time,
+        end_time = excluded.end_time,
+        works_on_holiday = excluded.works_on_holiday
+      WHERE (shifts.kind, shifts.start_time, shifts.end_time, shifts.works_on_holiday)
+        IS DISTINCT FROM
+        (excluded.kind, excluded.start_time, excluded.end_time, excluded.works_on_holiday)
+      RETURNING ${SHIFT_COLUMNS}, xmax = 0 AS is_new`,
+  );
+}

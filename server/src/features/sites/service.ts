@@ -1,0 +1,62 @@
+import type { NewSite, Site } from '@muster/domain/sites/schemas';
+import type { AdminActor } from '../../core/auth/actors';
+import type { Context } from '../../core/context';
+import { mapConstraintErrors } from '../../core/db/errors';
+import { createConflictError, requireRecord } from '../../core/errors';
+import { runWrite } from '../../core/writes/run-write';
+import { insertSite, patchSite } from './queries';
+
+const CONSTRAINT_ERRORS = {
+  sites_name_key: () =>
+    createConflictError({
+      code: 'site_name_taken',
+      message: 'Another site has this name.',
+      field: 'name',
+    }),
+};
+
+export function createSite(
+  context: Context,
+  actor: AdminActor,
+  newSite: NewSite,
+): Promise<Site> {
+  return runWrite(context, actor, async write => {
+    const site = await mapConstraintErrors(
+      insertSite(write.db, actor.companyId, newSite),
+      CONSTRAINT_ERRORS,
+    );
+    write.recordChange({
+      entity: 'site',
+      id: site.id,
+      employeeId: null,
+      action: 'create',
+      details: newSite,
+    });
+    return site;
+  });
+}
+
+export function updateSite(
+  context: Context,
+  actor: AdminActor,
+  id: string,
+  patch: Partial<NewSite>,
+): Promise<Site> {
+  return runWrite(context, actor, async write => {
+    const site = requireRecord(
+      await mapConstraintErrors(
+        patchSite(write.db, actor.companyId, id, patch),
+        CONSTRAINT_ERRORS,
+      ),
+      'site',
+    );
+    write.recordChange({
+      entity: 'site',
+      id,
+      employeeId: null,
+      action: 'update',
+      details: patch,
+    });
+    return site;
+  });
+}

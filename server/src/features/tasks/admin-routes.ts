@@ -1,0 +1,41 @@
+import { taskAdminEndpoints } from '@muster/domain/tasks/admin-endpoints';
+import { defineRoute } from '../../core/http/route';
+import {
+  createAdminComment,
+  getCommentPage,
+  getTimeLogPage,
+} from './activity-service';
+import { listCompanyTasks } from './queries';
+import { createTask, getTaskDetail, updateTask } from './service';
+
+export const taskAdminRoutes = [
+  defineRoute(taskAdminEndpoints.listTasks, ({ context, actor, query }) =>
+    listCompanyTasks(context.db, actor.companyId, query),
+  ),
+  defineRoute(taskAdminEndpoints.createTask, ({ context, actor, body }) =>
+    createTask(context, actor, body),
+  ),
+  defineRoute(taskAdminEndpoints.getTask, ({ context, actor, params }) =>
+    getTaskDetail(context.db, actor, params.id),
+  ),
+  defineRoute(
+    taskAdminEndpoints.updateTask,
+    ({ context, actor, params, body }) =>
+      updateTask(context, actor, params.id, body),
+  ),
+  defineRoute(
+    taskAdminEndpoints.listTimeLogs,
+    ({ context, actor, params, query }) =>
+      getTimeLogPage(context.db, actor, params.id, query),
+  ),
+  defineRoute(
+    taskAdminEndpoints.listComments,
+    ({ context, actor, params, query }) =>
+      getCommentPage(context.db, actor, params.id, query),
+  ),
+  defineRoute(
+    taskAdminEndpoints.createComment,
+    ({ context, actor, params, body: comment }) =>
+      createAdminComment(context, actor, params.id, comment.body),
+  ),
+];

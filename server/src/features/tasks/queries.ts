@@ -1,0 +1,111 @@
+import type { TaskAdminListQuery } from '@muster/domain/tasks/admin-endpoints';
+import type { TaskListQuery } from '@muster/domain/tasks/endpoints';
+import type { NewTask, Task, TaskState } from '@muster/domain/tasks/schemas';
+import sql, { type Sql } from 'sql-template-tag';
+import type { Actor } from '../../core/auth/actors';
+import { filterByActor } from '../../core/db/actor-filter';
+import { filterByDates, filterByValue } from '../../core/db/filters';
+import { queryPage } from '../../core/db/pagination';
+import { queryOptionalRow, queryRow, type Database } from '../../core/db/query';
+import { selectUnreadCount } from '../../core/db/unread-count';
+
+const TASK_COLUMNS = sql`
+  id, employee_id, title, description, due_date, status, progress_pct,
+  logged_minutes, unread, created_at`;
+
+export function listEmployeeTasks(
+  db: Database,
+  employeeId: string,
+  query: TaskListQuery,
+) {
+  return queryPage<Task>(db, query, {
+    select: TASK_COLUMNS,
+    from: sql`tasks`,
+    where: [
+      sql`employee_id = ${employeeId}`,
+      filterByValue('status', query.status),
+    ],
+    orderBy: ['is_done', 'due_rank', 'position'],
+    direction: 'ASC',
+  });
+}
+
+export function listCompanyTasks(
+  db: Database,
+  companyId: string,
+  query: TaskAdminListQuery,
+) {
+  return queryPage<Task>(db, query, {
+    select: TASK_COLUMNS,
+    from: sql`tasks`,
+    where: [
+      sql`company_id = ${companyId}`,
+      filterByValue('employee_id', query.employee_id),
+      filterByValue('status', query.status),
+      filterByDates('due_date', query),
+    ],
+    orderBy: ['position'],
+    direction: 'DESC',
+  });
+}
+
+/** A scalar subquery. `employeeId` is a value or a column of the outer query. */
+export function selectUnreadTaskCount(employeeId: string | Sql): Sql {
+  return selectUnreadCount(
+    sql`SELECT FROM tasks WHERE tasks.employee_id = ${employeeId} AND tasks.unread`,
+  );
+}
+
+function selectTask(actor: Actor, id: string): Sql {
+  return sql`SELECT ${TASK_COLUMNS} FROM tasks WHERE id = ${id} AND ${filterByActor(actor)}`;
+}
+
+export function findTask(db: Database, actor: Actor, id: string) {
+  return queryOptionalRow<Task>(db, selectTask(actor, id));
+}
+
+export function lockTask(db: Database, actor: Actor, id: string) {
+  return queryOptionalRow<Task>(
+    db,
+    sql`${selectTask(actor, id)} FOR NO KEY UPDATE`,
+  );
+}
+
+export function insertTask(
+  db: Database,
+  companyId: string,
+  task: NewTask & TaskState,
+  now: Date,
+) {
+  return queryRow<Task>(
+    db,
+    sql`
+      INSERT INTO tasks (
+        company_id, employee_id, title, description,
+        due_date, status, progress_pct, created_at
+      )
+      VALUES (
+        ${companyId}, ${task.employee_id}, ${task.title}, ${task.description ?? ''},
+        ${task.due_date}, ${task.status}, ${task.progress_pct}, ${now}
+      )
+      RETURNING ${TASK_COLUMNS}`,
+  );
+}
+
+/** `task` must derive from a row that `lockTask` read in this transaction. */
+export function saveTask(db: Database, task: Task) {
+  return queryRow<Task>(
+    db,
+    sql`
+      UPDATE tasks
+      SET title = ${task.title},
+        description = ${task.description},
+        due_date = ${task.due_date},
+        status = ${task.status},
+        progress_pct = ${task.progress_pct},
+        logged_minutes = ${task.logged_minutes},
+        unread = ${task.unread}
+      WHERE id = ${task.id}
+      RETURNING ${TASK_COLUMNS}`,
+  );
+}

@@ -1,0 +1,148 @@
+import { randomUUID } from 'node:crypto';
+import { findCategory } from '@muster/domain/company/categories';
+import type {
+  NewTicket,
+  Ticket,
+  TicketDecision,
+  TicketDetail,
+} from '@muster/domain/tickets/schemas';
+import { isTicketReadOnly } from '@muster/domain/tickets/status';
+import type { Actor, AdminActor, EmployeeActor } from '../../core/auth/actors';
+import { getCompany } from '../company/queries';
+import type { Context } from '../../core/context';
+import { FIRST_PAGE } from '../../core/db/first-page';
+import type { Database } from '../../core/db/query';
+import {
+  createConflictError,
+  createRuleError,
+  requireRecord,
+} from '../../core/errors';
+import { createRecordOnce } from '../../core/writes/create-once';
+import { runWrite, type Write } from '../../core/writes/run-write';
+import { insertMessage, listMessages } from './message-queries';
+import { findTicket, insertTicket, lockTicket, saveTicket } from './queries';
+
+/** Locks the ticket. Throws a 409 when it is closed. */
+export async function requireWritableTicket({ db, actor }: Write, id: string) {
+  const ticket = requireRecord(await lockTicket(db, actor, id), 'ticket');
+  if (isTicketReadOnly(ticket.status)) {
+    throw createConflictError({
+      code: 'ticket_closed',
+      message: 'A closed ticket is read-only.',
+    });
+  }
+  return ticket;
+}
+
+async function requireCategory({ db, actor }: Write, name: string) {
+  const company = await getCompany(db, actor.companyId);
+  const category = findCategory(company.ticket_categories, name);
+  if (!category) {
+    throw createRuleError({
+      code: 'unknown_ticket_category',
+      message: `category must be one of: ${company.ticket_categories.join(', ')}.`,
+      field: 'category',
+    });
+  }
+  return category;
+}
+
+async function findTicketDetail(
+  db: Database,
+  actor: Actor,
+  id: string,
+): Promise<TicketDetail | undefined> {
+  const ticket = await findTicket(db, actor, id);
+  if (!ticket) {
+    return undefined;
+  }
+  const messages = await listMessages(db, id, FIRST_PAGE);
+  return {
+    ...ticket,
+    messages: messages.items.toReversed(),
+    messages_next_cursor: messages.next_cursor,
+  };
+}
+
+export async function getTicketDetail(db: Database, actor: Actor, id: string) {
+  return requireRecord(await findTicketDetail(db, actor, id), 'ticket');
+}
+
+export function createTicket(
+  context: Context,
+  actor: EmployeeActor,
+  newTicket: NewTicket,
+): Promise<TicketDetail> {
+  return createRecordOnce(context, actor, {
+    id: newTicket.id,
+    findRecord: (db, id) => findTicketDetail(db, actor, id),
+    async createRecord(write, id) {
+      const { db, now } = write;
+      const category = await requireCategory(write, newTicket.category);
+      await insertTicket(db, actor, { ...newTicket, id, category }, now);
+      await insertMessage(db, {
+        id: randomUUID(),
+        ticket_id: id,
+        author_role: 'employee',
+        body: newTicket.message,
+        created_at: now.toISOString(),
+      });
+      write.publishChange({
+        entity: 'ticket',
+        id,
+        employeeId: actor.employeeId,
+      });
+      return getTicketDetail(db, actor, id);
+    },
+  });
+}
+
+export function decideTicket(
+  context: Context,
+  actor: AdminActor,
+  id: string,
+  decision: TicketDecision,
+): Promise<Ticket> {
+  const { status } = decision;
+  return runWrite(context, actor, async write => {
+    const ticket = await requireWritableTicket(write, id);
+    const employeeId = ticket.employee_id;
+    write.recordChange({
+      entity: 'ticket',
+      id,
+      employeeId,
+      action: 'update',
+      details: decision,
+    });
+    const isFinished = status === 'resolved' || status === 'closed';
+    if (isFinished && status !== ticket.status) {
+      write.notifyEmployee({
+        employeeId,
+        entity: 'ticket',
+        recordId: id,
+        event: status,
+      });
+    }
+    return saveTicket(write.db, {
+      ...ticket,
+      status,
+      reviewer_note: decision.reviewer_note || null,
+      updated_at: write.now.toISOString(),
+    });
+  });
+}
+
+export function markTicketRead(
+  context: Context,
+  actor: EmployeeActor,
+  id: string,
+): Promise<Ticket> {
+  return runWrite(context, actor, async ({ db, publishChange }) => {
+    const ticket = requireRecord(await lockTicket(db, actor, id), 'ticket');
+    if (ticket.unread_count === 0) {
+      return ticket;
+    }
+    publishChange({ entity: 'ticket', id, employeeId: actor.employeeId });
+    return saveTicket(db, { ...ticket, unread_count: 0 });
+  });
+}

@@ -1,0 +1,115 @@
+import type { BatchResult } from '@muster/domain/api/batch';
+import {
+  getClockCorrectionMs,
+  isInFuture,
+} from '@muster/domain/punches/clock-skew';
+import { listDutyIntervals } from '@muster/domain/punches/punch-state';
+import {
+  containsInstant,
+  type Interval,
+} from '@muster/domain/schedule/interval';
+import { DAY_MS } from '@muster/domain/time/calendar';
+import { trackingEndpoints } from '@muster/domain/tracking/endpoints';
+import {
+  newLocationPointSchema,
+  type LocationPointBatch,
+  type PointRejectionCode,
+} from '@muster/domain/tracking/schemas';
+import { z } from 'zod';
+import { authorizeEmployee } from '../../core/auth/authenticate';
+import type { AccessClaims } from '../../core/auth/tokens';
+import type { Context } from '../../core/context';
+import { createUnauthorizedError } from '../../core/errors';
+import { findPointBatchFacts, insertPoints, type ParsedPoint } from './queries';
+
+// Compiled, because each runs once per point.
+const pointSchema = z.compile(newLocationPointSchema);
+const sentIdSchema = z.compile(z.object({ id: z.string() }));
+
+interface BatchEntry {
+  /** The id as it was sent, which the result echoes. */
+  sentId: string | null;
+  /** Undefined for a malformed record. */
+  point: ParsedPoint | undefined;
+}
+
+interface AcceptanceRules {
+  isField: boolean;
+  duty: Interval[];
+  nowMs: number;
+}
+
+function parseBatch(batch: LocationPointBatch, nowMs: number): BatchEntry[] {
+  const correctionMs = batch.sent_at
+    ? getClockCorrectionMs(Date.parse(batch.sent_at), nowMs)
+    : 0;
+  return batch.points.map(input => {
+    const record = pointSchema.safeParse(input).data;
+    return {
+      sentId: sentIdSchema.safeParse(input).data?.id ?? null,
+      point: record && {
+        record,
+        recordedAtMs: Date.parse(record.recorded_at) + correctionMs,
+      },
+    };
+  });
+}
+
+function findRejectionCode(
+  point: ParsedPoint | undefined,
+  { isField, duty, nowMs }: AcceptanceRules,
+): PointRejectionCode | undefined {
+  if (!point) {
+    return 'invalid_record';
+  }
+  if (!isField) {
+    return 'not_field_employee';
+  }
+  if (isInFuture(point.recordedAtMs, nowMs)) {
+    return 'point_in_future';
+  }
+  return duty.some(interval => containsInstant(interval, point.recordedAtMs))
+    ? undefined
+    : 'off_duty';
+}
+
+/** Takes one read, which also authenticates, and one insert. */
+export async function uploadPoints(
+  { db, clock }: Context,
+  claims: AccessClaims,
+  batch: LocationPointBatch,
+): Promise<{ results: BatchResult[] }> {
+  const nowMs = clock.now();
+  const entries = parseBatch(batch, nowMs);
+  const points = entries
+    .map(entry => entry.point)
+    .filter(point => point !== undefined);
+
+  const facts = await findPointBatchFacts(db, claims, {
+    startMs: Math.min(nowMs, ...points.map(point => point.recordedAtMs)),
+    endMs: nowMs + DAY_MS,
+  });
+  if (!facts) {
+    throw createUnauthorizedError();
+  }
+  const actor = authorizeEmployee(facts, trackingEndpoints.uploadPoints.access);
+
+  const rules = {
+    isField: facts.is_field,
+    duty: listDutyIntervals(facts),
+    nowMs,
+  };
+  const validPoints = points.filter(point => !findRejectionCode(point, rules));
+  const insertedIds = await insertPoints(db, actor, validPoints, nowMs);
+
+  const results = entries.map(({ sentId: id, point }): BatchResult => {
+    const code = findRejectionCode(point, rules);
+    if (!point || code) {
+      return { id, status: 'rejected', code };
+    }
+    // Deleting the id makes a repeat within the batch a duplicate.
+    const isNew = insertedIds.delete(point.record.id);
+    return { id, status: isNew ? 'accepted' : 'duplicate' };
+  });
+  return { results };
+}

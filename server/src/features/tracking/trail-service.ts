@@ -1,0 +1,53 @@
+import type { Page } from '@muster/domain/api/pagination';
+import { MAX_STRETCH_MS } from '@muster/domain/punches/pairing';
+import { listDutyIntervals } from '@muster/domain/punches/punch-state';
+import { containsInstant } from '@muster/domain/schedule/interval';
+import type { PointListQuery } from '@muster/domain/tracking/admin-endpoints';
+import type { LocationPoint } from '@muster/domain/tracking/schemas';
+import type { AdminActor } from '../../core/auth/actors';
+import type { Context } from '../../core/context';
+import type { Database } from '../../core/db/query';
+import { listPunchHistories, listStoredPoints } from './queries';
+
+async function removeOffDutyPoints(
+  db: Database,
+  points: LocationPoint[],
+): Promise<LocationPoint[]> {
+  if (points.length === 0) {
+    return [];
+  }
+  const times = points.map(point => Date.parse(point.recorded_at));
+  const employeeIds = new Set(points.map(point => point.employee_id));
+  const histories = await listPunchHistories(db, [...employeeIds], {
+    startMs: Math.min(...times),
+    endMs: Math.max(...times) + MAX_STRETCH_MS,
+  });
+  const dutyByEmployee = new Map(
+    histories.map(history => [history.employee_id, listDutyIntervals(history)]),
+  );
+  return points.filter(({ employee_id, recorded_at }) =>
+    dutyByEmployee
+      .get(employee_id)
+      ?.some(interval => containsInstant(interval, Date.parse(recorded_at))),
+  );
+}
+
+/**
+ * Omits the points that a later "out" shows to be off duty, and reads on until
+ * the page is full.
+ */
+export async function listTrail(
+  { db }: Context,
+  actor: AdminActor,
+  query: PointListQuery,
+): Promise<Page<LocationPoint>> {
+  const items: LocationPoint[] = [];
+  let { cursor } = query;
+  do {
+    const limit = query.limit - items.length;
+    const page = await listStoredPoints(db, actor, { ...query, cursor, limit });
+    items.push(...(await removeOffDutyPoints(db, page.items)));
+    cursor = page.next_cursor ?? undefined;
+  } while (cursor && items.length < query.limit);
+  return { items, next_cursor: cursor ?? null };
+}

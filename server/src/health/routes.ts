@@ -1,9 +1,0 @@
-import { healthEndpoints } from '@muster/domain/health/endpoints';
-import { defineRoute } from '../http/route';
-
-export const healthRoutes = [
-  defineRoute(healthEndpoints.getHealth, async ({ context }) => {
-    await context.db.query('SELECT 1');
-    return { status: 'ok' as const };
-  }),
-];

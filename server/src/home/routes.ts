@@ -1,9 +1,0 @@
-import { homeEndpoints } from '@muster/domain/home/endpoints';
-import { defineRoute } from '../http/route';
-import { getHome } from './service';
-
-export const homeRoutes = [
-  defineRoute(homeEndpoints.getHome, ({ context, actor }) =>
-    getHome(context, actor),
-  ),
-];
