@@ -10,13 +10,18 @@ import {
 
 export function insertMedia(
   db: Database,
-  media: Media & { employeeId: string; kind: MediaKind; createdAt: Date },
+  media: Media & {
+    employeeId: string;
+    kind: MediaKind;
+    digest: Buffer | null;
+    createdAt: Date;
+  },
 ) {
   return executeStatement(
     db,
     sql`
-      INSERT INTO media (path, employee_id, kind, mime, created_at)
-      VALUES (${media.path}, ${media.employeeId}, ${media.kind}, ${media.mime}, ${media.createdAt})`,
+      INSERT INTO media (path, employee_id, kind, mime, digest, created_at)
+      VALUES (${media.path}, ${media.employeeId}, ${media.kind}, ${media.mime}, ${media.digest}, ${media.createdAt})`,
   );
 }
 

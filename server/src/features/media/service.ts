@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import type { Media, MediaKind } from '@muster/domain/media/schemas';
 import type { Actor, EmployeeActor } from '../../core/auth/actors';
 import { assertApproved } from '../../core/auth/authenticate';
@@ -34,6 +34,8 @@ export async function storeMedia(
     path,
     mime,
     kind,
+    digest:
+      kind === 'receipt' ? createHash('sha256').update(content).digest() : null,
     employeeId: actor.employeeId,
     createdAt: new Date(context.clock.now()),
   });
