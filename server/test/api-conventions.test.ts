@@ -234,3 +234,53 @@ describe("a rejection does not inherit an approval's note", () => {
     });
   }
 });
+
+describe('an unknown field', () => {
+  for (const endpoint of ENDPOINTS.filter(
+    ({ body, upload }) => body && !upload,
+  )) {
+    const isRefused = endpoint.access === 'admin';
+    it(`is ${isRefused ? 'refused' : 'ignored'} by ${getRouteName(endpoint)}`, async () => {
+      const request = await samples.buildRequest(endpoint);
+      const { body } = await samples.sendAsOwner({
+        ...request,
+        body: { ...request.body, misspelt: null },
+      });
+      assert.equal(
+        body?.error?.message,
+        isRefused ? 'misspelt: This route has no such field.' : undefined,
+      );
+    });
+  }
+
+  it('is named by its path inside a list', async () => {
+    const { body } = await admin.put('/admin/shifts', {
+      shifts: [
+        {
+          employee_id: owner.id,
+          date: '2027-03-01',
+          kind: 'work',
+          start: '10:00',
+        },
+      ],
+    });
+    assert.deepEqual(Object.keys(body.error.fields), ['shifts.0.start']);
+  });
+
+  it("is refused in an admin write's query", async () => {
+    assertError(
+      await admin.patch('/admin/company?dry_run=true', { name: 'Other' }),
+      400,
+      'invalid_request',
+    );
+  });
+
+  it("is refused among an import's form fields", async () => {
+    const response = await admin.upload(
+      '/admin/imports/holidays',
+      Buffer.from('Date,Name\n2027-05-01,May Day'),
+      { dry_run: 'true' },
+    );
+    assertError(response, 400, 'invalid_request');
+  });
+});

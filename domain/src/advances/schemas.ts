@@ -6,6 +6,7 @@ import {
   monthSchema,
   reviewerNoteSchema,
 } from '../api/fields';
+import { reviewerNotesSchema } from '../api/reviewer-notes';
 import {
   amountSchema,
   positiveAmountSchema,
@@ -43,7 +44,7 @@ export const advanceSchema = newAdvanceSchema
     /** One amount for each repayment month. */
     instalments: z.array(amountSchema),
     status: advanceStatusSchema,
-    reviewer_note: z.string().nullable(),
+    ...reviewerNotesSchema.shape,
     created_at: instantSchema,
     approved_at: instantSchema.nullable(),
     rejected_at: instantSchema.nullable(),

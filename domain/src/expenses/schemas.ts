@@ -6,6 +6,7 @@ import {
   instantSchema,
   reviewerNoteSchema,
 } from '../api/fields';
+import { reviewerNotesSchema } from '../api/reviewer-notes';
 import { companySchema } from '../company/schemas';
 import { mediaPathSchema, mediaSchema } from '../media/schemas';
 import { positiveAmountSchema } from '../money/amount';
@@ -54,7 +55,7 @@ export const expenseClaimSchema = claimInputSchema
     employee_id: idSchema,
     receipts: z.array(mediaSchema.extend({ id: idSchema })),
     status: claimStatusSchema,
-    reviewer_note: z.string().nullable(),
+    ...reviewerNotesSchema.shape,
     created_at: instantSchema,
     submitted_at: instantSchema.nullable(),
     approved_at: instantSchema.nullable(),

@@ -10,6 +10,7 @@ import {
   timeSchema,
   yearSchema,
 } from '../api/fields';
+import { reviewerNotesSchema } from '../api/reviewer-notes';
 import { scheduledLeaveSchema } from '../schedule/schemas';
 import { countDaysBetween } from '../time/calendar';
 
@@ -102,7 +103,7 @@ export const leaveRequestSchema = scheduledLeaveSchema
     requested_hours: z.number().nullable(),
     charges: z.array(leaveChargeSchema),
     reason: z.string(),
-    reviewer_note: z.string().nullable(),
+    ...reviewerNotesSchema.shape,
     created_at: instantSchema,
     /** Kept when an approved request is later rejected. */
     approved_at: instantSchema.nullable(),

@@ -6,6 +6,7 @@ import {
   instantSchema,
   reviewerNoteSchema,
 } from '../api/fields';
+import { reviewerNotesSchema } from '../api/reviewer-notes';
 import { punchTypeSchema } from '../punches/schemas';
 
 export const regularizationStatusSchema = z.enum([
@@ -37,7 +38,7 @@ export const regularizationSchema = proposedPunchSchema
     employee_id: idSchema,
     reason: z.string(),
     status: regularizationStatusSchema,
-    reviewer_note: z.string().nullable(),
+    ...reviewerNotesSchema.shape,
     created_at: instantSchema,
     decided_at: instantSchema.nullable(),
   })

@@ -2,6 +2,8 @@ import { MAX_LIST_LENGTH } from '@muster/domain/api/fields';
 import type { z } from 'zod';
 import { ServiceError } from './errors';
 
+const MAX_REPORTED_PROBLEMS = 20;
+
 function isObject(value: unknown): value is Record<PropertyKey, unknown> {
   return typeof value === 'object' && value !== null;
 }
@@ -30,8 +32,9 @@ function deleteFieldIfNull(input: unknown, path: PropertyKey[]): void {
 }
 
 function createInvalidRequestError(
-  problems: [field: string, message: string][],
+  allProblems: [field: string, message: string][],
 ): ServiceError {
+  const problems = allProblems.slice(0, MAX_REPORTED_PROBLEMS);
   const message = problems.map(problem => problem.join(': ')).join('; ');
   return new ServiceError(400, 'invalid_request', message, {
     fields: Object.fromEntries(problems),
@@ -67,10 +70,32 @@ export function parseInput<Schema extends z.ZodType>(
   if (result.success) {
     return result.data;
   }
-  const maxReportedIssues = 20;
   throw createInvalidRequestError(
-    result.error.issues
-      .slice(0, maxReportedIssues)
-      .map(issue => [issue.path.join('.') || 'body', issue.message]),
+    result.error.issues.map(issue => [
+      issue.path.join('.') || 'body',
+      issue.message,
+    ]),
   );
+}
+
+/** The paths of the fields that `input` has and its parsed form lacks. */
+function listUnknownFields(input: unknown, parsed: unknown): string[] {
+  if (!isObject(input) || !isObject(parsed)) {
+    return [];
+  }
+  return Object.keys(input).flatMap(key =>
+    Object.hasOwn(parsed, key)
+      ? listUnknownFields(input[key], parsed[key]).map(path => `${key}.${path}`)
+      : [key],
+  );
+}
+
+/** Throws a 400 that names each field of `input` that its schema dropped. */
+export function assertKnownFields(input: unknown, parsed: unknown = {}): void {
+  const fields = listUnknownFields(input, parsed);
+  if (fields.length > 0) {
+    throw createInvalidRequestError(
+      fields.map(field => [field, 'This route has no such field.']),
+    );
+  }
 }

@@ -35,7 +35,7 @@ export const advanceKind: RecordKind<AdvanceStatus> = {
   },
 
   async getDetail({ context, actor }, id) {
-    const advance = await getAdvance(context, actor, id);
+    const advance = await getAdvance(context.db, actor, id);
     const employeeAdvances = await collectPages(page =>
       listAdvances(context, actor, {
         ...page,

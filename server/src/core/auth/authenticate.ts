@@ -27,10 +27,10 @@ export async function readAccessClaims(
 }
 
 /** Takes the row of `selectEmployeeActor`, and throws a 401 or a 403. */
-export function authorizeEmployee(
-  actor: EmployeeActor | null | undefined,
+export function authorizeEmployee<Row extends EmployeeActor>(
+  actor: Row | null | undefined,
   access: Access,
-): EmployeeActor {
+): Row {
   if (!actor) {
     throw createUnauthorizedError();
   }

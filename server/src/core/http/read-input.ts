@@ -7,7 +7,7 @@ import express, {
 } from 'express';
 import multer from 'multer';
 import { ServiceError } from '../errors';
-import { parseInput } from '../parse-input';
+import { assertKnownFields, parseInput } from '../parse-input';
 
 const MAX_JSON_BYTES = 256 * 1024;
 /** Leaves room for a bulk `PUT /admin/shifts`. */
@@ -77,11 +77,17 @@ export function createInputReader(endpoint: Endpoint) {
         throw toBodyError(error, endpoint);
       });
     }
-    return {
+    const input = {
       params: params && parseInput(params, request.params),
       query: query && parseInput(query, request.query),
       body: body && parseInput(body, request.body),
       file: upload && requireFile(request),
     };
+    // Phones are exempt, because the app and the server are upgraded apart.
+    if (endpoint.access === 'admin' && endpoint.method !== 'GET') {
+      assertKnownFields(request.query, input.query);
+      assertKnownFields(request.body, input.body);
+    }
+    return input;
   };
 }

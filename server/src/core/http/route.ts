@@ -10,6 +10,7 @@ import type { AdminActor, EmployeeActor } from '../auth/actors';
 import {
   authenticateAdmin,
   authenticateEmployee,
+  authorizeEmployee,
   readAccessClaims,
 } from '../auth/authenticate';
 import type { AccessClaims } from '../auth/tokens';
@@ -71,19 +72,34 @@ export function defineRoute<E extends Endpoint>(
 }
 
 /**
- * Saves a database round trip on the busiest routes. The handler gets only the
- * token's verified `claims`: its first query must embed `selectEmployeeActor`,
- * and it must pass that row to `authorizeEmployee`.
+ * Saves a database round trip on the busiest routes. `readFacts` embeds
+ * `selectEmployeeActor` in the statement that reads what the handler needs, and
+ * the handler runs only if that row is of a caller whom `endpoint` admits.
  */
-export function defineSelfAuthorizingRoute<E extends Endpoint>(
+export function defineRouteWithFacts<
+  E extends Endpoint,
+  Facts extends EmployeeActor,
+  Batch,
+>(
   endpoint: E,
-  handleRequest: Handler<E, { claims: AccessClaims }>,
+  readFacts: (
+    request: { context: Context; claims: AccessClaims } & ParsedInput<E>,
+  ) => Promise<{ facts: Facts | null | undefined; batch: Batch }>,
+  handleBatch: (
+    context: Context,
+    facts: Facts,
+    batch: Batch,
+  ) => Promise<EndpointResponse<E>>,
 ): Route {
   return {
     endpoint,
     identifyCaller: async (context, token) => ({
       claims: await readAccessClaims(context, token),
     }),
-    handleRequest,
+    async handleRequest(request: Parameters<typeof readFacts>[0]) {
+      const { facts, batch } = await readFacts(request);
+      const authorizedFacts = authorizeEmployee(facts, endpoint.access);
+      return handleBatch(request.context, authorizedFacts, batch);
+    },
   };
 }

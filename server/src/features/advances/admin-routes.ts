@@ -7,7 +7,7 @@ export const advanceAdminRoutes = [
     listAdvances(context, actor, query),
   ),
   defineRoute(endpoints.getAdvance, ({ context, actor, params }) =>
-    getAdvance(context, actor, params.id),
+    getAdvance(context.db, actor, params.id),
   ),
   defineRoute(endpoints.decideAdvance, ({ context, actor, params, body }) =>
     decideAdvance(context, actor, params.id, body),

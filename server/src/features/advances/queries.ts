@@ -1,21 +1,28 @@
 import type { AdvanceListQuery } from '@muster/domain/advances/admin-endpoints';
 import type {
   Advance,
+  AdvanceDecision,
   AdvanceEligibility,
-  AdvanceStatus,
 } from '@muster/domain/advances/schemas';
 import { ADVANCE_TIMESTAMP_FIELDS } from '@muster/domain/advances/status';
+import type { ReviewerNotes } from '@muster/domain/api/reviewer-notes';
 import sql, { raw } from 'sql-template-tag';
 import type { Actor, EmployeeActor } from '../../core/auth/actors';
 import { filterByActor } from '../../core/db/actor-filter';
 import { filterByLocalDates, filterByValue } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
-import { queryOptionalRow, queryRow, type Database } from '../../core/db/query';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  type Database,
+} from '../../core/db/query';
+import { assignDecision } from '../../core/writes/decide-request';
 
 export type AdvanceRow = Omit<Advance, 'instalments'>;
 
 const ADVANCE_COLUMNS = sql`
-  id, employee_id, amount, currency, reason, months, status, reviewer_note,
+  id, employee_id, amount, currency, reason, months, status, reviewer_note, earlier_notes,
   created_at, approved_at, rejected_at, disbursed_at, repaid_at`;
 
 export function listAdvanceRows(
@@ -37,21 +44,10 @@ export function listAdvanceRows(
   });
 }
 
-function selectAdvance(actor: Actor, id: string) {
-  return sql`
-    SELECT ${ADVANCE_COLUMNS}
-    FROM advances
-    WHERE id = ${id} AND ${filterByActor(actor)}`;
-}
-
 export function findAdvanceRow(db: Database, actor: Actor, id: string) {
-  return queryOptionalRow<AdvanceRow>(db, selectAdvance(actor, id));
-}
-
-export function lockAdvance(db: Database, actor: Actor, id: string) {
   return queryOptionalRow<AdvanceRow>(
     db,
-    sql`${selectAdvance(actor, id)} FOR UPDATE`,
+    sql`SELECT ${ADVANCE_COLUMNS} FROM advances WHERE id = ${id} AND ${filterByActor(actor)}`,
   );
 }
 
@@ -98,18 +94,14 @@ export function insertAdvance(
 export function updateAdvanceStatus(
   db: Database,
   id: string,
-  status: AdvanceStatus,
-  reviewerNote: string | null,
+  decision: AdvanceDecision & ReviewerNotes,
   now: Date,
 ) {
-  return queryRow<AdvanceRow>(
+  return executeStatement(
     db,
     sql`
       UPDATE advances
-      SET status = ${status},
-        reviewer_note = ${reviewerNote},
-        ${raw(ADVANCE_TIMESTAMP_FIELDS[status])} = ${now}
-      WHERE id = ${id}
-      RETURNING ${ADVANCE_COLUMNS}`,
+      SET ${assignDecision(decision)}, ${raw(ADVANCE_TIMESTAMP_FIELDS[decision.status])} = ${now}
+      WHERE id = ${id}`,
   );
 }

@@ -12,7 +12,7 @@ export const advanceRoutes = [
     getEligibility(context.db, actor),
   ),
   defineRoute(advanceEndpoints.getAdvance, ({ context, actor, params }) =>
-    getAdvance(context, actor, params.id),
+    getAdvance(context.db, actor, params.id),
   ),
   defineRoute(advanceEndpoints.createAdvance, ({ context, actor, body }) =>
     createAdvance(context, actor, body),

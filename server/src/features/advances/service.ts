@@ -17,22 +17,24 @@ import {
 } from '@muster/domain/money/arithmetic';
 import type { Actor, AdminActor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
+import type { Database } from '../../core/db/query';
 import {
   assertNoViolation,
-  assertTransition,
   createConflictError,
   createRuleError,
   requireRecord,
 } from '../../core/errors';
 import { createRecordOnce } from '../../core/writes/create-once';
-import { resolveReviewerNote } from '../../core/writes/reviewer-note';
-import { runWrite, type Write } from '../../core/writes/run-write';
+import {
+  decideRequest,
+  type RequestKind,
+} from '../../core/writes/decide-request';
+import type { Write } from '../../core/writes/run-write';
 import {
   findAdvanceRow,
   getEligibility,
   insertAdvance,
   listAdvanceRows,
-  lockAdvance,
   updateAdvanceStatus,
   type AdvanceRow,
 } from './queries';
@@ -55,7 +57,7 @@ export async function listAdvances(
 }
 
 export async function getAdvance(
-  { db }: Context,
+  db: Database,
   actor: Actor,
   id: string,
 ): Promise<Advance> {
@@ -105,43 +107,19 @@ export async function createAdvance(
   return addInstalments(row);
 }
 
+const ADVANCE_KIND: RequestKind<Advance> = {
+  entity: 'advance',
+  transitions: ADVANCE_TRANSITIONS,
+  getRequest: getAdvance,
+  saveDecision: ({ db, now }, { id }, decision) =>
+    updateAdvanceStatus(db, id, decision, now),
+};
+
 export function decideAdvance(
   context: Context,
   actor: AdminActor,
   id: string,
   decision: AdvanceDecision,
 ): Promise<Advance> {
-  return runWrite(context, actor, async write => {
-    const previous = requireRecord(
-      await lockAdvance(write.db, actor, id),
-      'advance',
-    );
-    const { status } = decision;
-    assertTransition(ADVANCE_TRANSITIONS, previous.status, status);
-
-    const row = await updateAdvanceStatus(
-      write.db,
-      id,
-      status,
-      resolveReviewerNote(previous.reviewer_note, decision),
-      write.now,
-    );
-    const employeeId = row.employee_id;
-    write.recordChange({
-      entity: 'advance',
-      id,
-      employeeId,
-      action: 'update',
-      details: decision,
-    });
-    if (status !== 'pending') {
-      write.notifyEmployee({
-        entity: 'advance',
-        recordId: id,
-        employeeId,
-        event: status,
-      });
-    }
-    return addInstalments(row);
-  });
+  return decideRequest(context, actor, ADVANCE_KIND, id, decision);
 }

@@ -5,6 +5,7 @@ import type {
   ExpenseClaim,
 } from '@muster/domain/expenses/schemas';
 import { CLAIM_TIMESTAMP_FIELDS } from '@muster/domain/expenses/status';
+import type { ReviewerNotes } from '@muster/domain/api/reviewer-notes';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Actor, EmployeeActor } from '../../core/auth/actors';
 import { filterByActor } from '../../core/db/actor-filter';
@@ -16,6 +17,7 @@ import {
   queryOptionalRow,
   type Database,
 } from '../../core/db/query';
+import { assignDecision } from '../../core/writes/decide-request';
 
 const CLAIM_RECEIPTS = sql`
   receipts JOIN media USING (path)
@@ -23,7 +25,7 @@ const CLAIM_RECEIPTS = sql`
   ORDER BY position`;
 
 const CLAIM_COLUMNS = sql`
-  id, employee_id, date, category, amount, currency, description, status, reviewer_note,
+  id, employee_id, date, category, amount, currency, description, status, reviewer_note, earlier_notes,
   created_at, submitted_at, approved_at, rejected_at, reimbursed_at,
   ARRAY(SELECT path FROM ${CLAIM_RECEIPTS}) AS receipt_paths,
   ${toJsonArray(sql`SELECT receipts.id, path, mime FROM ${CLAIM_RECEIPTS}`)} AS receipts`;
@@ -118,19 +120,24 @@ export async function replaceReceipts(
   );
 }
 
+export function markClaimSubmitted(db: Database, id: string, now: Date) {
+  return executeStatement(
+    db,
+    sql`UPDATE expense_claims SET status = 'submitted', submitted_at = ${now} WHERE id = ${id}`,
+  );
+}
+
 export function updateClaimStatus(
   db: Database,
   id: string,
-  { status, reviewer_note }: ClaimDecision,
+  decision: ClaimDecision & ReviewerNotes,
   now: Date,
 ) {
   return executeStatement(
     db,
     sql`
       UPDATE expense_claims
-      SET status = ${status},
-        reviewer_note = ${reviewer_note || null},
-        ${raw(CLAIM_TIMESTAMP_FIELDS[status])} = ${now}
+      SET ${assignDecision(decision)}, ${raw(CLAIM_TIMESTAMP_FIELDS[decision.status])} = ${now}
       WHERE id = ${id}`,
   );
 }

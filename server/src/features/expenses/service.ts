@@ -9,20 +9,20 @@ import { CLAIM_TRANSITIONS } from '@muster/domain/expenses/status';
 import type { Actor, AdminActor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
-import {
-  assertTransition,
-  createConflictError,
-  requireRecord,
-} from '../../core/errors';
+import { createConflictError, requireRecord } from '../../core/errors';
 import { applyPatch } from '../../core/writes/apply-patch';
 import { createRecordOnce } from '../../core/writes/create-once';
-import { resolveReviewerNote } from '../../core/writes/reviewer-note';
+import {
+  decideRequest,
+  type RequestKind,
+} from '../../core/writes/decide-request';
 import { runWrite, type Write } from '../../core/writes/run-write';
 import {
   deleteClaim,
   findClaim,
   insertDraft,
   lockClaim,
+  markClaimSubmitted,
   replaceReceipts,
   updateClaimFields,
   updateClaimStatus,
@@ -62,7 +62,7 @@ async function completeSave(
   await replaceReceipts(write.db, id, input.receipt_paths);
   // Admins read the change feed, so a claim enters it only once submitted.
   if (input.status === 'submitted') {
-    await updateClaimStatus(write.db, id, { status: 'submitted' }, write.now);
+    await markClaimSubmitted(write.db, id, write.now);
     write.publishChange({
       entity: 'expense_claim',
       id,
@@ -123,27 +123,19 @@ export function discardDraft(
   });
 }
 
+const CLAIM_KIND: RequestKind<ExpenseClaim, ClaimDecision> = {
+  entity: 'expense_claim',
+  transitions: CLAIM_TRANSITIONS,
+  getRequest: getClaim,
+  saveDecision: ({ db, now }, { id }, decision) =>
+    updateClaimStatus(db, id, decision, now),
+};
+
 export function decideClaim(
   context: Context,
   actor: AdminActor,
   id: string,
   decision: ClaimDecision,
 ): Promise<ExpenseClaim> {
-  return runWrite(context, actor, async write => {
-    const claim = await getLockedClaim(write, id);
-    const { status } = decision;
-    const reviewer_note = resolveReviewerNote(claim.reviewer_note, decision);
-    assertTransition(CLAIM_TRANSITIONS, claim.status, status);
-    await updateClaimStatus(write.db, id, { status, reviewer_note }, write.now);
-
-    const subject = {
-      entity: 'expense_claim',
-      employeeId: claim.employee_id,
-    } as const;
-    write.recordChange({ ...subject, id, action: 'update', details: decision });
-    if (status !== 'draft' && status !== 'submitted') {
-      write.notifyEmployee({ ...subject, recordId: id, event: status });
-    }
-    return getClaim(write.db, actor, id);
-  });
+  return decideRequest(context, actor, CLAIM_KIND, id, decision);
 }

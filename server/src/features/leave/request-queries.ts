@@ -2,7 +2,8 @@ import type { DateRange } from '@muster/domain/api/fields';
 import type { LeaveRequestListQuery } from '@muster/domain/leave/admin-endpoints';
 import type { LeaveRequest, LeaveStatus } from '@muster/domain/leave/schemas';
 import type { LeaveTerms } from '@muster/domain/leave/terms';
-import sql, { type Sql } from 'sql-template-tag';
+import type { ReviewerNotes } from '@muster/domain/api/reviewer-notes';
+import sql from 'sql-template-tag';
 import type { Actor, EmployeeActor } from '../../core/auth/actors';
 import { filterByActor } from '../../core/db/actor-filter';
 import { filterByDates, filterByValue } from '../../core/db/filters';
@@ -10,24 +11,22 @@ import { queryPage } from '../../core/db/pagination';
 import {
   executeStatement,
   queryOptionalRow,
-  queryRow,
   queryRows,
   toJsonParameter,
   type Database,
 } from '../../core/db/query';
+import {
+  assignDecision,
+  type Decision,
+} from '../../core/writes/decide-request';
 
 type RequestCount = Pick<LeaveRequest, 'id' | 'hours' | 'charges'>;
 
 type NewRequestRow = LeaveTerms & RequestCount & { reason: string };
 
-export interface StatusChange {
-  status: LeaveStatus;
-  reviewer_note?: string | null;
-}
-
 const REQUEST_COLUMNS = sql`
   id, employee_id, leave_type_id, unit, start_date, end_date, half, start_time,
-  requested_hours, hours, reason, status, reviewer_note,
+  requested_hours, hours, reason, status, reviewer_note, earlier_notes,
   created_at, approved_at, decided_at,
   (SELECT name FROM leave_types WHERE id = leave_type_id) AS leave_type_name,
   (
@@ -56,21 +55,10 @@ export function listLeaveRequests(
   });
 }
 
-function selectVisibleRequest(actor: Actor, id: string): Sql {
-  return sql`
-    SELECT ${REQUEST_COLUMNS}
-    FROM leave_requests
-    WHERE id = ${id} AND ${filterByActor(actor)}`;
-}
-
 export function findLeaveRequest(db: Database, actor: Actor, id: string) {
-  return queryOptionalRow<LeaveRequest>(db, selectVisibleRequest(actor, id));
-}
-
-export function lockLeaveRequest(db: Database, actor: Actor, id: string) {
   return queryOptionalRow<LeaveRequest>(
     db,
-    sql`${selectVisibleRequest(actor, id)} FOR NO KEY UPDATE`,
+    sql`SELECT ${REQUEST_COLUMNS} FROM leave_requests WHERE id = ${id} AND ${filterByActor(actor)}`,
   );
 }
 
@@ -147,22 +135,19 @@ export async function updateRequestCounts(
   await upsertCharges(db, counts);
 }
 
-/** The note belongs to the latest decision, so an earlier one is replaced. */
 export function updateRequestStatus(
   db: Database,
   id: string,
-  { status, reviewer_note }: StatusChange,
+  decision: Decision<LeaveStatus> & ReviewerNotes,
   now: Date,
 ) {
-  return queryRow<LeaveRequest>(
+  return executeStatement(
     db,
     sql`
       UPDATE leave_requests
-      SET status = ${status},
-        reviewer_note = ${reviewer_note || null},
+      SET ${assignDecision(decision)},
         decided_at = ${now},
-        approved_at = ${status === 'approved' ? now : sql`approved_at`}
-      WHERE id = ${id}
-      RETURNING ${REQUEST_COLUMNS}`,
+        approved_at = ${decision.status === 'approved' ? now : sql`approved_at`}
+      WHERE id = ${id}`,
   );
 }

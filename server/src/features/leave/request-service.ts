@@ -3,6 +3,7 @@ import { addRemainingHours } from '@muster/domain/leave/balance';
 import { listLeaveYears, type LeaveCount } from '@muster/domain/leave/count';
 import type {
   LeaveRequest,
+  LeaveStatus,
   NewLeaveRequest,
 } from '@muster/domain/leave/schemas';
 import { LEAVE_TRANSITIONS } from '@muster/domain/leave/status';
@@ -16,23 +17,21 @@ import { buildDayPlans } from '@muster/domain/schedule/day-plans';
 import type { Actor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
-import {
-  assertNoViolation,
-  assertTransition,
-  requireRecord,
-} from '../../core/errors';
+import { assertNoViolation, requireRecord } from '../../core/errors';
 import { getRosterSources } from '../plans/queries';
 import { createRecordOnce } from '../../core/writes/create-once';
-import { runWrite } from '../../core/writes/run-write';
+import {
+  decideRequest,
+  type Decision,
+  type RequestKind,
+} from '../../core/writes/decide-request';
 import { listTypeBalanceRows } from './balance-queries';
 import { lockLeaveInputs } from './locks';
 import {
   findLeaveRequest,
   insertLeaveRequest,
   listActiveRequests,
-  lockLeaveRequest,
   updateRequestStatus,
-  type StatusChange,
 } from './request-queries';
 
 export async function getLeaveRequest(
@@ -98,35 +97,19 @@ export function createLeaveRequest(
   });
 }
 
-/** Applies an admin's decision or an employee's withdrawal. */
+const LEAVE_KIND: RequestKind<LeaveRequest> = {
+  entity: 'leave_request',
+  transitions: LEAVE_TRANSITIONS,
+  getRequest: getLeaveRequest,
+  saveDecision: ({ db, now }, { id }, decision) =>
+    updateRequestStatus(db, id, decision, now),
+};
+
 export function changeLeaveStatus(
   context: Context,
   actor: Actor,
   id: string,
-  change: StatusChange,
+  decision: Decision<LeaveStatus>,
 ): Promise<LeaveRequest> {
-  return runWrite(context, actor, async write => {
-    const { status, employee_id: employeeId } = requireRecord(
-      await lockLeaveRequest(write.db, actor, id),
-      'leave request',
-    );
-    assertTransition(LEAVE_TRANSITIONS, status, change.status);
-
-    write.recordChange({
-      entity: 'leave_request',
-      id,
-      employeeId,
-      action: 'update',
-      details: change,
-    });
-    if (change.status === 'approved' || change.status === 'rejected') {
-      write.notifyEmployee({
-        employeeId,
-        entity: 'leave_request',
-        recordId: id,
-        event: change.status,
-      });
-    }
-    return updateRequestStatus(write.db, id, change, write.now);
-  });
+  return decideRequest(context, actor, LEAVE_KIND, id, decision);
 }

@@ -1,9 +1,7 @@
 import type { BatchResult } from '@muster/domain/api/batch';
-import { punchEndpoints } from '@muster/domain/punches/endpoints';
 import type { PunchBatch } from '@muster/domain/punches/schemas';
 import { DAY_MS } from '@muster/domain/time/calendar';
 import pg from 'pg';
-import { authorizeEmployee } from '../../core/auth/authenticate';
 import type { AccessClaims } from '../../core/auth/tokens';
 import type { Context } from '../../core/context';
 import { ServiceError, createUnauthorizedError } from '../../core/errors';
@@ -34,28 +32,32 @@ function isRaceError(error: unknown): boolean {
   );
 }
 
-async function loadAuthorizedFacts(
+function loadFacts(
   db: pg.Pool,
-  claims: AccessClaims,
+  sessionId: string,
   { entries, correctionMs, nowMs }: ParsedBatch,
-): Promise<BatchFacts> {
+): Promise<BatchFacts | null> {
   const records = entries.flatMap(entry => entry.record ?? []);
   const takenTimes = records.map(
     record => Date.parse(record.taken_at) + correctionMs,
   );
-  const facts = await getLoaders(db).facts.load({
-    sessionId: claims.sessionId,
+  return getLoaders(db).facts.load({
+    sessionId,
     records,
     interval: {
       startMs: Math.min(nowMs, ...takenTimes),
       endMs: nowMs + DAY_MS,
     },
   });
-  if (!facts) {
-    throw createUnauthorizedError();
-  }
-  authorizeEmployee(facts, punchEndpoints.uploadPunches.access);
-  return facts;
+}
+
+export async function readPunchBatch(
+  { db, clock }: Context,
+  claims: AccessClaims,
+  body: PunchBatch,
+) {
+  const batch = parseBatch(body, claims.employeeId, clock.now());
+  return { batch, facts: await loadFacts(db, claims.sessionId, batch) };
 }
 
 /** Needs no transaction: after a partial write, the phone's retry does the rest. */
@@ -85,13 +87,18 @@ async function saveDecision(
  * id or a selfie in between, the write fails and the batch is decided again.
  */
 export async function uploadPunches(
-  { db, clock }: Context,
-  claims: AccessClaims,
-  body: PunchBatch,
+  { db }: Context,
+  firstFacts: BatchFacts,
+  batch: ParsedBatch,
 ): Promise<{ results: BatchResult[] }> {
-  const batch = parseBatch(body, claims.employeeId, clock.now());
   for (let attempt = 1; attempt <= MAX_ATTEMPTS; attempt++) {
-    const facts = await loadAuthorizedFacts(db, claims, batch);
+    const facts =
+      attempt === 1
+        ? firstFacts
+        : await loadFacts(db, firstFacts.sessionId, batch);
+    if (!facts) {
+      throw createUnauthorizedError();
+    }
     const decision = decideBatch(batch, facts);
     try {
       await saveDecision(db, facts.companyId, decision, {

@@ -1,10 +1,11 @@
 import { punchEndpoints } from '@muster/domain/punches/endpoints';
-import { defineSelfAuthorizingRoute } from '../../core/http/route';
-import { uploadPunches } from './batch-service';
+import { defineRouteWithFacts } from '../../core/http/route';
+import { readPunchBatch, uploadPunches } from './batch-service';
 
 export const punchRoutes = [
-  defineSelfAuthorizingRoute(
+  defineRouteWithFacts(
     punchEndpoints.uploadPunches,
-    ({ context, claims, body }) => uploadPunches(context, claims, body),
+    ({ context, claims, body }) => readPunchBatch(context, claims, body),
+    uploadPunches,
   ),
 ];

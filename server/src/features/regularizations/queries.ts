@@ -2,8 +2,8 @@ import type { RegularizationListQuery } from '@muster/domain/regularizations/adm
 import type {
   NewRegularization,
   Regularization,
-  RegularizationDecision,
 } from '@muster/domain/regularizations/schemas';
+import type { ReviewerNotes } from '@muster/domain/api/reviewer-notes';
 import sql from 'sql-template-tag';
 import type { Actor, EmployeeActor } from '../../core/auth/actors';
 import { filterByActor } from '../../core/db/actor-filter';
@@ -11,14 +11,17 @@ import { filterByDates, filterByValue } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
 import {
   executeStatement,
-  queryRow,
   queryRows,
   type Database,
 } from '../../core/db/query';
+import {
+  assignDecision,
+  type Decision,
+} from '../../core/writes/decide-request';
 
 const COLUMNS = sql`
   id, employee_id, date, punch_type, proposed_time, reason,
-  status, reviewer_note, created_at, decided_at`;
+  status, reviewer_note, earlier_notes, created_at, decided_at`;
 
 export function listRegularizations(
   db: Database,
@@ -72,17 +75,15 @@ export function insertRegularization(
 export function saveDecision(
   db: Database,
   id: string,
-  decision: RegularizationDecision & { punchId: string | null; now: Date },
+  decision: Decision & ReviewerNotes,
+  punchId: string | null,
+  now: Date,
 ) {
-  return queryRow<Regularization>(
+  return executeStatement(
     db,
     sql`
       UPDATE regularizations
-      SET status = ${decision.status},
-        reviewer_note = ${decision.reviewer_note || null},
-        punch_id = ${decision.punchId},
-        decided_at = ${decision.now}
-      WHERE id = ${id}
-      RETURNING ${COLUMNS}`,
+      SET ${assignDecision(decision)}, punch_id = ${punchId}, decided_at = ${now}
+      WHERE id = ${id}`,
   );
 }

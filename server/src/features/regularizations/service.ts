@@ -11,16 +11,15 @@ import { REGULARIZATION_TRANSITIONS } from '@muster/domain/regularizations/statu
 import type { Actor, AdminActor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
-import { lockEmployee } from '../employees/queries';
-import {
-  assertNoViolation,
-  assertTransition,
-  requireRecord,
-} from '../../core/errors';
+import { assertNoViolation, requireRecord } from '../../core/errors';
 import { loadPunchHistory } from '../attendance/history-queries';
 import { addRegularizedPunch } from '../punches/service';
 import { createRecordOnce } from '../../core/writes/create-once';
-import { runWrite, type Write } from '../../core/writes/run-write';
+import {
+  decideRequest,
+  type RequestKind,
+} from '../../core/writes/decide-request';
+import type { Write } from '../../core/writes/run-write';
 import {
   findRegularizations,
   insertRegularization,
@@ -110,39 +109,22 @@ async function addApprovedPunch(
   return punch.id;
 }
 
+const REGULARIZATION_KIND: RequestKind<Regularization> = {
+  entity: 'regularization',
+  transitions: REGULARIZATION_TRANSITIONS,
+  getRequest: getRegularization,
+  async saveDecision(write, request, decision) {
+    const isApproval = decision.status === 'approved';
+    const punchId = isApproval ? await addApprovedPunch(write, request) : null;
+    await saveDecision(write.db, request.id, decision, punchId, write.now);
+  },
+};
+
 export function decideRegularization(
   context: Context,
   actor: AdminActor,
   id: string,
   decision: RegularizationDecision,
 ): Promise<Regularization> {
-  return runWrite(context, actor, async write => {
-    const { db, now } = write;
-    const { employee_id: employeeId } = await getRegularization(db, actor, id);
-    await lockEmployee(db, actor.companyId, employeeId);
-    // Read again under the lock: a concurrent decision may have committed.
-    const request = await getRegularization(db, actor, id);
-    assertTransition(
-      REGULARIZATION_TRANSITIONS,
-      request.status,
-      decision.status,
-    );
-
-    const isApproval = decision.status === 'approved';
-    const punchId = isApproval ? await addApprovedPunch(write, request) : null;
-    write.recordChange({
-      entity: 'regularization',
-      id,
-      employeeId,
-      action: 'update',
-      details: decision,
-    });
-    write.notifyEmployee({
-      employeeId,
-      entity: 'regularization',
-      recordId: id,
-      event: decision.status,
-    });
-    return saveDecision(db, id, { ...decision, punchId, now });
-  });
+  return decideRequest(context, actor, REGULARIZATION_KIND, id, decision);
 }

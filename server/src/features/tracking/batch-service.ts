@@ -9,18 +9,20 @@ import {
   type Interval,
 } from '@muster/domain/schedule/interval';
 import { DAY_MS } from '@muster/domain/time/calendar';
-import { trackingEndpoints } from '@muster/domain/tracking/endpoints';
 import {
   newLocationPointSchema,
   type LocationPointBatch,
   type PointRejectionCode,
 } from '@muster/domain/tracking/schemas';
 import { z } from 'zod';
-import { authorizeEmployee } from '../../core/auth/authenticate';
 import type { AccessClaims } from '../../core/auth/tokens';
 import type { Context } from '../../core/context';
-import { createUnauthorizedError } from '../../core/errors';
-import { findPointBatchFacts, insertPoints, type ParsedPoint } from './queries';
+import {
+  findPointBatchFacts,
+  insertPoints,
+  type ParsedPoint,
+  type PointBatchFacts,
+} from './queries';
 
 // Compiled, because each runs once per point.
 const pointSchema = z.compile(newLocationPointSchema);
@@ -31,6 +33,12 @@ interface BatchEntry {
   sentId: string | null;
   /** Undefined for a malformed record. */
   point: ParsedPoint | undefined;
+}
+
+interface ParsedBatch {
+  entries: BatchEntry[];
+  points: ParsedPoint[];
+  nowMs: number;
 }
 
 interface AcceptanceRules {
@@ -73,34 +81,35 @@ function findRejectionCode(
     : 'off_duty';
 }
 
-/** Takes one read, which also authenticates, and one insert. */
-export async function uploadPoints(
+export async function readPointBatch(
   { db, clock }: Context,
   claims: AccessClaims,
-  batch: LocationPointBatch,
-): Promise<{ results: BatchResult[] }> {
+  body: LocationPointBatch,
+) {
   const nowMs = clock.now();
-  const entries = parseBatch(batch, nowMs);
+  const entries = parseBatch(body, nowMs);
   const points = entries
     .map(entry => entry.point)
     .filter(point => point !== undefined);
-
   const facts = await findPointBatchFacts(db, claims, {
     startMs: Math.min(nowMs, ...points.map(point => point.recordedAtMs)),
     endMs: nowMs + DAY_MS,
   });
-  if (!facts) {
-    throw createUnauthorizedError();
-  }
-  const actor = authorizeEmployee(facts, trackingEndpoints.uploadPoints.access);
+  return { facts, batch: { entries, points, nowMs } };
+}
 
+export async function uploadPoints(
+  { db }: Context,
+  facts: PointBatchFacts,
+  { entries, points, nowMs }: ParsedBatch,
+): Promise<{ results: BatchResult[] }> {
   const rules = {
     isField: facts.is_field,
     duty: listDutyIntervals(facts),
     nowMs,
   };
   const validPoints = points.filter(point => !findRejectionCode(point, rules));
-  const insertedIds = await insertPoints(db, actor, validPoints, nowMs);
+  const insertedIds = await insertPoints(db, facts, validPoints, nowMs);
 
   const results = entries.map(({ sentId: id, point }): BatchResult => {
     const code = findRejectionCode(point, rules);

@@ -21,7 +21,7 @@ import {
 import { selectPunchHistory } from '../attendance/history-queries';
 
 /** The caller, and everything stored that bears on their batch. */
-interface PointBatchFacts extends EmployeeActor, PunchHistory {
+export interface PointBatchFacts extends EmployeeActor, PunchHistory {
   is_field: boolean;
 }
 

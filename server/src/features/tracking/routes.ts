@@ -1,10 +1,11 @@
 import { trackingEndpoints } from '@muster/domain/tracking/endpoints';
-import { defineSelfAuthorizingRoute } from '../../core/http/route';
-import { uploadPoints } from './batch-service';
+import { defineRouteWithFacts } from '../../core/http/route';
+import { readPointBatch, uploadPoints } from './batch-service';
 
 export const trackingRoutes = [
-  defineSelfAuthorizingRoute(
+  defineRouteWithFacts(
     trackingEndpoints.uploadPoints,
-    ({ context, claims, body }) => uploadPoints(context, claims, body),
+    ({ context, claims, body }) => readPointBatch(context, claims, body),
+    uploadPoints,
   ),
 ];
