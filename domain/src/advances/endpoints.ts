@@ -14,6 +14,7 @@ export const advanceEndpoints = {
     path: '/advances',
     summary: "List the employee's salary advances, newest first",
     access: 'employee',
+    reads: ['advance'],
     query: datedListQuerySchema.extend({
       status: advanceStatusSchema.optional(),
     }),
@@ -24,6 +25,7 @@ export const advanceEndpoints = {
     path: '/advances/eligibility',
     summary: 'Get the cap on a new advance, and the pending advance if any',
     access: 'employee',
+    reads: ['advance', 'payslip'],
     response: advanceEligibilitySchema,
   }),
   getAdvance: defineEndpoint({
@@ -31,6 +33,7 @@ export const advanceEndpoints = {
     path: '/advances/:id',
     summary: 'Get a salary advance',
     access: 'employee',
+    reads: ['advance'],
     params: idParamsSchema,
     response: advanceSchema,
   }),
@@ -39,6 +42,7 @@ export const advanceEndpoints = {
     path: '/advances',
     summary: 'Request a salary advance',
     access: 'approved_employee',
+    changes: ['advance'],
     body: newAdvanceSchema,
     response: advanceSchema,
     status: 201,

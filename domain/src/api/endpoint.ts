@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { Entity } from '../changes/schemas';
 
 /**
  * `employee` admits any signed-in employee; `approved_employee` answers 403
@@ -16,6 +17,12 @@ export interface Endpoint {
   path: string;
   summary: string;
   access: Access;
+  /** A change to one of these entities outdates the app's cached response. */
+  reads?: readonly Entity[];
+  /** After this write, the app refreshes what `reads` one of these entities. */
+  changes?: readonly Entity[];
+  /** The list field of the record `params.id` that gains the created record. */
+  embeddedIn?: string;
   params?: z.ZodObject;
   query?: z.ZodObject;
   /** The JSON body or, with `upload`, the text fields of the multipart body. */

@@ -13,6 +13,7 @@ export const authEndpoints = {
     path: '/auth/request-link',
     summary: 'E-mail a sign-in code; an unknown address gets the same answer',
     access: 'public',
+    changes: [],
     body: codeRequestSchema,
     response: z.object({ expires_in_seconds: z.number() }),
     status: 202,

@@ -13,6 +13,7 @@ export const notificationEndpoints = {
     path: '/notifications',
     summary: 'List notifications, newest first',
     access: 'employee',
+    reads: ['notification'],
     query: pageQuerySchema,
     response: createPageSchema(notificationSchema),
   }),
@@ -21,6 +22,7 @@ export const notificationEndpoints = {
     path: '/notifications/:id/read',
     summary: 'Mark a notification and all older ones as read',
     access: 'employee',
+    changes: ['notification'],
     params: idParamsSchema,
   }),
   registerDeviceToken: defineEndpoint({

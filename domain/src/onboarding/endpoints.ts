@@ -8,6 +8,7 @@ export const onboardingEndpoints = {
     path: '/me/onboarding',
     summary: "Send a new joiner's details for review",
     access: 'employee',
+    changes: ['employee'],
     body: onboardingDetailsSchema,
     response: profileSchema,
   }),

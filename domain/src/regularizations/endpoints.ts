@@ -14,6 +14,7 @@ export const regularizationEndpoints = {
     path: '/regularizations',
     summary: "List the employee's regularizations, newest first",
     access: 'employee',
+    reads: ['regularization'],
     query: datedListQuerySchema.extend({
       status: regularizationStatusSchema.optional(),
     }),
@@ -24,6 +25,7 @@ export const regularizationEndpoints = {
     path: '/regularizations/:id',
     summary: "Get one of the employee's regularizations",
     access: 'employee',
+    reads: ['regularization'],
     params: idParamsSchema,
     response: regularizationSchema,
   }),
@@ -32,6 +34,7 @@ export const regularizationEndpoints = {
     path: '/regularizations',
     summary: 'Request a missed punch',
     access: 'approved_employee',
+    changes: ['regularization'],
     body: newRegularizationSchema,
     response: regularizationSchema,
     status: 201,
@@ -41,6 +44,7 @@ export const regularizationEndpoints = {
     path: '/regularizations/batch',
     summary: 'Request one or two missed punches; all are stored or none',
     access: 'approved_employee',
+    changes: ['regularization'],
     body: z.object({
       regularizations: z.array(newRegularizationSchema).min(1).max(2),
     }),

@@ -19,6 +19,7 @@ export const scheduleEndpoints = {
     path: '/roster',
     summary: 'List the plan of each date, with pending and approved leave',
     access: 'employee',
+    reads: ['company', 'holiday', 'leave_request', 'leave_type', 'shift'],
     query: dateRangeSchema.safeExtend({
       limit: datePageQuerySchema.shape.limit,
       cursor: dateSchema.optional(),
@@ -30,6 +31,7 @@ export const scheduleEndpoints = {
     path: '/holidays',
     summary: 'List the holidays of a year, by default the current one',
     access: 'employee',
+    reads: ['holiday'],
     query: datePageQuerySchema.extend({ year: yearQuerySchema.optional() }),
     response: createPageSchema(holidaySchema),
   }),
