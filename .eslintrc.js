@@ -210,6 +210,10 @@ module.exports = {
       rules: { '@typescript-eslint/no-non-null-assertion': 'error' },
     },
     {
+      files: ['server/src/cli/**'],
+      rules: { 'no-restricted-imports': ['error', 'pg', 'sql-template-tag'] },
+    },
+    {
       files: ['App.tsx', 'src/**', 'domain/src/**'],
       rules: HERMES_RULES,
     },

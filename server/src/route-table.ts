@@ -17,6 +17,8 @@ import { exportAdminRoutes } from './features/exports/admin-routes';
 import { healthRoutes } from './features/health/routes';
 import { homeRoutes } from './features/home/routes';
 import { importAdminRoutes } from './features/imports/admin-routes';
+import { inboxAdminRoutes } from './features/inbox/admin-routes';
+import { invitationAdminRoutes } from './features/invitations/admin-routes';
 import { leaveRoutes } from './features/leave/routes';
 import { leaveAdminRoutes } from './features/leave/admin-routes';
 import { mediaRoutes } from './features/media/routes';
@@ -72,6 +74,8 @@ export const routeTable: Route[] = [
   ...expenseAdminRoutes,
   ...exportAdminRoutes,
   ...importAdminRoutes,
+  ...inboxAdminRoutes,
+  ...invitationAdminRoutes,
   ...leaveAdminRoutes,
   ...mediaAdminRoutes,
   ...payslipAdminRoutes,

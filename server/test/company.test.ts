@@ -211,3 +211,14 @@ describe('left_on', () => {
     assert.equal(left_on, null);
   });
 });
+
+it('lists an employee as invited once the mail is sent', async () => {
+  const { admin } = await server.createCompany();
+  const { body } = await admin.post('/admin/employees', {
+    email: 'invited@example.com',
+  });
+  await admin.post('/admin/invitations', { employee_ids: [body.id] });
+  assert.deepEqual((await admin.get('/admin/invitations')).body.items, [
+    { employee_id: body.id, status: 'invited' },
+  ]);
+});

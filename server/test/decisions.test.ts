@@ -91,3 +91,32 @@ for (const [collection, submitRequest] of Object.entries(SUBMITTERS)) {
     });
   });
 }
+
+describe('the inbox', () => {
+  it('pages through every waiting request once, across kinds', async () => {
+    const employee = await company.addEmployee();
+    const leave = await submitLeave(employee);
+    const claims = [
+      await submitTestClaim(employee),
+      await submitTestClaim(employee),
+    ];
+    const ids: string[] = [];
+    let cursorQuery = '';
+    do {
+      const { body } = await admin.get(
+        `/admin/inbox?employee_id=${employee.id}&limit=1${cursorQuery}`,
+      );
+      ids.push(...body.items.map((item: { id: string }) => item.id));
+      cursorQuery = body.next_cursor ? `&cursor=${body.next_cursor}` : '';
+    } while (cursorQuery);
+    assert.deepEqual(ids.sort(), [leave, ...claims].map(({ id }) => id).sort());
+  });
+
+  it('drops a request that needs no further answer', async () => {
+    const employee = await company.addEmployee();
+    const { id } = await submitLeave(employee);
+    await admin.patch(`/admin/leave-requests/${id}`, { status: 'approved' });
+    const { body } = await admin.get(`/admin/inbox?employee_id=${employee.id}`);
+    assert.deepEqual(body.items, []);
+  });
+});

@@ -1,4 +1,3 @@
-import { toLocalDate, toLocalTime } from '@muster/domain/time/zone';
 import { getBorderCharacters, table } from 'table';
 import { sanitizeText } from './terminal-text';
 
@@ -53,17 +52,6 @@ export function formatFields(fields: Fields): string {
 
 export function formatShortId(id: string): string {
   return id.slice(0, SHORT_ID_LENGTH);
-}
-
-export function formatInstant(
-  instant: string | null,
-  timeZone: string,
-): string {
-  if (!instant) {
-    return '';
-  }
-  const epochMs = Date.parse(instant);
-  return `${toLocalDate(epochMs, timeZone)} ${toLocalTime(epochMs, timeZone)}`;
 }
 
 export function formatExamples(...examples: string[]): string {

@@ -1,6 +1,6 @@
 import type { Database } from '../core/db/query';
 import { CommandError } from './command-error';
-import { listCompanies } from './queries';
+import { listCompanies } from '../features/company/queries';
 import { formatCandidates, selectByName } from './select-by-name';
 
 /** `reference` may be omitted while the installation has exactly one company. */

@@ -6,7 +6,7 @@ import {
   listEmployeesByIds,
   listEmployeesByReference,
   type EmployeeIdentity,
-} from './queries';
+} from '../features/employees/identity-queries';
 import type { CompanySession } from './runtime';
 import { formatCandidates, selectByName } from './select-by-name';
 

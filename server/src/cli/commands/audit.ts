@@ -1,12 +1,8 @@
 import type { Command } from 'commander';
 import { listAuditEntries } from '../../features/audit/queries';
 import { addFieldOptions } from '../field-options';
-import {
-  formatExamples,
-  formatInstant,
-  formatShortId,
-  formatTable,
-} from '../format';
+import { formatInstant } from '../../core/format-instant';
+import { formatExamples, formatShortId, formatTable } from '../format';
 import {
   LIMIT_OPTIONS,
   TRUNCATION_MESSAGE,

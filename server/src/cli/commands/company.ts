@@ -21,7 +21,7 @@ import {
   formatShortId,
   formatTable,
 } from '../format';
-import { listCompanies } from '../queries';
+import { listCompanies } from '../../features/company/queries';
 import { assertCompanyNameUnused } from '../resolve-company';
 import type { Runtime } from '../runtime';
 

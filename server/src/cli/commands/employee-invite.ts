@@ -1,10 +1,31 @@
 import type { Command } from 'commander';
 import { CommandError } from '../command-error';
 import { formatExamples } from '../format';
-import { assertInvitationsSent, sendInvitations } from '../invitations';
-import { listUninvitedEmployees } from '../queries';
+import { collectPages } from '../../core/db/iterate-pages';
+import { listInvitations } from '../../features/invitations/queries';
+import {
+  sendInvitations,
+  type InvitationReport,
+} from '../../features/invitations/service';
 import { resolveEmployee } from '../resolve-names';
-import type { Runtime } from '../runtime';
+import type { CompanySession, Runtime } from '../runtime';
+
+export function assertInvitationsSent({ failed }: InvitationReport): void {
+  if (failed.length > 0) {
+    const lines = failed.map(({ email, reason }) => `\n  ${email}: ${reason}`);
+    throw new CommandError(`These invitations failed:${lines.join('')}`);
+  }
+}
+
+async function listUninvitedIds({ context, actor }: CompanySession) {
+  const invitations = await collectPages(page =>
+    listInvitations(context.db, actor.companyId, {
+      ...page,
+      status: 'uninvited',
+    }),
+  );
+  return invitations.map(invitation => invitation.employee_id);
+}
 
 export function addInviteCommand(group: Command, runtime: Runtime): void {
   group
@@ -32,23 +53,24 @@ export function addInviteCommand(group: Command, runtime: Runtime): void {
           throw new CommandError('Either name the employees, or pass --new.');
         }
         const session = await runtime.openCompany();
-        const employees = hasReferences
+        const ids = hasReferences
           ? await Promise.all(
-              references.map(reference => resolveEmployee(session, reference)),
+              references.map(
+                async reference =>
+                  (await resolveEmployee(session, reference)).id,
+              ),
             )
-          : await listUninvitedEmployees(
-              session.context.db,
-              session.actor.companyId,
-            );
+          : await listUninvitedIds(session);
 
-        const report = await sendInvitations(session, employees, {
+        const { context, actor } = session;
+        const report = await sendInvitations(context, actor, ids, {
           message: options.message,
           onProgress: sentCount =>
-            runtime.printProgress(`Sent ${sentCount} of ${employees.length}…`),
+            runtime.printProgress(`Sent ${sentCount} of ${ids.length}…`),
         });
         runtime.printResult(
           report,
-          `Invitations sent: ${report.sent.length} of ${employees.length}.`,
+          `Invitations sent: ${report.sent.length} of ${ids.length}.`,
         );
         assertInvitationsSent(report);
       },

@@ -19,7 +19,7 @@ import {
   type FieldOptions,
 } from '../field-options';
 import { formatExamples, formatTable } from '../format';
-import { assertInvitationsSent, sendInvitations } from '../invitations';
+import { sendInvitations } from '../../features/invitations/service';
 import { profileKind } from '../records/profile';
 import {
   printRecord,
@@ -28,7 +28,7 @@ import {
 } from '../records/print-record';
 import { listAllSites, resolveEmployee, resolveSite } from '../resolve-names';
 import type { CompanySession, Runtime } from '../runtime';
-import { addInviteCommand } from './employee-invite';
+import { addInviteCommand, assertInvitationsSent } from './employee-invite';
 
 const LEAVER_OPTIONS: FieldOptions = {
   left_on: ['--left-on <date>', 'last day of employment'],
@@ -138,7 +138,11 @@ export function addEmployeeCommands(program: Command, runtime: Runtime): void {
           await formatEmployees(session, [employee]),
         );
         if (options.invite) {
-          assertInvitationsSent(await sendInvitations(session, [employee]));
+          assertInvitationsSent(
+            await sendInvitations(session.context, session.actor, [
+              employee.id,
+            ]),
+          );
           runtime.printMessage(`Invited ${employee.email}.`);
         }
       },

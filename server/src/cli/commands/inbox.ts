@@ -1,13 +1,14 @@
-import type { AdminListQuery } from '@muster/domain/api/pagination';
+import { groupBy } from '@muster/domain/collections/group-by';
+import type {
+  InboxItem,
+  InboxQuery,
+} from '@muster/domain/inbox/admin-endpoints';
 import { Option, type Command } from 'commander';
 import { collectPages } from '../../core/db/iterate-pages';
+import { listInbox } from '../../features/inbox/service';
 import { addFieldOptions } from '../field-options';
-import {
-  formatExamples,
-  formatInstant,
-  formatShortId,
-  formatTable,
-} from '../format';
+import { formatInstant } from '../../core/format-instant';
+import { formatExamples, formatShortId, formatTable } from '../format';
 import {
   LIMIT_OPTIONS,
   TRUNCATION_MESSAGE,
@@ -20,36 +21,14 @@ import {
   printRecord,
   type ShowOptions,
 } from '../records/print-record';
-import type { RecordKind, RecordSummary } from '../records/record-kind';
 import { resolveRecord } from '../records/resolve-record';
 import { loadEmployeeLabels } from '../resolve-names';
 import type { CompanySession, Runtime } from '../runtime';
 
-type ListedRecord = RecordSummary & { kind: string };
-
-async function listWaitingRecords(
-  session: CompanySession,
-  kinds: RecordKind[],
-  filters: AdminListQuery,
-) {
-  const groups: ListedRecord[][] = [];
-  for (const kind of kinds) {
-    for (const status of kind.waitingStatuses) {
-      const records = await collectPages(page =>
-        kind.listPage(session, { ...filters, ...page, status }),
-      );
-      groups.push(
-        records.toReversed().map(record => ({ kind: kind.name, ...record })),
-      );
-    }
-  }
-  return groups.flat();
-}
-
 async function printRecords(
   runtime: Runtime,
   session: CompanySession,
-  records: ListedRecord[],
+  records: InboxItem[],
   emptyMessage: string,
 ) {
   const labels = await loadEmployeeLabels(session, records);
@@ -83,16 +62,18 @@ export function addInboxCommands(program: Command, runtime: Runtime): void {
         'inbox --kind punch --from 2027-02-01',
       ),
     )
-    .action(async (options: { kind?: string }, command: Command) => {
+    .action(async ({ kind }: Pick<InboxQuery, 'kind'>, command: Command) => {
       const session = await runtime.openCompany();
-      const kinds = RECORD_KINDS.filter(
-        kind => !options.kind || kind.name === options.kind,
+      const filters = await readListFilters(session, command);
+      const items = await collectPages(page =>
+        listInbox(session.context, session.actor, {
+          ...filters,
+          ...page,
+          kind,
+        }),
       );
-      const records = await listWaitingRecords(
-        session,
-        kinds,
-        await readListFilters(session, command),
-      );
+      const groups = groupBy(items, item => `${item.kind} ${item.status}`);
+      const records = [...groups.values()].flatMap(group => group.toReversed());
       await printRecords(runtime, session, records, 'Nothing is waiting.');
     });
 
@@ -117,7 +98,10 @@ export function addInboxCommands(program: Command, runtime: Runtime): void {
       .action(async ({ status }: { status?: string }, command: Command) => {
         const session = await runtime.openCompany();
         const filters = await readListFilters(session, command);
-        const page = await kind.listPage(session, { ...filters, status });
+        const page = await kind.listPage(session.context, session.actor, {
+          ...filters,
+          status,
+        });
         const records = page.items.map(record => ({
           kind: kind.name,
           ...record,

@@ -8,10 +8,10 @@ import {
 } from '../../features/admin-keys/service';
 import { parseInput } from '../../core/parse-input';
 import { runWrite } from '../../core/writes/run-write';
+import { formatInstant } from '../../core/format-instant';
 import {
   formatExamples,
   formatFields,
-  formatInstant,
   formatShortId,
   formatTable,
 } from '../format';

@@ -14,8 +14,9 @@ import {
   type FieldOptions,
 } from '../field-options';
 import { formatExamples } from '../format';
-import { describePunch, punchKind } from '../records/punch';
-import { findPunch } from '../records/punch-queries';
+import { describePunch } from '../../features/inbox/sources/punch';
+import { punchKind } from '../records/punch';
+import { findPunch } from '../../features/punches/review-queries';
 import { resolveRecord } from '../records/resolve-record';
 import { resolveEmployee } from '../resolve-names';
 import type { CompanySession, Runtime } from '../runtime';

@@ -1,6 +1,5 @@
 import {
   advanceDecisionSchema,
-  advanceStatusSchema,
   type Advance,
   type AdvanceStatus,
 } from '@muster/domain/advances/schemas';
@@ -12,27 +11,17 @@ import {
 } from '../../features/advances/service';
 import { collectPages } from '../../core/db/iterate-pages';
 import { parseInput } from '../../core/parse-input';
-import { buildSummary, summarizePage, type RecordKind } from './record-kind';
+import {
+  advanceSource,
+  describeAdvance,
+} from '../../features/inbox/sources/advance';
+import type { RecordKind } from './record-kind';
 
 const OUTSTANDING_STATUSES: AdvanceStatus[] = ['approved', 'disbursed'];
 
-function describeAdvance({ amount, currency, months }: Advance): string {
-  return `${formatMoney(amount, currency)} over ${months} ${months === 1 ? 'month' : 'months'}`;
-}
-
 export const advanceKind: RecordKind<AdvanceStatus> = {
-  name: 'advance',
-  tables: ['advances'],
-  statuses: advanceStatusSchema.options,
-  waitingStatuses: ['pending', 'approved'],
+  ...advanceSource,
   decisionStatuses: ['approved', 'rejected', 'disbursed', 'repaid'],
-
-  async listPage({ context, actor }, query) {
-    const page = await listAdvances(context, actor, query);
-    return summarizePage(page, advance =>
-      buildSummary(advance, advance.created_at, describeAdvance(advance)),
-    );
-  },
 
   async getDetail({ context, actor }, id) {
     const advance = await getAdvance(context.db, actor, id);

@@ -1,5 +1,6 @@
 import { listAttendance } from '../../features/attendance/service';
-import { formatInstant, type Fields } from '../format';
+import { formatInstant } from '../../core/format-instant';
+import { type Fields } from '../format';
 import type { CompanySession } from '../runtime';
 
 /** The shift and the punches that count on `date`, as background for a correction. */

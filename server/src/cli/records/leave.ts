@@ -1,42 +1,18 @@
 import {
   leaveDecisionSchema,
-  leaveStatusSchema,
   type LeaveRequest,
   type LeaveStatus,
 } from '@muster/domain/leave/schemas';
 import { collectPages } from '../../core/db/iterate-pages';
 import { listCompanyBalances } from '../../features/leave/balance-service';
-import { listLeaveRequests } from '../../features/leave/request-queries';
 import {
   changeLeaveStatus,
   getLeaveRequest,
 } from '../../features/leave/request-service';
 import { parseInput } from '../../core/parse-input';
 import type { CompanySession } from '../runtime';
-import { buildSummary, summarizePage, type RecordKind } from './record-kind';
-
-function describePeriod({
-  unit,
-  start_date,
-  end_date,
-  half,
-  start_time,
-}: LeaveRequest): string {
-  switch (unit) {
-    case 'full':
-      return start_date === end_date
-        ? start_date
-        : `${start_date} to ${end_date}`;
-    case 'half':
-      return `${start_date}, ${half} half`;
-    case 'hourly':
-      return `${start_date} from ${start_time}`;
-  }
-}
-
-function describeLeave(request: LeaveRequest): string {
-  return `${request.leave_type_name}, ${request.hours} h, ${describePeriod(request)}`;
-}
+import { leaveSource, describeLeave } from '../../features/inbox/sources/leave';
+import type { RecordKind } from './record-kind';
 
 async function describeBalances(
   { context, actor }: CompanySession,
@@ -59,18 +35,8 @@ async function describeBalances(
 }
 
 export const leaveKind: RecordKind<LeaveStatus> = {
-  name: 'leave',
-  tables: ['leave_requests'],
-  statuses: leaveStatusSchema.options,
-  waitingStatuses: ['pending'],
+  ...leaveSource,
   decisionStatuses: ['approved', 'rejected'],
-
-  async listPage({ context, actor }, query) {
-    const page = await listLeaveRequests(context.db, actor.companyId, query);
-    return summarizePage(page, request =>
-      buildSummary(request, request.created_at, describeLeave(request)),
-    );
-  },
 
   async getDetail(session, id) {
     const request = await getLeaveRequest(

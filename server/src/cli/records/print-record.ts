@@ -1,12 +1,8 @@
 import { mkdir } from 'node:fs/promises';
 import { extname, join } from 'node:path';
 import type { Message } from '@muster/domain/messages/schemas';
-import {
-  formatFields,
-  formatInstant,
-  formatShortId,
-  indentLines,
-} from '../format';
+import { formatInstant } from '../../core/format-instant';
+import { formatFields, formatShortId, indentLines } from '../format';
 import { writeOutputFile } from '../output-file';
 import { loadEmployeeLabels } from '../resolve-names';
 import type { CompanySession, Runtime } from '../runtime';

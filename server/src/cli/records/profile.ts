@@ -1,35 +1,17 @@
 import {
   employeePatchSchema,
-  onboardingStatusSchema,
   type OnboardingStatus,
 } from '@muster/domain/employees/schemas';
-import {
-  getUnmaskedEmployee,
-  listEmployees,
-  updateEmployee,
-} from '../../features/employees/service';
+import { getUnmaskedEmployee } from '../../features/employees/service';
+import { reviewOnboarding } from '../../features/onboarding/review-service';
 import { parseInput } from '../../core/parse-input';
-import { CommandError } from '../command-error';
 import { listAllSites } from '../resolve-names';
-import { buildSummary, summarizePage, type RecordKind } from './record-kind';
+import { profileSource } from '../../features/inbox/sources/profile';
+import type { RecordKind } from './record-kind';
 
 export const profileKind: RecordKind<OnboardingStatus> = {
-  name: 'profile',
-  tables: ['employees'],
-  statuses: onboardingStatusSchema.options,
-  waitingStatuses: ['pending_review'],
+  ...profileSource,
   decisionStatuses: ['approved', 'rejected'],
-
-  async listPage({ context, actor }, query) {
-    const page = await listEmployees(context, actor, query);
-    return summarizePage(page, ({ id, email, onboarding_status: status }) =>
-      buildSummary(
-        { id, employee_id: id, status },
-        null,
-        `Onboarding of ${email}`,
-      ),
-    );
-  },
 
   async getDetail(session, id) {
     const employee = await getUnmaskedEmployee(
@@ -59,17 +41,14 @@ export const profileKind: RecordKind<OnboardingStatus> = {
     };
   },
 
-  async saveDecision({ context, actor }, id, { status, reviewer_note }) {
-    const { onboarding_status } = await getUnmaskedEmployee(context, actor, id);
-    if (onboarding_status !== 'pending_review') {
-      throw new CommandError(
-        `The profile is ${onboarding_status}, not pending_review. "employee set --status" overrides it.`,
-      );
-    }
-    const patch = parseInput(employeePatchSchema, {
-      onboarding_status: status,
-      reviewer_note,
-    });
-    return updateEmployee(context, actor, id, patch);
-  },
+  saveDecision: ({ context, actor }, id, { status, reviewer_note }) =>
+    reviewOnboarding(
+      context,
+      actor,
+      id,
+      parseInput(employeePatchSchema, {
+        onboarding_status: status,
+        reviewer_note,
+      }),
+    ),
 };

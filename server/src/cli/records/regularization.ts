@@ -1,39 +1,22 @@
 import {
   regularizationDecisionSchema,
-  regularizationStatusSchema,
   type Regularization,
 } from '@muster/domain/regularizations/schemas';
 import { parseInput } from '../../core/parse-input';
-import { listRegularizations } from '../../features/regularizations/queries';
 import {
   decideRegularization,
   getRegularization,
 } from '../../features/regularizations/service';
-import { formatInstant } from '../format';
 import { loadDayFields } from './day-fields';
-import { buildSummary, summarizePage, type RecordKind } from './record-kind';
-
-function describeProposal(request: Regularization, timeZone: string): string {
-  return `${request.punch_type} at ${formatInstant(request.proposed_time, timeZone)}`;
-}
+import {
+  regularizationSource,
+  describeProposal,
+} from '../../features/inbox/sources/regularization';
+import type { RecordKind } from './record-kind';
 
 export const regularizationKind: RecordKind<Regularization['status']> = {
-  name: 'regularization',
-  tables: ['regularizations'],
-  statuses: regularizationStatusSchema.options,
-  waitingStatuses: ['pending'],
+  ...regularizationSource,
   decisionStatuses: ['approved', 'rejected'],
-
-  async listPage({ context, actor }, query) {
-    const page = await listRegularizations(context.db, actor, query);
-    return summarizePage(page, request =>
-      buildSummary(
-        request,
-        request.created_at,
-        describeProposal(request, actor.timeZone),
-      ),
-    );
-  },
 
   async getDetail(session, id) {
     const request = await getRegularization(

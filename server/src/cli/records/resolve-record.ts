@@ -1,5 +1,5 @@
 import { CommandError } from '../command-error';
-import { listRecordsByIdPrefix } from '../queries';
+import { listRecordsByIdPrefix } from '../../features/inbox/queries';
 import type { CompanySession } from '../runtime';
 import { MIN_ID_PREFIX_LENGTH, formatCandidates } from '../select-by-name';
 import type { RecordKind } from './record-kind';

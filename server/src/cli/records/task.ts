@@ -1,28 +1,15 @@
-import {
-  taskStatusSchema,
-  type TaskStatus,
-} from '@muster/domain/tasks/schemas';
+import { type TaskStatus } from '@muster/domain/tasks/schemas';
 import { collectPages } from '../../core/db/iterate-pages';
 import {
   createAdminComment,
   getCommentPage,
 } from '../../features/tasks/activity-service';
-import { listCompanyTasks } from '../../features/tasks/queries';
 import { getTaskDetail } from '../../features/tasks/service';
-import { buildSummary, summarizePage, type RecordKind } from './record-kind';
+import { taskSource } from '../../features/inbox/sources/task';
+import type { RecordKind } from './record-kind';
 
 export const taskKind: RecordKind<TaskStatus> = {
-  name: 'task',
-  tables: ['tasks'],
-  statuses: taskStatusSchema.options,
-  waitingStatuses: ['blocked'],
-
-  async listPage({ context, actor }, query) {
-    const page = await listCompanyTasks(context.db, actor.companyId, query);
-    return summarizePage(page, task =>
-      buildSummary(task, task.created_at, task.title),
-    );
-  },
+  ...taskSource,
 
   async getDetail({ context, actor }, id) {
     const task = await getTaskDetail(context.db, actor, id);

@@ -1,6 +1,5 @@
 import {
   ticketDecisionSchema,
-  ticketStatusSchema,
   type TicketStatus,
 } from '@muster/domain/tickets/schemas';
 import { collectPages } from '../../core/db/iterate-pages';
@@ -10,23 +9,14 @@ import {
   createAdminReply,
   getMessagePage,
 } from '../../features/tickets/message-service';
-import { findTicket, listCompanyTickets } from '../../features/tickets/queries';
+import { findTicket } from '../../features/tickets/queries';
 import { decideTicket } from '../../features/tickets/service';
-import { buildSummary, summarizePage, type RecordKind } from './record-kind';
+import { ticketSource } from '../../features/inbox/sources/ticket';
+import type { RecordKind } from './record-kind';
 
 export const ticketKind: RecordKind<TicketStatus> = {
-  name: 'ticket',
-  tables: ['tickets'],
-  statuses: ticketStatusSchema.options,
-  waitingStatuses: ['open', 'in_progress'],
+  ...ticketSource,
   decisionStatuses: ['resolved', 'closed'],
-
-  async listPage({ context, actor }, query) {
-    const page = await listCompanyTickets(context.db, actor, query);
-    return summarizePage(page, ticket =>
-      buildSummary(ticket, ticket.updated_at, ticket.subject),
-    );
-  },
 
   async getDetail({ context, actor }, id) {
     const ticket = requireRecord(

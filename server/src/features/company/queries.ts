@@ -1,7 +1,12 @@
 import type { Company, Policy } from '@muster/domain/company/schemas';
 import sql, { type Sql } from 'sql-template-tag';
 import { formatTimeColumn } from '../../core/db/json';
-import { executeStatement, queryRow, type Database } from '../../core/db/query';
+import {
+  executeStatement,
+  queryRow,
+  queryRows,
+  type Database,
+} from '../../core/db/query';
 
 /** Selects one `Company` row. Times are formatted so that it can be nested as JSON. */
 export function selectCompany(companyId: string): Sql {
@@ -78,5 +83,12 @@ export async function replaceLatestPolicy(
         ${companyId}, ${effectiveOn}, ${policy.attendance_mode}, ${policy.late_grace_min},
         ${policy.shift_start}, ${policy.shift_end}, ${policy.week_offs}
       )`,
+  );
+}
+
+export function listCompanies(db: Database) {
+  return queryRows<Pick<Company, 'id' | 'name' | 'timezone' | 'currency'>>(
+    db,
+    sql`SELECT id, name, timezone, currency FROM companies ORDER BY name, id`,
   );
 }

@@ -71,6 +71,9 @@ export const ADMIN_SAMPLES: SampleBuilders = {
       ticket_categories: ['payroll'],
     },
   }),
+  'POST /admin/invitations': ({ owner }) => ({
+    body: { employee_ids: [owner.id], message: 'Welcome' },
+  }),
   'POST /admin/sites': buildSiteRequest,
   'PATCH /admin/sites/:id': buildSiteRequest,
   'POST /admin/employees': buildEmployeeRequest,
@@ -126,7 +129,9 @@ export const ADMIN_SAMPLES: SampleBuilders = {
   'PATCH /admin/tasks/:id': buildTaskRequest,
   'POST /admin/tasks/:id/comments': () => ({ body: { body: 'Any news?' } }),
   'POST /admin/announcements': buildAnnouncementRequest,
-  'PATCH /admin/announcements/:id': buildAnnouncementRequest,
+  'PATCH /admin/announcements/:id': () => ({
+    body: { title: 'Fire drill', body: 'Moved to 12:00.' },
+  }),
   'POST /admin/imports/:kind': ({ owner }) => ({
     file: Buffer.from(
       `email,name,code\n${owner.email},${OWNER_DETAILS.full_name},${randomUUID()}\n`,

@@ -5,10 +5,7 @@ import type { AdminActor } from '../../core/auth/actors';
 import { filterByLocalDates, filterByValue } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
 import { queryOptionalRow, type Database } from '../../core/db/query';
-import {
-  PUNCH_COLUMNS,
-  REJECTED_PUNCHES,
-} from '../../features/punches/queries';
+import { PUNCH_COLUMNS, REJECTED_PUNCHES } from './queries';
 
 export type ReviewStatus = 'refused' | 'flagged';
 

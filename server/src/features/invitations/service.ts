@@ -1,10 +1,19 @@
 import pLimit from 'p-limit';
-import { getCompany } from '../features/company/queries';
-import type { Mail } from '../core/mail/mailer';
-import { runWrite } from '../core/writes/run-write';
-import { CommandError, getErrorMessage } from './command-error';
-import { INVITE_ACTION, type EmployeeIdentity } from './queries';
-import type { CompanySession } from './runtime';
+import { getCompany } from '../company/queries';
+import type { Mail } from '../../core/mail/mailer';
+import { runWrite } from '../../core/writes/run-write';
+import type { AdminActor } from '../../core/auth/actors';
+import type { Context } from '../../core/context';
+import {
+  ServiceError,
+  createNotFoundError,
+  createRuleError,
+} from '../../core/errors';
+import {
+  listEmployeesByIds,
+  type EmployeeIdentity,
+} from '../employees/identity-queries';
+import { INVITE_ACTION } from './queries';
 
 const MAX_SMTP_CONNECTIONS = 3;
 
@@ -13,7 +22,7 @@ interface InvitationOptions {
   onProgress?(sentCount: number): void;
 }
 
-interface InvitationReport {
+export interface InvitationReport {
   sent: string[];
   failed: { email: string; reason: string }[];
 }
@@ -37,19 +46,27 @@ function composeInvitation(
 
 /** Audits each mail once it is sent, so that a repeated `invite --new` sends only the rest. */
 export async function sendInvitations(
-  { context, actor }: CompanySession,
-  employees: EmployeeIdentity[],
+  context: Context,
+  actor: AdminActor,
+  ids: string[],
   { message, onProgress }: InvitationOptions = {},
 ): Promise<InvitationReport> {
+  const employees = await listEmployeesByIds(context.db, actor.companyId, ids);
+  if (employees.length < new Set(ids).size) {
+    throw createNotFoundError('employee');
+  }
   const leaver = employees.find(employee => !employee.active);
   if (leaver) {
-    throw new CommandError(
-      `No invitation was sent: ${leaver.email} is deactivated.`,
-    );
+    throw createRuleError({
+      code: 'not_invitable',
+      message: `No invitation was sent: ${leaver.email} is deactivated.`,
+    });
   }
-  await context.mailer.verifyConnection().catch(error => {
-    throw new CommandError(
-      `No invitation was sent: SMTP_URL failed with "${getErrorMessage(error)}".`,
+  await context.mailer.verifyConnection().catch((error: Error) => {
+    throw new ServiceError(
+      503,
+      'service_unavailable',
+      `No invitation was sent: SMTP_URL failed with "${error.message}".`,
     );
   });
   const company = await getCompany(context.db, actor.companyId);
@@ -70,7 +87,7 @@ export async function sendInvitations(
       );
       report.sent.push(email);
     } catch (error) {
-      report.failed.push({ email, reason: getErrorMessage(error) });
+      report.failed.push({ email, reason: (error as Error).message });
     }
     onProgress?.(report.sent.length);
   }
@@ -80,11 +97,4 @@ export async function sendInvitations(
     employees.map(employee => runLimited(inviteEmployee, employee)),
   );
   return report;
-}
-
-export function assertInvitationsSent({ failed }: InvitationReport): void {
-  if (failed.length > 0) {
-    const lines = failed.map(({ email, reason }) => `\n  ${email}: ${reason}`);
-    throw new CommandError(`These invitations failed:${lines.join('')}`);
-  }
 }

@@ -1,0 +1,20 @@
+import {
+  taskStatusSchema,
+  type TaskStatus,
+} from '@muster/domain/tasks/schemas';
+import { listCompanyTasks } from '../../tasks/queries';
+import { buildSummary, summarizePage, type InboxSource } from '../source';
+
+export const taskSource: InboxSource<TaskStatus> = {
+  name: 'task',
+  tables: ['tasks'],
+  statuses: taskStatusSchema.options,
+  waitingStatuses: ['blocked'],
+
+  async listPage(context, actor, query) {
+    const page = await listCompanyTasks(context.db, actor.companyId, query);
+    return summarizePage(page, task =>
+      buildSummary(task, task.created_at, task.title),
+    );
+  },
+};

@@ -1,0 +1,20 @@
+import {
+  ticketStatusSchema,
+  type TicketStatus,
+} from '@muster/domain/tickets/schemas';
+import { listCompanyTickets } from '../../tickets/queries';
+import { buildSummary, summarizePage, type InboxSource } from '../source';
+
+export const ticketSource: InboxSource<TicketStatus> = {
+  name: 'ticket',
+  tables: ['tickets'],
+  statuses: ticketStatusSchema.options,
+  waitingStatuses: ['open', 'in_progress'],
+
+  async listPage(context, actor, query) {
+    const page = await listCompanyTickets(context.db, actor, query);
+    return summarizePage(page, ticket =>
+      buildSummary(ticket, ticket.updated_at, ticket.subject),
+    );
+  },
+};
