@@ -35,16 +35,12 @@ function buildEmployeeRequest({ company }: SampleScenario) {
   return { body };
 }
 
-function buildTaskRequest({ owner }: SampleScenario) {
-  const body = {
-    employee_id: owner.id,
-    title: 'Survey the depot',
-    description: 'Count the pallets.',
-    due_date: '2027-02-10',
-    progress_pct: 10,
-  };
-  return { body };
-}
+const TASK_FIELDS = {
+  title: 'Survey the depot',
+  description: 'Count the pallets.',
+  due_date: '2027-02-10',
+  progress_pct: 10,
+};
 
 function buildAnnouncementRequest() {
   const body = {
@@ -125,8 +121,10 @@ export const ADMIN_SAMPLES: SampleBuilders = {
     body: { status: 'resolved', reviewer_note: 'Paid' },
   }),
   'POST /admin/tickets/:id/messages': () => ({ body: { body: 'Checking.' } }),
-  'POST /admin/tasks': buildTaskRequest,
-  'PATCH /admin/tasks/:id': buildTaskRequest,
+  'POST /admin/tasks': ({ owner }) => ({
+    body: { ...TASK_FIELDS, employee_id: owner.id },
+  }),
+  'PATCH /admin/tasks/:id': () => ({ body: TASK_FIELDS }),
   'POST /admin/tasks/:id/comments': () => ({ body: { body: 'Any news?' } }),
   'POST /admin/announcements': buildAnnouncementRequest,
   'PATCH /admin/announcements/:id': () => ({
