@@ -254,6 +254,59 @@ describe('clock skew', () => {
   });
 });
 
+describe("a record's own clock offset", () => {
+  async function storePunch(timing: object, takenAt = '02-08 16:58') {
+    const employee = await company.addEmployee();
+    // The phone's clock is 3 hours fast by the time of the upload.
+    await sendPunchBatch(employee, server.clock.now() + 180 * MINUTE_MS, [
+      buildIn({ taken_at: toInstant(takenAt), ...timing }),
+    ]);
+    const [punch] = await listPunches(employee);
+    return [punch?.taken_at, punch?.flags];
+  }
+
+  it('corrects the punch, whatever sent_at says', async () => {
+    assert.deepEqual(
+      await storePunch({
+        clock_offset_ms: 60 * MINUTE_MS,
+        time_verified: true,
+      }),
+      [toInstant('02-08 17:58'), ['clock_skew']],
+    );
+  });
+
+  it('applies an offset within 2 minutes without a flag', async () => {
+    assert.deepEqual(
+      await storePunch(
+        { clock_offset_ms: -MINUTE_MS, time_verified: true },
+        '02-08 17:59',
+      ),
+      [toInstant('02-08 17:58'), []],
+    );
+  });
+
+  for (const time_verified of [false, undefined]) {
+    it(`flags the punch when time_verified is ${time_verified}`, async () => {
+      assert.deepEqual(
+        await storePunch({ clock_offset_ms: 0, time_verified }, '02-08 17:58'),
+        [toInstant('02-08 17:58'), ['time_unverified']],
+      );
+    });
+  }
+
+  it('refuses an offset that is malformed or leaves the supported years', async () => {
+    const employee = await company.addEmployee();
+    const offsets = ['60000', 1e300, -9e12];
+    assert.deepEqual(
+      await sendPunches(
+        employee,
+        ...offsets.map(clock_offset_ms => buildIn({ clock_offset_ms })),
+      ),
+      offsets.map(() => 'invalid_record'),
+    );
+  });
+});
+
 describe("the admin's punches", () => {
   it('filters by flag', async () => {
     const employee = await company.addEmployee();

@@ -83,8 +83,10 @@ describe('upload', () => {
     const point = buildPoint('02-08 10:00', {
       recorded_at: '2027-02-08T04:30:00.123Z',
       battery_pct: null,
+      mocked: true,
+      time_verified: true,
     });
-    await sendPoints(employee, [point]);
+    await sendPoints(employee, [{ ...point, clock_offset_ms: 0 }]);
     const { items } = await fetchTrail(employee);
     assert.deepEqual(items, [
       { ...point, employee_id: employee.id, synced_at: items[0]?.synced_at },
@@ -111,6 +113,7 @@ describe('upload', () => {
         { battery_pct: 101 },
         { accuracy_m: '8' },
         { recorded_at: 'now' },
+        { clock_offset_ms: -1e300 },
       ].map(fields => buildPoint('02-08 10:00', fields)),
     ];
     assert.deepEqual(
@@ -171,6 +174,27 @@ describe('upload', () => {
     const sentAt = toIsoInstant(server.clock.now() - 52 * MINUTE_MS);
     await sendPoints(employee, [buildPoint('02-08 08:18')], sentAt);
     assert.deepEqual(listTimes(await fetchTrail(employee)), ['09:10']);
+  });
+
+  test("a point's own offset corrects it, whatever sent_at says", async () => {
+    const employee = await addPunchedInEmployee();
+    const sentAt = toIsoInstant(server.clock.now() + 180 * MINUTE_MS);
+    const timing = { clock_offset_ms: 52 * MINUTE_MS, time_verified: true };
+    await sendPoints(employee, [buildPoint('02-08 08:18', timing)], sentAt);
+    assert.deepEqual(listTimes(await fetchTrail(employee)), ['09:10']);
+  });
+
+  test('a point whose offset is unverified says so in the trail', async () => {
+    const employee = await addPunchedInEmployee();
+    const timing = { clock_offset_ms: 0, time_verified: false };
+    await sendPoints(employee, [buildPoint('02-08 10:00', timing)]);
+    assert.equal((await fetchTrail(employee)).items[0]?.time_verified, false);
+  });
+
+  test('a point whose offset moves it back by centuries is off duty', async () => {
+    const employee = await addPunchedInEmployee();
+    const point = buildPoint('02-08 10:00', { clock_offset_ms: -9e12 });
+    assert.deepEqual(await sendPoints(employee, [point]), ['off_duty']);
   });
 
   test('a batch of 201 points answers 400', async () => {

@@ -3,7 +3,7 @@ import { getPolicyOn } from '../schedule/policy';
 import { isInsideSite, type SiteArea } from '../sites/distance';
 import { MINUTE_MS, addDays, listDates, toIsoInstant } from '../time/calendar';
 import { toLocalDate } from '../time/zone';
-import { isInFuture } from './clock-skew';
+import { isClockSkewed, isInFuture, isTimeVerified } from './clock-skew';
 import { findUnmetRequirement } from './requirements';
 import type {
   Punch,
@@ -20,6 +20,7 @@ export interface AssessmentContext {
   /** Oldest first. */
   policies: Pick<PolicyVersion, 'effective_on' | 'attendance_mode'>[];
   site: SiteArea | null;
+  /** Applies to a record without its own `clock_offset_ms`. */
   correctionMs: number;
   nowMs: number;
 }
@@ -33,8 +34,9 @@ interface Assessment {
 export function toUnsyncedPunch(
   record: PunchRecord,
   site: SiteArea | null,
-  correctionMs: number,
+  correctionMs = 0,
 ): Punch {
+  const offsetMs = record.clock_offset_ms ?? correctionMs;
   const { lat = null, lng = null } = record;
   const insideSite =
     site && lat !== null && lng !== null
@@ -47,13 +49,16 @@ export function toUnsyncedPunch(
   if (record.mocked) {
     flags.push('mock_location');
   }
-  if (correctionMs !== 0) {
+  if (isClockSkewed(offsetMs)) {
     flags.push('clock_skew');
+  }
+  if (isTimeVerified(record) === false) {
+    flags.push('time_unverified');
   }
   return {
     id: record.id,
     type: record.type,
-    taken_at: toIsoInstant(Date.parse(record.taken_at) + correctionMs),
+    taken_at: toIsoInstant(Date.parse(record.taken_at) + offsetMs),
     lat,
     lng,
     accuracy_m: record.accuracy_m ?? null,

@@ -9,6 +9,7 @@ import {
   longitudeSchema,
 } from '../api/fields';
 import { mediaPathSchema } from '../media/schemas';
+import { recordTimingSchema } from './clock-skew';
 
 export const punchTypeSchema = z.enum(['in', 'out']);
 
@@ -19,6 +20,7 @@ export const punchFlagSchema = z.enum([
   'mock_location',
   'offline',
   'clock_skew',
+  'time_unverified',
   'old_mode',
 ]);
 
@@ -48,6 +50,7 @@ export const punchRecordSchema = z
     accuracy_m: z.number().min(0).nullish(),
     selfie_path: mediaPathSchema.nullish(),
     mocked: z.boolean().nullish(),
+    ...recordTimingSchema.shape,
   })
   .refine(
     ({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'),
@@ -63,7 +66,7 @@ export const punchBatchSchema = z.object({
     .array(z.unknown())
     .max(MAX_BATCH_SIZE)
     .describe(
-      'Records of {id, type, taken_at, lat?, lng?, accuracy_m?, selfie_path?, mocked?}',
+      'Records of {id, type, taken_at, lat?, lng?, accuracy_m?, selfie_path?, mocked?, clock_offset_ms?, time_verified?}',
     ),
 });
 

@@ -22,6 +22,7 @@ const ATTRIBUTE_STYLES = {
   mock_location: FLAG_STYLE,
   offline: FLAG_STYLE,
   clock_skew: FLAG_STYLE,
+  time_unverified: FLAG_STYLE,
   old_mode: FLAG_STYLE,
   uploaded: { icon: CloudCheck, tone: 'muted' },
   queued: { icon: CloudUpload, tone: 'waiting' },

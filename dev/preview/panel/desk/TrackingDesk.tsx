@@ -8,14 +8,20 @@ import { useAdminQuery } from './useAdminQuery';
 const PAGE_SIZE = 20;
 
 function describePoint(point: LocationPoint): RecordRowProps {
+  const flags = [
+    ...(point.mocked ? ['mock location'] : []),
+    ...(point.time_verified === false ? ['unverified time'] : []),
+  ];
   const facts = [
     `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`,
     `accurate to ${Math.ceil(point.accuracy_m)} m`,
     ...(point.battery_pct === null ? [] : [`battery ${point.battery_pct}%`]),
+    ...flags,
   ];
   return {
     title: formatInstant(point.recorded_at),
     employeeId: point.employee_id,
+    status: flags.length > 0 ? 'flagged' : undefined,
     details: facts.join(' · '),
   };
 }

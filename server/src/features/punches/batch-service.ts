@@ -39,7 +39,8 @@ function loadFacts(
 ): Promise<BatchFacts | null> {
   const records = entries.flatMap(entry => entry.record ?? []);
   const takenTimes = records.map(
-    record => Date.parse(record.taken_at) + correctionMs,
+    record =>
+      Date.parse(record.taken_at) + (record.clock_offset_ms ?? correctionMs),
   );
   return getLoaders(db).facts.load({
     sessionId,

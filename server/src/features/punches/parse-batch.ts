@@ -1,5 +1,8 @@
 import { idSchema, instantSchema } from '@muster/domain/api/fields';
-import { getClockCorrectionMs } from '@muster/domain/punches/clock-skew';
+import {
+  getClockCorrectionMs,
+  recordTimingSchema,
+} from '@muster/domain/punches/clock-skew';
 import {
   punchRecordSchema,
   punchTypeSchema,
@@ -17,6 +20,7 @@ const readableFieldsSchema = z
     id: z.string().nullable().catch(null),
     type: punchTypeSchema.nullable().catch(null),
     taken_at: instantSchema.nullable().catch(null),
+    clock_offset_ms: recordTimingSchema.shape.clock_offset_ms.catch(null),
   })
   .catch({ id: null, type: null, taken_at: null });
 
@@ -35,6 +39,7 @@ export interface BatchEntry {
 
 export interface ParsedBatch {
   entries: BatchEntry[];
+  /** Applies to a record without its own `clock_offset_ms`. */
   correctionMs: number;
   nowMs: number;
 }
@@ -64,7 +69,10 @@ export function parseBatch(
       id,
       employee_id: employeeId,
       type: sent.type,
-      taken_at: shiftInstant(sent.taken_at, correctionMs),
+      taken_at: shiftInstant(
+        sent.taken_at,
+        sent.clock_offset_ms ?? correctionMs,
+      ),
       source: 'app',
       device_taken_at: shiftInstant(sent.taken_at, 0),
       device_sent_at: deviceSentAt,

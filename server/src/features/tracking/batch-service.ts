@@ -57,7 +57,9 @@ function parseBatch(batch: LocationPointBatch, nowMs: number): BatchEntry[] {
       sentId: sentIdSchema.safeParse(input).data?.id ?? null,
       point: record && {
         record,
-        recordedAtMs: Date.parse(record.recorded_at) + correctionMs,
+        recordedAtMs:
+          Date.parse(record.recorded_at) +
+          (record.clock_offset_ms ?? correctionMs),
       },
     };
   });

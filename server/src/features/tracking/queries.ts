@@ -1,3 +1,4 @@
+import { isTimeVerified } from '@muster/domain/punches/clock-skew';
 import type { PunchHistory } from '@muster/domain/punches/pairing';
 import type { Interval } from '@muster/domain/schedule/interval';
 import { toIsoInstant } from '@muster/domain/time/calendar';
@@ -50,8 +51,8 @@ export function findPointBatchFacts(
   );
 }
 
-/** For UUIDs, numbers and null, which JSON writes as PostgreSQL does, and faster than pg. */
-function toArrayLiteral(values: (string | number | null)[]): string {
+/** For UUIDs, numbers, booleans and null, which JSON writes as PostgreSQL does, and faster than pg. */
+function toArrayLiteral(values: (string | number | boolean | null)[]): string {
   return `{${JSON.stringify(values).slice(1, -1)}}`;
 }
 
@@ -64,19 +65,22 @@ export function buildPointInsert(
   return sql`
     WITH inserted AS (
       INSERT INTO location_points (
-        company_id, employee_id, synced_at, recorded_at, id, lat, lng, accuracy_m, battery_pct
+        company_id, employee_id, synced_at, recorded_at, id, lat, lng, accuracy_m, battery_pct,
+        mocked, time_verified
       )
       SELECT
         ${companyId}, ${employeeId}, ${toIsoInstant(nowMs)}, to_timestamp(recorded_at_ms / 1000),
-        id, lat, lng, accuracy_m, battery_pct
+        id, lat, lng, accuracy_m, battery_pct, mocked, time_verified
       FROM unnest(
         ${toArrayLiteral(points.map(point => point.recordedAtMs))}::float8[],
         ${toArrayLiteral(records.map(record => record.id))}::uuid[],
         ${toArrayLiteral(records.map(record => record.lat))}::float8[],
         ${toArrayLiteral(records.map(record => record.lng))}::float8[],
         ${toArrayLiteral(records.map(record => record.accuracy_m))}::float8[],
-        ${toArrayLiteral(records.map(record => record.battery_pct ?? null))}::smallint[]
-      ) AS point (recorded_at_ms, id, lat, lng, accuracy_m, battery_pct)
+        ${toArrayLiteral(records.map(record => record.battery_pct ?? null))}::smallint[],
+        ${toArrayLiteral(records.map(record => record.mocked ?? false))}::boolean[],
+        ${toArrayLiteral(records.map(isTimeVerified))}::boolean[]
+      ) AS point (recorded_at_ms, id, lat, lng, accuracy_m, battery_pct, mocked, time_verified)
       ON CONFLICT (id) DO NOTHING
       RETURNING id
     )
@@ -105,7 +109,7 @@ export function listStoredPoints(
   query: PointListQuery,
 ) {
   return queryPage<LocationPoint>(db, query, {
-    select: sql`id, employee_id, recorded_at, lat, lng, accuracy_m, battery_pct, synced_at`,
+    select: sql`id, employee_id, recorded_at, lat, lng, accuracy_m, battery_pct, mocked, time_verified, synced_at`,
     from: sql`location_points`,
     where: [
       sql`company_id = ${actor.companyId}`,
