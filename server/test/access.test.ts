@@ -71,6 +71,10 @@ function listNonOwners({ endpoint, employee }: SampleRequest): NonOwner[] {
 
 /** Names the owner in the filters and the body, whether or not the route declares it. */
 function addOwnerIds(request: SampleRequest): SampleRequest {
+  // An admin write refuses every field that it does not declare.
+  if (isAdminRoute(request.endpoint) && request.endpoint.method !== 'GET') {
+    return request;
+  }
   const ids = { employee_id: request.employee.id, company_id: company.id };
   return {
     ...request,
