@@ -12,6 +12,7 @@ import {
 } from '../src/features/announcements/feed-queries';
 import { queryRow } from '../src/core/db/query';
 import { assertError } from './support/assert-error';
+import { addSite } from './support/sites';
 import { requireSuccess } from './support/test-client';
 import type { TestCompany, TestEmployee } from './support/test-company';
 import { startTestServer, type TestServer } from './support/test-server';
@@ -182,6 +183,102 @@ describe('publishing', () => {
     responses.forEach(response => assertError(response, 404, 'not_found'));
     assert.deepEqual(await listAnnouncements(otherCompanyEmployee), []);
     assert.deepEqual((await admin.get('/admin/announcements')).body.items, []);
+  });
+});
+
+describe("a site's announcement", () => {
+  let depotIds: string[];
+  let depotEmployee: TestEmployee;
+
+  beforeEach(async () => {
+    depotIds = [(await addSite(company, 'Depot')).id];
+    depotEmployee = await company.addEmployee({ site_id: depotIds[0] });
+  });
+
+  it("reaches the site's staff", async () => {
+    const { id } = await publishAnnouncement({ site_ids: depotIds });
+    const { body } = await depotEmployee.get('/home');
+    assert.deepEqual(
+      [body.latest_announcement.id, body.unread.announcements],
+      [id, 1],
+    );
+  });
+
+  it("is in nobody else's lists, Home or change feed", async () => {
+    const { id } = await publishAnnouncement({ site_ids: depotIds });
+    await company.admin.patch(`/admin/announcements/${id}`, { title: 'Drill' });
+    for (const path of ['/announcements', '/home', '/changes']) {
+      const { body } = await employee.get(path);
+      assert.ok(!JSON.stringify(body).includes(id), path);
+    }
+    assert.equal((await employee.get('/home')).body.unread.announcements, 0);
+  });
+
+  it('answers 404 to anyone else who has its id', async () => {
+    const { id } = await publishAnnouncement({ site_ids: depotIds });
+    const responses = await Promise.all([
+      employee.get(`/announcements/${id}`),
+      employee.post(`/announcements/${id}/read`),
+      employee.post(`/announcements/${id}/read-all`),
+    ]);
+    responses.forEach(response => assertError(response, 404, 'not_found'));
+  });
+
+  it("is streamed to the site's sockets alone", async () => {
+    const streams = await Promise.all(
+      [depotEmployee, employee].map(reader =>
+        openTestSocket(server.url, reader.getAccessToken()),
+      ),
+    );
+    const local = await publishAnnouncement({ site_ids: depotIds });
+    const later = await publishAnnouncement();
+    const listReceipts = (id: string) =>
+      streams.map(({ changes }) => changes.some(change => change.id === id));
+    await waitUntil(() => listReceipts(later.id).every(Boolean));
+    streams.forEach(stream => stream.socket.close());
+    assert.deepEqual(listReceipts(local.id), [true, false]);
+  });
+
+  it("is pushed at its scheduled time to the site's phones alone", async () => {
+    await employee.put('/device-tokens', { token: 'office', platform: 'ios' });
+    await depotEmployee.put('/device-tokens', {
+      token: 'depot',
+      platform: 'ios',
+    });
+    await publishAnnouncement({
+      site_ids: depotIds,
+      published_at: toIsoInstant(server.clock.now() + HOUR_MS),
+    });
+    server.clock.advanceTime(HOUR_MS);
+    await waitUntil(() => pushes.length > 0);
+    await server.context.backgroundTasks.waitForTasks();
+    assert.deepEqual(
+      pushes.map(push => push.token),
+      ['depot'],
+    );
+  });
+
+  it('is withdrawn from its readers when its sites are corrected', async () => {
+    const { id } = await publishAnnouncement({ site_ids: [company.site.id] });
+    const { change_cursor } = (await employee.get('/home')).body;
+    await company.admin.patch(`/admin/announcements/${id}`, {
+      site_ids: depotIds,
+    });
+    const changes = await employee.get(`/changes?since=${change_cursor}`);
+    assert.equal(changes.body.items.at(-1).id, id);
+    assert.deepEqual(await listAnnouncements(employee), []);
+  });
+
+  it("is refused for another company's site", async () => {
+    const { site } = await server.createCompany();
+    const response = await sendAnnouncement({ site_ids: [site.id] });
+    assert.deepEqual(response.body.error.fields, {
+      site_ids: `The site ${site.id} does not exist.`,
+    });
+    assert.deepEqual(
+      (await company.admin.get('/admin/announcements')).body.items,
+      [],
+    );
   });
 });
 

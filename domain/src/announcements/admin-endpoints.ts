@@ -19,7 +19,7 @@ export const announcementAdminEndpoints = {
   createAnnouncement: defineEndpoint({
     method: 'POST',
     path: '/admin/announcements',
-    summary: 'Publish an announcement to the whole company',
+    summary: 'Publish an announcement to the whole company, or to some sites',
     access: 'admin',
     body: newAnnouncementSchema,
     response: companyAnnouncementSchema,

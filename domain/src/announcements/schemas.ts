@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, instantSchema } from '../api/fields';
+import { siteIdsSchema } from '../sites/schemas';
 
 const contentSchema = z.object({
   title: createTextSchema(200),
   body: createTextSchema(10_000),
+  /** Empty or omitted for the whole company. */
+  site_ids: siteIdsSchema.optional(),
 });
 
 export const newAnnouncementSchema = contentSchema.extend({
@@ -23,6 +26,7 @@ export const companyAnnouncementSchema = z
     company_id: idSchema,
     title: z.string(),
     body: z.string(),
+    site_ids: z.array(idSchema),
     published_at: instantSchema,
   })
   .meta({ id: 'CompanyAnnouncement' });

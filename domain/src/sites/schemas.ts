@@ -6,6 +6,14 @@ import {
   longitudeSchema,
 } from '../api/fields';
 
+const MAX_SITE_LIST_LENGTH = 2000;
+
+/** A set of sites. It is sorted, so that equal sets are equal lists. */
+export const siteIdsSchema = z
+  .array(idSchema)
+  .max(MAX_SITE_LIST_LENGTH)
+  .overwrite(ids => [...new Set(ids)].sort());
+
 export const newSiteSchema = z.object({
   name: createTextSchema(200),
   lat: latitudeSchema,

@@ -35,6 +35,16 @@ export function createNotFoundError(recordName: string): ServiceError {
   );
 }
 
+/** The input's `field` refers to a record that is not one of the company's. */
+export function createUnknownReferenceError(
+  recordName: string,
+  id: string,
+  field: string,
+): ServiceError {
+  const message = `The ${recordName} ${id} does not exist.`;
+  return createViolationError(404, { code: 'not_found', message, field });
+}
+
 export function requireRecord<Row>(
   record: Row | undefined,
   recordName: string,

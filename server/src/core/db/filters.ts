@@ -23,6 +23,13 @@ export function filterByValue(
   return compareColumn(column, '=', value);
 }
 
+export function filterByValues(
+  column: string,
+  values: string[] | undefined,
+): Sql {
+  return values ? sql`${raw(column)} = ANY (${values})` : sql`TRUE`;
+}
+
 /** Filters a `date` column by inclusive dates. */
 export function filterByDates(
   column: string,

@@ -54,13 +54,23 @@ export function pushNotifications(
   });
 }
 
+export interface AnnouncementDelivery {
+  id: string;
+  companyId: string;
+  /** Undefined for the whole company. */
+  employeeIds?: string[];
+}
+
 export function pushAnnouncement(
   context: Context,
-  companyId: string,
-  id: string,
+  { id, companyId, employeeIds }: AnnouncementDelivery,
 ): void {
   pushInBackground(context, async () => {
-    const devices = await listCompanyDevices(context.db, companyId);
+    const devices = await listCompanyDevices(
+      context.db,
+      companyId,
+      employeeIds,
+    );
     return devices.map(device => ({
       device,
       data: { type: 'announcement', id },

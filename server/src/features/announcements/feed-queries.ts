@@ -8,6 +8,7 @@ import {
   type Database,
 } from '../../core/db/query';
 import { MAX_UNREAD_COUNT } from '../../core/db/unread-count';
+import { selectAssignedSiteIds } from './audience';
 import { ANNOUNCEMENT_COLUMNS } from './queries';
 
 /** A value, or a qualified column of the outer query. */
@@ -22,8 +23,8 @@ function selectEmployeeColumn(
 }
 
 /**
- * The company's announcements with the employee's `read` mark. One that
- * predates both the joining date and the employee's record counts as read.
+ * The announcements to the company and to the employee's sites, with their `read`
+ * mark. One that predates both the joining date and their record counts as read.
  */
 function selectFeed(employeeId: EmployeeId): Sql {
   return sql`(
@@ -39,7 +40,9 @@ function selectFeed(employeeId: EmployeeId): Sql {
           AND published_at < ${selectEmployeeColumn(employeeId, 'created_at')}
       ) AS read
     FROM announcements
-    WHERE company_id = ${selectEmployeeColumn(employeeId, 'company_id')} AND NOT is_scheduled
+    WHERE company_id = ${selectEmployeeColumn(employeeId, 'company_id')}
+      AND NOT is_scheduled
+      AND (site_ids = '{}' OR site_ids && ${selectAssignedSiteIds(employeeId)})
   ) AS feed`;
 }
 

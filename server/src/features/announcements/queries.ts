@@ -2,6 +2,7 @@ import type { Publication } from '@muster/domain/announcements/publication';
 import type {
   AnnouncementPatch,
   CompanyAnnouncement,
+  NewAnnouncement,
 } from '@muster/domain/announcements/schemas';
 import type { AdminListQuery } from '@muster/domain/api/pagination';
 import { toLocalDate } from '@muster/domain/time/zone';
@@ -16,7 +17,7 @@ import {
   type Database,
 } from '../../core/db/query';
 
-export const ANNOUNCEMENT_COLUMNS = sql`id, company_id, title, body, published_at`;
+export const ANNOUNCEMENT_COLUMNS = sql`id, company_id, title, body, site_ids, published_at`;
 
 export function listCompanyAnnouncements(
   db: Database,
@@ -52,28 +53,28 @@ export function findCompanyAnnouncement(
 export function insertAnnouncement(
   db: Database,
   { companyId, timeZone }: AdminActor,
-  { title, body }: Pick<CompanyAnnouncement, 'title' | 'body'>,
+  { title, body, site_ids = [] }: NewAnnouncement,
   { publishedAtMs, isScheduled }: Publication,
 ) {
   const publishedOn = toLocalDate(publishedAtMs, timeZone);
   return queryRow<CompanyAnnouncement>(
     db,
     sql`
-      INSERT INTO announcements (company_id, title, body, published_at, published_on, is_scheduled)
-      VALUES (${companyId}, ${title}, ${body}, ${new Date(publishedAtMs)}, ${publishedOn}, ${isScheduled})
+      INSERT INTO announcements (company_id, title, body, site_ids, published_at, published_on, is_scheduled)
+      VALUES (${companyId}, ${title}, ${body}, ${site_ids}, ${new Date(publishedAtMs)}, ${publishedOn}, ${isScheduled})
       RETURNING ${ANNOUNCEMENT_COLUMNS}`,
   );
 }
 
 /** Of several processes that call this at once, only one gets each row. */
 export function markDueAnnouncementsPublished(db: Database, now: Date) {
-  return queryRows<Pick<CompanyAnnouncement, 'id' | 'company_id'>>(
+  return queryRows<CompanyAnnouncement>(
     db,
     sql`
       UPDATE announcements
       SET is_scheduled = false
       WHERE is_scheduled AND published_at <= ${now}
-      RETURNING id, company_id`,
+      RETURNING ${ANNOUNCEMENT_COLUMNS}`,
   );
 }
 
@@ -81,13 +82,15 @@ export function patchAnnouncement(
   db: Database,
   companyId: string,
   id: string,
-  { title, body }: AnnouncementPatch,
+  { title, body, site_ids }: AnnouncementPatch,
 ) {
   return queryOptionalRow<CompanyAnnouncement & { is_scheduled: boolean }>(
     db,
     sql`
       UPDATE announcements
-      SET title = coalesce(${title}, title), body = coalesce(${body}, body)
+      SET title = coalesce(${title}, title),
+        body = coalesce(${body}, body),
+        site_ids = coalesce(${site_ids}, site_ids)
       WHERE company_id = ${companyId} AND id = ${id}
       RETURNING ${ANNOUNCEMENT_COLUMNS}, is_scheduled`,
   );

@@ -1,28 +1,28 @@
 import { insertPendingChanges } from '../../core/writes/log-queries';
 import type { Context } from '../../core/context';
 import { runTransaction } from '../../core/db/transaction';
-import { pushAnnouncement } from '../../core/push/push';
+import {
+  pushAnnouncement,
+  type AnnouncementDelivery,
+} from '../../core/push/push';
+import { listDeliveryChanges, planDelivery } from './audience';
 import { markDueAnnouncementsPublished } from './queries';
 
 const POLL_INTERVAL_MS = 1000;
 
 async function publishDueAnnouncements(context: Context): Promise<void> {
   const now = new Date(context.clock.now());
-  const announcements = await runTransaction(context.db, async db => {
-    const published = await markDueAnnouncementsPublished(db, now);
-    for (const { id, company_id } of published) {
-      await insertPendingChanges(
-        db,
-        company_id,
-        [{ entity: 'announcement', id, employeeId: null }],
-        now,
-      );
+  const deliveries = await runTransaction(context.db, async db => {
+    const dueDeliveries: AnnouncementDelivery[] = [];
+    for (const announcement of await markDueAnnouncementsPublished(db, now)) {
+      const delivery = await planDelivery(db, announcement);
+      const changes = listDeliveryChanges(delivery);
+      await insertPendingChanges(db, delivery.companyId, changes, now);
+      dueDeliveries.push(delivery);
     }
-    return published;
+    return dueDeliveries;
   });
-  for (const { id, company_id } of announcements) {
-    pushAnnouncement(context, company_id, id);
-  }
+  deliveries.forEach(delivery => pushAnnouncement(context, delivery));
 }
 
 /** Publishes scheduled announcements at their time. Returns the function that stops it. */

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { planPublication } from '@muster/domain/announcements/publication';
 import type {
   Announcement,
@@ -9,8 +10,13 @@ import type { AdminActor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
 import { requireRecord } from '../../core/errors';
-import { pushAnnouncement } from '../../core/push/push';
+import {
+  pushAnnouncement,
+  type AnnouncementDelivery,
+} from '../../core/push/push';
 import { runWrite, type Write } from '../../core/writes/run-write';
+import { assertSitesExist } from '../sites/service';
+import { listDeliveryChanges, planDelivery } from './audience';
 import {
   findAnnouncement,
   insertReadMark,
@@ -44,19 +50,16 @@ export async function getCompanyAnnouncement(
   );
 }
 
-/** A scheduled announcement enters the change feed only when it is published. */
-function recordAnnouncementChange(
+async function publishToAudience(
   write: Write,
-  { id, isScheduled }: { id: string; isScheduled: boolean },
-  action: string,
-  details: object,
-): void {
-  write.recordAudit({ entity: 'announcement', id, action, details });
-  if (!isScheduled) {
-    write.publishChange({ entity: 'announcement', id, employeeId: null });
-  }
+  announcement: CompanyAnnouncement,
+): Promise<AnnouncementDelivery> {
+  const delivery = await planDelivery(write.db, announcement);
+  listDeliveryChanges(delivery).forEach(write.publishChange);
+  return delivery;
 }
 
+/** A scheduled announcement enters the change feed only when it is published. */
 export async function createAnnouncement(
   context: Context,
   actor: AdminActor,
@@ -65,27 +68,30 @@ export async function createAnnouncement(
   const nowMs = context.clock.now();
   const requestedMs = new Date(newAnnouncement.published_at ?? nowMs).getTime();
   const publication = planPublication(requestedMs, nowMs);
-  const { isScheduled } = publication;
 
-  const announcement = await runWrite(context, actor, async write => {
-    const inserted = await insertAnnouncement(
+  const result = await runWrite(context, actor, async write => {
+    await assertSitesExist(write, newAnnouncement.site_ids ?? [], 'site_ids');
+    const announcement = await insertAnnouncement(
       write.db,
       actor,
       newAnnouncement,
       publication,
     );
-    recordAnnouncementChange(
-      write,
-      { id: inserted.id, isScheduled },
-      'create',
-      newAnnouncement,
-    );
-    return inserted;
+    write.recordAudit({
+      entity: 'announcement',
+      id: announcement.id,
+      action: 'create',
+      details: newAnnouncement,
+    });
+    const delivery = publication.isScheduled
+      ? null
+      : await publishToAudience(write, announcement);
+    return { announcement, delivery };
   });
-  if (!isScheduled) {
-    pushAnnouncement(context, actor.companyId, announcement.id);
+  if (result.delivery) {
+    pushAnnouncement(context, result.delivery);
   }
-  return announcement;
+  return result.announcement;
 }
 
 export function updateAnnouncement(
@@ -95,11 +101,30 @@ export function updateAnnouncement(
   patch: AnnouncementPatch,
 ): Promise<CompanyAnnouncement> {
   return runWrite(context, actor, async write => {
+    const previous = await getCompanyAnnouncement(
+      write.db,
+      actor.companyId,
+      id,
+    );
+    await assertSitesExist(write, patch.site_ids ?? [], 'site_ids');
     const { is_scheduled: isScheduled, ...announcement } = requireRecord(
       await patchAnnouncement(write.db, actor.companyId, id, patch),
       'announcement',
     );
-    recordAnnouncementChange(write, { id, isScheduled }, 'update', patch);
+    write.recordAudit({
+      entity: 'announcement',
+      id,
+      action: 'update',
+      details: patch,
+    });
+    if (isScheduled) {
+      return announcement;
+    }
+    await publishToAudience(write, announcement);
+    if (!isDeepStrictEqual(previous.site_ids, announcement.site_ids)) {
+      // The phones of the former audience must drop their copies.
+      await publishToAudience(write, previous);
+    }
     return announcement;
   });
 }

@@ -44,3 +44,18 @@ export function patchSite(
       RETURNING ${SITE_COLUMNS}`,
   );
 }
+
+export function findUnknownSite(
+  db: Database,
+  companyId: string,
+  siteIds: string[],
+) {
+  return queryOptionalRow<{ id: string }>(
+    db,
+    sql`
+      SELECT unnest(${siteIds}::uuid[]) AS id
+      EXCEPT
+      SELECT id FROM sites WHERE company_id = ${companyId} AND id = ANY (${siteIds})
+      LIMIT 1`,
+  );
+}

@@ -2,9 +2,13 @@ import type { NewSite, Site } from '@muster/domain/sites/schemas';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { mapConstraintErrors } from '../../core/db/errors';
-import { createConflictError, requireRecord } from '../../core/errors';
-import { runWrite } from '../../core/writes/run-write';
-import { insertSite, patchSite } from './queries';
+import {
+  createConflictError,
+  createUnknownReferenceError,
+  requireRecord,
+} from '../../core/errors';
+import { runWrite, type Write } from '../../core/writes/run-write';
+import { findUnknownSite, insertSite, patchSite } from './queries';
 
 const CONSTRAINT_ERRORS = {
   sites_name_key: () =>
@@ -14,6 +18,23 @@ const CONSTRAINT_ERRORS = {
       field: 'name',
     }),
 };
+
+/** Throws a 404 that names `field` and one of `siteIds` that is not the company's. */
+export async function assertSitesExist(
+  { db, actor }: Write,
+  siteIds: string[],
+  field: string,
+): Promise<void> {
+  if (siteIds.length === 0) {
+    return;
+  }
+  const unknown = await findUnknownSite(db, actor.companyId, [
+    ...new Set(siteIds),
+  ]);
+  if (unknown) {
+    throw createUnknownReferenceError('site', unknown.id, field);
+  }
+}
 
 export function createSite(
   context: Context,
