@@ -229,3 +229,15 @@ test('a captive portal’s 200 is a network failure', async t => {
   phone.proxy.injectFault(ANY_PATH, 'captive_portal');
   await assert.rejects(fetchProfile(phone), { code: 'network_unreachable' });
 });
+
+test('requests state the app’s version, which the server logs', async t => {
+  const { phone } = await startSignedInPhone(t);
+  server.logLines.length = 0;
+  await fetchProfile(phone);
+
+  await waitUntil(() => server.logLines.length > 0);
+  assert.equal(
+    JSON.parse(String(server.logLines[0])).app_version,
+    phone.device.system.appVersion,
+  );
+});

@@ -88,7 +88,10 @@ export function createHttpClient(
       const { status } = await files
         .downloadFile({
           url,
-          headers: buildAuthHeaders(accessToken),
+          headers: {
+            ...transport.commonHeaders,
+            ...buildAuthHeaders(accessToken),
+          },
           path,
           onProgress,
         })

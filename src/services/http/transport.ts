@@ -5,6 +5,7 @@ import {
 } from '@muster/domain/api/endpoint';
 import { errorBodySchema } from '@muster/domain/api/errors';
 import {
+  APP_VERSION_HEADER,
   REQUEST_ID_HEADER,
   SERVER_TIME_HEADER,
 } from '@muster/domain/api/headers';
@@ -54,8 +55,10 @@ export function buildAuthHeaders(accessToken: string) {
 /** The app's one axios instance. It knows nothing of sessions. */
 export function createTransport(device: Device, clock: CorrectedClock) {
   const abortController = new AbortController();
+  const commonHeaders = { [APP_VERSION_HEADER]: device.system.appVersion };
   const client = axios.create({
     baseURL: device.serverUrl,
+    headers: commonHeaders,
     timeout: REQUEST_TIMEOUT_MS,
     signal: abortController.signal,
     responseType: 'json',
@@ -92,6 +95,7 @@ export function createTransport(device: Device, clock: CorrectedClock) {
   }
 
   return {
+    commonHeaders,
     sendRequest,
     buildUrl: (endpoint: Endpoint, { params, query }: RequestParts) =>
       client.getUri({ url: buildPath(endpoint, params), params: query }),

@@ -1,5 +1,4 @@
-import { MINUTE_MS } from '@muster/domain/time/calendar';
-import { createBackoffTimer } from '../events/backoff-timer';
+import { createDrainLoop } from '../events/drain-loop';
 import { onForegroundOrReconnect } from '../events/subscriptions';
 import type { Services } from '../types';
 import { createDeliveryLog } from './delivery-log';
@@ -7,7 +6,6 @@ import { showUpdate, type Update } from './show-update';
 import type { UpdateSource } from './update-sources';
 
 const MAX_SEPARATE_UPDATE_COUNT = 3;
-const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
 /**
  * Shows each record of `source` once, however often its id is enqueued. The
@@ -17,9 +15,7 @@ const MAX_RETRY_DELAY_MS = MINUTE_MS;
 export function startDeliveryQueue(services: Services, source: UpdateSource) {
   const { device, stateStore, auth, i18n } = services;
   const log = createDeliveryLog(stateStore, source.storageKey);
-  const backoff = createBackoffTimer(drainQueue, MAX_RETRY_DELAY_MS);
-  let isDraining = false;
-  let isStopped = false;
+  const abortController = new AbortController();
 
   function buildSummary(): Update {
     const type = source.summaryType;
@@ -48,25 +44,11 @@ export function startDeliveryQueue(services: Services, source: UpdateSource) {
     }
   }
 
-  async function drainQueue(): Promise<void> {
-    if (isDraining) {
-      return;
-    }
-    isDraining = true;
-    try {
-      while (!isStopped && log.getPendingIds().length > 0) {
-        await deliverPendingUpdates();
-      }
-      backoff.reset();
-    } catch {
-      if (!isStopped) {
-        backoff.scheduleRetry();
-      }
-    } finally {
-      isDraining = false;
-    }
-  }
-
+  const drainQueue = createDrainLoop(
+    () => log.getPendingIds().length > 0,
+    deliverPendingUpdates,
+    abortController.signal,
+  );
   const unsubscribe = onForegroundOrReconnect(device, drainQueue);
   void drainQueue();
 
@@ -76,9 +58,8 @@ export function startDeliveryQueue(services: Services, source: UpdateSource) {
       void drainQueue();
     },
     stop(): void {
-      isStopped = true;
+      abortController.abort();
       unsubscribe();
-      backoff.reset();
       if (auth.getEmployeeId() === null) {
         log.clear();
       }

@@ -5,18 +5,13 @@ import {
   uploadSucceeded,
 } from '../../redux/uploads-slice';
 import { getErrorCode } from '../../utils/error-code';
-import { createBackoffTimer } from '../events/backoff-timer';
+import { createDrainLoop } from '../events/drain-loop';
 import { isQueued } from './outbox-format';
 import { runUploadStep, type UploadContext } from './upload-steps';
-
-const MAX_RETRY_DELAY_MS = 60_000;
 
 /** Empties one session's queues, one request at a time, and retries after a failure. */
 export function createUploader(context: UploadContext, store: Store) {
   const { punchQueue, pointQueue, signal } = context;
-  const backoff = createBackoffTimer(flushQueues, MAX_RETRY_DELAY_MS);
-  let isUploading = false;
-  let latestUpload = Promise.resolve();
 
   function hasQueuedRecords(): boolean {
     return (
@@ -24,32 +19,21 @@ export function createUploader(context: UploadContext, store: Store) {
     );
   }
 
-  async function uploadQueuedRecords(): Promise<void> {
-    isUploading = true;
+  async function uploadNextRecords(): Promise<void> {
     store.dispatch(uploadStarted());
     try {
-      while (!signal.aborted && hasQueuedRecords()) {
-        await runUploadStep(context);
-        backoff.reset();
-      }
+      await runUploadStep(context);
       store.dispatch(uploadSucceeded());
     } catch (error) {
       if (!signal.aborted) {
         store.dispatch(uploadFailed(getErrorCode(error) ?? 'unknown'));
-        backoff.scheduleRetry();
       }
-    } finally {
-      isUploading = false;
+      throw error;
     }
   }
 
-  function flushQueues(): Promise<void> {
-    if (!isUploading && !signal.aborted && hasQueuedRecords()) {
-      latestUpload = uploadQueuedRecords();
-    }
-    return latestUpload;
-  }
-
-  signal.addEventListener('abort', backoff.reset);
-  return { flushQueues, hasQueuedRecords };
+  return {
+    flushQueues: createDrainLoop(hasQueuedRecords, uploadNextRecords, signal),
+    hasQueuedRecords,
+  };
 }

@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { REQUEST_ID_HEADER } from '@muster/domain/api/headers';
+import {
+  APP_VERSION_HEADER,
+  REQUEST_ID_HEADER,
+} from '@muster/domain/api/headers';
 import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 
-/** Logs the route's pattern and never the URL, headers or body, which are private. */
+const MAX_VERSION_LENGTH = 32;
+
+/** Logs the route's pattern and never the URL, credentials or body, which are private. */
 export function createRequestLog(logger: Logger): RequestHandler {
   return (request, response, next) => {
     const requestId = randomUUID();
@@ -15,6 +20,9 @@ export function createRequestLog(logger: Logger): RequestHandler {
           request_id: requestId,
           method: request.method,
           route: request.route?.path,
+          app_version: request
+            .get(APP_VERSION_HEADER)
+            ?.slice(0, MAX_VERSION_LENGTH),
           status: response.statusCode,
           duration_ms: Math.round(performance.now() - startTime),
         },
