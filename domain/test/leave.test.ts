@@ -9,7 +9,7 @@ import { newLeaveRequestSchema } from '../src/leave/schemas';
 import { toDateRange } from '../src/leave/terms';
 import { buildDayPlans, type ScheduleSources } from '../src/schedule/day-plans';
 import type { LeavePeriod } from '../src/schedule/leave-interval';
-import { POLICY, TIME_ZONE, buildShift } from './support/attendance';
+import { SOURCES, TIME_ZONE, buildShift } from './support/attendance';
 
 const MONDAY = '2027-03-08';
 const REPUBLIC_DAY = { date: '2027-01-26', name: 'Republic Day' };
@@ -40,10 +40,7 @@ function assessScenario(
   return assessLeave(leave, {
     timeZone: TIME_ZONE,
     allowsHourly: true,
-    plans: buildDayPlans(
-      { policies: [POLICY], holidays, shifts },
-      toDateRange(leave),
-    ),
+    plans: buildDayPlans({ ...SOURCES, holidays, shifts }, toDateRange(leave)),
     otherLeave: [],
     balances: [{ year: 2027, remaining_hours: 64 }],
     ...overrides,

@@ -7,6 +7,7 @@ import { getShiftInterval } from '../src/schedule/shift-interval';
 import { getWorkDate, listWorkShifts } from '../src/schedule/work-date';
 import {
   POLICY,
+  SOURCES,
   TIME_ZONE,
   buildLeave,
   buildShift,
@@ -20,7 +21,7 @@ const NIGHT_SHIFT = buildShift(MONDAY, '22:00', '06:00');
 
 function getPlan(date: string, sources: Partial<ScheduleSources> = {}) {
   const [plan] = buildDayPlans(
-    { policies: [POLICY], holidays: [], shifts: [], ...sources },
+    { ...SOURCES, ...sources },
     { from: date, to: date },
   );
   assert.ok(plan);

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { describeIssue } from '../api/errors';
-import { createTextSchema, idSchema, timeSchema } from '../api/fields';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  timeSchema,
+} from '../api/fields';
 import { currencySchema } from '../money/currency';
 import { WEEKDAYS } from '../time/calendar';
 import { isTimeZone } from '../time/zone';
@@ -43,7 +48,14 @@ export const companySchema = policySchema
   .extend({
     id: idSchema,
     name: createTextSchema(200),
+    /** The latest zone, for every date after those of `earlier_timezones`. */
     timezone: timeZoneSchema,
+    /** Oldest first. Each applies up to and including its `last_date`. */
+    earlier_timezones: z.array(
+      z.object({ timezone: z.string(), last_date: dateSchema }),
+    ),
+    /** Nobody is absent before this date. */
+    attendance_starts_on: dateSchema,
     currency: currencySchema,
     fiscal_year_start_month: z.number().int().min(1).max(12),
     expense_categories: categoriesSchema,
@@ -53,7 +65,9 @@ export const companySchema = policySchema
 
 export type Company = z.infer<typeof companySchema>;
 
-export const companyPatchSchema = companySchema.omit({ id: true }).partial();
+export const companyPatchSchema = companySchema
+  .omit({ id: true, earlier_timezones: true })
+  .partial();
 
 export type CompanyPatch = z.infer<typeof companyPatchSchema>;
 

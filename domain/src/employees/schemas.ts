@@ -63,8 +63,13 @@ export const employeeSchema = z
     id_doc_path: z.string().nullable(),
     site_id: idSchema.nullable(),
     is_field: z.boolean(),
+    /** With `left_on`, the latest employment period. */
     joined_on: dateSchema,
     left_on: dateSchema.nullable(),
+    /** The periods before that, oldest first. */
+    earlier_periods: z.array(
+      z.object({ joined_on: dateSchema, left_on: dateSchema }),
+    ),
     onboarding_status: onboardingStatusSchema,
     reviewer_note: z.string().nullable(),
     active: z.boolean(),

@@ -1,5 +1,7 @@
 import type { DateRange } from '../api/fields';
-import type { Policy, PolicyVersion } from '../company/schemas';
+import type { Company, PolicyVersion } from '../company/schemas';
+import { getTimeZoneOn, type ZoneHistory } from '../company/zone-history';
+import { isEmployedOn, type Employment } from '../employees/employment';
 import { getWeekday, listDates } from '../time/calendar';
 import { getPolicyOn } from './policy';
 import type { DayPlan, NewHoliday, Shift } from './schemas';
@@ -7,6 +9,8 @@ import type { DayPlan, NewHoliday, Shift } from './schemas';
 export type RosteredShift = Omit<Shift, 'id' | 'employee_id'>;
 
 export interface ScheduleSources {
+  company: ZoneHistory & Pick<Company, 'attendance_starts_on'>;
+  employment: Employment;
   /** Oldest first. */
   policies: PolicyVersion[];
   holidays: NewHoliday[];
@@ -16,10 +20,12 @@ export interface ScheduleSources {
 
 function buildDayPlan(
   date: string,
-  policy: Policy,
+  { company, employment, policies }: ScheduleSources,
   shift: RosteredShift | undefined,
   holiday: NewHoliday | undefined,
 ): DayPlan {
+  const policy = getPolicyOn(policies, date);
+  const isEmployed = isEmployedOn(employment, date);
   const usualKind = policy.week_offs.includes(getWeekday(date))
     ? 'week_off'
     : 'work';
@@ -34,14 +40,18 @@ function buildDayPlan(
     holiday_name: holiday?.name ?? null,
     late_grace_min: policy.late_grace_min,
     attendance_mode: policy.attendance_mode,
+    timezone: getTimeZoneOn(company, date),
+    is_employed: isEmployed,
+    is_attendance_required: isEmployed && date >= company.attendance_starts_on,
   };
 }
 
 /** One plan for each date of `range`, in order. */
 export function buildDayPlans(
-  { policies, holidays, shifts }: ScheduleSources,
+  sources: ScheduleSources,
   range: DateRange,
 ): DayPlan[] {
+  const { holidays, shifts } = sources;
   const shiftsByDate = new Map(shifts.map(shift => [shift.date, shift]));
   const holidaysByDate = new Map(
     holidays.map(holiday => [holiday.date, holiday]),
@@ -49,7 +59,7 @@ export function buildDayPlans(
   return listDates(range.from, range.to).map(date =>
     buildDayPlan(
       date,
-      getPolicyOn(policies, date),
+      sources,
       shiftsByDate.get(date),
       holidaysByDate.get(date),
     ),

@@ -70,6 +70,12 @@ export const dayPlanSchema = z
     holiday_name: z.string().nullable(),
     late_grace_min: z.number(),
     attendance_mode: attendanceModeSchema,
+    /** The company's zone on this date, in which both times are given. */
+    timezone: z.string(),
+    /** The date lies in one of the employee's employment periods. */
+    is_employed: z.boolean(),
+    /** Employed, and not before the company's `attendance_starts_on`. */
+    is_attendance_required: z.boolean(),
   })
   .meta({ id: 'DayPlan' });
 

@@ -27,6 +27,19 @@ export const POLICY: PolicyVersion = {
   effective_on: '2027-01-01',
 };
 
+/** Employed since 1 January 2027, with no holiday or roster. */
+export const SOURCES: ScheduleSources = {
+  company: {
+    timezone: TIME_ZONE,
+    earlier_timezones: [],
+    attendance_starts_on: '2027-01-01',
+  },
+  employment: { joined_on: '2027-01-01', left_on: null, earlier_periods: [] },
+  policies: [POLICY],
+  holidays: [],
+  shifts: [],
+};
+
 /** Parses `MM-DD HH:mm` or `MM-DD HH:mm:ss` in 2027. */
 export function parseTime(text: string, timeZone = TIME_ZONE): number {
   const date = `2027-${text.slice(0, 5)}`;
@@ -120,16 +133,21 @@ export function buildInputs({
   policies = [POLICY],
   holidays = [],
   shifts = [],
+  timezone = TIME_ZONE,
+  joined_on = '2027-01-01',
+  left_on = null,
+  company = { ...SOURCES.company, timezone },
+  employment = { joined_on, left_on, earlier_periods: [] },
   ...overrides
 }: Scenario): AttendanceInputs {
   return {
     from: '2027-02-01',
     to: '2027-02-28',
-    timezone: TIME_ZONE,
-    joined_on: '2027-01-01',
-    left_on: null,
+    timezone,
+    joined_on,
+    left_on,
     plans: buildDayPlans(
-      { policies, holidays, shifts },
+      { company, employment, policies, holidays, shifts },
       { from: '2027-01-01', to: '2027-12-31' },
     ),
     punches: [],

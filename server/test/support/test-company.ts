@@ -10,6 +10,8 @@ import type { Context } from '../../src/core/context';
 import { createJpeg } from './sample-files';
 import { createTestClient, requireSuccess } from './test-client';
 
+const JOINED_ON = '2026-01-01';
+
 export const TEST_SITE = {
   name: 'Head Office',
   lat: 12.9716,
@@ -60,9 +62,12 @@ export async function createTestCompany(
     attendance_mode: 'location',
   });
   const admin = createTestClient(serverUrl, () => adminKey);
-  if (overrides) {
-    await requireSuccess(admin.patch('/admin/company', overrides));
-  }
+  await requireSuccess(
+    admin.patch('/admin/company', {
+      attendance_starts_on: JOINED_ON,
+      ...overrides,
+    }),
+  );
   const site: Site = await requireSuccess(
     admin.post('/admin/sites', TEST_SITE),
   );
@@ -80,7 +85,7 @@ export async function createTestCompany(
           email: `employee-${randomUUID().slice(0, 8)}@example.com`,
           full_name: 'Test Employee',
           onboarding_status: 'approved',
-          joined_on: '2026-01-01',
+          joined_on: JOINED_ON,
           site_id: site.id,
           ...fields,
         }),

@@ -9,15 +9,16 @@ import { buildDayPlans } from '@muster/domain/schedule/day-plans';
  */
 export function addFallbackPlans(
   inputs: AttendanceInputs | undefined,
-  { company, joined_on, left_on }: Profile,
+  profile: Profile,
   today: string,
 ): AttendanceInputs {
+  const { company, joined_on, left_on } = profile;
   const range = getPlanRange({ from: today, to: today });
   const knownPlans = inputs?.plans ?? [];
   const knownDates = new Set(knownPlans.map(plan => plan.date));
   const policies = [{ ...company, effective_on: today }];
   const fallbackPlans = buildDayPlans(
-    { policies, holidays: [], shifts: [] },
+    { company, employment: profile, policies, holidays: [], shifts: [] },
     range,
   ).filter(plan => !knownDates.has(plan.date));
 

@@ -1,19 +1,32 @@
 import type { Company, Policy } from '@muster/domain/company/schemas';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import { formatTimeColumn } from '../../core/db/json';
 import {
   executeStatement,
   queryRow,
   queryRows,
+  toJsonParameter,
   type Database,
 } from '../../core/db/query';
+
+const MUTABLE_COLUMN_NAMES: (keyof Company)[] = [
+  'name',
+  'timezone',
+  'earlier_timezones',
+  'attendance_starts_on',
+  'currency',
+  'fiscal_year_start_month',
+  'expense_categories',
+  'ticket_categories',
+];
+
+const COMPANY_COLUMNS = sql`id, ${raw(MUTABLE_COLUMN_NAMES.join())}`;
 
 /** Selects one `Company` row. Times are formatted so that it can be nested as JSON. */
 export function selectCompany(companyId: string): Sql {
   return sql`
     SELECT
-      id, name, timezone, currency, fiscal_year_start_month,
-      expense_categories, ticket_categories,
+      ${COMPANY_COLUMNS},
       attendance_mode, late_grace_min, week_offs,
       ${formatTimeColumn('shift_start')},
       ${formatTimeColumn('shift_end')}
@@ -36,25 +49,16 @@ export function lockCompany(db: Database, companyId: string) {
 }
 
 export function upsertCompany(db: Database, company: Company) {
+  const assignments = MUTABLE_COLUMN_NAMES.map(
+    name => `${name} = excluded.${name}`,
+  );
   return executeStatement(
     db,
     sql`
-      INSERT INTO companies (
-        id, name, timezone, currency, fiscal_year_start_month,
-        expense_categories, ticket_categories
-      )
-      VALUES (
-        ${company.id}, ${company.name}, ${company.timezone}, ${company.currency},
-        ${company.fiscal_year_start_month},
-        ${company.expense_categories}, ${company.ticket_categories}
-      )
-      ON CONFLICT (id) DO UPDATE
-      SET name = excluded.name,
-        timezone = excluded.timezone,
-        currency = excluded.currency,
-        fiscal_year_start_month = excluded.fiscal_year_start_month,
-        expense_categories = excluded.expense_categories,
-        ticket_categories = excluded.ticket_categories`,
+      INSERT INTO companies (${COMPANY_COLUMNS})
+      SELECT ${COMPANY_COLUMNS}
+      FROM json_populate_record(NULL::companies, ${toJsonParameter(company)})
+      ON CONFLICT (id) DO UPDATE SET ${raw(assignments.join())}`,
   );
 }
 

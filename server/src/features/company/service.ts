@@ -12,6 +12,7 @@ import {
   type CompanyPatch,
   type NewCompany,
 } from '@muster/domain/company/schemas';
+import { toLocalDate } from '@muster/domain/time/zone';
 import { issueAdminKey } from '../admin-keys/service';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
@@ -36,6 +37,8 @@ export function createCompany(
   const id = randomUUID();
   const company: Company = {
     id,
+    earlier_timezones: [],
+    attendance_starts_on: toLocalDate(context.clock.now(), newCompany.timezone),
     fiscal_year_start_month: 1,
     expense_categories: [...DEFAULT_EXPENSE_CATEGORIES],
     ticket_categories: [...DEFAULT_TICKET_CATEGORIES],

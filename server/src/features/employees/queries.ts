@@ -37,6 +37,7 @@ const MUTABLE_COLUMN_NAMES: (keyof EmployeeRow)[] = [
   'is_field',
   'joined_on',
   'left_on',
+  'earlier_periods',
   'onboarding_status',
   'reviewer_note',
   'active',

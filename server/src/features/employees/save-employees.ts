@@ -57,6 +57,7 @@ export function buildEmployee(write: Write, fields: NewEmployee): Employee {
     is_field: false,
     joined_on: write.today,
     left_on: null,
+    earlier_periods: [],
     onboarding_status: 'draft',
     reviewer_note: null,
     active: true,

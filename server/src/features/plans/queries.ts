@@ -3,7 +3,11 @@ import type { ScheduleSources } from '@muster/domain/schedule/day-plans';
 import type { ScheduledLeave } from '@muster/domain/schedule/schemas';
 import sql, { type Sql } from 'sql-template-tag';
 import { filterByDates } from '../../core/db/filters';
-import { formatTimeColumn, toJsonArray } from '../../core/db/json';
+import {
+  formatTimeColumn,
+  toJsonArray,
+  toJsonObject,
+} from '../../core/db/json';
 import { queryRow, queryRows, type Database } from '../../core/db/query';
 
 export interface EmployeeScope {
@@ -16,6 +20,11 @@ export function selectScheduleColumns(
   companyId: string,
   range: DateRange,
 ): Sql {
+  const company = sql`
+    SELECT timezone, earlier_timezones, attendance_starts_on
+    FROM companies
+    WHERE id = ${companyId}`;
+  const employment = sql`SELECT joined_on, left_on, earlier_periods`;
   const policies = sql`
     SELECT
       effective_on, attendance_mode, late_grace_min, week_offs,
@@ -34,6 +43,8 @@ export function selectScheduleColumns(
     FROM shifts
     WHERE employee_id = employees.id AND ${filterByDates('date', range)}`;
   return sql`
+    ${toJsonObject(company)} AS company,
+    ${toJsonObject(employment)} AS employment,
     ${toJsonArray(policies)} AS policies,
     ${toJsonArray(holidays)} AS holidays,
     ${toJsonArray(shifts)} AS shifts`;
