@@ -8,6 +8,7 @@ const DEVICE_LIBRARIES = [
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
+  'react-native-background-fetch',
   'react-native-background-geolocation',
   'react-native-biometrics',
   'react-native-blob-util',

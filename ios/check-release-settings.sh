@@ -1,5 +1,5 @@
 #!/bin/sh
-# Xcode build phase: fails a release build that could not track or reach its server.
+# Xcode build phase: fails a release build that lacks a required setting.
 set -eu
 
 [ "$CONFIGURATION" = Release ] || exit 0
@@ -11,7 +11,9 @@ fi
 
 cd "$SRCROOT/.."
 env_file="${ENVFILE:-.env.production}"
-if ! grep -Eqs "^SERVER_URL *= *[\"']?https://" "$env_file"; then
-  echo "error: SERVER_URL in $env_file must use HTTPS in a release build. See docs/phone-builds.md." >&2
-  exit 1
-fi
+for name in SERVER_URL PRIVACY_POLICY_URL; do
+  if ! grep -Eqs "^$name *= *[\"']?https://" "$env_file"; then
+    echo "error: $name in $env_file must use HTTPS in a release build. See docs/phone-builds.md." >&2
+    exit 1
+  fi
+done

@@ -16,6 +16,10 @@ async function startApp(): Promise<void> {
   window.phoneControls = controls;
   window.parent.dispatchEvent(new Event(CONTROLS_READY_EVENT));
 
+  if (controls.getState().isAppClosed) {
+    await device.system.hideSplashScreen();
+    return;
+  }
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {
     rootTag: document.getElementById('root'),

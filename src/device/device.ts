@@ -1,4 +1,5 @@
 import type { AppLifecycle } from './app-lifecycle';
+import type { Background } from './background';
 import type { Camera } from './camera';
 import type { Clock } from './clock';
 import type { DateTimePicker } from './date-time-picker';
@@ -20,6 +21,9 @@ import type { Unlock } from './unlock';
 export interface Device {
   /** Origin of the Muster server, without a trailing slash. */
   serverUrl: string;
+  /** Null only in a build that is not for release. */
+  privacyPolicyUrl: string | null;
+  background: Background;
   camera: Camera;
   clock: Clock;
   DateTimePicker: DateTimePicker;

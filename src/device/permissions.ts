@@ -1,5 +1,10 @@
+/** `exactAlarms` is Android's, and has no prompt: requesting it opens its setting. */
 export type PermissionName =
-  'camera' | 'location' | 'backgroundLocation' | 'notifications';
+  | 'camera'
+  | 'location'
+  | 'backgroundLocation'
+  | 'notifications'
+  | 'exactAlarms';
 
 /**
  * `denied` can be requested again; `blocked` changes only in the system

@@ -12,5 +12,7 @@ export interface System {
   watchScreenReader(listener: (isEnabled: boolean) => void): Unsubscribe;
   /** Themes what the system draws in the app: dialogs, menus and Android's navigation bar. */
   setColorScheme(colorScheme: 'dark' | 'light' | 'system'): void;
+  /** Opens a web page in the phone's browser. Rejects when there is none. */
+  openUrl(url: string): Promise<void>;
   hideSplashScreen(): Promise<void>;
 }

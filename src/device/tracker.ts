@@ -15,18 +15,18 @@ export interface TrackerGeofence {
   radiusMeters: number;
 }
 
-/** The complete desired state. With both fields null, the tracker is off. */
+/** The complete desired state. With no recording and no geofence, the tracker is off. */
 export interface TrackerPlan {
   recording: TrackerRecording | null;
-  geofence: TrackerGeofence | null;
+  geofences: TrackerGeofence[];
 }
 
+/** The current position. It has no time, because a fix's own can be on the GPS clock. */
 export interface TrackerLocation {
-  /** Epoch milliseconds on the phone's own clock. */
-  recordedAt: number;
   lat: number;
   lng: number;
   accuracyMeters: number;
+  isMocked: boolean;
 }
 
 /** Locations can arrive more often than `intervalMinutes`, notably on iOS. */

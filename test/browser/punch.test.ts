@@ -184,7 +184,7 @@ test('a phone whose clock is slow warns, and punches at the correct time', async
   const employee = await locationCompany.addEmployee();
   const phone = await openPhone(employee);
   await harness.setTime(toInstant('09:50'));
-  await phone.controls.setClock(Date.parse(toInstant('08:58')));
+  await phone.controls.setState({ clockErrorMs: -52 * 60_000 });
   await phone.restartApp();
   await phone.waitForText('Your phone’s clock is 52 min slow');
 

@@ -7,6 +7,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { AppRegistry, AppState } from 'react-native';
+import BackgroundFetch from 'react-native-background-fetch';
 import BackgroundGeolocation from 'react-native-background-geolocation';
 import BootSplash from 'react-native-bootsplash';
 import { getGenericPassword } from 'react-native-keychain';
@@ -29,6 +30,10 @@ const [componentName, getRootComponent] = getLastArguments(
 );
 const [runHeadlessTask] = getLastArguments(
   BackgroundGeolocation.registerHeadlessTask,
+);
+const [, runPeriodicTask] = getLastArguments(BackgroundFetch.configure);
+const [runHeadlessPeriodicTask] = getLastArguments(
+  BackgroundFetch.registerHeadlessTask,
 );
 const [handleNotificationEvent] = getLastArguments(notifee.onBackgroundEvent);
 const Root = getRootComponent();
@@ -79,6 +84,33 @@ describe('index.js without a screen', () => {
     await runHeadlessTask({ name: 'boot', params: {} });
 
     expect(createMMKV).toHaveBeenCalledWith(stateStore);
+  });
+
+  describe.each([
+    ["iOS's", () => runPeriodicTask('task-id')],
+    [
+      "Android's",
+      () => runHeadlessPeriodicTask({ taskId: 'task-id', timeout: false }),
+    ],
+  ])('%s periodic task', (_platform, runTask) => {
+    it('loads the services, and finishes', async () => {
+      await runTask();
+
+      expect(createMMKV).toHaveBeenCalledWith(stateStore);
+      expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-id');
+    });
+
+    it('finishes while the keychain is locked after a reboot', async () => {
+      const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+      jest
+        .mocked(getGenericPassword)
+        .mockRejectedValueOnce(new Error('User interaction is not allowed.'));
+
+      await runTask();
+
+      expect(warn).toHaveBeenCalledTimes(1);
+      expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-id');
+    });
   });
 
   it('loads the services for a notification event', async () => {

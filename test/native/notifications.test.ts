@@ -1,8 +1,13 @@
 import './support/mock-libraries';
 import { HOUR_MS } from '@muster/domain/time/calendar';
-import notifee, { AlarmType, EventType } from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AndroidNotificationSetting,
+  EventType,
+} from '@notifee/react-native';
 import { createNotificationPresses } from '../../src/device/native/notification-presses';
 import { createNotifications } from '../../src/device/native/notifications';
+import { permissions } from '../../src/device/native/permissions';
 import { TRACKING_NOTICE_ID } from '../../src/device/native/tracker/notice';
 import type { LocalNotification } from '../../src/device/notifications';
 import {
@@ -36,19 +41,6 @@ describe('notifications', () => {
     ]);
   });
 
-  it('schedules with an inexact alarm that fires in Doze', async () => {
-    const timestamp = Date.now() + HOUR_MS;
-
-    await notifications.scheduleNotification(REMINDER, timestamp);
-
-    expect(
-      getLastArguments(notifee.createTriggerNotification)[1],
-    ).toMatchObject({
-      timestamp,
-      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
-    });
-  });
-
   it('shows a notification whose time has passed', async () => {
     await notifications.scheduleNotification(REMINDER, Date.now() - 1);
 
@@ -80,6 +72,45 @@ describe('notifications', () => {
     expect(jest.mocked(notifee.cancelDisplayedNotification).mock.calls).toEqual(
       [[REMINDER.id]],
     );
+  });
+});
+
+describe("Android's alarms", () => {
+  setPlatform('android');
+
+  const { DISABLED, ENABLED } = AndroidNotificationSetting;
+
+  function setAlarmSetting(alarm: AndroidNotificationSetting) {
+    (notifee.getNotificationSettings as jest.Mock).mockResolvedValueOnce({
+      android: { alarm },
+    });
+  }
+
+  it.each([
+    ['exact when granted', ENABLED, AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE],
+    ['inexact otherwise', DISABLED, AlarmType.SET_AND_ALLOW_WHILE_IDLE],
+  ])('are %s', async (_name, setting, type) => {
+    const timestamp = Date.now() + HOUR_MS;
+    setAlarmSetting(setting);
+
+    await createNotifications(jest.fn()).scheduleNotification(
+      REMINDER,
+      timestamp,
+    );
+
+    expect(
+      getLastArguments(notifee.createTriggerNotification)[1],
+    ).toMatchObject({ timestamp, alarmManager: { type } });
+  });
+
+  it('are requested by opening their setting', async () => {
+    // notifee's own mock lacks this method.
+    notifee.openAlarmPermissionSettings = jest.fn();
+    setAlarmSetting(DISABLED);
+
+    await permissions.requestPermission('exactAlarms');
+
+    expect(notifee.openAlarmPermissionSettings).toHaveBeenCalledTimes(1);
   });
 });
 

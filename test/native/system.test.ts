@@ -4,15 +4,20 @@ import { AccessibilityInfo, Appearance } from 'react-native';
 import Biometrics from 'react-native-biometrics';
 import Config from 'react-native-config';
 import { getBatteryLevel } from 'react-native-device-info';
+import { createClock } from '../../src/device/native/clock';
 import { createNetwork } from '../../src/device/native/network';
-import { getServerUrl } from '../../src/device/native/settings';
+import {
+  getPrivacyPolicyUrl,
+  getServerUrl,
+} from '../../src/device/native/settings';
+import NativeBootClock from '../../src/device/native/specs/NativeBootClock';
 import { system } from '../../src/device/native/system';
 import { unlock } from '../../src/device/native/unlock';
 import { flushPromises, getLastArguments } from './support/mock-controls';
 
 const SERVER_URL = 'https://muster.example.com';
 
-describe('getServerUrl', () => {
+describe('build settings', () => {
   function setDebugBuild(isDebugBuild: boolean) {
     Object.assign(globalThis, { __DEV__: isDebugBuild });
   }
@@ -42,6 +47,40 @@ describe('getServerUrl', () => {
 
     setDebugBuild(false);
     expect(getServerUrl).toThrow('must use HTTPS');
+  });
+
+  it("keeps the query and fragment of the privacy policy's address", () => {
+    Config.PRIVACY_POLICY_URL = 'https://example.com/legal?lang=en#privacy';
+
+    expect(getPrivacyPolicyUrl()).toBe(Config.PRIVACY_POLICY_URL);
+  });
+
+  it('requires a privacy policy only in a release build', () => {
+    Config.PRIVACY_POLICY_URL = '';
+    expect(getPrivacyPolicyUrl()).toBeNull();
+
+    setDebugBuild(false);
+    expect(getPrivacyPolicyUrl).toThrow('PRIVACY_POLICY_URL must be');
+  });
+});
+
+describe('clock', () => {
+  it('reads the since-boot clock from the native module', () => {
+    expect(createClock().takeReading()).toMatchObject({
+      bootId: '7',
+      uptimeMs: 1000,
+    });
+  });
+
+  it('gives each process its own boot id when the system tells none', () => {
+    jest
+      .mocked(NativeBootClock.getBootId)
+      .mockReturnValueOnce('')
+      .mockReturnValueOnce('');
+
+    expect(createClock().takeReading().bootId).not.toBe(
+      createClock().takeReading().bootId,
+    );
   });
 });
 

@@ -4,6 +4,7 @@ import BackgroundGeolocation, {
   type Location,
 } from 'react-native-background-geolocation';
 import { createTrackerEvents } from '../../src/device/native/tracker/events';
+import { FakeClock } from '../stand-ins/fake-clock';
 import {
   flushPromises,
   getLastArguments,
@@ -26,13 +27,14 @@ const LOCATION: Location = {
 const EXPECTED_EVENT = {
   type: 'location',
   location: {
-    recordedAt: Date.parse(TIMESTAMP),
     lat: 12.97,
     lng: 77.59,
     accuracyMeters: 8,
+    isMocked: false,
   },
 };
 
+const clock = new FakeClock();
 const listener = jest.fn(async () => {});
 
 /** Makes the next call of `listener` pending, and returns its resolver. */
@@ -55,17 +57,31 @@ describe('while the app runs', () => {
   }
 
   beforeEach(() => {
-    createTrackerEvents().subscribe(listener);
+    createTrackerEvents(clock).subscribe(listener);
   });
 
-  it.each([TIMESTAMP, Date.parse(TIMESTAMP)])(
-    'reads the timestamp %p',
-    async timestamp => {
-      await emitLocation({ ...LOCATION, timestamp });
+  it("reports a location without the fix's own time", async () => {
+    await emitLocation(LOCATION);
 
-      expect(listener.mock.calls).toEqual([[EXPECTED_EVENT]]);
-    },
-  );
+    expect(listener.mock.calls).toEqual([[EXPECTED_EVENT]]);
+  });
+
+  it('keeps the mock flag', async () => {
+    await emitLocation({ ...LOCATION, mock: true });
+
+    expect(listener.mock.calls).toMatchObject([
+      [{ location: { isMocked: true } }],
+    ]);
+  });
+
+  it('thins a location a second to one in 30 seconds', async () => {
+    for (let second = 0; second < 75; second++) {
+      await emitLocation(LOCATION);
+      clock.advanceTime(1000);
+    }
+
+    expect(listener).toHaveBeenCalledTimes(3);
+  });
 
   it('drops sample fixes', async () => {
     await emitLocation({ ...LOCATION, sample: true });
@@ -104,7 +120,9 @@ describe('while the app runs', () => {
       location: LOCATION,
     });
 
-    expect(BackgroundGeolocation.getCurrentPosition).toHaveBeenCalledTimes(1);
+    expect(BackgroundGeolocation.getCurrentPosition).toHaveBeenCalledWith(
+      expect.objectContaining({ samples: 3 }),
+    );
     expect(listener.mock.calls).toEqual([[{ type: 'heartbeat' }]]);
   });
 });
@@ -113,7 +131,7 @@ describe('in a headless task', () => {
   setPlatform('android');
 
   function runHeadlessTask(event: HeadlessEvent) {
-    const events = createTrackerEvents();
+    const events = createTrackerEvents(clock);
     events.registerHeadlessTask(async () => {
       await flushPromises();
       events.subscribe(listener);

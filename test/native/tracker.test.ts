@@ -24,12 +24,12 @@ const recording = {
 };
 const geofence = { id: 'site', lat: 12.97, lng: 77.59, radiusMeters: 300 };
 
-const OFF_PLAN = { recording: null, geofence: null };
-const RECORDING_PLAN = { recording, geofence };
-const GEOFENCE_PLAN = { recording: null, geofence };
+const OFF_PLAN = { recording: null, geofences: [] };
+const RECORDING_PLAN = { recording, geofences: [geofence] };
+const GEOFENCE_PLAN = { recording: null, geofences: [geofence] };
 const FOREGROUND_PLAN = {
   recording: { ...recording, runsInBackground: false },
-  geofence: null,
+  geofences: [],
 };
 
 let tracker: Tracker;
@@ -92,6 +92,46 @@ describe.each(['android', 'ios'] as const)('on %s', platform => {
     });
   });
 
+  it('returns to the moving state after a reboot left it stationary', async () => {
+    trackerState.mode = 'location';
+
+    await tracker.applyPlan(RECORDING_PLAN);
+
+    expect(trackerState.isMoving).toBe(true);
+  });
+
+  it('leaves the moving state when recording ends', async () => {
+    await tracker.applyPlan(RECORDING_PLAN);
+    await tracker.applyPlan(GEOFENCE_PLAN);
+
+    expect(trackerState.isMoving).toBe(false);
+  });
+
+  it('never uses the motion sensor', async () => {
+    await tracker.applyPlan(RECORDING_PLAN);
+
+    expect(trackerState.config.activity?.disableMotionActivityUpdates).toBe(
+      true,
+    );
+  });
+
+  it('changes only the geofences that differ', async () => {
+    const applyGeofences = (...ids: string[]) =>
+      tracker.applyPlan({
+        recording: null,
+        geofences: ids.map(id => ({ ...geofence, id })),
+      });
+
+    await applyGeofences('office', 'depot');
+    await applyGeofences('office', 'plant');
+
+    expect(trackerState.geofences).toMatchObject([
+      { identifier: 'office' },
+      { identifier: 'plant' },
+    ]);
+    expect(BackgroundGeolocation.addGeofence).toHaveBeenCalledTimes(3);
+  });
+
   it('applies concurrent plans in order', async () => {
     await Promise.all([
       tracker.applyPlan(RECORDING_PLAN),
@@ -118,7 +158,7 @@ describe.each(['android', 'ios'] as const)('on %s', platform => {
     await tracker.applyPlan(GEOFENCE_PLAN);
     await tracker.applyPlan({
       recording: null,
-      geofence: { ...geofence, radiusMeters: 50 },
+      geofences: [{ ...geofence, radiusMeters: 50 }],
     });
 
     expect(trackerState.geofences).toMatchObject([{ radius: 200 }]);
@@ -157,7 +197,7 @@ describe('on Android only', () => {
 
   it('records by time, also while the phone is still', async () => {
     await tracker.applyPlan({
-      geofence,
+      geofences: [geofence],
       recording: { ...recording, intervalMinutes: 10 },
     });
 
@@ -191,14 +231,6 @@ describe('on Android only', () => {
     });
   });
 
-  it('returns to the moving state after a reboot left it stationary', async () => {
-    trackerState.mode = 'location';
-
-    await tracker.applyPlan(RECORDING_PLAN);
-
-    expect(trackerState.isMoving).toBe(true);
-  });
-
   it('calls ready() when an activity opens, and not in a headless task', async () => {
     AppState.currentState = 'background';
     await tracker.applyPlan(RECORDING_PLAN);
@@ -230,12 +262,24 @@ describe('on Android only', () => {
 describe('on iOS only', () => {
   setPlatform('ios');
 
-  it('records by distance, with a heartbeat at the interval', async () => {
+  it('keeps location updates running while the phone is still', async () => {
     await tracker.applyPlan(RECORDING_PLAN);
 
     expect(trackerState.config).toMatchObject({
-      geolocation: { distanceFilter: 25, disableElasticity: true },
-      app: { heartbeatInterval: 120, preventSuspend: true },
+      geolocation: {
+        distanceFilter: 0,
+        pausesLocationUpdatesAutomatically: false,
+      },
+      activity: { disableStopDetection: true },
+    });
+  });
+
+  it('lets location updates pause off duty', async () => {
+    await tracker.applyPlan(GEOFENCE_PLAN);
+
+    expect(trackerState.config).toMatchObject({
+      geolocation: { pausesLocationUpdatesAutomatically: true },
+      activity: { disableStopDetection: false },
     });
   });
 

@@ -16,6 +16,9 @@ const { manifest } = new XMLParser({
   attributeNamePrefix: '',
 }).parse(readProjectFile(`${MAIN_DIRECTORY}/AndroidManifest.xml`), true);
 const appGradle = readProjectFile('android/app/build.gradle');
+const mainApplication = readProjectFile(
+  `${MAIN_DIRECTORY}/java/app/muster/employee/MainApplication.kt`,
+);
 
 function listPermissions(mergeRule: 'merge' | 'remove'): string[] {
   const elements: PermissionElement[] = manifest['uses-permission'];
@@ -25,26 +28,35 @@ function listPermissions(mergeRule: 'merge' | 'remove'): string[] {
     .sort();
 }
 
+function getMetadataValue(name: string): string | undefined {
+  const elements: Record<string, string>[] = manifest.application['meta-data'];
+  return elements.find(element => element['android:name'] === name)?.[
+    'android:value'
+  ];
+}
+
 describe('the Android manifest', () => {
   it('declares the permissions of the camera, tracker and notifications', () => {
     assert.deepEqual(listPermissions('merge'), [
       'ACCESS_BACKGROUND_LOCATION',
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
-      'ACTIVITY_RECOGNITION',
       'CAMERA',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
     ]);
   });
 
-  it('removes the storage permissions that libraries merge in', () => {
+  it('removes the motion and storage permissions that libraries merge in', () => {
     assert.deepEqual(listPermissions('remove'), [
+      'ACTIVITY_RECOGNITION',
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
+      'com.google.android.gms.permission.ACTIVITY_RECOGNITION',
     ]);
   });
 
@@ -53,11 +65,15 @@ describe('the Android manifest', () => {
   });
 
   it('takes the tracker licence from a build setting', () => {
-    assert.deepEqual(manifest.application['meta-data'], {
-      'android:name': 'com.transistorsoft.locationmanager.license',
-      'android:value': '${trackerLicense}',
-    });
+    assert.equal(
+      getMetadataValue('com.transistorsoft.locationmanager.license'),
+      '${trackerLicense}',
+    );
     assert.match(appGradle, /\["trackerLicense"\] = .*MUSTER_TRACKER_LICENSE/);
+  });
+
+  it("declares the app as an employer's monitoring tool", () => {
+    assert.equal(getMetadataValue('isMonitoringTool'), 'enterprise_management');
   });
 
   it('starts the activity with the splash theme', () => {
@@ -115,11 +131,24 @@ describe('the Android project', () => {
     );
   });
 
+  it('passes kotlinVersion to the Kotlin plugin', () => {
+    assert.match(
+      readProjectFile('android/build.gradle'),
+      /kotlin-gradle-plugin:\$kotlinVersion"/,
+    );
+  });
+
+  it('checks both addresses before a release build', () => {
+    assert.match(appGradle, /\["SERVER_URL", "PRIVACY_POLICY_URL"\]/);
+  });
+
+  it('registers the boot clock', () => {
+    assert.match(mainApplication, /add\(BootClockPackage\(\)\)/);
+  });
+
   it('starts debug builds from the development entry', () => {
     assert.match(
-      readProjectFile(
-        `${MAIN_DIRECTORY}/java/app/muster/employee/MainApplication.kt`,
-      ),
+      mainApplication,
       /if \(BuildConfig\.DEBUG\) "dev\/phone\/index"/,
     );
     assert.ok(existsSync(resolveProjectPath('dev/phone/index.ts')));

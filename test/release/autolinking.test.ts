@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
+import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
-import { it } from 'node:test';
+import { before, describe, it } from 'node:test';
 import {
   createOutputDirectory,
   readProjectFile,
@@ -31,21 +31,85 @@ it('autolinks every native dependency on both platforms', async () => {
   assert.deepEqual(linkedPackages.sort(), nativePackages.sort());
 });
 
-for (const platform of ['android', 'ios']) {
-  it(`generates the ${platform} interfaces of the native modules`, async () => {
-    const platformDirectory = path.join(outputDirectory, platform);
-
-    await runReactNative([
+/** Runs codegen before the enclosing tests, and returns a reader of its files. */
+function setUpCodegen(platform: 'android' | 'ios') {
+  const directory = path.join(outputDirectory, platform);
+  before(() =>
+    runReactNative([
       'codegen',
       `--platform=${platform}`,
-      `--outputPath=${platformDirectory}`,
-    ]);
+      `--outputPath=${directory}`,
+    ]),
+  );
 
-    const fileNames = readdirSync(platformDirectory, {
+  return function readGeneratedFile(fileName: string): string {
+    const filePath = readdirSync(directory, {
       recursive: true,
       encoding: 'utf8',
-    }).map(file => path.basename(file));
-    assert.ok(fileNames.includes('RNBackgroundGeolocation.h'));
-    assert.ok(fileNames.includes('RNKeychainSpec.h'));
-  });
+    }).find(file => path.basename(file) === fileName);
+    assert.ok(filePath, `Codegen wrote no ${fileName} for ${platform}.`);
+    return readFileSync(path.join(directory, filePath), 'utf8');
+  };
 }
+
+function listMatches(source: string, pattern: RegExp) {
+  return [...source.matchAll(pattern)].map(([, group]) => group);
+}
+
+describe('codegen for Android', () => {
+  const readGeneratedFile = setUpCodegen('android');
+
+  it("generates the libraries' interfaces", () => {
+    assert.ok(readGeneratedFile('RNBackgroundGeolocation.h'));
+    assert.ok(readGeneratedFile('RNBackgroundFetchSpec.h'));
+  });
+
+  it('declares the methods that the boot clock implements', () => {
+    const spec = readGeneratedFile('NativeBootClockSpec.java');
+    const module = readProjectFile(
+      'android/app/src/main/java/app/muster/employee/BootClockModule.kt',
+    );
+
+    assert.deepEqual(listMatches(spec, /abstract \w+ (\w+)\(\);/g), [
+      'getBootId',
+      'getUptimeMs',
+    ]);
+    assert.deepEqual(listMatches(module, /override fun (\w+)\(\)/g), [
+      'getBootId',
+      'getUptimeMs',
+    ]);
+  });
+});
+
+describe('codegen for iOS', () => {
+  const readGeneratedFile = setUpCodegen('ios');
+
+  it("generates the libraries' interfaces", () => {
+    assert.ok(readGeneratedFile('RNBackgroundGeolocation.h'));
+    assert.ok(readGeneratedFile('RNBackgroundFetchSpec.h'));
+  });
+
+  it('declares the methods that the boot clock implements', () => {
+    const methodPattern = /^- (\(\w+ \*\)get\w+)[; ]/gm;
+    const expectedMethods = [
+      '(NSString *)getBootId',
+      '(NSNumber *)getUptimeMs',
+    ];
+
+    assert.deepEqual(
+      listMatches(readGeneratedFile('MusterSpecs.h'), methodPattern),
+      expectedMethods,
+    );
+    assert.deepEqual(
+      listMatches(readProjectFile('ios/Muster/BootClock.mm'), methodPattern),
+      expectedMethods,
+    );
+  });
+
+  it("registers the boot clock's class", () => {
+    assert.match(
+      readGeneratedFile('RCTModuleProviders.mm'),
+      /@"BootClock": @"BootClock"/,
+    );
+  });
+});

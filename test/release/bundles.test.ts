@@ -10,7 +10,7 @@ import {
   runReactNative,
 } from './support';
 
-const MAX_BYTECODE_BYTES = 5_500_000;
+const MAX_BYTECODE_BYTES = 6_000_000;
 const SHIPPED_PATH_PATTERN =
   /^(index\.js|App\.tsx|app\.json|__prelude__|(src|domain\/src|(domain\/)?node_modules)\/.+)$/;
 const HERMESC_PATH = resolveProjectPath(

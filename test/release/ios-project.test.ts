@@ -5,6 +5,7 @@ import { describe, it } from 'node:test';
 import {
   PBXFileReference,
   PBXResourcesBuildPhase,
+  PBXSourcesBuildPhase,
   XcodeProject,
 } from '@bacons/xcode';
 import plist, { type PlistObject } from 'plist';
@@ -68,7 +69,7 @@ describe('Info.plist', () => {
     });
   }
 
-  it('permits the background work of the tracker', () => {
+  it('permits the tracker and the periodic task', () => {
     assert.deepEqual(info.UIBackgroundModes, ['fetch', 'location']);
     assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, [
       'com.transistorsoft.fetch',
@@ -88,6 +89,20 @@ describe('Info.plist', () => {
 
   it('registers every bundled font', () => {
     assert.deepEqual(info.UIAppFonts, FONT_FILES);
+  });
+
+  it('has one scene, with its delegate', () => {
+    assert.deepEqual(info.UIApplicationSceneManifest, {
+      UIApplicationSupportsMultipleScenes: false,
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [
+          {
+            UISceneConfigurationName: 'Default',
+            UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate',
+          },
+        ],
+      },
+    });
   });
 
   it('launches with the splash storyboard', () => {
@@ -134,6 +149,34 @@ describe('the Xcode project', () => {
     ]);
   });
 
+  it('compiles every source file', () => {
+    const compiledNames = objects
+      .filter(object => PBXSourcesBuildPhase.is(object))
+      .flatMap(phase => phase.getFileReferences())
+      .map(reference => reference?.getDisplayName());
+
+    assert.deepEqual(
+      compiledNames.sort(),
+      readdirSync(resolveProjectPath('ios/Muster')).filter(file =>
+        /\.(swift|mm?)$/.test(file),
+      ),
+    );
+  });
+
+  it('raises the deployment target of every pod target', () => {
+    assert.match(
+      readProjectFile('ios/Podfile'),
+      /pods_project\.targets\.flat_map[^]*\['IPHONEOS_DEPLOYMENT_TARGET'\] = MIN_IOS_VERSION/,
+    );
+  });
+
+  it("starts React Native at launch, in the app delegate's window", () => {
+    assert.match(
+      readProjectFile('ios/Muster/AppDelegate.swift'),
+      /var window: UIWindow\?[^]*didFinishLaunchingWithOptions[^]*startReactNative/,
+    );
+  });
+
   it('compiles a handler for every permission that the app requests', () => {
     assert.match(
       readProjectFile('ios/Podfile'),
@@ -154,9 +197,13 @@ describe('the release settings check', () => {
     configuration: string;
     license: string;
     serverUrl: string;
+    privacyPolicyUrl: string;
   }) {
     const envFilePath = path.join(outputDirectory, '.env');
-    writeFileSync(envFilePath, `SERVER_URL=${settings.serverUrl}\n`);
+    writeFileSync(
+      envFilePath,
+      `SERVER_URL=${settings.serverUrl}\nPRIVACY_POLICY_URL=${settings.privacyPolicyUrl}\n`,
+    );
     return runCommand('sh', ['ios/check-release-settings.sh'], {
       ...process.env,
       CONFIGURATION: settings.configuration,
@@ -170,6 +217,7 @@ describe('the release settings check', () => {
     configuration: 'Release',
     license: 'test-license',
     serverUrl: 'https://muster.example.com',
+    privacyPolicyUrl: 'https://example.com/privacy',
   };
 
   it('passes complete settings', () =>
@@ -190,8 +238,19 @@ describe('the release settings check', () => {
       /must use HTTPS/,
     ));
 
+  it('fails a release without a privacy policy', () =>
+    assert.rejects(
+      checkSettings({ ...validSettings, privacyPolicyUrl: '' }),
+      /PRIVACY_POLICY_URL/,
+    ));
+
   it('requires nothing of a debug build', () =>
     assert.doesNotReject(
-      checkSettings({ configuration: 'Debug', license: '', serverUrl: '' }),
+      checkSettings({
+        configuration: 'Debug',
+        license: '',
+        serverUrl: '',
+        privacyPolicyUrl: '',
+      }),
     ));
 });

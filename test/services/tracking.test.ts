@@ -11,7 +11,7 @@ import {
 } from './support/phone-fixture';
 import { addSitePunch, buildSitePunch } from './support/site-punch';
 
-const OFF_PLAN = { recording: null, geofence: null };
+const OFF_PLAN = { recording: null, geofences: [] };
 
 const fixture = await startPhoneFixture();
 const { server, company } = fixture;
@@ -95,8 +95,8 @@ describe('recording', () => {
     const { phone } = await fixture.startSignedInPhone(t);
     await addSitePunch(phone, 'in');
     await phone.device.tracker.emitEvent({ type: 'heartbeat' });
-    const { recording, geofence } = phone.device.tracker.plan;
-    assert.deepEqual([recording, geofence?.id], [null, company.site.id]);
+    const { recording, geofences } = phone.device.tracker.plan;
+    assert.deepEqual([recording, geofences[0]?.id], [null, company.site.id]);
   });
 });
 
@@ -211,7 +211,9 @@ describe('stopping', () => {
   test('sign-out stops it and leaves no position on the phone', async t => {
     const { phone, tracker } = await startHeadless(t);
     await phone.services.auth.signOut();
-    await waitUntil(() => !tracker.plan.recording && !tracker.plan.geofence);
+    await waitUntil(
+      () => !tracker.plan.recording && tracker.plan.geofences.length === 0,
+    );
     const storedValues = [...phone.device.storage.stores.state.items.values()];
     assert.doesNotMatch(storedValues.join(), /"lat"/);
   });

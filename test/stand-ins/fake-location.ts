@@ -31,7 +31,7 @@ export class FakePosition implements Position {
 }
 
 export class FakeTracker implements Tracker {
-  plan: TrackerPlan = { recording: null, geofence: null };
+  plan: TrackerPlan = { recording: null, geofences: [] };
   health: TrackerHealth = {
     isLocationServiceOn: true,
     isBatteryRestricted: false,

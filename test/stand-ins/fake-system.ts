@@ -2,6 +2,7 @@ import type {
   AppLifecycle,
   LifecycleState,
 } from '../../src/device/app-lifecycle';
+import type { Background, PeriodicTask } from '../../src/device/background';
 import type { Network } from '../../src/device/network';
 import type {
   PermissionName,
@@ -35,6 +36,28 @@ export class FakeLifecycle implements AppLifecycle {
   }
 }
 
+export class FakeBackground implements Background {
+  runningTaskCount = 0;
+  private readonly periodicTasks = new Set<PeriodicTask>();
+
+  keepRunningUntil(work: Promise<void>) {
+    this.runningTaskCount += 1;
+    return work.finally(() => {
+      this.runningTaskCount -= 1;
+    });
+  }
+
+  onPeriodicTask(task: PeriodicTask) {
+    this.periodicTasks.add(task);
+    return () => this.periodicTasks.delete(task);
+  }
+
+  /** Resolves at the moment from which the system could suspend the app. */
+  async runPeriodicTask(): Promise<void> {
+    await Promise.all([...this.periodicTasks].map(task => task()));
+  }
+}
+
 /** Reports a state only; `FaultProxy` makes requests fail. */
 export class FakeNetwork implements Network {
   private isConnected = true;
@@ -58,6 +81,7 @@ export class FakePermissions implements Permissions {
     location: 'granted',
     backgroundLocation: 'granted',
     notifications: 'granted',
+    exactAlarms: 'granted',
   };
   promptResult: PermissionStatus = 'granted';
   hasOpenedSettings = false;
@@ -108,6 +132,7 @@ export class FakeSystem implements System {
   isSplashVisible = true;
   isScreenReaderEnabled = false;
   colorScheme = 'system';
+  readonly openedUrls: string[] = [];
 
   getLanguageTags() {
     return this.languageTags;
@@ -128,6 +153,10 @@ export class FakeSystem implements System {
 
   setColorScheme(colorScheme: string) {
     this.colorScheme = colorScheme;
+  }
+
+  async openUrl(url: string) {
+    this.openedUrls.push(url);
   }
 
   async hideSplashScreen() {

@@ -1,12 +1,13 @@
 import { createElement } from 'react';
 import { WebSocket } from 'ws';
-import { createAdjustableClock } from '../../dev/adjustable-clock';
 import type { DateTimePickerProps } from '../../src/device/date-time-picker';
 import type { Device } from '../../src/device/device';
 import type { PdfViewProps } from '../../src/device/pdf-view';
+import { FakeClock } from './fake-clock';
 import { FakePosition, FakeTracker } from './fake-location';
 import { createFakeCamera, createFakePickers } from './fake-media';
 import {
+  FakeBackground,
   FakeLifecycle,
   FakeNetwork,
   FakePermissions,
@@ -32,8 +33,10 @@ export function createTestDevice(serverUrl: string, push?: MemoryPush) {
   const lifecycle = new FakeLifecycle();
   return {
     serverUrl,
+    privacyPolicyUrl: 'https://example.com/privacy',
+    background: new FakeBackground(),
     camera: createFakeCamera(files),
-    clock: createAdjustableClock(),
+    clock: new FakeClock(),
     DateTimePicker: (props: DateTimePickerProps) =>
       createElement('View', { testID: 'date-time-picker', ...props }),
     files,

@@ -16,7 +16,6 @@ export function createNotifications(
   clock: Clock,
 ): SimulatedNotifications {
   const pressListeners = new Set<(data: NotificationData) => void>();
-  let undeliveredPress: NotificationData | null = null;
 
   function removeNotification(id: string) {
     const { notifications, scheduledNotifications } = store.getState();
@@ -54,9 +53,10 @@ export function createNotifications(
     },
     onPress(listener) {
       pressListeners.add(listener);
+      const { undeliveredPress } = store.getState();
       if (undeliveredPress) {
+        store.setState({ undeliveredPress: null });
         listener(undeliveredPress);
-        undeliveredPress = null;
       }
       return () => pressListeners.delete(listener);
     },
@@ -74,8 +74,11 @@ export function createNotifications(
         throw new Error(`No notification with id "${id}" is displayed.`);
       }
       removeNotification(id);
-      store.setState({ lifecycle: 'active' });
-      undeliveredPress = pressListeners.size === 0 ? notification.data : null;
+      store.setState({
+        lifecycle: 'active',
+        isAppClosed: false,
+        undeliveredPress: pressListeners.size === 0 ? notification.data : null,
+      });
       pressListeners.forEach(listener => listener(notification.data));
     },
   };

@@ -51,7 +51,7 @@ export function createUnlock(store: PhoneStore): Unlock {
 
 export function createSystem(store: PhoneStore): System {
   return {
-    platform: 'android',
+    platform: store.getState().platform,
     appVersion: version,
     getLanguageTags: () => [store.getState().languageTag],
     getDecimalSeparator: () =>
@@ -66,6 +66,9 @@ export function createSystem(store: PhoneStore): System {
     setColorScheme(colorScheme) {
       document.body.style.colorScheme =
         colorScheme === 'system' ? 'light dark' : colorScheme;
+    },
+    async openUrl(url) {
+      window.open(url, '_blank', 'noopener');
     },
     hideSplashScreen: async () => document.getElementById('splash')?.remove(),
   };

@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '@muster/domain/time/calendar';
-import type { Clock } from '../../../src/device/clock';
 import type {
   Tracker,
   TrackerEvent,
@@ -10,13 +9,14 @@ import {
   type PhoneState,
 } from '../simulator/phone-state';
 import type { PhoneStore } from '../simulator/phone-store';
+import type { SimulatedClock } from './clock';
 
 /** A clock that is set in whole intervals arrives with some latency jitter. */
 const INTERVAL_TOLERANCE_MS = 3000;
 
 interface SimulatedTracker extends Tracker {
   emitDueLocation(): Promise<void>;
-  enterGeofence(): Promise<boolean>;
+  enterGeofence(geofenceId?: string): Promise<boolean>;
 }
 
 function isLocationDue(state: PhoneState, elapsedMs: number): boolean {
@@ -35,7 +35,7 @@ function isLocationDue(state: PhoneState, elapsedMs: number): boolean {
 
 export function createTracker(
   store: PhoneStore,
-  clock: Clock,
+  clock: SimulatedClock,
 ): SimulatedTracker {
   const listeners = new Set<TrackerListener>();
   let lastRecordedAt = -Infinity;
@@ -67,23 +67,22 @@ export function createTracker(
     },
     async emitDueLocation() {
       const state = store.getState();
-      const recordedAt = clock.now();
+      const recordedAt = clock.getTrueTime();
       if (!isLocationDue(state, Math.abs(recordedAt - lastRecordedAt))) {
         return;
       }
       lastRecordedAt = recordedAt;
-      const { lat, lng, accuracyMeters } = state.position;
-      await emitEvent({
-        type: 'location',
-        location: { recordedAt, lat, lng, accuracyMeters },
-      });
+      await emitEvent({ type: 'location', location: state.position });
     },
-    async enterGeofence() {
+    async enterGeofence(geofenceId) {
       const { position, trackerPlan } = store.getState();
-      if (!trackerPlan.geofence) {
+      const geofence = trackerPlan.geofences.find(
+        ({ id }) => !geofenceId || id === geofenceId,
+      );
+      if (!geofence) {
         return false;
       }
-      const { id, lat, lng } = trackerPlan.geofence;
+      const { id, lat, lng } = geofence;
       store.setState({ position: { ...position, lat, lng }, isWalking: false });
       await emitEvent({ type: 'geofence_enter', geofenceId: id });
       return true;

@@ -20,10 +20,14 @@ function SystemOverlays(phone: ConnectedPhone) {
     <>
       {state.lifecycle === 'background' && (
         <div className="phone-overlay">
-          <p className="muted">Muster is in the background.</p>
+          <p className="muted">
+            Muster is {state.isAppClosed ? 'closed' : 'in the background'}.
+          </p>
           <button
             className="primary"
-            onClick={() => controls.setState({ lifecycle: 'active' })}
+            onClick={() =>
+              controls.setState({ lifecycle: 'active', isAppClosed: false })
+            }
           >
             Open Muster
           </button>

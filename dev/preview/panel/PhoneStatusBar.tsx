@@ -13,7 +13,12 @@ export function PhoneStatusBar({ state }: ConnectedPhone) {
 
   return (
     <div className="phone-status-bar">
-      <span>{toLocalTime(now + state.clockOffsetMs, DEMO_TIME_ZONE)}</span>
+      <span>
+        {toLocalTime(
+          now + state.timeOffsetMs + state.clockErrorMs,
+          DEMO_TIME_ZONE,
+        )}
+      </span>
       <span>
         {state.network === 'offline' ? 'Offline' : 'Wi-Fi'} ·{' '}
         {state.batteryPercent}%

@@ -1,10 +1,14 @@
 import type { LifecycleState } from '../../../src/device/app-lifecycle';
-import type { LocalNotification } from '../../../src/device/notifications';
+import type {
+  LocalNotification,
+  NotificationData,
+} from '../../../src/device/notifications';
 import type {
   PermissionName,
   PermissionStatus,
 } from '../../../src/device/permissions';
 import type { PositionFix } from '../../../src/device/position';
+import type { System } from '../../../src/device/system';
 import type { TrackerPlan } from '../../../src/device/tracker';
 import type { UnlockResult } from '../../../src/device/unlock';
 import { HEAD_OFFICE_ENTRANCE } from '../../demo/sites';
@@ -31,8 +35,16 @@ export interface PhoneState {
   isScreenReaderEnabled: boolean;
   isBatteryRestricted: boolean;
   lifecycle: LifecycleState;
-  /** The phone's clock minus the computer's. */
-  clockOffsetMs: number;
+  /** While true, the app has no screen, and runs only for the periodic task. */
+  isAppClosed: boolean;
+  /** The true time of the simulated world minus the computer's. */
+  timeOffsetMs: number;
+  /** The phone's wall clock minus the true time. */
+  clockErrorMs: number;
+  /** `startedAtMs` is a true time. */
+  boot: { count: number; startedAtMs: number };
+  /** Read when the app starts. */
+  platform: System['platform'];
   /** Read when the app starts. */
   languageTag: string;
   /** Read when the app starts. */
@@ -41,6 +53,8 @@ export interface PhoneState {
   /** Displayed notifications, newest first. */
   notifications: LocalNotification[];
   scheduledNotifications: (LocalNotification & { triggerAt: number })[];
+  /** A press that opened the app, until the app listens for presses. */
+  undeliveredPress: NotificationData | null;
   /** The page of the system settings that the app opened last. */
   openedSettings: 'app' | 'battery' | null;
 }
@@ -57,6 +71,7 @@ export const INITIAL_PHONE_STATE: PhoneState = {
     location: 'denied',
     backgroundLocation: 'denied',
     notifications: 'denied',
+    exactAlarms: 'denied',
   },
   promptAnswer: 'granted',
   unlock: 'unlocked',
@@ -65,12 +80,17 @@ export const INITIAL_PHONE_STATE: PhoneState = {
   isScreenReaderEnabled: false,
   isBatteryRestricted: false,
   lifecycle: 'active',
-  clockOffsetMs: 0,
+  isAppClosed: false,
+  timeOffsetMs: 0,
+  clockErrorMs: 0,
+  boot: { count: 1, startedAtMs: 0 },
+  platform: 'android',
   languageTag: 'en-IN',
   textScale: 1,
-  trackerPlan: { recording: null, geofence: null },
+  trackerPlan: { recording: null, geofences: [] },
   notifications: [],
   scheduledNotifications: [],
+  undeliveredPress: null,
   openedSettings: null,
 };
 

@@ -1,9 +1,11 @@
-import type { Clock } from '../../../src/device/clock';
 import type { Device } from '../../../src/device/device';
+import { loadServices, stopServices } from '../../../src/services/services';
 import { createLocalPush } from '../../push/local-push';
+import { createBackground } from '../device/background';
 import { BrowserDateTimePicker } from '../device/BrowserDateTimePicker';
 import { BrowserPdfView } from '../device/BrowserPdfView';
 import { createCamera } from '../device/camera';
+import { createClock } from '../device/clock';
 import { loadFiles } from '../device/files';
 import { createNotifications } from '../device/notifications';
 import {
@@ -19,7 +21,7 @@ import { createKeystore, createStorage } from '../device/storage';
 import { createTracker } from '../device/tracker';
 import { installNetworkConditions } from './network-conditions';
 import type { PhoneControls } from './phone-controls';
-import { createPhoneStore } from './phone-store';
+import { createPhoneStore, watchValue } from './phone-store';
 import { advanceAlongRoute } from './walking-route';
 
 const TICK_INTERVAL_MS = 1000;
@@ -29,17 +31,16 @@ export async function startSimulator(
   serverUrl: string,
 ): Promise<{ device: Device; controls: PhoneControls }> {
   const store = createPhoneStore();
-  const clock: Clock = {
-    now: () => Date.now() + store.getState().clockOffsetMs,
-  };
+  const background = createBackground();
+  const clock = createClock(store);
   const notifications = createNotifications(store, clock);
   const tracker = createTracker(store, clock);
   const push = createLocalPush();
-  let lastTickAt = clock.now();
+  let lastTickAt = clock.getTrueTime();
 
   async function runTick() {
     const { isWalking, position } = store.getState();
-    const now = clock.now();
+    const now = clock.getTrueTime();
     if (isWalking) {
       store.setState({
         position: advanceAlongRoute(position, lastTickAt, now),
@@ -51,10 +52,18 @@ export async function startSimulator(
   }
 
   installNetworkConditions(store);
+  // The page stands for the app's process, which closing ends and opening starts.
+  watchValue(
+    store,
+    state => state.isAppClosed,
+    () => window.location.reload(),
+  );
   setInterval(runTick, TICK_INTERVAL_MS);
 
   const device: Device = {
     serverUrl,
+    privacyPolicyUrl: 'https://example.com/privacy',
+    background,
     camera: createCamera(store),
     clock,
     DateTimePicker: BrowserDateTimePicker,
@@ -84,7 +93,7 @@ export async function startSimulator(
       store.setState({ position: { ...store.getState().position, ...patch } });
     },
     async setClock(epochMs) {
-      store.setState({ clockOffsetMs: epochMs - Date.now() });
+      store.setState({ timeOffsetMs: epochMs - Date.now() });
       await runTick();
     },
     enterGeofence: tracker.enterGeofence,
@@ -94,7 +103,22 @@ export async function startSimulator(
     sendSiteArrival: push.sendSiteArrival,
     closeSettings: () =>
       store.setState({ openedSettings: null, lifecycle: 'active' }),
+    async runPeriodicTask() {
+      await loadServices(device);
+      await background.runPeriodicTask();
+      if (store.getState().isAppClosed) {
+        await stopServices(device);
+      }
+    },
     restartApp: () => window.location.reload(),
+    rebootPhone() {
+      const count = store.getState().boot.count + 1;
+      store.setState({
+        boot: { count, startedAtMs: clock.getTrueTime() },
+        notifications: [],
+      });
+      window.location.reload();
+    },
   };
 
   return { device, controls };

@@ -1,5 +1,7 @@
 import type { Device } from '../device';
 import { lifecycle } from './app-lifecycle';
+import { createBackground } from './background';
+import { createClock } from './clock';
 import { DateTimePicker } from './date-time-picker/DateTimePicker';
 import { files } from './files';
 import { keystore } from './keystore';
@@ -10,7 +12,7 @@ import { PdfView } from './PdfView';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { position } from './position';
-import { getServerUrl } from './settings';
+import { getPrivacyPolicyUrl, getServerUrl } from './settings';
 import { storage } from './storage';
 import { system } from './system';
 import { createTrackerEvents } from './tracker/events';
@@ -29,12 +31,16 @@ export interface NativeDevice extends Device {
 
 export function createNativeDevice(): NativeDevice {
   const serverUrl = getServerUrl();
+  const background = createBackground();
+  const clock = createClock();
   const notificationPresses = createNotificationPresses();
-  const trackerEvents = createTrackerEvents();
+  const trackerEvents = createTrackerEvents(clock);
   return {
     serverUrl,
+    privacyPolicyUrl: getPrivacyPolicyUrl(),
+    background,
     camera: { Viewfinder },
-    clock: { now: () => Date.now() },
+    clock,
     DateTimePicker,
     files,
     keystore,
@@ -54,6 +60,7 @@ export function createNativeDevice(): NativeDevice {
     }),
     unlock,
     registerBackgroundHandlers(loadListeners) {
+      background.registerPeriodicTask(loadListeners);
       trackerEvents.registerHeadlessTask(loadListeners);
       notificationPresses.registerBackgroundHandler(loadListeners);
     },

@@ -9,6 +9,7 @@ import {
   ANDROID_NOTIFICATION_COLOR,
   ANDROID_NOTIFICATION_ICON,
 } from './notification-style';
+import { permissions } from './permissions';
 import { TRACKING_NOTICE_ID } from './tracker/notice';
 
 /** Android's limit. iOS keeps 64 and silently drops the rest. */
@@ -48,6 +49,13 @@ async function assertScheduleCapacity(id: string): Promise<void> {
   }
 }
 
+/** Both types fire in Doze. notifee silently drops an exact alarm that is not granted. */
+async function chooseAlarmType(): Promise<AlarmType> {
+  return (await permissions.checkPermission('exactAlarms')) === 'granted'
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+}
+
 export function createNotifications(
   onPress: Notifications['onPress'],
 ): Notifications {
@@ -63,6 +71,7 @@ export function createNotifications(
     async scheduleNotification(notification, triggerAt) {
       await assertScheduleCapacity(notification.id);
       const prepared = await prepareNotification(notification);
+      const alarmType = await chooseAlarmType();
       if (triggerAt < Date.now() + MIN_TRIGGER_DELAY_MS) {
         await notifee.cancelTriggerNotification(notification.id);
         await notifee.displayNotification(prepared);
@@ -71,8 +80,7 @@ export function createNotifications(
       await notifee.createTriggerNotification(prepared, {
         type: TriggerType.TIMESTAMP,
         timestamp: triggerAt,
-        // An inexact alarm fires in Doze and needs no exact-alarm permission.
-        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+        alarmManager: { type: alarmType },
       });
     },
 

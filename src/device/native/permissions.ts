@@ -1,3 +1,4 @@
+import notifee, { AndroidNotificationSetting } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import {
   check,
@@ -53,6 +54,20 @@ const resolveNotifications: StatusResolver = async operation => {
   return STATUSES[status];
 };
 
+const resolveExactAlarms: StatusResolver = async operation => {
+  if (Platform.OS === 'ios') {
+    return 'granted';
+  }
+  const { android } = await notifee.getNotificationSettings();
+  if (android.alarm !== AndroidNotificationSetting.DISABLED) {
+    return 'granted';
+  }
+  if (operation === 'request') {
+    await notifee.openAlarmPermissionSettings();
+  }
+  return 'denied';
+};
+
 const resolveAndroidLocation: StatusResolver = async operation => {
   const statuses = await (operation === 'check'
     ? checkMultiple(ANDROID_LOCATION)
@@ -102,6 +117,7 @@ const resolveBackgroundLocation: StatusResolver = async operation => {
 const RESOLVERS: Record<PermissionName, StatusResolver> = {
   camera: resolveCamera,
   notifications: resolveNotifications,
+  exactAlarms: resolveExactAlarms,
   location: resolveLocation,
   backgroundLocation: resolveBackgroundLocation,
 };

@@ -11,7 +11,6 @@ const JPEG_QUALITY = 80;
 const MIN_FACE_SIZE = 0.08;
 
 const faceDetector = createImageFaceDetector({
-  performanceMode: 'accurate',
   minFaceSize: MIN_FACE_SIZE,
   // Contour detection limits the result to one face.
   runContours: false,

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Appearance, Platform } from 'react-native';
+import { AccessibilityInfo, Appearance, Linking, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getBatteryLevel, getVersion } from 'react-native-device-info';
 import { getLocales, getNumberFormatSettings } from 'react-native-localize';
@@ -30,5 +30,6 @@ export const system: System = {
     Appearance.setColorScheme(
       colorScheme === 'system' ? 'unspecified' : colorScheme,
     ),
+  openUrl: url => Linking.openURL(url),
   hideSplashScreen: () => BootSplash.hide({ fade: true }),
 };

@@ -34,7 +34,7 @@ export function useCamera(isEnabled: boolean) {
     if (!ref.current) {
       return null;
     }
-    const capturedAtMs = clock.now();
+    const capturedAtMs = clock.takeReading().uptimeMs;
     setStatus('capturing');
     try {
       const selfie = await ref.current.captureSelfie();

@@ -63,10 +63,10 @@ export function usePunchFlow({ isPaused, onSaved }: PunchFlowOptions) {
   function confirmPunch(): void {
     const selfie = needsSelfie ? selfieCheck.selfie : null;
     const fix = needsLocation ? locationCheck.fix : null;
-    const nowMs = services.device.clock.now();
-    if (isExpired(selfie, MAX_SELFIE_AGE_MS, nowMs)) {
+    const { uptimeMs } = services.device.clock.takeReading();
+    if (isExpired(selfie, MAX_SELFIE_AGE_MS, uptimeMs)) {
       selfieCheck.expireSelfie();
-    } else if (isExpired(fix, MAX_FIX_AGE_MS, nowMs)) {
+    } else if (isExpired(fix, MAX_FIX_AGE_MS, uptimeMs)) {
       locationCheck.restartWatch();
     } else {
       saveMutation.mutate({ selfie, fix }, { onSuccess: onSaved });

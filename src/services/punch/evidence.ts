@@ -5,7 +5,7 @@ import type { PositionFix } from '../../device/position';
 export const MAX_SELFIE_AGE_MS = 2 * MINUTE_MS;
 export const MAX_FIX_AGE_MS = 30_000;
 
-/** `capturedAtMs` is on the phone's own clock. */
+/** `capturedAtMs` is on the since-boot clock, which the user cannot set back. */
 export type Captured<Value> = Value & { capturedAtMs: number };
 
 /** A member is null when the attendance mode does not need it. */
@@ -14,11 +14,10 @@ export interface PunchEvidence {
   fix: Captured<PositionFix> | null;
 }
 
-/** Also true after the phone's clock is set back by more than `maxAgeMs`. */
 export function isExpired(
   capture: Captured<unknown> | null,
   maxAgeMs: number,
-  nowMs: number,
+  uptimeMs: number,
 ): boolean {
-  return capture !== null && Math.abs(nowMs - capture.capturedAtMs) > maxAgeMs;
+  return capture !== null && uptimeMs - capture.capturedAtMs > maxAgeMs;
 }

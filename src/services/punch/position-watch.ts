@@ -31,7 +31,7 @@ export function watchFreshPosition(
       clearTimeout(timer);
       timer = startTimeout();
       hasFreshFix = true;
-      onReading({ ...fix, capturedAtMs: clock.now() });
+      onReading({ ...fix, capturedAtMs: clock.takeReading().uptimeMs });
     },
     onFailure(failure) {
       // A brief loss of signal does not invalidate the fix before it.

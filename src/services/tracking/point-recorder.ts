@@ -21,7 +21,7 @@ import type { PhoneConditions } from './phone-conditions';
 
 /** Turns the tracker's locations into outbox points, and stores the day's log. */
 export function createPointRecorder(services: Services) {
-  const { clock, outbox } = services;
+  const { clock, device, outbox } = services;
   const storedLog = createSessionValue(
     services,
     'tracking-log',
@@ -31,19 +31,19 @@ export function createPointRecorder(services: Services) {
   function recordLocation(
     facts: TrackingFacts,
     previousLog: TrackingLog,
-    { recordedAt, lat, lng, accuracyMeters }: TrackerLocation,
+    { lat, lng, accuracyMeters, isMocked }: TrackerLocation,
   ): TrackingLog {
-    const atMs = recordedAt + clock.getOffsetMs();
-    const fix = { atMs, lat, lng, accuracyMeters };
+    const fix = { atMs: clock.now(), lat, lng, accuracyMeters };
     const { log, isPoint } = applyFix(facts, previousLog, fix);
     if (isPoint) {
       outbox.addPoint({
         id: createUuid(),
-        recorded_at: toIsoInstant(recordedAt),
+        recorded_at: toIsoInstant(device.clock.now()),
         lat,
         lng,
         accuracy_m: accuracyMeters,
         battery_pct: facts.batteryPercent,
+        mocked: isMocked,
       });
     }
     return log;

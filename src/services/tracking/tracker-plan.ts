@@ -52,7 +52,7 @@ export function createPlanUpdater(services: Services) {
       site && locationAccess === 'always' && areRemindersEnabled(services);
     const plan: TrackerPlan = {
       recording: buildRecording(services, decision),
-      geofence: hasGeofence ? toGeofence(site) : null,
+      geofences: hasGeofence ? [toGeofence(site)] : [],
     };
     const planJson = JSON.stringify(plan);
     if (planJson === appliedPlanJson) {

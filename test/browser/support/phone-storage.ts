@@ -56,7 +56,7 @@ export async function buildPhoneStorage(server: TestServer, setup: PhoneSetup) {
   const { employeeId, theme = 'dark', language = 'en', textScale = 1 } = setup;
   const status = employeeId ? 'granted' : 'denied';
   const phoneState: Partial<PhoneState> = {
-    clockOffsetMs: server.clock.now() - Date.now(),
+    timeOffsetMs: server.clock.now() - Date.now(),
     languageTag: language === 'es' ? 'es-ES' : `${language}-IN`,
     textScale,
     permissions: {
@@ -64,6 +64,7 @@ export async function buildPhoneStorage(server: TestServer, setup: PhoneSetup) {
       location: status,
       backgroundLocation: status,
       notifications: status,
+      exactAlarms: status,
       ...setup.permissions,
     },
     ...setup.state,

@@ -19,6 +19,7 @@ export function createRemoteControls(page: Page) {
     setPosition: bindMethod('setPosition'),
     setClock: bindMethod('setClock'),
     enterGeofence: bindMethod('enterGeofence'),
+    runPeriodicTask: bindMethod('runPeriodicTask'),
     pressNotification: bindMethod('pressNotification'),
     sendPush: bindMethod('sendPush'),
     sendTestMessage: bindMethod('sendTestMessage'),

@@ -50,7 +50,12 @@ export const trackerModule = {
     addGeofence: jest.fn(async (geofence: Geofence) =>
       updateState({ geofences: [...trackerState.geofences, geofence] }),
     ),
-    removeGeofences: async () => updateState({ geofences: [] }),
+    removeGeofence: async (identifier: string) =>
+      updateState({
+        geofences: trackerState.geofences.filter(
+          geofence => geofence.identifier !== identifier,
+        ),
+      }),
     getCurrentPosition: jest.fn(),
     getProviderState: async () => ({ enabled: true }),
     isPowerSaveMode: jest.fn(async () => false),

@@ -50,9 +50,19 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   saveDocuments: jest.fn(),
 }));
+jest.mock('../../../src/device/native/specs/NativeBootClock', () => ({
+  getBootId: jest.fn(() => '7'),
+  getUptimeMs: jest.fn(() => 1000),
+}));
+jest.mock('react-native-background-fetch', () => ({
+  configure: jest.fn(async () => 2),
+  finish: jest.fn(),
+  registerHeadlessTask: jest.fn(),
+}));
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn(async () => {}) }));
 jest.mock('react-native-config', () => ({
   SERVER_URL: 'https://muster.example.com',
+  PRIVACY_POLICY_URL: 'https://example.com/privacy',
 }));
 jest.mock('react-native-geolocation-service', () => ({
   PositionError: { PERMISSION_DENIED: 1, SETTINGS_NOT_SATISFIED: 5 },

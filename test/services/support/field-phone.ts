@@ -19,19 +19,19 @@ export async function startFieldPhone(
   const { phone, employee } = await startSignedInPhone(testContext, {
     is_field: true,
   });
-  const { clock, tracker } = phone.device;
+  const { tracker } = phone.device;
   let lat = TEST_SITE.lat;
   let minutesSinceFix = Infinity;
 
-  function emitFix(): Promise<void> {
+  function emitFix({ isMocked = false } = {}): Promise<void> {
     minutesSinceFix = 0;
     return tracker.emitEvent({
       type: 'location',
       location: {
-        recordedAt: clock.now(),
         lat,
         lng: TEST_SITE.lng,
         accuracyMeters: 8,
+        isMocked,
       },
     });
   }

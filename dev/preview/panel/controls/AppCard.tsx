@@ -1,4 +1,5 @@
 import { clear as clearFiles } from 'idb-keyval';
+import type { PhoneState } from '../../simulator/phone-state';
 import { Card } from '../parts/Card';
 import { Choice } from '../parts/Choice';
 import type { ConnectedPhone } from '../usePhone';
@@ -10,16 +11,30 @@ export function AppCard({ state, controls }: ConnectedPhone) {
     controls.restartApp();
   }
 
+  function setAppState(appState: PhoneState['lifecycle'] | 'closed') {
+    const isAppClosed = appState === 'closed';
+    controls.setState({
+      isAppClosed,
+      lifecycle: isAppClosed ? 'background' : appState,
+    });
+  }
+
   return (
     <Card title="App">
       <Choice
         label="State"
-        value={state.lifecycle}
-        options={{ Foreground: 'active', Background: 'background' }}
-        onChange={lifecycle => controls.setState({ lifecycle })}
+        value={state.isAppClosed ? 'closed' : state.lifecycle}
+        options={{
+          Foreground: 'active',
+          Background: 'background',
+          Closed: 'closed',
+        }}
+        onChange={setAppState}
       />
       <div className="actions">
         <button onClick={controls.restartApp}>Restart app</button>
+        <button onClick={controls.rebootPhone}>Reboot phone</button>
+        <button onClick={controls.runPeriodicTask}>Run periodic task</button>
         <button className="danger" onClick={erasePhone}>
           Erase phone
         </button>

@@ -17,6 +17,11 @@ const PERMISSIONS = [
   },
   { name: 'backgroundLocation', label: 'Location always', options: STATUSES },
   { name: 'notifications', label: 'Notifications', options: STATUSES },
+  {
+    name: 'exactAlarms',
+    label: 'Exact alarms',
+    options: { Allowed: 'granted', Ask: 'denied' },
+  },
 ] as const;
 
 export function PermissionsCard({ state, controls }: ConnectedPhone) {

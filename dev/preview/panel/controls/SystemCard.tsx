@@ -30,9 +30,9 @@ export function SystemCard({ state, controls }: ConnectedPhone) {
       />
       <Choice
         label="Clock"
-        value={state.clockOffsetMs}
+        value={state.clockErrorMs}
         options={{ Correct: 0, '1 h slow': -HOUR_MS, '1 h fast': HOUR_MS }}
-        onChange={clockOffsetMs => controls.setState({ clockOffsetMs })}
+        onChange={clockErrorMs => controls.setState({ clockErrorMs })}
       />
     </Card>
   );

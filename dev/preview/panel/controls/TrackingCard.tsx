@@ -4,7 +4,8 @@ import { Slider } from '../parts/Slider';
 import type { ConnectedPhone } from '../usePhone';
 
 export function TrackingCard({ state, controls }: ConnectedPhone) {
-  const { recording, geofence } = state.trackerPlan;
+  const { recording, geofences } = state.trackerPlan;
+  const hasGeofence = geofences.length > 0;
 
   return (
     <Card title="Tracking and battery">
@@ -34,9 +35,12 @@ export function TrackingCard({ state, controls }: ConnectedPhone) {
           {recording
             ? `Recording every ${recording.intervalMinutes} min`
             : 'Not recording'}
-          {geofence ? ' · geofence set' : ' · no geofence'}
+          {hasGeofence ? ' · geofence set' : ' · no geofence'}
         </p>
-        <button disabled={!geofence} onClick={controls.enterGeofence}>
+        <button
+          disabled={!hasGeofence}
+          onClick={() => controls.enterGeofence()}
+        >
           Arrive on site
         </button>
       </div>

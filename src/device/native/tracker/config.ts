@@ -17,7 +17,6 @@ import {
   ANDROID_NOTIFICATION_ICON,
 } from '../notification-style';
 
-const IOS_DISTANCE_FILTER_METERS = 25;
 /** Has no effect in geofence-only mode, but the option needs a value. */
 const IDLE_INTERVAL_MINUTES = 15;
 const HEARTBEAT_DISABLED = -1;
@@ -34,11 +33,15 @@ function buildAndroidSampling(recording: TrackerRecording | null): GeoConfig {
   };
 }
 
-/** iOS has no time interval: it samples by distance, and by heartbeat if still. */
+/**
+ * iOS has no time interval, and throttles the heartbeats of a phone that is
+ * still. Updates therefore run throughout the duty, and are thinned by time.
+ */
 function buildIosSampling(recording: TrackerRecording | null): GeoConfig {
   return {
-    distanceFilter: IOS_DISTANCE_FILTER_METERS,
+    distanceFilter: 0,
     disableElasticity: true,
+    pausesLocationUpdatesAutomatically: recording === null,
     showsBackgroundLocationIndicator: recording !== null,
   };
 }
@@ -64,11 +67,11 @@ function buildNotification(
 /** Every plan sets the same keys, because the library merges configurations. */
 export function buildTrackerConfig({
   recording,
-  geofence,
+  geofences,
 }: TrackerPlan): Config {
   const isIos = Platform.OS === 'ios';
   const isRecording = recording !== null;
-  const runsInBackground = recording?.runsInBackground ?? geofence !== null;
+  const runsInBackground = recording?.runsInBackground ?? geofences.length > 0;
   return {
     geolocation: {
       ...(isIos
@@ -86,10 +89,10 @@ export function buildTrackerConfig({
       geofenceInitialTriggerEntry: false,
     },
     activity: {
-      // Android would otherwise turn location off after five still minutes.
-      disableStopDetection: isRecording && !isIos,
-      // Only iOS stop detection uses the motion sensor and its permission.
-      disableMotionActivityUpdates: !(isRecording && isIos),
+      // The library would otherwise turn location off after five still minutes.
+      disableStopDetection: isRecording,
+      // Only stop detection needs the motion sensor and its permission.
+      disableMotionActivityUpdates: true,
     },
     app: {
       stopOnTerminate: !runsInBackground,

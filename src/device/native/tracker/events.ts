@@ -5,16 +5,23 @@ import BackgroundGeolocation, {
   type HeadlessEvent,
 } from 'react-native-background-geolocation';
 import { z } from 'zod';
+import type { Clock } from '../../clock';
 import type { Tracker, TrackerEvent, TrackerListener } from '../../tracker';
+import { keepRunningUntil } from '../background';
+import { settleOperations } from '../settle-operations';
 
 /** An iOS background task lasts about 30 seconds, and the upload follows. */
 const HEARTBEAT_FIX_TIMEOUT_SECONDS = 15;
+/** A single sample can be the cached fix. */
+const HEARTBEAT_SAMPLE_COUNT = 3;
+/** iOS reports about one location a second. */
+const MIN_LOCATION_INTERVAL_MS = 30_000;
 
 const HEARTBEAT: TrackerEvent = { type: 'heartbeat' };
 
 // The payloads of headless events are untyped, so they are parsed.
 const locationSchema = z.object({
-  timestamp: z.coerce.date(),
+  mock: z.boolean().optional(),
   sample: z.boolean().optional(),
   coords: z.object({
     latitude: z.number(),
@@ -31,17 +38,17 @@ interface TrackerEvents {
 
 /** Returns null for the provisional samples that precede a requested fix. */
 function parseLocationEvent(payload: unknown): TrackerEvent | null {
-  const { timestamp, sample, coords } = locationSchema.parse(payload);
+  const { mock = false, sample, coords } = locationSchema.parse(payload);
   if (sample) {
     return null;
   }
   return {
     type: 'location',
     location: {
-      recordedAt: timestamp.getTime(),
       lat: coords.latitude,
       lng: coords.longitude,
       accuracyMeters: coords.accuracy,
+      isMocked: mock,
     },
   };
 }
@@ -75,41 +82,31 @@ function parseHeadlessEvent({
 }
 
 /**
- * An iPhone that is still has location updates off, and its heartbeat carries
- * only the last fix. The new fix arrives through onLocation, as does a failure.
+ * A heartbeat carries only the last fix, and iOS may have paused its updates.
+ * The new fix arrives through onLocation, as does a failure.
  */
 async function requestFix(): Promise<void> {
   await BackgroundGeolocation.getCurrentPosition({
-    samples: 1,
+    samples: HEARTBEAT_SAMPLE_COUNT,
     persist: false,
     timeout: HEARTBEAT_FIX_TIMEOUT_SECONDS,
   });
 }
 
-/** Keeps the system from suspending the app until `operations` have settled. */
-async function runBackgroundTask(
-  ...operations: Promise<void>[]
-): Promise<void> {
-  const completion = settleOperations(operations);
-  const taskId = await BackgroundGeolocation.startBackgroundTask();
-  await completion;
-  await BackgroundGeolocation.stopBackgroundTask(taskId);
+function runBackgroundTask(...operations: Promise<void>[]): Promise<void> {
+  return keepRunningUntil(settleOperations('A tracker task', operations));
 }
 
-async function settleOperations(operations: Promise<void>[]): Promise<void> {
-  for (const result of await Promise.allSettled(operations)) {
-    if (result.status === 'rejected') {
-      console.warn('Handling a tracker event failed:', result.reason);
-    }
-  }
-}
-
-export function createTrackerEvents(): TrackerEvents {
+export function createTrackerEvents(clock: Clock): TrackerEvents {
   const listeners = new Set<TrackerListener>();
+  let lastLocationUptimeMs = -Infinity;
 
   async function emitEvent(event: TrackerEvent | null): Promise<void> {
     if (event) {
-      await settleOperations([...listeners].map(listener => listener(event)));
+      await settleOperations(
+        'Handling a tracker event',
+        [...listeners].map(listener => listener(event)),
+      );
     }
   }
 
@@ -119,10 +116,18 @@ export function createTrackerEvents(): TrackerEvents {
     }
   }
 
+  async function handleLocation(payload: unknown): Promise<void> {
+    const event = parseLocationEvent(payload);
+    const { uptimeMs } = clock.takeReading();
+    if (event && uptimeMs - lastLocationUptimeMs >= MIN_LOCATION_INTERVAL_MS) {
+      lastLocationUptimeMs = uptimeMs;
+      await handleEvent(event);
+    }
+  }
+
   // Without the second callback, the library passes its errors to the first.
-  BackgroundGeolocation.onLocation(
-    location => handleEvent(parseLocationEvent(location)),
-    () => handleEvent(HEARTBEAT),
+  BackgroundGeolocation.onLocation(handleLocation, () =>
+    handleEvent(HEARTBEAT),
   );
   BackgroundGeolocation.onGeofence(event =>
     handleEvent(parseGeofenceEvent(event)),

@@ -41,29 +41,32 @@ function isSameGeofence(first: Geofence, second: Geofence): boolean {
   );
 }
 
-async function updateGeofence(geofence: TrackerGeofence | null): Promise<void> {
-  const expected = geofence && toLibraryGeofence(geofence);
-  const [registered] = await BackgroundGeolocation.getGeofences();
-  if (expected && registered && isSameGeofence(expected, registered)) {
-    return;
+/** Leaves an unchanged geofence alone, because adding it again resets its entry state. */
+async function updateGeofences(geofences: TrackerGeofence[]): Promise<void> {
+  const expected = geofences.map(toLibraryGeofence);
+  const registered = await BackgroundGeolocation.getGeofences();
+  for (const geofence of registered) {
+    if (!expected.some(other => isSameGeofence(geofence, other))) {
+      await BackgroundGeolocation.removeGeofence(geofence.identifier);
+    }
   }
-  if (registered) {
-    await BackgroundGeolocation.removeGeofences();
-  }
-  if (expected) {
-    await BackgroundGeolocation.addGeofence(expected);
+  for (const geofence of expected) {
+    if (!registered.some(other => isSameGeofence(geofence, other))) {
+      await BackgroundGeolocation.addGeofence(geofence);
+    }
   }
 }
 
+function isRecording(state: State): boolean {
+  return state.enabled && state.trackingMode === TrackingMode.Location;
+}
+
 async function startRecording(state: State): Promise<void> {
-  const isStarted =
-    state.enabled && state.trackingMode === TrackingMode.Location;
-  if (!isStarted) {
+  if (!isRecording(state)) {
     await BackgroundGeolocation.start();
   }
-  // The tracker starts stationary, with location updates off. iOS later changes
-  // pace by its motion sensor; Android has to stay in the moving state.
-  if (!isStarted || (Platform.OS === 'android' && !state.isMoving)) {
+  // The tracker starts stationary, with location updates off.
+  if (!isRecording(state) || !state.isMoving) {
     // Not awaited: the promise waits for a fix, and rejects if there is none.
     BackgroundGeolocation.changePace(true).catch((error: unknown) =>
       console.warn('changePace failed:', error),
@@ -74,13 +77,19 @@ async function startRecording(state: State): Promise<void> {
 async function updateMode(plan: TrackerPlan, state: State): Promise<void> {
   if (plan.recording) {
     await startRecording(state);
-  } else if (plan.geofence) {
-    // stop() would also end geofence monitoring.
-    if (!state.enabled || state.trackingMode !== TrackingMode.Geofences) {
-      await BackgroundGeolocation.startGeofences();
-    }
-  } else if (state.enabled) {
+    return;
+  }
+  const hasGeofences = plan.geofences.length > 0;
+  if (hasGeofences && state.enabled && !isRecording(state)) {
+    return;
+  }
+  // Without stop detection, location updates last until stop(), which also
+  // ends geofence monitoring.
+  if (state.enabled) {
     await BackgroundGeolocation.stop();
+  }
+  if (hasGeofences) {
+    await BackgroundGeolocation.startGeofences();
   }
 }
 
@@ -108,7 +117,7 @@ export function createTracker({
     const canRecord = plan.recording?.runsInBackground || !isInBackground();
     return {
       recording: canRecord ? plan.recording : null,
-      geofence: status === 'granted' ? plan.geofence : null,
+      geofences: status === 'granted' ? plan.geofences : [],
     };
   }
 
@@ -131,7 +140,7 @@ export function createTracker({
       await updateMode(permittedPlan, state);
       await Promise.all([
         updateNotice(permittedPlan.recording),
-        updateGeofence(permittedPlan.geofence),
+        updateGeofences(permittedPlan.geofences),
       ]);
     });
   }
