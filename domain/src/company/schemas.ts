@@ -9,6 +9,7 @@ import {
 import { currencySchema } from '../money/currency';
 import { WEEKDAYS } from '../time/calendar';
 import { isTimeZone } from '../time/zone';
+import { payRulesSchema } from '../timesheets/pay-rules';
 
 export const attendanceModeSchema = z.enum([
   'selfie',
@@ -58,6 +59,7 @@ export const companySchema = policySchema
     attendance_starts_on: dateSchema,
     currency: currencySchema,
     fiscal_year_start_month: z.number().int().min(1).max(12),
+    ...payRulesSchema.shape,
     expense_categories: categoriesSchema,
     ticket_categories: categoriesSchema,
   })

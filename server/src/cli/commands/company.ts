@@ -4,7 +4,7 @@ import {
   type Company,
 } from '@muster/domain/company/schemas';
 import type { Command } from 'commander';
-import { getCompany } from '../../features/company/queries';
+import { getCompany, listCompanies } from '../../features/company/queries';
 import { createCompany, updateCompany } from '../../features/company/service';
 import {
   addFieldOptions,
@@ -21,7 +21,6 @@ import {
   formatShortId,
   formatTable,
 } from '../format';
-import { listCompanies } from '../../features/company/queries';
 import { assertCompanyNameUnused } from '../resolve-company';
 import type { Runtime } from '../runtime';
 
@@ -58,6 +57,26 @@ const SET_OPTIONS: FieldOptions = {
     '1 to 12',
     parseNumber,
   ],
+  pay_period_start_day: [
+    '--pay-period-start <day>',
+    'the day of the month on which a pay period starts, 1 to 28',
+    parseNumber,
+  ],
+  full_day_pct: [
+    '--full-day <percent>',
+    'the share of a shift that earns a full day',
+    parseNumber,
+  ],
+  half_day_pct: [
+    '--half-day <percent>',
+    'the share of a shift that earns half a day',
+    parseNumber,
+  ],
+  overtime_after_min: [
+    '--overtime-after <minutes>',
+    'the least extra time in a day that counts as overtime',
+    parseNumber,
+  ],
   expense_categories: [
     '--expense-categories <list>',
     'comma-separated',
@@ -81,6 +100,9 @@ function formatCompany(company: Company): string {
     'Usual shift': `${company.shift_start}–${company.shift_end}`,
     'Week-offs': company.week_offs.join(', ') || 'none',
     'Fiscal year start': `month ${company.fiscal_year_start_month}`,
+    'Pay period start': `day ${company.pay_period_start_day}`,
+    'Paid day': `full from ${company.full_day_pct}%, half from ${company.half_day_pct}%`,
+    Overtime: `from ${company.overtime_after_min} min`,
     'Expense categories': company.expense_categories.join(', '),
     'Ticket categories': company.ticket_categories.join(', '),
   });

@@ -16,6 +16,10 @@ const MUTABLE_COLUMN_NAMES: (keyof Company)[] = [
   'attendance_starts_on',
   'currency',
   'fiscal_year_start_month',
+  'pay_period_start_day',
+  'full_day_pct',
+  'half_day_pct',
+  'overtime_after_min',
   'expense_categories',
   'ticket_categories',
 ];

@@ -13,9 +13,14 @@ import {
   type NewCompany,
 } from '@muster/domain/company/schemas';
 import { toLocalDate } from '@muster/domain/time/zone';
+import {
+  DEFAULT_PAY_RULES,
+  checkPayRules,
+} from '@muster/domain/timesheets/pay-rules';
 import { issueAdminKey } from '../admin-keys/service';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
+import { assertNoViolation } from '../../core/errors';
 import { recountLeave } from '../leave/recount';
 import { applyPatch } from '../../core/writes/apply-patch';
 import { runWrite } from '../../core/writes/run-write';
@@ -43,6 +48,7 @@ export function createCompany(
     expense_categories: [...DEFAULT_EXPENSE_CATEGORIES],
     ticket_categories: [...DEFAULT_TICKET_CATEGORIES],
     ...DEFAULT_WORK_WEEK,
+    ...DEFAULT_PAY_RULES,
     ...newCompany,
   };
   const actor: AdminActor = {
@@ -79,6 +85,7 @@ export function updateCompany(
     await lockCompany(write.db, id);
     const previous = await getCompany(write.db, id);
     const company = applyPatch(previous, patch);
+    assertNoViolation(checkPayRules(company));
     await upsertCompany(write.db, company);
 
     if (
