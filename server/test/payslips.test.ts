@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { after, describe, it } from 'node:test';
 import type { Notification } from '@muster/domain/notifications/schemas';
 import type {
@@ -10,8 +11,13 @@ import { addMonths } from '@muster/domain/time/calendar';
 import { publishPayslips } from '../src/features/payslips/publish';
 import { runWrite } from '../src/core/writes/run-write';
 import { assertError } from './support/assert-error';
-import { buildPayslip, publishTestPayslip } from './support/payslips';
-import type { TestClient } from './support/test-client';
+import {
+  buildPayslip,
+  publishTestPayslip,
+  readPdfPages,
+} from './support/payslips';
+import { createTestCli } from './support/test-cli';
+import { requireSuccess, type TestClient } from './support/test-client';
 import { startTestServer } from './support/test-server';
 
 const server = await startTestServer();
@@ -87,6 +93,33 @@ describe('publishing a payslip', () => {
     });
     assertError(await putPayslip(payslip), 422, 'negative_net_pay');
   });
+
+  it('stores paid days, overtime and details', async () => {
+    const fields = {
+      paid_days: 27.5,
+      overtime_hours: 6.67,
+      details: [{ label: 'Designation', value: 'Guard' }],
+    };
+    const { paid_days, overtime_hours, details } = await publishPayslip(
+      await company.addEmployee(),
+      fields,
+    );
+    assert.deepEqual({ paid_days, overtime_hours, details }, fields);
+  });
+
+  it('accepts next month', async () => {
+    const payslip = buildPayslip(await company.addEmployee(), {
+      month: '2027-03',
+    });
+    assert.equal((await putPayslip(payslip)).status, 200);
+  });
+
+  for (const month of ['2027-04', '2027-11']) {
+    it(`refuses ${month} in February`, async () => {
+      const payslip = buildPayslip(await company.addEmployee(), { month });
+      assertError(await putPayslip(payslip), 422, 'payslip_in_future');
+    });
+  }
 
   it('replaces a month under the same id, and notifies a revision', async () => {
     const employee = await company.addEmployee();
@@ -245,34 +278,209 @@ describe('changes since the previous payslip', () => {
   });
 });
 
+describe('changes since the previous revision', () => {
+  async function compareLastRevision(
+    ...revisions: Parameters<typeof buildPayslip>[1][]
+  ) {
+    const employee = await company.addEmployee();
+    const { id } = await publishPayslip(employee);
+    for (const revision of revisions) {
+      await publishPayslip(employee, revision);
+    }
+    return (await employee.get(`/payslips/${id}`)).body.revision_comparison;
+  }
+
+  it('are null for a first publication', async () => {
+    assert.equal(await compareLastRevision(), null);
+  });
+
+  it('list only what the latest revision changed', async () => {
+    const { changes } = await compareLastRevision(
+      { earnings: { Basic: '52000' } },
+      { earnings: { Basic: '52000', Bonus: '7000' } },
+    );
+    assert.deepEqual(changes, [
+      { kind: 'earning', label: 'Bonus', type: 'added', difference: '7000.00' },
+    ]);
+  });
+
+  it('give the previous paid days', async () => {
+    const { previous } = await compareLastRevision(
+      { paid_days: 28 },
+      { paid_days: 31 },
+    );
+    assert.equal(previous.paid_days, 28);
+  });
+
+  it('list changed and removed details', async () => {
+    const { detail_changes } = await compareLastRevision(
+      {
+        details: [
+          { label: 'Grade', value: 'B' },
+          { label: 'UAN', value: '100' },
+        ],
+      },
+      { details: [{ label: 'Grade', value: 'A' }] },
+    );
+    assert.deepEqual(detail_changes, [
+      { label: 'Grade', previous_value: 'B', value: 'A' },
+      { label: 'UAN', previous_value: '100', value: null },
+    ]);
+  });
+
+  it('give the previous net pay, and no lines, after a change of currency', async () => {
+    const { previous, changes } = await compareLastRevision({
+      currency: 'JPY',
+    });
+    assert.deepEqual(
+      [previous.currency, previous.net, changes],
+      ['INR', '44000.00', []],
+    );
+  });
+});
+
+describe('a retracted payslip', async () => {
+  const employee = await company.addEmployee();
+  await publishPayslip(employee, { month: '2026-12' });
+  const payslip = await publishPayslip(employee, {
+    earnings: { Basic: '90000' },
+  });
+  await requireSuccess(
+    company.admin.delete(`/admin/payslips/${payslip.id}?reason=Wrong+employee`),
+  );
+
+  it("leaves the employee's list", async () => {
+    assert.deepEqual(await listMonths(employee, '/payslips'), ['2026-12']);
+  });
+
+  it('cannot be opened or downloaded', async () => {
+    assertError(
+      await employee.get(`/payslips/${payslip.id}`),
+      404,
+      'not_found',
+    );
+    assertError(await employee.get(payslip.pdf_path), 404, 'not_found');
+  });
+
+  it('leaves the year to date', async () => {
+    assert.deepEqual(await getYearTotals(employee, '2027-01'), [
+      ['INR', '50000.00', '6000.00', '44000.00'],
+    ]);
+  });
+
+  it('no longer sets the advance cap', async () => {
+    const { body } = await employee.get('/advances/eligibility');
+    assert.equal(body.cap.amount, '44000.00');
+  });
+
+  it('stays in the audit log, with its reason and net pay', async () => {
+    const { body } = await company.admin.get(
+      `/admin/audit?employee_id=${employee.id}`,
+    );
+    const { details } = body.items.find(
+      (entry: { action: string }) => entry.action === 'retract',
+    );
+    assert.deepEqual(
+      [details.reason, details.net],
+      ['Wrong employee', '84000.00'],
+    );
+  });
+
+  it('has only the retraction among its notifications', async () => {
+    const items: Notification[] = (await employee.get('/notifications')).body
+      .items;
+    assert.deepEqual(
+      items
+        .filter(item => item.record_id === payslip.id)
+        .map(item => [item.event, item.record_date]),
+      [['retracted', '2027-01-01']],
+    );
+  });
+
+  it('frees its month for a first revision', async () => {
+    const colleague = await company.addEmployee();
+    await company.admin.delete(
+      `/admin/payslips/${(await publishPayslip(colleague)).id}`,
+    );
+    assert.equal((await publishPayslip(colleague)).revision, 1);
+  });
+});
+
+describe('the payslip commands', () => {
+  async function setUpPayroll() {
+    const payrollCompany = await server.createCompany();
+    for (const code of ['E1', 'E2']) {
+      await publishTestPayslip(
+        payrollCompany,
+        await payrollCompany.addEmployee({ code }),
+      );
+    }
+    return createTestCli(server, payrollCompany);
+  }
+
+  it("retract one employee's payslip", async () => {
+    const cli = await setUpPayroll();
+    await cli.readText('payslip', 'retract', '2027-01', 'E1');
+    const list = await cli.readText('payslip', 'list', '2027-01');
+    assert.deepEqual(list.match(/E\d/g), ['E2']);
+  });
+
+  it('retract a whole month with --all', async () => {
+    const cli = await setUpPayroll();
+    await cli.readText('payslip', 'retract', '2027-01', '--all');
+    assert.deepEqual(await cli.readJson('payslip', 'list', '2027-01'), []);
+  });
+
+  it('retract nothing without an employee or --all', async () => {
+    const cli = await setUpPayroll();
+    assert.match(
+      await cli.readError('payslip', 'retract', '2027-01'),
+      /an employee or --all/,
+    );
+  });
+
+  it('write a PDF', async () => {
+    const cli = await setUpPayroll();
+    const { path } = await cli.readJson(
+      'payslip',
+      'pdf',
+      '2027-01',
+      'E1',
+      'payslip.pdf',
+    );
+    const [lines] = await readPdfPages(await readFile(path));
+    assert.ok(lines?.includes('Net pay ₹44,000.00'));
+  });
+});
+
 describe('year to date, with a year that starts in April', async () => {
   const employee = await company.addEmployee();
   await publishBatch([
-    ...['2027-01', '2027-02', '2027-03', '2027-05'].map(month =>
+    ...['2026-01', '2026-02', '2026-03', '2026-05'].map(month =>
       buildPayslip(employee, { month }),
     ),
     buildPayslip(employee, {
-      month: '2027-04',
+      month: '2026-04',
       earnings: { Basic: '50000', Bonus: '10000' },
     }),
-    buildPayslip(employee, { month: '2027-06', currency: 'JPY' }),
-    buildPayslip(employee, { month: '2027-07', currency: 'KWD' }),
+    buildPayslip(employee, { month: '2026-06', currency: 'JPY' }),
+    buildPayslip(employee, { month: '2026-07', currency: 'KWD' }),
   ]);
 
   it('totals April and May, with the bonus', async () => {
-    assert.deepEqual(await getYearTotals(employee, '2027-05'), [
+    assert.deepEqual(await getYearTotals(employee, '2026-05'), [
       ['INR', '110000.00', '12000.00', '98000.00'],
     ]);
   });
 
   it('counts March in the year before', async () => {
-    assert.deepEqual(await getYearTotals(employee, '2027-03'), [
+    assert.deepEqual(await getYearTotals(employee, '2026-03'), [
       ['INR', '150000.00', '18000.00', '132000.00'],
     ]);
   });
 
   it('totals each currency separately', async () => {
-    assert.deepEqual((await getYearTotals(employee, '2027-07')).slice(1), [
+    assert.deepEqual((await getYearTotals(employee, '2026-07')).slice(1), [
       ['JPY', '50000', '6000', '44000'],
       ['KWD', '50000.000', '6000.000', '44000.000'],
     ]);

@@ -4,6 +4,7 @@ import { spreadsheetFormatSchema } from '../exports/schemas';
 import { MAX_IMPORT_BYTES } from './limits';
 import {
   dateOrderSchema,
+  existingModeSchema,
   importKindSchema,
   importReportSchema,
 } from './schemas';
@@ -29,6 +30,7 @@ export const importAdminEndpoints = {
     query: z.strictObject({
       dry_run: z.stringbool().default(false),
       date_order: dateOrderSchema.optional(),
+      existing: existingModeSchema.optional(),
       sheet: z.string().optional(),
       shifts: z.string().max(MAX_LEGEND_LENGTH).optional(),
     }),

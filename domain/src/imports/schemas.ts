@@ -14,6 +14,11 @@ export const dateOrderSchema = z.enum(['dmy', 'mdy']);
 
 export type DateOrder = z.infer<typeof dateOrderSchema>;
 
+/** What an import does to a published payslip that it would change. */
+export const existingModeSchema = z.enum(['replace', 'add']);
+
+export type ExistingMode = z.infer<typeof existingModeSchema>;
+
 const importIssueSchema = z.object({
   /** As a spreadsheet numbers it. Null for an issue of the whole file. */
   row: z.number().int().nullable(),

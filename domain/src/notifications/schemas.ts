@@ -34,6 +34,7 @@ export const notificationSchema = z
       'repaid',
       'replied',
       'resolved',
+      'retracted',
       'revised',
     ]),
     created_at: instantSchema,

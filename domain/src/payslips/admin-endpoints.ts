@@ -1,6 +1,6 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
-import { idParamsSchema, monthSchema } from '../api/fields';
+import { createTextSchema, idParamsSchema, monthSchema } from '../api/fields';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 import { payslipEndpoints } from './endpoints';
 import {
@@ -14,6 +14,13 @@ const listQuerySchema = adminListQuerySchema.extend({
 });
 
 export type PayslipListQuery = z.output<typeof listQuerySchema>;
+
+export const retractionSchema = z.object({
+  /** For the audit log; the employee does not see it. */
+  reason: createTextSchema(1000).optional(),
+});
+
+export type Retraction = z.output<typeof retractionSchema>;
 
 export const payslipAdminEndpoints = {
   listPayslips: defineEndpoint({
@@ -39,6 +46,14 @@ export const payslipAdminEndpoints = {
     access: 'admin',
     params: idParamsSchema,
     response: comparedPayslipSchema,
+  }),
+  retractPayslip: defineEndpoint({
+    method: 'DELETE',
+    path: '/admin/payslips/:id',
+    summary: 'Retract a payslip, which then remains only in the audit log',
+    access: 'admin',
+    params: idParamsSchema,
+    query: retractionSchema,
   }),
   downloadPayslip: defineEndpoint({
     ...payslipEndpoints.downloadPayslip,

@@ -3,22 +3,26 @@ import {
   subtractAmounts,
   sumAmounts,
 } from '../money/arithmetic';
+import { getLabelKey } from './labels';
 import type {
   LineChange,
   LineKind,
   NewPayslip,
   PayslipComparison,
+  PayslipContent,
+  PayslipDetail,
   PayslipLine,
+  RevisionComparison,
 } from './schemas';
-import { computeTotals } from './totals';
+import { computeTotals, type PayslipAmounts } from './totals';
 
 export type MonthlyLines = Pick<NewPayslip, 'month' | 'currency' | 'lines'>;
 
-/** Labels match regardless of case and spacing; repeated labels are summed. */
-function groupByLabel({ lines, currency }: MonthlyLines, kind: LineKind) {
+/** Repeated labels are summed. */
+function groupByLabel({ lines, currency }: PayslipAmounts, kind: LineKind) {
   const linesByKey = new Map<string, PayslipLine>();
   for (const line of lines.filter(candidate => candidate.kind === kind)) {
-    const key = line.label.toLowerCase().replace(/\s+/g, ' ');
+    const key = getLabelKey(line);
     const subtotal = linesByKey.get(key)?.amount ?? '0';
     linesByKey.set(key, {
       ...line,
@@ -28,9 +32,9 @@ function groupByLabel({ lines, currency }: MonthlyLines, kind: LineKind) {
   return linesByKey;
 }
 
-function listChanges(
-  current: MonthlyLines,
-  previous: MonthlyLines,
+function listChangesOfKind(
+  current: PayslipAmounts,
+  previous: PayslipAmounts,
   kind: LineKind,
 ): LineChange[] {
   const { currency } = current;
@@ -53,6 +57,34 @@ function listChanges(
   return changes.filter(change => compareAmounts(change.difference, '0') !== 0);
 }
 
+function listLineChanges(current: PayslipAmounts, previous: PayslipAmounts) {
+  return [
+    ...listChangesOfKind(current, previous, 'earning'),
+    ...listChangesOfKind(current, previous, 'deduction'),
+  ];
+}
+
+function listDetailChanges(
+  current: PayslipDetail[],
+  previous: PayslipDetail[],
+) {
+  const labelsByKey = new Map(
+    [...previous, ...current].map(detail => [
+      getLabelKey(detail),
+      detail.label,
+    ]),
+  );
+  const findValue = (details: PayslipDetail[], key: string) =>
+    details.find(detail => getLabelKey(detail) === key)?.value ?? null;
+  return [...labelsByKey]
+    .map(([key, label]) => ({
+      label,
+      previous_value: findValue(previous, key),
+      value: findValue(current, key),
+    }))
+    .filter(change => change.value !== change.previous_value);
+}
+
 export function comparePayslips(
   current: MonthlyLines,
   previous: MonthlyLines | null,
@@ -67,10 +99,21 @@ export function comparePayslips(
       computeTotals(previous).net,
       current.currency,
     ),
-    changes: [
-      ...listChanges(current, previous, 'earning'),
-      ...listChanges(current, previous, 'deduction'),
-    ],
+    changes: listLineChanges(current, previous),
+  };
+}
+
+export function compareRevisions(
+  current: PayslipContent,
+  previous: PayslipContent,
+): RevisionComparison {
+  const { currency, paid_days, overtime_hours } = previous;
+  const { net } = computeTotals(previous);
+  return {
+    previous: { currency, net, paid_days, overtime_hours },
+    changes:
+      currency === current.currency ? listLineChanges(current, previous) : [],
+    detail_changes: listDetailChanges(current.details, previous.details),
   };
 }
 

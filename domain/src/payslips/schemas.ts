@@ -11,6 +11,10 @@ import { currencySchema } from '../money/currency';
 
 const MAX_LINE_COUNT = 200;
 const MAX_LABEL_LENGTH = 200;
+const MAX_DETAIL_COUNT = 30;
+// Arrears for earlier periods can take either figure beyond one month's.
+const MAX_PAID_DAYS = 366;
+const MAX_OVERTIME_HOURS = 2000;
 
 const lineKindSchema = z.enum(['earning', 'deduction']);
 
@@ -24,11 +28,32 @@ const payslipLineSchema = z.object({
 
 export type PayslipLine = z.infer<typeof payslipLineSchema>;
 
+const payslipDetailSchema = z.object({
+  label: createTextSchema(MAX_LABEL_LENGTH),
+  value: createTextSchema(MAX_LABEL_LENGTH),
+});
+
+export type PayslipDetail = z.infer<typeof payslipDetailSchema>;
+
+/** What a revision can change. */
+export const payslipContentSchema = z.object({
+  currency: currencySchema,
+  lines: z.array(payslipLineSchema).min(1).max(MAX_LINE_COUNT),
+  paid_days: z.number().min(0).max(MAX_PAID_DAYS).nullable(),
+  overtime_hours: z.number().min(0).max(MAX_OVERTIME_HOURS).nullable(),
+  details: z.array(payslipDetailSchema).max(MAX_DETAIL_COUNT),
+});
+
+export type PayslipContent = z.infer<typeof payslipContentSchema>;
+
 export const newPayslipSchema = z.object({
   employee_id: idSchema,
   month: monthSchema,
-  currency: currencySchema,
-  lines: z.array(payslipLineSchema).min(1).max(MAX_LINE_COUNT),
+  ...payslipContentSchema.partial({
+    paid_days: true,
+    overtime_hours: true,
+    details: true,
+  }).shape,
 });
 
 export type NewPayslip = z.infer<typeof newPayslipSchema>;
@@ -45,6 +70,7 @@ export const payslipSchema = z
   .object({
     id: idSchema,
     ...newPayslipSchema.shape,
+    ...payslipContentSchema.shape,
     ...payTotalsSchema.shape,
     /** 1 when first published, and one more for each replacement. */
     revision: z.number().int(),
@@ -75,10 +101,32 @@ const comparisonSchema = z.object({
 
 export type PayslipComparison = z.infer<typeof comparisonSchema>;
 
+const revisionComparisonSchema = z.object({
+  previous: payslipSchema.pick({
+    currency: true,
+    net: true,
+    paid_days: true,
+    overtime_hours: true,
+  }),
+  /** Empty after a change of currency. */
+  changes: z.array(lineChangeSchema),
+  detail_changes: z.array(
+    z.object({
+      label: z.string(),
+      previous_value: z.string().nullable(),
+      value: z.string().nullable(),
+    }),
+  ),
+});
+
+export type RevisionComparison = z.infer<typeof revisionComparisonSchema>;
+
 export const comparedPayslipSchema = payslipSchema
   .extend({
     /** Null for the first payslip, and after a change of currency. */
     comparison: comparisonSchema.nullable(),
+    /** Null unless the revision before this one is stored. */
+    revision_comparison: revisionComparisonSchema.nullable(),
   })
   .meta({ id: 'ComparedPayslip' });
 

@@ -7,9 +7,9 @@ import {
 } from '../money/arithmetic';
 import type { LineKind, NewPayslip, PayTotals } from './schemas';
 
-type PayslipContent = Pick<NewPayslip, 'currency' | 'lines'>;
+export type PayslipAmounts = Pick<NewPayslip, 'currency' | 'lines'>;
 
-export function computeTotals({ currency, lines }: PayslipContent): PayTotals {
+export function computeTotals({ currency, lines }: PayslipAmounts): PayTotals {
   const sumLines = (kind: LineKind) =>
     sumAmounts(
       lines.filter(line => line.kind === kind).map(line => line.amount),
@@ -24,7 +24,7 @@ export function computeTotals({ currency, lines }: PayslipContent): PayTotals {
   };
 }
 
-export function checkPayslip(payslip: PayslipContent): Violation | undefined {
+export function checkPayslip(payslip: PayslipAmounts): Violation | undefined {
   for (const [index, { amount }] of payslip.lines.entries()) {
     const violation = checkDecimals(amount, payslip.currency);
     if (violation) {

@@ -12,6 +12,7 @@ import { addInboxCommands } from './commands/inbox';
 import { addKeyCommands } from './commands/key';
 import { addLeaveBalanceCommands } from './commands/leave-balance';
 import { addLeaveTypeCommands } from './commands/leave-type';
+import { addPayslipCommands } from './commands/payslip';
 import { addPunchCommands } from './commands/punch';
 import { addSiteCommands } from './commands/site';
 import { addTaskCommands } from './commands/task';
@@ -32,6 +33,7 @@ const COMMAND_GROUPS = [
   addPunchCommands,
   addTaskCommands,
   addAnnouncementCommands,
+  addPayslipCommands,
   addImportCommands,
   addExportCommands,
   addAuditCommands,

@@ -1,5 +1,6 @@
 import type {
   LineKind,
+  NewPayslip,
   Payslip,
   PayslipLine,
 } from '@muster/domain/payslips/schemas';
@@ -9,7 +10,10 @@ import type { TestCompany } from './test-company';
 
 type AmountsByLabel = Record<string, string>;
 
-interface PayslipOptions {
+interface PayslipOptions extends Pick<
+  NewPayslip,
+  'paid_days' | 'overtime_hours' | 'details'
+> {
   month?: string;
   currency?: string;
   earnings?: AmountsByLabel;
@@ -32,13 +36,20 @@ export function buildPayslip(
     currency = 'INR',
     earnings = { Basic: '50000' },
     deductions = { 'Provident fund': '6000' },
+    ...figuresAndDetails
   }: PayslipOptions = {},
 ) {
   const lines = [
     ...buildLines('earning', earnings),
     ...buildLines('deduction', deductions),
   ];
-  return { employee_id: employee.id, month, currency, lines };
+  return {
+    employee_id: employee.id,
+    month,
+    currency,
+    lines,
+    ...figuresAndDetails,
+  };
 }
 
 export function publishTestPayslip(

@@ -19,7 +19,12 @@ const DETAIL_SCREENS = {
 export function getRecordRoute({
   entity,
   record_id,
-}: Pick<Notification, 'entity' | 'record_id'>): Route {
+  event,
+}: Pick<Notification, 'entity' | 'record_id' | 'event'>): Route {
+  // A retracted record has no screen.
+  if (event === 'retracted') {
+    return { name: 'Notifications' };
+  }
   switch (entity) {
     case 'employee':
       return { name: 'PersonalDetails' };

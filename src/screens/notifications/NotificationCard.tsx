@@ -37,6 +37,7 @@ const TONES_BY_EVENT: Record<Notification['event'], Tone> = {
   repaid: 'good',
   replied: 'neutral',
   resolved: 'good',
+  retracted: 'waiting',
   revised: 'neutral',
 };
 

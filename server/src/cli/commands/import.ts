@@ -3,9 +3,11 @@ import { buffer } from 'node:stream/consumers';
 import { MAX_IMPORT_BYTES } from '@muster/domain/imports/limits';
 import {
   dateOrderSchema,
+  existingModeSchema,
   importKindSchema,
   importReportSchema,
   type DateOrder,
+  type ExistingMode,
   type ImportKind,
   type ImportReport,
 } from '@muster/domain/imports/schemas';
@@ -27,6 +29,7 @@ import type { Runtime } from '../runtime';
 interface ImportOptions {
   dryRun?: boolean;
   dateOrder?: DateOrder;
+  existing?: ExistingMode;
   sheet?: string;
   shifts?: NamedShifts;
 }
@@ -75,6 +78,12 @@ export function addImportCommands(program: Command, runtime: Runtime): void {
         dateOrderSchema.options,
       ),
     )
+    .addOption(
+      new Option(
+        '--existing <mode>',
+        'what to do to a published payslip that differs',
+      ).choices(existingModeSchema.options),
+    )
     .option('--sheet <name>', "which of a workbook's sheets to read")
     .option(
       '--shifts <definitions>',
@@ -85,6 +94,7 @@ export function addImportCommands(program: Command, runtime: Runtime): void {
       'after',
       formatExamples(
         'import employees staff.xlsx --dry-run',
+        'import payslips bonus.xlsx --existing add',
         'import roster february.csv --date-order dmy',
         'import roster march.xlsx --shifts "G=09:00-18:00, N=22:00-06:00, R=WO"',
       ),
@@ -93,7 +103,7 @@ export function addImportCommands(program: Command, runtime: Runtime): void {
       async (
         kind: ImportKind,
         fileName: string,
-        { dryRun, dateOrder, sheet, shifts }: ImportOptions,
+        { dryRun, dateOrder, existing, sheet, shifts }: ImportOptions,
       ) => {
         const file = await readImportFile(runtime.resolvePath(fileName));
         const { context, actor } = await runtime.openCompany();
@@ -103,7 +113,12 @@ export function addImportCommands(program: Command, runtime: Runtime): void {
         const report = await importSpreadsheet(context, actor, {
           kind,
           file,
-          readOptions: { dateOrder, sheetName: sheet, namedShifts: shifts },
+          readOptions: {
+            dateOrder,
+            existing,
+            sheetName: sheet,
+            namedShifts: shifts,
+          },
           isDryRun: dryRun,
           onProgress: (count, totalCount) =>
             runtime.printProgress(

@@ -17,6 +17,7 @@ import {
   queryRow,
   type Database,
 } from '../../core/db/query';
+import { IS_PUBLISHED } from '../payslips/queries';
 import { assignDecision } from '../../core/writes/decide-request';
 
 export type AdvanceRow = Omit<Advance, 'instalments'>;
@@ -61,7 +62,7 @@ export function getEligibility(db: Database, actor: EmployeeActor) {
             'amount', net::text, 'currency', currency, 'month', to_char(month, 'YYYY-MM')
           )
           FROM payslips
-          WHERE ${filterByActor(actor)}
+          WHERE ${filterByActor(actor)} AND ${IS_PUBLISHED}
           ORDER BY month DESC
           LIMIT 1
         ) AS cap,

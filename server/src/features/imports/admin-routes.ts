@@ -18,6 +18,7 @@ export const importAdminRoutes: Route[] = [
         isDryRun: query.dry_run,
         readOptions: {
           dateOrder: query.date_order,
+          existing: query.existing,
           sheetName: query.sheet,
           namedShifts: parseInput(legendQuerySchema, query).shifts,
         },

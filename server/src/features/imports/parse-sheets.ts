@@ -1,5 +1,4 @@
 import type { LeaveBalanceInput } from '@muster/domain/leave/balance-schemas';
-import type { NewPayslip } from '@muster/domain/payslips/schemas';
 import type { NewHoliday, NewShift } from '@muster/domain/schedule/schemas';
 import type {
   ImportContext,
@@ -9,6 +8,7 @@ import type {
 import { employeeImport, type ImportedEmployee } from './kinds/employees';
 import { holidayImport } from './kinds/holidays';
 import { leaveBalanceImport } from './kinds/leave-balances';
+import type { ImportedPayslip } from './kinds/payslip-rows';
 import { payslipImport } from './kinds/payslips';
 import { rosterImport } from './kinds/roster';
 import { checkUnreadColumns } from './kinds/unread-columns';
@@ -30,7 +30,7 @@ export interface RecordByKind {
   roster: NewShift;
   holidays: NewHoliday;
   'leave-balances': LeaveBalanceInput;
-  payslips: NewPayslip;
+  payslips: ImportedPayslip;
 }
 
 export interface ParsedImport<Kind extends ImportKind> {

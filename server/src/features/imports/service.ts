@@ -63,12 +63,17 @@ function createImportError(report: ImportReport): ServiceError {
 
 async function storeRecords<Kind extends ImportKind>(
   write: Write,
-  { kind, onProgress }: ImportRequest & { kind: Kind },
+  { kind, readOptions = {}, onProgress }: ImportRequest & { kind: Kind },
   { batches, recordCount, log }: ParsedFile,
 ): Promise<RecordCounts> {
   const store: (typeof RECORD_STORES)[Kind] = RECORD_STORES[kind];
   for (const batch of batches) {
-    await store.checkRecords?.(write, deserializeBatch<Kind>(batch), log);
+    await store.checkRecords?.(
+      write,
+      deserializeBatch<Kind>(batch),
+      log,
+      readOptions,
+    );
   }
   if (log.error_count > 0) {
     return ZERO_COUNTS;
@@ -78,7 +83,7 @@ async function storeRecords<Kind extends ImportKind>(
   onProgress?.(0, recordCount);
   for (const batch of batches) {
     const records = deserializeBatch<Kind>(batch);
-    const changes = await store.saveRecords(write, records, log);
+    const changes = await store.saveRecords(write, records, log, readOptions);
     await write.flushLogs();
     const createdCount = changes.filter(change => change.is_new).length;
     counts.created += createdCount;

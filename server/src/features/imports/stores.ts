@@ -3,21 +3,28 @@ import type { ImportKind } from '@muster/domain/imports/schemas';
 import type { IssueLog } from './sheet/issue-log';
 import type { NewShift } from '@muster/domain/schedule/schemas';
 import { saveLeaveBalances } from '../leave/balance-service';
-import { publishPayslips } from '../payslips/publish';
 import { saveHolidays } from '../schedule/holiday-service';
 import { listMatchingShifts } from '../schedule/shift-queries';
 import { saveShifts } from '../schedule/shift-service';
 import type { Write } from '../../core/writes/run-write';
+import type { ReadOptions } from './kinds/definition';
 import { checkEmailOwners, storeEmployees } from './store-employees';
+import { checkPayslips, storePayslips } from './store-payslips';
 
 interface RecordStore<Item> {
   /** Logs the conflicts that the company's own data could not show. */
-  checkRecords?(write: Write, records: Item[], log: IssueLog): Promise<void>;
+  checkRecords?(
+    write: Write,
+    records: Item[],
+    log: IssueLog,
+    options: ReadOptions,
+  ): Promise<void>;
   /** Returns one entry for each record that it created or changed. */
   saveRecords(
     write: Write,
     records: Item[],
     log: IssueLog,
+    options: ReadOptions,
   ): Promise<{ is_new: boolean }[]>;
 }
 
@@ -59,12 +66,5 @@ export const RECORD_STORES: {
   },
   holidays: { saveRecords: saveHolidays },
   'leave-balances': { saveRecords: saveLeaveBalances },
-  payslips: {
-    async saveRecords(write, payslips) {
-      const changedPayslips = await publishPayslips(write, payslips);
-      return changedPayslips.map(({ revision }) => ({
-        is_new: revision === 1,
-      }));
-    },
-  },
+  payslips: { checkRecords: checkPayslips, saveRecords: storePayslips },
 };

@@ -78,6 +78,17 @@ export function markReadUpTo(
   );
 }
 
+export function deleteRecordNotifications(
+  db: Database,
+  employeeId: string,
+  recordId: string,
+) {
+  return executeStatement(
+    db,
+    sql`DELETE FROM notifications WHERE employee_id = ${employeeId} AND record_id = ${recordId}`,
+  );
+}
+
 /** A token moves to whoever last registered it, since a phone can be shared. */
 export function upsertDeviceToken(
   db: Database,

@@ -1,6 +1,6 @@
 import { payslipAdminEndpoints as endpoints } from '@muster/domain/payslips/admin-endpoints';
 import { defineRoute } from '../../core/http/route';
-import { publishPayslip } from './publish';
+import { publishPayslip, retractPayslip } from './publish';
 import { listCompanyPayslips } from './queries';
 import { getPayslip, getPayslipPdf } from './service';
 
@@ -13,6 +13,12 @@ export const payslipAdminRoutes = [
   ),
   defineRoute(endpoints.getPayslip, ({ context, actor, params }) =>
     getPayslip(context, actor, params.id),
+  ),
+  defineRoute(
+    endpoints.retractPayslip,
+    async ({ context, actor, params, query }) => {
+      await retractPayslip(context, actor, params.id, query);
+    },
   ),
   defineRoute(endpoints.downloadPayslip, ({ context, actor, params }) =>
     getPayslipPdf(context, actor, params.id),

@@ -1,4 +1,9 @@
-import { normalizeAmount } from '@muster/domain/money/arithmetic';
+import type { Retraction } from '@muster/domain/payslips/admin-endpoints';
+import {
+  checkPayslipMonth,
+  getPayslipKey,
+  normalizeContent,
+} from '@muster/domain/payslips/publication';
 import type { NewPayslip, Payslip } from '@muster/domain/payslips/schemas';
 import { checkPayslip, computeTotals } from '@muster/domain/payslips/totals';
 import type { AdminActor } from '../../core/auth/actors';
@@ -8,16 +13,19 @@ import {
   assertNoViolation,
   createNotFoundError,
   createRuleError,
+  requireRecord,
 } from '../../core/errors';
 import { runWrite, type Write } from '../../core/writes/run-write';
+import { deleteRecordNotifications } from '../notifications/queries';
 import {
   getPayslipByMonth,
+  markRetracted,
   upsertPayslips,
   type ChangedPayslip,
 } from './queries';
 
 function assertDistinctMonths(payslips: NewPayslip[]): void {
-  const keys = payslips.map(({ employee_id, month }) => employee_id + month);
+  const keys = payslips.map(getPayslipKey);
   if (new Set(keys).size < keys.length) {
     throw createRuleError({
       code: 'duplicate_payslip',
@@ -26,14 +34,15 @@ function assertDistinctMonths(payslips: NewPayslip[]): void {
   }
 }
 
-function buildPayslipRow(payslip: NewPayslip) {
-  assertNoViolation(checkPayslip(payslip));
-  const lines = payslip.lines.map(({ kind, label, amount }) => ({
-    kind,
-    label,
-    amount: normalizeAmount(amount, payslip.currency),
-  }));
-  return { ...payslip, lines, ...computeTotals(payslip) };
+function buildPayslipRow(payslip: NewPayslip, today: string) {
+  const { employee_id, month } = payslip;
+  assertNoViolation(checkPayslipMonth(month, today) ?? checkPayslip(payslip));
+  return {
+    employee_id,
+    month,
+    ...normalizeContent(payslip),
+    ...computeTotals(payslip),
+  };
 }
 
 /**
@@ -45,7 +54,7 @@ export async function publishPayslips(
   payslips: NewPayslip[],
 ): Promise<ChangedPayslip[]> {
   assertDistinctMonths(payslips);
-  const rows = payslips.map(buildPayslipRow);
+  const rows = payslips.map(payslip => buildPayslipRow(payslip, write.today));
   const changedPayslips = await mapConstraintErrors(
     upsertPayslips(write.db, write.actor.companyId, rows, write.now),
     { payslips_employee_fkey: () => createNotFoundError('employee') },
@@ -78,5 +87,43 @@ export function publishPayslip(
   return runWrite(context, actor, async write => {
     await publishPayslips(write, [payslip]);
     return getPayslipByMonth(write.db, payslip);
+  });
+}
+
+export function retractPayslip(
+  context: Context,
+  actor: AdminActor,
+  id: string,
+  { reason }: Retraction,
+): Promise<Payslip> {
+  return runWrite(context, actor, async write => {
+    const payslip = requireRecord(
+      await markRetracted(write.db, actor, id, write.now),
+      'payslip',
+    );
+    const {
+      employee_id: employeeId,
+      month,
+      revision,
+      currency,
+      net,
+      lines,
+    } = payslip;
+    write.recordChange({
+      entity: 'payslip',
+      id,
+      employeeId,
+      action: 'retract',
+      details: { month, revision, reason, currency, net, lines },
+    });
+    // The earlier notifications would open a payslip that answers 404.
+    await deleteRecordNotifications(write.db, employeeId, id);
+    write.notifyEmployee({
+      entity: 'payslip',
+      recordId: id,
+      employeeId,
+      event: 'retracted',
+    });
+    return payslip;
   });
 }

@@ -1,7 +1,11 @@
 import type { Page, PageQuery } from '@muster/domain/api/pagination';
 import type { Company } from '@muster/domain/company/schemas';
+import { maskBankAccount } from '@muster/domain/employees/masking';
 import { PDF_MIME_TYPE } from '@muster/domain/media/mime-types';
-import { comparePayslips } from '@muster/domain/payslips/comparison';
+import {
+  comparePayslips,
+  compareRevisions,
+} from '@muster/domain/payslips/comparison';
 import { getPayslipFileName } from '@muster/domain/payslips/endpoints';
 import type {
   ComparedPayslip,
@@ -17,23 +21,28 @@ import type { Actor, EmployeeActor } from '../../core/auth/actors';
 import { getCompany } from '../company/queries';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
-import { decryptEmployee, maskEmployee } from '../employees/bank-details';
-import { findEmployeeRow } from '../employees/queries';
 import { requireRecord } from '../../core/errors';
 import type { FileResponse } from '../../core/http/route';
 import { renderPayslipInWorker } from './pdf/render-pool';
 import {
   findPayslip,
+  getPayee,
   listEmployeePayslips,
   listMonthlyTotals,
   type PayslipWithPrevious,
 } from './queries';
 
 function addComparison({
-  previous,
+  previous_payslip,
+  previous_revision,
   ...payslip
 }: PayslipWithPrevious): ComparedPayslip {
-  return { ...payslip, comparison: comparePayslips(payslip, previous) };
+  return {
+    ...payslip,
+    comparison: comparePayslips(payslip, previous_payslip),
+    revision_comparison:
+      previous_revision && compareRevisions(payslip, previous_revision),
+  };
 }
 
 export async function listPayslips(
@@ -92,13 +101,13 @@ export async function getPayslipPdf(
   const payslip = requireRecord(await findPayslip(db, actor, id), 'payslip');
   const { employee_id, month } = payslip;
   const company = await getCompany(db, actor.companyId);
-  const employeeRow = requireRecord(
-    await findEmployeeRow(db, company.id, employee_id),
-    'employee',
-  );
+  const { encrypted_bank_account, ...payee } = await getPayee(db, id);
+  const bank_account =
+    encrypted_bank_account &&
+    maskBankAccount(secrets.decryptText(encrypted_bank_account));
   const content = await renderPayslipInWorker({
     company,
-    employee: maskEmployee(decryptEmployee(secrets, employeeRow)),
+    employee: { ...payee, bank_account },
     payslip,
     yearToDate: await sumFiscalYear(db, company, employee_id, month),
   });

@@ -25,6 +25,10 @@ function formatDateSerial(
 ): string {
   const roundedSerial = Math.round(serial * SECONDS_PER_DAY) / SECONDS_PER_DAY;
   const formatCodes = format.replace(/\[\$.*?\]|".*?"/g, '');
+  if (roundedSerial >= 1 && /\[h+\]/i.test(formatCodes)) {
+    // A duration, such as a month's overtime, does not wrap at 24 hours.
+    return formatter.format('[h]:mm', roundedSerial);
+  }
   const isTimeOfDay = /h/i.test(formatCodes) && !/[dy]/i.test(formatCodes);
   return formatter.format(
     isTimeOfDay || serial < 1 ? 'hh:mm' : 'yyyy-mm-dd',

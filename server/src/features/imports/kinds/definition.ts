@@ -1,4 +1,5 @@
 import type { Employee } from '@muster/domain/employees/schemas';
+import type { ExistingMode } from '@muster/domain/imports/schemas';
 import type { NewHoliday } from '@muster/domain/schedule/schemas';
 import type { Synonyms } from '../sheet/synonyms';
 import type { Table } from '../sheet/table';
@@ -23,6 +24,7 @@ export interface CompanyData {
 /** What the operator says about a file, where the file itself is ambiguous. */
 export interface ReadOptions extends Pick<DateOptions, 'dateOrder'> {
   sheetName?: string;
+  existing?: ExistingMode;
   namedShifts?: NamedShifts;
 }
 

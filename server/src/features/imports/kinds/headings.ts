@@ -107,6 +107,23 @@ export const PAYSLIP_HEADINGS = {
   label:
     'component, pay component, salary component, pay head, head, description, concepto',
   amount: 'amt, value, importe',
+  paid_days: `days paid, pay days, payable days, days payable, salary days,
+    total paid days, net paid days, no of paid days, no of days paid, días pagados`,
+  overtime_hours: `overtime hrs, ot hours, ot hrs, total ot hours, total ot hrs,
+    total overtime hours`,
 };
 
 export type PayslipField = keyof typeof PAYSLIP_HEADINGS;
+
+/** Columns that a payslip shows under their own headings. */
+export const PAYSLIP_DETAIL_HEADINGS = {
+  designation: 'desig, job title, position, puesto, categoría',
+  department: 'dept, departamento',
+  grade: 'pay grade, band',
+  cost_centre: 'cost center',
+  uan: 'uan no, uan number, pf uan, universal account number',
+  pf_number: `pf no, pf a/c no, pf account no, pf account number, epf no,
+    epf number, provident fund no, provident fund number`,
+  esi_number: 'esi no, esic no, esic number, esi ip no',
+  pan: 'pan no, pan number, tax id',
+};

@@ -1,4 +1,3 @@
-import type { NewPayslip } from '@muster/domain/payslips/schemas';
 import {
   CellError,
   getText,
@@ -13,10 +12,11 @@ import type { Table } from '../sheet/table';
 import { createChoiceParser } from '../values/choices';
 import type { ImportContext } from './definition';
 import { PAY_TOTAL_HEADINGS, type PayslipField } from './headings';
+import type { FiguresAndDetails } from './payslip-details';
 import {
-  checkPayslipRules,
   createPayslipRowReader,
   parseLabel,
+  type ImportedPayslip,
 } from './payslip-rows';
 
 const parseLineKind = createChoiceParser({
@@ -30,8 +30,7 @@ const findTotalName = createSynonymLookup({
 });
 
 interface PayslipDraft {
-  payslip: NewPayslip;
-  firstRow: Row;
+  payslip: ImportedPayslip & FiguresAndDetails;
   hasInvalidLine: boolean;
 }
 
@@ -64,11 +63,41 @@ function checkMergedAmounts({
   }
 }
 
+/** Any of a payslip's rows may give a value, and those that do must agree. */
+function addFiguresAndDetails(
+  { log }: Table<PayslipField>,
+  row: Row,
+  { payslip }: PayslipDraft,
+  values: FiguresAndDetails,
+): void {
+  const addConflict = (name: string, earlierValue: number | string | null) =>
+    addError(
+      log,
+      { row },
+      `An earlier row gives this payslip's ${name} as ${earlierValue}.`,
+    );
+
+  for (const field of ['paid_days', 'overtime_hours'] as const) {
+    payslip[field] ??= values[field];
+    if (values[field] !== null && values[field] !== payslip[field]) {
+      addConflict(field, payslip[field]);
+    }
+  }
+  for (const detail of values.details) {
+    const earlier = payslip.details.find(({ label }) => label === detail.label);
+    if (!earlier) {
+      payslip.details.push(detail);
+    } else if (earlier.value !== detail.value) {
+      addConflict(detail.label, earlier.value);
+    }
+  }
+}
+
 /** Reads one row for each line. A payslip's rows need not be adjacent. */
 export function readPayslipList(
   table: Table<PayslipField>,
   context: ImportContext,
-): NewPayslip[] {
+): ImportedPayslip[] {
   const { columns, log } = table;
   const readPayslipRow = createPayslipRowReader(table, context, [
     columns.amount,
@@ -77,7 +106,8 @@ export function readPayslipList(
   checkMergedAmounts(table);
 
   for (const row of table.rows) {
-    const { employee_id, month, currency, parseAmount } = readPayslipRow(row);
+    const { employee_id, month, currency, figuresAndDetails, parseAmount } =
+      readPayslipRow(row);
     const kind = table.readRequiredCell(row, columns.kind, parseLineKind);
     const label = table.readRequiredCell(row, columns.label, parseLineLabel);
     const amount = table.readRequiredCell(
@@ -91,8 +121,14 @@ export function readPayslipList(
 
     const key = employee_id + month;
     const draft: PayslipDraft = draftsByKey.get(key) ?? {
-      payslip: { employee_id, month, currency, lines: [] },
-      firstRow: row,
+      payslip: {
+        employee_id,
+        month,
+        currency,
+        lines: [],
+        ...figuresAndDetails,
+        row: { number: row.number },
+      },
       hasInvalidLine: false,
     };
     draftsByKey.set(key, draft);
@@ -100,9 +136,10 @@ export function readPayslipList(
       addError(
         log,
         { row, column: columns.currency },
-        `Row ${draft.firstRow.number} has this payslip in ${draft.payslip.currency}.`,
+        `Row ${draft.payslip.row.number} has this payslip in ${draft.payslip.currency}.`,
       );
     }
+    addFiguresAndDetails(table, row, draft, figuresAndDetails);
     if (kind && label && amount) {
       table.checkUnique(
         row,
@@ -116,11 +153,7 @@ export function readPayslipList(
     }
   }
 
-  const drafts = [...draftsByKey.values()].filter(
-    draft => !draft.hasInvalidLine,
-  );
-  drafts.forEach(draft =>
-    checkPayslipRules(draft.payslip, draft.firstRow, log),
-  );
-  return drafts.map(draft => draft.payslip);
+  return [...draftsByKey.values()]
+    .filter(draft => !draft.hasInvalidLine)
+    .map(draft => draft.payslip);
 }

@@ -1,9 +1,5 @@
 import { compareAmounts } from '@muster/domain/money/arithmetic';
-import type {
-  LineKind,
-  NewPayslip,
-  PayslipLine,
-} from '@muster/domain/payslips/schemas';
+import type { LineKind, PayslipLine } from '@muster/domain/payslips/schemas';
 import { computeTotals } from '@muster/domain/payslips/totals';
 import type { Column, Row } from '../sheet/cells';
 import { addError, addNotice } from '../sheet/issue-log';
@@ -13,9 +9,9 @@ import type { ImportContext } from './definition';
 import { listReferenceColumns } from './employee-reference';
 import type { PayslipField } from './headings';
 import {
-  checkPayslipRules,
   createPayslipRowReader,
   parseLabel,
+  type ImportedPayslip,
 } from './payslip-rows';
 import { classifyRegisterColumns } from './register-columns';
 
@@ -116,7 +112,7 @@ function readCheckedLines(registerRow: RegisterRow): PayslipLine[] | undefined {
 export function readPayslipRegister(
   table: Table<PayslipField>,
   context: ImportContext,
-): NewPayslip[] {
+): ImportedPayslip[] {
   const { columns, log } = table;
   const [employeeColumn] = listReferenceColumns(table);
   const lineColumns = classifyRegisterColumns(table);
@@ -145,7 +141,8 @@ export function readPayslipRegister(
   ]);
 
   return table.rows.flatMap(row => {
-    const { employee_id, month, currency, parseAmount } = readPayslipRow(row);
+    const { employee_id, month, currency, figuresAndDetails, parseAmount } =
+      readPayslipRow(row);
     const lines = readCheckedLines({
       table,
       lineColumns,
@@ -172,8 +169,13 @@ export function readPayslipRegister(
     if (!lines?.length) {
       return [];
     }
-    const payslip = { employee_id, month, currency, lines };
-    checkPayslipRules(payslip, row, log);
-    return payslip;
+    return {
+      employee_id,
+      month,
+      currency,
+      lines,
+      ...figuresAndDetails,
+      row: { number: row.number },
+    };
   });
 }

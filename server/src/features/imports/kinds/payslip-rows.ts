@@ -1,4 +1,5 @@
 import { currencySchema } from '@muster/domain/money/currency';
+import { checkPayslipMonth } from '@muster/domain/payslips/publication';
 import {
   newPayslipSchema,
   type NewPayslip,
@@ -13,6 +14,12 @@ import { createTextParser } from '../values/text';
 import type { ImportContext } from './definition';
 import { createEmployeeIdReader } from './employee-reference';
 import type { PayslipField } from './headings';
+import { createFiguresAndDetailsReader } from './payslip-details';
+
+export interface ImportedPayslip extends NewPayslip {
+  /** The payslip's first row. */
+  row: Pick<Row, 'number'>;
+}
 
 const linesSchema = newPayslipSchema.shape.lines;
 
@@ -43,12 +50,21 @@ export function createPayslipRowReader(
 ) {
   const readEmployeeId = createEmployeeIdReader(table, context.employees);
   const readMonth = createMonthReader(table, context);
+  const readFiguresAndDetails = createFiguresAndDetailsReader(table);
   const amountCells = amountColumns.flatMap(column => table.listCells(column));
   const parsersByCurrency = new Map<string, CellParser<ImportedAmount>>();
 
   return (row: Row) => {
     const employee_id = readEmployeeId(row);
     const month = readMonth(row);
+    const violation = month && checkPayslipMonth(month, context.today);
+    if (violation) {
+      addError(
+        table.log,
+        { row, column: table.columns.month },
+        violation.message,
+      );
+    }
     const currency =
       table.readCell(row, table.columns.currency, parseCurrency) ??
       context.currency;
@@ -56,13 +72,13 @@ export function createPayslipRowReader(
       parsersByCurrency.get(currency) ??
       createAmountParser(amountCells, currency);
     parsersByCurrency.set(currency, parseAmount);
-    return { employee_id, month, currency, parseAmount };
+    const figuresAndDetails = readFiguresAndDetails(row);
+    return { employee_id, month, currency, figuresAndDetails, parseAmount };
   };
 }
 
 export function checkPayslipRules(
-  payslip: NewPayslip,
-  row: Row,
+  { row, ...payslip }: ImportedPayslip,
   log: IssueLog,
 ): void {
   const problem =

@@ -1,4 +1,3 @@
-import type { NewPayslip } from '@muster/domain/payslips/schemas';
 import { findTitleMonth } from '../values/months';
 import type { ImportDefinition } from './definition';
 import {
@@ -8,8 +7,9 @@ import {
 } from './headings';
 import { readPayslipList } from './payslip-list';
 import { readPayslipRegister } from './payslip-register';
+import type { ImportedPayslip } from './payslip-rows';
 
-export const payslipImport: ImportDefinition<PayslipField, NewPayslip> = {
+export const payslipImport: ImportDefinition<PayslipField, ImportedPayslip> = {
   headings: PAYSLIP_HEADINGS,
   selectForm({ columns, titleRows }) {
     const keyFields: PayslipField[][] = findTitleMonth(titleRows)

@@ -2,6 +2,7 @@ import type { LineKind } from '@muster/domain/payslips/schemas';
 import { getText, isBlank, type Column } from '../sheet/cells';
 import type { Table } from '../sheet/table';
 import type { PayslipField } from './headings';
+import { listDetailColumns } from './payslip-details';
 
 /** Headings of numbers that are not pay: counts, rates, dates and identifiers. */
 const NON_AMOUNT_HEADING =
@@ -30,7 +31,10 @@ export function classifyRegisterColumns(
 ): Record<LineKind, Column[]> {
   const { gross, total_deductions, net } = table.columns;
   const grossIndex = gross?.index ?? 0;
-  const fieldIndexes = Object.values(table.columns).map(({ index }) => index);
+  const fieldIndexes = [
+    ...Object.values(table.columns),
+    ...listDetailColumns(table),
+  ].map(({ index }) => index);
   const candidates = table.allColumns.filter(
     ({ index, heading }) =>
       heading &&

@@ -1,0 +1,111 @@
+import { isDeepStrictEqual } from 'node:util';
+import { mergePayslips } from '@muster/domain/payslips/merge';
+import {
+  getPayslipKey,
+  normalizeContent,
+} from '@muster/domain/payslips/publication';
+import type { Payslip } from '@muster/domain/payslips/schemas';
+import { createConflictError } from '../../core/errors';
+import type { Write } from '../../core/writes/run-write';
+import { publishPayslips } from '../payslips/publish';
+import { lockPayslips } from '../payslips/queries';
+import type { ReadOptions } from './kinds/definition';
+import { checkPayslipRules, type ImportedPayslip } from './kinds/payslip-rows';
+import { addError, type IssueLog } from './sheet/issue-log';
+
+async function lockPublishedPayslips(
+  { db, actor }: Write,
+  payslips: ImportedPayslip[],
+): Promise<Map<string, Payslip>> {
+  const rows = await lockPayslips(db, actor, payslips);
+  return new Map(rows.map(row => [getPayslipKey(row), row]));
+}
+
+function addToPublished(
+  published: Payslip,
+  addition: ImportedPayslip,
+): ImportedPayslip {
+  return { ...addition, ...mergePayslips(published, addition) };
+}
+
+function checkAddition(
+  published: Payslip,
+  addition: ImportedPayslip,
+  log: IssueLog,
+): void {
+  if (addition.currency === published.currency) {
+    checkPayslipRules(addToPublished(published, addition), log);
+  } else {
+    addError(
+      log,
+      { row: addition.row },
+      `Amounts in ${addition.currency} cannot be added to the published payslip, which is in ${published.currency}.`,
+    );
+  }
+}
+
+function checkUnchanged(
+  published: Payslip,
+  payslip: ImportedPayslip,
+  log: IssueLog,
+): void {
+  if (
+    !isDeepStrictEqual(normalizeContent(published), normalizeContent(payslip))
+  ) {
+    addError(
+      log,
+      { row: payslip.row },
+      `A different payslip for ${payslip.month} is already published. Set the existing option to "add" to add these lines to it, or to "replace" to keep only these.`,
+    );
+  }
+}
+
+export async function checkPayslips(
+  write: Write,
+  payslips: ImportedPayslip[],
+  log: IssueLog,
+  { existing }: ReadOptions,
+): Promise<void> {
+  const publishedByKey = await lockPublishedPayslips(write, payslips);
+  for (const payslip of payslips) {
+    const published = publishedByKey.get(getPayslipKey(payslip));
+    if (!published || existing === 'replace') {
+      checkPayslipRules(payslip, log);
+    } else if (existing === 'add') {
+      checkAddition(published, payslip, log);
+    } else {
+      checkUnchanged(published, payslip, log);
+    }
+  }
+}
+
+export async function storePayslips(
+  write: Write,
+  importedPayslips: ImportedPayslip[],
+  _log: IssueLog,
+  { existing }: ReadOptions,
+) {
+  const publishedByKey = await lockPublishedPayslips(write, importedPayslips);
+  const payslips = importedPayslips.map(payslip => {
+    const published = publishedByKey.get(getPayslipKey(payslip));
+    return published && existing === 'add'
+      ? addToPublished(published, payslip)
+      : payslip;
+  });
+  const changedPayslips = await publishPayslips(write, payslips);
+
+  // A lock cannot hold a payslip that another transaction has yet to insert.
+  const wasMerged = (key: string) =>
+    existing === 'add' && publishedByKey.has(key);
+  const hasReplacement = changedPayslips.some(
+    payslip => payslip.revision > 1 && !wasMerged(getPayslipKey(payslip)),
+  );
+  if (hasReplacement && existing !== 'replace') {
+    throw createConflictError({
+      code: 'payslip_published_meanwhile',
+      message:
+        "Nothing was imported: one of the file's payslips was published during the import. Import it again.",
+    });
+  }
+  return changedPayslips.map(({ revision }) => ({ is_new: revision === 1 }));
+}
