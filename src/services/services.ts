@@ -5,6 +5,7 @@ import { createLock } from './auth/lock';
 import { createProfileSource } from './auth/profile-source';
 import { createTokenManager } from './auth/token-manager';
 import { createCorrectedClock } from './clock/corrected-clock';
+import { onMinuteChange } from './clock/on-minute-change';
 import { startHomeRefresh } from './home/start-home-refresh';
 import { startUnsentClaimCleanup } from './expenses/unsent-claim';
 import { createHttpClient } from './http/http-client';
@@ -77,6 +78,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
 
   const stopFunctions = [
     transport.close,
+    onMinuteChange(device, clock, clock.updateOffset),
     localization.start(),
     queries.start(),
     auth.start(),

@@ -64,6 +64,13 @@ describe('codegen for Android', () => {
     assert.ok(readGeneratedFile('RNBackgroundFetchSpec.h'));
   });
 
+  it("puts the boot clock's interface in the package that it imports", () => {
+    assert.match(
+      readGeneratedFile('NativeBootClockSpec.java'),
+      /^package com\.facebook\.fbreact\.specs;/m,
+    );
+  });
+
   it('declares the methods that the boot clock implements', () => {
     const spec = readGeneratedFile('NativeBootClockSpec.java');
     const module = readProjectFile(

@@ -98,7 +98,7 @@ describe('punches', () => {
   test('a whole day from a phone 52 minutes slow keeps its length', async t => {
     const { phone, employee } = await startSignedInPhone(t);
     phone.goOffline();
-    phone.device.clock.advanceTime(-52 * MINUTE_MS);
+    phone.device.clock.errorMs = -52 * MINUTE_MS;
     await addSelfiePunch(phone);
     phone.advanceClocks(8 * HOUR_MS);
     await addSelfiePunch(phone, buildSitePunch(phone, 'out'));

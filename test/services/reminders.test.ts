@@ -136,9 +136,9 @@ describe('timed reminders', () => {
 
   test('a phone that is 30 minutes slow schedules them 30 minutes earlier', async t => {
     const { phone } = await startSignedInPhone(t);
-    await phone.restartApp(() =>
-      phone.device.clock.advanceTime(-30 * MINUTE_MS),
-    );
+    await phone.restartApp(() => {
+      phone.device.clock.errorMs = -30 * MINUTE_MS;
+    });
     await waitForNextReminder(phone, '02-08 08:20');
   });
 

@@ -46,6 +46,10 @@ test('an outbox of format version 1', async t => {
     );
   });
 
+  await t.test('flags the time of that punch as unverified', () => {
+    assert.ok(punches[0]?.flags.includes('time_unverified'));
+  });
+
   await t.test('uploads the selfie of that punch', async () => {
     const response = await employee.get(`/media/${punches[0]?.selfie_path}`);
     assert.equal(response.headers.get('content-type'), 'image/jpeg');
@@ -68,4 +72,24 @@ test('an outbox of format version 1', async t => {
   await t.test('still lists its refused punch', () => {
     assert.ok(listRejectionCodes(phone).includes('location_inaccurate'));
   });
+});
+
+test('a punch queued by version 1.0 takes the offset that it last stored', async t => {
+  const { phone, employee } = await startSignedInPhone(t);
+  await phone.restartApp(() => {
+    installFixture(phone, employee.id);
+    const { outbox, state } = phone.device.storage.stores;
+    // The first test has stored the fixture's punch id for another employee.
+    for (const [key, value] of [...outbox.items]) {
+      outbox.removeItem(key);
+      outbox.setItem(
+        key.replace('c83f4407', 'c83f4408'),
+        value.replace('"c83f4407', '"c83f4408'),
+      );
+    }
+    state.setItem('clock-offset', '3600000');
+  });
+  await waitUntilUploaded(phone);
+  const [punch] = await listStoredPunches(company, employee.id);
+  assert.equal(punch?.taken_at, '2027-02-05T04:30:00.000Z');
 });

@@ -73,11 +73,17 @@ describe('recording', () => {
 
   test('a phone that is 52 minutes slow is tracked normally', async t => {
     const field = await startFieldPhone(fixture, t);
-    field.phone.device.clock.advanceTime(-52 * MINUTE_MS);
+    field.phone.device.clock.errorMs = -52 * MINUTE_MS;
     await addSitePunch(field.phone, 'in');
     field.phone.advanceClocks(MINUTE_MS);
     await field.simulateMinutes(5);
     assert.deepEqual(await field.fetchIntervals(), [2, 2]);
+  });
+
+  test("a mocked position is flagged in the admin's trail", async t => {
+    const field = await startOnDuty(t);
+    await field.emitFix({ isMocked: true });
+    assert.equal((await field.fetchTrail())[0]?.mocked, true);
   });
 
   test('losing the query cache offline does not stop tracking', async t => {

@@ -2,7 +2,6 @@ import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
 import { useMemo } from 'react';
 import { addFallbackPlans } from '../../services/home/fallback-plans';
 import { addLocalPunches } from '../../services/outbox/local-punches';
-import { useClockOffset } from '../app/useClockOffset';
 import { useToday } from '../app/useToday';
 import { useProfile } from '../auth/useProfile';
 import { useOutboxPunches } from '../outbox/useOutboxPunches';
@@ -14,15 +13,13 @@ export function useCurrentAttendance(): AttendanceInputs {
   const profile = useProfile();
   const today = useToday();
   const outboxPunches = useOutboxPunches();
-  const clockOffsetMs = useClockOffset();
   return useMemo(
     () =>
       addLocalPunches(
         addFallbackPlans(homeInputs, profile, today),
         outboxPunches,
         profile.site,
-        clockOffsetMs,
       ),
-    [homeInputs, profile, today, outboxPunches, clockOffsetMs],
+    [homeInputs, profile, today, outboxPunches],
   );
 }

@@ -1,7 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { toPunch } from '../../services/outbox/local-punches';
 import { isQueued, isRefused } from '../../services/outbox/outbox-format';
-import { useClockOffset } from '../app/useClockOffset';
 import { useServices } from '../app/useServices';
 import { useStoreSelector } from '../app/useStoreSelector';
 import { useProfile } from '../auth/useProfile';
@@ -11,7 +10,6 @@ export function usePendingUploads() {
   const { outbox } = useServices();
   const { site } = useProfile();
   const punches = useOutboxPunches();
-  const clockOffsetMs = useClockOffset();
   const pointCount = useSyncExternalStore(outbox.subscribe, outbox.countPoints);
   const unreadableCount = useSyncExternalStore(
     outbox.subscribe,
@@ -20,11 +18,9 @@ export function usePendingUploads() {
   const { isUploading, errorCode } = useStoreSelector(state => state.uploads);
 
   return {
-    queuedPunches: punches
-      .filter(isQueued)
-      .map(punch => toPunch(punch, site, clockOffsetMs)),
+    queuedPunches: punches.filter(isQueued).map(punch => toPunch(punch, site)),
     refusedPunches: punches.filter(isRefused).map(punch => ({
-      punch: toPunch(punch, site, clockOffsetMs),
+      punch: toPunch(punch, site),
       rejectionCode: punch.answer?.rejectionCode ?? undefined,
     })),
     pointCount,

@@ -1,7 +1,6 @@
 import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
 import { useMemo } from 'react';
 import { addLocalPunches } from '../../services/outbox/local-punches';
-import { useClockOffset } from '../app/useClockOffset';
 import { useProfile } from '../auth/useProfile';
 import { useOutboxPunches } from './useOutboxPunches';
 
@@ -13,10 +12,9 @@ export function useWithLocalPunches(
   inputs: AttendanceInputs | undefined,
 ): AttendanceInputs | undefined {
   const outboxPunches = useOutboxPunches();
-  const clockOffsetMs = useClockOffset();
   const { site } = useProfile();
   return useMemo(
-    () => inputs && addLocalPunches(inputs, outboxPunches, site, clockOffsetMs),
-    [inputs, outboxPunches, site, clockOffsetMs],
+    () => inputs && addLocalPunches(inputs, outboxPunches, site),
+    [inputs, outboxPunches, site],
   );
 }

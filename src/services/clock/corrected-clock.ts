@@ -1,53 +1,116 @@
-import { getClockCorrectionMs } from '@muster/domain/punches/clock-skew';
 import { z } from 'zod';
-import type { Clock } from '../../device/clock';
+import type { Clock, ClockReading } from '../../device/clock';
 import type { KeyValueStore } from '../../device/storage';
 import { createEmitter } from '../events/emitter';
 import { createStoredValue } from '../storage/stored-value';
+import { createBootAnchors } from './boot-anchors';
 
-const MAX_SAMPLE_ROUND_TRIP_MS = 20_000;
-const LATENCY_JITTER_MS = 5000;
+/** A longer round trip means that the app was suspended, or was uploading a file. */
+const MAX_ROUND_TRIP_MS = 20_000;
+/** The two clocks drift, so a smaller change of the offset is not reported. */
+const OFFSET_TOLERANCE_MS = 1000;
+
+/** The phone's clocks when a record was made. It never leaves the phone. */
+export const clockStampSchema = z.object({
+  wallMs: z.number(),
+  uptimeMs: z.number(),
+  bootId: z.string(),
+  lastKnownOffsetMs: z.number(),
+});
+
+export type ClockStamp = z.infer<typeof clockStampSchema>;
 
 /**
- * The phone's clock plus its last known offset from the server's, for display.
- * Uploaded records carry `device.clock` times, which only the server corrects.
+ * The server's time. Once a response has anchored a boot, it comes from the
+ * since-boot clock; until then, from the wall clock and its last known offset.
  */
 export function createCorrectedClock(
   phoneClock: Clock,
   stateStore: KeyValueStore,
 ) {
+  const anchors = createBootAnchors(stateStore);
   const storedOffset = createStoredValue(
     stateStore,
-    'clock-offset',
+    'last-clock-offset',
     z.number(),
   );
+  // Version 1.0 wrote this key, and queued its records without a stamp.
+  const unstampedOffsetMs =
+    createStoredValue(stateStore, 'clock-offset', z.number()).read() ?? 0;
   const offsetChanges = createEmitter();
-  let offsetMs = storedOffset.read() ?? 0;
+  let offsetMs = storedOffset.read() ?? unstampedOffsetMs;
 
-  /** `requestedAt` is the phone's time at the start of the request. */
-  function recordServerTime(serverTime: number, requestedAt: number): void {
-    const roundTripMs = phoneClock.now() - requestedAt;
-    if (roundTripMs < 0 || roundTripMs > MAX_SAMPLE_ROUND_TRIP_MS) {
-      return;
-    }
-    // The server's own rule, so the time shown for a punch is the time stored.
-    const sampledOffsetMs = getClockCorrectionMs(
-      Math.round(requestedAt + roundTripMs / 2),
-      serverTime,
-    );
-    if (Math.abs(sampledOffsetMs - offsetMs) > LATENCY_JITTER_MS) {
-      offsetMs = sampledOffsetMs;
+  function getTimeAt(reading: ClockReading): number {
+    return anchors.findServerTime(reading) ?? reading.wallMs + offsetMs;
+  }
+
+  /** Notices that the wall clock was set, of which the system tells nothing. */
+  function updateOffset(): void {
+    const reading = phoneClock.takeReading();
+    const currentOffsetMs = getTimeAt(reading) - reading.wallMs;
+    if (Math.abs(currentOffsetMs - offsetMs) > OFFSET_TOLERANCE_MS) {
+      offsetMs = currentOffsetMs;
       storedOffset.write(offsetMs);
       offsetChanges.emit();
     }
   }
 
+  /**
+   * The server read `serverTime` during the round trip, which bounds the time
+   * now. Moving only into those bounds keeps a slow response from undoing the
+   * accuracy of a fast one.
+   */
+  function recordServerTime(
+    serverTime: number,
+    requestedAt: ClockReading,
+  ): void {
+    const reading = phoneClock.takeReading();
+    const roundTripMs = reading.uptimeMs - requestedAt.uptimeMs;
+    if (roundTripMs > MAX_ROUND_TRIP_MS) {
+      return;
+    }
+    const boundedTime = Math.max(
+      serverTime,
+      Math.min(getTimeAt(reading), serverTime + roundTripMs),
+    );
+    if (boundedTime !== anchors.findServerTime(reading)) {
+      anchors.setServerTime(reading, boundedTime);
+    }
+    updateOffset();
+  }
+
+  function createStamp(): ClockStamp {
+    updateOffset();
+    return { ...phoneClock.takeReading(), lastKnownOffsetMs: offsetMs };
+  }
+
+  /** The fields with which a record that has `stamp` is uploaded. */
+  function getTiming(stamp: ClockStamp | undefined) {
+    const serverTime = stamp && anchors.findServerTime(stamp);
+    if (stamp && serverTime !== undefined) {
+      return {
+        clock_offset_ms: serverTime - stamp.wallMs,
+        time_verified: true,
+      };
+    }
+    return {
+      clock_offset_ms: stamp?.lastKnownOffsetMs ?? unstampedOffsetMs,
+      time_verified: false,
+    };
+  }
+
+  updateOffset();
   return {
-    now: () => phoneClock.now() + offsetMs,
-    /** Positive when the phone's clock is behind the server's. */
+    now: () => getTimeAt(phoneClock.takeReading()),
+    /** Positive when the phone's wall clock is behind the server's. */
     getOffsetMs: () => offsetMs,
+    isAnchored: () =>
+      anchors.findServerTime(phoneClock.takeReading()) !== undefined,
     subscribe: offsetChanges.subscribe,
+    updateOffset,
     recordServerTime,
+    createStamp,
+    getTiming,
   };
 }
 

@@ -53,7 +53,6 @@ export function createDurableAttendance(
       addFallbackPlans(getCachedInputs() ?? backup.read(), profile, today),
       outbox.getPunches(),
       profile.site,
-      clock.getOffsetMs(),
     );
     return { profile, inputs };
   }

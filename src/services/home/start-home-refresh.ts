@@ -1,11 +1,11 @@
 import { toLocalDate } from '@muster/domain/time/zone';
 import type { Unsubscribe } from '../../device/types';
 import { onMinuteChange } from '../clock/on-minute-change';
-import { combineSubscriptions, onForeground } from '../events/subscriptions';
+import { combineSubscriptions } from '../events/subscriptions';
 import type { Services } from '../types';
 import { buildHomeQuery } from './home-query';
 
-/** Refetches `/home` for the two changes that the change stream cannot report. */
+/** Refetches `/home` on a new date, which the change stream cannot report. */
 export function startHomeRefresh(services: Services): Unsubscribe {
   const { clock, device, profile, queryClient } = services;
   const { queryKey } = buildHomeQuery(services);
@@ -29,16 +29,8 @@ export function startHomeRefresh(services: Services): Unsubscribe {
     }
   }
 
-  /** Any response updates the offset, which a change in settings invalidates. */
-  function refetchOnWrongClock(): void {
-    if (clock.getOffsetMs() !== 0) {
-      refetchHome();
-    }
-  }
-
   return combineSubscriptions([
     profile.subscribe(refetchOnNewDate),
     onMinuteChange(device, clock, refetchOnNewDate),
-    onForeground(device, refetchOnWrongClock),
   ]);
 }

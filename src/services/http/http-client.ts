@@ -26,25 +26,19 @@ export function createHttpClient(
   tokens: TokenManager,
   files: Files,
 ) {
-  /** Calls `buildInput` just before each attempt, for input that states the time. */
-  function requestWithFreshInput<E extends Endpoint>(
-    endpoint: E,
-    buildInput: () => EndpointInput<E>,
-  ): Promise<EndpointResponse<E>> {
-    return tokens.runAuthorized(accessToken =>
-      transport.sendRequest(endpoint, buildInput() as RequestParts, {
-        headers: buildAuthHeaders(accessToken),
-      }),
-    );
-  }
-
   function request<E extends Endpoint>(
     endpoint: E,
     input: EndpointInput<E>,
   ): Promise<EndpointResponse<E>> {
-    return endpoint.access === 'public'
-      ? transport.sendRequest(endpoint, input as RequestParts)
-      : requestWithFreshInput(endpoint, () => input);
+    const parts = input as RequestParts;
+    if (endpoint.access === 'public') {
+      return transport.sendRequest(endpoint, parts);
+    }
+    return tokens.runAuthorized(accessToken =>
+      transport.sendRequest(endpoint, parts, {
+        headers: buildAuthHeaders(accessToken),
+      }),
+    );
   }
 
   function upload<E extends Endpoint & { body: z.ZodObject; upload: object }>(
@@ -110,7 +104,7 @@ export function createHttpClient(
     });
   }
 
-  return { request, requestWithFreshInput, upload, download };
+  return { request, upload, download };
 }
 
 export type HttpClient = ReturnType<typeof createHttpClient>;

@@ -14,6 +14,7 @@ import axios, {
   type AxiosRequestConfig,
   type AxiosResponse,
 } from 'axios';
+import type { ClockReading } from '../../device/clock';
 import type { Device } from '../../device/device';
 import type { CorrectedClock } from '../clock/corrected-clock';
 import { ApiError } from './api-error';
@@ -27,9 +28,7 @@ export interface RequestParts {
   body?: unknown;
 }
 
-export function toNetworkError(error: unknown): ApiError {
-  const isTimeout =
-    axios.isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
+export function toNetworkError(error: unknown, isTimeout = false): ApiError {
   return new ApiError({
     code: isTimeout ? 'network_timeout' : 'network_unreachable',
     message: String(error),
@@ -66,12 +65,26 @@ export function createTransport(device: Device, clock: CorrectedClock) {
     validateStatus: null,
   });
 
+  /**
+   * Android reports an expired timeout like any other failure, and stops
+   * JavaScript's timers in the background, so the elapsed time decides.
+   */
+  function hasTimedOut(error: unknown, requestedAt: ClockReading): boolean {
+    if (!axios.isAxiosError(error)) {
+      return false;
+    }
+    const elapsedMs =
+      device.clock.takeReading().uptimeMs - requestedAt.uptimeMs;
+    const timeoutMs = error.config?.timeout ?? REQUEST_TIMEOUT_MS;
+    return error.code === AxiosError.ETIMEDOUT || elapsedMs >= timeoutMs;
+  }
+
   async function sendRequest<E extends Endpoint>(
     endpoint: E,
     { params, query, body }: RequestParts,
     config?: AxiosRequestConfig,
   ): Promise<EndpointResponse<E>> {
-    const requestedAt = device.clock.now();
+    const requestedAt = device.clock.takeReading();
     const response = await client
       .request({
         method: endpoint.method,
@@ -80,7 +93,9 @@ export function createTransport(device: Device, clock: CorrectedClock) {
         data: body,
         ...config,
       })
-      .catch(error => Promise.reject(toNetworkError(error)));
+      .catch(error =>
+        Promise.reject(toNetworkError(error, hasTimedOut(error, requestedAt))),
+      );
 
     const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
     if (!serverTime) {

@@ -6,14 +6,13 @@ import type { Site } from '@muster/domain/sites/schemas';
 import { toIsoInstant } from '@muster/domain/time/calendar';
 import { isRefused, type OutboxPunch } from './outbox-format';
 
-/** The punch as the server has stored it, or will at `clockOffsetMs`. */
+/** The punch as the server has stored it, or will. */
 export function toPunch(
   { record, answer }: OutboxPunch,
   site: Site | null,
-  clockOffsetMs: number,
 ): Punch {
   return {
-    ...toUnsyncedPunch(record, site, answer?.correctionMs ?? clockOffsetMs),
+    ...toUnsyncedPunch(record, site, answer?.correctionMs),
     synced_at: answer ? toIsoInstant(answer.answeredAt) : null,
   };
 }
@@ -23,12 +22,11 @@ export function addLocalPunches(
   inputs: AttendanceInputs,
   outboxPunches: OutboxPunch[],
   site: Site | null,
-  clockOffsetMs: number,
 ): AttendanceInputs {
   return mergeLocalPunches(
     inputs,
     outboxPunches
       .filter(punch => !isRefused(punch))
-      .map(punch => toPunch(punch, site, clockOffsetMs)),
+      .map(punch => toPunch(punch, site)),
   );
 }

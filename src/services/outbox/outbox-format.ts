@@ -1,5 +1,6 @@
 import { punchTypeSchema } from '@muster/domain/punches/schemas';
 import { z } from 'zod';
+import { clockStampSchema } from '../clock/corrected-clock';
 
 /**
  * The stored format. Every later version of the app must read it. A record that
@@ -27,7 +28,12 @@ export const outboxPunchSchema = z.object({
     mocked: z.boolean().nullish(),
     /** Set once the selfie is uploaded. */
     selfie_path: z.string().nullish(),
+    /** These two follow the clock's anchors until the punch is answered. */
+    clock_offset_ms: z.number().optional(),
+    time_verified: z.boolean().optional(),
   }),
+  /** Absent from the records of app version 1.0. */
+  stamp: clockStampSchema.optional(),
   /** A path in `Files`; null without a selfie, and once the punch is answered. */
   selfieFile: z.string().nullable(),
   selfieUploadCount: z.number(),
@@ -45,11 +51,15 @@ export const outboxPunchSchema = z.object({
 
 export type OutboxPunch = z.infer<typeof outboxPunchSchema>;
 
-export type NewPunch = Omit<OutboxPunch['record'], 'selfie_path'>;
+export type NewPunch = Omit<
+  OutboxPunch['record'],
+  'selfie_path' | 'clock_offset_ms' | 'time_verified'
+>;
 
 export const outboxPointSchema = z.object({
   version: z.literal(FORMAT_VERSION),
   record: z.looseObject({ id: z.string() }),
+  stamp: clockStampSchema.optional(),
 });
 
 export function isQueued(punch: OutboxPunch): boolean {

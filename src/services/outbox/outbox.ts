@@ -44,7 +44,12 @@ export function createOutbox({
   let currentSession: ReturnType<typeof openSession> | undefined;
 
   function openSession(employeeId: string, signal: AbortSignal) {
-    const punchQueue = openPunchQueue(outboxStore, employeeId, changes.emit);
+    const punchQueue = openPunchQueue(
+      outboxStore,
+      employeeId,
+      clock,
+      changes.emit,
+    );
     const pointQueue = openPointQueue(outboxStore, employeeId, changes.emit);
     const uploader = createUploader(
       {
@@ -68,9 +73,15 @@ export function createOutbox({
     return currentSession;
   }
 
-  /** Resolves when the queues are empty or an attempt has failed; never rejects. */
+  /**
+   * Resolves when the queues are empty or an attempt has failed; never rejects.
+   * The upload continues if the phone is pocketed meanwhile.
+   */
   async function flush(): Promise<void> {
-    await currentSession?.uploader.flushQueues();
+    const uploader = currentSession?.uploader;
+    if (uploader?.hasQueuedRecords()) {
+      await device.background.keepRunningUntil(uploader.flushQueues());
+    }
   }
 
   async function storePunch(
@@ -81,13 +92,14 @@ export function createOutbox({
     if (punchQueue.hasPunch(punch.id)) {
       return;
     }
+    const stamp = clock.createStamp();
     let selfieFile = null;
     try {
       if (selfieUri) {
         selfieFile = buildSelfiePath(employeeId, punch.id);
         await device.files.importFile(selfieUri, selfieFile);
       }
-      punchQueue.addPunch(punch, selfieFile);
+      punchQueue.addPunch(punch, stamp, selfieFile);
     } catch (error) {
       if (!punchQueue.hasPunch(punch.id)) {
         await deleteSelfieFile(device.files, selfieFile);
@@ -114,9 +126,13 @@ export function createOutbox({
   function startSession(employeeId: string) {
     const abortController = new AbortController();
     currentSession = openSession(employeeId, abortController.signal);
+    const { updateTimings } = currentSession.punchQueue;
+    const unsubscribe = clock.subscribe(updateTimings);
+    updateTimings();
     changes.emit();
     void flush();
     return () => {
+      unsubscribe();
       abortController.abort();
       currentSession = undefined;
       changes.emit();
@@ -127,7 +143,7 @@ export function createOutbox({
     addPunch,
     /** Stores the point durably. The caller awaits `flush` to upload it. */
     addPoint: (point: NewLocationPoint) =>
-      requireSession().pointQueue.addPoint(point),
+      requireSession().pointQueue.addPoint(point, clock.createStamp()),
     flush,
     /** Queued, acknowledged and refused punches, oldest first. */
     getPunches: () => currentSession?.punchQueue.getPunches() ?? NO_PUNCHES,

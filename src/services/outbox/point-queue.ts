@@ -1,6 +1,7 @@
 import { MAX_BATCH_SIZE } from '@muster/domain/api/batch';
 import type { NewLocationPoint } from '@muster/domain/tracking/schemas';
 import type { KeyValueStore } from '../../device/storage';
+import type { ClockStamp } from '../clock/corrected-clock';
 import { listKeys, parseStoredJson } from '../storage/stored-value';
 import {
   FORMAT_VERSION,
@@ -13,6 +14,7 @@ import {
 interface QueuedPoint {
   key: string;
   record: { id: string };
+  stamp: ClockStamp | undefined;
 }
 
 /**
@@ -29,11 +31,11 @@ export function openPointQueue(
   const keys = new Set(storedKeys);
   let nextSequence = getNextSequence(storedKeys);
 
-  function addPoint(record: NewLocationPoint): void {
+  function addPoint(record: NewLocationPoint, stamp: ClockStamp): void {
     const key = buildKey(keyPrefix, nextSequence++, record.id);
     outboxStore.setItem(
       key,
-      JSON.stringify({ version: FORMAT_VERSION, record }),
+      JSON.stringify({ version: FORMAT_VERSION, record, stamp }),
     );
     keys.add(key);
     onChange();
@@ -47,7 +49,7 @@ export function openPointQueue(
         outboxPointSchema,
       );
       if (point) {
-        batch.push({ key, record: point.record });
+        batch.push({ key, record: point.record, stamp: point.stamp });
       } else {
         keys.delete(key);
         onChange();

@@ -1,4 +1,5 @@
 import type { KeyValueStore } from '../../device/storage';
+import type { ClockStamp, CorrectedClock } from '../clock/corrected-clock';
 import {
   listKeys,
   parseStoredJson,
@@ -9,6 +10,7 @@ import {
   buildKey,
   buildKeyPrefix,
   getNextSequence,
+  isQueued,
   outboxPunchSchema,
   type NewPunch,
   type OutboxPunch,
@@ -18,6 +20,7 @@ import {
 export function openPunchQueue(
   outboxStore: KeyValueStore,
   employeeId: string,
+  clock: CorrectedClock,
   onChange: () => void,
 ) {
   const keyPrefix = buildKeyPrefix(employeeId, 'punch');
@@ -34,11 +37,16 @@ export function openPunchQueue(
   const hasPunch = (id: string) =>
     punches.some(punch => punch.record.id === id);
 
-  function addPunch(record: NewPunch, selfieFile: string | null): void {
+  function addPunch(
+    record: NewPunch,
+    stamp: ClockStamp,
+    selfieFile: string | null,
+  ): void {
     const punch: OutboxPunch = {
       version: FORMAT_VERSION,
       sequence: nextSequence++,
-      record,
+      record: { ...record, ...clock.getTiming(stamp) },
+      stamp,
       selfieFile,
       selfieUploadCount: 0,
       answer: null,
@@ -55,6 +63,19 @@ export function openPunchQueue(
       other.record.id === punch.record.id ? punch : other,
     );
     onChange();
+  }
+
+  /** Applies an anchor that was set or moved after the punches were queued. */
+  function updateTimings(): void {
+    for (const punch of punches.filter(isQueued)) {
+      const record = { ...punch.record, ...clock.getTiming(punch.stamp) };
+      if (
+        record.clock_offset_ms !== punch.record.clock_offset_ms ||
+        record.time_verified !== punch.record.time_verified
+      ) {
+        updatePunch({ ...punch, record });
+      }
+    }
   }
 
   function removePunches(shouldRemove: (punch: OutboxPunch) => boolean): void {
@@ -77,6 +98,7 @@ export function openPunchQueue(
     hasPunch,
     addPunch,
     updatePunch,
+    updateTimings,
     removePunches,
     countUnreadablePunches: () => unreadableKeys.length,
     removeUnreadablePunches,

@@ -1,4 +1,5 @@
 import { MAX_BATCH_SIZE, type BatchResult } from '@muster/domain/api/batch';
+import { healthEndpoints } from '@muster/domain/health/endpoints';
 import { mediaEndpoints } from '@muster/domain/media/endpoints';
 import { punchEndpoints } from '@muster/domain/punches/endpoints';
 import { toIsoInstant } from '@muster/domain/time/calendar';
@@ -26,14 +27,6 @@ export interface UploadContext {
   /** Aborts when the session of the queues' owner ends. */
   signal: AbortSignal;
   onPointsRefused(): void;
-}
-
-/**
- * The server reads any age of `sent_at` as clock skew. The app can be suspended
- * for hours during a token refresh, so each attempt needs its own value.
- */
-function getSentAt(device: Device): string {
-  return toIsoInstant(device.clock.now());
 }
 
 function findResult(results: BatchResult[], id: string): BatchResult {
@@ -107,7 +100,7 @@ async function applyPunchResult(
     selfieFile: null,
     answer: {
       answeredAt: clock.now(),
-      correctionMs: clock.getOffsetMs(),
+      correctionMs: punch.record.clock_offset_ms ?? 0,
       rejectionCode,
     },
   });
@@ -117,15 +110,12 @@ async function uploadPunches(
   context: UploadContext,
   punches: OutboxPunch[],
 ): Promise<void> {
-  const { results } = await context.http.requestWithFreshInput(
-    punchEndpoints.uploadPunches,
-    () => ({
-      body: {
-        sent_at: getSentAt(context.device),
-        punches: punches.map(punch => punch.record),
-      },
-    }),
-  );
+  const { results } = await context.http.request(punchEndpoints.uploadPunches, {
+    body: {
+      sent_at: toIsoInstant(context.device.clock.now()),
+      punches: punches.map(punch => punch.record),
+    },
+  });
   await Promise.all(
     punches.map(punch =>
       applyPunchResult(context, punch, findResult(results, punch.record.id)),
@@ -135,6 +125,7 @@ async function uploadPunches(
 
 async function uploadPoints({
   device,
+  clock,
   http,
   pointQueue,
   onPointsRefused,
@@ -143,15 +134,15 @@ async function uploadPoints({
   if (points.length === 0) {
     return;
   }
-  const { results } = await http.requestWithFreshInput(
-    trackingEndpoints.uploadPoints,
-    () => ({
-      body: {
-        sent_at: getSentAt(device),
-        points: points.map(point => point.record),
-      },
-    }),
-  );
+  const { results } = await http.request(trackingEndpoints.uploadPoints, {
+    body: {
+      sent_at: toIsoInstant(device.clock.now()),
+      points: points.map(({ record, stamp }) => ({
+        ...record,
+        ...clock.getTiming(stamp),
+      })),
+    },
+  });
   points.forEach(point => findResult(results, point.record.id));
   pointQueue.removePoints(points);
   if (results.some(result => result.status === 'rejected')) {
@@ -163,7 +154,13 @@ async function uploadPoints({
  * Sends the one request that is due: a selfie, else a batch of punches, else a
  * batch of points, which the server accepts only after their "in".
  */
-export function runUploadStep(context: UploadContext): Promise<void> {
+export async function runUploadStep(context: UploadContext): Promise<void> {
+  // The first response after a reboot verifies the time of the records since.
+  if (!context.clock.isAnchored()) {
+    await context.http.request(healthEndpoints.getHealth, {});
+    return;
+  }
+  context.punchQueue.updateTimings();
   const punches = context.punchQueue
     .getPunches()
     .filter(isQueued)

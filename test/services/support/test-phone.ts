@@ -41,6 +41,8 @@ export async function startTestPhone(
       await runWhileStopped?.();
       phone.services = await loadServices(device);
     },
+    reboot: (): Promise<void> =>
+      phone.restartApp(() => device.clock.startNewBoot()),
     getAuthState: (): StoreState['auth'] =>
       phone.services.store.getState().auth,
     /** Advances the server's clock and the phone's together. */
