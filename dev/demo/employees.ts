@@ -1,6 +1,7 @@
 import type { NewEmployee } from '@muster/domain/employees/schemas';
 import { addDays } from '@muster/domain/time/calendar';
 import type { EmployeeActor } from '../../server/src/core/auth/actors';
+import { authenticateEmployee } from '../../server/src/core/auth/authenticate';
 import { insertSession } from '../../server/src/features/auth/session-queries';
 import { createEmployee } from '../../server/src/features/employees/service';
 import type { DemoSeed } from './demo-seed';
@@ -23,14 +24,11 @@ export async function createDemoEmployees({
       employee.id,
       new Date(clock.now()),
     );
-    return {
-      kind: 'employee',
-      companyId: admin.companyId,
-      timeZone: admin.timeZone,
-      employeeId: employee.id,
-      sessionId: session.sessionId,
-      isApproved: employee.onboarding_status === 'approved',
-    };
+    return authenticateEmployee(
+      context,
+      context.tokens.signAccessToken(session, clock.now()),
+      { access: 'employee' },
+    );
   }
 
   function addApprovedEmployee(serialNumber: number, fields: NewEmployee) {

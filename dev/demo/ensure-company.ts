@@ -1,10 +1,10 @@
 import { issueAdminKey } from '../../server/src/features/admin-keys/service';
-import type { AdminActor } from '../../server/src/core/auth/actors';
+import { getCompany } from '../../server/src/features/company/queries';
+import { buildOperatorActor } from '../../server/src/features/company/service';
 import type { Context } from '../../server/src/core/context';
 import { SettingsError } from '../../server/src/core/settings';
 import { runWrite } from '../../server/src/core/writes/run-write';
 import { DEMO_COMPANY_NAME, seedDemoCompany } from './company';
-import { DEMO_TIME_ZONE } from './logins';
 
 /** Issued only after seeding, so a company without this key is incomplete. */
 const PANEL_KEY_NAME = 'preview panel';
@@ -54,13 +54,8 @@ export async function issuePanelKey(
   context: Context,
   companyId: string,
 ): Promise<string> {
-  const actor: AdminActor = {
-    kind: 'admin',
-    name: 'demo',
-    adminKeyId: null,
-    companyId,
-    timeZone: DEMO_TIME_ZONE,
-  };
+  const company = await getCompany(context.db, companyId);
+  const actor = buildOperatorActor(context, 'demo', company);
   const key = await runWrite(context, actor, write =>
     issueAdminKey(write, PANEL_KEY_NAME),
   );

@@ -14,6 +14,7 @@ export const advanceEndpoints = {
     path: '/advances',
     summary: "List the employee's salary advances, newest first",
     access: 'employee',
+    admitsLeavers: true,
     reads: ['advance'],
     query: datedListQuerySchema.extend({
       status: advanceStatusSchema.optional(),
@@ -33,6 +34,7 @@ export const advanceEndpoints = {
     path: '/advances/:id',
     summary: 'Get a salary advance',
     access: 'employee',
+    admitsLeavers: true,
     reads: ['advance'],
     params: idParamsSchema,
     response: advanceSchema,

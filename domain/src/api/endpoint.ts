@@ -17,6 +17,8 @@ export interface Endpoint {
   path: string;
   summary: string;
   access: Access;
+  /** Without this, an employee past their `left_on` gets a 403. */
+  admitsLeavers?: true;
   /** A change to one of these entities outdates the app's cached response. */
   reads?: readonly Entity[];
   /** After this write, the app refreshes what `reads` one of these entities. */

@@ -8,6 +8,7 @@ export const attendanceEndpoints = {
     path: '/attendance',
     summary: 'Get the days and totals of a range, with the inputs behind them',
     access: 'employee',
+    admitsLeavers: true,
     reads: [
       'company',
       'employee',

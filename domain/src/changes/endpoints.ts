@@ -8,6 +8,7 @@ export const changeEndpoints = {
     path: '/changes',
     summary: 'List changes after a cursor, oldest first',
     access: 'employee',
+    admitsLeavers: true,
     query: pageQuerySchema.extend({
       since: changeCursorSchema.optional(),
       cursor: changeCursorSchema.optional(),

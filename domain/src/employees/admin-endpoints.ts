@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import { idParamsSchema, idSchema } from '../api/fields';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
+import { openItemSchema } from './open-items';
 import {
   employeePatchSchema,
   employeeSchema,
@@ -18,11 +19,18 @@ const employeeListQuerySchema = adminListQuerySchema.extend({
 
 export type EmployeeListQuery = z.output<typeof employeeListQuerySchema>;
 
+const employeeDetailSchema = employeeSchema.extend({
+  /** What is still to settle. Empty unless `left_on` is set. */
+  open_items: z.array(openItemSchema),
+});
+
+export type EmployeeDetail = z.infer<typeof employeeDetailSchema>;
+
 export const employeeAdminEndpoints = {
   listEmployees: defineEndpoint({
     method: 'GET',
     path: '/admin/employees',
-    summary: 'List employees by e-mail address, with masked bank accounts',
+    summary: 'List employees by e-mail address or else code, with masked bank accounts',
     access: 'admin',
     query: employeeListQuerySchema,
     response: createPageSchema(employeeSchema),
@@ -42,15 +50,15 @@ export const employeeAdminEndpoints = {
     summary: 'Get an employee, with bank details in full',
     access: 'admin',
     params: idParamsSchema,
-    response: employeeSchema,
+    response: employeeDetailSchema,
   }),
   updateEmployee: defineEndpoint({
     method: 'PATCH',
     path: '/admin/employees/:id',
-    summary: 'Change, review or deactivate an employee',
+    summary: 'Change, review, deactivate or rehire an employee',
     access: 'admin',
     params: idParamsSchema,
     body: employeePatchSchema,
-    response: employeeSchema,
+    response: employeeDetailSchema,
   }),
 };

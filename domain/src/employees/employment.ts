@@ -1,4 +1,7 @@
+import { addDays } from '../time/calendar';
 import type { Employee } from './schemas';
+
+const LEAVER_ACCESS_DAYS = 180;
 
 /** `joined_on` and `left_on` are the latest period. */
 export type Employment = Pick<
@@ -11,4 +14,17 @@ export function isEmployedOn(employment: Employment, date: string): boolean {
   return [employment, ...employment.earlier_periods].some(
     ({ joined_on, left_on }) => joined_on <= date && date <= (left_on ?? date),
   );
+}
+
+export function hasLeft(leftOn: string | null, today: string): boolean {
+  return leftOn !== null && leftOn < today;
+}
+
+/** The last date on which a leaver can sign in. */
+export function getLastAccessDate(leftOn: string): string {
+  return addDays(leftOn, LEAVER_ACCESS_DAYS);
+}
+
+export function hasAccessEnded(leftOn: string | null, today: string): boolean {
+  return leftOn !== null && getLastAccessDate(leftOn) < today;
 }

@@ -7,6 +7,7 @@ export const profileEndpoints = {
     path: '/me',
     summary: 'Get the signed-in employee, with their company and site',
     access: 'employee',
+    admitsLeavers: true,
     reads: ['company', 'employee', 'site'],
     response: profileSchema,
   }),

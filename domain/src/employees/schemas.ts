@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { describeIssue } from '../api/errors';
+import { describeIssue, type Violation } from '../api/errors';
 import {
   createTextSchema,
   dateSchema,
@@ -46,12 +46,15 @@ export const bankAccountSchema = z
     }),
   );
 
+const earlierPeriodsSchema = z.array(z.object({ joined_on: dateSchema, left_on: dateSchema }));
+
 export const employeeSchema = z
   .object({
     id: idSchema,
     company_id: idSchema,
     code: z.string().nullable(),
-    email: z.string(),
+    /** Null for staff who sign in with an activation code. They have a `code`. */
+    email: z.string().nullable(),
     full_name: z.string().nullable(),
     phone: z.string().nullable(),
     date_of_birth: dateSchema.nullable(),
@@ -67,9 +70,7 @@ export const employeeSchema = z
     joined_on: dateSchema,
     left_on: dateSchema.nullable(),
     /** The periods before that, oldest first. */
-    earlier_periods: z.array(
-      z.object({ joined_on: dateSchema, left_on: dateSchema }),
-    ),
+    earlier_periods: earlierPeriodsSchema,
     onboarding_status: onboardingStatusSchema,
     reviewer_note: z.string().nullable(),
     active: z.boolean(),
@@ -79,8 +80,8 @@ export const employeeSchema = z
 
 export type Employee = z.infer<typeof employeeSchema>;
 
-export const newEmployeeSchema = z.object({
-  email: emailSchema,
+export const employeePatchSchema = z.object({
+  email: emailSchema.nullish(),
   full_name: fullNameSchema.optional(),
   code: createTextSchema(40).nullish(),
   phone: phoneSchema.nullish(),
@@ -92,14 +93,25 @@ export const newEmployeeSchema = z.object({
   is_field: z.boolean().optional(),
   joined_on: dateSchema.optional(),
   left_on: dateSchema.nullish(),
+  /** Replaces the stored ones. A rehire adds its own, so this is for corrections. */
+  earlier_periods: earlierPeriodsSchema.max(1000).optional(),
   onboarding_status: onboardingStatusSchema.optional(),
   reviewer_note: reviewerNoteSchema.nullish(),
   active: z.boolean().optional(),
 });
 
-export type NewEmployee = z.infer<typeof newEmployeeSchema>;
+export const IDENTITY_VIOLATION: Violation = {
+  code: 'email_or_code_required',
+  message: 'An employee needs an e-mail address or a code.',
+  field: 'email',
+};
 
-export const employeePatchSchema = newEmployeeSchema.partial();
+export const newEmployeeSchema = employeePatchSchema.refine(
+  ({ email, code }) => Boolean(email ?? code),
+  describeIssue(IDENTITY_VIOLATION),
+);
+
+export type NewEmployee = z.infer<typeof newEmployeeSchema>;
 
 export type EmployeePatch = z.infer<typeof employeePatchSchema>;
 

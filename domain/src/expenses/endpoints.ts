@@ -14,6 +14,7 @@ export const expenseEndpoints = {
     path: '/expense-claims',
     summary: "List the employee's expense claims and drafts, newest first",
     access: 'employee',
+    admitsLeavers: true,
     reads: ['expense_claim'],
     query: datedListQuerySchema.extend({
       status: claimStatusSchema.optional(),
@@ -25,6 +26,7 @@ export const expenseEndpoints = {
     path: '/expense-claims/:id',
     summary: 'Get an expense claim',
     access: 'employee',
+    admitsLeavers: true,
     reads: ['expense_claim'],
     params: idParamsSchema,
     response: expenseClaimSchema,

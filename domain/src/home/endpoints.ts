@@ -30,6 +30,7 @@ export const homeEndpoints = {
     path: '/home',
     summary: 'Get all that Home shows',
     access: 'employee',
+    admitsLeavers: true,
     reads: [
       'announcement',
       'company',

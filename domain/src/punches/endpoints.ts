@@ -8,6 +8,7 @@ export const punchEndpoints = {
     path: '/punches/batch',
     summary: 'Upload punches; each is accepted, a duplicate or rejected',
     access: 'approved_employee',
+    admitsLeavers: true,
     body: punchBatchSchema,
     response: batchResponseSchema,
   }),

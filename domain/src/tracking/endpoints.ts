@@ -8,6 +8,7 @@ export const trackingEndpoints = {
     path: '/location-points/batch',
     summary: 'Upload location points; a known id is answered as a duplicate',
     access: 'approved_employee',
+    admitsLeavers: true,
     body: locationPointBatchSchema,
     response: batchResponseSchema,
   }),

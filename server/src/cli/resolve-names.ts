@@ -1,3 +1,4 @@
+import { getDisplayName } from '@muster/domain/employees/display-name';
 import { collectPages } from '../core/db/iterate-pages';
 import { listLeaveTypes } from '../features/leave/type-queries';
 import { listSites } from '../features/sites/queries';
@@ -34,7 +35,9 @@ export function formatEmployeeLabel({
   email,
   full_name,
 }: EmployeeIdentity): string {
-  return full_name ? `${full_name} (${code ?? email})` : email;
+  return full_name
+    ? `${full_name} (${code ?? email})`
+    : getDisplayName({ code, email, full_name });
 }
 
 /** Labels by employee id. */

@@ -7,6 +7,8 @@ import {
   type Context,
 } from '../core/context';
 import { createLogger } from '../core/logger';
+import { getCompany } from '../features/company/queries';
+import { buildOperatorActor } from '../features/company/service';
 import { prepareDatabase } from '../prepare-database';
 import { readSettings } from '../core/settings';
 import { createOutput, type Output, type OutputStreams } from './output';
@@ -60,18 +62,12 @@ export function createRuntime(
 
     async openCompany() {
       const context = await openContext();
-      const company = await resolveCompany(
+      const { id } = await resolveCompany(
         context.db,
         getGlobalOptions().company,
       );
-      const actor: AdminActor = {
-        kind: 'admin',
-        name: operatorName,
-        adminKeyId: null,
-        companyId: company.id,
-        timeZone: company.timezone,
-      };
-      return { context, actor };
+      const company = await getCompany(context.db, id);
+      return { context, actor: buildOperatorActor(context, operatorName, company) };
     },
 
     async close() {

@@ -13,6 +13,7 @@ const CONTEXT: ImportContext = {
     active: true,
     joined_on: '2026-01-01',
     left_on: null,
+    earlier_periods: [],
   })),
   sites: [{ id: 'id-depot', name: 'Depot' }],
   leaveTypes: [

@@ -40,6 +40,10 @@ const CREATE_OPTIONS: FieldOptions = {
 
 const SET_OPTIONS: FieldOptions = {
   ...CREATE_OPTIONS,
+  attendance_starts_on: [
+    '--attendance-starts-on <date>',
+    'nobody is absent before this date',
+  ],
   late_grace_min: [
     '--grace <minutes>',
     'minutes before an arrival is late',
@@ -93,7 +97,11 @@ function formatCompany(company: Company): string {
   return formatFields({
     Id: company.id,
     Name: company.name,
-    'Time zone': company.timezone,
+    'Time zone': [
+      ...company.earlier_timezones.map(zone => `${zone.timezone} until ${zone.last_date}`),
+      company.timezone,
+    ].join(', then '),
+    'Attendance starts': company.attendance_starts_on,
     Currency: company.currency,
     Mode: company.attendance_mode,
     Grace: `${company.late_grace_min} min`,

@@ -19,7 +19,7 @@ export function assertInvitationsSent({ failed }: InvitationReport): void {
 
 async function listUninvitedIds({ context, actor }: CompanySession) {
   const invitations = await collectPages(page =>
-    listInvitations(context.db, actor.companyId, {
+    listInvitations(context, actor, {
       ...page,
       status: 'uninvited',
     }),

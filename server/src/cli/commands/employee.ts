@@ -1,3 +1,4 @@
+import { describeOpenItem } from '@muster/domain/employees/open-items';
 import {
   employeePatchSchema,
   newEmployeeSchema,
@@ -16,6 +17,7 @@ import {
   assertHasOptions,
   parseBoolean,
   parseFieldOptions,
+  parseList,
   type FieldOptions,
 } from '../field-options';
 import { formatExamples, formatTable } from '../format';
@@ -34,8 +36,20 @@ const LEAVER_OPTIONS: FieldOptions = {
   left_on: ['--left-on <date>', 'last day of employment'],
 };
 
+const REHIRE_OPTIONS: FieldOptions = {
+  joined_on: ['--joined-on <date>', 'first day back; today by default'],
+  left_on: ['--left-on <date>', 'a last day to keep; "" undoes the departure'],
+};
+
+function parsePeriods(text: string) {
+  return parseList(text).map(period => {
+    const [joined_on, left_on] = period.split('..');
+    return { joined_on, left_on };
+  });
+}
+
 const EMPLOYEE_OPTIONS: FieldOptions = {
-  email: ['--email <address>', 'work e-mail, for sign-in'],
+  email: ['--email <address>', 'work e-mail, for sign-in; without it, --code is required'],
   full_name: ['--name <name>', 'full name'],
   code: ['--code <code>', 'employee code'],
   onboarding_status: [
@@ -48,6 +62,11 @@ const EMPLOYEE_OPTIONS: FieldOptions = {
     'first day of employment; today for a new employee',
   ],
   ...LEAVER_OPTIONS,
+  earlier_periods: [
+    '--earlier-periods <list>',
+    'corrects earlier employment, such as 2024-03-01..2026-06-30',
+    parsePeriods,
+  ],
   phone: ['--phone <number>', 'phone number'],
   date_of_birth: ['--born-on <date>', 'date of birth'],
   address: ['--address <text>', 'home address'],
@@ -101,10 +120,16 @@ export function addEmployeeCommands(program: Command, runtime: Runtime): void {
       id,
       patch,
     );
-    runtime.printResult(employee, await formatEmployees(session, [employee]));
+    const lines = employee.open_items.map(
+      item => `Still open: ${describeOpenItem(item)} (${item.id})`,
+    );
+    runtime.printResult(
+      employee,
+      [await formatEmployees(session, [employee]), ...lines].join('\n'),
+    );
   }
 
-  addFieldOptions(group.command('add'), EMPLOYEE_OPTIONS, ['email'])
+  addFieldOptions(group.command('add'), EMPLOYEE_OPTIONS)
     .description('add an employee')
     .option('--site <name>', 'work site')
     .option('--invite', 'send an invitation mail')
@@ -113,6 +138,7 @@ export function addEmployeeCommands(program: Command, runtime: Runtime): void {
       formatExamples(
         'employee add --email ADDRESS --site "Head Office" --invite',
         'employee add --email ADDRESS --name "Example Employee" --code E001 --status approved',
+        'employee add --code G017 --name "Example Guard" --status approved',
       ),
     )
     .action(
@@ -178,27 +204,28 @@ export function addEmployeeCommands(program: Command, runtime: Runtime): void {
       },
     );
 
-  addFieldOptions(group.command('deactivate <employee>'), LEAVER_OPTIONS)
-    .description('end access at once; the last day defaults to today')
-    .action(async (reference: string, _options, command: Command) => {
-      const patch = parseFieldOptions(
-        command,
-        LEAVER_OPTIONS,
-        employeePatchSchema,
-      );
+  function addActiveFlagCommand(
+    name: string,
+    fieldOptions: FieldOptions,
+    active: boolean,
+  ): Command {
+    return addFieldOptions(
+      group.command(`${name} <employee>`),
+      fieldOptions,
+    ).action(async (reference: string, _options, command: Command) => {
+      const patch = parseFieldOptions(command, fieldOptions, employeePatchSchema, { active });
       const session = await runtime.openCompany();
       const employee = await resolveEmployee(session, reference);
-      await saveEmployee(session, employee.id, { ...patch, active: false });
+      await saveEmployee(session, employee.id, patch);
     });
+  }
 
-  group
-    .command('reactivate <employee>')
-    .description('restore access, and clear the last day')
-    .action(async (reference: string) => {
-      const session = await runtime.openCompany();
-      const { id } = await resolveEmployee(session, reference);
-      await saveEmployee(session, id, { active: true });
-    });
+  addActiveFlagCommand('deactivate', LEAVER_OPTIONS, false).description(
+    'end access at once; the last day defaults to today',
+  );
+  addActiveFlagCommand('reactivate', REHIRE_OPTIONS, true).description(
+    'restore access; after a past last day, start a new employment period',
+  );
 
   group
     .command('list')

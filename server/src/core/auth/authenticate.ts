@@ -1,10 +1,25 @@
-import type { Access } from '@muster/domain/api/endpoint';
+import type { Endpoint } from '@muster/domain/api/endpoint';
+import { getTimeZoneAt } from '@muster/domain/company/zone-history';
+import { hasAccessEnded, hasLeft } from '@muster/domain/employees/employment';
+import { toLocalDate } from '@muster/domain/time/zone';
 import { hashAdminKey, isAdminKey } from './admin-key-format';
 import { findAdminActor, findEmployeeActor } from './queries';
 import type { Context } from '../context';
 import { ServiceError, createUnauthorizedError } from '../errors';
-import type { Actor, AdminActor, EmployeeActor } from './actors';
+import type { Actor, ActorRow, AdminActor, EmployeeActor } from './actors';
 import type { AccessClaims } from './tokens';
+
+type AccessRule = Pick<Endpoint, 'access' | 'admitsLeavers'>;
+
+export function assertNotLeaver(actor: EmployeeActor): void {
+  if (actor.isLeaver) {
+    throw new ServiceError(
+      403,
+      'employment_ended',
+      `The employment ended on ${actor.leftOn}.`,
+    );
+  }
+}
 
 export function assertApproved(actor: EmployeeActor): void {
   if (!actor.isApproved) {
@@ -26,13 +41,33 @@ export async function readAccessClaims(
   return claims;
 }
 
+/** Completes the row of `selectEmployeeActor`. Undefined once access has ended. */
+export function resolveEmployeeActor<Row extends ActorRow<EmployeeActor>>(
+  row: Row | null | undefined,
+  nowMs: number,
+): (Row & EmployeeActor) | undefined {
+  if (!row) {
+    return undefined;
+  }
+  const timeZone = getTimeZoneAt(row.zoneHistory, nowMs);
+  const today = toLocalDate(nowMs, timeZone);
+  return hasAccessEnded(row.leftOn, today)
+    ? undefined
+    : { ...row, timeZone, isLeaver: hasLeft(row.leftOn, today) };
+}
+
 /** Takes the row of `selectEmployeeActor`, and throws a 401 or a 403. */
-export function authorizeEmployee<Row extends EmployeeActor>(
-  actor: Row | null | undefined,
-  access: Access,
-): Row {
+export function authorizeEmployee<Row extends ActorRow<EmployeeActor>>(
+  { clock }: Context,
+  row: Row | null | undefined,
+  { access, admitsLeavers }: AccessRule,
+): Row & EmployeeActor {
+  const actor = resolveEmployeeActor(row, clock.now());
   if (!actor) {
     throw createUnauthorizedError();
+  }
+  if (!admitsLeavers) {
+    assertNotLeaver(actor);
   }
   if (access === 'approved_employee') {
     assertApproved(actor);
@@ -43,10 +78,11 @@ export function authorizeEmployee<Row extends EmployeeActor>(
 export async function authenticateEmployee(
   context: Context,
   token: string,
-  access: Access,
+  rule: AccessRule,
 ): Promise<EmployeeActor> {
   const claims = await readAccessClaims(context, token);
-  return authorizeEmployee(await findEmployeeActor(context.db, claims), access);
+  const row = await findEmployeeActor(context.db, claims);
+  return authorizeEmployee(context, row, rule);
 }
 
 export async function authenticateAdmin(
@@ -59,7 +95,8 @@ export async function authenticateAdmin(
   if (!actor) {
     throw createUnauthorizedError();
   }
-  return actor;
+  const timeZone = getTimeZoneAt(actor.zoneHistory, context.clock.now());
+  return { ...actor, timeZone };
 }
 
 /** Accepts either an access token or an admin key. */
@@ -69,5 +106,5 @@ export function authenticateActor(
 ): Promise<Actor> {
   return isAdminKey(token)
     ? authenticateAdmin(context, token)
-    : authenticateEmployee(context, token, 'employee');
+    : authenticateEmployee(context, token, { access: 'employee', admitsLeavers: true });
 }

@@ -1,9 +1,14 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { queryOptionalRow, type Database } from '../db/query';
-import type { AdminActor, EmployeeActor } from './actors';
+import type { ActorRow, AdminActor, EmployeeActor } from './actors';
 import type { AccessClaims } from './tokens';
 
-/** Selects one `EmployeeActor` row, or none when the session has ended. */
+const ZONE_HISTORY = sql`
+  json_build_object(
+    'timezone', companies.timezone, 'earlier_timezones', companies.earlier_timezones
+  ) AS "zoneHistory"`;
+
+/** Selects one `ActorRow<EmployeeActor>`, or none when the session has ended. */
 export function selectEmployeeActor({
   sessionId,
 }: {
@@ -16,7 +21,8 @@ export function selectEmployeeActor({
       employees.id AS "employeeId",
       employees.onboarding_status = 'approved' AS "isApproved",
       companies.id AS "companyId",
-      companies.timezone AS "timeZone"
+      employees.left_on AS "leftOn",
+      ${ZONE_HISTORY}
     FROM sessions
     JOIN employees ON employees.id = sessions.employee_id
     JOIN companies ON companies.id = employees.company_id
@@ -24,7 +30,7 @@ export function selectEmployeeActor({
 }
 
 export function findEmployeeActor(db: Database, claims: AccessClaims) {
-  return queryOptionalRow<EmployeeActor>(
+  return queryOptionalRow<ActorRow<EmployeeActor>>(
     db,
     selectEmployeeActor(claims),
     'find_employee_actor',
@@ -32,7 +38,7 @@ export function findEmployeeActor(db: Database, claims: AccessClaims) {
 }
 
 export function findAdminActor(db: Database, keyHash: string) {
-  return queryOptionalRow<AdminActor>(
+  return queryOptionalRow<ActorRow<AdminActor>>(
     db,
     sql`
       SELECT
@@ -40,7 +46,7 @@ export function findAdminActor(db: Database, keyHash: string) {
         admin_keys.id AS "adminKeyId",
         admin_keys.name,
         companies.id AS "companyId",
-        companies.timezone AS "timeZone"
+        ${ZONE_HISTORY}
       FROM admin_keys
       JOIN companies ON companies.id = admin_keys.company_id
       WHERE key_hash = ${keyHash} AND revoked_at IS NULL`,

@@ -1,12 +1,11 @@
 import type { Readable } from 'node:stream';
 import type {
-  Access,
   Endpoint,
   EndpointResponse,
   RequestPart,
 } from '@muster/domain/api/endpoint';
 import type { z } from 'zod';
-import type { AdminActor, EmployeeActor } from '../auth/actors';
+import type { ActorRow, AdminActor, EmployeeActor } from '../auth/actors';
 import {
   authenticateAdmin,
   authenticateEmployee,
@@ -47,14 +46,14 @@ export interface Route {
   handleRequest(request: object): Promise<unknown>;
 }
 
-async function identifyActor(context: Context, token: string, access: Access) {
-  switch (access) {
+async function identifyActor(context: Context, token: string, endpoint: Endpoint) {
+  switch (endpoint.access) {
     case 'public':
       return {};
     case 'admin':
       return { actor: await authenticateAdmin(context, token) };
     default:
-      return { actor: await authenticateEmployee(context, token, access) };
+      return { actor: await authenticateEmployee(context, token, endpoint) };
   }
 }
 
@@ -66,7 +65,7 @@ export function defineRoute<E extends Endpoint>(
   return {
     endpoint,
     identifyCaller: (context, token) =>
-      identifyActor(context, token, endpoint.access),
+      identifyActor(context, token, endpoint),
     handleRequest,
   };
 }
@@ -78,7 +77,7 @@ export function defineRoute<E extends Endpoint>(
  */
 export function defineRouteWithFacts<
   E extends Endpoint,
-  Facts extends EmployeeActor,
+  Facts extends ActorRow<EmployeeActor>,
   Batch,
 >(
   endpoint: E,
@@ -87,7 +86,7 @@ export function defineRouteWithFacts<
   ) => Promise<{ facts: Facts | null | undefined; batch: Batch }>,
   handleBatch: (
     context: Context,
-    facts: Facts,
+    facts: Facts & EmployeeActor,
     batch: Batch,
   ) => Promise<EndpointResponse<E>>,
 ): Route {
@@ -98,7 +97,7 @@ export function defineRouteWithFacts<
     }),
     async handleRequest(request: Parameters<typeof readFacts>[0]) {
       const { facts, batch } = await readFacts(request);
-      const authorizedFacts = authorizeEmployee(facts, endpoint.access);
+      const authorizedFacts = authorizeEmployee(request.context, facts, endpoint);
       return handleBatch(request.context, authorizedFacts, batch);
     },
   };

@@ -2,7 +2,7 @@ import type { DeviceToken } from '@muster/domain/notifications/schemas';
 import pLimit from 'p-limit';
 import type { Context } from '../context';
 import { type NewNotification } from '../writes/log-queries';
-import { listCompanyDevices, listDeviceTokens } from './queries';
+import { listAudienceDevices, listDeviceTokens } from './queries';
 
 const CONCURRENT_PUSH_COUNT = 50;
 
@@ -63,12 +63,12 @@ export interface AnnouncementDelivery {
 
 export function pushAnnouncement(
   context: Context,
-  { id, companyId, employeeIds }: AnnouncementDelivery,
+  { id, employeeIds }: AnnouncementDelivery,
 ): void {
   pushInBackground(context, async () => {
-    const devices = await listCompanyDevices(
+    const devices = await listAudienceDevices(
       context.db,
-      companyId,
+      id,
       employeeIds,
     );
     return devices.map(device => ({

@@ -1,5 +1,6 @@
 import type { DeviceToken } from '@muster/domain/notifications/schemas';
 import sql from 'sql-template-tag';
+import { filterCurrentStaff } from '../db/employee-filters';
 import { filterByValues } from '../db/filters';
 import { queryRows, type Database } from '../db/query';
 
@@ -10,9 +11,9 @@ export function listDeviceTokens(db: Database, employeeId: string) {
   );
 }
 
-export function listCompanyDevices(
+export function listAudienceDevices(
   db: Database,
-  companyId: string,
+  announcementId: string,
   employeeIds?: string[],
 ) {
   return queryRows<DeviceToken>(
@@ -21,6 +22,9 @@ export function listCompanyDevices(
       SELECT token, platform
       FROM device_tokens
       JOIN employees ON employees.id = device_tokens.employee_id
-      WHERE company_id = ${companyId} AND active AND ${filterByValues('employees.id', employeeIds)}`,
+      JOIN announcements USING (company_id)
+      WHERE announcements.id = ${announcementId}
+        AND ${filterCurrentStaff(sql`published_on`)}
+        AND ${filterByValues('employees.id', employeeIds)}`,
   );
 }

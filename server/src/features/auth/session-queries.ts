@@ -40,18 +40,23 @@ export function rotateSession(
   );
 }
 
-/** The revocations make every server process close the sessions' sockets. */
-function deleteSessionsWhere(db: Database, condition: Sql) {
+/** Makes every server process close the sockets of the rows that `sessions` returns. */
+function closeSockets(db: Database, sessions: Sql) {
   return executeStatement(
     db,
     sql`
-      WITH deleted AS (
-        DELETE FROM sessions WHERE ${condition} RETURNING id, employee_id
-      )
+      WITH closed AS (${sessions})
       INSERT INTO pending_changes (company_id, employee_id, entity, record_id, changed_at)
-      SELECT employees.company_id, employees.id, ${REVOCATION_ENTITY}, deleted.id, now()
-      FROM deleted
-      JOIN employees ON employees.id = deleted.employee_id`,
+      SELECT employees.company_id, employees.id, ${REVOCATION_ENTITY}, closed.id, now()
+      FROM closed
+      JOIN employees ON employees.id = closed.employee_id`,
+  );
+}
+
+function deleteSessionsWhere(db: Database, condition: Sql) {
+  return closeSockets(
+    db,
+    sql`DELETE FROM sessions WHERE ${condition} RETURNING id, employee_id`,
   );
 }
 
@@ -61,4 +66,12 @@ export function deleteSession(db: Database, sessionId: string) {
 
 export function deleteEmployeeSessions(db: Database, employeeIds: string[]) {
   return deleteSessionsWhere(db, sql`employee_id = ANY (${employeeIds})`);
+}
+
+/** Leaves the sessions, with which the phones then reconnect. */
+export function closeEmployeeSockets(db: Database, employeeIds: string[]) {
+  return closeSockets(
+    db,
+    sql`SELECT id, employee_id FROM sessions WHERE employee_id = ANY (${employeeIds})`,
+  );
 }

@@ -72,9 +72,13 @@ function selectVisibleChanges(
       AND ${filterByLocalDates('changed_at', range, actor.timeZone)}`;
     return selectChangesWhere(matchesFilters, range);
   }
+  const ownChanges = selectChangesWhere(sql`employee_id = ${actor.employeeId}`, range);
+  if (actor.isLeaver) {
+    return ownChanges;
+  }
   // A union, unlike OR, lets each half stop at the limit in its own index.
   return sql`(
-    ${selectChangesWhere(sql`employee_id = ${actor.employeeId}`, range)}
+    ${ownChanges}
     UNION ALL
     ${selectChangesWhere(sql`${isInCompany} AND employee_id IS NULL`, range)}
   )`;

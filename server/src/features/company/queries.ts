@@ -100,3 +100,11 @@ export function listCompanies(db: Database) {
     sql`SELECT id, name, timezone, currency FROM companies ORDER BY name, id`,
   );
 }
+
+export async function hasPunches(db: Database, companyId: string) {
+  const rows = await queryRows(
+    db,
+    sql`SELECT FROM punches WHERE company_id = ${companyId} LIMIT 1`,
+  );
+  return rows.length > 0;
+}

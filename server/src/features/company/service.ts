@@ -12,6 +12,7 @@ import {
   type CompanyPatch,
   type NewCompany,
 } from '@muster/domain/company/schemas';
+import { changeTimeZone, getTimeZoneAt } from '@muster/domain/company/zone-history';
 import { toLocalDate } from '@muster/domain/time/zone';
 import {
   DEFAULT_PAY_RULES,
@@ -23,15 +24,32 @@ import type { Context } from '../../core/context';
 import { assertNoViolation } from '../../core/errors';
 import { recountLeave } from '../leave/recount';
 import { applyPatch } from '../../core/writes/apply-patch';
-import { runWrite } from '../../core/writes/run-write';
+import { runWrite, type Write } from '../../core/writes/run-write';
 import {
   getCompany,
+  hasPunches,
   lockCompany,
   replaceLatestPolicy,
   upsertCompany,
 } from './queries';
 
 const FIRST_ADMIN_KEY_NAME = 'dashboard';
+
+/** An admin who holds no key, such as the command line's user. */
+export function buildOperatorActor(
+  { clock }: Context,
+  name: string,
+  company: Company,
+): AdminActor {
+  return {
+    kind: 'admin',
+    name,
+    adminKeyId: null,
+    companyId: company.id,
+    timeZone: getTimeZoneAt(company, clock.now()),
+    zoneHistory: company,
+  };
+}
 
 /** `operatorName` is the actor that the audit log shows. */
 export function createCompany(
@@ -51,13 +69,7 @@ export function createCompany(
     ...DEFAULT_PAY_RULES,
     ...newCompany,
   };
-  const actor: AdminActor = {
-    kind: 'admin',
-    name: operatorName,
-    adminKeyId: null,
-    companyId: id,
-    timeZone: company.timezone,
-  };
+  const actor = buildOperatorActor(context, operatorName, company);
 
   return runWrite(context, actor, async write => {
     await upsertCompany(write.db, company);
@@ -73,18 +85,32 @@ export function createCompany(
   });
 }
 
+/** A new zone applies from tomorrow or, while nobody has punched, to all time. */
+async function reviseCompany(
+  { db, today }: Write,
+  previous: Company,
+  patch: CompanyPatch,
+): Promise<Company> {
+  const company = applyPatch(previous, patch);
+  const isDatedChange =
+    company.timezone !== previous.timezone &&
+    (await hasPunches(db, company.id));
+  return isDatedChange
+    ? { ...company, ...changeTimeZone(previous, company.timezone, today) }
+    : company;
+}
+
 export function updateCompany(
   context: Context,
   actor: AdminActor,
   patch: CompanyPatch,
 ): Promise<Company> {
   const id = actor.companyId;
-  const timeZone = patch.timezone ?? actor.timeZone;
 
-  return runWrite(context, { ...actor, timeZone }, async write => {
+  return runWrite(context, actor, async write => {
     await lockCompany(write.db, id);
     const previous = await getCompany(write.db, id);
-    const company = applyPatch(previous, patch);
+    const company = await reviseCompany(write, previous, patch);
     assertNoViolation(checkPayRules(company));
     await upsertCompany(write.db, company);
 

@@ -1,21 +1,22 @@
 import type { Company } from '@muster/domain/company/schemas';
 import type { Employee } from '@muster/domain/employees/schemas';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
+import { EMPLOYEE_ORDER } from '../../core/db/employee-filters';
 import { queryRows, type Database } from '../../core/db/query';
 
 export type EmployeeIdentity = Pick<
   Employee,
-  'id' | 'code' | 'email' | 'full_name' | 'active'
+  'id' | 'code' | 'email' | 'full_name' | 'active' | 'left_on'
 >;
 
 function listEmployeesWhere(db: Database, companyId: string, condition: Sql) {
   return queryRows<EmployeeIdentity>(
     db,
     sql`
-      SELECT id, code, email, full_name, active
+      SELECT id, code, email, full_name, active, left_on
       FROM employees
       WHERE company_id = ${companyId} AND (${condition})
-      ORDER BY email, id`,
+      ORDER BY ${raw(EMPLOYEE_ORDER.join())}`,
   );
 }
 

@@ -3,7 +3,8 @@ import type { Employee, Profile } from '@muster/domain/employees/schemas';
 import sql, { raw } from 'sql-template-tag';
 import type { EmployeeActor } from '../../core/auth/actors';
 import { selectCompany } from '../company/queries';
-import { filterByDates, filterByValue } from '../../core/db/filters';
+import { EMPLOYEE_ORDER, filterByEmployment } from '../../core/db/employee-filters';
+import { filterByValue } from '../../core/db/filters';
 import { toJsonObject } from '../../core/db/json';
 import { queryPage } from '../../core/db/pagination';
 import {
@@ -56,13 +57,12 @@ export function listEmployeeRows(
     where: [
       sql`company_id = ${companyId}`,
       filterByValue('id', query.employee_id),
-      filterByDates("coalesce(left_on, 'infinity')", { from: query.from }),
-      filterByDates('joined_on', { to: query.to }),
+      filterByEmployment(query),
       filterByValue('onboarding_status', query.status),
       filterByValue('site_id', query.site_id),
       filterByValue('active', query.active),
     ],
-    orderBy: ['email', 'id'],
+    orderBy: EMPLOYEE_ORDER,
     direction: 'ASC',
   });
 }

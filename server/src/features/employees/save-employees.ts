@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { Employee, NewEmployee } from '@muster/domain/employees/schemas';
-import { revokeCredentials } from '../auth/service';
+import { isDeepStrictEqual } from 'node:util';
+import { checkEmployment, reviseEmployment } from '@muster/domain/employees/revise-employment';
+import { IDENTITY_VIOLATION, type Employee, type EmployeePatch, type NewEmployee } from '@muster/domain/employees/schemas';
 import { mapConstraintErrors } from '../../core/db/errors';
 import {
+  assertNoViolation,
   createConflictError,
   createNotFoundError,
   createRuleError,
@@ -11,6 +13,7 @@ import { applyPatch } from '../../core/writes/apply-patch';
 import type { Write } from '../../core/writes/run-write';
 import { encryptEmployee } from './bank-details';
 import { upsertEmployeeRows } from './queries';
+import { applyEmploymentChanges, restrictAccess } from './update-effects';
 
 /** Both records hold bank details in full. `previous` is absent for a new employee. */
 export interface EmployeeRevision {
@@ -31,21 +34,27 @@ const CONSTRAINT_ERRORS = {
       message: 'Another employee has this code.',
       field: 'code',
     }),
-  employees_left_on_check: () =>
-    createRuleError({
-      code: 'left_before_joined',
-      message: 'left_on must not be before joined_on.',
-      field: 'left_on',
-    }),
+  employees_identity_check: () => createRuleError(IDENTITY_VIOLATION),
   employees_site_fkey: () => createNotFoundError('site'),
 };
+
+export function reviseEmployee(
+  { today }: Write,
+  previous: Employee,
+  patch: EmployeePatch,
+): Employee {
+  return {
+    ...applyPatch(previous, patch),
+    ...reviseEmployment(previous, patch, today),
+  };
+}
 
 export function buildEmployee(write: Write, fields: NewEmployee): Employee {
   const defaults: Employee = {
     id: randomUUID(),
     company_id: write.actor.companyId,
     code: null,
-    email: fields.email,
+    email: null,
     full_name: null,
     phone: null,
     date_of_birth: null,
@@ -55,38 +64,19 @@ export function buildEmployee(write: Write, fields: NewEmployee): Employee {
     id_doc_path: null,
     site_id: null,
     is_field: false,
-    joined_on: write.today,
-    left_on: null,
-    earlier_periods: [],
+    ...buildEmployment(write.today),
     onboarding_status: 'draft',
     reviewer_note: null,
-    active: true,
     created_at: write.now.toISOString(),
   };
-  return applyPatch(defaults, fields);
-}
-
-/** Without `left_on`, a deactivated employee would be absent on every later day. */
-function resolveLeftOn(
-  { previous, next }: EmployeeRevision,
-  today: string,
-): string | null {
-  if (!next.active) {
-    return next.left_on ?? (today > next.joined_on ? today : next.joined_on);
-  }
-  const isReactivated = previous && !previous.active;
-  return isReactivated && next.left_on === previous.left_on
-    ? null
-    : next.left_on;
+  return reviseEmployee(write, defaults, fields);
 }
 
 function listChangedFields({ previous, next }: EmployeeRevision): string[] {
   const fields = Object.keys(next) as (keyof Employee)[];
-  return fields.filter(field => next[field] !== previous?.[field]);
-}
-
-function isLosingAccess({ previous, next }: EmployeeRevision): boolean {
-  return !!previous && (!next.active || next.email !== previous.email);
+  return fields.filter(
+    field => !isDeepStrictEqual(next[field], previous?.[field]),
+  );
 }
 
 function recordRevision(write: Write, revision: EmployeeRevision): void {
@@ -128,12 +118,10 @@ export async function saveEmployees(
   write: Write,
   revisions: EmployeeRevision[],
 ): Promise<EmployeeRevision[]> {
-  const changed = revisions
-    .map(revision => ({
-      ...revision,
-      next: { ...revision.next, left_on: resolveLeftOn(revision, write.today) },
-    }))
-    .filter(revision => listChangedFields(revision).length > 0);
+  const changed = revisions.filter(
+    revision => listChangedFields(revision).length > 0,
+  );
+  changed.forEach(({ next }) => assertNoViolation(checkEmployment(next)));
   const rows = changed.map(({ next }) =>
     encryptEmployee(write.context.secrets, next),
   );
@@ -142,10 +130,11 @@ export async function saveEmployees(
     CONSTRAINT_ERRORS,
   );
 
-  const revokedIds = changed.filter(isLosingAccess).map(({ next }) => next.id);
-  if (revokedIds.length > 0) {
-    await revokeCredentials(write.db, revokedIds);
-  }
+  const updates = changed.flatMap(({ previous, next }) =>
+    previous ? [{ previous, next }] : [],
+  );
+  await restrictAccess(write, updates);
+  await applyEmploymentChanges(write, updates);
   changed.forEach(revision => recordRevision(write, revision));
   return changed;
 }

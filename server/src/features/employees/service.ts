@@ -1,5 +1,5 @@
 import type { Page } from '@muster/domain/api/pagination';
-import type { EmployeeListQuery } from '@muster/domain/employees/admin-endpoints';
+import type { EmployeeDetail, EmployeeListQuery } from '@muster/domain/employees/admin-endpoints';
 import type {
   Employee,
   EmployeePatch,
@@ -8,17 +8,19 @@ import type {
 } from '@muster/domain/employees/schemas';
 import type { AdminActor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
+import type { Database } from '../../core/db/query';
 import { requireRecord } from '../../core/errors';
-import { applyPatch } from '../../core/writes/apply-patch';
+import { lockLeaveInputs } from '../leave/locks';
 import { runWrite } from '../../core/writes/run-write';
 import { decryptEmployee, maskEmployee } from './bank-details';
+import { listOpenItems } from './open-item-queries';
 import {
   findEmployeeRow,
   getProfileRow,
   listEmployeeRows,
   lockEmployee,
 } from './queries';
-import { buildEmployee, saveEmployees } from './save-employees';
+import { buildEmployee, reviseEmployee, saveEmployees } from './save-employees';
 
 export async function getProfile(
   { db, secrets }: Context,
@@ -40,14 +42,24 @@ export async function listEmployees(
   };
 }
 
+async function addOpenItems(
+  db: Database,
+  employee: Employee,
+): Promise<EmployeeDetail> {
+  return {
+    ...employee,
+    open_items: employee.left_on ? await listOpenItems(db, [employee.id]) : [],
+  };
+}
+
 /** The only read that returns the bank account in full. */
 export async function getUnmaskedEmployee(
   { db, secrets }: Context,
   actor: AdminActor,
   id: string,
-): Promise<Employee> {
+): Promise<EmployeeDetail> {
   const row = await findEmployeeRow(db, actor.companyId, id);
-  return decryptEmployee(secrets, requireRecord(row, 'employee'));
+  return addOpenItems(db, decryptEmployee(secrets, requireRecord(row, 'employee')));
 }
 
 export function createEmployee(
@@ -67,15 +79,16 @@ export function updateEmployee(
   actor: AdminActor,
   id: string,
   patch: EmployeePatch,
-): Promise<Employee> {
+): Promise<EmployeeDetail> {
   return runWrite(context, actor, async write => {
+    await lockLeaveInputs(write.db, actor.companyId, 'exclusive');
     const row = await lockEmployee(write.db, actor.companyId, id);
     const previous = decryptEmployee(
       context.secrets,
       requireRecord(row, 'employee'),
     );
-    const next = applyPatch(previous, patch);
+    const next = reviseEmployee(write, previous, patch);
     const [saved] = await saveEmployees(write, [{ previous, next }]);
-    return maskEmployee(saved?.next ?? previous);
+    return addOpenItems(write.db, maskEmployee(saved?.next ?? previous));
   });
 }

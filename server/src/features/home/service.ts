@@ -14,6 +14,15 @@ const PAST_DAY_COUNT = 4;
 /** How long an offline phone knows its shifts and can schedule reminders. */
 const FUTURE_DAY_COUNT = 14;
 
+function restrictToLeaver(home: Home): Home {
+  return {
+    ...home,
+    leave_balances: [],
+    latest_announcement: null,
+    unread: { ...home.unread, announcements: 0, tasks: 0 },
+  };
+}
+
 export async function getHome(
   context: Context,
   actor: EmployeeActor,
@@ -33,11 +42,12 @@ export async function getHome(
     listEmployeeBalances(context, actor),
     getHomeActivity(db, actor.employeeId),
   ]);
-  return {
+  const home = {
     profile,
     attendance,
     leave_balances: balances.items,
     ...activity,
     change_cursor: changeCursor,
   };
+  return actor.isLeaver ? restrictToLeaver(home) : home;
 }

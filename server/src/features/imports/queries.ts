@@ -11,7 +11,7 @@ export function getCompanyData(db: Database, companyId: string) {
     sql`
       SELECT
         currency,
-        ${toJsonArray(sql`SELECT id, code, email, active, joined_on, left_on FROM employees ${ofCompany}`)} AS employees,
+        ${toJsonArray(sql`SELECT id, code, email, active, joined_on, left_on, earlier_periods FROM employees ${ofCompany}`)} AS employees,
         ${toJsonArray(sql`SELECT id, name FROM sites ${ofCompany} ORDER BY name`)} AS sites,
         ${toJsonArray(sql`SELECT id, name FROM leave_types ${ofCompany} ORDER BY name`)} AS "leaveTypes",
         ${toJsonArray(sql`SELECT date, name FROM holidays ${ofCompany}`)} AS holidays
@@ -38,7 +38,7 @@ export function lockEmployeeRows(
 
 /** Searches every company: an address names one active employee in the installation. */
 export function listActiveEmailOwners(db: Database, emails: string[]) {
-  return queryRows<{ id: string; email: string }>(
+  return queryRows<Pick<EmployeeRow, 'id' | 'email'>>(
     db,
     sql`SELECT id, email FROM employees WHERE active AND email = ANY (${emails})`,
   );

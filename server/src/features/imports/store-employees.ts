@@ -5,10 +5,12 @@ import { hasLostLeadingZeros } from './values/text';
 import { decryptEmployee } from '../employees/bank-details';
 import {
   buildEmployee,
+  reviseEmployee,
   saveEmployees,
   type EmployeeRevision,
 } from '../employees/save-employees';
-import { applyPatch } from '../../core/writes/apply-patch';
+import { describeOpenItem } from '@muster/domain/employees/open-items';
+import { listOpenItems } from '../employees/open-item-queries';
 import type { Write } from '../../core/writes/run-write';
 import { listActiveEmailOwners, lockEmployeeRows } from './queries';
 
@@ -22,7 +24,7 @@ export async function checkEmailOwners(
   const activeEmployees = employees.filter(employee => employee.isActive);
   const owners = await listActiveEmailOwners(
     db,
-    activeEmployees.map(({ fields }) => fields.email),
+    activeEmployees.flatMap(({ fields }) => fields.email ?? []),
   );
   const ownerIdsByEmail = new Map(owners.map(({ email, id }) => [email, id]));
   for (const { id, fields, row, columns } of activeEmployees) {
@@ -59,6 +61,31 @@ function keepLeadingZeros(
   return keptFields;
 }
 
+function isDeparture({ previous, next }: EmployeeRevision): boolean {
+  return (
+    previous !== undefined &&
+    next.left_on !== null &&
+    (next.left_on !== previous.left_on || next.active !== previous.active)
+  );
+}
+
+async function reportOpenItems(
+  { db }: Write,
+  employees: ImportedEmployee[],
+  revisions: EmployeeRevision[],
+  log: IssueLog,
+): Promise<void> {
+  const leaverIds = revisions.filter(isDeparture).map(({ next }) => next.id);
+  const rowsById = new Map(employees.map(({ id, row }) => [id, row]));
+  for (const item of await listOpenItems(db, leaverIds)) {
+    addNotice(
+      log,
+      { row: rowsById.get(item.employee_id) },
+      `Still open: ${describeOpenItem(item)}.`,
+    );
+  }
+}
+
 /** Returns the revisions that changed something. */
 export async function storeEmployees(
   write: Write,
@@ -79,7 +106,9 @@ export async function storeEmployees(
     }
     const previous = decryptEmployee(write.context.secrets, row);
     const fields = keepLeadingZeros(previous, employee, log);
-    return { previous, next: applyPatch(previous, fields) };
+    return { previous, next: reviseEmployee(write, previous, fields) };
   });
-  return saveEmployees(write, revisions);
+  const changed = await saveEmployees(write, revisions);
+  await reportOpenItems(write, employees, changed, log);
+  return changed;
 }

@@ -5,7 +5,7 @@ import { sendInvitations } from './service';
 
 export const invitationAdminRoutes = [
   defineRoute(endpoints.listInvitations, ({ context, actor, query }) =>
-    listInvitations(context.db, actor.companyId, query),
+    listInvitations(context, actor, query),
   ),
   defineRoute(endpoints.sendInvitations, ({ context, actor, body }) =>
     sendInvitations(context, actor, body.employee_ids, body),

@@ -2,10 +2,13 @@ import type {
   Invitation,
   InvitationQuery,
 } from '@muster/domain/invitations/admin-endpoints';
+import { toLocalDate } from '@muster/domain/time/zone';
 import sql from 'sql-template-tag';
+import type { AdminActor } from '../../core/auth/actors';
+import type { Context } from '../../core/context';
+import { filterCurrentStaff } from '../../core/db/employee-filters';
 import { filterByValue } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
-import type { Database } from '../../core/db/query';
 
 export const INVITE_ACTION = 'invite';
 
@@ -19,15 +22,16 @@ const STATUS = sql`
   END`;
 
 export function listInvitations(
-  db: Database,
-  companyId: string,
+  { db, clock }: Context,
+  { companyId, timeZone }: AdminActor,
   query: InvitationQuery,
 ) {
   return queryPage<Invitation>(db, query, {
     select: sql`id AS employee_id, status`,
     from: sql`employees, LATERAL (SELECT ${STATUS} AS status) AS invitation`,
     where: [
-      sql`company_id = ${companyId} AND active`,
+      sql`company_id = ${companyId} AND email IS NOT NULL`,
+      filterCurrentStaff(toLocalDate(clock.now(), timeZone)),
       filterByValue('status', query.status),
     ],
     orderBy: ['id'],

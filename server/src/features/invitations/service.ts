@@ -1,3 +1,5 @@
+import { hasLeft } from '@muster/domain/employees/employment';
+import { toLocalDate } from '@muster/domain/time/zone';
 import pLimit from 'p-limit';
 import { getCompany } from '../company/queries';
 import type { Mail } from '../../core/mail/mailer';
@@ -25,6 +27,33 @@ interface InvitationOptions {
 export interface InvitationReport {
   sent: string[];
   failed: { email: string; reason: string }[];
+}
+
+interface Invitee {
+  id: string;
+  email: string;
+}
+
+/** Throws a 422 for someone who cannot be invited. */
+function toInvitee(
+  { id, code, email, active, left_on }: EmployeeIdentity,
+  today: string,
+): Invitee {
+  const createError = (cause: string) =>
+    createRuleError({
+      code: 'not_invitable',
+      message: `No invitation was sent: ${email ?? code} ${cause}.`,
+    });
+  if (!active) {
+    throw createError('is deactivated');
+  }
+  if (hasLeft(left_on, today)) {
+    throw createError(`left on ${left_on}`);
+  }
+  if (!email) {
+    throw createError('has no e-mail address, and needs an activation code');
+  }
+  return { id, email };
 }
 
 function composeInvitation(
@@ -55,13 +84,8 @@ export async function sendInvitations(
   if (employees.length < new Set(ids).size) {
     throw createNotFoundError('employee');
   }
-  const leaver = employees.find(employee => !employee.active);
-  if (leaver) {
-    throw createRuleError({
-      code: 'not_invitable',
-      message: `No invitation was sent: ${leaver.email} is deactivated.`,
-    });
-  }
+  const today = toLocalDate(context.clock.now(), actor.timeZone);
+  const invitees = employees.map(employee => toInvitee(employee, today));
   await context.mailer.verifyConnection().catch((error: Error) => {
     throw new ServiceError(
       503,
@@ -72,7 +96,7 @@ export async function sendInvitations(
   const company = await getCompany(context.db, actor.companyId);
   const report: InvitationReport = { sent: [], failed: [] };
 
-  async function inviteEmployee({ id, email }: EmployeeIdentity) {
+  async function inviteEmployee({ id, email }: Invitee) {
     try {
       await context.mailer.sendMail(
         composeInvitation(company.name, email, message),
@@ -94,7 +118,7 @@ export async function sendInvitations(
 
   const runLimited = pLimit(MAX_SMTP_CONNECTIONS);
   await Promise.all(
-    employees.map(employee => runLimited(inviteEmployee, employee)),
+    invitees.map(invitee => runLimited(inviteEmployee, invitee)),
   );
   return report;
 }

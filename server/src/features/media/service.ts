@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { Media, MediaKind } from '@muster/domain/media/schemas';
 import type { Actor, EmployeeActor } from '../../core/auth/actors';
-import { assertApproved } from '../../core/auth/authenticate';
+import { assertApproved, assertNotLeaver } from '../../core/auth/authenticate';
 import type { Context } from '../../core/context';
 import { ServiceError, requireRecord } from '../../core/errors';
 import { findVisibleMedia, insertMedia } from './queries';
@@ -24,6 +24,10 @@ export async function storeMedia(
 ): Promise<Media> {
   if (kind !== 'id_doc') {
     assertApproved(actor);
+  }
+  // A selfie can belong to a punch that was recorded before the last day ended.
+  if (kind !== 'selfie') {
+    assertNotLeaver(actor);
   }
   const { content, mime, extension } = await sanitizeUpload(upload, kind);
   const path = `${randomUUID()}.${extension}`;

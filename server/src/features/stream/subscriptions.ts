@@ -12,13 +12,14 @@ const MAX_BUFFERED_BYTES = 1024 * 1024;
 type Topic = `${'admins' | 'company' | 'employee' | 'credential'}:${string}`;
 
 function listTopics(actor: Actor): Topic[] {
-  return actor.kind === 'admin'
-    ? [`admins:${actor.companyId}`, `credential:${actor.adminKeyId}`]
-    : [
-        `company:${actor.companyId}`,
-        `employee:${actor.employeeId}`,
-        `credential:${actor.sessionId}`,
-      ];
+  if (actor.kind === 'admin') {
+    return [`admins:${actor.companyId}`, `credential:${actor.adminKeyId}`];
+  }
+  const ownTopics: Topic[] = [
+    `employee:${actor.employeeId}`,
+    `credential:${actor.sessionId}`,
+  ];
+  return actor.isLeaver ? ownTopics : [...ownTopics, `company:${actor.companyId}`];
 }
 
 export function broadcastMessage(

@@ -9,7 +9,7 @@ import type { NamedShifts } from '../values/shifts';
 
 export type StoredEmployee = Pick<
   Employee,
-  'id' | 'code' | 'email' | 'active' | 'joined_on' | 'left_on'
+  'id' | 'code' | 'email' | 'active' | 'joined_on' | 'left_on' | 'earlier_periods'
 >;
 
 /** The company's stored data that a file can refer to. */

@@ -1,3 +1,4 @@
+import { emailSchema } from '@muster/domain/api/fields';
 import { newEmployeeSchema } from '@muster/domain/employees/schemas';
 import {
   CellError,
@@ -30,7 +31,7 @@ interface Identity {
   /** Undefined for a new employee. */
   stored?: StoredEmployee;
   code?: string;
-  email: string;
+  email: string | null;
 }
 
 function parseCode(cell: Cell, index: EmployeeIndex): Identifier {
@@ -44,7 +45,7 @@ function parseEmail(
   index: EmployeeIndex,
   code?: Identifier,
 ): Identifier {
-  const value = validateValue(shape.email, getText(cell));
+  const value = validateValue(emailSchema, getText(cell));
   if (code?.owner?.email === value) {
     return { value, owner: code.owner };
   }
@@ -82,7 +83,7 @@ function reportChanges(
       `The code changes from ${stored.code} to ${code.value}.`,
     );
   }
-  if (email && email.value !== stored.email) {
+  if (email && stored.email && email.value !== stored.email) {
     addNotice(
       log,
       { row, column: columns.email },
@@ -118,12 +119,21 @@ export function readIdentity(
     const newCode = code?.owner ? undefined : code?.value;
     return { stored, code: newCode, email: email?.value ?? stored.email };
   }
-  if (isBlank(getCell(row, columns.email))) {
+  if (!isBlank(getCell(row, columns.email))) {
+    return email && { code: code?.value, email: email.value };
+  }
+  if (code) {
+    addNotice(
+      log,
+      { row, column: columns.code },
+      `${code.value} is a new employee without an e-mail address, who signs in with an activation code.`,
+    );
+  } else if (isBlank(getCell(row, columns.code))) {
     addError(
       log,
       { row, column: columns.email ?? columns.code },
-      'A new employee needs an e-mail address.',
+      'A new employee needs an e-mail address or a code.',
     );
   }
-  return email && { code: code?.value, email: email.value };
+  return code && { code: code.value, email: null };
 }

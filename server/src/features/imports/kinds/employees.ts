@@ -1,14 +1,15 @@
+import type { Employment } from '@muster/domain/employees/employment';
+import { buildEmployment, checkEmployment, reviseEmployment } from '@muster/domain/employees/revise-employment';
 import type {
   EmployeePatch,
   NewEmployee,
 } from '@muster/domain/employees/schemas';
 import { getCell, isBlank, type Row } from '../sheet/cells';
-import { addError } from '../sheet/issue-log';
+import { addError, addNotice } from '../sheet/issue-log';
 import type { Table } from '../sheet/table';
 import type {
   ImportContext,
   ImportDefinition,
-  StoredEmployee,
 } from './definition';
 import { createEmployeeFieldReader } from './employee-fields';
 import { readIdentity } from './employee-identity';
@@ -31,17 +32,17 @@ function checkEmploymentDates(
   { columns, log }: Table<EmployeeField>,
   row: Row,
   fields: EmployeePatch,
-  defaults: Pick<StoredEmployee, 'joined_on' | 'left_on'>,
+  employment: Employment,
 ): void {
-  const getDate = (field: keyof typeof defaults) =>
-    isBlank(getCell(row, columns[field])) ? defaults[field] : fields[field];
-  const joinedOn = getDate('joined_on');
-  const leftOn = getDate('left_on');
-  if (joinedOn && leftOn && leftOn < joinedOn) {
+  const hasUnreadableDate = (['joined_on', 'left_on'] as const).some(
+    field => !fields[field] && !isBlank(getCell(row, columns[field])),
+  );
+  const violation = checkEmployment(employment);
+  if (violation && !hasUnreadableDate) {
     addError(
       log,
       { row, column: fields.left_on ? columns.left_on : columns.joined_on },
-      `The leaving date, ${leftOn}, is before the joining date, ${joinedOn}.`,
+      violation.message,
     );
   }
 }
@@ -61,15 +62,26 @@ function readEmployees(
       return [];
     }
     const { stored, code, email } = identity;
-    checkEmploymentDates(
-      table,
-      row,
+    // A leaver is still active, so a repeated "yes" must not rehire them.
+    if (fields.active === stored?.active) {
+      fields.active = undefined;
+    }
+    const employment = reviseEmployment(
+      stored ?? buildEmployment(context.today),
       fields,
-      stored ?? { joined_on: context.today, left_on: null },
+      context.today,
     );
-    const isActive = fields.active ?? stored?.active ?? true;
+    checkEmploymentDates(table, row, fields, employment);
+    if (stored && employment.earlier_periods !== stored.earlier_periods) {
+      addNotice(
+        table.log,
+        { row },
+        `The employee left on ${stored.left_on}, and is rehired from ${employment.joined_on}.`,
+      );
+    }
+    const isActive = employment.active;
     // A former employee may share an address, provided that a code tells them apart.
-    if (isActive || !(code ?? stored?.code)) {
+    if (email && (isActive || !(code ?? stored?.code))) {
       table.checkUnique(row, columns.email, 'e-mail address', email);
     }
     return {

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { dateSchema, idSchema } from '../api/fields';
+import { formatMoney } from '../money/format';
+
+/** A request that awaits a decision, or money that one side still owes. */
+export const openItemSchema = z
+  .object({
+    kind: z.enum(['leave', 'regularization', 'claim', 'advance', 'ticket']),
+    id: idSchema,
+    employee_id: idSchema,
+    status: z.string(),
+    /** The date that a leave request, regularization or claim concerns. */
+    date: dateSchema.nullable(),
+    /** A claim's or an advance's whole amount. */
+    amount: z.string().nullable(),
+    currency: z.string().nullable(),
+  })
+  .meta({ id: 'OpenItem' });
+
+export type OpenItem = z.infer<typeof openItemSchema>;
+
+/** Such as "approved claim of ₹1,250.50 for 2027-02-05". */
+export function describeOpenItem(item: OpenItem): string {
+  const { status, kind, amount, currency, date } = item;
+  return [
+    `${status.replace('_', ' ')} ${kind}`,
+    amount && currency && `of ${formatMoney(amount, currency)}`,
+    date && `for ${date}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
