@@ -4,6 +4,7 @@ import { describeIssue } from './errors';
 
 export const MIN_YEAR = 1900;
 export const MAX_YEAR = 2199;
+export const MIN_DATE = `${MIN_YEAR}-01-01`;
 export const MAX_DATE = `${MAX_YEAR}-12-31`;
 export const MAX_RANGE_DAYS = 366;
 /** The longest list that any request may hold. */

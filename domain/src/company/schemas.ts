@@ -73,11 +73,13 @@ export const companyPatchSchema = companySchema
 
 export type CompanyPatch = z.infer<typeof companyPatchSchema>;
 
-export const newCompanySchema = companySchema.pick({
-  name: true,
-  timezone: true,
-  currency: true,
-  attendance_mode: true,
-});
+export const newCompanySchema = companySchema
+  .pick({
+    name: true,
+    timezone: true,
+    currency: true,
+    attendance_mode: true,
+  })
+  .extend({ attendance_starts_on: dateSchema.optional() });
 
 export type NewCompany = z.infer<typeof newCompanySchema>;

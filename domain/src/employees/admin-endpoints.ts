@@ -30,7 +30,8 @@ export const employeeAdminEndpoints = {
   listEmployees: defineEndpoint({
     method: 'GET',
     path: '/admin/employees',
-    summary: 'List employees by e-mail address or else code, with masked bank accounts',
+    summary:
+      'List employees by e-mail address or else code, with masked bank accounts',
     access: 'admin',
     query: employeeListQuerySchema,
     response: createPageSchema(employeeSchema),

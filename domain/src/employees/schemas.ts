@@ -46,7 +46,9 @@ export const bankAccountSchema = z
     }),
   );
 
-const earlierPeriodsSchema = z.array(z.object({ joined_on: dateSchema, left_on: dateSchema }));
+const earlierPeriodsSchema = z.array(
+  z.object({ joined_on: dateSchema, left_on: dateSchema }),
+);
 
 export const employeeSchema = z
   .object({

@@ -67,7 +67,10 @@ export function createRuntime(
         getGlobalOptions().company,
       );
       const company = await getCompany(context.db, id);
-      return { context, actor: buildOperatorActor(context, operatorName, company) };
+      return {
+        context,
+        actor: buildOperatorActor(context, operatorName, company),
+      };
     },
 
     async close() {

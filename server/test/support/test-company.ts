@@ -60,14 +60,12 @@ export async function createTestCompany(
     timezone: 'Asia/Kolkata',
     currency: 'INR',
     attendance_mode: 'location',
+    attendance_starts_on: JOINED_ON,
   });
   const admin = createTestClient(serverUrl, () => adminKey);
-  await requireSuccess(
-    admin.patch('/admin/company', {
-      attendance_starts_on: JOINED_ON,
-      ...overrides,
-    }),
-  );
+  if (overrides) {
+    await requireSuccess(admin.patch('/admin/company', overrides));
+  }
   const site: Site = await requireSuccess(
     admin.post('/admin/sites', TEST_SITE),
   );

@@ -36,14 +36,14 @@ const CREATE_OPTIONS: FieldOptions = {
   timezone: ['--timezone <zone>', 'IANA time zone, such as Asia/Kolkata'],
   currency: ['--currency <code>', 'ISO 4217 code, such as INR'],
   attendance_mode: ['--mode <mode>', 'selfie, location or selfie_location'],
+  attendance_starts_on: [
+    '--attendance-starts-on <date>',
+    'nobody is absent before this date; at first, today',
+  ],
 };
 
 const SET_OPTIONS: FieldOptions = {
   ...CREATE_OPTIONS,
-  attendance_starts_on: [
-    '--attendance-starts-on <date>',
-    'nobody is absent before this date',
-  ],
   late_grace_min: [
     '--grace <minutes>',
     'minutes before an arrival is late',
@@ -98,7 +98,9 @@ function formatCompany(company: Company): string {
     Id: company.id,
     Name: company.name,
     'Time zone': [
-      ...company.earlier_timezones.map(zone => `${zone.timezone} until ${zone.last_date}`),
+      ...company.earlier_timezones.map(
+        zone => `${zone.timezone} until ${zone.last_date}`,
+      ),
       company.timezone,
     ].join(', then '),
     'Attendance starts': company.attendance_starts_on,

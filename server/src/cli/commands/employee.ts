@@ -49,7 +49,10 @@ function parsePeriods(text: string) {
 }
 
 const EMPLOYEE_OPTIONS: FieldOptions = {
-  email: ['--email <address>', 'work e-mail, for sign-in; without it, --code is required'],
+  email: [
+    '--email <address>',
+    'work e-mail, for sign-in; without it, --code is required',
+  ],
   full_name: ['--name <name>', 'full name'],
   code: ['--code <code>', 'employee code'],
   onboarding_status: [
@@ -213,7 +216,12 @@ export function addEmployeeCommands(program: Command, runtime: Runtime): void {
       group.command(`${name} <employee>`),
       fieldOptions,
     ).action(async (reference: string, _options, command: Command) => {
-      const patch = parseFieldOptions(command, fieldOptions, employeePatchSchema, { active });
+      const patch = parseFieldOptions(
+        command,
+        fieldOptions,
+        employeePatchSchema,
+        { active },
+      );
       const session = await runtime.openCompany();
       const employee = await resolveEmployee(session, reference);
       await saveEmployee(session, employee.id, patch);

@@ -106,5 +106,8 @@ export function authenticateActor(
 ): Promise<Actor> {
   return isAdminKey(token)
     ? authenticateAdmin(context, token)
-    : authenticateEmployee(context, token, { access: 'employee', admitsLeavers: true });
+    : authenticateEmployee(context, token, {
+        access: 'employee',
+        admitsLeavers: true,
+      });
 }

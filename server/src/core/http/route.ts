@@ -46,7 +46,11 @@ export interface Route {
   handleRequest(request: object): Promise<unknown>;
 }
 
-async function identifyActor(context: Context, token: string, endpoint: Endpoint) {
+async function identifyActor(
+  context: Context,
+  token: string,
+  endpoint: Endpoint,
+) {
   switch (endpoint.access) {
     case 'public':
       return {};
@@ -64,8 +68,7 @@ export function defineRoute<E extends Endpoint>(
 ): Route {
   return {
     endpoint,
-    identifyCaller: (context, token) =>
-      identifyActor(context, token, endpoint),
+    identifyCaller: (context, token) => identifyActor(context, token, endpoint),
     handleRequest,
   };
 }
@@ -97,7 +100,11 @@ export function defineRouteWithFacts<
     }),
     async handleRequest(request: Parameters<typeof readFacts>[0]) {
       const { facts, batch } = await readFacts(request);
-      const authorizedFacts = authorizeEmployee(request.context, facts, endpoint);
+      const authorizedFacts = authorizeEmployee(
+        request.context,
+        facts,
+        endpoint,
+      );
       return handleBatch(request.context, authorizedFacts, batch);
     },
   };

@@ -66,11 +66,7 @@ export function pushAnnouncement(
   { id, employeeIds }: AnnouncementDelivery,
 ): void {
   pushInBackground(context, async () => {
-    const devices = await listAudienceDevices(
-      context.db,
-      id,
-      employeeIds,
-    );
+    const devices = await listAudienceDevices(context.db, id, employeeIds);
     return devices.map(device => ({
       device,
       data: { type: 'announcement', id },

@@ -72,7 +72,10 @@ function selectVisibleChanges(
       AND ${filterByLocalDates('changed_at', range, actor.timeZone)}`;
     return selectChangesWhere(matchesFilters, range);
   }
-  const ownChanges = selectChangesWhere(sql`employee_id = ${actor.employeeId}`, range);
+  const ownChanges = selectChangesWhere(
+    sql`employee_id = ${actor.employeeId}`,
+    range,
+  );
   if (actor.isLeaver) {
     return ownChanges;
   }

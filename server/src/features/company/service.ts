@@ -12,7 +12,10 @@ import {
   type CompanyPatch,
   type NewCompany,
 } from '@muster/domain/company/schemas';
-import { changeTimeZone, getTimeZoneAt } from '@muster/domain/company/zone-history';
+import {
+  changeTimeZone,
+  getTimeZoneAt,
+} from '@muster/domain/company/zone-history';
 import { toLocalDate } from '@muster/domain/time/zone';
 import {
   DEFAULT_PAY_RULES,

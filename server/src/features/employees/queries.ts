@@ -3,7 +3,10 @@ import type { Employee, Profile } from '@muster/domain/employees/schemas';
 import sql, { raw } from 'sql-template-tag';
 import type { EmployeeActor } from '../../core/auth/actors';
 import { selectCompany } from '../company/queries';
-import { EMPLOYEE_ORDER, filterByEmployment } from '../../core/db/employee-filters';
+import {
+  EMPLOYEE_ORDER,
+  filterByEmployment,
+} from '../../core/db/employee-filters';
 import { filterByValue } from '../../core/db/filters';
 import { toJsonObject } from '../../core/db/json';
 import { queryPage } from '../../core/db/pagination';

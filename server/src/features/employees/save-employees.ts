@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { checkEmployment, reviseEmployment } from '@muster/domain/employees/revise-employment';
-import { IDENTITY_VIOLATION, type Employee, type EmployeePatch, type NewEmployee } from '@muster/domain/employees/schemas';
+import {
+  buildEmployment,
+  checkEmployment,
+  reviseEmployment,
+} from '@muster/domain/employees/revise-employment';
+import {
+  IDENTITY_VIOLATION,
+  type Employee,
+  type EmployeePatch,
+  type NewEmployee,
+} from '@muster/domain/employees/schemas';
 import { mapConstraintErrors } from '../../core/db/errors';
 import {
   assertNoViolation,

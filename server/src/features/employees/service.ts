@@ -1,5 +1,8 @@
 import type { Page } from '@muster/domain/api/pagination';
-import type { EmployeeDetail, EmployeeListQuery } from '@muster/domain/employees/admin-endpoints';
+import type {
+  EmployeeDetail,
+  EmployeeListQuery,
+} from '@muster/domain/employees/admin-endpoints';
 import type {
   Employee,
   EmployeePatch,
@@ -10,7 +13,6 @@ import type { AdminActor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
 import { requireRecord } from '../../core/errors';
-import { lockLeaveInputs } from '../leave/locks';
 import { runWrite } from '../../core/writes/run-write';
 import { decryptEmployee, maskEmployee } from './bank-details';
 import { listOpenItems } from './open-item-queries';
@@ -59,7 +61,10 @@ export async function getUnmaskedEmployee(
   id: string,
 ): Promise<EmployeeDetail> {
   const row = await findEmployeeRow(db, actor.companyId, id);
-  return addOpenItems(db, decryptEmployee(secrets, requireRecord(row, 'employee')));
+  return addOpenItems(
+    db,
+    decryptEmployee(secrets, requireRecord(row, 'employee')),
+  );
 }
 
 export function createEmployee(
@@ -81,7 +86,6 @@ export function updateEmployee(
   patch: EmployeePatch,
 ): Promise<EmployeeDetail> {
   return runWrite(context, actor, async write => {
-    await lockLeaveInputs(write.db, actor.companyId, 'exclusive');
     const row = await lockEmployee(write.db, actor.companyId, id);
     const previous = decryptEmployee(
       context.secrets,

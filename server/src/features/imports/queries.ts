@@ -38,7 +38,7 @@ export function lockEmployeeRows(
 
 /** Searches every company: an address names one active employee in the installation. */
 export function listActiveEmailOwners(db: Database, emails: string[]) {
-  return queryRows<Pick<EmployeeRow, 'id' | 'email'>>(
+  return queryRows<{ id: string; email: string }>(
     db,
     sql`SELECT id, email FROM employees WHERE active AND email = ANY (${emails})`,
   );

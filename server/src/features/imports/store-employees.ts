@@ -28,7 +28,7 @@ export async function checkEmailOwners(
   );
   const ownerIdsByEmail = new Map(owners.map(({ email, id }) => [email, id]));
   for (const { id, fields, row, columns } of activeEmployees) {
-    const ownerId = ownerIdsByEmail.get(fields.email);
+    const ownerId = fields.email && ownerIdsByEmail.get(fields.email);
     if (ownerId && ownerId !== id) {
       addError(
         log,

@@ -19,7 +19,9 @@ function listTopics(actor: Actor): Topic[] {
     `employee:${actor.employeeId}`,
     `credential:${actor.sessionId}`,
   ];
-  return actor.isLeaver ? ownTopics : [...ownTopics, `company:${actor.companyId}`];
+  return actor.isLeaver
+    ? ownTopics
+    : [...ownTopics, `company:${actor.companyId}`];
 }
 
 export function broadcastMessage(

@@ -9,7 +9,13 @@ import type { NamedShifts } from '../values/shifts';
 
 export type StoredEmployee = Pick<
   Employee,
-  'id' | 'code' | 'email' | 'active' | 'joined_on' | 'left_on' | 'earlier_periods'
+  | 'id'
+  | 'code'
+  | 'email'
+  | 'active'
+  | 'joined_on'
+  | 'left_on'
+  | 'earlier_periods'
 >;
 
 /** The company's stored data that a file can refer to. */

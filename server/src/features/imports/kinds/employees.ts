@@ -1,5 +1,9 @@
 import type { Employment } from '@muster/domain/employees/employment';
-import { buildEmployment, checkEmployment, reviseEmployment } from '@muster/domain/employees/revise-employment';
+import {
+  buildEmployment,
+  checkEmployment,
+  reviseEmployment,
+} from '@muster/domain/employees/revise-employment';
 import type {
   EmployeePatch,
   NewEmployee,
@@ -7,10 +11,7 @@ import type {
 import { getCell, isBlank, type Row } from '../sheet/cells';
 import { addError, addNotice } from '../sheet/issue-log';
 import type { Table } from '../sheet/table';
-import type {
-  ImportContext,
-  ImportDefinition,
-} from './definition';
+import type { ImportContext, ImportDefinition } from './definition';
 import { createEmployeeFieldReader } from './employee-fields';
 import { readIdentity } from './employee-identity';
 import { createEmployeeIndex } from './employee-index';

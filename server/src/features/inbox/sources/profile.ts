@@ -13,12 +13,14 @@ export const profileSource: InboxSource<OnboardingStatus> = {
 
   async listPage(context, actor, query) {
     const page = await listEmployees(context, actor, query);
-    return summarizePage(page, ({ id, email, code, onboarding_status: status }) =>
-      buildSummary(
-        { id, employee_id: id, status },
-        null,
-        `Onboarding of ${email ?? code}`,
-      ),
+    return summarizePage(
+      page,
+      ({ id, email, code, onboarding_status: status }) =>
+        buildSummary(
+          { id, employee_id: id, status },
+          null,
+          `Onboarding of ${email ?? code}`,
+        ),
     );
   },
 };
