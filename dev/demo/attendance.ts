@@ -14,7 +14,6 @@ import { loadAttendanceInputs } from '../../server/src/features/attendance/servi
 import type { EmployeeActor } from '../../server/src/core/auth/actors';
 import type { Context } from '../../server/src/core/context';
 import { storeMedia } from '../../server/src/features/media/service';
-import { uploadPunches } from '../../server/src/features/punches/batch-service';
 import {
   createRegularization,
   decideRegularization,
@@ -27,6 +26,7 @@ import {
 } from './attendance-scenarios';
 import { drawCameraScene } from './camera-scene';
 import type { DemoSeed, Seeder } from './demo-seed';
+import { sendPunches } from './upload';
 
 const HISTORY_DAYS = 63;
 const SELFIE_WIDTH = 240;
@@ -110,7 +110,7 @@ async function seedPunch(seed: EmployeeSeed, punch: PlannedPunch) {
     accuracy_m: 12,
     selfie_path: path,
   };
-  const { results } = await uploadPunches(context, employee, {
+  const { results } = await sendPunches(context, employee, {
     sent_at: toIsoInstant(sentAtMs),
     punches: [record],
   });

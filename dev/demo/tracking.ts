@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getIntervalBounds } from '@muster/domain/attendance/input-bounds';
 import { listDutyIntervals } from '@muster/domain/punches/punch-state';
 import type { Interval } from '@muster/domain/schedule/interval';
 import type { Coordinates } from '@muster/domain/sites/distance';
@@ -6,8 +7,8 @@ import { DAY_MS, MINUTE_MS, toIsoInstant } from '@muster/domain/time/calendar';
 import { INTERVAL_MINUTES } from '@muster/domain/tracking/policy';
 import type { NewLocationPoint } from '@muster/domain/tracking/schemas';
 import { loadPunchHistory } from '../../server/src/features/attendance/history-queries';
-import { uploadPoints } from '../../server/src/features/tracking/batch-service';
 import type { Seeder } from './demo-seed';
+import { sendPoints } from './upload';
 
 const HISTORY_MS = 3 * DAY_MS;
 const TRAVEL_MINUTES_PER_HOUR = 20;
@@ -51,16 +52,13 @@ export const seedTracking: Seeder = async ({
   const history = await loadPunchHistory(
     context.db,
     employees.field.employeeId,
-    {
-      startMs: now - HISTORY_MS,
-      endMs: now,
-    },
+    getIntervalBounds({ startMs: now - HISTORY_MS, endMs: now }),
   );
   for (const { startMs, endMs } of listDutyIntervals(history)) {
     const points = buildRoute(sites.headOffice, {
       startMs,
       endMs: Math.min(endMs, now),
     });
-    await uploadPoints(context, employees.field, { points });
+    await sendPoints(context, employees.field, { points });
   }
 };

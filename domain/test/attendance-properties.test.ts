@@ -2,18 +2,23 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { computeAttendance } from '../src/attendance/compute';
-import { getPlanRange, getPunchInterval } from '../src/attendance/input-bounds';
+import {
+  getIntervalBounds,
+  getRangeBounds,
+  type HistoryBounds,
+} from '../src/attendance/input-bounds';
 import type { AttendanceInputs } from '../src/attendance/schemas';
-import { getHistoryCutoffMs, pairPunches } from '../src/punches/pairing';
+import { pairPunches } from '../src/punches/pairing';
 import { listDutyIntervals } from '../src/punches/punch-state';
 import type { Punch } from '../src/punches/schemas';
-import type { Interval } from '../src/schedule/interval';
+import { containsInstant } from '../src/schedule/interval';
 import {
   HOUR_MS,
   addDays,
   toIsoInstant,
   toTimeOfDay,
 } from '../src/time/calendar';
+import { containsDate } from '../src/time/date-range';
 import { toLocalDate } from '../src/time/zone';
 import {
   buildInputs,
@@ -34,8 +39,8 @@ const dateArbitrary = fc
   .map(index => addDays(FIRST_DATE, index));
 const timeArbitrary = fc.nat(23).map(hour => toTimeOfDay(hour * 60));
 
-// Whole-hour gaps make ties and exact 20-, 24- and 48-hour stretches common, and
-// the surplus of "in"s makes long chains of extras.
+// Whole-hour gaps make ties and exact 20-, 24- and 48-hour intervals common, and
+// the surplus of "in"s makes long chains of unpaired punches.
 const eventArbitrary = fc.record({
   gapHours: fc.oneof(fc.nat(12), fc.nat(26), fc.constantFrom(0, 20, 24, 48)),
   type: fc.constantFrom('in', 'in', 'out'),
@@ -99,25 +104,19 @@ function computeFigures(scenario: Scenario) {
   }));
 }
 
-/** Keeps what the server reads for `interval`. */
+/** Keeps what the server reads for `bounds`. */
 function boundHistory(
   inputs: AttendanceInputs,
-  interval: Interval,
+  bounds: HistoryBounds,
 ): AttendanceInputs {
-  const cutoffMs = getHistoryCutoffMs(interval.startMs);
-  const earlierOutTimes = inputs.punches
-    .filter(punch => punch.type === 'out')
-    .map(punch => Date.parse(punch.taken_at))
-    .filter(epochMs => epochMs < cutoffMs);
-  const startMs = Math.max(...earlierOutTimes);
-  const isRead = (instant: string) =>
-    startMs <= Date.parse(instant) && Date.parse(instant) <= interval.endMs;
+  const isRead = ({ date }: { date: string }) => containsDate(bounds, date);
   return {
     ...inputs,
-    punches: inputs.punches.filter(punch => isRead(punch.taken_at)),
-    pending_regularizations: inputs.pending_regularizations.filter(proposal =>
-      isRead(proposal.proposed_time),
+    plans: inputs.plans.filter(isRead),
+    punches: inputs.punches.filter(punch =>
+      containsInstant(bounds, Date.parse(punch.taken_at)),
     ),
+    pending_regularizations: inputs.pending_regularizations.filter(isRead),
   };
 }
 
@@ -176,13 +175,7 @@ describe('a bounded read of history', () => {
     fc.assert(
       fc.property(scenarioArbitrary, dateArbitrary, (scenario, date) => {
         const full = buildInputs({ ...scenario, from: date, to: date });
-        const { from, to } = getPlanRange(full);
-        const bounded = {
-          ...boundHistory(full, getPunchInterval(full)),
-          plans: full.plans.filter(
-            plan => from <= plan.date && plan.date <= to,
-          ),
-        };
+        const bounded = boundHistory(full, getRangeBounds(full));
         assert.deepEqual(
           computeAttendance(bounded, NOW_MS),
           computeAttendance(full, NOW_MS),
@@ -192,11 +185,11 @@ describe('a bounded read of history', () => {
     );
   });
 
-  it('gives the same extras and duty intervals as the full history', () => {
+  it('gives the same unpaired punches and duty intervals as the full history', () => {
     fc.assert(
       fc.property(scenarioArbitrary, startArbitrary, (scenario, startMs) => {
         const getResult = (inputs: AttendanceInputs) => ({
-          extras: pairPunches(inputs).extras.filter(
+          unpaired: pairPunches(inputs).unpaired.filter(
             ({ atMs }) => atMs >= startMs,
           ),
           duty: listDutyIntervals(inputs).filter(
@@ -204,7 +197,10 @@ describe('a bounded read of history', () => {
           ),
         });
         const full = buildInputs(scenario);
-        const bounded = boundHistory(full, { startMs, endMs: Infinity });
+        const bounded = boundHistory(
+          full,
+          getIntervalBounds({ startMs, endMs: parseTime('12-01 00:00') }),
+        );
         assert.deepEqual(getResult(bounded), getResult(full));
       }),
       RUN_OPTIONS,

@@ -14,12 +14,21 @@ import {
   buildPair,
   buildProposal,
   buildPunch,
+  buildShift,
   computeDay,
   parseTime,
+  type Scenario,
 } from './support/attendance';
 
 const MONDAY = '2027-02-08';
 const TUESDAY = '2027-02-09';
+const DOUBLE_DUTY = {
+  shifts: [
+    buildShift(MONDAY, '22:00', '06:00'),
+    buildShift(TUESDAY, '06:00', '14:00'),
+  ],
+  punches: [buildPunch('in', '02-08 22:00')],
+};
 
 describe('status without punches', () => {
   it('is absent only once the shift has ended', () => {
@@ -43,7 +52,7 @@ describe('status without punches', () => {
 });
 
 describe('incomplete days', () => {
-  it('counts 0 minutes for a stretch that is open for 20 hours', () => {
+  it('counts 0 minutes for an interval that is open for 20 hours', () => {
     const punches = [buildPunch('in', '02-08 09:00')];
     const day = computeDay(MONDAY, { punches }, '02-09 08:55');
     assert.deepEqual(
@@ -52,7 +61,7 @@ describe('incomplete days', () => {
     );
   });
 
-  it('counts 0 minutes for a stretch with a pending end', () => {
+  it('counts 0 minutes for an interval with a pending end', () => {
     const proposal = buildProposal('in', '02-08 09:00');
     const day = computeDay(MONDAY, {
       pending_regularizations: [proposal],
@@ -115,23 +124,72 @@ describe("the phone's own punches", () => {
 describe('the current shift', () => {
   const punchedIn = buildInputs({ punches: [buildPunch('in', '02-08 09:00')] });
 
-  it('stays on the date of the open stretch after midnight', () => {
+  it('stays on the date of the open interval after midnight', () => {
     assert.equal(
       getCurrentWorkDate(punchedIn, parseTime('02-09 01:00')),
       MONDAY,
     );
   });
 
-  it("prompts from 2 hours after the shift's end", () => {
-    assert.equal(getLateOutPrompt(punchedIn, parseTime('02-08 18:59')), null);
-    assert.deepEqual(getLateOutPrompt(punchedIn, parseTime('02-08 19:00')), {
+  it('is the day just finished after a punch out past midnight', () => {
+    const inputs = buildInputs({
+      punches: buildPair('02-08 09:00', '02-09 00:30'),
+    });
+    assert.equal(getCurrentWorkDate(inputs, parseTime('02-09 00:31')), MONDAY);
+  });
+
+  it('moves to the second of two adjoining shifts', () => {
+    assert.equal(
+      getCurrentWorkDate(buildInputs(DOUBLE_DUTY), parseTime('02-09 07:00')),
+      TUESDAY,
+    );
+  });
+
+  it('does not mark the second shift absent while its duty is still open', () => {
+    assert.equal(
+      computeDay(TUESDAY, DOUBLE_DUTY, '02-09 14:30').status,
+      'working',
+    );
+  });
+});
+
+describe('the question "Forgot to punch out?"', () => {
+  function getPrompt(inTime: string, now: string, scenario: Scenario = {}) {
+    const inputs = buildInputs({
+      ...scenario,
+      punches: [buildPunch('in', inTime)],
+    });
+    return getLateOutPrompt(inputs, parseTime(now));
+  }
+
+  it("is asked from 2 hours after the shift's end", () => {
+    assert.equal(getPrompt('02-08 09:00', '02-08 18:59'), null);
+    assert.deepEqual(getPrompt('02-08 09:00', '02-08 19:00'), {
       date: MONDAY,
-      shiftEndMs: parseTime('02-08 17:00'),
+      inAtMs: parseTime('02-08 09:00'),
+      dutyEndMs: parseTime('02-08 17:00'),
+      canStartShift: false,
     });
   });
 
-  it("does not prompt for a stretch that began after the shift's end", () => {
-    const inputs = buildInputs({ punches: [buildPunch('in', '02-08 18:00')] });
-    assert.equal(getLateOutPrompt(inputs, parseTime('02-08 20:00')), null);
+  it("is not asked after an evening's work that began past the shift's end", () => {
+    assert.equal(getPrompt('02-08 18:00', '02-08 20:00'), null);
+  });
+
+  it('offers to start the next shift after an "in" at 17:05', () => {
+    assert.equal(getPrompt('02-08 17:05', '02-09 08:55')?.canStartShift, true);
+  });
+
+  it('is asked after 12 hours on a day without a shift', () => {
+    assert.equal(getPrompt('02-13 08:00', '02-13 19:59'), null);
+    assert.equal(getPrompt('02-13 08:00', '02-13 20:00')?.date, '2027-02-13');
+  });
+
+  it('waits for the end of two adjoining shifts', () => {
+    assert.equal(getPrompt('02-08 22:00', '02-09 14:00', DOUBLE_DUTY), null);
+    assert.equal(
+      getPrompt('02-08 22:00', '02-09 16:00', DOUBLE_DUTY)?.dutyEndMs,
+      parseTime('02-09 14:00'),
+    );
   });
 });

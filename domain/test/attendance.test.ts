@@ -94,7 +94,7 @@ describe('worked and early minutes', () => {
     );
   });
 
-  it('reports the open stretch apart from worked minutes', () => {
+  it('reports the open interval apart from worked minutes', () => {
     const punches = [...morning, buildPunch('in', '02-08 13:45')];
     const day = computeDay(MONDAY, { punches }, '02-08 14:00');
     assert.deepEqual(

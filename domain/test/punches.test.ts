@@ -6,6 +6,7 @@ import {
   getClockCorrectionMs,
   shouldWarnOfClockSkew,
 } from '../src/punches/clock-skew';
+import type { PunchRules } from '../src/punches/mode-check';
 import {
   findUnmetRequirement,
   isFaceCountValid,
@@ -13,9 +14,13 @@ import {
 import type { PunchRecord } from '../src/punches/schemas';
 import { getDistanceMeters } from '../src/sites/distance';
 import { MINUTE_MS } from '../src/time/calendar';
-import { POLICY, TIME_ZONE, parseTime, toInstant } from './support/attendance';
+import { parseTime, toInstant } from './support/attendance';
 
-const MONDAY = '2027-02-08';
+const RULES: PunchRules = {
+  attendance_mode: 'selfie_location',
+  earlier_modes: [],
+  max_offline_days: 14,
+};
 const SITE = { lat: 12.9716, lng: 77.5946, radius_m: 200 };
 
 /** Assesses a complete "in", taken and received on 8 February at 09:00. */
@@ -35,8 +40,7 @@ function assessRecord(
       ...record,
     },
     {
-      timezone: TIME_ZONE,
-      policies: [POLICY],
+      rules: RULES,
       site: SITE,
       correctionMs: 0,
       nowMs: parseTime('02-08 09:00'),
@@ -135,45 +139,88 @@ describe("the phone's clock", () => {
   });
 });
 
-describe('a change from location to selfie_location mode on 8 February', () => {
-  function assessWithoutSelfie(takenAt: string, receivedAt: string) {
+describe('a punch that arrives late', () => {
+  it('is accepted for max_offline_days', () => {
+    const nowMs = parseTime('02-22 09:00');
+    assert.equal(assessRecord({}, { nowMs }).rejectionCode, null);
+  });
+
+  it('is refused after that', () => {
+    const nowMs = parseTime('02-22 09:01');
+    assert.equal(assessRecord({}, { nowMs }).rejectionCode, 'punch_too_old');
+  });
+});
+
+describe('a change from location to selfie_location mode on 8 February at 12:00', () => {
+  const rules: PunchRules = {
+    ...RULES,
+    earlier_modes: [
+      { attendance_mode: 'location', ended_at: toInstant('02-08 12:00') },
+    ],
+  };
+
+  function assessWithoutSelfie(
+    takenAt: string,
+    receivedAt: string,
+    toldMode?: PunchRecord['attendance_mode'],
+  ) {
     const { punch, rejectionCode } = assessRecord(
-      { selfie_path: null, taken_at: toInstant(takenAt) },
       {
-        nowMs: parseTime(receivedAt),
-        policies: [
-          { effective_on: '2027-01-01', attendance_mode: 'location' },
-          { effective_on: MONDAY, attendance_mode: 'selfie_location' },
-        ],
+        selfie_path: null,
+        taken_at: toInstant(takenAt),
+        attendance_mode: toldMode,
       },
+      { nowMs: parseTime(receivedAt), rules },
     );
     return rejectionCode ?? punch.flags;
   }
 
-  it('checks an earlier punch against the mode of its own day', () => {
-    assert.deepEqual(assessWithoutSelfie('02-05 09:00', '02-20 09:00'), [
+  it('checks a punch of that morning against the mode of its instant', () => {
+    assert.deepEqual(assessWithoutSelfie('02-08 09:00', '02-08 17:00'), [
       'offline',
     ]);
   });
 
-  it('accepts an offline punch in the old mode for a week', () => {
-    assert.deepEqual(assessWithoutSelfie('02-14 09:00', '02-14 10:00'), [
+  it('accepts an offline punch in the old mode for max_offline_days', () => {
+    assert.deepEqual(assessWithoutSelfie('02-22 09:00', '02-22 10:00'), [
       'offline',
       'old_mode',
     ]);
   });
 
-  it('rejects the old mode after that week', () => {
+  it('rejects the old mode after that', () => {
     assert.equal(
-      assessWithoutSelfie('02-15 09:00', '02-15 10:00'),
+      assessWithoutSelfie('02-23 09:00', '02-23 10:00'),
       'selfie_required',
     );
   });
 
   it('rejects the old mode from a phone that is online', () => {
     assert.equal(
-      assessWithoutSelfie('02-08 09:00', '02-08 09:00'),
+      assessWithoutSelfie('02-08 12:01', '02-08 12:01'),
       'selfie_required',
+    );
+  });
+
+  it('accepts the old mode from a phone that had last been told of it', () => {
+    assert.deepEqual(
+      assessWithoutSelfie('02-08 12:01', '02-08 12:01', 'location'),
+      ['old_mode'],
+    );
+  });
+
+  it('rejects the old mode from an offline phone that knew the new one', () => {
+    assert.equal(
+      assessWithoutSelfie('02-09 09:00', '02-09 10:00', 'selfie_location'),
+      'selfie_required',
+    );
+  });
+
+  it('rejects a told mode that the company never had', () => {
+    const record = { lat: null, lng: null, attendance_mode: 'selfie' } as const;
+    assert.equal(
+      assessRecord(record, { rules }).rejectionCode,
+      'location_required',
     );
   });
 });

@@ -7,15 +7,20 @@ import {
   buildPair,
   buildProposal,
   buildPunch,
+  buildReplacement,
+  buildShift,
   parseTime,
   type Scenario,
 } from './support/attendance';
 
 const ORDER = 'regularization_order';
+const MONDAY = '2027-02-08';
+const TUESDAY = '2027-02-09';
+const NOW_MS = parseTime('02-10 12:00');
+const NIGHT = { shifts: [buildShift(MONDAY, '22:00', '06:00')] };
 
 function getViolationCode(proposals: ProposedPunch[], scenario: Scenario = {}) {
-  const nowMs = parseTime('02-10 12:00');
-  return checkRegularizationFit(proposals, buildInputs(scenario), nowMs)?.code;
+  return checkRegularizationFit(proposals, buildInputs(scenario), NOW_MS)?.code;
 }
 
 describe('the fit of a regularization', () => {
@@ -23,11 +28,11 @@ describe('the fit of a regularization', () => {
   const fullDay = { punches: buildPair('02-08 09:25', '02-08 17:00') };
   const eveningOut = buildProposal('out', '02-08 17:00');
 
-  it('accepts the "out" of an open stretch', () => {
+  it('accepts the "out" of an open interval', () => {
     assert.equal(getViolationCode([eveningOut], forgottenOut), undefined);
   });
 
-  it('accepts an "in" that makes an extra "out" count', () => {
+  it('accepts an "in" that makes an unpaired "out" count', () => {
     const punches = [buildPunch('out', '02-08 17:00')];
     const proposal = buildProposal('in', '02-08 09:00');
     assert.equal(getViolationCode([proposal], { punches }), undefined);
@@ -68,14 +73,122 @@ describe('the fit of a regularization', () => {
     assert.equal(getViolationCode([proposal], forgottenOut), ORDER);
   });
 
-  it('accepts a pair whose "in" would not fit alone', () => {
-    const nextMorning = { punches: buildPair('02-09 09:00', '02-09 17:00') };
-    const proposedIn = buildProposal('in', '02-08 14:00');
-    const proposedOut = buildProposal('out', '02-08 22:00');
-    assert.equal(getViolationCode([proposedIn], nextMorning), ORDER);
+  it('accepts a break whose halves would not fit alone', () => {
+    const breakOut = buildProposal('out', '02-08 13:00');
+    const breakIn = buildProposal('in', '02-08 13:30');
+    assert.equal(getViolationCode([breakOut], fullDay), ORDER);
+    assert.equal(getViolationCode([breakOut, breakIn], fullDay), undefined);
+  });
+
+  it('names the punch in the way', () => {
+    const inputs = buildInputs({
+      punches: buildPair('02-08 09:00', '02-08 09:02'),
+    });
     assert.equal(
-      getViolationCode([proposedIn, proposedOut], nextMorning),
+      checkRegularizationFit([eveningOut], inputs, NOW_MS)?.message,
+      '"in" and "out" must alternate, but the requested "out" at 2027-02-08 17:00 would follow the "out" at 2027-02-08 09:02.',
+    );
+  });
+
+  it('refuses a date before the employment', () => {
+    const proposal = buildProposal('in', '02-08 09:00');
+    assert.equal(
+      getViolationCode([proposal], { joined_on: TUESDAY }),
+      'outside_employment',
+    );
+  });
+
+  it('accepts the "out" of a last night shift on the day after leaving', () => {
+    const scenario = {
+      ...NIGHT,
+      left_on: MONDAY,
+      punches: [buildPunch('in', '02-08 22:00')],
+    };
+    assert.equal(
+      getViolationCode([buildProposal('out', '02-09 06:00')], scenario),
       undefined,
+    );
+  });
+
+  it('refuses to alter a complete date from a request for another', () => {
+    const scenario = {
+      ...NIGHT,
+      punches: buildPair('02-08 22:00', '02-09 06:00'),
+    };
+    const proposals = [
+      buildProposal('out', '02-09 03:00'),
+      buildProposal('in', '02-09 03:30'),
+    ];
+    assert.equal(
+      getViolationCode(proposals, scenario),
+      'regularization_date_mismatch',
+    );
+  });
+
+  it('accepts the "out" of two adjoining shifts for the first date', () => {
+    const scenario = {
+      shifts: [...NIGHT.shifts, buildShift(TUESDAY, '06:00', '14:00')],
+      punches: [buildPunch('in', '02-08 22:00')],
+    };
+    assert.equal(
+      getViolationCode([buildProposal('out', '02-09 14:00', MONDAY)], scenario),
+      undefined,
+    );
+  });
+});
+
+describe('the fit of a replacement', () => {
+  const punches = buildPair('02-08 11:30', '02-08 17:00');
+  const [lateIn, out] = punches;
+  const earlierIn = buildReplacement(lateIn, '02-08 09:00', MONDAY);
+
+  it('accepts an earlier "in"', () => {
+    assert.equal(getViolationCode([earlierIn], { punches }), undefined);
+  });
+
+  it('accepts the removal of a whole interval', () => {
+    const removals = punches.map(punch =>
+      buildReplacement(punch, null, MONDAY),
+    );
+    assert.equal(getViolationCode(removals, { punches }), undefined);
+  });
+
+  it('refuses a removal that leaves an "out" unpaired', () => {
+    assert.equal(
+      getViolationCode([buildReplacement(lateIn, null, MONDAY)], { punches }),
+      ORDER,
+    );
+  });
+
+  it('refuses an unknown punch', () => {
+    assert.equal(
+      getViolationCode([earlierIn]),
+      'regularization_punch_not_found',
+    );
+  });
+
+  it('refuses a punch that another request already changes', () => {
+    const scenario = { punches, pending_regularizations: [earlierIn] };
+    const proposal = buildReplacement(lateIn, '02-08 09:30', MONDAY);
+    assert.equal(
+      getViolationCode([proposal], scenario),
+      'regularization_punch_pending',
+    );
+  });
+
+  it('refuses the time that the punch already has', () => {
+    const proposal = buildReplacement(out, '02-08 17:00', MONDAY);
+    assert.equal(
+      getViolationCode([proposal], { punches }),
+      'regularization_no_change',
+    );
+  });
+
+  it('refuses a punch of another date', () => {
+    const proposal = buildReplacement(out, null, TUESDAY);
+    assert.equal(
+      getViolationCode([proposal], { punches }),
+      'regularization_date_mismatch',
     );
   });
 });

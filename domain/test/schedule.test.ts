@@ -4,7 +4,7 @@ import { buildDayPlans, type ScheduleSources } from '../src/schedule/day-plans';
 import { getLeaveInterval } from '../src/schedule/leave-interval';
 import { getPolicyOn } from '../src/schedule/policy';
 import { getShiftInterval } from '../src/schedule/shift-interval';
-import { getWorkDate, listWorkShifts } from '../src/schedule/work-date';
+import { buildWorkCalendar, getWorkDate } from '../src/schedule/work-date';
 import {
   POLICY,
   SOURCES,
@@ -154,11 +154,9 @@ describe('the work date of an "in"', () => {
 
   for (const { name, shifts, time, expected } of cases) {
     it(name, () => {
-      const workShifts = listWorkShifts(shifts, TIME_ZONE);
-      assert.equal(
-        getWorkDate(workShifts, parseTime(time), TIME_ZONE),
-        expected,
-      );
+      const plans = shifts.map(shift => ({ ...shift, timezone: TIME_ZONE }));
+      const calendar = buildWorkCalendar({ plans, timezone: TIME_ZONE });
+      assert.equal(getWorkDate(calendar, parseTime(time)), expected);
     });
   }
 });

@@ -17,7 +17,7 @@ const METERS_PER_DEGREE = 111_195;
 const EMPTY_LOG = getLogForDate(undefined, '2027-02-08', IN_AT_MS);
 const ON_DUTY: TrackingFacts = {
   isField: true,
-  punchState: { openSinceMs: IN_AT_MS, overdueInMs: null },
+  punchState: { onDutySinceMs: IN_AT_MS, overdueInMs: null },
   locationAccess: 'always',
   batteryPercent: 80,
 };
@@ -52,12 +52,12 @@ describe('decision', () => {
     ['non-field staff', { isField: false }, 'not_field'],
     [
       'no open "in"',
-      { punchState: { openSinceMs: null, overdueInMs: null } },
+      { punchState: { onDutySinceMs: null, overdueInMs: null } },
       'punched_out',
     ],
     [
       'an overdue "in"',
-      { punchState: { openSinceMs: null, overdueInMs: IN_AT_MS } },
+      { punchState: { onDutySinceMs: null, overdueInMs: IN_AT_MS } },
       'punch_overdue',
     ],
     ['a denied permission', { locationAccess: 'none' }, 'no_permission'],
@@ -155,7 +155,7 @@ describe('movement', () => {
 
   test('travel during a break adds no distance', () => {
     const { log } = applyFixes([buildFix(0)]);
-    const punchState = { openSinceMs: buildFix(60).atMs, overdueInMs: null };
+    const punchState = { onDutySinceMs: buildFix(60).atMs, overdueInMs: null };
     const afterBreak = applyFixes(
       [buildFix(60, 5000)],
       { ...ON_DUTY, punchState },

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, describe, it } from 'node:test';
 import type { EmployeeAttendance } from '@muster/domain/attendance/admin-endpoints';
 import { computeAttendance } from '@muster/domain/attendance/compute';
+import { pairPunches } from '@muster/domain/punches/pairing';
 import { HOUR_MS } from '@muster/domain/time/calendar';
 import fc from 'fast-check';
 import {
@@ -108,9 +109,9 @@ describe("an employee's attendance", () => {
     await fc.assert(property, { seed: 20270208, numRuns: 6 });
   });
 
-  it('follows a chain of extra "in"s back to its start', async () => {
+  it('answers a long chain of "in"s as the full history would', async () => {
     const employee = await company.addEmployee();
-    // 16 hours apart, so every second one is an extra.
+    // 16 hours apart, so whether one counts depends on the one before.
     const chain = Array.from({ length: 30 }, (_item, index) => ({
       ...buildPunchAt('in', parseTime('02-01 00:00') + index * 16 * HOUR_MS),
       lat: 0,
@@ -121,10 +122,11 @@ describe("an employee's attendance", () => {
     for (const punch of chain) {
       results.push(...(await sendPunches(employee, punch)));
     }
+    const { unpaired } = pairPunches(buildInputs({ punches: chain }));
     assert.deepEqual(
       results,
-      chain.map((_punch, index) =>
-        index % 2 === 0 ? 'accepted' : 'punch_order',
+      chain.map(punch =>
+        unpaired.some(({ id }) => id === punch.id) ? 'punch_order' : 'accepted',
       ),
     );
   });

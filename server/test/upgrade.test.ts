@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { cp, readFile, readdir } from 'node:fs/promises';
 import { after, before, describe, it } from 'node:test';
+import type { DayPlan } from '@muster/domain/schedule/schemas';
 import pg from 'pg';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/database';
 import {
@@ -23,6 +24,11 @@ async function restoreDatabase(dumpPath: string): Promise<string> {
   return databaseUrl;
 }
 
+/** Pairing now reads the plans of more dates around a range. */
+function omitAddedPlans(actual: DayPlan[], expected: DayPlan[]): DayPlan[] {
+  return actual.filter(plan => expected.some(({ date }) => date === plan.date));
+}
+
 /** Removes the fields that a later version has added to a response. */
 function omitAddedFields(actual: unknown, expected: unknown): unknown {
   if (Array.isArray(actual) && Array.isArray(expected)) {
@@ -32,10 +38,11 @@ function omitAddedFields(actual: unknown, expected: unknown): unknown {
     return actual;
   }
   return Object.fromEntries(
-    Object.entries(expected).map(([name, value]) => [
-      name,
-      omitAddedFields(Reflect.get(actual, name), value),
-    ]),
+    Object.entries(expected).map(([name, value]) => {
+      const field = Reflect.get(actual, name);
+      const kept = name === 'plans' ? omitAddedPlans(field, value) : field;
+      return [name, omitAddedFields(kept, value)];
+    }),
   );
 }
 

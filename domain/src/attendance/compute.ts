@@ -1,8 +1,9 @@
 import { sumBy } from '../collections/sum-by';
 import type { Punch } from '../punches/schemas';
 import { containsDate } from '../time/date-range';
-import { createEmptyDayRecords, groupRecordsByDate } from './day-records';
+import { createDayRecordsLookup } from './day-records';
 import { summarizeDay } from './day-summary';
+import { getRangeBounds } from './input-bounds';
 import type {
   Attendance,
   AttendanceInputs,
@@ -37,22 +38,27 @@ export function computeAttendance(
   inputs: AttendanceInputs,
   nowMs: number,
 ): Attendance {
-  const recordsByDate = groupRecordsByDate(inputs);
+  const getDayRecords = createDayRecordsLookup(inputs, nowMs);
   const days = inputs.plans
     .filter(plan => containsDate(inputs, plan.date))
-    .map(plan => {
-      const records = recordsByDate.get(plan.date) ?? createEmptyDayRecords();
-      return summarizeDay(plan, records, inputs, nowMs);
-    });
+    .map(plan => summarizeDay(plan, getDayRecords(plan.date), inputs, nowMs));
   return { days, totals: computeTotals(days) };
 }
 
-/** Adds the phone's own punches; where ids match, the server's copy is kept. */
+/**
+ * Adds the phone's own punches. The server's copy of one wins, even if voided,
+ * and one older than the server's read could have been voided unseen.
+ */
 export function mergeLocalPunches(
   inputs: AttendanceInputs,
   localPunches: Punch[],
 ): AttendanceInputs {
-  const storedIds = new Set(inputs.punches.map(punch => punch.id));
-  const additions = localPunches.filter(punch => !storedIds.has(punch.id));
+  const storedIds = new Set(
+    [...inputs.punches, ...inputs.voided_punches].map(punch => punch.id),
+  );
+  const { startMs } = getRangeBounds(inputs);
+  const additions = localPunches.filter(
+    punch => !storedIds.has(punch.id) && Date.parse(punch.taken_at) >= startMs,
+  );
   return { ...inputs, punches: [...inputs.punches, ...additions] };
 }

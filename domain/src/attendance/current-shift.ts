@@ -1,46 +1,76 @@
-import { getPunchState } from '../punches/punch-state';
-import { getWorkDate, listWorkShifts } from '../schedule/work-date';
+import {
+  findLaterShift,
+  getNextWorkDate,
+  pairPunches,
+} from '../punches/pairing';
+import { isOpenAt, type WorkInterval } from '../punches/work-interval';
+import { findPlan } from '../schedule/work-date';
 import { HOUR_MS } from '../time/calendar';
+import { listIntervalsAt } from './day-records';
 import { getExpectedWork } from './expected-work';
 import type { AttendanceInputs } from './schemas';
 
-const LATE_OUT_THRESHOLD_MS = 2 * HOUR_MS;
+const PROMPT_AFTER_DUTY_MS = 2 * HOUR_MS;
+const PROMPT_WITHOUT_SHIFT_MS = 12 * HOUR_MS;
 
 export interface LateOutPrompt {
   /** The day to regularize. */
   date: string;
-  /** The shift's end, moved by approved leave. */
-  shiftEndMs: number;
+  inAtMs: number;
+  /** See `getDutyEndMs`. */
+  dutyEndMs: number | null;
+  /** An "in" now would start a later shift, and leave `date` a missing punch. */
+  canStartShift: boolean;
 }
 
-/** The date of the open stretch, or else the date that an "in" now would get. */
+/** The date of the open interval, or else the date that an "in" now would get. */
 export function getCurrentWorkDate(
   inputs: AttendanceInputs,
   nowMs: number,
 ): string {
-  const shifts = listWorkShifts(inputs.plans, inputs.timezone);
-  const { openSinceMs } = getPunchState(inputs, nowMs);
-  return getWorkDate(shifts, openSinceMs ?? nowMs, inputs.timezone);
+  const pairing = pairPunches(inputs);
+  const [latest] = listIntervalsAt(pairing, nowMs).slice(-1);
+  return latest && isOpenAt(latest, nowMs)
+    ? latest.date
+    : getNextWorkDate(pairing, nowMs);
 }
 
 /**
- * Set from 2 hours after the end of the shift that is still punched in, when
- * tapping Out first offers a regularization. A stretch that began after the
- * shift's end has no prompt, since an "out" at that end would precede it.
+ * The end of the duty of `interval`, moved by approved leave. Null when it has
+ * no duty or began after that end, where an "out" would precede its "in".
  */
+export function getDutyEndMs(
+  interval: WorkInterval,
+  inputs: AttendanceInputs,
+): number | null {
+  const expected = interval.duty
+    .flatMap(shift => findPlan(inputs, shift.date) ?? [])
+    .flatMap(plan => getExpectedWork(plan, inputs) ?? [])
+    .pop();
+  return expected && interval.in.atMs < expected.endMs ? expected.endMs : null;
+}
+
+/** Set when tapping Out should first ask "Forgot to punch out?". */
 export function getLateOutPrompt(
   inputs: AttendanceInputs,
   nowMs: number,
 ): LateOutPrompt | null {
-  const { openSinceMs } = getPunchState(inputs, nowMs);
-  const date = getCurrentWorkDate(inputs, nowMs);
-  const plan = inputs.plans.find(candidate => candidate.date === date);
-  const expected = plan && getExpectedWork(plan, inputs);
-  if (openSinceMs === null || !expected) {
+  const { calendar, intervals } = pairPunches(inputs);
+  const open = intervals[intervals.length - 1];
+  if (!open || !isOpenAt(open, nowMs)) {
     return null;
   }
-  const isDue =
-    openSinceMs < expected.endMs &&
-    nowMs >= expected.endMs + LATE_OUT_THRESHOLD_MS;
-  return isDue ? { date, shiftEndMs: expected.endMs } : null;
+  const inAtMs = open.in.atMs;
+  const dutyEndMs = getDutyEndMs(open, inputs);
+  const laterShift = findLaterShift(calendar, open, nowMs);
+  const canStartShift =
+    laterShift !== undefined &&
+    open.duty.every(shift => shift !== laterShift && shift.endMs <= nowMs);
+  const dueAtMs =
+    dutyEndMs === null
+      ? inAtMs + PROMPT_WITHOUT_SHIFT_MS
+      : dutyEndMs + PROMPT_AFTER_DUTY_MS;
+  return canStartShift || nowMs >= dueAtMs
+    ? { date: open.date, inAtMs, dutyEndMs, canStartShift }
+    : null;
 }

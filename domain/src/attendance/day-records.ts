@@ -1,65 +1,120 @@
+import { groupBy } from '../collections/group-by';
 import {
-  listStretchEvents,
+  listPairedEvents,
   pairPunches,
-  type PunchEvent,
-  type Stretch,
+  type Pairing,
 } from '../punches/pairing';
-import type { Punch } from '../punches/schemas';
+import type { Punch, VoidedPunch } from '../punches/schemas';
+import {
+  isOpenAt,
+  splitAtShiftChanges,
+  type WorkInterval,
+} from '../punches/work-interval';
 import type { ProposedPunch } from '../regularizations/schemas';
-import { getWorkDate, listWorkShifts } from '../schedule/work-date';
 import type { AttendanceInputs } from './schemas';
 
 /** The records that belong to one date, each list oldest first. */
 export interface DayRecords {
-  stretches: Stretch[];
+  intervals: WorkInterval[];
   punches: Punch[];
-  extraPunches: Punch[];
+  unpairedPunches: Punch[];
+  voidedPunches: VoidedPunch[];
   proposals: ProposedPunch[];
 }
 
-export function createEmptyDayRecords(): DayRecords {
-  return { stretches: [], punches: [], extraPunches: [], proposals: [] };
+type PairedRecords = Pick<
+  DayRecords,
+  'intervals' | 'punches' | 'unpairedPunches'
+>;
+
+/** An interval that is still open has reached the later shifts of its duty too. */
+export function listIntervalsAt(
+  { intervals }: Pairing,
+  nowMs: number,
+): WorkInterval[] {
+  const latest = intervals[intervals.length - 1];
+  return latest && isOpenAt(latest, nowMs)
+    ? [...intervals.slice(0, -1), ...splitAtShiftChanges(latest, nowMs)]
+    : intervals;
 }
 
-/** Pairs the punches, and files each stretch under the date of its "in". */
-export function groupRecordsByDate(
-  inputs: AttendanceInputs,
-): Map<string, DayRecords> {
-  const shifts = listWorkShifts(inputs.plans, inputs.timezone);
+function createPairedLookup(inputs: AttendanceInputs, nowMs: number) {
+  const pairing = pairPunches(inputs);
   const punchesById = new Map(inputs.punches.map(punch => [punch.id, punch]));
-  const recordsByDate = new Map<string, DayRecords>();
+  const getDate = ({ date }: { date: string }) => date;
+  const intervals = groupBy(listIntervalsAt(pairing, nowMs), getDate);
+  const paired = groupBy(listPairedEvents(pairing), getDate);
+  const unpaired = groupBy(pairing.unpaired, getDate);
+  const listPunches = (events: { id: string }[] = []) =>
+    events.flatMap(({ id }) => punchesById.get(id) ?? []);
 
-  function getDayRecords(event: PunchEvent): DayRecords {
-    const date = getWorkDate(shifts, event.atMs, inputs.timezone);
-    const records = recordsByDate.get(date) ?? createEmptyDayRecords();
-    recordsByDate.set(date, records);
-    return records;
-  }
+  return (date: string): PairedRecords => ({
+    intervals: intervals.get(date) ?? [],
+    punches: listPunches(paired.get(date)),
+    unpairedPunches: listPunches(unpaired.get(date)),
+  });
+}
 
-  function listPunches(events: PunchEvent[]): Punch[] {
-    return events
-      .filter(event => event.source !== 'pending')
-      .flatMap(event => punchesById.get(event.id) ?? []);
-  }
+function isClosed({ intervals }: PairedRecords): boolean {
+  return intervals.every(interval => interval.out !== null);
+}
 
-  function listProposals(events: PunchEvent[]): ProposedPunch[] {
-    return events
-      .filter(event => event.source === 'pending')
-      .flatMap(event =>
-        inputs.pending_regularizations.filter(({ id }) => id === event.id),
-      );
-  }
+/** Whether the date has punches, and every one of them is part of a pair. */
+function isFullyPaired(records: PairedRecords): boolean {
+  return (
+    records.intervals.length > 0 &&
+    records.unpairedPunches.length === 0 &&
+    isClosed(records)
+  );
+}
 
-  const { stretches, extras } = pairPunches(inputs);
-  for (const stretch of stretches) {
-    const events = listStretchEvents(stretch);
-    const records = getDayRecords(stretch.in);
-    records.stretches.push(stretch);
-    records.punches.push(...listPunches(events));
-    records.proposals.push(...listProposals(events));
+/**
+ * A fully paired date keeps its figures until a request is approved. On any
+ * other, the request stands in for its punches, and what it changes counts 0.
+ */
+function applyProposals(
+  recorded: PairedRecords,
+  proposed: PairedRecords,
+  proposals: ProposedPunch[],
+): PairedRecords {
+  if (isFullyPaired(recorded) && isClosed(proposed)) {
+    return recorded;
   }
-  for (const extra of extras) {
-    getDayRecords(extra).extraPunches.push(...listPunches([extra]));
+  const replacedPunches = [
+    ...recorded.punches,
+    ...recorded.unpairedPunches,
+  ].filter(({ id }) =>
+    proposals.some(proposal => proposal.replaces_punch_id === id),
+  );
+  if (replacedPunches.length === 0) {
+    return proposed;
   }
-  return recordsByDate;
+  return {
+    intervals: proposed.intervals.map(part => ({ ...part, isPending: true })),
+    punches: proposed.punches,
+    unpairedPunches: [...proposed.unpairedPunches, ...replacedPunches].sort(
+      (a, b) => Date.parse(a.taken_at) - Date.parse(b.taken_at),
+    ),
+  };
+}
+
+/** Pairs the punches once, and returns a function that gives each date's records. */
+export function createDayRecordsLookup(
+  inputs: AttendanceInputs,
+  nowMs: number,
+): (date: string) => DayRecords {
+  const proposals = inputs.pending_regularizations;
+  const getProposed = createPairedLookup(inputs, nowMs);
+  const getRecorded =
+    proposals.length === 0
+      ? getProposed
+      : createPairedLookup({ ...inputs, pending_regularizations: [] }, nowMs);
+
+  return date => ({
+    ...applyProposals(getRecorded(date), getProposed(date), proposals),
+    voidedPunches: inputs.voided_punches.filter(
+      punch => punch.work_date === date,
+    ),
+    proposals: proposals.filter(proposal => proposal.date === date),
+  });
 }

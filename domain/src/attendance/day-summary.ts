@@ -1,5 +1,5 @@
 import { sumBy } from '../collections/sum-by';
-import { isStretchOpen, type Stretch } from '../punches/pairing';
+import { isOpenAt, type WorkInterval } from '../punches/work-interval';
 import { countMinutesBetween, type Interval } from '../schedule/interval';
 import { listLeaveOn } from '../schedule/leave-interval';
 import type { DayPlan } from '../schedule/schemas';
@@ -10,28 +10,30 @@ import { getEarlyBreakdown, getLateBreakdown } from './punctuality';
 import type {
   AttendanceInputs,
   DayStatus,
-  DayStretch,
+  DayInterval,
   DaySummary,
 } from './schemas';
 
-function getStretchState(stretch: Stretch, nowMs: number): DayStretch['state'] {
-  if (stretch.out) {
+function getIntervalState(
+  interval: WorkInterval,
+  nowMs: number,
+): DayInterval['state'] {
+  if (interval.out) {
     return 'closed';
   }
-  return isStretchOpen(stretch, nowMs) ? 'open' : 'overdue';
+  return isOpenAt(interval, nowMs) ? 'open' : 'overdue';
 }
 
-function summarizeStretch(stretch: Stretch, nowMs: number): DayStretch {
-  const state = getStretchState(stretch, nowMs);
-  const isPending =
-    stretch.in.source === 'pending' || stretch.out?.source === 'pending';
+function summarizeInterval(interval: WorkInterval, nowMs: number): DayInterval {
+  const state = getIntervalState(interval, nowMs);
+  const { isPending } = interval;
   const elapsedMinutes = countMinutesBetween(
-    stretch.in.atMs,
-    stretch.out?.atMs ?? nowMs,
+    interval.in.atMs,
+    interval.out?.atMs ?? nowMs,
   );
   return {
-    in_at: toIsoInstant(stretch.in.atMs),
-    out_at: stretch.out && toIsoInstant(stretch.out.atMs),
+    in_at: toIsoInstant(interval.in.atMs),
+    out_at: interval.out && toIsoInstant(interval.out.atMs),
     state,
     is_pending: isPending,
     minutes: isPending || state === 'overdue' ? 0 : Math.max(0, elapsedMinutes),
@@ -39,20 +41,20 @@ function summarizeStretch(stretch: Stretch, nowMs: number): DayStretch {
 }
 
 function sumMinutes(
-  stretches: DayStretch[],
-  state: DayStretch['state'],
+  intervals: DayInterval[],
+  state: DayInterval['state'],
 ): number {
-  return sumBy(stretches, stretch =>
-    stretch.state === state ? stretch.minutes : 0,
+  return sumBy(intervals, interval =>
+    interval.state === state ? interval.minutes : 0,
   );
 }
 
-function getAttendedStatus(stretches: DayStretch[]): DayStatus {
-  if (stretches.some(stretch => stretch.state === 'open')) {
+function getAttendedStatus(intervals: DayInterval[]): DayStatus {
+  if (intervals.some(interval => interval.state === 'open')) {
     return 'working';
   }
-  const isComplete = stretches.every(
-    stretch => stretch.state === 'closed' && !stretch.is_pending,
+  const isComplete = intervals.every(
+    interval => interval.state === 'closed' && !interval.is_pending,
   );
   return isComplete ? 'present' : 'missing_punch';
 }
@@ -60,7 +62,6 @@ function getAttendedStatus(stretches: DayStretch[]): DayStatus {
 function getUnattendedStatus(
   plan: DayPlan,
   expected: Interval | null,
-  isEmployed: boolean,
   nowMs: number,
 ): DayStatus {
   if (plan.kind !== 'work') {
@@ -69,7 +70,9 @@ function getUnattendedStatus(
   if (!expected) {
     return 'on_leave';
   }
-  return isEmployed && nowMs >= expected.endMs ? 'absent' : 'none';
+  return plan.is_attendance_required && nowMs >= expected.endMs
+    ? 'absent'
+    : 'none';
 }
 
 export function summarizeDay(
@@ -78,36 +81,33 @@ export function summarizeDay(
   inputs: AttendanceInputs,
   nowMs: number,
 ): DaySummary {
-  const { date } = plan;
-  const isEmployed =
-    date >= inputs.joined_on &&
-    (inputs.left_on === null || date <= inputs.left_on);
   const expected = getExpectedWork(plan, inputs);
-  const firstIn = records.stretches[0]?.in ?? null;
-  const lastOut = records.stretches[records.stretches.length - 1]?.out ?? null;
+  const firstIn = records.intervals[0]?.in ?? null;
+  const lastOut = records.intervals[records.intervals.length - 1]?.out ?? null;
   const late = getLateBreakdown(expected, firstIn, plan.late_grace_min);
   const early = getEarlyBreakdown(expected, lastOut, nowMs);
-  const stretches = records.stretches.map(stretch =>
-    summarizeStretch(stretch, nowMs),
+  const intervals = records.intervals.map(interval =>
+    summarizeInterval(interval, nowMs),
   );
   return {
-    date,
+    date: plan.date,
     status:
-      stretches.length > 0
-        ? getAttendedStatus(stretches)
-        : getUnattendedStatus(plan, expected, isEmployed, nowMs),
-    is_employed: isEmployed,
+      intervals.length > 0
+        ? getAttendedStatus(intervals)
+        : getUnattendedStatus(plan, expected, nowMs),
+    is_employed: plan.is_employed,
     plan,
-    worked_minutes: sumMinutes(stretches, 'closed'),
-    open_minutes: sumMinutes(stretches, 'open'),
-    expected_minutes: isEmployed && expected ? expected.minutes : 0,
+    worked_minutes: sumMinutes(intervals, 'closed'),
+    open_minutes: sumMinutes(intervals, 'open'),
+    expected_minutes: plan.is_employed && expected ? expected.minutes : 0,
     late_minutes: late?.minutes ?? 0,
     early_minutes: early?.minutes ?? 0,
     late_breakdown: late,
     early_breakdown: early,
-    stretches,
+    stretches: intervals,
     punches: records.punches,
-    extra_punches: records.extraPunches,
+    extra_punches: records.unpairedPunches,
+    voided_punches: records.voidedPunches,
     pending_regularizations: records.proposals,
     leave: listLeaveOn(inputs.approved_leave, plan),
   };

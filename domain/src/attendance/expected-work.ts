@@ -20,14 +20,14 @@ export interface ExpectedWork extends Interval {
  */
 export function getExpectedWork(
   plan: DayPlan,
-  inputs: Pick<AttendanceInputs, 'timezone' | 'approved_leave'>,
+  inputs: Pick<AttendanceInputs, 'approved_leave'>,
 ): ExpectedWork | null {
-  const shift = getShiftInterval(plan, inputs.timezone);
+  const shift = getShiftInterval(plan, plan.timezone);
   if (!shift) {
     return null;
   }
   const leaveIntervals = listLeaveOn(inputs.approved_leave, plan).flatMap(
-    leave => getLeaveInterval(leave, plan, inputs.timezone) ?? [],
+    leave => getLeaveInterval(leave, plan, plan.timezone) ?? [],
   );
   const parts = subtractIntervals(shift, leaveIntervals);
   const first = parts[0];

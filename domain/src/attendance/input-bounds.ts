@@ -1,22 +1,38 @@
 import type { DateRange } from '../api/fields';
-import { MAX_STRETCH_MS } from '../punches/pairing';
+import { MAX_INTERVAL_MS } from '../punches/work-interval';
 import type { Interval } from '../schedule/interval';
-import { addDays } from '../time/calendar';
+import { DAY_MS, toIsoInstant } from '../time/calendar';
 
-// A 24-hour shift that starts at 23:00 claims an "in" until 03:00 two dates on.
-const PLAN_MARGIN_DAYS = 2;
+// Dates are compared in UTC, since the bounds are needed before any zone is
+// known. The earliest "in" of a date comes 18 hours before its UTC midnight: 4
+// before a 00:00 shift at UTC+14. The latest comes under 3 days after it: 4
+// hours after a 24-hour shift that starts at 23:59, at UTC-12.
+const EARLIEST_IN_MS = -DAY_MS;
+const LATEST_IN_MS = 3 * DAY_MS;
 
-/** The dates whose shifts compete for an "in" with those of `range`. */
-export function getPlanRange(range: DateRange): DateRange {
+/** What pairing reads: the punches of an interval, and the plans of some dates. */
+export type HistoryBounds = Interval & DateRange;
+
+function toUtcDate(epochMs: number): string {
+  return toIsoInstant(epochMs).slice(0, 10);
+}
+
+/** What to read in order to pair the punches that were taken within `interval`. */
+export function getIntervalBounds(interval: Interval): HistoryBounds {
+  const startMs = interval.startMs - MAX_INTERVAL_MS;
+  const { endMs } = interval;
   return {
-    from: addDays(range.from, -PLAN_MARGIN_DAYS),
-    to: addDays(range.to, PLAN_MARGIN_DAYS),
+    startMs,
+    endMs,
+    from: toUtcDate(startMs - LATEST_IN_MS + DAY_MS),
+    to: toUtcDate(endMs - EARLIEST_IN_MS),
   };
 }
 
-/** When the punches of the days of `range` can be taken, in any time zone. */
-export function getPunchInterval(range: DateRange): Interval {
-  const firstInMs = Date.parse(addDays(range.from, -1));
-  const lastInMs = Date.parse(addDays(range.to, PLAN_MARGIN_DAYS + 1));
-  return { startMs: firstInMs, endMs: lastInMs + MAX_STRETCH_MS };
+/** What to read in order to compute the days of `range`. */
+export function getRangeBounds(range: DateRange): HistoryBounds {
+  return getIntervalBounds({
+    startMs: Date.parse(range.from) + EARLIEST_IN_MS,
+    endMs: Date.parse(range.to) + LATEST_IN_MS + MAX_INTERVAL_MS,
+  });
 }

@@ -1,4 +1,4 @@
-import type { PunchEvent } from '../punches/pairing';
+import type { PunchEvent } from '../punches/history';
 import { countMinutesBetween, type Interval } from '../schedule/interval';
 import { toIsoInstant } from '../time/calendar';
 import type { EarlyBreakdown, LateBreakdown } from './schemas';

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { dateSchema, instantSchema } from '../api/fields';
-import { punchSchema } from '../punches/schemas';
+import {
+  discardedPunchSchema,
+  punchSchema,
+  voidedPunchSchema,
+} from '../punches/schemas';
 import { proposedPunchSchema } from '../regularizations/schemas';
 import { dayPlanSchema, scheduledLeaveSchema } from '../schedule/schemas';
 
@@ -14,8 +18,10 @@ export const attendanceInputsSchema = z
     left_on: dateSchema.nullable(),
     /** The lists extend past the range, since shifts cross midnight. */
     plans: z.array(dayPlanSchema),
-    /** Includes extras. */
+    /** Includes unpaired punches, but no voided one. */
     punches: z.array(punchSchema),
+    voided_punches: z.array(voidedPunchSchema).default([]),
+    discarded_punches: z.array(discardedPunchSchema).default([]),
     pending_regularizations: z.array(proposedPunchSchema),
     approved_leave: z.array(scheduledLeaveSchema),
   })
@@ -36,18 +42,18 @@ export const dayStatusSchema = z.enum([
 
 export type DayStatus = z.infer<typeof dayStatusSchema>;
 
-const dayStretchSchema = z.object({
+const dayIntervalSchema = z.object({
   in_at: instantSchema,
   out_at: instantSchema.nullable(),
-  /** `overdue` is an "in" that has had no "out" for 20 hours. */
+  /** `overdue` is an "in" that is flagged as a missing punch. */
   state: z.enum(['closed', 'open', 'overdue']),
-  /** One end is a pending regularization. */
+  /** It depends on a pending regularization. */
   is_pending: z.boolean(),
   /** 0 when overdue or pending; the time so far when open. */
   minutes: z.number(),
 });
 
-export type DayStretch = z.infer<typeof dayStretchSchema>;
+export type DayInterval = z.infer<typeof dayIntervalSchema>;
 
 /** `minutes` = max(0, first_in_at − expected_at − grace_minutes). */
 const lateBreakdownSchema = z.object({
@@ -76,12 +82,12 @@ const daySummarySchema = z
   .object({
     date: dateSchema,
     status: dayStatusSchema,
-    /** False before `joined_on` and after `left_on`. */
+    /** False outside the employment periods. */
     is_employed: z.boolean(),
     plan: dayPlanSchema,
-    /** The sum of closed stretches. */
+    /** The sum of closed work intervals. */
     worked_minutes: z.number(),
-    /** The open stretch so far; not part of `worked_minutes` or the totals. */
+    /** The open interval so far; not part of `worked_minutes` or the totals. */
     open_minutes: z.number(),
     /** The shift's length less approved leave. */
     expected_minutes: z.number(),
@@ -90,10 +96,13 @@ const daySummarySchema = z
     /** Null when no work is expected, or the punch is missing or pending. */
     late_breakdown: lateBreakdownSchema.nullable(),
     early_breakdown: earlyBreakdownSchema.nullable(),
-    stretches: z.array(dayStretchSchema),
+    /** The work intervals, split where a duty changes shift. */
+    stretches: z.array(dayIntervalSchema),
     /** The punches that count, oldest first. */
     punches: z.array(punchSchema),
+    /** The unpaired punches. */
     extra_punches: z.array(punchSchema),
+    voided_punches: z.array(voidedPunchSchema),
     pending_regularizations: z.array(proposedPunchSchema),
     /** Approved leave only. */
     leave: z.array(scheduledLeaveSchema),

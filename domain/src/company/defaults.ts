@@ -7,6 +7,8 @@ export const DEFAULT_WORK_WEEK: Omit<Policy, 'attendance_mode'> = {
   week_offs: ['sat', 'sun'],
 };
 
+export const DEFAULT_MAX_OFFLINE_DAYS = 14;
+
 // The app translates these categories and shows any other as it was entered.
 export const DEFAULT_EXPENSE_CATEGORIES = [
   'travel',

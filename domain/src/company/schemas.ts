@@ -57,6 +57,8 @@ export const companySchema = policySchema
     ),
     /** Nobody is absent before this date. */
     attendance_starts_on: dateSchema,
+    /** A punch that arrives later than this is held for an admin. */
+    max_offline_days: z.number().int().min(1).max(3660),
     currency: currencySchema,
     fiscal_year_start_month: z.number().int().min(1).max(12),
     ...payRulesSchema.shape,

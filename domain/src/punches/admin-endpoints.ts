@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
+import { idParamsSchema } from '../api/fields';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 import {
   adminPunchSchema,
+  correctionReasonSchema,
   newAdminPunchSchema,
   punchFlagSchema,
 } from './schemas';
@@ -19,11 +21,20 @@ export const punchAdminEndpoints = {
   createPunch: defineEndpoint({
     method: 'POST',
     path: '/admin/punches',
-    summary: 'Add a regularized punch for an employee',
+    summary: 'Add a regularized punch for an employee, or replace one',
     access: 'admin',
     body: newAdminPunchSchema,
     response: adminPunchSchema,
     status: 201,
+  }),
+  voidPunch: defineEndpoint({
+    method: 'POST',
+    path: '/admin/punches/:id/void',
+    summary: 'Void a punch; it is kept, and no longer counts',
+    access: 'admin',
+    params: idParamsSchema,
+    body: correctionReasonSchema,
+    response: adminPunchSchema,
   }),
   listPunches: defineEndpoint({
     method: 'GET',

@@ -1,9 +1,7 @@
-import type { PolicyVersion } from '../company/schemas';
-import { getPolicyOn } from '../schedule/policy';
 import { isInsideSite, type SiteArea } from '../sites/distance';
-import { MINUTE_MS, addDays, listDates, toIsoInstant } from '../time/calendar';
-import { toLocalDate } from '../time/zone';
+import { DAY_MS, MINUTE_MS, toIsoInstant } from '../time/calendar';
 import { isClockSkewed, isInFuture, isTimeVerified } from './clock-skew';
+import { getModeAt, listToldModes, type PunchRules } from './mode-check';
 import { findUnmetRequirement } from './requirements';
 import type {
   Punch,
@@ -13,12 +11,9 @@ import type {
 } from './schemas';
 
 const OFFLINE_THRESHOLD_MS = 5 * MINUTE_MS;
-const OLD_MODE_GRACE_DAYS = 7;
 
 export interface AssessmentContext {
-  timezone: string;
-  /** Oldest first. */
-  policies: Pick<PolicyVersion, 'effective_on' | 'attendance_mode'>[];
+  rules: PunchRules;
   site: SiteArea | null;
   /** Applies to a record without its own `clock_offset_ms`. */
   correctionMs: number;
@@ -71,20 +66,10 @@ export function toUnsyncedPunch(
   };
 }
 
-function meetsRecentMode(
-  punch: Punch,
-  date: string,
-  policies: AssessmentContext['policies'],
-): boolean {
-  return listDates(addDays(date, -OLD_MODE_GRACE_DAYS), addDays(date, -1))
-    .map(pastDate => getPolicyOn(policies, pastDate).attendance_mode)
-    .some(mode => findUnmetRequirement(punch, mode) === null);
-}
-
 /** Applies the rules that need no other punch: clock, mode, site and flags. */
 export function assessPunch(
   record: PunchRecord,
-  { timezone, policies, site, correctionMs, nowMs }: AssessmentContext,
+  { rules, site, correctionMs, nowMs }: AssessmentContext,
 ): Assessment {
   const punch = toUnsyncedPunch(record, site, correctionMs);
   punch.synced_at = toIsoInstant(nowMs);
@@ -98,10 +83,20 @@ export function assessPunch(
     punch.flags.push('offline');
   }
 
-  const date = toLocalDate(takenAtMs, timezone);
-  const mode = getPolicyOn(policies, date).attendance_mode;
-  const rejectionCode = findUnmetRequirement(punch, mode);
-  if (rejectionCode && isOffline && meetsRecentMode(punch, date, policies)) {
+  if (nowMs - takenAtMs > rules.max_offline_days * DAY_MS) {
+    return { punch, rejectionCode: 'punch_too_old' };
+  }
+
+  const rejectionCode = findUnmetRequirement(
+    punch,
+    getModeAt(rules, takenAtMs),
+  );
+  const meetsToldMode = listToldModes(
+    record,
+    { takenAtMs, isOffline },
+    rules,
+  ).some(mode => findUnmetRequirement(punch, mode) === null);
+  if (rejectionCode && meetsToldMode) {
     punch.flags.push('old_mode');
     return { punch, rejectionCode: null };
   }

@@ -1,152 +1,156 @@
-import type { ProposedPunch } from '../regularizations/schemas';
-import { DAY_MS, HOUR_MS, truncateToMinute } from '../time/calendar';
-import { toLocalDate } from '../time/zone';
-import type { Punch, PunchType } from './schemas';
+import {
+  buildWorkCalendar,
+  findShiftAt,
+  getWorkDate,
+  listDutyShifts,
+  type LatestWork,
+  type WorkCalendar,
+  type WorkShift,
+} from '../schedule/work-date';
+import { truncateToMinute } from '../time/calendar';
+import {
+  listDepartureTimes,
+  listEvents,
+  type PunchEvent,
+  type PunchHistory,
+} from './history';
+import {
+  canClose,
+  getDeadlineMs,
+  isOpenAt,
+  listIntervalEvents,
+  splitAtShiftChanges,
+  type WorkInterval,
+} from './work-interval';
 
-/** An "in" without an "out" for this long is flagged as a missing punch. */
-const OVERDUE_AFTER_MS = 20 * HOUR_MS;
-
-/** The longest stretch that a regularized "out" can close. */
-export const MAX_STRETCH_MS = 48 * HOUR_MS;
-
-type PairablePunch = Pick<
-  Punch,
-  'id' | 'type' | 'taken_at' | 'source' | 'regularized_date' | 'synced_at'
->;
-
-/** One employee's records, in any order. */
-export interface PunchHistory {
-  timezone: string;
-  punches: PairablePunch[];
-  pending_regularizations: ProposedPunch[];
+export interface DatedEvent extends PunchEvent {
+  /** The work date on which the event is shown. */
+  date: string;
 }
 
-/** A punch, or the pending regularization that stands in for one. */
-export interface PunchEvent {
-  id: string;
-  type: PunchType;
-  atMs: number;
-  source: Punch['source'] | 'pending';
-  regularizedDate: string | null;
-  /** Infinity for an event that is not a stored punch. */
-  syncedAtMs: number;
-}
-
-export interface Stretch {
-  in: PunchEvent;
-  out: PunchEvent | null;
-}
-
-interface Pairing {
+export interface Pairing {
+  calendar: WorkCalendar;
   /** Oldest first. */
-  stretches: Stretch[];
+  intervals: WorkInterval[];
   /** Events that do not count. A late arrival can make one count. */
-  extras: PunchEvent[];
+  unpaired: DatedEvent[];
 }
 
-/** At one instant, an "out" precedes an "in", and the first stored comes first. */
-function compareEvents(a: PunchEvent, b: PunchEvent): number {
-  if (a.atMs !== b.atMs) {
-    return a.atMs - b.atMs;
-  }
-  if (a.type !== b.type) {
-    return a.type === 'out' ? -1 : 1;
-  }
-  if (a.syncedAtMs !== b.syncedAtMs) {
-    return a.syncedAtMs < b.syncedAtMs ? -1 : 1;
-  }
-  return a.id < b.id ? -1 : 1;
-}
-
-function listEvents(history: PunchHistory): PunchEvent[] {
-  const punches = history.punches.map((punch): PunchEvent => ({
-    id: punch.id,
-    type: punch.type,
-    atMs: Date.parse(punch.taken_at),
-    source: punch.source,
-    regularizedDate: punch.regularized_date,
-    syncedAtMs: punch.synced_at ? Date.parse(punch.synced_at) : Infinity,
-  }));
-  const proposals = history.pending_regularizations.map(
-    (proposal): PunchEvent => ({
-      id: proposal.id,
-      type: proposal.punch_type,
-      atMs: Date.parse(proposal.proposed_time),
-      source: 'pending',
-      regularizedDate: proposal.date,
-      syncedAtMs: Infinity,
-    }),
+function getLatestWork(intervals: WorkInterval[]): LatestWork | undefined {
+  const latest = intervals[intervals.length - 1];
+  const first = intervals.find(interval => interval.date === latest?.date);
+  return (
+    latest &&
+    first && {
+      date: latest.date,
+      firstInMs: first.in.atMs,
+      lastOutMs: latest.out?.atMs ?? null,
+    }
   );
-  return [...punches, ...proposals].sort(compareEvents);
 }
 
-export function listStretchEvents(stretch: Stretch): PunchEvent[] {
-  return stretch.out ? [stretch.in, stretch.out] : [stretch.in];
+/** The work date of an "in" at `epochMs` that follows all of `intervals`. */
+export function getNextWorkDate(
+  { calendar, intervals }: Omit<Pairing, 'unpaired'>,
+  epochMs: number,
+): string {
+  return getWorkDate(calendar, epochMs, getLatestWork(intervals));
 }
 
-/** The instant from which `stretch`, if it has no "out", is a missing punch. */
-export function getOverdueAtMs(stretch: Stretch): number {
-  return truncateToMinute(stretch.in.atMs) + OVERDUE_AFTER_MS;
-}
-
-export function isStretchOpen(stretch: Stretch, epochMs: number): boolean {
-  return stretch.out === null && epochMs < getOverdueAtMs(stretch);
-}
-
-function canCloseStretch(
-  stretch: Stretch,
-  out: PunchEvent,
-  timeZone: string,
-): boolean {
-  if (stretch.out) {
-    return false;
-  }
-  const elapsedMs =
-    truncateToMinute(out.atMs) - truncateToMinute(stretch.in.atMs);
-  if (out.source === 'app') {
-    return elapsedMs <= OVERDUE_AFTER_MS;
-  }
-  // An "out" requested for Tuesday evening must not pay for the whole night
-  // since Monday's forgotten "in".
-  const isForLaterDate =
-    out.regularizedDate !== null &&
-    out.regularizedDate > toLocalDate(stretch.in.atMs, timeZone);
-  return elapsedMs <= (isForLaterDate ? DAY_MS : MAX_STRETCH_MS);
+/** The later shift that an "in" at `epochMs` starts although `open` has no "out". */
+export function findLaterShift(
+  { shifts }: WorkCalendar,
+  open: WorkInterval,
+  epochMs: number,
+): WorkShift | undefined {
+  const [ownShift] = open.duty;
+  const hasOwnShiftEnded = !ownShift || ownShift.endMs <= epochMs;
+  const shift = findShiftAt(shifts, epochMs);
+  return hasOwnShiftEnded && shift && shift.date > open.date
+    ? shift
+    : undefined;
 }
 
 /**
- * Walks punches and pending regularizations in time order and pairs them. Of
- * two "in"s or two "out"s in a row, the first counts.
+ * Walks punches and pending regularizations in time order, pairs them into work
+ * intervals, and gives each its work date. Of two "in"s or two "out"s in a row
+ * the first counts, unless the second "in" starts a later shift.
  */
 export function pairPunches(history: PunchHistory): Pairing {
-  const stretches: Stretch[] = [];
-  const extras: PunchEvent[] = [];
-  for (const event of listEvents(history)) {
-    const latest = stretches[stretches.length - 1];
-    if (event.type === 'in') {
-      if (latest && isStretchOpen(latest, event.atMs)) {
-        extras.push(event);
-      } else {
-        stretches.push({ in: event, out: null });
-      }
-    } else if (latest && canCloseStretch(latest, event, history.timezone)) {
-      latest.out = event;
+  const calendar = buildWorkCalendar(history);
+  const events = listEvents(history);
+  const departureTimes = listDepartureTimes(events, history.discarded_punches);
+  const intervals: WorkInterval[] = [];
+  const unpaired: DatedEvent[] = [];
+
+  function canOpen(latest: WorkInterval | undefined, atMs: number): boolean {
+    return (
+      !latest ||
+      !isOpenAt(latest, atMs) ||
+      findLaterShift(calendar, latest, atMs) !== undefined
+    );
+  }
+
+  function openInterval(
+    latest: WorkInterval | undefined,
+    event: PunchEvent,
+  ): void {
+    if (latest && !latest.out) {
+      latest.overdueAtMs = Math.min(
+        latest.overdueAtMs,
+        truncateToMinute(event.atMs),
+      );
+    }
+    const date = getNextWorkDate({ calendar, intervals }, event.atMs);
+    const duty = listDutyShifts(calendar.shifts, date, event.atMs);
+    intervals.push({
+      date,
+      in: event,
+      out: null,
+      duty,
+      isPending: event.source === 'pending',
+      overdueAtMs: Math.min(
+        getDeadlineMs(event.atMs, duty),
+        ...departureTimes.filter(leftMs => leftMs > event.atMs),
+      ),
+    });
+  }
+
+  function closeInterval(latest: WorkInterval, out: PunchEvent): void {
+    const isPending = latest.isPending || out.source === 'pending';
+    const parts = splitAtShiftChanges({ ...latest, out, isPending }, out.atMs);
+    intervals.splice(-1, 1, ...parts);
+  }
+
+  for (const event of events) {
+    const latest = intervals[intervals.length - 1];
+    if (event.type === 'in' && canOpen(latest, event.atMs)) {
+      openInterval(latest, event);
+    } else if (event.type === 'out' && latest && canClose(latest, event)) {
+      closeInterval(latest, event);
     } else {
-      extras.push(event);
+      const date = getNextWorkDate({ calendar, intervals }, event.atMs);
+      unpaired.push({ ...event, date });
     }
   }
-  return { stretches, extras };
+  return { calendar, intervals, unpaired };
 }
 
-/**
- * Bounds a read of history. Pairing the events from the last "out" punch before
- * the returned instant gives the full-history result from `fromMs` onwards.
- *
- * No fixed lookback would do, because in a chain of "in"s each depends on the
- * one before. An "out", even an extra, ends the chain: the stretch is then
- * closed or overdue, so the next "in" counts. An overdue stretch can still be
- * closed later, but not after MAX_STRETCH_MS.
- */
-export function getHistoryCutoffMs(fromMs: number): number {
-  return truncateToMinute(fromMs) - MAX_STRETCH_MS;
+/** The events that count, oldest first. */
+export function listPairedEvents({ intervals }: Pairing): DatedEvent[] {
+  return intervals.flatMap(interval =>
+    listIntervalEvents(interval)
+      .filter(event => event.source !== 'boundary')
+      .map(event => ({ ...event, date: interval.date })),
+  );
+}
+
+/** The punch or pending regularization `id`, whether it counts or not. */
+export function findDatedEvent(
+  pairing: Pairing,
+  id: string,
+): DatedEvent | undefined {
+  return [...listPairedEvents(pairing), ...pairing.unpaired].find(
+    event => event.id === id,
+  );
 }

@@ -8,6 +8,7 @@ import {
   latitudeSchema,
   longitudeSchema,
 } from '../api/fields';
+import { attendanceModeSchema } from '../company/schemas';
 import { mediaPathSchema } from '../media/schemas';
 import { recordTimingSchema } from './clock-skew';
 
@@ -29,6 +30,8 @@ export type PunchFlag = z.infer<typeof punchFlagSchema>;
 const punchRejectionCodeSchema = z.enum([
   'invalid_record',
   'punch_in_future',
+  'punch_too_old',
+  'outside_employment',
   'selfie_required',
   'selfie_not_found',
   'selfie_already_used',
@@ -50,6 +53,8 @@ export const punchRecordSchema = z
     accuracy_m: z.number().min(0).nullish(),
     selfie_path: mediaPathSchema.nullish(),
     mocked: z.boolean().nullish(),
+    /** The mode that the phone had last been told of. */
+    attendance_mode: attendanceModeSchema.nullish(),
     ...recordTimingSchema.shape,
   })
   .refine(
@@ -66,7 +71,7 @@ export const punchBatchSchema = z.object({
     .array(z.unknown())
     .max(MAX_BATCH_SIZE)
     .describe(
-      'Records of {id, type, taken_at, lat?, lng?, accuracy_m?, selfie_path?, mocked?, clock_offset_ms?, time_verified?}',
+      'Records of {id, type, taken_at, lat?, lng?, accuracy_m?, selfie_path?, mocked?, attendance_mode?, clock_offset_ms?, time_verified?}',
     ),
 });
 
@@ -86,7 +91,7 @@ export const punchSchema = z
     inside_site: z.boolean().nullable(),
     source: z.enum(['app', 'regularized']),
     flags: z.array(punchFlagSchema),
-    /** The `date` of the regularization that added the punch. */
+    /** The `date` of the employee's regularization that added the punch. */
     regularized_date: dateSchema.nullable(),
     /** Null while the punch is in the phone's outbox. */
     synced_at: instantSchema.nullable(),
@@ -95,11 +100,44 @@ export const punchSchema = z
 
 export type Punch = z.infer<typeof punchSchema>;
 
+/** A punch that was replaced or removed, or whose approval was reversed. */
+export const voidedPunchSchema = punchSchema
+  .extend({
+    /** The day that was corrected. */
+    work_date: dateSchema,
+    voided_at: instantSchema,
+    /** The admin's name. */
+    voided_by: z.string(),
+    void_reason: z.string().nullable(),
+  })
+  .meta({ id: 'VoidedPunch' });
+
+export type VoidedPunch = z.infer<typeof voidedPunchSchema>;
+
+/**
+ * A punch that the employee took or asked for and that does not count, because
+ * an admin voided it or its request was rejected or withdrawn.
+ */
+export const discardedPunchSchema = z.object({
+  type: punchTypeSchema,
+  taken_at: instantSchema,
+  /** When the request or the admin's correction was made. */
+  reported_at: instantSchema,
+});
+
+export type DiscardedPunch = z.infer<typeof discardedPunchSchema>;
+
+export const correctionReasonSchema = z.object({
+  reason: createTextSchema(1000),
+});
+
 export const newAdminPunchSchema = z.object({
   employee_id: idSchema,
   type: punchTypeSchema,
   taken_at: instantSchema,
-  reason: createTextSchema(1000),
+  /** That punch is voided. */
+  replaces_punch_id: idSchema.nullish(),
+  ...correctionReasonSchema.shape,
 });
 
 export type NewAdminPunch = z.infer<typeof newAdminPunchSchema>;
@@ -116,6 +154,9 @@ export const adminPunchSchema = punchSchema
     /** Why a regularized punch was added. */
     reason: z.string().nullable(),
     rejection_code: punchRejectionCodeSchema.nullable(),
+    voided_at: instantSchema.nullable(),
+    /** When an admin marked its flags or its refusal as reviewed. */
+    reviewed_at: instantSchema.nullable(),
   })
   .meta({ id: 'AdminPunch' });
 

@@ -33,7 +33,8 @@ export const regularizationAdminEndpoints = {
   decideRegularization: defineEndpoint({
     method: 'PATCH',
     path: '/admin/regularizations/:id',
-    summary: 'Approve or reject a pending regularization',
+    summary:
+      'Approve or reject a regularization and those sent with it, or reverse that decision',
     access: 'admin',
     params: idParamsSchema,
     body: regularizationDecisionSchema,

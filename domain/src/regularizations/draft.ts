@@ -1,142 +1,128 @@
 import { z } from 'zod';
 import { describeIssue } from '../api/errors';
-import { timeSchema } from '../api/fields';
-import { groupRecordsByDate } from '../attendance/day-records';
-import { getExpectedWork } from '../attendance/expected-work';
-import type { AttendanceInputs, DaySummary } from '../attendance/schemas';
-import type { PunchType } from '../punches/schemas';
-import { getWorkDate, listWorkShifts } from '../schedule/work-date';
-import { addDays, toIsoInstant } from '../time/calendar';
-import { toEpochMs, toLocalDate, toLocalTime } from '../time/zone';
-import { newRegularizationSchema, type ProposedPunch } from './schemas';
+import { dateSchema } from '../api/fields';
+import type { DaySummary } from '../attendance/schemas';
+import type { Punch } from '../punches/schemas';
+import { truncateToMinute } from '../time/calendar';
+import {
+  MAX_REQUEST_SIZE,
+  proposedPunchSchema,
+  regularizationReasonSchema,
+} from './schemas';
 
-export const MISSING_PUNCH_OPTIONS = ['in', 'out', 'both'] as const;
+/**
+ * One change to a day. A null `proposed_time` removes the punch
+ * `replaces_punch_id`; on an added punch, it is a time still to be chosen.
+ */
+const punchEditSchema = proposedPunchSchema
+  .pick({ punch_type: true, proposed_time: true })
+  .extend({
+    /** Unique in its draft. It is the id of the punch that the edit replaces. */
+    key: z.string(),
+    replaces_punch_id: z.string().nullable(),
+  });
 
-const OPPOSITE_TYPES = { in: 'out', out: 'in' } as const;
+export type PunchEdit = z.infer<typeof punchEditSchema>;
 
-const optionalTimeSchema = timeSchema.or(z.literal(''));
+export function isEditComplete(edit: PunchEdit): boolean {
+  return edit.proposed_time !== null || edit.replaces_punch_id !== null;
+}
 
-const missingPunchesSchema = z.object({
-  missing: z.enum(MISSING_PUNCH_OPTIONS),
-  /** `HH:mm` in the company's time zone, or empty. */
-  times: z.object({ in: optionalTimeSchema, out: optionalTimeSchema }),
+/** What an employee enters: one day, and the changes to its punches. */
+export const regularizationDraftSchema = z.object({
+  date: dateSchema,
+  edits: z
+    .array(punchEditSchema)
+    .refine(
+      edits => edits.length > 0,
+      describeIssue({
+        code: 'regularization_no_change',
+        message: 'edits must not be empty.',
+      }),
+    )
+    .refine(
+      edits => edits.length <= MAX_REQUEST_SIZE,
+      describeIssue({
+        code: 'regularization_too_many',
+        message: `edits must hold at most ${MAX_REQUEST_SIZE} items.`,
+      }),
+    )
+    .refine(
+      edits => edits.every(isEditComplete),
+      describeIssue({
+        code: 'regularization_time_required',
+        message: 'Every added punch needs a proposed_time.',
+      }),
+    ),
+  reason: regularizationReasonSchema,
 });
 
-type MissingPunches = z.infer<typeof missingPunchesSchema>;
-
-export function listMissingTypes(
-  missing: MissingPunches['missing'],
-): PunchType[] {
-  return missing === 'both' ? ['in', 'out'] : [missing];
+/** A punch of the day as the draft would leave it. */
+export interface DraftRow extends PunchEdit {
+  /** The stored punch; null for an added one. */
+  original: Punch | null;
+  change: 'none' | 'added' | 'changed' | 'removed';
 }
 
-function describeMissingTime(type: PunchType) {
-  return describeIssue({
-    code: 'regularization_time_required',
-    message: `times.${type} is required.`,
-    field: `times.${type}`,
-  });
-}
-
-/** What an employee enters: one day, and the times of day that it lacks. */
-export const regularizationDraftSchema = newRegularizationSchema
-  .pick({ date: true, reason: true })
-  .extend(missingPunchesSchema.shape)
-  .refine(
-    ({ missing, times }) => missing === 'out' || times.in !== '',
-    describeMissingTime('in'),
-  )
-  .refine(
-    ({ missing, times }) => missing === 'in' || times.out !== '',
-    describeMissingTime('out'),
-  );
-
-/** The punches that `day` most likely lacks, at the shift times that have passed. */
-export function suggestMissingPunches(
-  day: DaySummary,
-  inputs: AttendanceInputs,
-  nowMs: number,
-): MissingPunches {
-  const expected = getExpectedWork(day.plan, inputs);
-  const toPastTime = (epochMs: number) =>
-    epochMs <= nowMs ? toLocalTime(epochMs, inputs.timezone) : '';
-
-  const unclosed = day.stretches.find(stretch => stretch.out_at === null);
-  if (unclosed) {
-    const canCloseAtShiftEnd =
-      expected !== null && expected.endMs > Date.parse(unclosed.in_at);
-    const out = canCloseAtShiftEnd ? toPastTime(expected.endMs) : '';
-    return { missing: 'out', times: { in: '', out } };
-  }
-
-  const [extraPunch] = day.extra_punches;
-  const missing = extraPunch ? OPPOSITE_TYPES[extraPunch.type] : 'both';
-  if (!expected || day.stretches.length > 0) {
-    return { missing, times: { in: '', out: '' } };
-  }
+export function toUnchangedEdit({ id, type, taken_at }: Punch): PunchEdit {
   return {
-    missing: nowMs < expected.endMs ? 'in' : missing,
-    times: {
-      in: toPastTime(expected.startMs),
-      out: toPastTime(expected.endMs),
-    },
+    key: id,
+    replaces_punch_id: id,
+    punch_type: type,
+    proposed_time: taken_at,
   };
 }
 
-/** The occurrence of `time` that belongs to `date` and is nearest to its shift. */
-function resolveInTime(
-  date: string,
-  time: string,
-  { plans, timezone }: AttendanceInputs,
-): number {
-  const sameDateMs = toEpochMs(date, time, timezone);
-  const shifts = listWorkShifts(plans, timezone);
-  const shift = shifts.find(candidate => candidate.date === date);
-  const centerMs = shift ? (shift.startMs + shift.endMs) / 2 : sameDateMs;
-  const [nearestMs = sameDateMs] = [-1, 0, 1]
-    .map(dayOffset => toEpochMs(addDays(date, dayOffset), time, timezone))
-    .filter(epochMs => getWorkDate(shifts, epochMs, timezone) === date)
-    .sort((a, b) => Math.abs(a - centerMs) - Math.abs(b - centerMs));
-  return nearestMs;
+function getChange(
+  edit: PunchEdit,
+  original: Punch | null,
+): DraftRow['change'] {
+  if (!original) {
+    return 'added';
+  }
+  if (edit.proposed_time === null) {
+    return 'removed';
+  }
+  const hasSameMinute =
+    truncateToMinute(Date.parse(edit.proposed_time)) ===
+    truncateToMinute(Date.parse(original.taken_at));
+  return hasSameMinute && edit.punch_type === original.type
+    ? 'none'
+    : 'changed';
 }
 
-/** The first occurrence of `time` from the first "in" of `date` onwards. */
-function resolveOutTime(
-  date: string,
-  time: string,
-  proposedInMs: number,
-  inputs: AttendanceInputs,
-): number {
-  const { timezone } = inputs;
-  const recordedIn = groupRecordsByDate(inputs).get(date)?.stretches[0]?.in;
-  const firstInMs = Math.min(proposedInMs, recordedIn?.atMs ?? Infinity);
-  if (firstInMs === Infinity) {
-    return toEpochMs(date, time, timezone);
-  }
-  const inDate = toLocalDate(firstInMs, timezone);
-  const isNextDate = time < toLocalTime(firstInMs, timezone);
-  return toEpochMs(addDays(inDate, isNextDate ? 1 : 0), time, timezone);
+function toDraftRow(edit: PunchEdit, original: Punch | null): DraftRow {
+  return { ...edit, original, change: getChange(edit, original) };
 }
 
-/**
- * Turns times of day into instants, which for a night shift can fall on another
- * date than `date`. Returns nothing until every missing punch has a time.
- */
-export function resolveProposedPunches(
-  { date, missing, times }: MissingPunches & { date: string },
-  inputs: AttendanceInputs,
-): Omit<ProposedPunch, 'id'>[] {
-  const types = listMissingTypes(missing);
-  if (types.some(type => times[type] === '')) {
-    return [];
-  }
-  const inMs =
-    missing === 'out' ? Infinity : resolveInTime(date, times.in, inputs);
-  return types.map(type => ({
-    date,
-    punch_type: type,
-    proposed_time: toIsoInstant(
-      type === 'in' ? inMs : resolveOutTime(date, times.out, inMs, inputs),
-    ),
-  }));
+function getSortTimeMs({ proposed_time, original }: DraftRow): number {
+  const instant = proposed_time ?? original?.taken_at;
+  return instant ? Date.parse(instant) : Number.MAX_SAFE_INTEGER;
+}
+
+/** The punches of `day` with `edits` applied, in time order. */
+export function listDraftRows(day: DaySummary, edits: PunchEdit[]): DraftRow[] {
+  const storedRows = [...day.punches, ...day.extra_punches].map(punch => {
+    const edit = edits.find(({ key }) => key === punch.id);
+    return toDraftRow(edit ?? toUnchangedEdit(punch), punch);
+  });
+  const addedRows = edits
+    .filter(edit => edit.replaces_punch_id === null)
+    .map(edit => toDraftRow(edit, null));
+  return [...storedRows, ...addedRows].sort(
+    (a, b) => getSortTimeMs(a) - getSortTimeMs(b),
+  );
+}
+
+/** Sets `fields` on the edit of `row`, and drops an edit that then changes nothing. */
+export function updateEdits(
+  edits: PunchEdit[],
+  { key, replaces_punch_id, punch_type, proposed_time, original }: DraftRow,
+  fields: Partial<Pick<PunchEdit, 'punch_type' | 'proposed_time'>>,
+): PunchEdit[] {
+  const edit = { key, replaces_punch_id, punch_type, proposed_time, ...fields };
+  const otherEdits = edits.filter(other => other.key !== key);
+  return getChange(edit, original) === 'none'
+    ? otherEdits
+    : [...otherEdits, edit];
 }

@@ -4,6 +4,7 @@ import { idParamsSchema } from '../api/fields';
 import { createPageSchema, datedListQuerySchema } from '../api/pagination';
 import {
   newRegularizationSchema,
+  newRegularizationsSchema,
   regularizationSchema,
   regularizationStatusSchema,
 } from './schemas';
@@ -14,6 +15,7 @@ export const regularizationEndpoints = {
     path: '/regularizations',
     summary: "List the employee's regularizations, newest first",
     access: 'employee',
+    admitsLeavers: true,
     reads: ['regularization'],
     query: datedListQuerySchema.extend({
       status: regularizationStatusSchema.optional(),
@@ -25,6 +27,7 @@ export const regularizationEndpoints = {
     path: '/regularizations/:id',
     summary: "Get one of the employee's regularizations",
     access: 'employee',
+    admitsLeavers: true,
     reads: ['regularization'],
     params: idParamsSchema,
     response: regularizationSchema,
@@ -32,7 +35,7 @@ export const regularizationEndpoints = {
   createRegularization: defineEndpoint({
     method: 'POST',
     path: '/regularizations',
-    summary: 'Request a missed punch',
+    summary: 'Ask to add, replace or remove a punch',
     access: 'approved_employee',
     changes: ['regularization'],
     body: newRegularizationSchema,
@@ -42,13 +45,23 @@ export const regularizationEndpoints = {
   createRegularizations: defineEndpoint({
     method: 'POST',
     path: '/regularizations/batch',
-    summary: 'Request one or two missed punches; all are stored or none',
+    summary:
+      'Send up to 12 regularizations as one request; all are stored or none',
     access: 'approved_employee',
     changes: ['regularization'],
     body: z.object({
-      regularizations: z.array(newRegularizationSchema).min(1).max(2),
+      regularizations: newRegularizationsSchema,
     }),
     response: z.object({ items: z.array(regularizationSchema) }),
     status: 201,
+  }),
+  withdrawRegularization: defineEndpoint({
+    method: 'POST',
+    path: '/regularizations/:id/withdraw',
+    summary: 'Withdraw a pending regularization, and those sent with it',
+    access: 'approved_employee',
+    changes: ['regularization'],
+    params: idParamsSchema,
+    response: regularizationSchema,
   }),
 };

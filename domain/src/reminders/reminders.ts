@@ -1,5 +1,5 @@
 import { getCurrentWorkDate } from '../attendance/current-shift';
-import { groupRecordsByDate } from '../attendance/day-records';
+import { createDayRecordsLookup } from '../attendance/day-records';
 import { getExpectedWork } from '../attendance/expected-work';
 import type { AttendanceInputs } from '../attendance/schemas';
 import { getPunchState } from '../punches/punch-state';
@@ -49,7 +49,7 @@ export function listTimedReminders(
 ): Reminder[] {
   const { openSinceMs } = getPunchState(inputs, nowMs);
   const currentDate = getCurrentWorkDate(inputs, nowMs);
-  const recordsByDate = groupRecordsByDate(inputs);
+  const getDayRecords = createDayRecordsLookup(inputs, nowMs);
 
   function findReminder(shift: WorkShift): Reminder | null {
     if (openSinceMs !== null && shift.date === currentDate) {
@@ -57,9 +57,7 @@ export function listTimedReminders(
         ? { kind: 'punch_out', shift, dueAtMs: shift.endMs }
         : null;
     }
-    const hasPunchedIn = Boolean(
-      recordsByDate.get(shift.date)?.stretches.length,
-    );
+    const hasPunchedIn = getDayRecords(shift.date).intervals.length > 0;
     if (hasPunchedIn || shift.endMs <= nowMs) {
       return null;
     }

@@ -14,7 +14,7 @@ export type LocationAccess = 'always' | 'while_in_use' | 'none';
 
 export interface TrackingFacts {
   isField: boolean;
-  punchState: Pick<PunchState, 'openSinceMs' | 'overdueInMs'>;
+  punchState: Pick<PunchState, 'onDutySinceMs' | 'overdueInMs'>;
   locationAccess: LocationAccess;
   /** Null when the level is unknown. */
   batteryPercent: number | null;
@@ -31,10 +31,10 @@ export type TrackingDecision =
 
 /** Whether `epochMs` lies in the stretch that is punched in now. */
 export function isInOpenStretch(
-  { punchState: { openSinceMs } }: TrackingFacts,
+  { punchState: { onDutySinceMs } }: TrackingFacts,
   epochMs: number,
 ): boolean {
-  return openSinceMs !== null && epochMs >= openSinceMs;
+  return onDutySinceMs !== null && epochMs >= onDutySinceMs;
 }
 
 /** Discards the movement of an earlier stretch, so that a break leaves no trace. */
@@ -55,7 +55,7 @@ function findOffReason({
   if (!isField) {
     return 'not_field';
   }
-  if (punchState.openSinceMs === null) {
+  if (punchState.onDutySinceMs === null) {
     return punchState.overdueInMs === null ? 'punched_out' : 'punch_overdue';
   }
   return locationAccess === 'none' ? 'no_permission' : null;

@@ -1,7 +1,6 @@
 import type { AttendanceInputs } from '../attendance/schemas';
 import { listDutyIntervals } from '../punches/punch-state';
 import type { Interval } from '../schedule/interval';
-import { getWorkDate, listWorkShifts } from '../schedule/work-date';
 import { listGaps } from './coverage';
 import {
   decideTracking,
@@ -50,12 +49,8 @@ export function summarizeTrackingDay(
   inputs: AttendanceInputs,
   nowMs: number,
 ): TrackingDay {
-  const shifts = listWorkShifts(inputs.plans, inputs.timezone);
   const duty = listDutyIntervals(inputs)
-    .filter(
-      ({ startMs }) =>
-        getWorkDate(shifts, startMs, inputs.timezone) === log.workDate,
-    )
+    .filter(({ date }) => date === log.workDate)
     .map(({ startMs, endMs }) => ({
       startMs: Math.max(startMs, log.enabledAtMs),
       endMs: Math.min(endMs, nowMs),

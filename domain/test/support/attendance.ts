@@ -90,6 +90,22 @@ export function buildProposal(
     date,
     punch_type: type,
     proposed_time: toInstant(time),
+    replaces_punch_id: null,
+  };
+}
+
+/** Replaces `punch` with one at `time`, or removes it when `time` is null. */
+export function buildReplacement(
+  punch: Punch,
+  time: string | null,
+  date: string,
+): ProposedPunch {
+  return {
+    id: randomUUID(),
+    date,
+    punch_type: punch.type,
+    proposed_time: time && toInstant(time),
+    replaces_punch_id: punch.id,
   };
 }
 
@@ -151,6 +167,8 @@ export function buildInputs({
       { from: '2027-01-01', to: '2027-12-31' },
     ),
     punches: [],
+    voided_punches: [],
+    discarded_punches: [],
     pending_regularizations: [],
     approved_leave: [],
     ...overrides,

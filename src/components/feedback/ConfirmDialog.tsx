@@ -4,12 +4,15 @@ import { TextButton } from '../buttons/TextButton';
 import { Dialog } from './Dialog';
 import { FormError } from './FormError';
 
-interface ConfirmDialogProps {
-  isVisible: boolean;
+export interface Confirmation {
   title: string;
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
+}
+
+interface ConfirmDialogProps extends Confirmation {
+  isVisible: boolean;
   isDestructive?: boolean;
   /** Keeps the dialog open, so that a failure of the action is seen. */
   isBusy?: boolean;

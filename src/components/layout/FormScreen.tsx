@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
@@ -6,6 +6,7 @@ import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import type { ZodForm } from '../../hooks/forms/useZodForm';
 import { Button } from '../buttons/Button';
 import { Banner } from '../feedback/Banner';
+import { ConfirmDialog, type Confirmation } from '../feedback/ConfirmDialog';
 import { FormError } from '../feedback/FormError';
 import { DiscardGuard } from '../fields/DiscardGuard';
 import type { ScreenHeaderOptions } from './Screen';
@@ -21,6 +22,8 @@ interface FormScreenProps<
   submitLabel?: string;
   /** Only for a reason that the form already displays. */
   isSubmitDisabled?: boolean;
+  /** A question that must be confirmed before a valid form is submitted. */
+  confirmation?: Confirmation;
   /** A `TextButton` below the submit button. */
   secondaryAction?: ReactNode;
   children: ReactNode;
@@ -31,6 +34,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   onSubmit,
   submitLabel,
   isSubmitDisabled = false,
+  confirmation,
   secondaryAction,
   children,
   ...headerOptions
@@ -53,6 +57,19 @@ export function FormScreen<Input extends FieldValues, Output>({
     }
   }, [isSubmitSuccessful, getValues, reset]);
 
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function handleSubmitPress(): void {
+    if (confirmation) {
+      // Submitting an invalid form only shows its errors.
+      void form
+        .trigger()
+        .then(isValid => (isValid ? setIsConfirming(true) : submitForm()));
+    } else {
+      submitForm();
+    }
+  }
+
   return (
     <ScrollScreen
       {...headerOptions}
@@ -69,8 +86,19 @@ export function FormScreen<Input extends FieldValues, Output>({
             label={submitLabel ?? t('actions.submit')}
             isBusy={isSubmitting}
             isDisabled={isSubmitDisabled || !isOnline}
-            onPress={submitForm}
+            onPress={handleSubmitPress}
           />
+          {confirmation && (
+            <ConfirmDialog
+              {...confirmation}
+              isVisible={isConfirming}
+              onConfirm={() => {
+                setIsConfirming(false);
+                submitForm();
+              }}
+              onCancel={() => setIsConfirming(false)}
+            />
+          )}
           {secondaryAction}
           <DiscardGuard control={control} />
         </>

@@ -1,4 +1,5 @@
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
@@ -19,6 +20,7 @@ interface TextProps extends NativeTextProps {
   /** Overrides the weight of `variant`. */
   weight?: FontWeight;
   align?: 'center' | 'right';
+  isStruck?: boolean;
 }
 
 export function Text({
@@ -26,6 +28,7 @@ export function Text({
   color = 'text',
   weight,
   align,
+  isStruck = false,
   style,
   ...textProps
 }: TextProps) {
@@ -41,8 +44,13 @@ export function Text({
         typography[variant],
         { color: colors[color], textAlign: align },
         weight && { fontFamily: fonts[weight] },
+        isStruck && styles.struck,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,4 +1,7 @@
-import type { DayStretch, DaySummary } from '@muster/domain/attendance/schemas';
+import type {
+  DayInterval,
+  DaySummary,
+} from '@muster/domain/attendance/schemas';
 import type { DayPlan } from '@muster/domain/schedule/schemas';
 import { getWeekday } from '@muster/domain/time/calendar';
 import { toLocalDate } from '@muster/domain/time/zone';
@@ -36,7 +39,7 @@ export function useDayFormat() {
   }
 
   /** "09:01 – 18:01", "09:04 – now" or "08:58 – ?" */
-  function formatSpan(date: string, first: DayStretch, last = first): string {
+  function formatSpan(date: string, first: DayInterval, last = first): string {
     const missingEnd = last.state === 'open' ? t('day.now') : '?';
     const startDate = toLocalDate(Date.parse(first.in_at), timeZone);
     const end = last.out_at ? formatTimeOn(startDate, last.out_at) : missingEnd;

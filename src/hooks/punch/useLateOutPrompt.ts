@@ -4,9 +4,11 @@ import { useNow } from '../app/useNow';
 import { useCurrentAttendance } from '../home/useCurrentAttendance';
 
 /** Decided on mount, so that the prompt never interrupts a punch in progress. */
-export function useLateOutPrompt() {
+export function useLateOutPrompt({ isAnswered }: { isAnswered: boolean }) {
   const inputs = useCurrentAttendance();
   const nowMs = useNow();
-  const [prompt, setPrompt] = useState(() => getLateOutPrompt(inputs, nowMs));
+  const [prompt, setPrompt] = useState(() =>
+    isAnswered ? null : getLateOutPrompt(inputs, nowMs),
+  );
   return { prompt, dismissPrompt: () => setPrompt(null) };
 }

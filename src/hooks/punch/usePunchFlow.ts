@@ -14,11 +14,12 @@ import { useIsScreenVisible } from '../app/useIsScreenVisible';
 import { useServices } from '../app/useServices';
 import { useProfile } from '../auth/useProfile';
 import { useLocationCheck } from './useLocationCheck';
+import { useNextPunchType } from './useNextPunchType';
 import { usePunchPermissions } from './usePunchPermissions';
-import { usePunchState } from './usePunchState';
 import { useSelfieCheck } from './useSelfieCheck';
 
 interface PunchFlowOptions {
+  startsShift: boolean;
   /** Keeps the camera, the GPS and the permission prompts off. */
   isPaused: boolean;
   /** Called once, when the punch is stored durably. */
@@ -28,10 +29,14 @@ interface PunchFlowOptions {
 export type PunchFlow = ReturnType<typeof usePunchFlow>;
 
 /** The checks and the confirmation of one punch, whose type is fixed on mount. */
-export function usePunchFlow({ isPaused, onSaved }: PunchFlowOptions) {
+export function usePunchFlow({
+  startsShift,
+  isPaused,
+  onSaved,
+}: PunchFlowOptions) {
   const services = useServices();
   const mode = useProfile().company.attendance_mode;
-  const { nextType } = usePunchState();
+  const nextType = useNextPunchType(startsShift);
   const [type] = useState(nextType);
   const [writer] = useState(() => createPunchWriter(services, type));
   const saveMutation = useMutation({ mutationFn: writer.savePunch });
@@ -52,7 +57,7 @@ export function usePunchFlow({ isPaused, onSaved }: PunchFlowOptions) {
   });
 
   const isSaving = saveMutation.isPending || saveMutation.isSuccess;
-  // Another phone's punch, or the 20-hour flag, can arrive while the screen is open.
+  // Another phone's punch, or the missing-punch flag, can arrive while the screen is open.
   const isObsolete = nextType !== type && !isSaving;
   const canConfirm =
     !isObsolete &&

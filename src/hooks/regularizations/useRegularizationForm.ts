@@ -1,11 +1,18 @@
-import type { DaySummary } from '@muster/domain/attendance/schemas';
+import type {
+  AttendanceInputs,
+  DaySummary,
+} from '@muster/domain/attendance/schemas';
 import { previewApproval } from '@muster/domain/regularizations/approval-preview';
 import {
+  isEditComplete,
   regularizationDraftSchema,
-  resolveProposedPunches,
-  suggestMissingPunches,
+  type PunchEdit,
 } from '@muster/domain/regularizations/draft';
 import { checkRegularizationFit } from '@muster/domain/regularizations/fit';
+import {
+  suggestEdits,
+  suggestEditsWith,
+} from '@muster/domain/regularizations/suggestions';
 import { useEffect, useRef } from 'react';
 import { v5 as deriveUuid } from 'uuid';
 import type { RootStackParamList } from '../../types/navigation';
@@ -14,8 +21,9 @@ import { useNow } from '../app/useNow';
 import { useAttendanceDay } from '../attendance/useAttendanceDays';
 import { useCurrentWorkDate } from '../attendance/useCurrentWorkDate';
 import { useZodForm } from '../forms/useZodForm';
+import { createDraftEditor } from './draft-editor';
 
-export type RegularizationForm = ReturnType<typeof useRegularizationForm>;
+type RegularizeParams = NonNullable<RootStackParamList['Regularize']>;
 
 /** Ignores pending requests, so that a retry after a lost response keeps its values. */
 function getPunchesKey({ date, punches, extra_punches }: DaySummary): string {
@@ -23,63 +31,79 @@ function getPunchesKey({ date, punches, extra_punches }: DaySummary): string {
   return [date, ...ids.sort()].join();
 }
 
+function getInitialEdits(
+  date: string,
+  { punchType: type, time }: RegularizeParams,
+  inputs: AttendanceInputs,
+  nowMs: number,
+): PunchEdit[] {
+  return type && time
+    ? suggestEditsWith({ date, type, time }, inputs, nowMs)
+    : suggestEdits(date, inputs, nowMs);
+}
+
 /** The Regularize form, prefilled from its day and checked on every change. */
-export function useRegularizationForm(
-  params: RootStackParamList['Regularize'] = {},
-) {
+export function useRegularizationForm(params: RegularizeParams = {}) {
   const nowMs = useNow();
   const { clientId } = useClientId();
   const { workDate } = useCurrentWorkDate();
-  const { date = workDate, punchType, time = '' } = params;
   const form = useZodForm(regularizationDraftSchema, {
-    date,
-    missing: punchType ?? 'both',
-    times: { in: '', out: '', ...(punchType && { [punchType]: time }) },
+    date: params.date ?? workDate,
+    edits: [],
     reason: '',
   });
-  const draft = form.watch();
-  const { dirtyFields } = form.formState;
-  const dayQuery = useAttendanceDay(draft.date);
+  const { date, edits } = form.watch();
+  const dayQuery = useAttendanceDay(date);
   const { data: day, inputs } = dayQuery;
 
   // A date is prefilled when it has loaded, and again when its cached punches turn
-  // out to be stale, but never over the user's input or the route's `time`.
+  // out to be stale, but never over the user's input.
   const prefilledKey = useRef<string>(undefined);
-  const isEdited = Boolean(
-    dirtyFields.missing || dirtyFields.times?.in || dirtyFields.times?.out,
-  );
+  const editedDate = useRef<string>(undefined);
   useEffect(() => {
-    if (!day || !inputs || isEdited) {
+    if (!day || !inputs || editedDate.current === day.date) {
       return;
     }
     const key = getPunchesKey(day);
-    const showsRouteTime = time && day.date === date && !prefilledKey.current;
-    if (showsRouteTime || prefilledKey.current === key) {
-      return;
+    if (prefilledKey.current !== key) {
+      prefilledKey.current = key;
+      editedDate.current = undefined;
+      form.setValue('edits', getInitialEdits(day.date, params, inputs, nowMs));
     }
-    prefilledKey.current = key;
-    const { missing, times } = suggestMissingPunches(day, inputs, nowMs);
-    const requestedType = day.date === date ? punchType : undefined;
-    form.reset(
-      { date: day.date, missing: requestedType ?? missing, times, reason: '' },
-      { keepDirtyValues: true },
-    );
-  }, [form, day, inputs, isEdited, nowMs, date, punchType, time]);
+  });
 
-  if (!inputs) {
-    return { form, draft, dayQuery, proposals: [], violation: null };
+  if (!day || !inputs) {
+    return { form, dayQuery, proposals: [], violation: null };
   }
 
-  // An id depends on its punch: a retry stores nothing twice, and a time that
-  // was edited after a lost response is not mistaken for a retry.
-  const proposals = resolveProposedPunches(draft, inputs).map(punch => ({
-    ...punch,
-    id: deriveUuid(JSON.stringify(punch), clientId),
-  }));
-  const violation = checkRegularizationFit(proposals, inputs, nowMs);
+  const editor = createDraftEditor(day, inputs, edits, changedEdits => {
+    editedDate.current = date;
+    form.setValue('edits', changedEdits, {
+      shouldDirty: true,
+      shouldValidate: form.formState.isSubmitted,
+    });
+  });
+  // An id depends on the whole request: a retry stores nothing twice, and a request
+  // that was edited after a lost response is not mistaken for a retry.
+  const changedRows = editor.rows.filter(row => row.change !== 'none');
+  const proposals = changedRows
+    .map(({ punch_type, proposed_time, replaces_punch_id }) => ({
+      date,
+      punch_type,
+      proposed_time,
+      replaces_punch_id,
+    }))
+    .map((proposal, index, request) => ({
+      ...proposal,
+      id: deriveUuid(JSON.stringify([index, request]), clientId),
+    }));
+  const isComplete = proposals.length > 0 && changedRows.every(isEditComplete);
+  const violation = isComplete
+    ? checkRegularizationFit(proposals, inputs, nowMs)
+    : null;
   const approvedDay =
-    proposals.length > 0 && !violation
-      ? previewApproval(draft.date, proposals, inputs, nowMs)
+    isComplete && !violation
+      ? previewApproval(date, proposals, inputs, nowMs)
       : undefined;
-  return { form, draft, dayQuery, proposals, violation, approvedDay };
+  return { form, dayQuery, editor, proposals, violation, approvedDay };
 }

@@ -1,12 +1,17 @@
 import type { DateRange } from '@muster/domain/api/fields';
 import { regularizationEndpoints } from '@muster/domain/regularizations/endpoints';
+import { groupRequests } from '@muster/domain/regularizations/requests';
+import { useMemo } from 'react';
 import { usePagedQuery } from '../api/usePagedQuery';
 
-/** Newest first. `range` filters by the day being corrected. */
+/** The requests, newest first. `range` filters by the day being corrected. */
 export function useRegularizations(range: Partial<DateRange> = {}) {
-  return usePagedQuery(
+  const query = usePagedQuery(
     regularizationEndpoints.listRegularizations,
     { query: range },
     { dependsOn: ['regularization'] },
   );
+  const { data } = query;
+  const requests = useMemo(() => data && groupRequests(data), [data]);
+  return { ...query, data: requests };
 }

@@ -1,4 +1,7 @@
-import type { DayStretch, DaySummary } from '@muster/domain/attendance/schemas';
+import type {
+  DayInterval,
+  DaySummary,
+} from '@muster/domain/attendance/schemas';
 import type { Interval } from '@muster/domain/schedule/interval';
 import { getShiftInterval } from '@muster/domain/schedule/shift-interval';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +29,7 @@ interface DayChartProps {
   day: DaySummary;
 }
 
-function toSegment(stretch: DayStretch, nowMs: number): Segment {
+function toSegment(stretch: DayInterval, nowMs: number): Segment {
   const startMs = Date.parse(stretch.in_at);
   if (stretch.state === 'overdue') {
     return { startMs, endMs: startMs, tone: 'bad' };

@@ -9,19 +9,19 @@ import { useIsApproved } from '../../hooks/auth/useIsApproved';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useRegularizations } from '../../hooks/regularizations/useRegularizations';
 import type { ScreenProps } from '../../types/navigation';
-import { RegularizationCard } from '../regularizations/RegularizationCard';
 import { AskHrButton } from './AskHrButton';
+import { DayHistory } from './DayHistory';
 import { DayOverview } from './DayOverview';
 import { DayPunches } from './DayPunches';
 import { PunctualityCards } from './PunctualityCards';
-import { StretchesCard } from './StretchesCard';
+import { IntervalsCard } from './IntervalsCard';
 
 export function DayDetailScreen({
   navigation,
   route,
 }: ScreenProps<'DayDetail'>) {
   const { date } = route.params;
-  const { t } = useTranslation(['attendance', 'regularizations']);
+  const { t } = useTranslation('attendance');
   const { formatDate } = useFormat();
   const isApproved = useIsApproved();
   const query = useAttendanceDay(date);
@@ -51,16 +51,11 @@ export function DayDetailScreen({
           {day.stretches.length > 0 && (
             <>
               <SectionHeader title={t('detail.calculation')} />
-              <StretchesCard day={day} />
+              <IntervalsCard day={day} />
               <PunctualityCards day={day} />
             </>
           )}
-          {Boolean(requests.data?.length) && (
-            <SectionHeader title={t('regularizations:list.title')} />
-          )}
-          {requests.data?.map(request => (
-            <RegularizationCard key={request.id} request={request} />
-          ))}
+          <DayHistory requests={requests.data} />
           {isApproved && <AskHrButton date={date} />}
         </>
       )}

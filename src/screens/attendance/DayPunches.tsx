@@ -12,12 +12,14 @@ interface DayPunchesProps {
   day: DaySummary;
 }
 
-/** Every punch of the day in time order, extras included. */
+/** Every punch of the day in time order, unpaired and voided ones included. */
 export function DayPunches({ day }: DayPunchesProps) {
   const { t } = useTranslation('attendance');
-  const punches = [...day.punches, ...day.extra_punches].sort(
-    (a, b) => Date.parse(a.taken_at) - Date.parse(b.taken_at),
-  );
+  const punches = [
+    ...day.punches,
+    ...day.extra_punches,
+    ...day.voided_punches,
+  ].sort((a, b) => Date.parse(a.taken_at) - Date.parse(b.taken_at));
   if (punches.length === 0) {
     return null;
   }
@@ -29,11 +31,7 @@ export function DayPunches({ day }: DayPunchesProps) {
         {punches.map((punch, index) => (
           <Fragment key={punch.id}>
             {index > 0 && <Divider />}
-            <PunchRow
-              date={day.date}
-              punch={punch}
-              isExtra={day.extra_punches.includes(punch)}
-            />
+            <PunchRow day={day} punch={punch} />
           </Fragment>
         ))}
       </Card>

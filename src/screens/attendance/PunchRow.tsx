@@ -1,4 +1,5 @@
-import type { Punch } from '@muster/domain/punches/schemas';
+import type { DaySummary } from '@muster/domain/attendance/schemas';
+import type { Punch, VoidedPunch } from '@muster/domain/punches/schemas';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -7,12 +8,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { StatusBadge } from '../../components/cards/StatusBadge';
 import { IconText } from '../../components/text/IconText';
 import { Text } from '../../components/text/Text';
 import { useDayFormat } from '../../hooks/attendance/useDayFormat';
 import { spacing } from '../../themes/metrics';
 import { PunchSelfie } from './PunchSelfie';
+import { UncountedReason } from './UncountedReason';
 
 const FLAG_STYLE = { icon: Flag, tone: 'waiting' } as const;
 
@@ -32,10 +33,8 @@ const ATTRIBUTE_STYLES = {
 type PunchAttribute = keyof typeof ATTRIBUTE_STYLES;
 
 interface PunchRowProps {
-  /** The day to which `punch` belongs. */
-  date: string;
-  punch: Punch;
-  isExtra: boolean;
+  day: DaySummary;
+  punch: Punch | VoidedPunch;
 }
 
 function listAttributes(punch: Punch): PunchAttribute[] {
@@ -46,15 +45,20 @@ function listAttributes(punch: Punch): PunchAttribute[] {
     : [...punch.flags, source];
 }
 
-export function PunchRow({ date, punch, isExtra }: PunchRowProps) {
+export function PunchRow({ day, punch }: PunchRowProps) {
   const { t } = useTranslation('attendance');
   const { formatTimeOn } = useDayFormat();
-  const time = formatTimeOn(date, punch.taken_at);
+  const time = formatTimeOn(day.date, punch.taken_at);
+  const isCounted = day.punches.includes(punch);
 
   return (
     <View style={styles.row}>
       <View accessible style={styles.details}>
-        <Text weight="bold" color={isExtra ? 'muted' : 'text'}>
+        <Text
+          weight="bold"
+          color={isCounted ? 'text' : 'muted'}
+          isStruck={'voided_at' in punch}
+        >
           {`${time} · ${t(`punch.types.${punch.type}`)}`}
         </Text>
         {listAttributes(punch).map(attribute => {
@@ -70,14 +74,7 @@ export function PunchRow({ date, punch, isExtra }: PunchRowProps) {
             />
           );
         })}
-        {isExtra && (
-          <>
-            <StatusBadge label={t('punch.notCounted')} tone="muted" />
-            <Text variant="caption">
-              {t(`punch.extraReasons.${punch.type}`)}
-            </Text>
-          </>
-        )}
+        {!isCounted && <UncountedReason day={day} punch={punch} />}
       </View>
       <PunchSelfie punch={punch} label={t('punch.selfie', { time })} />
     </View>

@@ -1,4 +1,7 @@
-import type { DayStretch, DaySummary } from '@muster/domain/attendance/schemas';
+import type {
+  DayInterval,
+  DaySummary,
+} from '@muster/domain/attendance/schemas';
 import type { PunchType } from '@muster/domain/punches/schemas';
 import { countMinutesBetween } from '@muster/domain/schedule/interval';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +23,7 @@ export function PunchTimeline({ day }: PunchTimelineProps) {
     return `${formatTimeOn(day.date, instant)} · ${t(`punch.types.${type}`)}`;
   }
 
-  function buildInStep(stretch: DayStretch): TimelineStep {
+  function buildInStep(stretch: DayInterval): TimelineStep {
     const title = formatTitle('in', stretch.in_at);
     if (stretch.is_pending) {
       return { title, tone: 'waiting', caption: t('outcomes.pending') };
@@ -30,7 +33,10 @@ export function PunchTimeline({ day }: PunchTimelineProps) {
     return { title, tone: 'good', caption };
   }
 
-  function buildOutStep(stretch: DayStretch, next?: DayStretch): TimelineStep {
+  function buildOutStep(
+    stretch: DayInterval,
+    next?: DayInterval,
+  ): TimelineStep {
     if (!stretch.out_at) {
       return stretch.state === 'open'
         ? { title: t('punch.types.out') }

@@ -1,8 +1,6 @@
-import { toLocalTime } from '@muster/domain/time/zone';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
-import { useTimeZone } from '../../hooks/app/useTimeZone';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useMissingPunch } from '../../hooks/home/useMissingPunch';
 
@@ -10,16 +8,13 @@ export function MissingPunchPrompt() {
   const { t } = useTranslation('home', { keyPrefix: 'missingPunch' });
   const navigation = useNavigation();
   const { formatDate, formatTime } = useFormat();
-  const timeZone = useTimeZone();
   const missingPunch = useMissingPunch();
   if (!missingPunch) {
     return null;
   }
 
-  const { type, date, unpairedAtMs, suggestedAtMs, isStillPunchedIn } =
-    missingPunch;
+  const { type, date, unpairedAtMs, isStillPunchedIn } = missingPunch;
   const textKey = isStillPunchedIn ? 'stillPunchedIn' : type;
-  const time = suggestedAtMs ? toLocalTime(suggestedAtMs, timeZone) : undefined;
   return (
     <Notice
       tone={isStillPunchedIn ? 'waiting' : 'bad'}
@@ -27,8 +22,7 @@ export function MissingPunchPrompt() {
       message={t(`${textKey}.message`, { time: formatTime(unpairedAtMs) })}
       action={{
         label: t('action'),
-        onPress: () =>
-          navigation.navigate('Regularize', { date, punchType: type, time }),
+        onPress: () => navigation.navigate('Regularize', { date }),
       }}
     />
   );

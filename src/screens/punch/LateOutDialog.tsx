@@ -1,3 +1,4 @@
+import type { LateOutPrompt } from '@muster/domain/attendance/current-shift';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { TextButton } from '../../components/buttons/TextButton';
@@ -5,7 +6,8 @@ import { Dialog } from '../../components/feedback/Dialog';
 import { useFormat } from '../../hooks/format/useFormat';
 
 interface LateOutDialogProps {
-  shiftEndMs: number;
+  prompt: LateOutPrompt;
+  onStartShift(): void;
   onPunchNow(): void;
   /** Without `proposedAtMs`, the employee picks the time. */
   onRegularize(proposedAtMs?: number): void;
@@ -13,29 +15,49 @@ interface LateOutDialogProps {
 }
 
 export function LateOutDialog({
-  shiftEndMs,
+  prompt: { inAtMs, dutyEndMs, canStartShift },
+  onStartShift,
   onPunchNow,
   onRegularize,
   onCancel,
 }: LateOutDialogProps) {
   const { t } = useTranslation(['punch', 'common']);
   const { formatDateTime, formatTime } = useFormat();
+
+  function getMessage(): string {
+    if (canStartShift) {
+      return t('lateOut.laterShiftMessage', { time: formatDateTime(inAtMs) });
+    }
+    return dutyEndMs === null
+      ? t('lateOut.noShiftMessage', { time: formatDateTime(inAtMs) })
+      : t('lateOut.message', { time: formatDateTime(dutyEndMs) });
+  }
+
   return (
     <Dialog
       isVisible
       title={t('lateOut.title')}
-      message={t('lateOut.message', { time: formatDateTime(shiftEndMs) })}
+      message={getMessage()}
       onClose={onCancel}
     >
-      <Button label={t('lateOut.punchNow')} onPress={onPunchNow} />
+      {canStartShift && (
+        <Button label={t('lateOut.startShift')} onPress={onStartShift} />
+      )}
       <Button
-        variant="secondary"
-        label={t('lateOut.atShiftEnd', { time: formatTime(shiftEndMs) })}
-        onPress={() => onRegularize(shiftEndMs)}
+        variant={canStartShift ? 'secondary' : 'primary'}
+        label={t('lateOut.punchNow')}
+        onPress={onPunchNow}
       />
+      {dutyEndMs !== null && (
+        <Button
+          variant="secondary"
+          label={t('lateOut.atShiftEnd', { time: formatTime(dutyEndMs) })}
+          onPress={() => onRegularize(dutyEndMs)}
+        />
+      )}
       <Button
         variant="secondary"
-        label={t('lateOut.atOtherTime')}
+        label={t(dutyEndMs === null ? 'lateOut.fixDay' : 'lateOut.atOtherTime')}
         onPress={onRegularize}
       />
       <TextButton

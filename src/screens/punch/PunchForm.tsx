@@ -22,9 +22,17 @@ import { SelfiePreview } from './SelfiePreview';
 import { SelfieRow } from './SelfieRow';
 import { SiteDiagram } from './SiteDiagram';
 
-type PunchFormProps = Pick<ScreenProps<'Punch'>, 'navigation'>;
+interface PunchFormProps extends Pick<ScreenProps<'Punch'>, 'navigation'> {
+  /** Punches in for today's shift although an earlier day has no "out". */
+  startsShift: boolean;
+  onStartShift(): void;
+}
 
-export function PunchForm({ navigation }: PunchFormProps) {
+export function PunchForm({
+  navigation,
+  startsShift,
+  onStartShift,
+}: PunchFormProps) {
   const { t } = useTranslation(['punch', 'navigation']);
   const styles = useStyles();
   const showToast = useToast();
@@ -32,8 +40,11 @@ export function PunchForm({ navigation }: PunchFormProps) {
   const timeZone = useTimeZone();
   const nowMs = useNow();
   const { date } = useCurrentDay().summary;
-  const { prompt, dismissPrompt } = useLateOutPrompt();
+  const { prompt, dismissPrompt } = useLateOutPrompt({
+    isAnswered: startsShift,
+  });
   const flow = usePunchFlow({
+    startsShift,
     isPaused: prompt !== null,
     onSaved: returnToHome,
   });
@@ -45,7 +56,7 @@ export function PunchForm({ navigation }: PunchFormProps) {
 
   function openRegularizeForm(proposedAtMs?: number): void {
     navigation.replace('Regularize', {
-      date,
+      date: prompt?.date ?? date,
       punchType: flow.type,
       time: proposedAtMs ? toLocalTime(proposedAtMs, timeZone) : undefined,
     });
@@ -84,7 +95,8 @@ export function PunchForm({ navigation }: PunchFormProps) {
       </Card>
       {prompt && (
         <LateOutDialog
-          shiftEndMs={prompt.shiftEndMs}
+          prompt={prompt}
+          onStartShift={onStartShift}
           onPunchNow={dismissPrompt}
           onRegularize={openRegularizeForm}
           onCancel={() => navigation.goBack()}

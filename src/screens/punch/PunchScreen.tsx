@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useIsApproved } from '../../hooks/auth/useIsApproved';
@@ -8,8 +9,15 @@ import { PunchForm } from './PunchForm';
 export function PunchScreen({ navigation }: ScreenProps<'Punch'>) {
   const { t } = useTranslation('navigation');
   const isApproved = useIsApproved();
+  const [startsShift, setStartsShift] = useState(false);
   return isApproved ? (
-    <PunchForm navigation={navigation} />
+    <PunchForm
+      // A punch's type is fixed when its form mounts.
+      key={String(startsShift)}
+      navigation={navigation}
+      startsShift={startsShift}
+      onStartShift={() => setStartsShift(true)}
+    />
   ) : (
     <ScrollScreen title={t('punchAction.in')}>
       <ApprovalNotice />

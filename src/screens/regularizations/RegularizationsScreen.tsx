@@ -2,16 +2,20 @@ import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
+import { ReviewerNote } from '../../components/feedback/ReviewerNote';
 import { ListScreen } from '../../components/layout/ListScreen';
+import { Text } from '../../components/text/Text';
 import { useIsApproved } from '../../hooks/auth/useIsApproved';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useRegularizations } from '../../hooks/regularizations/useRegularizations';
 import type { ScreenProps } from '../../types/navigation';
-import { RegularizationCard } from './RegularizationCard';
+import { RequestCard } from './RequestCard';
 
 export function RegularizationsScreen({
   navigation,
 }: ScreenProps<'Regularizations'>) {
   const { t } = useTranslation('regularizations');
+  const { formatDate } = useFormat();
   const isApproved = useIsApproved();
   const requests = useRegularizations();
 
@@ -19,15 +23,22 @@ export function RegularizationsScreen({
     <ListScreen
       title={t('list.title')}
       query={requests}
-      getItemKey={request => request.id}
-      renderItem={request => (
-        <RegularizationCard
-          request={request}
-          onPress={() =>
-            navigation.navigate('DayDetail', { date: request.date })
-          }
-        />
-      )}
+      getItemKey={([first]) => first.request_id}
+      renderItem={request => {
+        const [first] = request;
+        return (
+          <RequestCard
+            title={formatDate(first.date)}
+            request={request}
+            onPress={() =>
+              navigation.navigate('DayDetail', { date: first.date })
+            }
+          >
+            <Text color="muted">{first.reason}</Text>
+            <ReviewerNote record={first} />
+          </RequestCard>
+        );
+      }}
       empty={{
         icon: ClipboardPen,
         title: t('list.emptyTitle'),

@@ -1,19 +1,23 @@
 import { useTranslation } from 'react-i18next';
+import { FormError } from '../../components/feedback/FormError';
 import { Notice } from '../../components/feedback/Notice';
 import { SectionFallback } from '../../components/feedback/SectionFallback';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
+import { Text } from '../../components/text/Text';
 import { useCurrentWorkDate } from '../../hooks/attendance/useCurrentWorkDate';
 import { useDayFormat } from '../../hooks/attendance/useDayFormat';
 import { useIsApproved } from '../../hooks/auth/useIsApproved';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useCreateToast } from '../../hooks/forms/useCreateToast';
+import { useDraftMessages } from '../../hooks/regularizations/useDraftMessages';
 import { useRegularizationForm } from '../../hooks/regularizations/useRegularizationForm';
 import { useSendRegularizations } from '../../hooks/regularizations/useSendRegularizations';
 import type { ScreenProps } from '../../types/navigation';
-import { DayPreview } from './DayPreview';
-import { MissingPunchFields } from './MissingPunchFields';
-import { RejectionNotice } from './RejectionNotice';
+import { ApprovalFigures } from './ApprovalFigures';
+import { DraftPunches } from './DraftPunches';
+import { LatestRequestNotice } from './LatestRequestNotice';
 
 export function RegularizeScreen({
   navigation,
@@ -21,14 +25,16 @@ export function RegularizeScreen({
 }: ScreenProps<'Regularize'>) {
   const { t } = useTranslation(['regularizations', 'common']);
   const showCreateToast = useCreateToast();
+  const { formatDate } = useFormat();
   const { formatPlan } = useDayFormat();
   const isApproved = useIsApproved();
   const { latestDate } = useCurrentWorkDate();
-  const regularizationForm = useRegularizationForm(route.params);
   const { mutateAsync: sendRegularizations } = useSendRegularizations();
-  const { form, dayQuery, proposals, violation, approvedDay } =
-    regularizationForm;
+  const { form, dayQuery, editor, proposals, violation, approvedDay } =
+    useRegularizationForm(route.params);
+  const { formatViolation, getLongDayQuestion } = useDraftMessages();
   const day = dayQuery.data;
+  const fixedDate = route.params?.date;
 
   async function submitProposals({ reason }: { reason: string }) {
     const { items } = await sendRegularizations(
@@ -42,23 +48,41 @@ export function RegularizeScreen({
 
   return (
     <FormScreen
-      title={t('form.title')}
+      title={
+        fixedDate
+          ? t('form.datedTitle', { date: formatDate(fixedDate) })
+          : t('form.title')
+      }
       form={form}
       onSubmit={submitProposals}
+      confirmation={approvedDay && getLongDayQuestion(approvedDay)}
       isSubmitDisabled={!isApproved || !day || violation !== null}
     >
       {!isApproved && <Notice message={t('common:errors.not_approved')} />}
-      <DateTimeField
-        control={form.control}
-        name="date"
-        mode="date"
-        label={t('form.date')}
-        hint={day && formatPlan(day.plan)}
-        maximumDate={latestDate}
-      />
-      {day && <RejectionNotice date={day.date} />}
-      {day ? (
-        <MissingPunchFields {...regularizationForm} />
+      {!fixedDate && (
+        <DateTimeField
+          control={form.control}
+          name="date"
+          mode="date"
+          label={t('form.date')}
+          maximumDate={latestDate}
+        />
+      )}
+      {day && editor ? (
+        <>
+          <Text variant="caption" color="muted">
+            {t('form.hint', { plan: formatPlan(day.plan) })}
+          </Text>
+          <LatestRequestNotice date={day.date} ownProposals={proposals} />
+          <DraftPunches day={day} editor={editor} />
+          <FormError
+            message={
+              violation
+                ? formatViolation(violation, day.date)
+                : form.formState.errors.edits?.message
+            }
+          />
+        </>
       ) : (
         <SectionFallback query={dayQuery} />
       )}
@@ -68,7 +92,9 @@ export function RegularizeScreen({
         label={t('form.reason')}
         multiline
       />
-      {day && <DayPreview recordedDay={day} approvedDay={approvedDay} />}
+      {day && approvedDay && (
+        <ApprovalFigures recordedDay={day} approvedDay={approvedDay} />
+      )}
     </FormScreen>
   );
 }

@@ -1,5 +1,9 @@
 import type { Punch } from '@muster/domain/punches/schemas';
-import { getWorkDate, listWorkShifts } from '@muster/domain/schedule/work-date';
+import {
+  buildWorkCalendar,
+  getPlanTimeZone,
+  getWorkDate,
+} from '@muster/domain/schedule/work-date';
 import { toLocalTime } from '@muster/domain/time/zone';
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -26,16 +30,12 @@ export function RefusedPunchCard({
   const { t } = useTranslation('uploads');
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
-  const { plans, timezone } = useCurrentAttendance();
+  const inputs = useCurrentAttendance();
 
   function openRegularizeForm() {
     const takenAtMs = Date.parse(punch.taken_at);
-    const date = getWorkDate(
-      listWorkShifts(plans, timezone),
-      takenAtMs,
-      timezone,
-    );
-    const time = toLocalTime(takenAtMs, timezone);
+    const date = getWorkDate(buildWorkCalendar(inputs), takenAtMs);
+    const time = toLocalTime(takenAtMs, getPlanTimeZone(inputs, date));
     // Requesting an out-of-order punch would be refused for the same reason.
     // Given only a date, the form suggests the punch that it lacks.
     navigation.navigate(

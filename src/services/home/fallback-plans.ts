@@ -1,7 +1,11 @@
-import { getPlanRange } from '@muster/domain/attendance/input-bounds';
+import { getRangeBounds } from '@muster/domain/attendance/input-bounds';
 import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
 import type { Profile } from '@muster/domain/employees/schemas';
 import { buildDayPlans } from '@muster/domain/schedule/day-plans';
+import { addDays } from '@muster/domain/time/calendar';
+
+/** The current work date can be this far from today. */
+const MARGIN_DAYS = 2;
 
 /**
  * Makes `inputs` cover the dates around `today`. A date that they lack, because
@@ -13,13 +17,16 @@ export function addFallbackPlans(
   today: string,
 ): AttendanceInputs {
   const { company, joined_on, left_on } = profile;
-  const range = getPlanRange({ from: today, to: today });
+  const range = {
+    from: addDays(today, -MARGIN_DAYS),
+    to: addDays(today, MARGIN_DAYS),
+  };
   const knownPlans = inputs?.plans ?? [];
   const knownDates = new Set(knownPlans.map(plan => plan.date));
   const policies = [{ ...company, effective_on: today }];
   const fallbackPlans = buildDayPlans(
     { company, employment: profile, policies, holidays: [], shifts: [] },
-    range,
+    getRangeBounds({ from: today, to: today }),
   ).filter(plan => !knownDates.has(plan.date));
 
   return {
@@ -32,6 +39,8 @@ export function addFallbackPlans(
       a.date < b.date ? -1 : 1,
     ),
     punches: inputs?.punches ?? [],
+    voided_punches: inputs?.voided_punches ?? [],
+    discarded_punches: inputs?.discarded_punches ?? [],
     pending_regularizations: inputs?.pending_regularizations ?? [],
     approved_leave: inputs?.approved_leave ?? [],
   };

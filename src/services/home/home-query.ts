@@ -1,9 +1,6 @@
 import { homeEndpoints, type Home } from '@muster/domain/home/endpoints';
-import {
-  listStretchEvents,
-  pairPunches,
-  type PunchHistory,
-} from '@muster/domain/punches/pairing';
+import type { PunchHistory } from '@muster/domain/punches/history';
+import { listPairedEvents, pairPunches } from '@muster/domain/punches/pairing';
 import { DAY_MS, truncateToMinute } from '@muster/domain/time/calendar';
 import type { OutboxPunch } from '../outbox/outbox-format';
 import type { QueryDependencies } from '../queries/query-client';
@@ -51,13 +48,11 @@ function isRefusalResolved(
   const minuteMs = truncateToMinute(
     Date.parse(record.taken_at) + answer.correctionMs,
   );
-  return pairPunches(history)
-    .stretches.flatMap(listStretchEvents)
-    .some(event =>
-      event.source === 'app'
-        ? event.id === record.id
-        : event.type === record.type && event.atMs === minuteMs,
-    );
+  return listPairedEvents(pairPunches(history)).some(event =>
+    event.source === 'app'
+      ? event.id === record.id
+      : event.type === record.type && event.atMs === minuteMs,
+  );
 }
 
 /** Options for `useQuery` or, outside React, for a `QueryObserver`. */

@@ -1,12 +1,11 @@
 import { getLateOutPrompt } from '@muster/domain/attendance/current-shift';
 import {
-  groupRecordsByDate,
+  createDayRecordsLookup,
   type DayRecords,
 } from '@muster/domain/attendance/day-records';
-import { getExpectedWork } from '@muster/domain/attendance/expected-work';
 import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
-import { isStretchOpen } from '@muster/domain/punches/pairing';
 import type { PunchType } from '@muster/domain/punches/schemas';
+import { isOpenAt } from '@muster/domain/punches/work-interval';
 
 interface MissingPunch {
   type: PunchType;
@@ -14,50 +13,32 @@ interface MissingPunch {
   date: string;
   /** The time of the punch that the missing one would pair with. */
   unpairedAtMs: number;
-  /** The shift's start or end, if a punch at that time would fit. */
-  suggestedAtMs: number | null;
-  /** True before the 20-hour flag, when the employee may be working overtime. */
+  /** True before the missing-punch flag, when the employee may be working overtime. */
   isStillPunchedIn: boolean;
 }
 
 function findMissingPunchOn(
   date: string,
-  { stretches, extraPunches }: DayRecords,
+  { intervals, unpairedPunches, proposals }: DayRecords,
   inputs: AttendanceInputs,
   nowMs: number,
 ): MissingPunch | null {
-  const plan = inputs.plans.find(candidate => candidate.date === date);
-  const shift = plan && getExpectedWork(plan, inputs);
-
-  const unclosed = stretches.find(stretch => stretch.out === null);
+  const unclosed = intervals.find(interval => interval.out === null);
   if (unclosed) {
-    const isStillPunchedIn = isStretchOpen(unclosed, nowMs);
-    if (isStillPunchedIn && !getLateOutPrompt(inputs, nowMs)) {
-      return null;
-    }
-    const inAtMs = unclosed.in.atMs;
-    return {
-      type: 'out',
-      date,
-      unpairedAtMs: inAtMs,
-      suggestedAtMs: shift && shift.endMs > inAtMs ? shift.endMs : null,
-      isStillPunchedIn,
-    };
+    const isStillPunchedIn = isOpenAt(unclosed, nowMs);
+    return isStillPunchedIn && !getLateOutPrompt(inputs, nowMs)
+      ? null
+      : { type: 'out', date, unpairedAtMs: unclosed.in.atMs, isStillPunchedIn };
   }
 
   // Before `inputs.from`, the "in" of an "out" may simply not have been loaded.
-  const extraOut = extraPunches.find(punch => punch.type === 'out');
-  if (!extraOut || stretches.length > 0 || date < inputs.from) {
+  const out = unpairedPunches.find(punch => punch.type === 'out');
+  const isAnswered = intervals.length > 0 || proposals.length > 0;
+  if (!out || isAnswered || date < inputs.from) {
     return null;
   }
-  const outAtMs = Date.parse(extraOut.taken_at);
-  return {
-    type: 'in',
-    date,
-    unpairedAtMs: outAtMs,
-    suggestedAtMs: shift && shift.startMs < outAtMs ? shift.startMs : null,
-    isStillPunchedIn: false,
-  };
+  const unpairedAtMs = Date.parse(out.taken_at);
+  return { type: 'in', date, unpairedAtMs, isStillPunchedIn: false };
 }
 
 /** The latest one. It stays reported when the employee punches in again. */
@@ -65,11 +46,11 @@ export function findMissingPunch(
   inputs: AttendanceInputs,
   nowMs: number,
 ): MissingPunch | undefined {
-  return [...groupRecordsByDate(inputs)]
+  const getDayRecords = createDayRecordsLookup(inputs, nowMs);
+  return inputs.plans
     .flatMap(
-      ([date, records]) =>
-        findMissingPunchOn(date, records, inputs, nowMs) ?? [],
+      ({ date }) =>
+        findMissingPunchOn(date, getDayRecords(date), inputs, nowMs) ?? [],
     )
-    .sort((a, b) => a.unpairedAtMs - b.unpairedAtMs)
     .pop();
 }

@@ -56,6 +56,11 @@ const SET_OPTIONS: FieldOptions = {
   ],
   shift_end: ['--shift-end <HH:MM>', 'end of the usual shift', parseTimeOfDay],
   week_offs: ['--week-offs <days>', 'such as sat,sun', parseWeekdays],
+  max_offline_days: [
+    '--max-offline-days <days>',
+    'a punch that arrives later is held for an admin',
+    parseNumber,
+  ],
   fiscal_year_start_month: [
     '--fiscal-year-start <month>',
     '1 to 12',
@@ -109,6 +114,7 @@ function formatCompany(company: Company): string {
     Grace: `${company.late_grace_min} min`,
     'Usual shift': `${company.shift_start}–${company.shift_end}`,
     'Week-offs': company.week_offs.join(', ') || 'none',
+    'Offline punches': `accepted for ${company.max_offline_days} days`,
     'Fiscal year start': `month ${company.fiscal_year_start_month}`,
     'Pay period start': `day ${company.pay_period_start_day}`,
     'Paid day': `full from ${company.full_day_pct}%, half from ${company.half_day_pct}%`,

@@ -6,7 +6,7 @@ import {
 import { toIsoInstant } from '@muster/domain/time/calendar';
 import { toEpochMs } from '@muster/domain/time/zone';
 import { Option, type Command } from 'commander';
-import { createPunch } from '../../features/punches/service';
+import { createPunch } from '../../features/regularizations/correction-service';
 import { CommandError } from '../command-error';
 import {
   addFieldOptions,

@@ -9,7 +9,7 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 function compareColumn(
   column: string,
   operator: '=' | '>=' | '<=' | '<',
-  value: string | boolean | undefined,
+  value: string | boolean | Sql | undefined,
 ): Sql {
   return value === undefined
     ? sql`TRUE`
@@ -33,7 +33,7 @@ export function filterByValues(
 /** Filters a `date` column by inclusive dates. */
 export function filterByDates(
   column: string,
-  { from, to }: Partial<DateRange>,
+  { from, to }: Partial<Record<keyof DateRange, string | Sql>>,
 ): Sql {
   return sql`${compareColumn(column, '>=', from)} AND ${compareColumn(column, '<=', to)}`;
 }

@@ -1,12 +1,23 @@
+import type { HistoryBounds } from '@muster/domain/attendance/input-bounds';
+import type {
+  PunchHistory,
+  PunchRecords,
+} from '@muster/domain/punches/history';
+import type { DateRange } from '@muster/domain/api/fields';
 import {
-  getHistoryCutoffMs,
-  type PunchHistory,
-} from '@muster/domain/punches/pairing';
-import type { Interval } from '@muster/domain/schedule/interval';
+  buildDayPlans,
+  type ScheduleSources,
+} from '@muster/domain/schedule/day-plans';
 import { toIsoInstant } from '@muster/domain/time/calendar';
 import sql, { type Sql } from 'sql-template-tag';
 import { formatInstantColumn, toJsonArray } from '../../core/db/json';
-import { queryRow, type Database } from '../../core/db/query';
+import { queryRow, queryRows, type Database } from '../../core/db/query';
+import { selectScheduleColumns } from '../plans/queries';
+
+/** `HistoryBounds` as parameters, or as the columns that hold them. */
+type SqlBounds = Record<'start' | 'end' | 'from' | 'to', string | Sql>;
+
+export interface HistoryRow extends PunchRecords, ScheduleSources {}
 
 const PAIRABLE_PUNCH_COLUMNS = sql`
   id, type, source, regularized_date,
@@ -15,66 +26,112 @@ const PAIRABLE_PUNCH_COLUMNS = sql`
 export const NESTED_PUNCH_COLUMNS = sql`
   ${PAIRABLE_PUNCH_COLUMNS}, lat, lng, accuracy_m, selfie_path, inside_site, flags`;
 
-const PROPOSED_PUNCH_COLUMNS = sql`id, date, punch_type, ${formatInstantColumn('proposed_time')}`;
-
-export function getHistoryBounds({ startMs, endMs }: Interval) {
-  return {
-    cutoff: toIsoInstant(getHistoryCutoffMs(startMs)),
-    end: toIsoInstant(endMs),
-  };
+export function toSqlBounds({ startMs, endMs, from, to }: HistoryBounds) {
+  return { start: toIsoInstant(startMs), end: toIsoInstant(endMs), from, to };
 }
 
-/** `selectPunchHistory` for the values of `getHistoryBounds`, or columns that hold them. */
-export function selectBoundedHistory(
-  { cutoff, end }: Record<'cutoff' | 'end', string | Sql>,
+function filterRegularizations({ from, to }: SqlBounds): Sql {
+  return sql`regularizations.employee_id = employees.id AND date BETWEEN ${from} AND ${to}`;
+}
+
+function selectDiscardedPunches(bounds: SqlBounds): Sql {
+  return sql`
+    SELECT type, ${formatInstantColumn('taken_at')}, ${formatInstantColumn('reported_at')}
+    FROM (
+      SELECT punch_type AS type, proposed_time AS taken_at, created_at AS reported_at
+      FROM regularizations
+      WHERE ${filterRegularizations(bounds)}
+        AND created_by IS NULL AND status IN ('rejected', 'withdrawn')
+        AND proposed_time IS NOT NULL
+      UNION ALL
+      SELECT type, taken_at, created_at
+      FROM regularizations
+      JOIN punches ON punches.id = replaces_punch_id
+      WHERE ${filterRegularizations(bounds)}
+        AND created_by IS NOT NULL AND status = 'approved'
+        AND (source = 'app' OR regularized_date IS NOT NULL)
+    ) AS discarded`;
+}
+
+/** The columns of `HistoryRow`, for a statement that reads `employees`. */
+export function selectHistoryColumns(
+  bounds: SqlBounds,
   punchColumns = PAIRABLE_PUNCH_COLUMNS,
 ): Sql {
   const punches = sql`
     SELECT ${punchColumns}
     FROM punches
-    WHERE employee_id = employees.id AND taken_at BETWEEN history_start AND ${end}`;
-  const pendingRegularizations = sql`
-    SELECT ${PROPOSED_PUNCH_COLUMNS}
-    FROM regularizations
     WHERE employee_id = employees.id
-      AND status = 'pending'
-      AND proposed_time BETWEEN history_start AND ${end}`;
+      AND taken_at BETWEEN ${bounds.start} AND ${bounds.end}
+      AND voided_at IS NULL
+    ORDER BY punches.taken_at`;
+  const pendingRegularizations = sql`
+    SELECT id, date, punch_type, replaces_punch_id, ${formatInstantColumn('proposed_time')}
+    FROM regularizations
+    WHERE ${filterRegularizations(bounds)} AND status = 'pending'
+    ORDER BY regularizations.proposed_time, id`;
   return sql`
+    ${toJsonArray(punches)} AS punches,
+    ${toJsonArray(pendingRegularizations)} AS pending_regularizations,
+    ${toJsonArray(selectDiscardedPunches(bounds))} AS discarded_punches,
+    ${selectScheduleColumns(sql`employees.company_id`, bounds)}`;
+}
+
+/** A JSON array of `VoidedPunch`, for a statement that reads `employees`. */
+export function selectVoidedPunches(bounds: SqlBounds): Sql {
+  return toJsonArray(sql`
     SELECT
-      ${toJsonArray(punches)} AS punches,
-      ${toJsonArray(pendingRegularizations)} AS pending_regularizations
-    FROM (
-      SELECT coalesce(max(taken_at), '-infinity') AS history_start
+      punch.*,
+      date AS work_date,
+      decisions -> -1 ->> 'decided_by' AS voided_by,
+      CASE status WHEN 'approved' THEN reason ELSE reviewer_note END AS void_reason
+    FROM regularizations
+    CROSS JOIN LATERAL (
+      SELECT ${NESTED_PUNCH_COLUMNS}, ${formatInstantColumn('voided_at')}
       FROM punches
-      WHERE employee_id = employees.id AND type = 'out' AND taken_at < ${cutoff}
-    ) AS last_out`;
+      WHERE id = CASE status WHEN 'approved' THEN replaces_punch_id ELSE punch_id END
+    ) AS punch
+    WHERE ${filterRegularizations(bounds)}
+    ORDER BY punch.taken_at`);
 }
 
-/**
- * Selects the `punches` and `pending_regularizations` that pairing needs to be
- * exact within `interval`; see `getHistoryCutoffMs`. Join it laterally to
- * `employees`.
- */
-export function selectPunchHistory(
-  interval: Interval,
-  punchColumns?: Sql,
-): Sql {
-  return selectBoundedHistory(getHistoryBounds(interval), punchColumns);
+export function toPunchHistory(
+  row: HistoryRow,
+  range: DateRange,
+): PunchHistory {
+  return {
+    timezone: row.company.timezone,
+    plans: buildDayPlans(row, range),
+    punches: row.punches,
+    pending_regularizations: row.pending_regularizations,
+    discarded_punches: row.discarded_punches,
+  };
 }
 
-export function loadPunchHistory(
+export async function loadPunchHistory(
   db: Database,
   employeeId: string,
-  interval: Interval,
-) {
-  return queryRow<PunchHistory>(
+  bounds: HistoryBounds,
+): Promise<PunchHistory> {
+  const row = await queryRow<HistoryRow>(
     db,
-    sql`
-      SELECT companies.timezone, history.*
-      FROM employees
-      JOIN companies ON companies.id = employees.company_id
-      CROSS JOIN LATERAL (${selectPunchHistory(interval)}) AS history
-      WHERE employees.id = ${employeeId}`,
+    sql`SELECT ${selectHistoryColumns(toSqlBounds(bounds))} FROM employees WHERE id = ${employeeId}`,
     'load_punch_history',
   );
+  return toPunchHistory(row, bounds);
+}
+
+export async function loadHistoriesByEmployee(
+  db: Database,
+  employeeIds: string[],
+  bounds: HistoryBounds,
+): Promise<Map<string, PunchHistory>> {
+  const rows = await queryRows<HistoryRow & { id: string }>(
+    db,
+    sql`
+      SELECT id, ${selectHistoryColumns(toSqlBounds(bounds))}
+      FROM employees
+      WHERE id = ANY (${employeeIds})`,
+  );
+  return new Map(rows.map(row => [row.id, toPunchHistory(row, bounds)]));
 }

@@ -3,23 +3,25 @@ import type {
   AttendanceListQuery,
   EmployeeAttendance,
 } from '@muster/domain/attendance/admin-endpoints';
-import {
-  getPlanRange,
-  getPunchInterval,
-} from '@muster/domain/attendance/input-bounds';
+import { getRangeBounds } from '@muster/domain/attendance/input-bounds';
 import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
 import type { ScheduleSources } from '@muster/domain/schedule/day-plans';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import type { AdminActor } from '../../core/auth/actors';
+import {
+  EMPLOYEE_ORDER,
+  filterByEmployment,
+} from '../../core/db/employee-filters';
 import { filterByLocalDates } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
 import { queryRow, queryRows, type Database } from '../../core/db/query';
-import { NESTED_PUNCH_COLUMNS, selectPunchHistory } from './history-queries';
 import {
-  selectScheduleColumns,
-  selectScheduledLeave,
-  type EmployeeScope,
-} from '../plans/queries';
+  NESTED_PUNCH_COLUMNS,
+  selectHistoryColumns,
+  selectVoidedPunches,
+  toSqlBounds,
+} from './history-queries';
+import { selectScheduledLeave, type EmployeeScope } from '../plans/queries';
 
 export interface AttendanceRow
   extends
@@ -28,20 +30,15 @@ export interface AttendanceRow
     Pick<EmployeeAttendance, 'employee_id' | 'code' | 'full_name'> {}
 
 function selectAttendanceRows(companyId: string, range: DateRange): Sql {
-  const planRange = getPlanRange(range);
-  const history = selectPunchHistory(
-    getPunchInterval(range),
-    NESTED_PUNCH_COLUMNS,
-  );
+  const bounds = toSqlBounds(getRangeBounds(range));
   return sql`
     SELECT
       employees.id AS employee_id, code, full_name, joined_on, left_on, timezone,
-      history.*,
-      ${selectScheduleColumns(companyId, planRange)},
-      ${selectScheduledLeave(planRange, ['approved'])} AS approved_leave
+      ${selectHistoryColumns(bounds, NESTED_PUNCH_COLUMNS)},
+      ${selectVoidedPunches(bounds)} AS voided_punches,
+      ${selectScheduledLeave(bounds, ['approved'])} AS approved_leave
     FROM employees
     JOIN companies ON companies.id = employees.company_id
-    CROSS JOIN LATERAL (${history}) AS history
     WHERE employees.company_id = ${companyId}`;
 }
 
@@ -67,14 +64,14 @@ export function listAttendanceRows(
     db,
     sql`
       ${selectAttendanceRows(companyId, range)} AND employees.id = ANY (${employeeIds})
-      ORDER BY email, employees.id`,
+      ORDER BY ${raw(EMPLOYEE_ORDER.join())}`,
   );
 }
 
 /** Filters `employees` to those who were employed or punched in `range`, leavers included. */
 export function filterEmployedInRange(range: DateRange, timeZone: string): Sql {
   return sql`
-    joined_on <= ${range.to} AND (left_on IS NULL OR left_on >= ${range.from})
+    ${filterByEmployment(range)}
     OR EXISTS (
       SELECT FROM punches
       WHERE employee_id = employees.id AND ${filterByLocalDates('taken_at', range, timeZone)}
@@ -94,7 +91,7 @@ export function listAttendanceEmployees(
       sql`company_id = ${actor.companyId}`,
       query.employee_id ? sql`id = ${query.employee_id}` : isInRange,
     ],
-    orderBy: ['email', 'id'],
+    orderBy: EMPLOYEE_ORDER,
     direction: 'ASC',
   });
 }

@@ -5,7 +5,7 @@ import type {
   EmployeeAttendance,
 } from '@muster/domain/attendance/admin-endpoints';
 import { computeAttendance } from '@muster/domain/attendance/compute';
-import { getPlanRange } from '@muster/domain/attendance/input-bounds';
+import { getRangeBounds } from '@muster/domain/attendance/input-bounds';
 import type {
   Attendance,
   AttendanceInputs,
@@ -42,14 +42,11 @@ export function toAttendanceInputs(
     timezone: row.timezone,
     joined_on: row.joined_on,
     left_on: row.left_on,
-    plans: buildDayPlans(row, getPlanRange(range)),
-    punches: row.punches.toSorted(
-      (left, right) => Date.parse(left.taken_at) - Date.parse(right.taken_at),
-    ),
-    pending_regularizations: row.pending_regularizations.toSorted(
-      (left, right) =>
-        Date.parse(left.proposed_time) - Date.parse(right.proposed_time),
-    ),
+    plans: buildDayPlans(row, getRangeBounds(range)),
+    punches: row.punches,
+    voided_punches: row.voided_punches,
+    discarded_punches: row.discarded_punches,
+    pending_regularizations: row.pending_regularizations,
     approved_leave: row.approved_leave,
   };
 }

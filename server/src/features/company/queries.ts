@@ -14,6 +14,7 @@ const MUTABLE_COLUMN_NAMES: (keyof Company)[] = [
   'timezone',
   'earlier_timezones',
   'attendance_starts_on',
+  'max_offline_days',
   'currency',
   'fiscal_year_start_month',
   'pay_period_start_day',
@@ -107,4 +108,20 @@ export async function hasPunches(db: Database, companyId: string) {
     sql`SELECT FROM punches WHERE company_id = ${companyId} LIMIT 1`,
   );
   return rows.length > 0;
+}
+
+/** Records that the mode of `company` applied until `endedAt`. */
+export function appendEarlierMode(
+  db: Database,
+  company: Company,
+  endedAt: Date,
+) {
+  const entry = { attendance_mode: company.attendance_mode, ended_at: endedAt };
+  return executeStatement(
+    db,
+    sql`
+      UPDATE companies
+      SET earlier_modes = earlier_modes || ${JSON.stringify([entry])}::jsonb
+      WHERE id = ${company.id}`,
+  );
 }

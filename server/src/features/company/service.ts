@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { MAX_DATE } from '@muster/domain/api/fields';
 import {
   DEFAULT_EXPENSE_CATEGORIES,
+  DEFAULT_MAX_OFFLINE_DAYS,
   DEFAULT_TICKET_CATEGORIES,
   DEFAULT_WORK_WEEK,
 } from '@muster/domain/company/defaults';
@@ -29,6 +30,7 @@ import { recountLeave } from '../leave/recount';
 import { applyPatch } from '../../core/writes/apply-patch';
 import { runWrite, type Write } from '../../core/writes/run-write';
 import {
+  appendEarlierMode,
   getCompany,
   hasPunches,
   lockCompany,
@@ -65,6 +67,7 @@ export function createCompany(
     id,
     earlier_timezones: [],
     attendance_starts_on: toLocalDate(context.clock.now(), newCompany.timezone),
+    max_offline_days: DEFAULT_MAX_OFFLINE_DAYS,
     fiscal_year_start_month: 1,
     expense_categories: [...DEFAULT_EXPENSE_CATEGORIES],
     ticket_categories: [...DEFAULT_TICKET_CATEGORIES],
@@ -125,6 +128,9 @@ export function updateCompany(
     ) {
       await replaceLatestPolicy(write.db, id, write.today, company);
       await recountLeave(write, { from: write.today, to: MAX_DATE });
+    }
+    if (company.attendance_mode !== previous.attendance_mode) {
+      await appendEarlierMode(write.db, previous, write.now);
     }
     write.recordChange({
       entity: 'company',

@@ -17,8 +17,8 @@ export interface EmployeeScope {
 
 /** The columns of `ScheduleSources`, for a statement that reads `employees`. */
 export function selectScheduleColumns(
-  companyId: string,
-  range: DateRange,
+  companyId: string | Sql,
+  range: Record<keyof DateRange, string | Sql>,
 ): Sql {
   const company = sql`
     SELECT timezone, earlier_timezones, attendance_starts_on

@@ -1,22 +1,21 @@
 import type { AssessmentContext } from '@muster/domain/punches/assessment';
-import type { PunchHistory } from '@muster/domain/punches/pairing';
 import type { AdminPunch, PunchRecord } from '@muster/domain/punches/schemas';
-import type { Interval } from '@muster/domain/schedule/interval';
+import type { HistoryBounds } from '@muster/domain/attendance/input-bounds';
 import sql from 'sql-template-tag';
 import type { EmployeeActor } from '../../core/auth/actors';
 import { selectEmployeeActor } from '../../core/auth/queries';
 import { toJsonArray, toJsonObject } from '../../core/db/json';
 import { queryRows, toJsonParameter, type Database } from '../../core/db/query';
 import {
-  getHistoryBounds,
-  selectBoundedHistory,
+  selectHistoryColumns,
+  toSqlBounds,
+  type HistoryRow,
 } from '../attendance/history-queries';
 
 export interface FactsRequest {
   sessionId: string;
   records: PunchRecord[];
-  /** Where pairing has to be exact. */
-  interval: Interval;
+  bounds: HistoryBounds;
 }
 
 interface RecordLookup {
@@ -30,18 +29,17 @@ interface RecordLookup {
 
 /** The caller, and everything stored that bears on their batch. */
 export interface BatchFacts
-  extends
-    EmployeeActor,
-    Pick<AssessmentContext, 'policies' | 'site'>,
-    Omit<PunchHistory, 'timezone'> {
+  extends EmployeeActor, Pick<AssessmentContext, 'rules' | 'site'>, HistoryRow {
   lookups: RecordLookup[];
 }
 
-const POLICIES = toJsonArray(sql`
-  SELECT effective_on, attendance_mode
-  FROM company_policies
-  WHERE company_id = employees.company_id
-  ORDER BY effective_on`);
+const RULES = toJsonObject(sql`
+  SELECT attendance_mode, earlier_modes, max_offline_days
+  FROM companies
+  JOIN company_policies ON company_id = companies.id
+  WHERE companies.id = employees.company_id
+  ORDER BY effective_on DESC
+  LIMIT 1`);
 
 const SITE = toJsonObject(
   sql`SELECT lat, lng, radius_m FROM sites WHERE id = employees.site_id`,
@@ -59,30 +57,29 @@ const LOOKUPS = toJsonArray(sql`
     ) AS is_selfie_used
   FROM json_to_recordset(request.records) AS record (id uuid, selfie_path text)`);
 
-const HISTORY = selectBoundedHistory({
-  cutoff: sql`request.cutoff`,
+const HISTORY = selectHistoryColumns({
+  start: sql`request.start`,
   end: sql`request."end"`,
+  from: sql`request."from"`,
+  to: sql`request."to"`,
 });
 
 const FACTS = toJsonObject(sql`
-  SELECT actor.*, history.*, ${POLICIES} AS policies, ${SITE} AS site, ${LOOKUPS} AS lookups
+  SELECT actor.*, ${HISTORY}, ${RULES} AS rules, ${SITE} AS site, ${LOOKUPS} AS lookups
   FROM (${selectEmployeeActor({ sessionId: sql`request."sessionId"` })}) AS actor
-  JOIN employees ON employees.id = actor."employeeId"
-  CROSS JOIN LATERAL (${HISTORY}) AS history`);
+  JOIN employees ON employees.id = actor."employeeId"`);
 
 /** One result per request, in order; null where the session has ended. */
 export async function listBatchFacts(
   db: Database,
   requests: readonly FactsRequest[],
 ): Promise<(BatchFacts | null)[]> {
-  const parameters = requests.map(
-    ({ sessionId, records, interval }, index) => ({
-      index,
-      sessionId,
-      records: records.map(({ id, selfie_path }) => ({ id, selfie_path })),
-      ...getHistoryBounds(interval),
-    }),
-  );
+  const parameters = requests.map(({ sessionId, records, bounds }, index) => ({
+    index,
+    sessionId,
+    records: records.map(({ id, selfie_path }) => ({ id, selfie_path })),
+    ...toSqlBounds(bounds),
+  }));
   // JSON, because with array parameters PostgreSQL would plan the prepared
   // statement again on every call: their length changes its cost estimate.
   const rows = await queryRows<{ facts: BatchFacts | null }>(
@@ -90,7 +87,8 @@ export async function listBatchFacts(
     sql`
       SELECT ${FACTS} AS facts
       FROM json_to_recordset(${toJsonParameter(parameters)}) AS request (
-        index integer, "sessionId" uuid, records json, cutoff timestamptz, "end" timestamptz
+        index integer, "sessionId" uuid, records json,
+        start timestamptz, "end" timestamptz, "from" date, "to" date
       )
       ORDER BY index`,
     'list_punch_batch_facts',

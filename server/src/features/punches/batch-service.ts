@@ -1,6 +1,5 @@
 import type { BatchResult } from '@muster/domain/api/batch';
 import type { PunchBatch } from '@muster/domain/punches/schemas';
-import { DAY_MS } from '@muster/domain/time/calendar';
 import pg from 'pg';
 import type { AccessClaims } from '../../core/auth/tokens';
 import type { Context } from '../../core/context';
@@ -35,21 +34,10 @@ function isRaceError(error: unknown): boolean {
 function loadFacts(
   db: pg.Pool,
   sessionId: string,
-  { entries, correctionMs, nowMs }: ParsedBatch,
+  { entries, bounds }: ParsedBatch,
 ): Promise<BatchFacts | null> {
   const records = entries.flatMap(entry => entry.record ?? []);
-  const takenTimes = records.map(
-    record =>
-      Date.parse(record.taken_at) + (record.clock_offset_ms ?? correctionMs),
-  );
-  return getLoaders(db).facts.load({
-    sessionId,
-    records,
-    interval: {
-      startMs: Math.min(nowMs, ...takenTimes),
-      endMs: nowMs + DAY_MS,
-    },
-  });
+  return getLoaders(db).facts.load({ sessionId, records, bounds });
 }
 
 export async function readPunchBatch(

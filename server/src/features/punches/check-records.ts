@@ -22,8 +22,7 @@ export function checkRecords(
   facts: BatchFacts,
 ): CheckedEntry[] {
   const context = {
-    timezone: facts.timeZone,
-    policies: facts.policies,
+    rules: facts.rules,
     site: facts.site,
     correctionMs: batch.correctionMs,
     nowMs: batch.nowMs,

@@ -1,32 +1,65 @@
 import type { BatchResult } from '@muster/domain/api/batch';
-import { listStretchEvents, pairPunches } from '@muster/domain/punches/pairing';
+import { getIntervalBounds } from '@muster/domain/attendance/input-bounds';
+import type { PunchHistory } from '@muster/domain/punches/history';
+import { listPairedEvents, pairPunches } from '@muster/domain/punches/pairing';
 import type { AdminPunch } from '@muster/domain/punches/schemas';
+import { checkEmployment } from '@muster/domain/regularizations/violations';
+import { DAY_MS } from '@muster/domain/time/calendar';
+import { toPunchHistory } from '../attendance/history-queries';
 import type { BatchFacts } from './batch-queries';
 import { checkRecords, type CheckedEntry } from './check-records';
 import type { ParsedBatch } from './parse-batch';
 
 export interface BatchDecision {
   results: BatchResult[];
-  /** Includes extras, which are rejected but kept. */
+  /** Includes unpaired punches, which are rejected but kept. */
   newPunches: AdminPunch[];
   refusalsById: Map<string, AdminPunch>;
-  /** Stored extras that were sent again and now count. */
+  /** Stored unpaired punches that were sent again and now count. */
   reinstatedIds: string[];
 }
 
-function findCountedIds(
-  checkedEntries: CheckedEntry[],
+/** Builds no plan for the time of a record that is too old to be accepted. */
+function buildHistory(
+  { bounds, nowMs }: ParsedBatch,
   facts: BatchFacts,
-): Set<string> {
-  const newPunches = checkedEntries.flatMap(entry =>
+): PunchHistory {
+  const oldestMs = nowMs - facts.rules.max_offline_days * DAY_MS;
+  const limits = getIntervalBounds({ startMs: oldestMs, endMs: bounds.endMs });
+  return toPunchHistory(facts, bounds.from < limits.from ? limits : bounds);
+}
+
+/** Pairs the new punches, and refuses those whose work date is outside the employment. */
+function pairEntries(
+  entries: CheckedEntry[],
+  history: PunchHistory,
+): { checkedEntries: CheckedEntry[]; countedIds: Set<string> } {
+  const newPunches = entries.flatMap(entry =>
     entry.kind === 'new' ? [entry.row] : [],
   );
-  const { stretches } = pairPunches({
-    timezone: facts.timeZone,
-    punches: [...facts.punches, ...newPunches],
-    pending_regularizations: facts.pending_regularizations,
+  const pairing = pairPunches({
+    ...history,
+    punches: [...history.punches, ...newPunches],
   });
-  return new Set(stretches.flatMap(listStretchEvents).map(event => event.id));
+  const pairedEvents = listPairedEvents(pairing);
+  const unemployedIds = new Set(
+    [...pairedEvents, ...pairing.unpaired]
+      .filter(event => checkEmployment(event.date, history))
+      .map(event => event.id),
+  );
+  if (!newPunches.some(punch => unemployedIds.has(punch.id))) {
+    const countedIds = new Set(pairedEvents.map(event => event.id));
+    return { checkedEntries: entries, countedIds };
+  }
+  // Without the refused punches, the others can pair differently.
+  return pairEntries(
+    entries.map(entry =>
+      entry.kind === 'new' && unemployedIds.has(entry.row.id)
+        ? { ...entry, kind: 'refused', code: 'outside_employment' }
+        : entry,
+    ),
+    history,
+  );
 }
 
 /** Decides the answer to each record, and the rows to write. */
@@ -34,8 +67,11 @@ export function decideBatch(
   batch: ParsedBatch,
   facts: BatchFacts,
 ): BatchDecision {
-  const checkedEntries = checkRecords(batch, facts);
-  const countedIds = findCountedIds(checkedEntries, facts);
+  const history = buildHistory(batch, facts);
+  const { checkedEntries, countedIds } = pairEntries(
+    checkRecords(batch, facts),
+    history,
+  );
   const acceptedIds = new Set(
     facts.lookups
       .filter(lookup => lookup.stored?.rejection_code === null)

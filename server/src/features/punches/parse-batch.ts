@@ -1,5 +1,9 @@
 import { idSchema, instantSchema } from '@muster/domain/api/fields';
 import {
+  getIntervalBounds,
+  type HistoryBounds,
+} from '@muster/domain/attendance/input-bounds';
+import {
   getClockCorrectionMs,
   recordTimingSchema,
 } from '@muster/domain/punches/clock-skew';
@@ -10,7 +14,7 @@ import {
   type PunchBatch,
   type PunchRecord,
 } from '@muster/domain/punches/schemas';
-import { toIsoInstant } from '@muster/domain/time/calendar';
+import { HOUR_MS, toIsoInstant } from '@muster/domain/time/calendar';
 import { z } from 'zod';
 import { buildPunchRow } from './punch-row';
 
@@ -39,6 +43,8 @@ export interface BatchEntry {
 
 export interface ParsedBatch {
   entries: BatchEntry[];
+  /** The history that decides whether each record counts. */
+  bounds: HistoryBounds;
   /** Applies to a record without its own `clock_offset_ms`. */
   correctionMs: number;
   nowMs: number;
@@ -82,5 +88,13 @@ export function parseBatch(
     return { sentId: sent.id, record: record ?? null, row };
   }
 
-  return { entries: batch.punches.map(parseEntry), correctionMs, nowMs };
+  const entries = batch.punches.map(parseEntry);
+  const takenTimes = entries
+    .flatMap(entry => entry.row?.taken_at ?? [])
+    .map(takenAt => Date.parse(takenAt));
+  const bounds = getIntervalBounds({
+    startMs: Math.min(nowMs, ...takenTimes),
+    endMs: nowMs + HOUR_MS,
+  });
+  return { entries, bounds, correctionMs, nowMs };
 }

@@ -18,6 +18,8 @@ export function buildPunchRow(
     device_taken_at: null,
     device_sent_at: null,
     rejection_code: null,
+    voided_at: null,
+    reviewed_at: null,
     ...fields,
   };
 }

@@ -1,5 +1,5 @@
 import type { PunchListQuery } from '@muster/domain/punches/admin-endpoints';
-import type { AdminPunch } from '@muster/domain/punches/schemas';
+import type { AdminPunch, Punch } from '@muster/domain/punches/schemas';
 import sql, { raw } from 'sql-template-tag';
 import type { AdminActor } from '../../core/auth/actors';
 import { filterByLocalDates, filterByValue } from '../../core/db/filters';
@@ -33,6 +33,8 @@ const COLUMN_NAMES: (keyof AdminPunch)[] = [
   'device_sent_at',
   'synced_at',
   'rejection_code',
+  'voided_at',
+  'reviewed_at',
 ];
 
 export const PUNCH_COLUMNS = raw(COLUMN_NAMES.join());
@@ -117,5 +119,28 @@ export function clearRejectionCodes(db: Database, punchIds: string[]) {
   return executeStatement(
     db,
     sql`UPDATE punches SET rejection_code = NULL WHERE id = ANY (${punchIds})`,
+  );
+}
+
+/** Includes voided punches, and no refused one. */
+export function listStoredPunches(
+  db: Database,
+  companyId: string,
+  ids: string[],
+) {
+  return queryRows<AdminPunch & Punch>(
+    db,
+    sql`SELECT ${PUNCH_COLUMNS} FROM punches WHERE company_id = ${companyId} AND id = ANY (${ids})`,
+  );
+}
+
+export function updateVoidedAt(
+  db: Database,
+  id: string,
+  voidedAt: Date | null,
+) {
+  return executeStatement(
+    db,
+    sql`UPDATE punches SET voided_at = ${voidedAt} WHERE id = ${id}`,
   );
 }

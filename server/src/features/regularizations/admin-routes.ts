@@ -1,5 +1,7 @@
+import { punchAdminEndpoints } from '@muster/domain/punches/admin-endpoints';
 import { regularizationAdminEndpoints as endpoints } from '@muster/domain/regularizations/admin-endpoints';
 import { defineRoute } from '../../core/http/route';
+import { createPunch, voidPunch } from './correction-service';
 import { listRegularizations } from './queries';
 import { decideRegularization, getRegularization } from './service';
 
@@ -14,5 +16,13 @@ export const regularizationAdminRoutes = [
     endpoints.decideRegularization,
     ({ context, actor, params, body }) =>
       decideRegularization(context, actor, params.id, body),
+  ),
+  defineRoute(punchAdminEndpoints.createPunch, ({ context, actor, body }) =>
+    createPunch(context, actor, body),
+  ),
+  defineRoute(
+    punchAdminEndpoints.voidPunch,
+    ({ context, actor, params, body }) =>
+      voidPunch(context, actor, params.id, body),
   ),
 ];

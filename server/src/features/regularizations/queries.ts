@@ -1,32 +1,43 @@
+import type { ReviewerNotes } from '@muster/domain/api/reviewer-notes';
 import type { RegularizationListQuery } from '@muster/domain/regularizations/admin-endpoints';
 import type {
-  NewRegularization,
+  ProposedPunch,
   Regularization,
 } from '@muster/domain/regularizations/schemas';
-import type { ReviewerNotes } from '@muster/domain/api/reviewer-notes';
-import sql from 'sql-template-tag';
-import type { Actor, EmployeeActor } from '../../core/auth/actors';
+import sql, { type Sql } from 'sql-template-tag';
+import type { Actor } from '../../core/auth/actors';
 import { filterByActor } from '../../core/db/actor-filter';
 import { filterByDates, filterByValue } from '../../core/db/filters';
+import { formatInstantColumn, toJsonObject } from '../../core/db/json';
 import { queryPage } from '../../core/db/pagination';
 import {
   executeStatement,
   queryRows,
   type Database,
 } from '../../core/db/query';
-import {
-  assignDecision,
-  type Decision,
-} from '../../core/writes/decide-request';
+import { assignDecision } from '../../core/writes/decide-request';
+import type { Write } from '../../core/writes/run-write';
+
+export type RequestDecision = Pick<Regularization, 'status'> & ReviewerNotes;
+
+const REPLACED_PUNCH = toJsonObject(sql`
+  SELECT type, ${formatInstantColumn('taken_at')} FROM punches WHERE id = replaces_punch_id`);
 
 const COLUMNS = sql`
-  id, employee_id, date, punch_type, proposed_time, reason,
-  status, reviewer_note, earlier_notes, created_at, decided_at`;
+  id, request_id, employee_id, date, punch_type, proposed_time,
+  replaces_punch_id, ${REPLACED_PUNCH} AS replaced_punch, punch_id, reason,
+  status, reviewer_note, earlier_notes, created_by, created_at, decided_at, decisions`;
 
+function getAdminName(actor: Actor): string | null {
+  return actor.kind === 'admin' ? actor.name : null;
+}
+
+/** With `onePerRequest`, lists only the first regularization of each request. */
 export function listRegularizations(
   db: Database,
   actor: Actor,
   query: RegularizationListQuery,
+  { onePerRequest = false } = {},
 ) {
   return queryPage<Regularization>(db, query, {
     select: COLUMNS,
@@ -36,54 +47,80 @@ export function listRegularizations(
       filterByValue('employee_id', query.employee_id),
       filterByValue('status', query.status),
       filterByDates('date', query),
+      onePerRequest ? sql`id = request_id` : sql`TRUE`,
     ],
     orderBy: ['created_at', 'id'],
     direction: 'DESC',
   });
 }
 
-export function findRegularizations(db: Database, actor: Actor, ids: string[]) {
+function listInTimeOrder(db: Database, actor: Actor, filter: Sql) {
   return queryRows<Regularization>(
     db,
     sql`
       SELECT ${COLUMNS}
       FROM regularizations
-      WHERE ${filterByActor(actor)} AND id = ANY (${ids})
+      WHERE ${filterByActor(actor)} AND ${filter}
       ORDER BY proposed_time, id`,
   );
 }
 
-export function insertRegularization(
+export function findRegularizations(db: Database, actor: Actor, ids: string[]) {
+  return listInTimeOrder(db, actor, sql`id = ANY (${ids})`);
+}
+
+/** The regularizations that were sent together as the given requests. */
+export function listRequestItems(
   db: Database,
-  actor: EmployeeActor,
-  request: Required<NewRegularization>,
-  now: Date,
+  actor: Actor,
+  ...requestIds: string[]
 ) {
-  return executeStatement(
-    db,
-    sql`
-      INSERT INTO regularizations (
-        id, company_id, employee_id, date, punch_type, proposed_time, reason, created_at
-      )
-      VALUES (
-        ${request.id}, ${actor.companyId}, ${actor.employeeId}, ${request.date},
-        ${request.punch_type}, ${new Date(request.proposed_time)}, ${request.reason}, ${now}
-      )`,
-  );
+  return listInTimeOrder(db, actor, sql`request_id = ANY (${requestIds})`);
+}
+
+/** Stores `items` as one pending request, whose id is that of the first. */
+export async function insertRegularizations(
+  { db, actor, now }: Write,
+  employeeId: string,
+  items: (ProposedPunch & { reason: string })[],
+): Promise<void> {
+  for (const item of items) {
+    await executeStatement(
+      db,
+      sql`
+        INSERT INTO regularizations (
+          id, request_id, company_id, employee_id, date, punch_type, proposed_time,
+          replaces_punch_id, reason, created_by, created_at
+        )
+        VALUES (
+          ${item.id}, ${items[0]?.id}, ${actor.companyId}, ${employeeId}, ${item.date},
+          ${item.punch_type}, ${item.proposed_time && new Date(item.proposed_time)},
+          ${item.replaces_punch_id}, ${item.reason}, ${getAdminName(actor)}, ${now}
+        )`,
+    );
+  }
 }
 
 export function saveDecision(
-  db: Database,
+  { db, actor, now }: Write,
   id: string,
-  decision: Decision & ReviewerNotes,
+  decision: RequestDecision,
   punchId: string | null,
-  now: Date,
 ) {
+  const entry = {
+    status: decision.status,
+    decided_by: getAdminName(actor),
+    decided_at: now,
+    reviewer_note: decision.reviewer_note,
+  };
   return executeStatement(
     db,
     sql`
       UPDATE regularizations
-      SET ${assignDecision(decision)}, punch_id = ${punchId}, decided_at = ${now}
+      SET ${assignDecision(decision)},
+        punch_id = ${punchId},
+        decided_at = ${now},
+        decisions = decisions || ${JSON.stringify([entry])}::jsonb
       WHERE id = ${id}`,
   );
 }

@@ -5,6 +5,7 @@ import {
   createRegularization,
   createRegularizations,
   getRegularization,
+  withdrawRegularization,
 } from './service';
 
 export const regularizationRoutes = [
@@ -19,5 +20,8 @@ export const regularizationRoutes = [
   ),
   defineRoute(endpoints.createRegularizations, ({ context, actor, body }) =>
     createRegularizations(context, actor, body.regularizations),
+  ),
+  defineRoute(endpoints.withdrawRegularization, ({ context, actor, params }) =>
+    withdrawRegularization(context, actor, params.id),
   ),
 ];

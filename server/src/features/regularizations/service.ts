@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_STRETCH_MS } from '@muster/domain/punches/pairing';
+import { getRangeBounds } from '@muster/domain/attendance/input-bounds';
+import type { PunchHistory } from '@muster/domain/punches/history';
 import { checkRegularizationFit } from '@muster/domain/regularizations/fit';
+import { checkReversal } from '@muster/domain/regularizations/reversal';
 import type {
   NewRegularization,
-  ProposedPunch,
   Regularization,
   RegularizationDecision,
 } from '@muster/domain/regularizations/schemas';
@@ -12,18 +13,19 @@ import type { Actor, AdminActor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
 import { assertNoViolation, requireRecord } from '../../core/errors';
-import { loadPunchHistory } from '../attendance/history-queries';
-import { addRegularizedPunch } from '../punches/service';
 import { createRecordOnce } from '../../core/writes/create-once';
 import {
   decideRequest,
   type RequestKind,
 } from '../../core/writes/decide-request';
 import type { Write } from '../../core/writes/run-write';
+import { loadPunchHistory } from '../attendance/history-queries';
+import { listStoredPunches } from '../punches/queries';
+import { applyDecision } from './apply-decision';
 import {
   findRegularizations,
-  insertRegularization,
-  saveDecision,
+  insertRegularizations,
+  listRequestItems,
 } from './queries';
 
 export async function getRegularization(
@@ -35,33 +37,42 @@ export async function getRegularization(
   return requireRecord(regularization, 'regularization');
 }
 
-async function assertFit(
-  write: Write,
+function loadRequestHistory(
+  db: Database,
   employeeId: string,
-  proposals: ProposedPunch[],
-): Promise<void> {
-  const times = proposals.map(proposal => Date.parse(proposal.proposed_time));
-  const history = await loadPunchHistory(write.db, employeeId, {
-    startMs: Math.min(...times),
-    endMs: Math.max(...times) + MAX_STRETCH_MS,
-  });
-  assertNoViolation(
-    checkRegularizationFit(proposals, history, write.now.getTime()),
-  );
+  items: { date: string }[],
+): Promise<PunchHistory> {
+  const dates = items.map(item => item.date);
+  const from = dates.reduce((a, b) => (a < b ? a : b));
+  const to = dates.reduce((a, b) => (a > b ? a : b));
+  return loadPunchHistory(db, employeeId, getRangeBounds({ from, to }));
 }
 
-/** Stores all of `newRequests` or none. */
+function resolveDefaults(
+  item: NewRegularization & { id: string },
+  history: PunchHistory,
+) {
+  const replaced = history.punches.find(
+    punch => punch.id === item.replaces_punch_id,
+  );
+  // Without either type, the fit check refuses the unknown replaces_punch_id.
+  const { punch_type = replaced?.type ?? 'in', replaces_punch_id = null } =
+    item;
+  return { ...item, punch_type, replaces_punch_id };
+}
+
+/** Stores all of `newItems` as one request, or none. */
 export async function createRegularizations(
   context: Context,
   actor: EmployeeActor,
-  newRequests: NewRegularization[],
+  newItems: NewRegularization[],
 ): Promise<{ items: Regularization[] }> {
   const { employeeId } = actor;
-  const requests = newRequests.map(({ id = randomUUID(), ...fields }) => ({
+  const identifiedItems = newItems.map(({ id = randomUUID(), ...fields }) => ({
     id,
     ...fields,
   }));
-  const ids = requests.map(request => request.id);
+  const ids = identifiedItems.map(item => item.id);
 
   const items = await createRecordOnce(context, actor, {
     id: ids[0],
@@ -70,14 +81,16 @@ export async function createRegularizations(
       return stored.length === ids.length ? stored : undefined;
     },
     async createRecord(write) {
-      await assertFit(write, employeeId, requests);
-      for (const request of requests) {
-        await insertRegularization(write.db, actor, request, write.now);
-        write.publishChange({
-          entity: 'regularization',
-          id: request.id,
-          employeeId,
-        });
+      const history = await loadRequestHistory(write.db, employeeId, newItems);
+      const proposals = identifiedItems.map(item =>
+        resolveDefaults(item, history),
+      );
+      assertNoViolation(
+        checkRegularizationFit(proposals, history, write.now.getTime()),
+      );
+      await insertRegularizations(write, employeeId, proposals);
+      for (const id of ids) {
+        write.publishChange({ entity: 'regularization', id, employeeId });
       }
       return findRegularizations(write.db, actor, ids);
     },
@@ -88,38 +101,62 @@ export async function createRegularizations(
 export async function createRegularization(
   context: Context,
   actor: EmployeeActor,
-  request: NewRegularization,
+  newItem: NewRegularization,
 ): Promise<Regularization> {
-  const { items } = await createRegularizations(context, actor, [request]);
+  const { items } = await createRegularizations(context, actor, [newItem]);
   return requireRecord(items[0], 'regularization');
 }
 
-async function addApprovedPunch(
-  write: Write,
-  request: Regularization,
-): Promise<string> {
-  await assertFit(write, request.employee_id, [request]);
-  const punch = await addRegularizedPunch(write, {
-    employee_id: request.employee_id,
-    type: request.punch_type,
-    taken_at: request.proposed_time,
-    reason: request.reason,
-    regularized_date: request.date,
-  });
-  return punch.id;
+async function assertApprovable(
+  { db, now }: Write,
+  { employee_id }: Regularization,
+  items: Regularization[],
+): Promise<void> {
+  const history = await loadRequestHistory(db, employee_id, items);
+  assertNoViolation(checkRegularizationFit(items, history, now.getTime()));
+}
+
+async function assertReversible(
+  { db, actor }: Write,
+  { employee_id, created_at }: Regularization,
+  items: Regularization[],
+): Promise<void> {
+  const voidedIds = items.flatMap(item => item.replaces_punch_id ?? []);
+  const approval = {
+    created_at,
+    addedPunchIds: items.flatMap(item => item.punch_id ?? []),
+    voidedPunches: await listStoredPunches(db, actor.companyId, voidedIds),
+  };
+  const history = await loadRequestHistory(db, employee_id, items);
+  assertNoViolation(checkReversal(approval, history));
 }
 
 const REGULARIZATION_KIND: RequestKind<Regularization> = {
   entity: 'regularization',
   transitions: REGULARIZATION_TRANSITIONS,
+  allowsRepeat: true,
   getRequest: getRegularization,
   async saveDecision(write, request, decision) {
-    const isApproval = decision.status === 'approved';
-    const punchId = isApproval ? await addApprovedPunch(write, request) : null;
-    await saveDecision(write.db, request.id, decision, punchId, write.now);
+    const items = await listRequestItems(
+      write.db,
+      write.actor,
+      request.request_id,
+    );
+    if (decision.status === 'approved') {
+      await assertApprovable(write, request, items);
+    } else if (request.status === 'approved') {
+      await assertReversible(write, request, items);
+    }
+    await applyDecision(write, items, decision);
+    for (const { id, employee_id: employeeId } of items) {
+      if (id !== request.id) {
+        write.publishChange({ entity: 'regularization', id, employeeId });
+      }
+    }
   },
 };
 
+/** Decides every regularization that was sent with `id`. */
 export function decideRegularization(
   context: Context,
   actor: AdminActor,
@@ -127,4 +164,14 @@ export function decideRegularization(
   decision: RegularizationDecision,
 ): Promise<Regularization> {
   return decideRequest(context, actor, REGULARIZATION_KIND, id, decision);
+}
+
+export function withdrawRegularization(
+  context: Context,
+  actor: EmployeeActor,
+  id: string,
+): Promise<Regularization> {
+  return decideRequest(context, actor, REGULARIZATION_KIND, id, {
+    status: 'withdrawn',
+  });
 }

@@ -1,5 +1,9 @@
 import type { BatchResult } from '@muster/domain/api/batch';
 import {
+  getIntervalBounds,
+  type HistoryBounds,
+} from '@muster/domain/attendance/input-bounds';
+import {
   getClockCorrectionMs,
   isInFuture,
 } from '@muster/domain/punches/clock-skew';
@@ -17,6 +21,7 @@ import {
 import { z } from 'zod';
 import type { AccessClaims } from '../../core/auth/tokens';
 import type { Context } from '../../core/context';
+import { toPunchHistory } from '../attendance/history-queries';
 import {
   findPointBatchFacts,
   insertPoints,
@@ -38,6 +43,7 @@ interface BatchEntry {
 interface ParsedBatch {
   entries: BatchEntry[];
   points: ParsedPoint[];
+  bounds: HistoryBounds;
   nowMs: number;
 }
 
@@ -93,21 +99,22 @@ export async function readPointBatch(
   const points = entries
     .map(entry => entry.point)
     .filter(point => point !== undefined);
-  const facts = await findPointBatchFacts(db, claims, {
+  const bounds = getIntervalBounds({
     startMs: Math.min(nowMs, ...points.map(point => point.recordedAtMs)),
     endMs: nowMs + DAY_MS,
   });
-  return { facts, batch: { entries, points, nowMs } };
+  const facts = await findPointBatchFacts(db, claims, bounds);
+  return { facts, batch: { entries, points, bounds, nowMs } };
 }
 
 export async function uploadPoints(
   { db }: Context,
   facts: PointBatchFacts,
-  { entries, points, nowMs }: ParsedBatch,
+  { entries, points, bounds, nowMs }: ParsedBatch,
 ): Promise<{ results: BatchResult[] }> {
   const rules = {
     isField: facts.is_field,
-    duty: listDutyIntervals(facts),
+    duty: listDutyIntervals(toPunchHistory(facts, bounds)),
     nowMs,
   };
   const validPoints = points.filter(point => !findRejectionCode(point, rules));

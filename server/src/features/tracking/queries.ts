@@ -1,6 +1,5 @@
 import { isTimeVerified } from '@muster/domain/punches/clock-skew';
-import type { PunchHistory } from '@muster/domain/punches/pairing';
-import type { Interval } from '@muster/domain/schedule/interval';
+import type { HistoryBounds } from '@muster/domain/attendance/input-bounds';
 import { toIsoInstant } from '@muster/domain/time/calendar';
 import type { PointListQuery } from '@muster/domain/tracking/admin-endpoints';
 import type {
@@ -13,16 +12,15 @@ import { selectEmployeeActor } from '../../core/auth/queries';
 import type { AccessClaims } from '../../core/auth/tokens';
 import { filterByLocalDates, filterByValue } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
+import { queryOptionalRow, queryRow, type Database } from '../../core/db/query';
 import {
-  queryOptionalRow,
-  queryRow,
-  queryRows,
-  type Database,
-} from '../../core/db/query';
-import { selectPunchHistory } from '../attendance/history-queries';
+  selectHistoryColumns,
+  toSqlBounds,
+  type HistoryRow,
+} from '../attendance/history-queries';
 
 /** The caller, and everything stored that bears on their batch. */
-export interface PointBatchFacts extends EmployeeActor, PunchHistory {
+export interface PointBatchFacts extends EmployeeActor, HistoryRow {
   is_field: boolean;
 }
 
@@ -38,15 +36,14 @@ export interface ParsedPoint {
 export function findPointBatchFacts(
   db: Database,
   claims: AccessClaims,
-  interval: Interval,
+  bounds: HistoryBounds,
 ) {
   return queryOptionalRow<PointBatchFacts>(
     db,
     sql`
-      SELECT actor.*, actor."timeZone" AS timezone, employees.is_field, history.*
+      SELECT actor.*, employees.is_field, ${selectHistoryColumns(toSqlBounds(bounds))}
       FROM (${selectEmployeeActor(claims)}) AS actor
-      JOIN employees ON employees.id = actor."employeeId"
-      CROSS JOIN LATERAL (${selectPunchHistory(interval)}) AS history`,
+      JOIN employees ON employees.id = actor."employeeId"`,
     'find_point_batch_facts',
   );
 }
@@ -119,20 +116,4 @@ export function listStoredPoints(
     orderBy: ['recorded_at', 'id'],
     direction: query.order === 'oldest_first' ? 'ASC' : 'DESC',
   });
-}
-
-export function listPunchHistories(
-  db: Database,
-  employeeIds: string[],
-  interval: Interval,
-) {
-  return queryRows<PunchHistory & { employee_id: string }>(
-    db,
-    sql`
-      SELECT employees.id AS employee_id, companies.timezone, history.*
-      FROM employees
-      JOIN companies ON companies.id = employees.company_id
-      CROSS JOIN LATERAL (${selectPunchHistory(interval)}) AS history
-      WHERE employees.id = ANY (${employeeIds})`,
-  );
 }

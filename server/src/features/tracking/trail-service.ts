@@ -1,5 +1,6 @@
 import type { Page } from '@muster/domain/api/pagination';
-import { MAX_STRETCH_MS } from '@muster/domain/punches/pairing';
+import { getIntervalBounds } from '@muster/domain/attendance/input-bounds';
+import { MAX_INTERVAL_MS } from '@muster/domain/punches/work-interval';
 import { listDutyIntervals } from '@muster/domain/punches/punch-state';
 import { containsInstant } from '@muster/domain/schedule/interval';
 import type { PointListQuery } from '@muster/domain/tracking/admin-endpoints';
@@ -7,7 +8,8 @@ import type { LocationPoint } from '@muster/domain/tracking/schemas';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
-import { listPunchHistories, listStoredPoints } from './queries';
+import { loadHistoriesByEmployee } from '../attendance/history-queries';
+import { listStoredPoints } from './queries';
 
 async function removeOffDutyPoints(
   db: Database,
@@ -18,12 +20,13 @@ async function removeOffDutyPoints(
   }
   const times = points.map(point => Date.parse(point.recorded_at));
   const employeeIds = new Set(points.map(point => point.employee_id));
-  const histories = await listPunchHistories(db, [...employeeIds], {
+  const bounds = getIntervalBounds({
     startMs: Math.min(...times),
-    endMs: Math.max(...times) + MAX_STRETCH_MS,
+    endMs: Math.max(...times) + MAX_INTERVAL_MS,
   });
+  const histories = await loadHistoriesByEmployee(db, [...employeeIds], bounds);
   const dutyByEmployee = new Map(
-    histories.map(history => [history.employee_id, listDutyIntervals(history)]),
+    [...histories].map(([id, history]) => [id, listDutyIntervals(history)]),
   );
   return points.filter(({ employee_id, recorded_at }) =>
     dutyByEmployee

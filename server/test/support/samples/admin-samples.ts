@@ -86,6 +86,9 @@ export const ADMIN_SAMPLES: SampleBuilders = {
       reason: 'Phone was broken',
     },
   }),
+  'POST /admin/punches/:id/void': () => ({
+    body: { reason: 'Added in error' },
+  }),
   'PUT /admin/shifts': ({ owner }) => {
     const shift = {
       employee_id: owner.id,

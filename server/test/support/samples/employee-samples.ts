@@ -87,10 +87,10 @@ export const EMPLOYEE_SAMPLES: SampleBuilders = {
     };
   },
   'POST /location-points/batch': async ({ server }, sendSample) => {
-    const punch = await sendSample('POST /admin/punches');
+    const arrival = await sendSample('POST /regularizations');
     const point = {
       id: randomUUID(),
-      recorded_at: punch.taken_at,
+      recorded_at: arrival.proposed_time,
       ...OWNER_POSITION,
       accuracy_m: 10,
       battery_pct: 80,

@@ -48,6 +48,7 @@ const PARAM_BUILDERS: Record<string, ParamBuilder> = {
     return (await sendSample('GET /notifications')).items[0].id;
   },
   payslips: takeFieldOf('PUT /admin/payslips'),
+  punches: takeFieldOf('POST /admin/punches'),
   regularizations: takeFieldOf('POST /regularizations'),
   sites: takeFieldOf('POST /admin/sites'),
   tasks: takeFieldOf('POST /admin/tasks'),

@@ -1,4 +1,7 @@
-import type { DayStretch, DaySummary } from '@muster/domain/attendance/schemas';
+import type {
+  DayInterval,
+  DaySummary,
+} from '@muster/domain/attendance/schemas';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/cards/Card';
 import { Divider } from '../../components/cards/Divider';
@@ -7,17 +10,17 @@ import { getElapsedMinutes } from '../../hooks/attendance/day-outcome';
 import { useDayFormat } from '../../hooks/attendance/useDayFormat';
 import { useFormat } from '../../hooks/format/useFormat';
 
-interface StretchesCardProps {
+interface IntervalsCardProps {
   day: DaySummary;
 }
 
 /** The sum behind a day's worked time. */
-export function StretchesCard({ day }: StretchesCardProps) {
+export function IntervalsCard({ day }: IntervalsCardProps) {
   const { t } = useTranslation('attendance');
   const { formatDuration } = useFormat();
   const { formatSpan } = useDayFormat();
 
-  function describeValue({ state, is_pending, minutes }: DayStretch) {
+  function describeValue({ state, is_pending, minutes }: DayInterval) {
     if (state === 'overdue') {
       return { value: t('stretches.noOut'), valueColor: 'bad' } as const;
     }

@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import { getRangeBounds } from '@muster/domain/attendance/input-bounds';
+import type { PunchHistory } from '@muster/domain/punches/history';
+import type { AdminPunch, NewAdminPunch } from '@muster/domain/punches/schemas';
+import {
+  assessAdminPunch,
+  assessAdminVoid,
+  type AssessedCorrection,
+} from '@muster/domain/regularizations/admin-correction';
+import type { Regularization } from '@muster/domain/regularizations/schemas';
+import { toLocalDate } from '@muster/domain/time/zone';
+import type { AdminActor } from '../../core/auth/actors';
+import type { Context } from '../../core/context';
+import { assertNoViolation, requireRecord } from '../../core/errors';
+import { lockEmployeeRecords } from '../../core/writes/locks';
+import { runWrite, type Write } from '../../core/writes/run-write';
+import { loadPunchHistory } from '../attendance/history-queries';
+import { listStoredPunches } from '../punches/queries';
+import { applyDecision } from './apply-decision';
+import { insertRegularizations, listRequestItems } from './queries';
+import { getRegularization } from './service';
+
+async function getStoredPunch({ db, actor }: Write, id: string | null) {
+  const [punch] = await listStoredPunches(db, actor.companyId, id ? [id] : []);
+  return requireRecord(punch, 'punch');
+}
+
+async function lockHistory(
+  write: Write,
+  { employee_id, taken_at }: Pick<NewAdminPunch, 'employee_id' | 'taken_at'>,
+): Promise<PunchHistory> {
+  await lockEmployeeRecords(write, employee_id);
+  const date = toLocalDate(Date.parse(taken_at), write.actor.timeZone);
+  const bounds = getRangeBounds({ from: date, to: date });
+  return loadPunchHistory(write.db, employee_id, bounds);
+}
+
+/**
+ * Stores an admin's correction as an approved regularization, so that it is
+ * shown, and can be reversed, like any other.
+ */
+async function saveCorrection(
+  write: Write,
+  { proposal, violation }: AssessedCorrection,
+  { employee_id: employeeId, reason }: { employee_id: string; reason: string },
+): Promise<Regularization> {
+  assertNoViolation(violation);
+  const { db, actor } = write;
+  const id = randomUUID();
+  await insertRegularizations(write, employeeId, [{ ...proposal, id, reason }]);
+  await applyDecision(write, await listRequestItems(db, actor, id), {
+    status: 'approved',
+    reviewer_note: null,
+    earlier_notes: [],
+  });
+  const subject = { entity: 'regularization', employeeId } as const;
+  write.publishChange({ ...subject, id });
+  write.notifyEmployee({ ...subject, recordId: id, event: 'revised' });
+  return getRegularization(db, actor, id);
+}
+
+/** Adds a punch, in place of the punch `replaces_punch_id` if that is given. */
+export function createPunch(
+  context: Context,
+  actor: AdminActor,
+  fields: NewAdminPunch,
+): Promise<AdminPunch> {
+  return runWrite(context, actor, async write => {
+    const correction = assessAdminPunch(
+      {
+        ...fields,
+        id: randomUUID(),
+        source: 'regularized',
+        regularized_date: null,
+        synced_at: null,
+      },
+      fields.replaces_punch_id ?? null,
+      await lockHistory(write, fields),
+      write.now.getTime(),
+    );
+    const { punch_id } = await saveCorrection(write, correction, fields);
+    const punch = await getStoredPunch(write, punch_id);
+    write.recordAudit({
+      entity: 'punch',
+      id: punch.id,
+      employeeId: punch.employee_id,
+      action: 'create',
+      details: fields,
+    });
+    return punch;
+  });
+}
+
+export function voidPunch(
+  context: Context,
+  actor: AdminActor,
+  id: string,
+  details: { reason: string },
+): Promise<AdminPunch> {
+  return runWrite(context, actor, async write => {
+    const punch = await getStoredPunch(write, id);
+    const correction = assessAdminVoid(punch, await lockHistory(write, punch));
+    await saveCorrection(write, correction, { ...punch, ...details });
+    write.recordAudit({
+      entity: 'punch',
+      id,
+      employeeId: punch.employee_id,
+      action: 'void',
+      details,
+    });
+    return getStoredPunch(write, id);
+  });
+}
