@@ -4,10 +4,8 @@ import type {
 } from '@muster/domain/advances/schemas';
 import { addDays } from '@muster/domain/time/calendar';
 import { toEpochMs } from '@muster/domain/time/zone';
-import {
-  createAdvance,
-  decideAdvance,
-} from '../../server/src/features/advances/service';
+import { decideAdvance } from '../../server/src/features/advances/review';
+import { createAdvance } from '../../server/src/features/advances/service';
 import type { Seeder } from './demo-seed';
 import { DEMO_TIME_ZONE, type DemoRole } from './logins';
 
@@ -31,17 +29,17 @@ const ADVANCES: DemoAdvance[] = [
   },
   {
     role: 'office',
-    daysAgo: 6,
+    daysAgo: 96,
     request: { amount: '25000', months: 6, reason: 'School fees' },
     decisions: [
       [
-        5,
+        95,
         {
           status: 'approved',
-          reviewer_note: 'Instalments start with your next payslip.',
+          reviewer_note: 'Instalments start next month.',
         },
       ],
-      [3, { status: 'disbursed' }],
+      [93, { status: 'disbursed' }],
     ],
   },
   {

@@ -2,10 +2,8 @@ import type { ClaimDecision } from '@muster/domain/expenses/schemas';
 import { sumAmounts } from '@muster/domain/money/arithmetic';
 import { addDays } from '@muster/domain/time/calendar';
 import { toEpochMs } from '@muster/domain/time/zone';
-import {
-  createClaim,
-  decideClaim,
-} from '../../server/src/features/expenses/service';
+import { decideClaim } from '../../server/src/features/expenses/review';
+import { createClaim } from '../../server/src/features/expenses/service';
 import { storeMedia } from '../../server/src/features/media/service';
 import type { DemoSeed, Seeder } from './demo-seed';
 import { DEMO_TIME_ZONE, type DemoRole } from './logins';
@@ -63,7 +61,13 @@ const CLAIMS: DemoClaim[] = [
     description: 'Lunch with a client',
     merchant: 'Demo Canteen',
     items: { 'Thali x 3': '1050.00', 'Coffee x 3': '210.00', Tax: '63.00' },
-    decisions: [{ status: 'approved' }],
+    decisions: [
+      {
+        status: 'approved',
+        approved_amount: '1200',
+        reviewer_note: 'Meals are covered up to ₹400 a person.',
+      },
+    ],
   },
   {
     role: 'office',

@@ -5,7 +5,7 @@ import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 import { advanceEndpoints } from './endpoints';
 import {
   advanceDecisionSchema,
-  advanceSchema,
+  advanceForReviewSchema,
   advanceStatusSchema,
 } from './schemas';
 
@@ -22,12 +22,13 @@ export const advanceAdminEndpoints = {
     summary: 'List salary advances, newest first',
     access: 'admin',
     query: listQuerySchema,
-    response: createPageSchema(advanceSchema),
+    response: createPageSchema(advanceForReviewSchema),
   }),
   getAdvance: defineEndpoint({
     ...advanceEndpoints.getAdvance,
     path: '/admin/advances/:id',
     access: 'admin',
+    response: advanceForReviewSchema,
   }),
   decideAdvance: defineEndpoint({
     method: 'PATCH',
@@ -36,6 +37,6 @@ export const advanceAdminEndpoints = {
     access: 'admin',
     params: idParamsSchema,
     body: advanceDecisionSchema,
-    response: advanceSchema,
+    response: advanceForReviewSchema,
   }),
 };

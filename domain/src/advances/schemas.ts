@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   createTextSchema,
+  dateSchema,
   idSchema,
   instantSchema,
   monthSchema,
@@ -36,6 +37,14 @@ export const newAdvanceSchema = z.object({
 
 export type NewAdvance = z.infer<typeof newAdvanceSchema>;
 
+const instalmentSchema = z.object({
+  month: monthSchema,
+  amount: amountSchema,
+  recovered: z.boolean(),
+});
+
+export type Instalment = z.infer<typeof instalmentSchema>;
+
 export const advanceSchema = newAdvanceSchema
   .extend({
     id: idSchema,
@@ -43,17 +52,29 @@ export const advanceSchema = newAdvanceSchema
     currency: currencySchema,
     /** One amount for each repayment month. */
     instalments: z.array(amountSchema),
+    /** The instalments with their months. Empty until the advance is paid out. */
+    schedule: z.array(instalmentSchema),
+    /** What has been paid out and not yet recovered. */
+    outstanding: amountSchema,
     status: advanceStatusSchema,
     ...reviewerNotesSchema.shape,
     created_at: instantSchema,
     approved_at: instantSchema.nullable(),
     rejected_at: instantSchema.nullable(),
     disbursed_at: instantSchema.nullable(),
+    /** The company's date at `disbursed_at`. */
+    disbursed_on: dateSchema.nullable(),
     repaid_at: instantSchema.nullable(),
   })
   .meta({ id: 'Advance' });
 
 export type Advance = z.infer<typeof advanceSchema>;
+
+export const advanceForReviewSchema = advanceSchema
+  .extend({ other_open_advances: z.array(advanceSchema) })
+  .meta({ id: 'AdvanceForReview' });
+
+export type AdvanceForReview = z.infer<typeof advanceForReviewSchema>;
 
 export const advanceDecisionSchema = z.object({
   status: advanceStatusSchema,
@@ -76,6 +97,8 @@ export const advanceEligibilitySchema = z
     /** Null while the employee has no payslip. */
     cap: advanceCapSchema.nullable(),
     pending_advance_id: idSchema.nullable(),
+    /** Those that await their payout or have an instalment due. */
+    open_advances: z.array(advanceSchema),
   })
   .meta({ id: 'AdvanceEligibility' });
 

@@ -6,7 +6,7 @@ import { expenseEndpoints } from './endpoints';
 import {
   claimDecisionSchema,
   claimStatusSchema,
-  expenseClaimSchema,
+  claimForReviewSchema,
 } from './schemas';
 
 const listQuerySchema = adminListQuerySchema.extend({
@@ -22,12 +22,13 @@ export const expenseAdminEndpoints = {
     summary: 'List expense claims other than drafts, last submitted first',
     access: 'admin',
     query: listQuerySchema,
-    response: createPageSchema(expenseClaimSchema),
+    response: createPageSchema(claimForReviewSchema),
   }),
   getClaim: defineEndpoint({
     ...expenseEndpoints.getClaim,
     path: '/admin/expense-claims/:id',
     access: 'admin',
+    response: claimForReviewSchema,
   }),
   decideClaim: defineEndpoint({
     method: 'PATCH',
@@ -36,6 +37,6 @@ export const expenseAdminEndpoints = {
     access: 'admin',
     params: idParamsSchema,
     body: claimDecisionSchema,
-    response: expenseClaimSchema,
+    response: claimForReviewSchema,
   }),
 };

@@ -55,6 +55,8 @@ export const expenseClaimSchema = claimInputSchema
     employee_id: idSchema,
     receipts: z.array(mediaSchema.extend({ id: idSchema })),
     status: claimStatusSchema,
+    /** At most `amount`. Null unless the claim is approved or reimbursed. */
+    approved_amount: positiveAmountSchema.nullable(),
     ...reviewerNotesSchema.shape,
     created_at: instantSchema,
     submitted_at: instantSchema.nullable(),
@@ -66,8 +68,30 @@ export const expenseClaimSchema = claimInputSchema
 
 export type ExpenseClaim = z.infer<typeof expenseClaimSchema>;
 
+const duplicateReceiptSchema = expenseClaimSchema
+  .pick({
+    employee_id: true,
+    date: true,
+    amount: true,
+    currency: true,
+    status: true,
+  })
+  .extend({ path: mediaPathSchema, claim_id: idSchema });
+
+/** The `path` of a receipt, and the other claim that has the same file. */
+export type DuplicateReceipt = z.infer<typeof duplicateReceiptSchema>;
+
+/** For admins only, because the other claim may be a colleague's. */
+export const claimForReviewSchema = expenseClaimSchema
+  .extend({ duplicate_receipts: z.array(duplicateReceiptSchema) })
+  .meta({ id: 'ExpenseClaimForReview' });
+
+export type ClaimForReview = z.infer<typeof claimForReviewSchema>;
+
 export const claimDecisionSchema = z.object({
   status: claimStatusSchema,
+  /** For an approval. Defaults to the whole amount. */
+  approved_amount: positiveAmountSchema.nullish(),
   reviewer_note: reviewerNoteSchema.nullish(),
 });
 

@@ -9,6 +9,7 @@ export const exportKindSchema = z.enum([
   'attendance',
   'expense-claims',
   'advances',
+  'advance-instalments',
 ]);
 
 export type ExportKind = z.infer<typeof exportKindSchema>;

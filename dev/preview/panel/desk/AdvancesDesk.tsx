@@ -1,9 +1,26 @@
 import { advanceAdminEndpoints } from '@muster/domain/advances/admin-endpoints';
+import type { AdvanceForReview } from '@muster/domain/advances/schemas';
 import { ADVANCE_TRANSITIONS } from '@muster/domain/advances/status';
 import { formatMoney } from '@muster/domain/money/format';
 import { callAdmin } from './admin-client';
 import { RecordList } from './parts/RecordList';
 import { useAdminQuery } from './useAdminQuery';
+
+function describeDetails(advance: AdvanceForReview): string {
+  const nextInstalment = advance.schedule.find(({ recovered }) => !recovered);
+  return [
+    advance.reason,
+    nextInstalment &&
+      `${formatMoney(advance.outstanding, advance.currency)} owed; next instalment in ${nextInstalment.month}`,
+    ...advance.other_open_advances.map(other =>
+      other.disbursed_on
+        ? `Also owes ${formatMoney(other.outstanding, other.currency)}: ${other.reason}`
+        : `Also approved for ${formatMoney(other.amount, other.currency)}: ${other.reason}`,
+    ),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
 
 export function AdvancesDesk() {
   const query = useAdminQuery(advanceAdminEndpoints.listAdvances, {
@@ -19,7 +36,7 @@ export function AdvancesDesk() {
         title: `${formatMoney(advance.amount, advance.currency)}, ${advance.months}-month repayment`,
         employeeId: advance.employee_id,
         status: advance.status,
-        details: advance.reason,
+        details: describeDetails(advance),
         noteLabel: 'Note',
         actions: ADVANCE_TRANSITIONS[advance.status].map(status => ({
           label: `Mark ${status}`,

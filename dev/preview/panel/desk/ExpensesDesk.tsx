@@ -1,8 +1,10 @@
 import { expenseAdminEndpoints } from '@muster/domain/expenses/admin-endpoints';
-import type { ExpenseClaim } from '@muster/domain/expenses/schemas';
+import { findPartialAmount } from '@muster/domain/expenses/approval';
+import type { ClaimForReview } from '@muster/domain/expenses/schemas';
 import { CLAIM_TRANSITIONS } from '@muster/domain/expenses/status';
 import { formatMoney } from '@muster/domain/money/format';
 import { callAdmin } from './admin-client';
+import { DeskForm } from './parts/DeskForm';
 import { MediaLink } from './parts/MediaLink';
 import { RecordList } from './parts/RecordList';
 import type { RecordRowProps } from './parts/RecordRow';
@@ -14,17 +16,32 @@ const DECISIONS = [
   { status: 'rejected', label: 'Reject', tone: 'danger' },
 ] as const;
 
-function describeClaim(claim: ExpenseClaim): RecordRowProps {
+function formatTitle(claim: ClaimForReview): string {
+  return `${formatMoney(claim.amount, claim.currency)} · ${claim.category} · ${claim.date}`;
+}
+
+function describeClaim(claim: ClaimForReview): RecordRowProps {
+  const partialAmount = findPartialAmount(claim);
   const decisions = DECISIONS.filter(({ status }) =>
     CLAIM_TRANSITIONS[claim.status].includes(status),
   );
   return {
-    title: `${formatMoney(claim.amount, claim.currency)} · ${claim.category} · ${claim.date}`,
+    title: formatTitle(claim),
     employeeId: claim.employee_id,
     status: claim.status,
     details: (
       <>
         <p>{claim.description}</p>
+        {partialAmount && (
+          <p>Approved in part: {formatMoney(partialAmount, claim.currency)}</p>
+        )}
+        {claim.duplicate_receipts.map(other => (
+          <p key={other.path + other.claim_id} className="error">
+            Receipt {claim.receipt_paths.indexOf(other.path) + 1} was already
+            claimed: {formatMoney(other.amount, other.currency)}, {other.date},{' '}
+            {other.status}
+          </p>
+        ))}
         <p className="muted">{claim.reviewer_note}</p>
         <div className="actions">
           {claim.receipts.map(({ id, path }, index) => (
@@ -47,12 +64,37 @@ function describeClaim(claim: ExpenseClaim): RecordRowProps {
 
 export function ExpensesDesk() {
   const query = useAdminQuery(expenseAdminEndpoints.listClaims, { query: {} });
+  const unpaidClaims = (query.data?.items ?? []).filter(
+    ({ status }) => status === 'submitted' || status === 'approved',
+  );
   return (
-    <RecordList
-      title="Expense claims"
-      query={query}
-      emptyText="No claim has been submitted."
-      describeRecord={describeClaim}
-    />
+    <>
+      <RecordList
+        title="Expense claims"
+        query={query}
+        emptyText="No claim has been submitted."
+        describeRecord={describeClaim}
+      />
+      <DeskForm
+        title="Approve part of a claim"
+        submitLabel="Set amount"
+        fields={{
+          id: {
+            label: 'Claim',
+            options: Object.fromEntries(
+              unpaidClaims.map(claim => [claim.id, formatTitle(claim)]),
+            ),
+          },
+          approved_amount: { label: 'Approved amount', type: 'number' },
+          reviewer_note: { label: 'Why not all of it' },
+        }}
+        onSubmit={({ id, ...decision }) =>
+          callAdmin(expenseAdminEndpoints.decideClaim, {
+            params: { id },
+            body: { status: 'approved', ...decision },
+          })
+        }
+      />
+    </>
   );
 }

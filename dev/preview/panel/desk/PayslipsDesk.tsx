@@ -1,6 +1,10 @@
 import { formatMoney } from '@muster/domain/money/format';
 import { payslipAdminEndpoints } from '@muster/domain/payslips/admin-endpoints';
-import type { LineKind, PayslipLine } from '@muster/domain/payslips/schemas';
+import type {
+  LineKind,
+  PayslipDetail,
+  PayslipLine,
+} from '@muster/domain/payslips/schemas';
 import { callAdmin } from './admin-client';
 import { DeskForm } from './parts/DeskForm';
 import { RecordList } from './parts/RecordList';
@@ -9,15 +13,27 @@ import { useEmployeeNames } from './useEmployeeNames';
 
 const LISTED_PAYSLIP_COUNT = 9;
 
-/** Reads one "label: amount" from each line; the server validates the result. */
-function parseLines(kind: LineKind, text: string): PayslipLine[] {
+/** Reads one "label: value" from each line; the server validates the result. */
+function parseLabelledValues(text: string): PayslipDetail[] {
   return text
     .split('\n')
     .filter(line => line.trim() !== '')
     .map(line => {
-      const [label = '', amount = ''] = line.split(':');
-      return { kind, label, amount };
+      const [label = '', value = ''] = line.split(':');
+      return { label, value };
     });
+}
+
+function parseLines(kind: LineKind, text: string): PayslipLine[] {
+  return parseLabelledValues(text).map(({ label, value }) => ({
+    kind,
+    label,
+    amount: value,
+  }));
+}
+
+function parseOptionalNumber(text: string): number | null {
+  return text === '' ? null : Number(text);
 }
 
 export function PayslipsDesk() {
@@ -46,11 +62,26 @@ export function PayslipsDesk() {
             defaultValue: 'Provident fund: 7500',
             isOptional: true,
           },
+          paid_days: { label: 'Paid days', type: 'number', isOptional: true },
+          overtime_hours: {
+            label: 'Overtime hours',
+            type: 'number',
+            isOptional: true,
+          },
+          details: {
+            label: 'Details',
+            type: 'textarea',
+            defaultValue: 'Designation: Accountant',
+            isOptional: true,
+          },
         }}
         onSubmit={({ earnings, deductions, ...payslip }) =>
           callAdmin(payslipAdminEndpoints.publishPayslip, {
             body: {
               ...payslip,
+              paid_days: parseOptionalNumber(payslip.paid_days),
+              overtime_hours: parseOptionalNumber(payslip.overtime_hours),
+              details: parseLabelledValues(payslip.details),
               lines: [
                 ...parseLines('earning', earnings),
                 ...parseLines('deduction', deductions),
@@ -67,6 +98,18 @@ export function PayslipsDesk() {
           title: `${payslip.month}: ${formatMoney(payslip.net, payslip.currency)} net`,
           employeeId: payslip.employee_id,
           status: payslip.revision > 1 ? 'revised' : undefined,
+          noteLabel: 'Reason',
+          actions: [
+            {
+              label: 'Retract',
+              tone: 'danger',
+              runAction: reason =>
+                callAdmin(payslipAdminEndpoints.retractPayslip, {
+                  params: { id: payslip.id },
+                  query: { reason },
+                }),
+            },
+          ],
         })}
       />
     </>

@@ -3,6 +3,7 @@ import type { Command } from 'commander';
 import { parseInput } from '../../core/parse-input';
 import { CommandError, getErrorMessage } from '../command-error';
 import { formatExamples, formatShortId } from '../format';
+import { claimKind } from '../records/claim';
 import { RECORD_KINDS } from '../records/kinds';
 import type { Decision } from '../records/record-kind';
 import { resolveRecord, type RecordReference } from '../records/resolve-record';
@@ -28,6 +29,11 @@ const DECISION_COMMANDS: [name: string, status: string, description: string][] =
     ['close', 'closed', 'close tickets for good'],
   ];
 
+interface DecisionOptions {
+  note?: string;
+  amount?: string;
+}
+
 async function describeRecord(
   session: CompanySession,
   reference: RecordReference,
@@ -42,10 +48,16 @@ async function decideRecords(
   idPrefixes: string[],
   decision: Decision,
 ): Promise<void> {
+  const hasAmount = decision.approved_amount !== undefined;
+  if (hasAmount && idPrefixes.length > 1) {
+    throw new CommandError('--amount applies to one claim at a time.');
+  }
   const session = await runtime.openCompany();
-  const kinds = RECORD_KINDS.filter(kind =>
-    kind.decisionStatuses?.includes(decision.status),
-  );
+  const kinds = hasAmount
+    ? [claimKind]
+    : RECORD_KINDS.filter(kind =>
+        kind.decisionStatuses?.includes(decision.status),
+      );
   const records: unknown[] = [];
   const lines: string[] = [];
   const failures: string[] = [];
@@ -73,7 +85,7 @@ async function decideRecords(
 
 export function addDecisionCommands(program: Command, runtime: Runtime): void {
   for (const [name, status, description] of DECISION_COMMANDS) {
-    program
+    const command = program
       .command(`${name} <ids...>`)
       .description(description)
       .option('--note <text>', 'a note that the employee sees')
@@ -81,9 +93,16 @@ export function addDecisionCommands(program: Command, runtime: Runtime): void {
         'after',
         formatExamples(`${name} 3f2a9c1e 77b0d2aa --note "As discussed"`),
       )
-      .action((idPrefixes: string[], { note }: { note?: string }) =>
-        decideRecords(runtime, idPrefixes, { status, reviewer_note: note }),
+      .action((idPrefixes: string[], { note, amount }: DecisionOptions) =>
+        decideRecords(runtime, idPrefixes, {
+          status,
+          reviewer_note: note,
+          approved_amount: amount,
+        }),
       );
+    if (status === 'approved') {
+      command.option('--amount <amount>', 'approve only this much of a claim');
+    }
   }
 
   program

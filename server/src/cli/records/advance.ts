@@ -6,10 +6,8 @@ import {
 import { formatMoney } from '@muster/domain/money/format';
 import {
   decideAdvance,
-  getAdvance,
-  listAdvances,
-} from '../../features/advances/service';
-import { collectPages } from '../../core/db/iterate-pages';
+  getAdvanceForReview,
+} from '../../features/advances/review';
 import { parseInput } from '../../core/parse-input';
 import {
   advanceSource,
@@ -17,34 +15,48 @@ import {
 } from '../../features/inbox/sources/advance';
 import type { RecordKind } from './record-kind';
 
-const OUTSTANDING_STATUSES: AdvanceStatus[] = ['approved', 'disbursed'];
+function describeInstalments({
+  instalments,
+  schedule,
+  currency,
+}: Advance): string {
+  if (schedule.length === 0) {
+    return instalments.map(amount => formatMoney(amount, currency)).join(' + ');
+  }
+  return schedule
+    .map(
+      ({ month, amount, recovered }) =>
+        `${month}  ${formatMoney(amount, currency)}  ${recovered ? 'recovered' : 'due'}`,
+    )
+    .join('\n');
+}
+
+function describeOpenAdvance(advance: Advance): string {
+  const debt = advance.disbursed_on
+    ? `${formatMoney(advance.outstanding, advance.currency)} owed`
+    : 'not yet paid out';
+  return `${describeAdvance(advance)}, ${debt}`;
+}
 
 export const advanceKind: RecordKind<AdvanceStatus> = {
   ...advanceSource,
   decisionStatuses: ['approved', 'rejected', 'disbursed', 'repaid'],
 
   async getDetail({ context, actor }, id) {
-    const advance = await getAdvance(context.db, actor, id);
-    const employeeAdvances = await collectPages(page =>
-      listAdvances(context, actor, {
-        ...page,
-        employee_id: advance.employee_id,
-      }),
-    );
-    const outstanding = employeeAdvances.filter(
-      other => other.id !== id && OUTSTANDING_STATUSES.includes(other.status),
-    );
+    const advance = await getAdvanceForReview(context.db, actor, id);
     return {
       record: advance,
       fields: {
         Status: advance.status,
         Advance: describeAdvance(advance),
-        Instalments: advance.instalments
-          .map(amount => formatMoney(amount, advance.currency))
-          .join(' + '),
+        Instalments: describeInstalments(advance),
+        'Still owed':
+          advance.disbursed_on &&
+          formatMoney(advance.outstanding, advance.currency),
         Reason: advance.reason,
         'Others not repaid':
-          outstanding.map(describeAdvance).join('\n') || 'none',
+          advance.other_open_advances.map(describeOpenAdvance).join('\n') ||
+          'none',
         Note: advance.reviewer_note,
       },
     };

@@ -15,6 +15,8 @@ interface RecordDetail {
 export interface Decision {
   status: string;
   reviewer_note?: string;
+  /** For a claim only. */
+  approved_amount?: string;
 }
 
 /** How `show` and the decisions treat one kind of record. */

@@ -1,13 +1,17 @@
 import { advanceAdminEndpoints as endpoints } from '@muster/domain/advances/admin-endpoints';
 import { defineRoute } from '../../core/http/route';
-import { decideAdvance, getAdvance, listAdvances } from './service';
+import {
+  decideAdvance,
+  getAdvanceForReview,
+  listAdvancesForReview,
+} from './review';
 
 export const advanceAdminRoutes = [
   defineRoute(endpoints.listAdvances, ({ context, actor, query }) =>
-    listAdvances(context, actor, query),
+    listAdvancesForReview(context, actor, query),
   ),
   defineRoute(endpoints.getAdvance, ({ context, actor, params }) =>
-    getAdvance(context.db, actor, params.id),
+    getAdvanceForReview(context.db, actor, params.id),
   ),
   defineRoute(endpoints.decideAdvance, ({ context, actor, params, body }) =>
     decideAdvance(context, actor, params.id, body),

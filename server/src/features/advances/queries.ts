@@ -1,12 +1,15 @@
 import type { AdvanceListQuery } from '@muster/domain/advances/admin-endpoints';
+import type { Repayment } from '@muster/domain/advances/repayment';
 import type {
   Advance,
   AdvanceDecision,
   AdvanceEligibility,
 } from '@muster/domain/advances/schemas';
 import { ADVANCE_TIMESTAMP_FIELDS } from '@muster/domain/advances/status';
+import type { PageQuery } from '@muster/domain/api/pagination';
 import type { ReviewerNotes } from '@muster/domain/api/reviewer-notes';
-import sql, { raw } from 'sql-template-tag';
+import type { Employee } from '@muster/domain/employees/schemas';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Actor, EmployeeActor } from '../../core/auth/actors';
 import { filterByActor } from '../../core/db/actor-filter';
 import { filterByLocalDates, filterByValue } from '../../core/db/filters';
@@ -15,16 +18,37 @@ import {
   executeStatement,
   queryOptionalRow,
   queryRow,
+  queryRows,
   type Database,
 } from '../../core/db/query';
 import { IS_PUBLISHED } from '../payslips/queries';
 import { assignDecision } from '../../core/writes/decide-request';
+import type { Write } from '../../core/writes/run-write';
 
-export type AdvanceRow = Omit<Advance, 'instalments'>;
+export interface AdvanceRow extends Omit<Advance, keyof Repayment> {
+  /** The repayment months whose payslip was published before any `repaid_at`. */
+  payslip_months: string[];
+}
+
+export type AdvanceWithEmployee = AdvanceRow &
+  Pick<Employee, 'code' | 'full_name' | 'email'>;
+
+/** `firstDay` is the first date of a month. */
+function filterByRepaymentMonth(firstDay: Sql): Sql {
+  return sql`${firstDay} > disbursed_on AND ${firstDay} <= disbursed_on + make_interval(months => months)`;
+}
 
 const ADVANCE_COLUMNS = sql`
   id, employee_id, amount, currency, reason, months, status, reviewer_note, earlier_notes,
-  created_at, approved_at, rejected_at, disbursed_at, repaid_at`;
+  created_at, approved_at, rejected_at, disbursed_at, disbursed_on, repaid_at,
+  ARRAY(
+    SELECT to_char(month, 'YYYY-MM')
+    FROM payslips
+    WHERE payslips.employee_id = advances.employee_id
+      AND ${filterByRepaymentMonth(sql`month`)}
+      AND ${IS_PUBLISHED}
+      AND (repaid_at IS NULL OR first_published_at <= repaid_at)
+  ) AS payslip_months`;
 
 export function listAdvanceRows(
   db: Database,
@@ -52,8 +76,39 @@ export function findAdvanceRow(db: Database, actor: Actor, id: string) {
   );
 }
 
-export function getEligibility(db: Database, actor: EmployeeActor) {
-  return queryRow<AdvanceEligibility>(
+export function listUnrepaidAdvanceRows(db: Database, employeeIds: string[]) {
+  return queryRows<AdvanceRow>(
+    db,
+    sql`
+      SELECT ${ADVANCE_COLUMNS}
+      FROM advances
+      WHERE employee_id = ANY (${employeeIds}) AND status IN ('approved', 'disbursed')
+      ORDER BY created_at, id`,
+  );
+}
+
+export function listAdvancesInRepayment(
+  db: Database,
+  companyId: string,
+  month: string,
+  query: PageQuery,
+) {
+  return queryPage<AdvanceWithEmployee>(db, query, {
+    select: sql`${ADVANCE_COLUMNS}, employee.*`,
+    from: sql`
+      advances,
+      LATERAL (SELECT code, full_name, email FROM employees WHERE id = employee_id) AS employee`,
+    where: [
+      sql`company_id = ${companyId}`,
+      filterByRepaymentMonth(sql`to_date(${month}, 'YYYY-MM')`),
+    ],
+    orderBy: ['disbursed_on', 'id'],
+    direction: 'ASC',
+  });
+}
+
+export function getAdvanceLimits(db: Database, actor: EmployeeActor) {
+  return queryRow<Pick<AdvanceEligibility, 'cap' | 'pending_advance_id'>>(
     db,
     sql`
       SELECT
@@ -93,16 +148,18 @@ export function insertAdvance(
 }
 
 export function updateAdvanceStatus(
-  db: Database,
+  { db, now, today }: Write,
   id: string,
   decision: AdvanceDecision & ReviewerNotes,
-  now: Date,
 ) {
+  const payoutDate = decision.status === 'disbursed' ? today : null;
   return executeStatement(
     db,
     sql`
       UPDATE advances
-      SET ${assignDecision(decision)}, ${raw(ADVANCE_TIMESTAMP_FIELDS[decision.status])} = ${now}
+      SET ${assignDecision(decision)},
+        ${raw(ADVANCE_TIMESTAMP_FIELDS[decision.status])} = ${now},
+        disbursed_on = coalesce(disbursed_on, ${payoutDate})
       WHERE id = ${id}`,
   );
 }

@@ -1,7 +1,11 @@
 import { advanceEndpoints } from '@muster/domain/advances/endpoints';
 import { defineRoute } from '../../core/http/route';
-import { getEligibility } from './queries';
-import { createAdvance, getAdvance, listAdvances } from './service';
+import {
+  createAdvance,
+  getAdvance,
+  getEligibility,
+  listAdvances,
+} from './service';
 
 export const advanceRoutes = [
   defineRoute(advanceEndpoints.listAdvances, ({ context, actor, query }) =>

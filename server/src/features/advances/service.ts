@@ -4,18 +4,18 @@ import {
   checkAdvanceAmount,
   NO_PAYSLIP_VIOLATION,
 } from '@muster/domain/advances/limits';
+import {
+  computeRepayment,
+  isOpenAdvance,
+} from '@muster/domain/advances/repayment';
 import type {
   Advance,
-  AdvanceDecision,
+  AdvanceEligibility,
   NewAdvance,
 } from '@muster/domain/advances/schemas';
-import { ADVANCE_TRANSITIONS } from '@muster/domain/advances/status';
 import type { Page } from '@muster/domain/api/pagination';
-import {
-  normalizeAmount,
-  splitIntoInstalments,
-} from '@muster/domain/money/arithmetic';
-import type { Actor, AdminActor, EmployeeActor } from '../../core/auth/actors';
+import { normalizeAmount } from '@muster/domain/money/arithmetic';
+import type { Actor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
 import {
@@ -25,26 +25,18 @@ import {
   requireRecord,
 } from '../../core/errors';
 import { createRecordOnce } from '../../core/writes/create-once';
-import {
-  decideRequest,
-  type RequestKind,
-} from '../../core/writes/decide-request';
 import type { Write } from '../../core/writes/run-write';
 import {
   findAdvanceRow,
-  getEligibility,
+  getAdvanceLimits,
   insertAdvance,
   listAdvanceRows,
-  updateAdvanceStatus,
+  listUnrepaidAdvanceRows,
   type AdvanceRow,
 } from './queries';
 
-function addInstalments(row: AdvanceRow): Advance {
-  const { amount, months, currency } = row;
-  return {
-    ...row,
-    instalments: splitIntoInstalments(amount, months, currency),
-  };
+function addRepayment({ payslip_months, ...advance }: AdvanceRow): Advance {
+  return { ...advance, ...computeRepayment(advance, payslip_months) };
 }
 
 export async function listAdvances(
@@ -53,7 +45,7 @@ export async function listAdvances(
   query: AdvanceListQuery,
 ): Promise<Page<Advance>> {
   const page = await listAdvanceRows(db, actor, query);
-  return { ...page, items: page.items.map(addInstalments) };
+  return { ...page, items: page.items.map(addRepayment) };
 }
 
 export async function getAdvance(
@@ -62,7 +54,25 @@ export async function getAdvance(
   id: string,
 ): Promise<Advance> {
   const row = await findAdvanceRow(db, actor, id);
-  return addInstalments(requireRecord(row, 'advance'));
+  return addRepayment(requireRecord(row, 'advance'));
+}
+
+export async function listOpenAdvances(
+  db: Database,
+  employeeIds: string[],
+): Promise<Advance[]> {
+  const rows = await listUnrepaidAdvanceRows(db, employeeIds);
+  return rows.map(addRepayment).filter(isOpenAdvance);
+}
+
+export async function getEligibility(
+  db: Database,
+  actor: EmployeeActor,
+): Promise<AdvanceEligibility> {
+  return {
+    ...(await getAdvanceLimits(db, actor)),
+    open_advances: await listOpenAdvances(db, [actor.employeeId]),
+  };
 }
 
 async function storeAdvance(
@@ -70,7 +80,7 @@ async function storeAdvance(
   actor: EmployeeActor,
   request: Required<NewAdvance>,
 ): Promise<AdvanceRow> {
-  const { cap, pending_advance_id } = await getEligibility(write.db, actor);
+  const { cap, pending_advance_id } = await getAdvanceLimits(write.db, actor);
   if (!cap) {
     throw createRuleError(NO_PAYSLIP_VIOLATION);
   }
@@ -104,22 +114,5 @@ export async function createAdvance(
     findRecord: (db, id) => findAdvanceRow(db, actor, id),
     createRecord: (write, id) => storeAdvance(write, actor, { ...request, id }),
   });
-  return addInstalments(row);
-}
-
-const ADVANCE_KIND: RequestKind<Advance> = {
-  entity: 'advance',
-  transitions: ADVANCE_TRANSITIONS,
-  getRequest: getAdvance,
-  saveDecision: ({ db, now }, { id }, decision) =>
-    updateAdvanceStatus(db, id, decision, now),
-};
-
-export function decideAdvance(
-  context: Context,
-  actor: AdminActor,
-  id: string,
-  decision: AdvanceDecision,
-): Promise<Advance> {
-  return decideRequest(context, actor, ADVANCE_KIND, id, decision);
+  return addRepayment(row);
 }

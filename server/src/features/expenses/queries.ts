@@ -1,6 +1,7 @@
 import type { ClaimListQuery } from '@muster/domain/expenses/admin-endpoints';
 import type {
   ClaimDecision,
+  ClaimForReview,
   ClaimInput,
   ExpenseClaim,
 } from '@muster/domain/expenses/schemas';
@@ -15,6 +16,7 @@ import { queryPage } from '../../core/db/pagination';
 import {
   executeStatement,
   queryOptionalRow,
+  queryRows,
   type Database,
 } from '../../core/db/query';
 import { assignDecision } from '../../core/writes/decide-request';
@@ -25,7 +27,8 @@ const CLAIM_RECEIPTS = sql`
   ORDER BY position`;
 
 const CLAIM_COLUMNS = sql`
-  id, employee_id, date, category, amount, currency, description, status, reviewer_note, earlier_notes,
+  id, employee_id, date, category, amount, approved_amount, currency, description,
+  status, reviewer_note, earlier_notes,
   created_at, submitted_at, approved_at, rejected_at, reimbursed_at,
   ARRAY(SELECT path FROM ${CLAIM_RECEIPTS}) AS receipt_paths,
   ${toJsonArray(sql`SELECT receipts.id, path, mime FROM ${CLAIM_RECEIPTS}`)} AS receipts`;
@@ -55,6 +58,43 @@ export function findClaim(db: Database, actor: Actor, id: string) {
   return queryOptionalRow<ExpenseClaim>(
     db,
     sql`SELECT ${CLAIM_COLUMNS} FROM expense_claims WHERE id = ${id} AND ${filterVisibleClaims(actor)}`,
+  );
+}
+
+/**
+ * Finds the company's other claims with the same file that are approved, or that
+ * were submitted first and still wait. An upload without a digest matches only itself.
+ */
+export function listDuplicateReceipts(db: Database, claimIds: string[]) {
+  return queryRows<Pick<ClaimForReview, 'id' | 'duplicate_receipts'>>(
+    db,
+    sql`
+      SELECT
+        claim.id,
+        json_agg(
+          json_build_object(
+            'path', upload.path, 'claim_id', other.id, 'employee_id', other.employee_id,
+            'date', other.date, 'amount', other.amount::text, 'currency', other.currency,
+            'status', other.status
+          )
+          ORDER BY other.submitted_at, other.id
+        ) AS duplicate_receipts
+      FROM expense_claims AS claim
+      JOIN receipts AS receipt ON receipt.claim_id = claim.id
+      JOIN media AS upload ON upload.path = receipt.path
+      CROSS JOIN LATERAL (
+        SELECT path FROM media WHERE digest = upload.digest UNION SELECT upload.path
+      ) AS copy
+      JOIN receipts AS other_receipt ON other_receipt.path = copy.path
+      JOIN expense_claims AS other ON other.id = other_receipt.claim_id
+      WHERE claim.id = ANY (${claimIds})
+        AND other.id <> claim.id
+        AND other.company_id = claim.company_id
+        AND (
+          other.status IN ('approved', 'reimbursed')
+          OR (other.status = 'submitted' AND other.submitted_at <= claim.submitted_at)
+        )
+      GROUP BY claim.id`,
   );
 }
 
@@ -127,17 +167,21 @@ export function markClaimSubmitted(db: Database, id: string, now: Date) {
   );
 }
 
+/** A corrected approval keeps its time, so that the claim stays in one month's export. */
 export function updateClaimStatus(
   db: Database,
   id: string,
   decision: ClaimDecision & ReviewerNotes,
   now: Date,
 ) {
+  const timestampColumn = raw(CLAIM_TIMESTAMP_FIELDS[decision.status]);
   return executeStatement(
     db,
     sql`
       UPDATE expense_claims
-      SET ${assignDecision(decision)}, ${raw(CLAIM_TIMESTAMP_FIELDS[decision.status])} = ${now}
+      SET ${assignDecision(decision)},
+        approved_amount = ${decision.approved_amount},
+        ${timestampColumn} = coalesce(${timestampColumn}, ${now})
       WHERE id = ${id}`,
   );
 }

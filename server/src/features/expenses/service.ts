@@ -1,21 +1,15 @@
 import { matchesInput } from '@muster/domain/expenses/matches-input';
 import type {
-  ClaimDecision,
   ClaimInput,
   ExpenseClaim,
   NewClaim,
 } from '@muster/domain/expenses/schemas';
-import { CLAIM_TRANSITIONS } from '@muster/domain/expenses/status';
-import type { Actor, AdminActor, EmployeeActor } from '../../core/auth/actors';
+import type { Actor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
 import { createConflictError, requireRecord } from '../../core/errors';
 import { applyPatch } from '../../core/writes/apply-patch';
 import { createRecordOnce } from '../../core/writes/create-once';
-import {
-  decideRequest,
-  type RequestKind,
-} from '../../core/writes/decide-request';
 import { runWrite, type Write } from '../../core/writes/run-write';
 import {
   deleteClaim,
@@ -25,7 +19,6 @@ import {
   markClaimSubmitted,
   replaceReceipts,
   updateClaimFields,
-  updateClaimStatus,
 } from './queries';
 import { validateClaim } from './validate-claim';
 
@@ -121,21 +114,4 @@ export function discardDraft(
     assertDraft(await getLockedClaim(write, id));
     await deleteClaim(write.db, id);
   });
-}
-
-const CLAIM_KIND: RequestKind<ExpenseClaim, ClaimDecision> = {
-  entity: 'expense_claim',
-  transitions: CLAIM_TRANSITIONS,
-  getRequest: getClaim,
-  saveDecision: ({ db, now }, { id }, decision) =>
-    updateClaimStatus(db, id, decision, now),
-};
-
-export function decideClaim(
-  context: Context,
-  actor: AdminActor,
-  id: string,
-  decision: ClaimDecision,
-): Promise<ExpenseClaim> {
-  return decideRequest(context, actor, CLAIM_KIND, id, decision);
 }

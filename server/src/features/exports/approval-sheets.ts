@@ -49,7 +49,7 @@ export function createClaimSheet(
     defineColumn('Date', 'date', claim => claim.date),
     defineColumn('Category', 'text', claim => claim.category, 16),
     defineColumn('Description', 'text', claim => claim.description, 40),
-    defineColumn('Amount', 'amount', claim => claim.amount, 16),
+    defineColumn('Amount', 'amount', claim => claim.approved_amount, 16),
     defineColumn('Currency', 'text', claim => claim.currency),
     defineColumn('Status', 'text', claim => claim.status),
     defineColumn('Approved', 'date', claim =>
@@ -59,6 +59,7 @@ export function createClaimSheet(
       toOptionalDate(claim.reimbursed_at, actor),
     ),
     defineColumn('Id', 'text', claim => claim.id, 38),
+    defineColumn('Claimed', 'amount', claim => claim.amount, 16),
   ];
   return createSheet(
     columns,

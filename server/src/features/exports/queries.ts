@@ -1,3 +1,4 @@
+import type { Repayment } from '@muster/domain/advances/repayment';
 import type { Advance } from '@muster/domain/advances/schemas';
 import type { DateRange } from '@muster/domain/api/fields';
 import type { PageQuery } from '@muster/domain/api/pagination';
@@ -17,7 +18,7 @@ export type RollEmployee = ExportedEmployee &
 export type ApprovedClaim = ExportedEmployee &
   Omit<ExpenseClaim, 'receipts' | 'receipt_paths'>;
 
-export type ApprovedAdvance = ExportedEmployee & Omit<Advance, 'instalments'>;
+export type ApprovedAdvance = ExportedEmployee & Omit<Advance, keyof Repayment>;
 
 type ApprovalQuery = DateRange & PageQuery;
 

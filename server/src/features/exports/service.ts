@@ -8,11 +8,13 @@ import { createAdvanceSheet, createClaimSheet } from './approval-sheets';
 import { createAttendanceSheet } from './attendance-sheet';
 import { encodeCsv } from './encode-csv';
 import { encodeXlsx } from './encode-xlsx';
+import { createInstalmentSheet } from './instalment-sheet';
 
 const SHEET_FACTORIES = {
   attendance: createAttendanceSheet,
   'expense-claims': createClaimSheet,
   advances: createAdvanceSheet,
+  'advance-instalments': createInstalmentSheet,
 };
 
 const ENCODERS = { csv: encodeCsv, xlsx: encodeXlsx };

@@ -1,19 +1,26 @@
+import { findPartialAmount } from '@muster/domain/expenses/approval';
 import {
   claimStatusSchema,
+  type ClaimForReview,
   type ClaimStatus,
-  type ExpenseClaim,
 } from '@muster/domain/expenses/schemas';
 import { formatMoney } from '@muster/domain/money/format';
-import { listClaims } from '../../expenses/queries';
+import { listClaimsForReview } from '../../expenses/review';
 import { buildSummary, summarizePage, type InboxSource } from '../source';
 
-export function describeClaim({
-  amount,
-  currency,
-  category,
-  date,
-}: ExpenseClaim): string {
-  return `${formatMoney(amount, currency)}, ${category}, ${date}`;
+export function describeClaim(claim: ClaimForReview): string {
+  const claimed = formatMoney(claim.amount, claim.currency);
+  const partialAmount = findPartialAmount(claim);
+  return [
+    partialAmount
+      ? `${formatMoney(partialAmount, claim.currency)} of ${claimed}`
+      : claimed,
+    claim.category,
+    claim.date,
+    claim.duplicate_receipts.length > 0 && 'receipt already claimed',
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
 export const claimSource: InboxSource<ClaimStatus> = {
@@ -23,7 +30,7 @@ export const claimSource: InboxSource<ClaimStatus> = {
   waitingStatuses: ['submitted', 'approved'],
 
   async listPage(context, actor, query) {
-    const page = await listClaims(context.db, actor, query);
+    const page = await listClaimsForReview(context.db, actor, query);
     return summarizePage(page, claim =>
       buildSummary(claim, claim.submitted_at, describeClaim(claim)),
     );
