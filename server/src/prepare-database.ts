@@ -1,15 +1,8 @@
 import type { Context } from './core/context';
 import { migrateDatabase } from './core/db/migrate';
+import { assertSessionMode } from './core/db/session-mode';
 import { findAnyEncryptedBankAccount } from './features/employees/queries';
 import { SettingsError } from './core/settings';
-
-async function assertReachable({ db }: Context): Promise<void> {
-  await db.query('SELECT 1').catch((error: NodeJS.ErrnoException) => {
-    throw new SettingsError(
-      `Cannot connect to PostgreSQL at DATABASE_URL: ${error.message || error.code}`,
-    );
-  });
-}
 
 async function assertSecretKeyMatches({ db, secrets }: Context): Promise<void> {
   const encrypted = await findAnyEncryptedBankAccount(db);
@@ -27,7 +20,7 @@ async function assertSecretKeyMatches({ db, secrets }: Context): Promise<void> {
 
 /** Migrates the database. Throws a `SettingsError` when it does not fit the settings. */
 export async function prepareDatabase(context: Context): Promise<void> {
-  await assertReachable(context);
+  await assertSessionMode(context.settings);
   await migrateDatabase(context);
   await assertSecretKeyMatches(context);
 }

@@ -1,4 +1,5 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, setMaxListeners } from 'node:events';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { createRateLimits, type RateLimits } from './auth/rate-limits';
@@ -7,13 +8,15 @@ import {
   createBackgroundTasks,
   type BackgroundTasks,
 } from './background-tasks';
-import { createPool } from './db/pool';
+import { createPool, getPoolSizes } from './db/pool';
+import { createBusyError } from './errors';
 import { createLogger } from './logger';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
 import { createDiskMediaStore, type MediaStore } from './media-store';
 import type { PushSender } from './push/push-sender';
 import { createSecrets, type Secrets } from './secrets';
 import type { Settings } from './settings';
+import { createWorkQueues, type WorkQueues } from './work-queues';
 
 export interface Clock {
   /** Epoch milliseconds. */
@@ -23,6 +26,8 @@ export interface Clock {
 /** The server's external services. An entry point may hand in its own. */
 interface Dependencies {
   db: Pool;
+  /** Reserved for the punch path, whose routes get it as their `db`. */
+  punchDb: Pool;
   mailer: Mailer;
   mediaStore: MediaStore;
   clock: Clock;
@@ -36,6 +41,11 @@ export interface Context extends Dependencies {
   tokens: Tokens;
   rateLimits: RateLimits;
   backgroundTasks: BackgroundTasks;
+  queues: WorkQueues;
+  limitLockRetries: LimitFunction;
+  /** Once it is aborted, no write commits, and work that waits answers 503. */
+  stopSignal: AbortSignal;
+  abortWork(): void;
   /** `commit` lets this process's change feed skip the wait for its next poll. */
   writeEvents: EventEmitter<{ commit: [] }>;
 }
@@ -44,17 +54,22 @@ export function createContext(
   settings: Settings,
   dependencies: Partial<Dependencies> = {},
 ): Context {
+  const poolSizes = getPoolSizes(settings);
   const {
     logger = createLogger(settings.LOG_LEVEL),
-    db = createPool(settings, logger),
+    db = createPool(settings, logger, poolSizes.general),
+    punchDb = createPool(settings, logger, poolSizes.punch),
     mailer = createSmtpMailer(settings),
     mediaStore = createDiskMediaStore(settings.MEDIA_DIR),
     clock = { now: Date.now },
     pushSender,
   } = dependencies;
+  const stopController = new AbortController();
+  setMaxListeners(Infinity, stopController.signal);
 
   return {
     db,
+    punchDb,
     mailer,
     mediaStore,
     clock,
@@ -63,13 +78,22 @@ export function createContext(
     settings,
     secrets: createSecrets(settings.SECRET_KEY),
     tokens: createTokens(settings.SECRET_KEY),
-    rateLimits: createRateLimits(db),
+    rateLimits: createRateLimits(db, punchDb),
     backgroundTasks: createBackgroundTasks(logger),
+    queues: createWorkQueues(stopController.signal),
+    limitLockRetries: pLimit(1),
+    stopSignal: stopController.signal,
+    abortWork: () =>
+      stopController.abort(
+        createBusyError(
+          'The server is stopping, and saved nothing. Retry shortly.',
+        ),
+      ),
     writeEvents: new EventEmitter(),
   };
 }
 
 export async function closeContext(context: Context): Promise<void> {
   await context.backgroundTasks.waitForTasks();
-  await context.db.end();
+  await Promise.all([context.db.end(), context.punchDb.end()]);
 }

@@ -26,6 +26,13 @@ export function createUnauthorizedError(): ServiceError {
   );
 }
 
+/** Nothing was done, so the caller can repeat the request. */
+export function createBusyError(
+  message = 'The server is busy. Retry shortly.',
+): ServiceError {
+  return new ServiceError(503, 'service_unavailable', message);
+}
+
 /** Also the answer for a record that belongs to someone else. */
 export function createNotFoundError(recordName: string): ServiceError {
   return new ServiceError(

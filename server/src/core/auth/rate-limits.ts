@@ -48,7 +48,7 @@ function throwRateLimitError(rejection: unknown): never {
   );
 }
 
-export function createRateLimits(pool: Pool): RateLimits {
+export function createRateLimits(pool: Pool, punchPool: Pool): RateLimits {
   const store = {
     storeClient: pool,
     storeType: 'pool',
@@ -64,6 +64,8 @@ export function createRateLimits(pool: Pool): RateLimits {
   const sharedRequests = new RateLimiterPostgres({
     ...store,
     ...REQUEST_LIMIT,
+    // A punch is counted too, and must not wait for the general pool.
+    storeClient: punchPool,
   });
   const localRequests = new RateLimiterMemory(REQUEST_LIMIT);
 

@@ -1,9 +1,17 @@
 import pg from 'pg';
 
-// SQLSTATE prefixes: connection exception, idle transaction timeout, transaction
-// rollback (deadlock), insufficient resources, connections disallowed, operator
-// intervention.
-const TRANSIENT_SQL_STATES = ['08', '25P03', '40', '53', '55000', '57'];
+// SQLSTATE prefixes: connection exception, read-only standby, idle transaction
+// timeout, transaction rollback (deadlock), insufficient resources, connections
+// disallowed, operator intervention.
+const TRANSIENT_SQL_STATES = [
+  '08',
+  '25006',
+  '25P03',
+  '40',
+  '53',
+  '55000',
+  '57',
+];
 
 const SOCKET_ERROR_CODES = [
   'EAI_AGAIN',
@@ -34,6 +42,10 @@ export function isDatabaseUnavailable(error: unknown): boolean {
     SOCKET_ERROR_CODES.includes(code) ||
     CONNECTION_ERROR_MESSAGE.test(message)
   );
+}
+
+export function isLockTimeout(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '55P03';
 }
 
 export function isDataException(error: unknown): boolean {

@@ -10,7 +10,11 @@ export async function migrateDatabase({
   logger,
 }: Context): Promise<void> {
   // A migration, or the wait for another process's, can outlast any timeout.
-  const pool = createPool({ ...settings, DATABASE_TIMEOUT_SECONDS: 0 }, logger);
+  const pool = createPool(
+    { ...settings, DATABASE_TIMEOUT_SECONDS: 0 },
+    logger,
+    1,
+  );
   const client = await pool.connect();
   try {
     const migrations = await runner({

@@ -30,30 +30,48 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return parsers;
 }
 
-export function createPool(settings: Settings, logger: Logger): pg.Pool {
+export function createPool(
+  settings: Settings,
+  logger: Logger,
+  connectionCount: number,
+): pg.Pool {
+  // After a failover or a dropped route, a connection stays open but silent.
+  // `query_timeout` frees its pool slot; these two release its locks.
   const timeoutMs = settings.DATABASE_TIMEOUT_SECONDS * 1000;
-  const pool = new pg.Pool({
-    connectionString: settings.DATABASE_URL,
-    max: settings.DATABASE_POOL_SIZE,
-    connectionTimeoutMillis: Math.min(
-      timeoutMs || Infinity,
-      MAX_CONNECTION_TIMEOUT_MS,
-    ),
-    // After a failover or a dropped route, a connection stays open but silent.
-    // The first timeout frees its pool slot; the others release its locks.
-    query_timeout: timeoutMs,
-    statement_timeout: timeoutMs,
-    idle_in_transaction_session_timeout: timeoutMs,
-    keepAlive: true,
-    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
-    types: createTypeParsers(),
-  });
-
+  const sessionSetup = [
+    `statement_timeout=${timeoutMs}`,
+    `idle_in_transaction_session_timeout=${timeoutMs}`,
+    ...SESSION_SETTINGS,
+  ]
+    .map(setting => `SET ${setting}`)
+    .join(';');
   // An `error` event without a listener ends the process. The pool emits it for
   // an idle client; a client that is checked out emits it itself.
   const logConnectionError = (error: Error) =>
     logger.warn({ err: error }, 'database connection lost');
+
+  const pool = new pg.Pool({
+    connectionString: settings.DATABASE_URL,
+    max: connectionCount,
+    connectionTimeoutMillis: Math.min(
+      timeoutMs || Infinity,
+      MAX_CONNECTION_TIMEOUT_MS,
+    ),
+    query_timeout: timeoutMs,
+    keepAlive: true,
+    onConnect(client) {
+      client.on('error', logConnectionError);
+      // Statements, because PgBouncer refuses these as start-up parameters.
+      return client.query(sessionSetup);
+    },
+    types: createTypeParsers(),
+  });
   pool.on('error', logConnectionError);
-  pool.on('connect', client => client.on('error', logConnectionError));
   return pool;
+}
+
+/** Divides DATABASE_POOL_SIZE between the punch path and all other work. */
+export function getPoolSizes({ DATABASE_POOL_SIZE }: Settings) {
+  const punch = Math.max(1, Math.floor(DATABASE_POOL_SIZE / 3));
+  return { punch, general: DATABASE_POOL_SIZE - punch };
 }

@@ -1,16 +1,22 @@
 import type { Pool, PoolClient } from 'pg';
 import { isDatabaseUnavailable } from './errors';
 
+export interface TransactionOptions {
+  isDryRun?: boolean;
+  /** SQL that is sent together with BEGIN, such as `SET LOCAL`. */
+  setup?: string;
+}
+
 /** Rolls back when `work` throws, and always when `isDryRun` is set. */
 export async function runTransaction<Result>(
   pool: Pool,
   work: (db: PoolClient) => Promise<Result>,
-  { isDryRun = false } = {},
+  { isDryRun = false, setup = '' }: TransactionOptions = {},
 ): Promise<Result> {
   const client = await pool.connect();
   let isConnectionBroken = false;
   try {
-    await client.query('BEGIN');
+    await client.query(`BEGIN; ${setup}`);
     const result = await work(client);
     await client.query(isDryRun ? 'ROLLBACK' : 'COMMIT');
     return result;

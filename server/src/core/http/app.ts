@@ -7,6 +7,7 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Context } from '../context';
 import { createNotFoundError } from '../errors';
+import { getRouteContext } from './admission';
 import { createErrorHandler } from './error-handler';
 import { createRequestLog } from './request-log';
 import type { Route } from './route';
@@ -53,7 +54,8 @@ export function createApp(context: Context, routes: Route[]): Express {
 
   for (const route of routes) {
     const { method, path } = route.endpoint;
-    app[EXPRESS_METHODS[method]](path, createRouteHandler(context, route));
+    const routeContext = getRouteContext(context, route.endpoint);
+    app[EXPRESS_METHODS[method]](path, createRouteHandler(routeContext, route));
   }
 
   app.use((_request, _response, next) => next(createNotFoundError('route')));

@@ -5,6 +5,8 @@ import type { Logger } from 'pino';
 import { isDatabaseUnavailable } from '../db/errors';
 import { ServiceError } from '../errors';
 
+const DEFAULT_RETRY_AFTER_SECONDS = 5;
+
 function toServiceError(cause: unknown): ServiceError {
   if (cause instanceof ServiceError) {
     return cause;
@@ -35,7 +37,8 @@ function toServiceError(cause: unknown): ServiceError {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, _request, response, _next) => {
     const { status, code, message, cause, options } = toServiceError(error);
-    if (status >= 500) {
+    // A refusal under load has no cause, and the request log counts it.
+    if (status >= 500 && cause) {
       logger.error(
         { request_id: response.getHeader(REQUEST_ID_HEADER), err: cause },
         code,
@@ -45,8 +48,11 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       response.destroy();
       return;
     }
-    if (options.retryAfterSeconds) {
-      response.setHeader('retry-after', options.retryAfterSeconds);
+    if (status === 503 || options.retryAfterSeconds) {
+      response.setHeader(
+        'retry-after',
+        options.retryAfterSeconds ?? DEFAULT_RETRY_AFTER_SECONDS,
+      );
     }
     const body: ErrorBody = {
       error: {

@@ -2,13 +2,24 @@ import { pipeline } from 'node:stream/promises';
 import { getSuccessStatus } from '@muster/domain/api/endpoint';
 import type { Request, RequestHandler, Response } from 'express';
 import type { Context } from '../context';
+import { assertCapacity } from './admission';
 import { createInputReader } from './read-input';
 import type { FileResponse, Route } from './route';
+
+/** A reader that takes no byte for this long is disconnected. */
+const DOWNLOAD_IDLE_TIMEOUT_MS = 30_000;
 
 function getBearerToken(request: Request): string {
   return (
     /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? ''
   );
+}
+
+/** The request log has the aborted request, and the server has not failed. */
+function ignoreDisconnection(error: NodeJS.ErrnoException): void {
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+    throw error;
+  }
 }
 
 async function sendFile(
@@ -19,10 +30,11 @@ async function sendFile(
     response.attachment(fileName);
   }
   response.type(mime);
+  response.setTimeout(DOWNLOAD_IDLE_TIMEOUT_MS);
   if (Buffer.isBuffer(content)) {
     response.send(content);
   } else {
-    await pipeline(content, response);
+    await pipeline(content, response).catch(ignoreDisconnection);
   }
 }
 
@@ -34,6 +46,7 @@ export function createRouteHandler(
   const readInput = createInputReader(endpoint);
 
   return async (request, response) => {
+    assertCapacity(context);
     const caller = await route.identifyCaller(context, getBearerToken(request));
     const input = await readInput(request, response);
     const result = await route.handleRequest({ context, ...caller, ...input });

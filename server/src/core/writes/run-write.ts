@@ -10,9 +10,11 @@ import {
   insertNotifications,
   type NewNotification,
 } from './log-queries';
+import { SET_LOCK_TIMEOUT, retryOnLockTimeout } from './lock-waits';
+import { lockCompanyRecords } from './locks';
 import type { Actor } from '../auth/actors';
 import type { Context } from '../context';
-import { runTransaction } from '../db/transaction';
+import { runTransaction, type TransactionOptions } from '../db/transaction';
 import { pushNotifications } from '../push/push';
 
 /** An open transaction, with the logs that are committed together with it. */
@@ -35,12 +37,11 @@ export interface Write {
   flushLogs(): Promise<void>;
 }
 
-/** Runs `work` in one transaction. A dry run rolls back and has no effects. */
-export async function runWrite<Result>(
+async function attemptWrite<Result>(
   context: Context,
   actor: Actor,
   work: (write: Write) => Promise<Result>,
-  { isDryRun = false } = {},
+  options: TransactionOptions,
 ): Promise<Result> {
   const now = new Date(context.clock.now());
   const changes: NewChange[] = [];
@@ -63,6 +64,7 @@ export async function runWrite<Result>(
     if (changes.length > 0) {
       await insertPendingChanges(db, actor.companyId, changes.splice(0), now);
     }
+    context.stopSignal.throwIfAborted();
   }
 
   async function runAndLog(db: PoolClient): Promise<Result> {
@@ -94,10 +96,45 @@ export async function runWrite<Result>(
     return result;
   }
 
-  const result = await runTransaction(context.db, runAndLog, { isDryRun });
-  if (!isDryRun) {
+  const result = await runTransaction(context.db, runAndLog, options);
+  if (!options.isDryRun) {
     context.writeEvents.emit('commit');
     pushNotifications(context, notifications);
   }
   return result;
+}
+
+/**
+ * Runs `work` in one transaction. If it has to wait for a lock, it is rolled back
+ * and run again, so `work` must have no effect outside the transaction.
+ */
+export function runWrite<Result>(
+  context: Context,
+  actor: Actor,
+  work: (write: Write) => Promise<Result>,
+  { isDryRun = false } = {},
+): Promise<Result> {
+  return retryOnLockTimeout(context, () =>
+    attemptWrite(context, actor, work, { isDryRun, setup: SET_LOCK_TIMEOUT }),
+  );
+}
+
+/**
+ * For a write to a whole company's records. It waits for its turn without a
+ * connection, holds the company's lock exclusively, and runs once. `work` should
+ * go in batches, and call `flushLogs` after each.
+ */
+export function runLongWrite<Result>(
+  context: Context,
+  actor: Actor,
+  work: (write: Write) => Promise<Result>,
+  { isDryRun = false } = {},
+): Promise<Result> {
+  async function lockAndWork(write: Write): Promise<Result> {
+    await lockCompanyRecords(write, 'exclusive');
+    return work(write);
+  }
+  return context.queues.longWrites.runTask(actor.companyId, () =>
+    attemptWrite(context, actor, lockAndWork, { isDryRun }),
+  );
 }

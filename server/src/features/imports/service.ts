@@ -7,7 +7,7 @@ import pLimit from 'p-limit';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { ServiceError } from '../../core/errors';
-import { runWrite, type Write } from '../../core/writes/run-write';
+import { runLongWrite, type Write } from '../../core/writes/run-write';
 import { deserializeBatch } from './file/batches';
 import { createTooLargeError } from './file/file-errors';
 import type { ParsedFile } from './file/parse-file';
@@ -111,7 +111,7 @@ async function runImport(
     kind,
     context: { ...companyData, ...readOptions, today },
   });
-  const counts = await runWrite(
+  const counts = await runLongWrite(
     context,
     actor,
     write => storeRecords(write, request, parsedFile),

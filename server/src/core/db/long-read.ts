@@ -1,0 +1,19 @@
+import type { PoolClient } from 'pg';
+import type { Context } from '../context';
+import { runTransaction } from './transaction';
+
+/**
+ * Runs a read of a whole company, such as an export, in its turn. Every
+ * statement on `db` sees the same snapshot. `work` must use no other connection.
+ */
+export function runLongRead<Result>(
+  context: Context,
+  companyId: string,
+  work: (db: PoolClient) => Promise<Result>,
+): Promise<Result> {
+  return context.queues.longReads.runTask(companyId, () =>
+    runTransaction(context.db, work, {
+      setup: 'SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY',
+    }),
+  );
+}
