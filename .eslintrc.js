@@ -37,6 +37,7 @@ const FEATURE_LAYERS = [
   ['admin-keys', 'audit', 'changes', 'media', 'notifications', 'plans'],
   ['attendance', 'auth', 'sites'],
   ['announcements', 'leave'],
+  ['plan-changes'],
   ['company', 'schedule'],
   ['employees'],
   ['expenses', 'onboarding', 'punches', 'tasks', 'tickets'],

@@ -9,6 +9,7 @@ import {
   getLateOutPrompt,
 } from '../src/attendance/current-shift';
 import {
+  buildHoliday,
   buildInputs,
   buildLeave,
   buildPair,
@@ -46,7 +47,7 @@ describe('status without punches', () => {
   });
 
   it('is holiday on a company holiday', () => {
-    const holidays = [{ date: MONDAY, name: 'Test Holiday' }];
+    const holidays = [buildHoliday(MONDAY)];
     assert.equal(computeDay(MONDAY, { holidays }).status, 'holiday');
   });
 });

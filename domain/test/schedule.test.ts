@@ -6,6 +6,7 @@ import { getPolicyOn } from '../src/schedule/policy';
 import { getShiftInterval } from '../src/schedule/shift-interval';
 import { buildWorkCalendar, getWorkDate } from '../src/schedule/work-date';
 import {
+  buildHoliday,
   POLICY,
   SOURCES,
   TIME_ZONE,
@@ -46,7 +47,7 @@ describe('policy versions', () => {
 });
 
 describe('day plans', () => {
-  const holidays = [{ date: MONDAY, name: 'Test Holiday' }];
+  const holidays = [buildHoliday(MONDAY)];
 
   it('follows the usual week without a shift row', () => {
     assert.deepEqual(getPlan(MONDAY), ['work', '09:00', '17:00']);

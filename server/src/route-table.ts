@@ -33,6 +33,7 @@ import { regularizationRoutes } from './features/regularizations/routes';
 import { regularizationAdminRoutes } from './features/regularizations/admin-routes';
 import { scheduleRoutes } from './features/schedule/routes';
 import { scheduleAdminRoutes } from './features/schedule/admin-routes';
+import { patternAdminRoutes } from './features/schedule/pattern-admin-routes';
 import { siteAdminRoutes } from './features/sites/admin-routes';
 import { taskRoutes } from './features/tasks/routes';
 import { taskAdminRoutes } from './features/tasks/admin-routes';
@@ -78,6 +79,7 @@ export const routeTable: Route[] = [
   ...invitationAdminRoutes,
   ...leaveAdminRoutes,
   ...mediaAdminRoutes,
+  ...patternAdminRoutes,
   ...payslipAdminRoutes,
   ...punchAdminRoutes,
   ...regularizationAdminRoutes,

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
+  buildHoliday,
   buildLeave,
   buildPair,
   buildProposal,
@@ -70,7 +71,7 @@ describe('the shift card', () => {
     ],
     [
       'a holiday',
-      { scenario: { holidays: [{ date: MONDAY, name: 'Test Holiday' }] } },
+      { scenario: { holidays: [buildHoliday(MONDAY)] } },
       ['Holiday', 'Test Holiday'],
     ],
     [

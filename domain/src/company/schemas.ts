@@ -7,7 +7,7 @@ import {
   timeSchema,
 } from '../api/fields';
 import { currencySchema } from '../money/currency';
-import { WEEKDAYS } from '../time/calendar';
+import { weekOffsSchema } from '../schedule/week-offs';
 import { isTimeZone } from '../time/zone';
 import { payRulesSchema } from '../timesheets/pay-rules';
 
@@ -34,7 +34,7 @@ export const policySchema = z.object({
   late_grace_min: z.number().int().min(0).max(720),
   shift_start: timeSchema,
   shift_end: timeSchema,
-  week_offs: z.array(z.enum(WEEKDAYS)).max(7),
+  week_offs: weekOffsSchema,
 });
 
 export type Policy = z.infer<typeof policySchema>;

@@ -9,7 +9,11 @@ import {
   reviewerNoteSchema,
 } from '../api/fields';
 import { companySchema } from '../company/schemas';
-import { siteSchema } from '../sites/schemas';
+import {
+  assignmentHistorySchema,
+  siteIdsSchema,
+  siteSchema,
+} from '../sites/schemas';
 import { compactNumber } from '../text/compact-number';
 
 export const onboardingStatusSchema = z.enum([
@@ -66,7 +70,7 @@ export const employeeSchema = z
     /** IFSC, SWIFT or sort code. */
     bank_code: z.string().nullable(),
     id_doc_path: z.string().nullable(),
-    site_id: idSchema.nullable(),
+    ...assignmentHistorySchema.shape,
     is_field: z.boolean(),
     /** With `left_on`, the latest employment period. */
     joined_on: dateSchema,
@@ -92,6 +96,8 @@ export const employeePatchSchema = z.object({
   bank_account: bankAccountSchema.nullish(),
   bank_code: createTextSchema(20).nullish(),
   site_id: idSchema.nullish(),
+  other_site_ids: siteIdsSchema.optional(),
+  rostered_only: z.boolean().optional(),
   is_field: z.boolean().optional(),
   joined_on: dateSchema.optional(),
   left_on: dateSchema.nullish(),

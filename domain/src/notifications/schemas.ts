@@ -11,6 +11,7 @@ export const notificationSchema = z
       'expense_claim',
       'leave_request',
       'payslip',
+      'plan_change',
       'regularization',
       'task',
       'ticket',
@@ -20,7 +21,7 @@ export const notificationSchema = z
     record_name: z.string().nullish(),
     /** The record's date, or the first date of its period or month. */
     record_date: dateSchema.nullish(),
-    /** The last date of a leave request. */
+    /** The last date of a leave request or a change of plan. */
     record_end_date: dateSchema.nullish(),
     event: z.enum([
       'approved',

@@ -7,8 +7,9 @@ import {
   yearQuerySchema,
 } from '../api/fields';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
-import { datePageQuerySchema } from './endpoints';
+import { datePageQuerySchema, scheduleEndpoints } from './endpoints';
 import {
+  holidayPatchSchema,
   holidaySchema,
   newHolidaySchema,
   newShiftSchema,
@@ -42,14 +43,41 @@ export const scheduleAdminEndpoints = {
     query: adminListQuerySchema,
     response: createPageSchema(shiftSchema),
   }),
+  deleteShift: defineEndpoint({
+    method: 'DELETE',
+    path: '/admin/employees/:id/shifts/:date',
+    summary:
+      "Remove a shift, so that the date follows the employee's pattern or usual week",
+    access: 'admin',
+    params: idParamsSchema.extend({ date: dateSchema }),
+  }),
+  listEmployeeRoster: defineEndpoint({
+    method: 'GET',
+    path: '/admin/employees/:id/roster',
+    summary: "List the plan of each date, as the employee's Roster shows it",
+    access: 'admin',
+    params: idParamsSchema,
+    query: scheduleEndpoints.listRoster.query,
+    response: scheduleEndpoints.listRoster.response,
+  }),
   createHoliday: defineEndpoint({
     method: 'POST',
     path: '/admin/holidays',
-    summary: 'Add a holiday, or rename the one on that date',
+    summary:
+      "Add a holiday; without site_ids, rename the company's one on that date",
     access: 'admin',
     body: newHolidaySchema,
     response: holidaySchema,
     status: 201,
+  }),
+  updateHoliday: defineEndpoint({
+    method: 'PATCH',
+    path: '/admin/holidays/:id',
+    summary: "Change a holiday's name or sites",
+    access: 'admin',
+    params: idParamsSchema,
+    body: holidayPatchSchema,
+    response: holidaySchema,
   }),
   deleteHoliday: defineEndpoint({
     method: 'DELETE',

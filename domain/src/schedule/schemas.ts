@@ -7,18 +7,20 @@ import {
   timeSchema,
 } from '../api/fields';
 import { attendanceModeSchema } from '../company/schemas';
+import { siteIdsSchema } from '../sites/schemas';
 
-const dayKindSchema = z.enum(['work', 'week_off', 'holiday']);
+const shiftKindSchema = z.enum(['work', 'week_off', 'holiday']);
 
-/** A work shift without times takes those of the company's usual week. */
-export const newShiftSchema = z
+/**
+ * What a shift and a pattern's day have in common. Work without times takes those
+ * of the company's usual week, and without a site it is at the home site.
+ */
+export const newShiftTermsSchema = z
   .object({
-    employee_id: idSchema,
-    date: dateSchema,
-    kind: dayKindSchema,
+    kind: shiftKindSchema,
     start_time: timeSchema.nullish(),
     end_time: timeSchema.nullish(),
-    works_on_holiday: z.boolean().optional(),
+    site_id: idSchema.nullish(),
   })
   .refine(
     shift => Boolean(shift.start_time) === Boolean(shift.end_time),
@@ -29,16 +31,28 @@ export const newShiftSchema = z
     }),
   );
 
+export const newShiftSchema = newShiftTermsSchema.safeExtend({
+  employee_id: idSchema,
+  date: dateSchema,
+  works_on_holiday: z.boolean().optional(),
+});
+
 export type NewShift = z.infer<typeof newShiftSchema>;
 
-export const shiftSchema = z
-  .object({
+export const shiftTermsSchema = z.object({
+  kind: shiftKindSchema,
+  start_time: timeSchema.nullable(),
+  end_time: timeSchema.nullable(),
+  site_id: idSchema.nullable(),
+});
+
+export type ShiftTerms = z.infer<typeof shiftTermsSchema>;
+
+export const shiftSchema = shiftTermsSchema
+  .extend({
     id: idSchema,
     employee_id: idSchema,
     date: dateSchema,
-    kind: dayKindSchema,
-    start_time: timeSchema.nullable(),
-    end_time: timeSchema.nullable(),
     works_on_holiday: z.boolean(),
   })
   .meta({ id: 'Shift' });
@@ -48,12 +62,20 @@ export type Shift = z.infer<typeof shiftSchema>;
 export const newHolidaySchema = z.object({
   date: dateSchema,
   name: createTextSchema(200),
+  /** Empty or omitted for the whole company. */
+  site_ids: siteIdsSchema.optional(),
 });
 
 export type NewHoliday = z.infer<typeof newHolidaySchema>;
 
+export const holidayPatchSchema = newHolidaySchema
+  .omit({ date: true })
+  .partial();
+
+export type HolidayPatch = z.infer<typeof holidayPatchSchema>;
+
 export const holidaySchema = newHolidaySchema
-  .extend({ id: idSchema, company_id: idSchema })
+  .extend({ id: idSchema, company_id: idSchema, site_ids: z.array(idSchema) })
   .meta({ id: 'Holiday' });
 
 export type Holiday = z.infer<typeof holidaySchema>;
@@ -62,10 +84,15 @@ export type Holiday = z.infer<typeof holidaySchema>;
 export const dayPlanSchema = z
   .object({
     date: dateSchema,
-    kind: dayKindSchema,
+    kind: shiftKindSchema,
     /** Both times are null unless `kind` is `work`. */
     start_time: timeSchema.nullable(),
     end_time: timeSchema.nullable(),
+    /** The shift's site, or else the home site on this date. */
+    site_id: idSchema.nullable(),
+    site_name: z.string().nullable(),
+    /** The shift or pattern names the site. */
+    is_site_rostered: z.boolean(),
     /** Also set on a holiday that the employee is rostered to work. */
     holiday_name: z.string().nullable(),
     late_grace_min: z.number(),

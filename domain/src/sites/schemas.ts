@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import {
   createTextSchema,
+  dateSchema,
   idSchema,
+  instantSchema,
   latitudeSchema,
   longitudeSchema,
 } from '../api/fields';
@@ -28,3 +30,35 @@ export const siteSchema = newSiteSchema
   .meta({ id: 'Site' });
 
 export type Site = z.infer<typeof siteSchema>;
+
+/** A site with all that decides whether a punch lies inside it. */
+export const workSiteSchema = newSiteSchema
+  .extend({
+    id: idSchema,
+    /** Oldest first. Each applies to punches before `ended_at`. */
+    earlier_areas: z.array(
+      newSiteSchema.omit({ name: true }).extend({ ended_at: instantSchema }),
+    ),
+  })
+  .meta({ id: 'WorkSite' });
+
+export type WorkSite = z.infer<typeof workSiteSchema>;
+
+/** Where an employee works, and whether the company's usual week applies. */
+const assignmentSchema = z.object({
+  /** The home site. */
+  site_id: idSchema.nullable(),
+  other_site_ids: z.array(idSchema),
+  rostered_only: z.boolean(),
+});
+
+export type Assignment = z.infer<typeof assignmentSchema>;
+
+export const assignmentHistorySchema = assignmentSchema.extend({
+  /** Oldest first. Each applies to punches before `ended_at`, and plans up to `last_date`. */
+  earlier_assignments: z.array(
+    assignmentSchema.extend({ ended_at: instantSchema, last_date: dateSchema }),
+  ),
+});
+
+export type AssignmentHistory = z.infer<typeof assignmentHistorySchema>;

@@ -34,10 +34,20 @@ export const SOURCES: ScheduleSources = {
     earlier_timezones: [],
     attendance_starts_on: '2027-01-01',
   },
-  employment: { joined_on: '2027-01-01', left_on: null, earlier_periods: [] },
+  employment: {
+    joined_on: '2027-01-01',
+    left_on: null,
+    earlier_periods: [],
+    site_id: null,
+    other_site_ids: [],
+    rostered_only: false,
+    earlier_assignments: [],
+  },
   policies: [POLICY],
   holidays: [],
   shifts: [],
+  patterns: [],
+  sites: [],
 };
 
 /** Parses `MM-DD HH:mm` or `MM-DD HH:mm:ss` in 2027. */
@@ -119,8 +129,17 @@ export function buildShift(
     kind: 'work',
     start_time: startTime,
     end_time: endTime,
+    site_id: null,
     works_on_holiday: false,
   };
+}
+
+export function buildHoliday(
+  date: string,
+  name = 'Test Holiday',
+  siteIds: string[] = [],
+) {
+  return { id: randomUUID(), date, name, site_ids: siteIds };
 }
 
 export function buildLeave(
@@ -149,11 +168,13 @@ export function buildInputs({
   policies = [POLICY],
   holidays = [],
   shifts = [],
+  patterns = [],
+  sites = [],
   timezone = TIME_ZONE,
   joined_on = '2027-01-01',
   left_on = null,
   company = { ...SOURCES.company, timezone },
-  employment = { joined_on, left_on, earlier_periods: [] },
+  employment = { ...SOURCES.employment, joined_on, left_on },
   ...overrides
 }: Scenario): AttendanceInputs {
   return {
@@ -163,7 +184,7 @@ export function buildInputs({
     joined_on,
     left_on,
     plans: buildDayPlans(
-      { company, employment, policies, holidays, shifts },
+      { company, employment, policies, holidays, shifts, patterns, sites },
       { from: '2027-01-01', to: '2027-12-31' },
     ),
     punches: [],

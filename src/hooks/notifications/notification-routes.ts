@@ -28,6 +28,8 @@ export function getRecordRoute({
   switch (entity) {
     case 'employee':
       return { name: 'PersonalDetails' };
+    case 'plan_change':
+      return { name: 'Roster' };
     case 'regularization':
       return { name: 'Regularizations' };
     default:

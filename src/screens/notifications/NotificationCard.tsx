@@ -1,6 +1,7 @@
 import type { Notification } from '@muster/domain/notifications/schemas';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -20,6 +21,7 @@ const ICONS_BY_ENTITY: Record<Notification['entity'], LucideIcon> = {
   expense_claim: Receipt,
   leave_request: TreePalm,
   payslip: Wallet,
+  plan_change: CalendarDays,
   regularization: CalendarClock,
   task: ListChecks,
   ticket: LifeBuoy,

@@ -25,7 +25,15 @@ export function addFallbackPlans(
   const knownDates = new Set(knownPlans.map(plan => plan.date));
   const policies = [{ ...company, effective_on: today }];
   const fallbackPlans = buildDayPlans(
-    { company, employment: profile, policies, holidays: [], shifts: [] },
+    {
+      company,
+      employment: profile,
+      policies,
+      holidays: [],
+      shifts: [],
+      patterns: [],
+      sites: profile.site ? [{ ...profile.site, earlier_areas: [] }] : [],
+    },
     getRangeBounds({ from: today, to: today }),
   ).filter(plan => !knownDates.has(plan.date));
 

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { MAX_DATE } from '@muster/domain/api/fields';
 import {
   DEFAULT_EXPENSE_CATEGORIES,
   DEFAULT_MAX_OFFLINE_DAYS,
@@ -26,7 +25,8 @@ import { issueAdminKey } from '../admin-keys/service';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { assertNoViolation } from '../../core/errors';
-import { recountLeave } from '../leave/recount';
+import { changePlans, lockPlans } from '../plan-changes/change-plans';
+import { loadCompanyScope } from '../plan-changes/scopes';
 import { applyPatch } from '../../core/writes/apply-patch';
 import { runWrite, type Write } from '../../core/writes/run-write';
 import {
@@ -114,6 +114,7 @@ export function updateCompany(
   const id = actor.companyId;
 
   return runWrite(context, actor, async write => {
+    await lockPlans(write);
     await lockCompany(write.db, id);
     const previous = await getCompany(write.db, id);
     const company = await reviseCompany(write, previous, patch);
@@ -126,8 +127,9 @@ export function updateCompany(
         policySchema.parse(previous),
       )
     ) {
-      await replaceLatestPolicy(write.db, id, write.today, company);
-      await recountLeave(write, { from: write.today, to: MAX_DATE });
+      await changePlans(write, await loadCompanyScope(write), () =>
+        replaceLatestPolicy(write.db, id, write.today, company),
+      );
     }
     if (company.attendance_mode !== previous.attendance_mode) {
       await appendEarlierMode(write.db, previous, write.now);

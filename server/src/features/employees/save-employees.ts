@@ -15,7 +15,6 @@ import { mapConstraintErrors } from '../../core/db/errors';
 import {
   assertNoViolation,
   createConflictError,
-  createNotFoundError,
   createRuleError,
 } from '../../core/errors';
 import { applyPatch } from '../../core/writes/apply-patch';
@@ -23,6 +22,7 @@ import type { Write } from '../../core/writes/run-write';
 import { encryptEmployee } from './bank-details';
 import { upsertEmployeeRows } from './queries';
 import { applyEmploymentChanges, restrictAccess } from './update-effects';
+import { resolveEarlierAssignments, saveAssignments } from './save-assignments';
 
 /** Both records hold bank details in full. `previous` is absent for a new employee. */
 export interface EmployeeRevision {
@@ -44,17 +44,18 @@ const CONSTRAINT_ERRORS = {
       field: 'code',
     }),
   employees_identity_check: () => createRuleError(IDENTITY_VIOLATION),
-  employees_site_fkey: () => createNotFoundError('site'),
 };
 
 export function reviseEmployee(
-  { today }: Write,
+  write: Write,
   previous: Employee,
   patch: EmployeePatch,
 ): Employee {
+  const next = applyPatch(previous, patch);
   return {
-    ...applyPatch(previous, patch),
-    ...reviseEmployment(previous, patch, today),
+    ...next,
+    ...reviseEmployment(previous, patch, write.today),
+    earlier_assignments: resolveEarlierAssignments(write, previous, next),
   };
 }
 
@@ -72,6 +73,9 @@ export function buildEmployee(write: Write, fields: NewEmployee): Employee {
     bank_code: null,
     id_doc_path: null,
     site_id: null,
+    other_site_ids: [],
+    rostered_only: false,
+    earlier_assignments: [],
     is_field: false,
     ...buildEmployment(write.today),
     onboarding_status: 'draft',
@@ -134,9 +138,8 @@ export async function saveEmployees(
   const rows = changed.map(({ next }) =>
     encryptEmployee(write.context.secrets, next),
   );
-  await mapConstraintErrors(
-    upsertEmployeeRows(write.db, rows),
-    CONSTRAINT_ERRORS,
+  await saveAssignments(write, changed, () =>
+    mapConstraintErrors(upsertEmployeeRows(write.db, rows), CONSTRAINT_ERRORS),
   );
 
   const updates = changed.flatMap(({ previous, next }) =>

@@ -14,6 +14,7 @@ import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
 import { requireRecord } from '../../core/errors';
 import { runWrite } from '../../core/writes/run-write';
+import { lockPlans } from '../plan-changes/change-plans';
 import { decryptEmployee, maskEmployee } from './bank-details';
 import { listOpenItems } from './open-item-queries';
 import {
@@ -86,6 +87,7 @@ export function updateEmployee(
   patch: EmployeePatch,
 ): Promise<EmployeeDetail> {
   return runWrite(context, actor, async write => {
+    await lockPlans(write);
     const row = await lockEmployee(write.db, actor.companyId, id);
     const previous = decryptEmployee(
       context.secrets,

@@ -27,6 +27,9 @@ const RECORD_SUMMARY = sql`
   UNION ALL
   SELECT NULL, month, NULL FROM payslips WHERE entity = 'payslip' AND id = record_id
   UNION ALL
+  SELECT NULL, (previous_plans -> 0 ->> 'date')::date, (previous_plans -> -1 ->> 'date')::date
+  FROM plan_changes WHERE entity = 'plan_change' AND id = record_id
+  UNION ALL
   SELECT NULL, date, NULL FROM regularizations WHERE entity = 'regularization' AND id = record_id
   UNION ALL
   SELECT title, NULL, NULL FROM tasks WHERE entity = 'task' AND id = record_id

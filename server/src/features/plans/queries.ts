@@ -2,7 +2,6 @@ import type { DateRange } from '@muster/domain/api/fields';
 import type { ScheduleSources } from '@muster/domain/schedule/day-plans';
 import type { ScheduledLeave } from '@muster/domain/schedule/schemas';
 import sql, { type Sql } from 'sql-template-tag';
-import { filterByDates } from '../../core/db/filters';
 import {
   formatTimeColumn,
   toJsonArray,
@@ -15,16 +14,46 @@ export interface EmployeeScope {
   employeeId: string;
 }
 
-/** The columns of `ScheduleSources`, for a statement that reads `employees`. */
-export function selectScheduleColumns(
-  companyId: string | Sql,
-  range: Record<keyof DateRange, string | Sql>,
-): Sql {
+/** A value, or a column of the outer query. */
+type Parameter = string | Sql;
+
+export const WORK_SITE_COLUMNS = sql`id, name, lat, lng, radius_m, earlier_areas`;
+
+const PATTERN_PERIODS = sql`
+  SELECT
+    starts_on,
+    ${toJsonObject(sql`SELECT days, works_on_holidays FROM shift_patterns WHERE id = pattern_id`)} AS pattern
+  FROM employee_patterns
+  WHERE employee_id = employees.id
+  ORDER BY starts_on DESC`;
+
+/** An array of the employee's sites, whose cost does not grow with the company's. */
+function selectSiteIds(dateFilter: Sql): Sql {
+  return sql`(
+    employees.site_id || employees.other_site_ids || ARRAY(
+      SELECT unnest(earlier.site_id || earlier.other_site_ids)
+      FROM jsonb_to_recordset(employees.earlier_assignments) AS earlier (site_id uuid, other_site_ids uuid[])
+      UNION ALL
+      SELECT site_id FROM shifts
+      WHERE employee_id = employees.id AND ${dateFilter} AND site_id IS NOT NULL
+      UNION ALL
+      SELECT unnest((SELECT site_ids FROM shift_patterns WHERE id = pattern_id))
+      FROM employee_patterns
+      WHERE employee_id = employees.id
+    )
+  )`;
+}
+
+function selectColumnsWhere(companyId: Parameter, dateFilter: Sql): Sql {
+  const siteIds = selectSiteIds(dateFilter);
   const company = sql`
     SELECT timezone, earlier_timezones, attendance_starts_on
     FROM companies
     WHERE id = ${companyId}`;
-  const employment = sql`SELECT joined_on, left_on, earlier_periods`;
+  const employment = sql`
+    SELECT
+      joined_on, left_on, earlier_periods,
+      employees.site_id, other_site_ids, rostered_only, earlier_assignments`;
   const policies = sql`
     SELECT
       effective_on, attendance_mode, late_grace_min, week_offs,
@@ -33,21 +62,33 @@ export function selectScheduleColumns(
     WHERE company_id = ${companyId}
     ORDER BY effective_on`;
   const holidays = sql`
-    SELECT date, name
+    SELECT id, date, name, site_ids
     FROM holidays
-    WHERE company_id = ${companyId} AND ${filterByDates('date', range)}`;
+    WHERE company_id = ${companyId} AND ${dateFilter}
+      AND (site_ids = '{}' OR site_ids && ${siteIds})`;
   const shifts = sql`
     SELECT
-      date, kind, works_on_holiday,
+      date, kind, site_id, works_on_holiday,
       ${formatTimeColumn('start_time')}, ${formatTimeColumn('end_time')}
     FROM shifts
-    WHERE employee_id = employees.id AND ${filterByDates('date', range)}`;
+    WHERE employee_id = employees.id AND ${dateFilter}`;
+  const sites = sql`SELECT ${WORK_SITE_COLUMNS} FROM sites WHERE id = ANY (${siteIds})`;
   return sql`
     ${toJsonObject(company)} AS company,
     ${toJsonObject(employment)} AS employment,
     ${toJsonArray(policies)} AS policies,
     ${toJsonArray(holidays)} AS holidays,
-    ${toJsonArray(shifts)} AS shifts`;
+    ${toJsonArray(shifts)} AS shifts,
+    ${toJsonArray(PATTERN_PERIODS)} AS patterns,
+    ${toJsonArray(sites)} AS sites`;
+}
+
+/** The columns of `ScheduleSources`, for a statement that reads `employees`. */
+export function selectScheduleColumns(
+  companyId: Parameter,
+  { from, to }: Record<keyof DateRange, Parameter>,
+): Sql {
+  return selectColumnsWhere(companyId, sql`date BETWEEN ${from} AND ${to}`);
 }
 
 /** A JSON array of `ScheduledLeave`, for a statement that reads `employees`. */
@@ -85,18 +126,36 @@ export function getRosterSources(
   );
 }
 
-export async function getSchedulesByEmployee(
+async function getSchedules(
+  db: Database,
+  employeeIds: string[],
+  columns: Sql,
+): Promise<Map<string, ScheduleSources>> {
+  const rows = await queryRows<ScheduleSources & { id: string }>(
+    db,
+    sql`SELECT id, ${columns} FROM employees WHERE id = ANY (${employeeIds})`,
+  );
+  return new Map(rows.map(row => [row.id, row]));
+}
+
+export function getSchedulesByEmployee(
   db: Database,
   companyId: string,
   employeeIds: string[],
   range: DateRange,
-): Promise<Map<string, ScheduleSources>> {
-  const rows = await queryRows<ScheduleSources & { id: string }>(
+) {
+  return getSchedules(db, employeeIds, selectScheduleColumns(companyId, range));
+}
+
+export function getSchedulesOnDates(
+  db: Database,
+  companyId: string,
+  employeeIds: string[],
+  dates: string[],
+) {
+  return getSchedules(
     db,
-    sql`
-      SELECT id, ${selectScheduleColumns(companyId, range)}
-      FROM employees
-      WHERE id = ANY (${employeeIds})`,
+    employeeIds,
+    selectColumnsWhere(companyId, sql`date = ANY (${dates})`),
   );
-  return new Map(rows.map(row => [row.id, row]));
 }

@@ -1,26 +1,22 @@
 import type { HolidayListQuery } from '@muster/domain/schedule/admin-endpoints';
-import type { Holiday, NewHoliday } from '@muster/domain/schedule/schemas';
+import type { Holiday } from '@muster/domain/schedule/schemas';
 import sql from 'sql-template-tag';
-import { filterByDates } from '../../core/db/filters';
+import { filterByDates, filterByValues } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
 import {
+  executeStatement,
   queryOptionalRow,
-  queryRow,
   queryRows,
   toJsonParameter,
   type Database,
 } from '../../core/db/query';
 
-export interface ChangedHoliday extends Holiday {
-  is_new: boolean;
-}
-
-const HOLIDAY_COLUMNS = sql`id, company_id, date, name`;
+const HOLIDAY_COLUMNS = sql`id, company_id, date, name, site_ids`;
 
 export function listHolidays(
   db: Database,
   companyId: string,
-  query: HolidayListQuery,
+  query: HolidayListQuery & { ids?: string[] },
 ) {
   const { year } = query;
   const yearRange = year ? { from: `${year}-01-01`, to: `${year}-12-31` } : {};
@@ -31,42 +27,42 @@ export function listHolidays(
       sql`company_id = ${companyId}`,
       filterByDates('date', yearRange),
       filterByDates('date', query),
+      filterByValues('id', query.ids),
     ],
-    orderBy: ['date'],
+    orderBy: ['date', 'id'],
     direction: 'ASC',
   });
 }
 
-export function getHolidayOn(db: Database, companyId: string, date: string) {
-  return queryRow<Holiday>(
-    db,
-    sql`SELECT ${HOLIDAY_COLUMNS} FROM holidays WHERE company_id = ${companyId} AND date = ${date}`,
-  );
-}
-
-/** Returns only the rows that changed. */
-export function upsertHolidays(
+export function listHolidaysOn(
   db: Database,
   companyId: string,
-  holidays: NewHoliday[],
+  dates: string[],
 ) {
-  return queryRows<ChangedHoliday>(
+  return queryRows<Holiday>(
     db,
-    sql`
-      INSERT INTO holidays (company_id, date, name)
-      SELECT ${companyId}, date, name
-      FROM json_populate_recordset(NULL::holidays, ${toJsonParameter(holidays)})
-      ORDER BY date
-      ON CONFLICT (company_id, date) DO UPDATE
-      SET name = excluded.name
-      WHERE holidays.name <> excluded.name
-      RETURNING ${HOLIDAY_COLUMNS}, xmax = 0 AS is_new`,
+    sql`SELECT ${HOLIDAY_COLUMNS} FROM holidays WHERE company_id = ${companyId} AND date = ANY (${dates})`,
   );
 }
 
-export function deleteHolidayRow(db: Database, companyId: string, id: string) {
-  return queryOptionalRow<NewHoliday>(
+export function findHoliday(db: Database, companyId: string, id: string) {
+  return queryOptionalRow<Holiday>(
     db,
-    sql`DELETE FROM holidays WHERE company_id = ${companyId} AND id = ${id} RETURNING date, name`,
+    sql`SELECT ${HOLIDAY_COLUMNS} FROM holidays WHERE company_id = ${companyId} AND id = ${id}`,
   );
+}
+
+export function upsertHolidays(db: Database, holidays: Holiday[]) {
+  return executeStatement(
+    db,
+    sql`
+      INSERT INTO holidays (${HOLIDAY_COLUMNS})
+      SELECT ${HOLIDAY_COLUMNS}
+      FROM json_populate_recordset(NULL::holidays, ${toJsonParameter(holidays)})
+      ON CONFLICT (id) DO UPDATE SET name = excluded.name, site_ids = excluded.site_ids`,
+  );
+}
+
+export function deleteHolidayRow(db: Database, id: string) {
+  return executeStatement(db, sql`DELETE FROM holidays WHERE id = ${id}`);
 }

@@ -3,17 +3,18 @@ import type { Page, PageQuery } from '@muster/domain/api/pagination';
 import { buildDayPlans } from '@muster/domain/schedule/day-plans';
 import { listLeaveOn } from '@muster/domain/schedule/leave-interval';
 import type { RosterDay } from '@muster/domain/schedule/schemas';
-import type { EmployeeActor } from '../../core/auth/actors';
+import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
-import { getRosterSources } from '../plans/queries';
+import { getRosterSources, type EmployeeScope } from '../plans/queries';
+import { assertEmployeesExist } from './shift-service';
 
 /** The cursor is the first date of a page. */
 export async function listRoster(
   { db }: Context,
-  actor: EmployeeActor,
+  employee: EmployeeScope,
   { from, to, cursor = from, limit }: DateRange & PageQuery,
 ): Promise<Page<RosterDay>> {
-  const sources = await getRosterSources(db, actor, { from, to });
+  const sources = await getRosterSources(db, employee, { from, to });
   const plans = buildDayPlans(sources, { from, to }).filter(
     plan => plan.date >= cursor,
   );
@@ -23,4 +24,14 @@ export async function listRoster(
       .map(plan => ({ ...plan, leave: listLeaveOn(sources.leave, plan) })),
     next_cursor: plans[limit]?.date ?? null,
   };
+}
+
+export async function listEmployeeRoster(
+  context: Context,
+  { companyId }: AdminActor,
+  employeeId: string,
+  query: DateRange & PageQuery,
+): Promise<Page<RosterDay>> {
+  await assertEmployeesExist(context.db, companyId, [employeeId]);
+  return listRoster(context, { companyId, employeeId }, query);
 }

@@ -14,7 +14,7 @@ export interface ChangedShift extends Shift {
   is_new: boolean;
 }
 
-const SHIFT_COLUMNS = sql`id, employee_id, date, kind, start_time, end_time, works_on_holiday`;
+const SHIFT_COLUMNS = sql`id, employee_id, date, kind, start_time, end_time, site_id, works_on_holiday`;
 
 export function listShifts(
   db: Database,
@@ -73,11 +73,12 @@ export function upsertShifts(
   return queryRows<ChangedShift>(
     db,
     sql`
-      INSERT INTO shifts (company_id, employee_id, date, kind, start_time, end_time, works_on_holiday)
+      INSERT INTO shifts (company_id, employee_id, date, kind, start_time, end_time, site_id, works_on_holiday)
       SELECT
         ${companyId}, employee_id, date, kind,
         CASE WHEN kind = 'work' THEN start_time END,
         CASE WHEN kind = 'work' THEN end_time END,
+        CASE WHEN kind = 'work' THEN site_id END,
         coalesce(works_on_holiday, false)
       FROM json_populate_recordset(NULL::shifts, ${toJsonParameter(shifts)})
       ORDER BY employee_id, date
@@ -85,10 +86,18 @@ export function upsertShifts(
       SET kind = excluded.kind,
         start_time = excluded.start_time,
         end_time = excluded.end_time,
+        site_id = excluded.site_id,
         works_on_holiday = excluded.works_on_holiday
-      WHERE (shifts.kind, shifts.start_time, shifts.end_time, shifts.works_on_holiday)
+      WHERE (shifts.kind, shifts.start_time, shifts.end_time, shifts.site_id, shifts.works_on_holiday)
         IS DISTINCT FROM
-        (excluded.kind, excluded.start_time, excluded.end_time, excluded.works_on_holiday)
+        (excluded.kind, excluded.start_time, excluded.end_time, excluded.site_id, excluded.works_on_holiday)
       RETURNING ${SHIFT_COLUMNS}, xmax = 0 AS is_new`,
+  );
+}
+
+export function deleteShiftRow(db: Database, employeeId: string, date: string) {
+  return queryOptionalRow<Shift>(
+    db,
+    sql`DELETE FROM shifts WHERE employee_id = ${employeeId} AND date = ${date} RETURNING ${SHIFT_COLUMNS}`,
   );
 }

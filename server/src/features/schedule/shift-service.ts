@@ -1,12 +1,19 @@
 import { groupBy } from '@muster/domain/collections/group-by';
 import type { NewShift, Shift } from '@muster/domain/schedule/schemas';
-import { getEnclosingRange } from '@muster/domain/time/date-range';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
-import { createNotFoundError, createRuleError } from '../../core/errors';
-import { recountLeave } from '../leave/recount';
-import { runWrite, type Write } from '../../core/writes/run-write';
+import type { Database } from '../../core/db/query';
 import {
+  createNotFoundError,
+  createRuleError,
+  requireRecord,
+} from '../../core/errors';
+import { runWrite, type Write } from '../../core/writes/run-write';
+import { changePlans } from '../plan-changes/change-plans';
+import { buildShiftScope } from '../plan-changes/scopes';
+import { assertSitesExist } from '../sites/service';
+import {
+  deleteShiftRow,
   findUnknownEmployee,
   listMatchingShifts,
   upsertShifts,
@@ -28,56 +35,70 @@ function assertDistinctDates(shifts: NewShift[]): void {
   }
 }
 
-async function assertEmployeesExist(
-  { db, actor }: Write,
-  shifts: NewShift[],
+export async function assertEmployeesExist(
+  db: Database,
+  companyId: string,
+  employeeIds: string[],
 ): Promise<void> {
-  const employeeIds = [...new Set(shifts.map(shift => shift.employee_id))];
-  const unknown = await findUnknownEmployee(db, actor.companyId, employeeIds);
+  const unknown = await findUnknownEmployee(db, companyId, employeeIds);
   if (unknown) {
     throw createNotFoundError(`employee ${unknown.id}`);
   }
 }
 
-/**
- * Creates or replaces any number of shifts in one statement, and returns those
- * that changed. An unchanged row records no change and recounts no leave.
- */
-export async function saveShifts(
+/** One change per employee, so that a month's roster refreshes a phone once. */
+function recordShiftChanges(
   write: Write,
-  shifts: NewShift[],
-): Promise<ChangedShift[]> {
-  assertDistinctDates(shifts);
-  await assertEmployeesExist(write, shifts);
-  const changedShifts = await upsertShifts(
-    write.db,
-    write.actor.companyId,
-    shifts,
-  );
-
-  // One change per employee, so that a month's roster refreshes a phone once.
-  const shiftsByEmployee = groupBy(changedShifts, shift => shift.employee_id);
+  shifts: Shift[],
+  action: string,
+): void {
+  const shiftsByEmployee = groupBy(shifts, shift => shift.employee_id);
   for (const [employeeId, employeeShifts] of shiftsByEmployee) {
     const values = employeeShifts.map(shift => ({
       date: shift.date,
       kind: shift.kind,
       start_time: shift.start_time,
       end_time: shift.end_time,
+      site_id: shift.site_id,
       works_on_holiday: shift.works_on_holiday,
     }));
     write.recordChange({
       entity: 'shift',
       id: employeeShifts[0].id,
       employeeId,
-      action: 'update',
+      action,
       details: { shifts: values },
     });
   }
-  if (changedShifts.length > 0) {
-    await recountLeave(write, getEnclosingRange(changedShifts), [
-      ...shiftsByEmployee.keys(),
-    ]);
+}
+
+/**
+ * Creates or replaces any number of shifts in one statement, and returns those
+ * that changed. An unchanged row records no change.
+ */
+export async function saveShifts(
+  write: Write,
+  shifts: NewShift[],
+): Promise<ChangedShift[]> {
+  if (shifts.length === 0) {
+    return [];
   }
+  const { db, actor } = write;
+  const scope = buildShiftScope(shifts);
+  assertDistinctDates(shifts);
+  await assertEmployeesExist(db, actor.companyId, [
+    ...scope.datesByEmployee.keys(),
+  ]);
+  await assertSitesExist(
+    write,
+    shifts.flatMap(shift => shift.site_id ?? []),
+    'site_id',
+  );
+
+  const changedShifts = await changePlans(write, scope, () =>
+    upsertShifts(db, actor.companyId, shifts),
+  );
+  recordShiftChanges(write, changedShifts, 'update');
   return changedShifts;
 }
 
@@ -89,5 +110,25 @@ export function putShifts(
   return runWrite(context, actor, async write => {
     await saveShifts(write, shifts);
     return { items: await listMatchingShifts(write.db, shifts) };
+  });
+}
+
+export function deleteShift(
+  context: Context,
+  actor: AdminActor,
+  employeeId: string,
+  date: string,
+): Promise<void> {
+  return runWrite(context, actor, async write => {
+    await assertEmployeesExist(write.db, actor.companyId, [employeeId]);
+    const scope = buildShiftScope([{ employee_id: employeeId, date }]);
+    const shift = await changePlans(write, scope, () =>
+      deleteShiftRow(write.db, employeeId, date),
+    );
+    recordShiftChanges(
+      write,
+      [requireRecord(shift, `shift on ${date}`)],
+      'delete',
+    );
   });
 }

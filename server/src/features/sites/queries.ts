@@ -1,8 +1,14 @@
 import type { PageQuery } from '@muster/domain/api/pagination';
-import type { NewSite, Site } from '@muster/domain/sites/schemas';
+import type { NewSite, Site, WorkSite } from '@muster/domain/sites/schemas';
 import sql from 'sql-template-tag';
 import { queryPage } from '../../core/db/pagination';
-import { queryOptionalRow, queryRow, type Database } from '../../core/db/query';
+import {
+  queryOptionalRow,
+  queryRow,
+  toJsonParameter,
+  type Database,
+} from '../../core/db/query';
+import { WORK_SITE_COLUMNS } from '../plans/queries';
 
 export const SITE_COLUMNS = sql`id, company_id, name, lat, lng, radius_m`;
 
@@ -26,21 +32,24 @@ export function insertSite(db: Database, companyId: string, site: NewSite) {
   );
 }
 
-export function patchSite(
-  db: Database,
-  companyId: string,
-  id: string,
-  patch: Partial<NewSite>,
-) {
-  return queryOptionalRow<Site>(
+export function lockSite(db: Database, companyId: string, id: string) {
+  return queryOptionalRow<WorkSite>(
+    db,
+    sql`SELECT ${WORK_SITE_COLUMNS} FROM sites WHERE company_id = ${companyId} AND id = ${id} FOR NO KEY UPDATE`,
+  );
+}
+
+export function updateSiteRow(db: Database, site: WorkSite) {
+  return queryRow<Site>(
     db,
     sql`
       UPDATE sites
-      SET name = coalesce(${patch.name}, name),
-        lat = coalesce(${patch.lat}, lat),
-        lng = coalesce(${patch.lng}, lng),
-        radius_m = coalesce(${patch.radius_m}, radius_m)
-      WHERE company_id = ${companyId} AND id = ${id}
+      SET name = ${site.name},
+        lat = ${site.lat},
+        lng = ${site.lng},
+        radius_m = ${site.radius_m},
+        earlier_areas = ${toJsonParameter(site.earlier_areas)}
+      WHERE id = ${site.id}
       RETURNING ${SITE_COLUMNS}`,
   );
 }

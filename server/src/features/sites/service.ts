@@ -1,3 +1,4 @@
+import { reviseSite } from '@muster/domain/sites/areas';
 import type { NewSite, Site } from '@muster/domain/sites/schemas';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
@@ -7,8 +8,14 @@ import {
   createUnknownReferenceError,
   requireRecord,
 } from '../../core/errors';
+import { applyPatch } from '../../core/writes/apply-patch';
 import { runWrite, type Write } from '../../core/writes/run-write';
-import { findUnknownSite, insertSite, patchSite } from './queries';
+import {
+  findUnknownSite,
+  insertSite,
+  lockSite,
+  updateSiteRow,
+} from './queries';
 
 const CONSTRAINT_ERRORS = {
   sites_name_key: () =>
@@ -64,12 +71,18 @@ export function updateSite(
   patch: Partial<NewSite>,
 ): Promise<Site> {
   return runWrite(context, actor, async write => {
-    const site = requireRecord(
-      await mapConstraintErrors(
-        patchSite(write.db, actor.companyId, id, patch),
-        CONSTRAINT_ERRORS,
-      ),
+    const previous = requireRecord(
+      await lockSite(write.db, actor.companyId, id),
       'site',
+    );
+    const revised = reviseSite(
+      previous,
+      applyPatch(previous, patch),
+      write.now.getTime(),
+    );
+    const site = await mapConstraintErrors(
+      updateSiteRow(write.db, revised),
+      CONSTRAINT_ERRORS,
     );
     write.recordChange({
       entity: 'site',

@@ -28,6 +28,8 @@ function buildEmployeeRequest({ company }: SampleScenario) {
     code,
     date_of_birth: '1990-05-17',
     site_id: company.site.id,
+    other_site_ids: [company.site.id],
+    rostered_only: false,
     joined_on: '2026-01-01',
     left_on: '2027-12-31',
     onboarding_status: 'approved',
@@ -42,10 +44,11 @@ const TASK_FIELDS = {
   progress_pct: 10,
 };
 
-function buildAnnouncementRequest() {
+function buildAnnouncementRequest({ company }: SampleScenario) {
   const body = {
     title: 'Fire drill',
     body: 'On Friday at 11:00.',
+    site_ids: [company.site.id],
     published_at: '2027-02-07T10:00:00+05:30',
   };
   return { body };
@@ -88,20 +91,6 @@ export const ADMIN_SAMPLES: SampleBuilders = {
   }),
   'POST /admin/punches/:id/void': () => ({
     body: { reason: 'Added in error' },
-  }),
-  'PUT /admin/shifts': ({ owner }) => {
-    const shift = {
-      employee_id: owner.id,
-      date: '2027-02-08',
-      kind: 'work',
-      start_time: '22:00',
-      end_time: '06:00',
-      works_on_holiday: true,
-    };
-    return { body: { shifts: [shift] } };
-  },
-  'POST /admin/holidays': ({ takeFutureDate }) => ({
-    body: { date: takeFutureDate(), name: 'Test Holiday' },
   }),
   'POST /admin/leave-types': buildLeaveTypeRequest,
   'PATCH /admin/leave-types/:id': buildLeaveTypeRequest,

@@ -9,11 +9,16 @@ import {
   type SampleRequest,
   type SampleSender,
 } from './sample-request';
+import { SCHEDULE_SAMPLES } from './schedule-samples';
 import type { SampleScenario } from './sample-scenario';
 
 export const ENDPOINTS = routeTable.map(route => route.endpoint);
 
-const SAMPLE_BUILDERS = { ...EMPLOYEE_SAMPLES, ...ADMIN_SAMPLES };
+const SAMPLE_BUILDERS = {
+  ...EMPLOYEE_SAMPLES,
+  ...ADMIN_SAMPLES,
+  ...SCHEDULE_SAMPLES,
+};
 
 /** A request gets those that its endpoint declares. */
 const QUERY_VALUES = {
@@ -50,6 +55,7 @@ const PARAM_BUILDERS: Record<string, ParamBuilder> = {
   payslips: takeFieldOf('PUT /admin/payslips'),
   punches: takeFieldOf('POST /admin/punches'),
   regularizations: takeFieldOf('POST /regularizations'),
+  'shift-patterns': takeFieldOf('POST /admin/shift-patterns'),
   sites: takeFieldOf('POST /admin/sites'),
   tasks: takeFieldOf('POST /admin/tasks'),
   tickets: takeFieldOf('POST /tickets'),

@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import {
+  buildDayPlansOn,
+  type ScheduleSources,
+} from '@muster/domain/schedule/day-plans';
+import {
+  getLastNotifiedDate,
+  listReplacedPlans,
+} from '@muster/domain/schedule/plan-changes';
+import type { Write } from '../../core/writes/run-write';
+import { lockLeaveInputs } from '../leave/locks';
+import { recountLeave } from '../leave/recount';
+import { getSchedulesOnDates } from '../plans/queries';
+import { insertPlanChanges, type PlanChangeRow } from './queries';
+import type { PlanScope } from './scopes';
+
+/** Bounds the time for which one comparison blocks the event loop. */
+const MAX_PLANS_PER_BATCH = 2000;
+
+type DatesByEmployee = PlanScope['datesByEmployee'];
+type Schedules = Map<string, ScheduleSources>;
+
+/** The dates of `scope` whose change is told, in batches of employees. */
+function listNotifiedBatches(
+  { datesByEmployee }: PlanScope,
+  today: string,
+): DatesByEmployee[] {
+  const lastDate = getLastNotifiedDate(today);
+  const batches = new Map<number, DatesByEmployee>();
+  let planCount = 0;
+  for (const [employeeId, allDates] of datesByEmployee) {
+    const dates = allDates.filter(date => date <= lastDate);
+    if (dates.length > 0) {
+      const index = Math.floor(planCount / MAX_PLANS_PER_BATCH);
+      batches.set(
+        index,
+        (batches.get(index) ?? new Map()).set(employeeId, dates),
+      );
+      planCount += dates.length;
+    }
+  }
+  return [...batches.values()];
+}
+
+function loadSchedules(
+  { db, actor }: Write,
+  batch: DatesByEmployee,
+): Promise<Schedules> {
+  const dates = [...new Set([...batch.values()].flat())];
+  return getSchedulesOnDates(db, actor.companyId, [...batch.keys()], dates);
+}
+
+async function notifyChangedPlans(
+  write: Write,
+  batch: DatesByEmployee,
+  previousSchedules: Schedules,
+): Promise<void> {
+  const schedules = await loadSchedules(write, batch);
+  const changes: PlanChangeRow[] = [];
+  for (const [employeeId, dates] of batch) {
+    const buildPlans = (sources: ScheduleSources | undefined) =>
+      sources ? buildDayPlansOn(sources, dates) : [];
+    const previousPlans = listReplacedPlans(
+      buildPlans(previousSchedules.get(employeeId)),
+      buildPlans(schedules.get(employeeId)),
+    );
+    if (previousPlans.length > 0) {
+      const id = randomUUID();
+      changes.push({
+        id,
+        employee_id: employeeId,
+        previous_plans: previousPlans,
+      });
+      write.publishChange({ entity: 'plan_change', id, employeeId });
+      write.notifyEmployee({
+        employeeId,
+        entity: 'plan_change',
+        recordId: id,
+        event: 'revised',
+      });
+    }
+  }
+  if (changes.length > 0) {
+    await insertPlanChanges(write.db, changes, write.now);
+  }
+}
+
+/**
+ * Serializes the company's changes of plan with each other and with new leave.
+ * A write that locks an employee's row must call this first.
+ */
+export function lockPlans({ db, actor }: Write): Promise<void> {
+  return lockLeaveInputs(db, actor.companyId, 'exclusive');
+}
+
+/**
+ * Runs `save`, which changes plans within `scope`. Then it recounts leave, and
+ * sends one notification to each employee whose past or next days differ.
+ */
+export async function changePlans<Result>(
+  write: Write,
+  scope: PlanScope,
+  save: () => Promise<Result>,
+): Promise<Result> {
+  if (scope.datesByEmployee.size === 0) {
+    return save();
+  }
+  await lockPlans(write);
+  const schedulesByBatch = new Map<DatesByEmployee, Schedules>();
+  for (const batch of listNotifiedBatches(scope, write.today)) {
+    schedulesByBatch.set(batch, await loadSchedules(write, batch));
+  }
+
+  const result = await save();
+
+  for (const [batch, previousSchedules] of schedulesByBatch) {
+    await notifyChangedPlans(write, batch, previousSchedules);
+  }
+  await recountLeave(write, scope.range, [...scope.datesByEmployee.keys()]);
+  return result;
+}

@@ -1,0 +1,56 @@
+import { buildDayPlansOn } from '@muster/domain/schedule/day-plans';
+import type { UnseenChanges } from '@muster/domain/schedule/plan-changes';
+import type { EmployeeActor } from '../../core/auth/actors';
+import type { Context } from '../../core/context';
+import { requireRecord } from '../../core/errors';
+import { runWrite } from '../../core/writes/run-write';
+import { getSchedulesOnDates } from '../plans/queries';
+import {
+  findChangePosition,
+  listUnseenChangeRows,
+  markSeenUpTo,
+} from './queries';
+
+export async function getUnseenChanges(
+  { db }: Context,
+  { companyId, employeeId }: EmployeeActor,
+): Promise<UnseenChanges> {
+  const rows = await listUnseenChangeRows(db, employeeId);
+  const [newest] = rows;
+  if (!newest) {
+    return { items: [], newest_change_id: null };
+  }
+  // Of several changes to one date, the oldest comes last and is kept.
+  const previousByDate = new Map(
+    rows.flatMap(row => row.previous_plans).map(plan => [plan.date, plan]),
+  );
+  const dates = [...previousByDate.keys()].sort();
+  const schedules = await getSchedulesOnDates(
+    db,
+    companyId,
+    [employeeId],
+    dates,
+  );
+  const sources = requireRecord(schedules.get(employeeId), 'employee');
+  const items = buildDayPlansOn(sources, dates).flatMap(plan => {
+    const previous = previousByDate.get(plan.date);
+    return previous ? { previous, plan } : [];
+  });
+  return { items, newest_change_id: newest.id };
+}
+
+export function markChangesSeen(
+  context: Context,
+  actor: EmployeeActor,
+  id: string,
+): Promise<void> {
+  const { employeeId } = actor;
+  return runWrite(context, actor, async write => {
+    const { position } = requireRecord(
+      await findChangePosition(write.db, employeeId, id),
+      'plan change',
+    );
+    await markSeenUpTo(write.db, employeeId, position);
+    write.publishChange({ entity: 'plan_change', id, employeeId });
+  });
+}
