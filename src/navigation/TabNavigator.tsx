@@ -31,6 +31,8 @@ export function TabNavigator() {
     <IsInsideTabsContext value>
       <View style={styles.container}>
         <CurvedTabs.Navigator
+          // The library keeps its first width. The selected tab survives the remount.
+          key={width}
           initialRouteName="Home"
           screenOptions={SCREEN_OPTIONS}
           width={width + 2 * CLIPPED_MARGIN}

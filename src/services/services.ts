@@ -4,6 +4,7 @@ import { createAuth } from './auth/auth';
 import { createLock } from './auth/lock';
 import { createProfileSource } from './auth/profile-source';
 import { createTokenManager } from './auth/token-manager';
+import { createBackgroundSync } from './background/background-sync';
 import { createCorrectedClock } from './clock/corrected-clock';
 import { onMinuteChange } from './clock/on-minute-change';
 import { startHomeRefresh } from './home/start-home-refresh';
@@ -76,6 +77,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     stream,
   };
 
+  const backgroundSync = createBackgroundSync(services);
   const stopFunctions = [
     transport.close,
     onMinuteChange(device, clock, clock.updateOffset),
@@ -88,9 +90,10 @@ async function startRuntime(device: Device): Promise<Runtime> {
     stream.start(),
     startLiveRefresh(queries.client, stream),
     startHomeRefresh(services),
-    startTracking(services),
-    startReminders(services),
-    startNotifications(services),
+    backgroundSync.start(),
+    startTracking(services, backgroundSync),
+    startReminders(services, backgroundSync),
+    startNotifications(services, backgroundSync),
     startDraftCleanup(services),
     startUnsentClaimCleanup(services),
   ];

@@ -61,6 +61,31 @@ describe('arrival', () => {
     assert.equal(countArrivalReminders(phone), 2);
   });
 
+  test('it does not show again after a new sign-in', async t => {
+    const { phone, employee } = await startSignedInPhone(t);
+    await enterSite(phone);
+    await phone.services.auth.signOut();
+    await phone.signIn(employee.email);
+    await enterSite(phone);
+    assert.equal(countArrivalReminders(phone), 1);
+  });
+
+  test('it also shows for a colleague on the same phone', async t => {
+    const { phone } = await startSignedInPhone(t);
+    await enterSite(phone);
+    await phone.services.auth.signOut();
+    await phone.signIn((await company.addEmployee()).email);
+    await enterSite(phone);
+    assert.equal(countArrivalReminders(phone), 2);
+  });
+
+  test('it shows offline', async t => {
+    const { phone } = await startSignedInPhone(t);
+    phone.goOffline();
+    await enterSite(phone);
+    assert.equal(countArrivalReminders(phone), 1);
+  });
+
   test('a site_arrival push message shows it', async t => {
     const push = new MemoryPush();
     const { phone } = await startSignedInPhone(t, {}, push);
@@ -123,6 +148,19 @@ describe('timed reminders', () => {
     );
     const { title } = await waitForNextReminder(phone, '02-08 13:50');
     assert.equal(title, 'Your shift starts at 14:00');
+  });
+
+  test('they are scheduled again once exact alarms are allowed', async t => {
+    const { phone } = await startSignedInPhone(t);
+    const { background, lifecycle, notifications, permissions } = phone.device;
+    permissions.statuses.exactAlarms = 'denied';
+    await background.runPeriodicTask();
+    const schedule = t.mock.method(notifications, 'scheduleNotification');
+    permissions.statuses.exactAlarms = 'granted';
+    lifecycle.setState('active');
+    await waitUntil(
+      () => schedule.mock.callCount() === notifications.scheduled.size,
+    );
   });
 
   test('they follow the language', async t => {

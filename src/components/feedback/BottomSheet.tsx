@@ -12,6 +12,7 @@ import { Overlay, type ModalContentProps } from './Overlay';
 interface BottomSheetProps extends ModalContentProps {
   /** Pinned above the content. The sheet then keeps its maximum height. */
   searchBox?: ReactElement;
+  hasCloseButton?: boolean;
 }
 
 export function BottomSheet({
@@ -19,6 +20,7 @@ export function BottomSheet({
   title,
   onClose,
   searchBox,
+  hasCloseButton = true,
   children,
 }: BottomSheetProps) {
   const { t } = useTranslation();
@@ -43,7 +45,9 @@ export function BottomSheet({
           <Text role="heading" variant="section" style={styles.title}>
             {title}
           </Text>
-          <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
+          {hasCloseButton && (
+            <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
+          )}
         </View>
         {searchBox && <View style={styles.search}>{searchBox}</View>}
         <ScrollView
@@ -71,6 +75,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    minHeight: sizes.touchTarget + 2 * spacing.sm,
     padding: spacing.sm,
     paddingLeft: spacing.gutter,
   },

@@ -26,6 +26,8 @@ interface NoticeProps {
   tone?: Tone;
   icon?: LucideIcon;
   action?: Action;
+  /** Shown beside `action`. */
+  secondaryAction?: Action;
 }
 
 export function Notice({
@@ -34,6 +36,7 @@ export function Notice({
   tone = 'neutral',
   icon = ICONS_BY_TONE[tone],
   action,
+  secondaryAction,
 }: NoticeProps) {
   const { colors } = useTheme();
   return (
@@ -46,8 +49,11 @@ export function Notice({
         {title ? <Text weight="bold">{title}</Text> : null}
         <Text>{message}</Text>
         {action && (
-          <View style={styles.action}>
+          <View style={styles.actions}>
             <TextButton {...action} color={tone} />
+            {secondaryAction && (
+              <TextButton {...secondaryAction} color="text" />
+            )}
           </View>
         )}
       </View>
@@ -64,5 +70,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   content: { flex: 1 },
-  action: { alignItems: 'flex-start', marginBottom: -spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xl,
+    marginBottom: -spacing.sm,
+  },
 });

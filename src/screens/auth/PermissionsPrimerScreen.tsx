@@ -10,6 +10,7 @@ import { StatusBadge } from '../../components/cards/StatusBadge';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
+import { useCanSkipPrompt } from '../../hooks/app/useCanSkipPrompt';
 import { usePermissionsPrimer } from '../../hooks/auth/usePermissionsPrimer';
 import { useProfile } from '../../hooks/auth/useProfile';
 import { getStartRouteName } from '../../navigation/start-route';
@@ -29,6 +30,7 @@ export function PermissionsPrimerScreen({
   const { t } = useTranslation('auth');
   const styles = useStyles();
   const profile = useProfile();
+  const canSkipPrompt = useCanSkipPrompt();
   const primer = usePermissionsPrimer(() =>
     navigation.replace(getStartRouteName(profile)),
   );
@@ -42,12 +44,14 @@ export function PermissionsPrimerScreen({
             isBusy={primer.isRequesting}
             onPress={primer.requestPermissions}
           />
-          <TextButton
-            label={t('primer.skip')}
-            color="text"
-            isDisabled={primer.isRequesting}
-            onPress={primer.skipPrimer}
-          />
+          {canSkipPrompt && (
+            <TextButton
+              label={t('primer.skip')}
+              color="text"
+              isDisabled={primer.isRequesting}
+              onPress={primer.skipPrimer}
+            />
+          )}
         </>
       }
     >

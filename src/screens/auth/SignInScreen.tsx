@@ -11,6 +11,7 @@ import { useRequestCode } from '../../hooks/auth/useRequestCode';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useZodForm } from '../../hooks/forms/useZodForm';
 import type { ScreenProps } from '../../types/navigation';
+import { PrivacyPolicyLink } from '../profile/PrivacyPolicyLink';
 import { AuthLayout } from './AuthLayout';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
@@ -54,6 +55,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       {signOutReason && (
         <Notice tone="waiting" message={t(`signedOut.${signOutReason}`)} />
       )}
+      <PrivacyPolicyLink />
     </AuthLayout>
   );
 }

@@ -4,6 +4,7 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useRefreshControl } from '../../components/layout/useRefreshControl';
 import { useHome } from '../../hooks/home/useHome';
 import { LeaveSummary } from '../leave/LeaveSummary';
+import { ArrivalOffer } from '../tracking/ArrivalOffer';
 import { TrackingWarning } from '../tracking/TrackingWarning';
 import { ApprovalNotice } from './ApprovalNotice';
 import { ClockWarning } from './ClockWarning';
@@ -28,6 +29,7 @@ export function HomeScreen() {
       <MissingPunchPrompt />
       <TrackingWarning />
       <ShiftCard />
+      <ArrivalOffer />
       <ModuleTiles unread={home?.unread} />
       {home ? (
         <>

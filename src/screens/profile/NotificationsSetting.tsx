@@ -10,6 +10,9 @@ export function NotificationsSetting() {
   const { preferences, updatePreferences } = usePreferences();
   const { status, requestPermission, openSettings } =
     usePermission('notifications');
+  const exactAlarms = usePermission('exactAlarms');
+  const hasLateReminders =
+    status === 'granted' && exactAlarms.status === 'denied';
   const lacksPermission = status === 'denied' || status === 'blocked';
 
   function setEnabled(areNotificationsEnabled: boolean) {
@@ -40,6 +43,15 @@ export function NotificationsSetting() {
                 }
               : { label: t('notifications.allow'), onPress: requestPermission }
           }
+        />
+      )}
+      {preferences.areNotificationsEnabled && hasLateReminders && (
+        <Notice
+          message={t('notifications.inexactAlarms')}
+          action={{
+            label: t('common:actions.openSettings'),
+            onPress: exactAlarms.requestPermission,
+          }}
         />
       )}
     </>

@@ -14,6 +14,7 @@ import type { ScreenProps } from '../../types/navigation';
 import { SignOutRow } from '../auth/SignOutRow';
 import { PendingUploadsRow } from './PendingUploadsRow';
 import { PreferenceRows } from './PreferenceRows';
+import { PrivacyPolicyLink } from './PrivacyPolicyLink';
 import { ProfileHeading } from './ProfileHeading';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
@@ -43,6 +44,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         <PreferenceRows />
       </Card>
       <SignOutRow />
+      <PrivacyPolicyLink />
       <Text variant="caption" color="muted" align="center">
         {t('version', { version: appVersion })}
       </Text>

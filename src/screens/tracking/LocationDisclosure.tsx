@@ -3,6 +3,7 @@ import { Button } from '../../components/buttons/Button';
 import { TextButton } from '../../components/buttons/TextButton';
 import { BottomSheet } from '../../components/feedback/BottomSheet';
 import { Text } from '../../components/text/Text';
+import { useCanSkipPrompt } from '../../hooks/app/useCanSkipPrompt';
 import { useDevice } from '../../hooks/app/useDevice';
 import { useProfile } from '../../hooks/auth/useProfile';
 import type { LocationConsent } from '../../hooks/tracking/useLocationConsent';
@@ -17,12 +18,19 @@ export function LocationDisclosure({ consent }: LocationDisclosureProps) {
   const { platform } = useDevice().system;
   const audience = useProfile().is_field ? 'field' : 'office';
   const option = t(`disclosure.option.${platform}`);
+  const canDecline = useCanSkipPrompt() || consent.isBlocked;
+  const acceptLabel = t(
+    canDecline ? 'disclosure.accept' : 'disclosure.continue',
+  );
 
   return (
     <BottomSheet
       isVisible={consent.isDisclosureVisible}
       title={t('disclosure.title')}
-      onClose={consent.dismissDisclosure}
+      hasCloseButton={canDecline}
+      onClose={
+        canDecline ? consent.dismissDisclosure : consent.acceptDisclosure
+      }
     >
       <Text variant="input">{t(`disclosure.${audience}`)}</Text>
       <PrivacyFacts />
@@ -35,18 +43,18 @@ export function LocationDisclosure({ consent }: LocationDisclosureProps) {
         )}
       </Text>
       <Button
-        label={t(
-          consent.isBlocked
-            ? 'common:actions.openSettings'
-            : 'disclosure.accept',
-        )}
+        label={
+          consent.isBlocked ? t('common:actions.openSettings') : acceptLabel
+        }
         onPress={consent.acceptDisclosure}
       />
-      <TextButton
-        label={t('disclosure.decline')}
-        color="text"
-        onPress={consent.dismissDisclosure}
-      />
+      {canDecline && (
+        <TextButton
+          label={t('disclosure.decline')}
+          color="text"
+          onPress={consent.dismissDisclosure}
+        />
+      )}
     </BottomSheet>
   );
 }

@@ -83,15 +83,6 @@ export function createDurableAttendance(
 
   return {
     getAttendance,
-    /** Never rejects, and waits on no retry timer, which Android would suspend. */
-    async refreshAttendance(): Promise<void> {
-      await queryClient.cancelQueries({ queryKey });
-      await queryClient.prefetchQuery({
-        ...homeQuery,
-        staleTime: 0,
-        retry: false,
-      });
-    },
     start: () =>
       combineSubscriptions([
         backup.start(),

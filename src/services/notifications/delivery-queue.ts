@@ -53,6 +53,7 @@ export function startDeliveryQueue(services: Services, source: UpdateSource) {
   void drainQueue();
 
   return {
+    drainQueue,
     enqueueRecord(id: string): void {
       log.addPendingId(id);
       void drainQueue();

@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { PushMessage } from '../../device/push-service';
 import type { Unsubscribe } from '../../device/types';
 import { runWhileSignedIn } from '../auth/run-while-signed-in';
+import type { BackgroundSync } from '../background/background-sync';
 import { combineSubscriptions } from '../events/subscriptions';
 import type { Services } from '../types';
 import { startDeliveryQueue } from './delivery-queue';
@@ -12,7 +13,10 @@ import { showUpdate } from './show-update';
 import { ANNOUNCEMENT_SOURCE, NOTIFICATION_SOURCE } from './update-sources';
 
 /** Feeds the ids from the stream, its catch-up and pushes into the same queues. */
-function startDelivery(services: Services): Unsubscribe {
+function startDelivery(
+  services: Services,
+  backgroundSync: BackgroundSync,
+): Unsubscribe {
   const { device, stream, queries } = services;
   const notifications = startDeliveryQueue(services, NOTIFICATION_SOURCE);
   const announcements = startDeliveryQueue(services, ANNOUNCEMENT_SOURCE);
@@ -57,15 +61,20 @@ function startDelivery(services: Services): Unsubscribe {
   return combineSubscriptions([
     stream.onChange(handleChange),
     ...(device.push ? [device.push.onMessage(handlePush)] : []),
+    backgroundSync.afterFetch(notifications.drainQueue),
+    backgroundSync.afterFetch(announcements.drainQueue),
     notifications.stop,
     announcements.stop,
   ]);
 }
 
-export function startNotifications(services: Services): Unsubscribe {
+export function startNotifications(
+  services: Services,
+  backgroundSync: BackgroundSync,
+): Unsubscribe {
   const { device, store, auth } = services;
   return combineSubscriptions([
-    runWhileSignedIn(store, () => startDelivery(services)),
+    runWhileSignedIn(store, () => startDelivery(services, backgroundSync)),
     ...(device.push ? [startPushRegistration(services, device.push)] : []),
     auth.subscribe(employeeId => {
       if (employeeId === null) {

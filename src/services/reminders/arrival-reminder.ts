@@ -1,7 +1,7 @@
 import { dateSchema } from '@muster/domain/api/fields';
 import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
 import { findArrivalReminder } from '@muster/domain/reminders/reminders';
-import { createSessionValue } from '../storage/session-value';
+import { createEmployeeValue } from '../storage/employee-value';
 import type { Services } from '../types';
 import {
   REMINDER_ID_PREFIX,
@@ -13,9 +13,9 @@ const NOTIFICATION_ID = `${REMINDER_ID_PREFIX}arrival`;
 
 export function createArrivalReminder(services: Services) {
   const { clock, device, i18n } = services;
-  const lastShownDate = createSessionValue(
+  const lastShownDate = createEmployeeValue(
     services,
-    'arrival-reminder-date',
+    'arrival-reminder-dates',
     dateSchema,
   );
 
@@ -36,5 +36,5 @@ export function createArrivalReminder(services: Services) {
     }
   }
 
-  return { updateReminder, start: lastShownDate.start };
+  return { updateReminder };
 }

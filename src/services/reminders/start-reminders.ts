@@ -1,6 +1,8 @@
 import type { Unsubscribe } from '../../device/types';
+import type { BackgroundSync } from '../background/background-sync';
 import { createSerialTask } from '../events/serial-task';
 import { combineSubscriptions, onForeground } from '../events/subscriptions';
+import { waitUntilSettled } from '../events/wait-until-settled';
 import { createDurableAttendance } from '../home/durable-attendance';
 import type { Services } from '../types';
 import { createArrivalReminder } from './arrival-reminder';
@@ -10,8 +12,14 @@ import {
 } from './reminder-settings';
 import { createTimedReminders } from './timed-reminders';
 
+/** Leaves the reminder time to show within a background task's 30 seconds. */
+const ARRIVAL_SYNC_TIMEOUT_MS = 8000;
+
 /** Scheduled reminders outlive this service, but not the session. */
-export function startReminders(services: Services): Unsubscribe {
+export function startReminders(
+  services: Services,
+  backgroundSync: BackgroundSync,
+): Unsubscribe {
   const { device } = services;
   const requestUpdate = createSerialTask('Updating reminders', updateReminders);
   const attendanceSource = createDurableAttendance(services, requestUpdate);
@@ -33,9 +41,14 @@ export function startReminders(services: Services): Unsubscribe {
     await timedReminders.updateReminders(inputs);
   }
 
-  function handleArrival(): Promise<void> {
+  async function handleArrival(): Promise<void> {
+    // Leave may have been approved since the app last ran.
+    await waitUntilSettled(
+      backgroundSync.synchronize(),
+      ARRIVAL_SYNC_TIMEOUT_MS,
+    );
     hasPendingArrival = true;
-    return requestUpdate();
+    await requestUpdate();
   }
 
   const unsubscribeFromPush = device.push?.onMessage(({ data }) => {
@@ -55,8 +68,8 @@ export function startReminders(services: Services): Unsubscribe {
         await handleArrival();
       }
     }),
-    arrivalReminder.start(),
     attendanceSource.start(),
+    backgroundSync.afterFetch(requestUpdate),
     onForeground(device, requestUpdate),
     onNotificationSettingsChange(services, requestUpdate),
   ]);

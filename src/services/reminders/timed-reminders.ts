@@ -11,6 +11,8 @@ interface TimedNotification {
   notification: LocalNotification;
   /** On the phone's own clock. */
   triggerAt: number;
+  /** Android fixes this when it schedules the alarm. */
+  isExact: boolean;
 }
 
 /** Keeps the system's scheduled notifications equal to the timed reminders. */
@@ -20,10 +22,14 @@ export function createTimedReminders({ clock, device, i18n }: Services) {
   // alarms of an app that was force-stopped.
   let appliedEntries = new Map<string, TimedNotification>();
 
-  function buildEntries(inputs: AttendanceInputs): TimedNotification[] {
+  async function buildEntries(
+    inputs: AttendanceInputs,
+  ): Promise<TimedNotification[]> {
+    const alarmStatus = await device.permissions.checkPermission('exactAlarms');
     return listTimedReminders(inputs, clock.now()).map(reminder => ({
       notification: buildReminderNotification(i18n, reminder, inputs.timezone),
       triggerAt: reminder.dueAtMs - clock.getOffsetMs(),
+      isExact: alarmStatus === 'granted',
     }));
   }
 
@@ -47,7 +53,7 @@ export function createTimedReminders({ clock, device, i18n }: Services) {
   async function updateReminders(
     inputs: AttendanceInputs | null,
   ): Promise<void> {
-    const entries = inputs ? buildEntries(inputs) : [];
+    const entries = inputs ? await buildEntries(inputs) : [];
     const entriesById = new Map(
       entries.map(entry => [entry.notification.id, entry]),
     );

@@ -1,9 +1,9 @@
-import { MINUTE_MS } from '@muster/domain/time/calendar';
 import { listTrackingProblems } from '@muster/domain/tracking/status';
 import type { TrackerEvent, TrackerLocation } from '../../device/tracker';
 import type { Unsubscribe } from '../../device/types';
 import { trackingStatusChanged } from '../../redux/tracking-slice';
 import { runWhileSignedIn } from '../auth/run-while-signed-in';
+import type { BackgroundSync } from '../background/background-sync';
 import { onMinuteChange } from '../clock/on-minute-change';
 import { createSerialTask } from '../events/serial-task';
 import { combineSubscriptions } from '../events/subscriptions';
@@ -18,21 +18,20 @@ import {
 import { createPointRecorder } from './point-recorder';
 import { createPlanUpdater } from './tracker-plan';
 
-/** Bounds how long a phone without a socket or a GPS fix misses a remote "out". */
-const REFRESH_INTERVAL_MS = 30 * MINUTE_MS;
-
 /**
  * Carries out the tracking policy. Stopping this service leaves the tracker as
  * it is, because tracking must outlive the app's process.
  */
-export function startTracking(services: Services): Unsubscribe {
-  const { clock, device, outbox, store } = services;
+export function startTracking(
+  services: Services,
+  backgroundSync: BackgroundSync,
+): Unsubscribe {
+  const { clock, device, store } = services;
   const requestUpdate = createSerialTask('Updating tracking', updateTracking);
   const attendanceSource = createDurableAttendance(services, requestUpdate);
   const recorder = createPointRecorder(services);
   const updatePlan = createPlanUpdater(services);
   const pendingLocations: TrackerLocation[] = [];
-  let nextRefreshAtMs = clock.now() + REFRESH_INTERVAL_MS;
   let isStopped = false;
 
   async function updateTracking(): Promise<void> {
@@ -65,12 +64,8 @@ export function startTracking(services: Services): Unsubscribe {
       pendingLocations.push(event.location);
     }
     await requestUpdate();
-    await outbox.flush();
-    if (attendanceSource.getAttendance() && clock.now() >= nextRefreshAtMs) {
-      nextRefreshAtMs = clock.now() + REFRESH_INTERVAL_MS;
-      await attendanceSource.refreshAttendance();
-    }
-    // The upload or the refresh can end the stretch, or the session.
+    await backgroundSync.synchronizeIfDue();
+    // The upload or the refresh can end the work interval, or the session.
     await requestUpdate();
   }
 
@@ -82,10 +77,7 @@ export function startTracking(services: Services): Unsubscribe {
     device.tracker.subscribe(handleTrackerEvent),
     recorder.start(),
     attendanceSource.start(),
-    // A refusal means that the server has a punch or a flag that the phone lacks.
-    outbox.onPointsRefused(() => {
-      nextRefreshAtMs = -Infinity;
-    }),
+    backgroundSync.afterFetch(requestUpdate),
     // Sign-out clears the query cache, so each session needs new observers.
     runWhileSignedIn(store, () =>
       onLocationPermissionChange(services, requestUpdate),
