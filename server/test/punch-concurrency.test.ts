@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import type { BatchResult } from '@muster/domain/api/batch';
 import { toIsoInstant } from '@muster/domain/time/calendar';
 import { toInstant } from '../../domain/test/support/attendance';
-import { uploadPunches } from '../src/features/punches/batch-service';
+import { punchRoutes } from '../src/features/punches/routes';
 import { buildIn, buildOut, fetchDay, sendPunchBatch } from './support/punches';
 import type { TestEmployee } from './support/test-company';
 import { startTestServer } from './support/test-server';
@@ -75,7 +76,7 @@ describe('uploads that race', () => {
 });
 
 describe('uploads that share a statement', () => {
-  /** Calls the service directly, so that all calls fall in one event-loop turn. */
+  /** Calls the handler directly, so that all calls fall in one event-loop turn. */
   function uploadTogether(...uploads: [TestEmployee, unknown][]) {
     const { context, clock } = server;
     const outcomes = uploads.map(([employee, record]) => {
@@ -83,8 +84,13 @@ describe('uploads that share a statement', () => {
         employee.getAccessToken(),
         clock.now(),
       );
-      const batch = { sent_at: toIsoInstant(clock.now()), punches: [record] };
-      return uploadPunches(context, claims, batch).then(
+      const body = { sent_at: toIsoInstant(clock.now()), punches: [record] };
+      const response = punchRoutes[0]!.handleRequest({
+        context,
+        claims,
+        body,
+      }) as Promise<{ results: BatchResult[] }>;
+      return response.then(
         ({ results: [result] }) => result?.code ?? result?.status,
         error => error.code,
       );

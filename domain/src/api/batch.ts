@@ -7,6 +7,8 @@ const batchResultSchema = z.object({
   id: z.string().nullable(),
   status: z.enum(['accepted', 'duplicate', 'rejected']),
   code: z.string().optional(),
+  /** Answers `selfie_pending`: the stored punch still lacks its selfie. */
+  selfie_missing: z.boolean().optional(),
 });
 
 export type BatchResult = z.infer<typeof batchResultSchema>;

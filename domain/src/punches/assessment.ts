@@ -2,7 +2,7 @@ import { isInsideSite, type SiteArea } from '../sites/distance';
 import { DAY_MS, MINUTE_MS, toIsoInstant } from '../time/calendar';
 import { isClockSkewed, isInFuture, isTimeVerified } from './clock-skew';
 import { getModeAt, listToldModes, type PunchRules } from './mode-check';
-import { findUnmetRequirement } from './requirements';
+import { findUnmetRequirement, requiresSelfie } from './requirements';
 import type {
   Punch,
   PunchFlag,
@@ -87,15 +87,20 @@ export function assessPunch(
     return { punch, rejectionCode: 'punch_too_old' };
   }
 
-  const rejectionCode = findUnmetRequirement(
-    punch,
-    getModeAt(rules, takenAtMs),
-  );
+  const currentMode = getModeAt(rules, takenAtMs);
+  if (
+    record.selfie_pending &&
+    !record.selfie_path &&
+    requiresSelfie(currentMode)
+  ) {
+    punch.flags.push('selfie_missing');
+  }
+  const rejectionCode = findUnmetRequirement(record, currentMode);
   const meetsToldMode = listToldModes(
     record,
     { takenAtMs, isOffline },
     rules,
-  ).some(mode => findUnmetRequirement(punch, mode) === null);
+  ).some(mode => findUnmetRequirement(record, mode) === null);
   if (rejectionCode && meetsToldMode) {
     punch.flags.push('old_mode');
     return { punch, rejectionCode: null };

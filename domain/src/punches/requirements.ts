@@ -21,10 +21,13 @@ export function isAccuracySufficient(accuracyMeters: number): boolean {
 
 /** What a punch lacks for `mode`, or null when it meets the mode. */
 export function findUnmetRequirement(
-  punch: Pick<PunchRecord, 'selfie_path' | 'lat' | 'accuracy_m'>,
+  punch: Pick<
+    PunchRecord,
+    'selfie_path' | 'selfie_pending' | 'lat' | 'accuracy_m'
+  >,
   mode: AttendanceMode,
 ): PunchRejectionCode | null {
-  if (requiresSelfie(mode) && !punch.selfie_path) {
+  if (requiresSelfie(mode) && !punch.selfie_path && !punch.selfie_pending) {
     return 'selfie_required';
   }
   if (!requiresLocation(mode)) {

@@ -23,6 +23,7 @@ export const punchFlagSchema = z.enum([
   'clock_skew',
   'time_unverified',
   'old_mode',
+  'selfie_missing',
 ]);
 
 export type PunchFlag = z.infer<typeof punchFlagSchema>;
@@ -52,6 +53,8 @@ export const punchRecordSchema = z
     lng: longitudeSchema.nullish(),
     accuracy_m: z.number().min(0).nullish(),
     selfie_path: mediaPathSchema.nullish(),
+    /** A selfie was taken, but the server may lack its upload. It can follow. */
+    selfie_pending: z.boolean().nullish(),
     mocked: z.boolean().nullish(),
     /** The mode that the phone had last been told of. */
     attendance_mode: attendanceModeSchema.nullish(),
@@ -71,7 +74,7 @@ export const punchBatchSchema = z.object({
     .array(z.unknown())
     .max(MAX_BATCH_SIZE)
     .describe(
-      'Records of {id, type, taken_at, lat?, lng?, accuracy_m?, selfie_path?, mocked?, attendance_mode?, clock_offset_ms?, time_verified?}',
+      'Records of {id, type, taken_at, lat?, lng?, accuracy_m?, selfie_path?, selfie_pending?, mocked?, attendance_mode?, clock_offset_ms?, time_verified?}',
     ),
 });
 

@@ -24,6 +24,7 @@ const ATTRIBUTE_STYLES = {
   offline: FLAG_STYLE,
   clock_skew: FLAG_STYLE,
   time_unverified: FLAG_STYLE,
+  selfie_missing: FLAG_STYLE,
   old_mode: FLAG_STYLE,
   uploaded: { icon: CloudCheck, tone: 'muted' },
   queued: { icon: CloudUpload, tone: 'waiting' },

@@ -13,6 +13,7 @@ const FLAG_LABELS: Record<PunchFlag, string> = {
   mock_location: 'mock location',
   offline: 'uploaded late',
   clock_skew: 'wrong phone clock',
+  selfie_missing: 'selfie missing',
   time_unverified: 'unverified time',
   old_mode: 'previous attendance mode',
 };

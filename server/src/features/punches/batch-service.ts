@@ -7,6 +7,7 @@ import { ServiceError, createUnauthorizedError } from '../../core/errors';
 import { getLoaders } from './batch-loaders';
 import type { BatchFacts } from './batch-queries';
 import { decideBatch, type BatchDecision } from './decide-batch';
+import { attachLateSelfies } from './late-selfies';
 import { parseBatch, type ParsedBatch } from './parse-batch';
 import {
   clearRejectionCodes,
@@ -93,7 +94,14 @@ export async function uploadPunches(
       await saveDecision(db, facts.companyId, decision, {
         isRetry: attempt > 1,
       });
-      return { results: decision.results };
+      return {
+        results: await attachLateSelfies(
+          db,
+          facts.employeeId,
+          batch,
+          decision.results,
+        ),
+      };
     } catch (error) {
       if (!isRaceError(error)) {
         throw error;

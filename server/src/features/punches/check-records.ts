@@ -34,6 +34,14 @@ export function checkRecords(
     facts.lookups.map(lookup => [lookup.selfie_path, lookup.is_selfie_used]),
   );
 
+  /** A restore loses the upload together with the punch that is sent again. */
+  function dropLostSelfie(record: PunchRecord): PunchRecord {
+    const { selfie_pending, selfie_path = null } = record;
+    return selfie_pending && usageBySelfiePath.get(selfie_path) === null
+      ? { ...record, selfie_path: null }
+      : record;
+  }
+
   function checkNewRecord(record: PunchRecord, sentRow: AdminPunch): Outcome {
     const { punch, rejectionCode } = assessPunch(record, context);
     const row = { ...sentRow, ...punch };
@@ -62,7 +70,7 @@ export function checkRecords(
     }
     const ownerId = ownersByPunchId.get(row.id);
     if (ownerId === undefined) {
-      return checkNewRecord(record, row);
+      return checkNewRecord(dropLostSelfie(record), row);
     }
     return ownerId === facts.employeeId
       ? { kind: 'repeated', row }
