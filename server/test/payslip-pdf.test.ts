@@ -8,6 +8,7 @@ import {
   renderPayslipInWorker,
 } from '../src/features/payslips/pdf/render-pool';
 import { spellAmount } from '../src/features/payslips/pdf/spell-amount';
+import { splitIntoRuns } from '../src/features/payslips/pdf/text-runs';
 import { publishTestPayslip, readPdfPages } from './support/payslips';
 import { requireSuccess } from './support/test-client';
 import { startTestServer } from './support/test-server';
@@ -64,6 +65,47 @@ describe('the payslip PDF', () => {
     const text = (await readLines(await publishPayslip())).join('\n');
     assert.match(text, /••••7890/);
     assert.doesNotMatch(text, /001234567890/);
+  });
+
+  it('keeps the name and account of its first publication', async () => {
+    const payee = await company.addEmployee({
+      full_name: 'Old Name',
+      bank_account: '001234561111',
+    });
+    const payslip = await publishTestPayslip(company, payee);
+    await requireSuccess(
+      company.admin.patch(`/admin/employees/${payee.id}`, {
+        full_name: 'New Name',
+        bank_account: '001234562222',
+      }),
+    );
+    await publishTestPayslip(company, payee, { paid_days: 31 });
+
+    assert.match((await readLines(payslip)).join(' '), /Old Name.*••••1111/);
+  });
+
+  it('shows paid days, overtime and details', async () => {
+    const payslip = await publishPayslip({
+      paid_days: 27.5,
+      overtime_hours: 0,
+      details: [{ label: 'Designation', value: 'Guard' }],
+    });
+    assert.match(
+      (await readLines(payslip)).join(' '),
+      /Paid days 27\.5 Overtime hours 0 Designation Guard/,
+    );
+  });
+
+  it('continues long details on the next page', async () => {
+    const details = Array.from({ length: 30 }, (_item, index) => ({
+      label: `Detail ${index + 1}`,
+      value: 'word '.repeat(40),
+    }));
+    const lines = await readLines(await publishPayslip({ details }));
+    assert.deepEqual(
+      lines.filter(line => line.startsWith('Detail')),
+      details.map(detail => detail.label),
+    );
   });
 
   for (const [currency, expected] of [
@@ -126,6 +168,20 @@ describe('the payslip PDF', () => {
     'পরীক্ষা কর্মচারী',
     'Тестовый Сотрудник',
     'Test/परीक्षण/পরীক্ষা',
+    'மாதிரி ஊழியர்',
+    'పరీక్ష',
+    'ಮಾದರಿ',
+    'മാതൃക',
+    'નમૂનો',
+    'ਨਮੂਨਾ',
+    'ନମୁନା',
+    'ᱥᱟᱱᱛᱟᱲᱤ',
+    'ꯃꯤꯇꯩ',
+    'محمد سالم',
+    'พนักงาน ทดสอบ',
+    '测试 員工',
+    '山﨑 さくら',
+    '시험 직원',
   ]) {
     it(`prints the name ${name}`, async () => {
       const payslip = await publishTestPayslip(
@@ -138,6 +194,23 @@ describe('the payslip PDF', () => {
       );
     });
   }
+
+  it('lays out Arabic words from right to left', async () => {
+    const lines = await readLines(
+      await publishPayslip({ earnings: { 'سعر العمل': '50000' } }),
+    );
+    // The reader turns the glyphs' order on the page back into reading order.
+    assert.ok(lines.some(line => line.includes('سعر العمل')));
+  });
+
+  it('keeps numbers and brackets readable within Arabic', () => {
+    const runs = splitIntoRuns('سكن (١٢) 2026', 'Regular');
+    // fontkit reverses the two runs in Arabic script.
+    assert.deepEqual(
+      runs.map(run => run.layoutText),
+      ['2026', ' (', '٢١', ')', 'سكن '],
+    );
+  });
 
   it('has a glyph for every currency symbol', async () => {
     const formatted = CURRENCY_CODES.map(code => formatMoney('1000', code));

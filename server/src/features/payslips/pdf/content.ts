@@ -43,9 +43,12 @@ const monthFormat = new Intl.DateTimeFormat('en-GB', {
   year: 'numeric',
   timeZone: 'UTC',
 });
+const figureFormat = new Intl.NumberFormat('en-GB');
 
 const formatDate = (date: string) => dateFormat.format(new Date(date));
 const formatMonth = (month: string) => monthFormat.format(new Date(month));
+const formatFigure = (figure: number | null) =>
+  figure === null ? null : figureFormat.format(figure);
 
 function listDetails({
   company,
@@ -69,10 +72,13 @@ function listDetails({
       payslip.revision > 1
         ? `${payslip.revision}, replaces earlier versions`
         : null,
+    'Paid days': formatFigure(payslip.paid_days),
+    'Overtime hours': formatFigure(payslip.overtime_hours),
   };
-  return Object.entries(valuesByLabel).flatMap(([label, value]) =>
-    value ? [{ label, value }] : [],
+  const standardDetails = Object.entries(valuesByLabel).flatMap(
+    ([label, value]) => (value ? [{ label, value }] : []),
   );
+  return [...standardDetails, ...payslip.details];
 }
 
 /** The wording and figures of the PDF, apart from their layout. */

@@ -1,51 +1,61 @@
 import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { create as parseFont } from 'fontkit';
+import { create as parseFont, type Font } from 'fontkit';
 import { SERVER_DIRECTORY } from '../../../paths';
 
 export type FontWeight = 'Regular' | 'Bold';
 
-interface TextRun {
-  text: string;
-  fontName: string;
-  /** Shaping reorders such a run's glyphs, so they no longer spell `text`. */
-  isIndic: boolean;
-}
+/** Has Latin, Greek, Cyrillic and Devanagari. */
+export const BASE_FAMILY = 'Noto Sans';
 
-const FONT_DIRECTORY = join(SERVER_DIRECTORY, '../assets/fonts');
+/** The app bundles these. Every other family is a package of the server alone. */
+const APP_FAMILIES = [BASE_FAMILY, 'Noto Sans Bengali'];
+const APP_FONT_DIRECTORY = join(SERVER_DIRECTORY, '../assets/fonts');
+const PACKAGE_WEIGHTS = { Regular: '400Regular', Bold: '700Bold' };
 
-// Parsed once for each thread: parsing costs more than rendering a payslip.
-const FONTS = [
-  'NotoSans-Regular',
-  'NotoSans-Bold',
-  'NotoSansBengali-Regular',
-  'NotoSansBengali-Bold',
-].map(name => ({
-  name,
-  font: parseFont(readFileSync(join(FONT_DIRECTORY, `${name}.ttf`))),
-}));
+// Parsed once for each thread, on first use: parsing costs more than rendering
+// a payslip, and a Chinese font takes 10 MB.
+const fontsByName = new Map<string, Font>();
 
-const SCRIPT_RUN =
-  /(?<bengali>(?:\p{sc=Bengali}[\p{Join_Control} ]*)+)|(?<devanagari>(?:\p{sc=Devanagari}[\p{Join_Control} ]*)+)|[^\p{sc=Bengali}\p{sc=Devanagari}]+/gu;
-
-export function registerFonts(document: PDFKit.PDFDocument): void {
-  for (const { name, font } of FONTS) {
-    // @ts-expect-error pdfkit accepts a fontkit font, but @types/pdfkit omits it.
-    document.registerFont(name, font);
+function getFontPath(family: string, weight: FontWeight): string {
+  const fileStem = family.replaceAll(' ', '');
+  if (APP_FAMILIES.includes(family)) {
+    return join(APP_FONT_DIRECTORY, `${fileStem}-${weight}.ttf`);
   }
+  const packageName = family.toLowerCase().replaceAll(' ', '-');
+  const style = PACKAGE_WEIGHTS[weight];
+  return createRequire(import.meta.url).resolve(
+    `@expo-google-fonts/${packageName}/${style}/${fileStem}_${style}.ttf`,
+  );
 }
 
-/**
- * pdfkit has no font fallback, and shapes each word by the rules of its first
- * script, so mixed text is drawn one script at a time.
- */
-export function splitIntoRuns(text: string, weight: FontWeight): TextRun[] {
-  return [...text.matchAll(SCRIPT_RUN)].map(match => {
-    const { bengali, devanagari } = match.groups ?? {};
-    return {
-      text: match[0],
-      fontName: `${bengali ? 'NotoSansBengali' : 'NotoSans'}-${weight}`,
-      isIndic: Boolean(bengali ?? devanagari),
-    };
-  });
+function loadFont(family: string, weight: FontWeight): Font {
+  const name = `${family} ${weight}`;
+  const font =
+    fontsByName.get(name) ??
+    (parseFont(readFileSync(getFontPath(family, weight))) as Font);
+  fontsByName.set(name, font);
+  return font;
+}
+
+export function hasGlyph(
+  family: string,
+  weight: FontWeight,
+  character: string,
+): boolean {
+  return loadFont(family, weight).hasGlyphForCodePoint(
+    character.codePointAt(0) ?? 0,
+  );
+}
+
+export function applyFont(
+  document: PDFKit.PDFDocument,
+  family: string,
+  { weight, size }: { weight: FontWeight; size: number },
+): PDFKit.PDFDocument {
+  const name = `${family} ${weight}`;
+  // @ts-expect-error pdfkit accepts a fontkit font, but @types/pdfkit omits it.
+  document.registerFont(name, loadFont(family, weight));
+  return document.font(name, size);
 }

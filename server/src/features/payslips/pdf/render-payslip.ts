@@ -1,7 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { buildContent, type PayslipSource } from './content';
-import { registerFonts } from './fonts';
 import { GAP, MARGIN, PAGE_HEIGHT, PAGE_WIDTH } from './page';
 import {
   drawGrid,
@@ -28,7 +27,6 @@ export function renderPayslip(source: PayslipSource): Promise<Buffer> {
       CreationDate: new Date(source.payslip.published_at),
     },
   });
-  registerFonts(document);
 
   let y = drawLetterhead(document, content, MARGIN);
   y = drawGrid(document, content.details, y + GAP);

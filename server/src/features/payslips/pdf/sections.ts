@@ -38,30 +38,38 @@ export function drawLetterhead(
   return y;
 }
 
+function measureGridCell(
+  document: PDFKit.PDFDocument,
+  { label, value }: LabelledValue,
+) {
+  const { caption, body } = STYLES;
+  const width = GRID_COLUMN_PITCH - GAP;
+  const labelLines = wrapText(document, label, caption, width);
+  const valueLines = wrapText(document, value, body, width);
+  const height =
+    labelLines.length * getLineHeight(caption) +
+    valueLines.length * getLineHeight(body);
+  return { labelLines, valueLines, height };
+}
+
 export function drawGrid(
   document: PDFKit.PDFDocument,
   cells: LabelledValue[],
   top: number,
 ): number {
-  let rowTop = top;
-  let bottom = top;
-  for (const [index, { label, value }] of cells.entries()) {
-    const columnIndex = index % GRID_COLUMN_COUNT;
-    if (columnIndex === 0 && index > 0) {
-      rowTop = bottom + PADDING;
+  let bottom = top - PADDING;
+  for (let index = 0; index < cells.length; index += GRID_COLUMN_COUNT) {
+    const row = cells
+      .slice(index, index + GRID_COLUMN_COUNT)
+      .map(cell => measureGridCell(document, cell));
+    const height = Math.max(...row.map(cell => cell.height));
+    const rowTop = reserveHeight(document, bottom + PADDING, height);
+    for (const [columnIndex, { labelLines, valueLines }] of row.entries()) {
+      const left = TEXT_LEFT + columnIndex * GRID_COLUMN_PITCH;
+      const y = drawLines(document, labelLines, STYLES.caption, left, rowTop);
+      drawLines(document, valueLines, STYLES.body, left, y);
     }
-    const left = TEXT_LEFT + columnIndex * GRID_COLUMN_PITCH;
-    const valueLines = wrapText(
-      document,
-      value,
-      STYLES.body,
-      GRID_COLUMN_PITCH - GAP,
-    );
-    const valueTop = drawLines(document, [label], STYLES.caption, left, rowTop);
-    bottom = Math.max(
-      bottom,
-      drawLines(document, valueLines, STYLES.body, left, valueTop),
-    );
+    bottom = rowTop + height;
   }
   return bottom;
 }

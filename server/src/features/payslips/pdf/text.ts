@@ -1,5 +1,6 @@
 import { sumBy } from '@muster/domain/collections/sum-by';
-import { splitIntoRuns, type FontWeight } from './fonts';
+import { applyFont, type FontWeight } from './fonts';
+import { splitIntoRuns, type TextRun } from './text-runs';
 
 export interface TextStyle {
   size: number;
@@ -16,13 +17,21 @@ export function getLineHeight(style: TextStyle): number {
   return style.size * LINE_HEIGHT_RATIO;
 }
 
+/** Without `features`, pdfkit caches each word's layout and places the words from the left. */
+function getLayoutOptions({ bidiLevel }: TextRun): PDFKit.Mixins.TextOptions {
+  return bidiLevel > 0 ? { features: [] } : {};
+}
+
 export function measureText(
   document: PDFKit.PDFDocument,
   text: string,
   style: TextStyle,
 ): number {
   return sumBy(splitIntoRuns(text, style.weight), run =>
-    document.font(run.fontName, style.size).widthOfString(run.text),
+    applyFont(document, run.family, style).widthOfString(
+      run.layoutText,
+      getLayoutOptions(run),
+    ),
   );
 }
 
@@ -87,16 +96,17 @@ export function drawText(
   document.fillColor(style.color);
   for (const run of splitIntoRuns(text, style.weight)) {
     const drawRun = () =>
-      document.font(run.fontName, style.size).text(run.text, x, baseline, {
+      applyFont(document, run.family, style).text(run.layoutText, x, baseline, {
+        ...getLayoutOptions(run),
         baseline: 'alphabetic',
         lineBreak: false,
       });
-    if (run.isIndic) {
+    if (run.isBrahmic) {
       markActualText(document, run.text, drawRun);
     } else {
       drawRun();
     }
-    x += document.widthOfString(run.text);
+    x += document.widthOfString(run.layoutText, getLayoutOptions(run));
   }
 }
 
