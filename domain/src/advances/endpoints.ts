@@ -15,7 +15,7 @@ export const advanceEndpoints = {
     summary: "List the employee's salary advances, newest first",
     access: 'employee',
     admitsLeavers: true,
-    reads: ['advance'],
+    reads: ['advance', 'payslip'],
     query: datedListQuerySchema.extend({
       status: advanceStatusSchema.optional(),
     }),
@@ -24,7 +24,8 @@ export const advanceEndpoints = {
   getEligibility: defineEndpoint({
     method: 'GET',
     path: '/advances/eligibility',
-    summary: 'Get the cap on a new advance, and the pending advance if any',
+    summary:
+      'Get the cap on a new advance, the pending one, and those not yet repaid',
     access: 'employee',
     reads: ['advance', 'payslip'],
     response: advanceEligibilitySchema,
@@ -35,7 +36,7 @@ export const advanceEndpoints = {
     summary: 'Get a salary advance',
     access: 'employee',
     admitsLeavers: true,
-    reads: ['advance'],
+    reads: ['advance', 'payslip'],
     params: idParamsSchema,
     response: advanceSchema,
   }),

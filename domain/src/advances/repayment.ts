@@ -1,8 +1,4 @@
-import {
-  compareAmounts,
-  splitIntoInstalments,
-  sumAmounts,
-} from '../money/arithmetic';
+import { splitIntoInstalments, sumAmounts } from '../money/arithmetic';
 import { addMonths, getMonth } from '../time/calendar';
 import type { Advance, Instalment } from './schemas';
 
@@ -39,11 +35,15 @@ export function computeRepayment(
   };
 }
 
-export function isOwed({ outstanding }: Advance): boolean {
-  return compareAmounts(outstanding, '0') > 0;
+export function findNextInstalment({
+  schedule,
+}: Advance): Instalment | undefined {
+  return schedule.find(instalment => !instalment.recovered);
 }
 
 /** True while an advance awaits its payout or has an instalment due. */
 export function isOpenAdvance(advance: Advance): boolean {
-  return advance.status === 'approved' || isOwed(advance);
+  return (
+    advance.status === 'approved' || findNextInstalment(advance) !== undefined
+  );
 }

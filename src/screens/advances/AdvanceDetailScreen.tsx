@@ -12,6 +12,7 @@ import type { ScreenProps } from '../../types/navigation';
 import { ADVANCE_TONES } from './advance-tones';
 import { AdvanceTimeline } from './AdvanceTimeline';
 import { InstalmentsCard } from './InstalmentsCard';
+import { RepaymentCard } from './RepaymentCard';
 
 export function AdvanceDetailScreen({ route }: ScreenProps<'AdvanceDetail'>) {
   const { t } = useTranslation('advances');
@@ -36,11 +37,17 @@ export function AdvanceDetailScreen({ route }: ScreenProps<'AdvanceDetail'>) {
             </View>
           </Card>
           <ReviewerNote record={advance} />
+          {advance.disbursed_on && (
+            <>
+              <SectionHeader title={t('instalments.title')} />
+              <RepaymentCard advance={advance} />
+            </>
+          )}
           <SectionHeader title={t('progress')} />
           <Card>
             <AdvanceTimeline advance={advance} />
           </Card>
-          {advance.status !== 'rejected' && (
+          {!advance.disbursed_on && advance.status !== 'rejected' && (
             <>
               <SectionHeader title={t('instalments.title')} />
               <InstalmentsCard

@@ -1,3 +1,4 @@
+import { findPartialAmount } from '@muster/domain/expenses/approval';
 import type { ExpenseClaim } from '@muster/domain/expenses/schemas';
 import { formatMoney } from '@muster/domain/money/format';
 import Bed from 'lucide-react-native/icons/bed';
@@ -8,6 +9,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/cards/ListCard';
+import { Text } from '../../components/text/Text';
 import { useExpenseCategoryLabel } from '../../hooks/expenses/useExpenseCategoryLabel';
 import { useFormat } from '../../hooks/format/useFormat';
 import { CLAIM_TONES } from './claim-tones';
@@ -39,9 +41,17 @@ export function ClaimCard({ claim, onPress }: ClaimCardProps) {
       subtitle={[formatShortDate(claim.date), description]
         .filter(Boolean)
         .join(' · ')}
-      value={formatMoney(claim.amount, claim.currency)}
+      value={formatMoney(claim.approved_amount ?? claim.amount, claim.currency)}
       badge={{ label: t(`status.${status}`), tone: CLAIM_TONES[status] }}
       onPress={onPress}
-    />
+    >
+      {findPartialAmount(claim) && (
+        <Text variant="caption" color="waiting">
+          {t('partial.summary', {
+            claimed: formatMoney(claim.amount, claim.currency),
+          })}
+        </Text>
+      )}
+    </ListCard>
   );
 }

@@ -1,3 +1,4 @@
+import { findPartialAmount } from '@muster/domain/expenses/approval';
 import type {
   ClaimStatus,
   ExpenseClaim,
@@ -6,11 +7,14 @@ import {
   CLAIM_TIMESTAMP_FIELDS,
   listTimelineStatuses,
 } from '@muster/domain/expenses/status';
+import { subtractAmounts } from '@muster/domain/money/arithmetic';
+import { formatMoney } from '@muster/domain/money/format';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/cards/Card';
 import { StatusBadge } from '../../components/cards/StatusBadge';
 import { Timeline, type TimelineStep } from '../../components/cards/Timeline';
+import { Notice } from '../../components/feedback/Notice';
 import { ReviewerNote } from '../../components/feedback/ReviewerNote';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Thumbnail } from '../../components/media/Thumbnail';
@@ -30,6 +34,8 @@ export function ClaimDetails({ claim }: ClaimDetailsProps) {
   const { t } = useTranslation('expenses');
   const { formatDate, formatDateTime } = useFormat();
   const getCategoryLabel = useExpenseCategoryLabel();
+  const { amount, currency } = claim;
+  const partialAmount = findPartialAmount(claim);
 
   function toTimelineStep(status: ClaimStatus): TimelineStep {
     const title = t(`status.${status}`);
@@ -45,8 +51,8 @@ export function ClaimDetails({ claim }: ClaimDetailsProps) {
       <Card>
         <HeadlineAmount
           label={`${getCategoryLabel(claim.category)} · ${formatDate(claim.date)}`}
-          amount={claim.amount}
-          currency={claim.currency}
+          amount={partialAmount ?? amount}
+          currency={currency}
         />
         {claim.description ? <Text>{claim.description}</Text> : null}
         <StatusBadge
@@ -54,6 +60,19 @@ export function ClaimDetails({ claim }: ClaimDetailsProps) {
           tone={CLAIM_TONES[claim.status]}
         />
       </Card>
+      {partialAmount && (
+        <Notice
+          tone="waiting"
+          title={t('partial.title')}
+          message={t('partial.message', {
+            claimed: formatMoney(amount, currency),
+            difference: formatMoney(
+              subtractAmounts(amount, partialAmount, currency),
+              currency,
+            ),
+          })}
+        />
+      )}
       <ReviewerNote record={claim} />
       <SectionHeader title={t('receipts.title')} />
       <View style={styles.receipts}>

@@ -1,14 +1,13 @@
 import { formatMoneyChange } from '@muster/domain/money/format';
-import { increasesNetPay } from '@muster/domain/payslips/comparison';
 import type { PayslipComparison } from '@muster/domain/payslips/schemas';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '../../components/cards/Card';
 import { Divider } from '../../components/cards/Divider';
 import { ValueRow } from '../../components/cards/ValueRow';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/format/useFormat';
+import { LineChangeRows } from './LineChangeRows';
 
 interface PayslipChangesProps {
   comparison: PayslipComparison;
@@ -31,18 +30,11 @@ export function PayslipChanges({ comparison, currency }: PayslipChangesProps) {
         </Card>
       ) : (
         <Card>
-          {changes.map(change => (
-            <View key={`${change.kind} ${change.label}`}>
-              <ValueRow
-                label={change.label}
-                value={formatMoneyChange(change.difference, currency)}
-                valueColor={increasesNetPay(change) ? 'good' : 'waiting'}
-              />
-              <Text variant="caption" color="muted">
-                {t(`changes.${change.kind}.${change.type}`)}
-              </Text>
-            </View>
-          ))}
+          <LineChangeRows
+            changes={changes}
+            currency={currency}
+            getCaption={({ kind, type }) => t(`changes.${kind}.${type}`)}
+          />
           <Divider />
           <ValueRow
             isTotal

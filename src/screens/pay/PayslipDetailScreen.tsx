@@ -11,7 +11,9 @@ import { usePayslip } from '../../hooks/pay/usePayslips';
 import type { ScreenProps } from '../../types/navigation';
 import { NetPayCard } from './NetPayCard';
 import { PayslipChanges } from './PayslipChanges';
+import { PayslipDetails } from './PayslipDetails';
 import { PayslipLines } from './PayslipLines';
+import { RevisionChanges } from './RevisionChanges';
 
 export function PayslipDetailScreen({
   navigation,
@@ -37,7 +39,7 @@ export function PayslipDetailScreen({
     >
       {payslip => (
         <>
-          {payslip.revision > 1 && (
+          {payslip.revision > 1 && !payslip.revision_comparison && (
             <Notice
               message={t('revisedOn', {
                 date: formatInstantDate(payslip.published_at),
@@ -45,6 +47,12 @@ export function PayslipDetailScreen({
             />
           )}
           <NetPayCard payslip={payslip} />
+          {payslip.revision_comparison && (
+            <RevisionChanges
+              payslip={payslip}
+              comparison={payslip.revision_comparison}
+            />
+          )}
           <PayslipLines payslip={payslip} kind="earning" />
           <PayslipLines payslip={payslip} kind="deduction" />
           {payslip.comparison && (
@@ -52,6 +60,9 @@ export function PayslipDetailScreen({
               comparison={payslip.comparison}
               currency={payslip.currency}
             />
+          )}
+          {payslip.details.length > 0 && (
+            <PayslipDetails details={payslip.details} />
           )}
           <TextButton
             icon={LifeBuoy}

@@ -1,4 +1,5 @@
 import { advanceAdminEndpoints } from '@muster/domain/advances/admin-endpoints';
+import { findNextInstalment } from '@muster/domain/advances/repayment';
 import type { AdvanceForReview } from '@muster/domain/advances/schemas';
 import { ADVANCE_TRANSITIONS } from '@muster/domain/advances/status';
 import { formatMoney } from '@muster/domain/money/format';
@@ -7,7 +8,7 @@ import { RecordList } from './parts/RecordList';
 import { useAdminQuery } from './useAdminQuery';
 
 function describeDetails(advance: AdvanceForReview): string {
-  const nextInstalment = advance.schedule.find(({ recovered }) => !recovered);
+  const nextInstalment = findNextInstalment(advance);
   return [
     advance.reason,
     nextInstalment &&
