@@ -31,6 +31,12 @@ describe('arrival', () => {
     ['on full-day leave', FULL_DAY_LEAVE, '02-08 09:00', false],
     ['on half-day leave', FIRST_HALF_LEAVE, '02-08 12:50', true],
     ['while punched in', PUNCHED_IN, '02-08 09:00', false],
+    [
+      "after the day's work",
+      { punches: buildPair('02-08 08:00', '02-08 16:30') },
+      '02-08 16:45',
+      false,
+    ],
     ['after left_on', { left_on: '2027-02-05' }, '02-08 09:00', false],
   ];
   for (const [name, scenario, time, isExpected] of cases) {

@@ -14,8 +14,9 @@ import type { TestEmployee } from './support/test-company';
 import { startTestServer } from './support/test-server';
 
 const BATCH_PATH = '/location-points/batch';
+const START_TIME = toInstant('02-09 12:00');
 
-const server = await startTestServer({ startTime: toInstant('02-09 12:00') });
+const server = await startTestServer({ startTime: START_TIME });
 after(() => server.stop());
 const company = await server.createCompany();
 
@@ -169,6 +170,18 @@ describe('upload', () => {
     ]);
   });
 
+  test('points after the last day of employment are refused', async () => {
+    const employee = await addPunchedInEmployee();
+    await requireSuccess(
+      company.admin.patch(`/admin/employees/${employee.id}`, {
+        left_on: '2027-02-07',
+      }),
+    );
+    assert.deepEqual(await sendPointsAt(employee, ['02-08 10:00']), [
+      'off_duty',
+    ]);
+  });
+
   test('a phone that is 52 minutes slow has its points corrected', async () => {
     const employee = await addPunchedInEmployee();
     const sentAt = toIsoInstant(server.clock.now() - 52 * MINUTE_MS);
@@ -210,6 +223,44 @@ describe('upload', () => {
     });
     const points = [buildPoint('02-08 10:00')];
     assert.equal((await employee.post(BATCH_PATH, { points })).status, 401);
+  });
+});
+
+describe('the field flag', () => {
+  async function setFieldFlag(
+    { id }: TestEmployee,
+    time: string,
+    is_field: boolean,
+  ) {
+    server.clock.setTime(toInstant(time));
+    await requireSuccess(
+      company.admin.patch(`/admin/employees/${id}`, { is_field }),
+    );
+    server.clock.setTime(START_TIME);
+  }
+
+  test('clearing it keeps the earlier points that are uploaded later', async () => {
+    const employee = await addPunchedInEmployee();
+    await setFieldFlag(employee, '02-08 12:00', false);
+    assert.deepEqual(
+      await sendPointsAt(employee, ['02-08 11:59', '02-08 12:01']),
+      ['accepted', 'not_field_employee'],
+    );
+    assert.deepEqual(listTimes(await fetchTrail(employee)), ['11:59']);
+  });
+
+  test('setting it again does not cover the time in between', async () => {
+    const employee = await addPunchedInEmployee();
+    await setFieldFlag(employee, '02-08 12:00', false);
+    await setFieldFlag(employee, '02-08 14:00', true);
+    assert.deepEqual(
+      await sendPointsAt(employee, [
+        '02-08 11:00',
+        '02-08 13:00',
+        '02-08 15:00',
+      ]),
+      ['accepted', 'not_field_employee', 'accepted'],
+    );
   });
 });
 

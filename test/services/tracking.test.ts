@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, test, type TestContext } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@muster/domain/time/calendar';
+import { parseTime, toInstant } from '../../domain/test/support/attendance';
 import { sendPunchBatch } from '../../server/test/support/punches';
+import { requireSuccess } from '../../server/test/support/test-client';
 import { waitUntil } from '../../server/test/support/wait-until';
 import { requestPermission } from '../../src/services/permissions/permission-query';
 import { startFieldPhone } from './support/field-phone';
@@ -129,6 +131,14 @@ describe('health', () => {
     await waitUntil(() => tracker.plan.recording);
   });
 
+  test('blocked notifications are reported, and do not stop tracking', async t => {
+    const field = await startOnDuty(t);
+    field.phone.device.permissions.statuses.notifications = 'blocked';
+    await field.simulateMinutes(1);
+    assert.deepEqual(field.getStatus()?.problems, ['no_notifications']);
+    assert.equal((await field.fetchTrail()).length, 1);
+  });
+
   test('over 20 minutes without a fix is reported', async t => {
     const field = await startOnDuty(t);
     field.phone.advanceClocks(21 * MINUTE_MS);
@@ -194,6 +204,32 @@ describe('stopping', () => {
     assert.equal(field.tracker.plan.recording, null);
   });
 
+  test('offline points are kept when the field flag is cleared before their upload', async t => {
+    const field = await startOnDuty(t);
+    field.phone.goOffline();
+    await field.simulateMinutes(6);
+    await company.admin.patch(`/admin/employees/${field.employee.id}`, {
+      is_field: false,
+    });
+    field.phone.goOnline();
+    await waitUntil(
+      () =>
+        !field.tracker.plan.recording &&
+        !field.phone.services.outbox.hasQueuedRecords(),
+    );
+    assert.equal((await field.fetchTrail()).length, 3);
+  });
+
+  test('leaving the company stops it, and removes the geofence', async t => {
+    const { employee, tracker } = await startOnDuty(t);
+    await company.admin.patch(`/admin/employees/${employee.id}`, {
+      left_on: '2027-02-07',
+    });
+    await waitUntil(
+      () => !tracker.plan.recording && tracker.plan.geofences.length === 0,
+    );
+  });
+
   test('headless, deactivation stops it', async t => {
     const field = await startHeadless(t);
     await company.admin.patch(`/admin/employees/${field.employee.id}`, {
@@ -233,5 +269,66 @@ describe('stopping', () => {
       call => call.arguments[0].recording?.intervalMinutes,
     );
     assert.deepEqual(intervals, [2]);
+  });
+});
+
+describe("only the employee's own action starts tracking", () => {
+  async function learnOfChanges({
+    phone,
+    emitFix,
+  }: Awaited<ReturnType<typeof startOnDuty>>) {
+    await phone.services.queries.invalidateEntities(['punch']);
+    await emitFix();
+  }
+
+  test('an "in" that an admin adds does not', async t => {
+    const field = await startFieldPhone(fixture, t);
+    await requireSuccess(
+      company.admin.post('/admin/punches', {
+        employee_id: field.employee.id,
+        type: 'in',
+        taken_at: toInstant('02-08 08:55'),
+        reason: 'Seen at the gate',
+      }),
+    );
+    await learnOfChanges(field);
+    assert.deepEqual(
+      [field.tracker.plan.recording, await field.fetchTrail()],
+      [null, []],
+    );
+  });
+
+  test('rejecting "I left at 19:00" does not, and shows no later point', async t => {
+    const field = await startOnDuty(t);
+    const advanceTo = (time: string) =>
+      field.phone.advanceClocks(parseTime(time) - server.clock.now());
+    for (const time of ['02-08 18:30', '02-08 20:30']) {
+      advanceTo(time);
+      await field.emitFix();
+    }
+    const { id } = await requireSuccess(
+      field.employee.post('/regularizations', {
+        date: '2027-02-08',
+        punch_type: 'out',
+        proposed_time: toInstant('02-08 19:00'),
+        reason: 'I forgot to punch out',
+      }),
+    );
+    advanceTo('02-08 20:40');
+    await requireSuccess(
+      company.admin.patch(`/admin/regularizations/${id}`, {
+        status: 'rejected',
+      }),
+    );
+    await learnOfChanges(field);
+
+    assert.deepEqual(field.getStatus()?.decision, {
+      isTracking: false,
+      reason: 'punch_overdue',
+    });
+    assert.deepEqual(
+      [field.tracker.plan.recording, (await field.fetchTrail()).length],
+      [null, 1],
+    );
   });
 });

@@ -24,7 +24,7 @@ export interface DutyInterval extends Interval {
   date: string;
 }
 
-/** The parts of `intervals` in which, by their own reports, the employee was at work. */
+/** The parts of `intervals` in which, by their own reports, the employee was at work while employed. */
 function keepReportedDuty(
   intervals: WorkInterval[],
   history: PunchHistory,
@@ -50,12 +50,17 @@ function keepReportedDuty(
       endMs: getNextInMs(atMs - MAX_BREAK_MS),
     }));
 
-  return intervals.flatMap(({ date, in: first, out, overdueAtMs }) =>
-    subtractIntervals(
-      { startMs: first.atMs, endMs: out?.atMs ?? overdueAtMs },
-      [...absences, ...unreported],
-    ).map(part => ({ date, ...part })),
-  );
+  const isEmployed = ({ date }: WorkInterval) =>
+    history.plans.find(plan => plan.date === date)?.is_employed ?? true;
+
+  return intervals
+    .filter(isEmployed)
+    .flatMap(({ date, in: first, out, overdueAtMs }) =>
+      subtractIntervals(
+        { startMs: first.atMs, endMs: out?.atMs ?? overdueAtMs },
+        [...absences, ...unreported],
+      ).map(part => ({ date, ...part })),
+    );
 }
 
 export function getPunchState(

@@ -19,22 +19,28 @@ export interface Reminder {
 
 /** Excludes days off, full-day leave and dates outside the employment. */
 function listExpectedShifts(inputs: AttendanceInputs): WorkShift[] {
-  const { joined_on, left_on } = inputs;
   return inputs.plans
-    .filter(({ date }) => date >= joined_on && date <= (left_on ?? date))
+    .filter(plan => plan.is_employed)
     .flatMap(plan => {
       const expectedWork = getExpectedWork(plan, inputs);
       return expectedWork ? [{ date: plan.date, ...expectedWork }] : [];
     });
 }
 
-/** The reminder for reaching the site at `nowMs`. The caller shows one per date. */
+/**
+ * The reminder for reaching the site at `nowMs`, until the date's first "in".
+ * The caller shows one per date.
+ */
 export function findArrivalReminder(
   inputs: AttendanceInputs,
   nowMs: number,
 ): Reminder | null {
   const shift = findShiftAt(listExpectedShifts(inputs), nowMs);
-  return shift && getPunchState(inputs, nowMs).nextType === 'in'
+  if (!shift || getPunchState(inputs, nowMs).nextType === 'out') {
+    return null;
+  }
+  const { intervals } = createDayRecordsLookup(inputs, nowMs)(shift.date);
+  return intervals.length === 0
     ? { kind: 'arrival', shift, dueAtMs: nowMs }
     : null;
 }

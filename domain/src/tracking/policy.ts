@@ -29,20 +29,20 @@ export type TrackingDecision =
       runsInBackground: boolean;
     };
 
-/** Whether `epochMs` lies in the stretch that is punched in now. */
-export function isInOpenStretch(
+/** Whether `epochMs` lies in the duty that is under way. */
+export function isInCurrentDuty(
   { punchState: { onDutySinceMs } }: TrackingFacts,
   epochMs: number,
 ): boolean {
   return onDutySinceMs !== null && epochMs >= onDutySinceMs;
 }
 
-/** Discards the movement of an earlier stretch, so that a break leaves no trace. */
+/** Discards the movement of an earlier work interval, so that a break leaves no trace. */
 export function getCurrentMovement(
   facts: TrackingFacts,
   movement: Movement | null,
 ): Movement | null {
-  return movement && isInOpenStretch(facts, movement.origin.atMs)
+  return movement && isInCurrentDuty(facts, movement.origin.atMs)
     ? movement
     : null;
 }

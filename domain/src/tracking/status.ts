@@ -16,7 +16,8 @@ export type TrackingProblem =
   | 'no_background'
   | 'approximate'
   | 'no_signal'
-  | 'battery_restricted';
+  | 'battery_restricted'
+  | 'no_notifications';
 
 export interface TrackingDay extends Pick<
   TrackingLog,
@@ -36,6 +37,7 @@ export interface TrackingStatus extends TrackingDay {
 
 interface PhoneHealth extends Pick<TrackingFacts, 'locationAccess'> {
   isApproximate: boolean;
+  canNotify: boolean;
   /** Null when the tracker has failed. */
   tracker: {
     isLocationServiceOn: boolean;
@@ -70,7 +72,7 @@ export function summarizeTrackingDay(
 
 export function listTrackingProblems(
   { hasOpenGap }: Pick<TrackingDay, 'hasOpenGap'>,
-  { locationAccess, isApproximate, tracker }: PhoneHealth,
+  { locationAccess, isApproximate, canNotify, tracker }: PhoneHealth,
 ): TrackingProblem[] {
   if (locationAccess === 'none') {
     return ['no_permission'];
@@ -86,6 +88,7 @@ export function listTrackingProblems(
     ['no_signal', hasOpenGap && shouldReceiveFixes],
     ['approximate', isApproximate],
     ['battery_restricted', tracker.isBatteryRestricted],
+    ['no_notifications', !canNotify],
   ];
   return checks.filter(([, isPresent]) => isPresent).map(([name]) => name);
 }

@@ -10,7 +10,7 @@ import {
 import {
   decideTracking,
   getCurrentMovement,
-  isInOpenStretch,
+  isInCurrentDuty,
   type TrackingFacts,
 } from './policy';
 
@@ -64,7 +64,7 @@ function isPointDue(
   atMs: number,
   intervalMinutes: number,
 ): boolean {
-  if (!lastPoint || !isInOpenStretch(facts, lastPoint.atMs)) {
+  if (!lastPoint || !isInCurrentDuty(facts, lastPoint.atMs)) {
     return true;
   }
   const intervalMs =
@@ -82,7 +82,7 @@ export function applyFix(
   const previousMovement = getCurrentMovement(facts, log.movement);
   const movement = updateMovement(previousMovement, fix);
   const decision = decideTracking(facts, movement);
-  if (!decision.isTracking || !isInOpenStretch(facts, fix.atMs)) {
+  if (!decision.isTracking || !isInCurrentDuty(facts, fix.atMs)) {
     return { log, isPoint: false };
   }
 

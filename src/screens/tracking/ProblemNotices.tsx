@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Action } from '../../components/buttons/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { useDevice } from '../../hooks/app/useDevice';
+import { usePermission } from '../../hooks/app/usePermission';
 import { useLocationConsent } from '../../hooks/tracking/useLocationConsent';
 import { LocationDisclosure } from './LocationDisclosure';
 
@@ -17,6 +18,7 @@ export function ProblemNotices({ problems }: ProblemNoticesProps) {
   const { t } = useTranslation(['tracking', 'common']);
   const { permissions, system, tracker } = useDevice();
   const consent = useLocationConsent();
+  const notifications = usePermission('notifications');
 
   const actions: Partial<Record<TrackingProblem, Action>> = {
     no_permission: {
@@ -35,6 +37,16 @@ export function ProblemNotices({ problems }: ProblemNoticesProps) {
       label: t('common:actions.openSettings'),
       onPress: () => tracker.openBatterySettings(),
     },
+    no_notifications:
+      notifications.status === 'blocked'
+        ? {
+            label: t('common:actions.openSettings'),
+            onPress: notifications.openSettings,
+          }
+        : {
+            label: t('actions.enableNotifications'),
+            onPress: notifications.requestPermission,
+          },
   };
 
   return (

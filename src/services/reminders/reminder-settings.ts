@@ -1,13 +1,21 @@
+import { hasLeft } from '@muster/domain/employees/employment';
+import { toLocalDate } from '@muster/domain/time/zone';
 import type { Unsubscribe } from '../../device/types';
 import { watchStore } from '../../redux/store';
 import { combineSubscriptions } from '../events/subscriptions';
 import type { Services } from '../types';
 
-/** An employee who is not approved cannot punch, and so gets no reminders. */
-export function areRemindersEnabled({ profile, store }: Services): boolean {
+/** A leaver, or an employee who is not approved, cannot punch and gets no reminders. */
+export function areRemindersEnabled(services: Services): boolean {
+  const { clock, store } = services;
+  const profile = services.profile.getProfile();
   return (
     store.getState().preferences.areNotificationsEnabled &&
-    profile.getProfile()?.onboarding_status === 'approved'
+    profile?.onboarding_status === 'approved' &&
+    !hasLeft(
+      profile.left_on,
+      toLocalDate(clock.now(), profile.company.timezone),
+    )
   );
 }
 

@@ -8,11 +8,16 @@ import { combineSubscriptions } from '../events/subscriptions';
 import { buildPermissionQuery } from '../permissions/permission-query';
 import type { Services } from '../types';
 
-const LOCATION_PERMISSIONS = ['location', 'backgroundLocation'] as const;
+const TRACKING_PERMISSIONS = [
+  'location',
+  'backgroundLocation',
+  'notifications',
+] as const;
 
 export interface PhoneConditions {
   locationAccess: LocationAccess;
   isApproximate: boolean;
+  canNotify: boolean;
   batteryPercent: number | null;
 }
 
@@ -25,15 +30,18 @@ export async function readPhoneConditions({
   permissions,
   system,
 }: Device): Promise<PhoneConditions> {
-  const [foreground, background, batteryPercent] = await Promise.all([
-    permissions.checkPermission('location'),
-    permissions.checkPermission('backgroundLocation'),
-    system.getBatteryPercent(),
-  ]);
+  const [foreground, background, notifications, batteryPercent] =
+    await Promise.all([
+      permissions.checkPermission('location'),
+      permissions.checkPermission('backgroundLocation'),
+      permissions.checkPermission('notifications'),
+      system.getBatteryPercent(),
+    ]);
   const grantedAccess = background === 'granted' ? 'always' : 'while_in_use';
   return {
     locationAccess: isLocationAllowed(foreground) ? grantedAccess : 'none',
     isApproximate: foreground === 'approximate',
+    canNotify: notifications === 'granted',
     batteryPercent,
   };
 }
@@ -48,12 +56,12 @@ export function readTrackerHealth({
   });
 }
 
-export function onLocationPermissionChange(
+export function onTrackingPermissionChange(
   services: Services,
   listener: () => void,
 ): Unsubscribe {
   return combineSubscriptions(
-    LOCATION_PERMISSIONS.map(name =>
+    TRACKING_PERMISSIONS.map(name =>
       new QueryObserver(services.queryClient, {
         ...buildPermissionQuery(services, name),
         notifyOnChangeProps: ['data'],

@@ -11,7 +11,7 @@ import { createDurableAttendance } from '../home/durable-attendance';
 import { onNotificationSettingsChange } from '../reminders/reminder-settings';
 import type { Services } from '../types';
 import {
-  onLocationPermissionChange,
+  onTrackingPermissionChange,
   readPhoneConditions,
   readTrackerHealth,
 } from './phone-conditions';
@@ -80,7 +80,7 @@ export function startTracking(
     backgroundSync.afterFetch(requestUpdate),
     // Sign-out clears the query cache, so each session needs new observers.
     runWhileSignedIn(store, () =>
-      onLocationPermissionChange(services, requestUpdate),
+      onTrackingPermissionChange(services, requestUpdate),
     ),
     onMinuteChange(device, clock, requestUpdate),
     onNotificationSettingsChange(services, requestUpdate),

@@ -21,7 +21,11 @@ import { applyPatch } from '../../core/writes/apply-patch';
 import type { Write } from '../../core/writes/run-write';
 import { encryptEmployee } from './bank-details';
 import { upsertEmployeeRows } from './queries';
-import { applyEmploymentChanges, restrictAccess } from './update-effects';
+import {
+  applyEmploymentChanges,
+  recordFieldFlagChanges,
+  restrictAccess,
+} from './update-effects';
 import { resolveEarlierAssignments, saveAssignments } from './save-assignments';
 
 /** Both records hold bank details in full. `previous` is absent for a new employee. */
@@ -147,6 +151,7 @@ export async function saveEmployees(
   );
   await restrictAccess(write, updates);
   await applyEmploymentChanges(write, updates);
+  await recordFieldFlagChanges(write, updates);
   changed.forEach(revision => recordRevision(write, revision));
   return changed;
 }

@@ -6,6 +6,7 @@ import type { Write } from '../../core/writes/run-write';
 import { revokeCredentials } from '../auth/service';
 import { closeEmployeeSockets } from '../auth/session-queries';
 import { recountLeave } from '../leave/recount';
+import { insertFieldFlagChanges } from './field-flag-queries';
 
 interface EmployeeUpdate {
   previous: Employee;
@@ -61,5 +62,17 @@ export async function applyEmploymentChanges(
       recordId: id,
       event: 'revised',
     });
+  }
+}
+
+export async function recordFieldFlagChanges(
+  { db, now }: Write,
+  updates: EmployeeUpdate[],
+): Promise<void> {
+  const changed = updates.filter(
+    ({ previous, next }) => previous.is_field !== next.is_field,
+  );
+  if (changed.length > 0) {
+    await insertFieldFlagChanges(db, listIds(changed), now);
   }
 }

@@ -14,6 +14,10 @@ import {
 } from '@muster/domain/schedule/interval';
 import { DAY_MS } from '@muster/domain/time/calendar';
 import {
+  wasFieldAt,
+  type FieldFlagHistory,
+} from '@muster/domain/tracking/field-flag';
+import {
   newLocationPointSchema,
   type LocationPointBatch,
   type PointRejectionCode,
@@ -42,13 +46,12 @@ interface BatchEntry {
 
 interface ParsedBatch {
   entries: BatchEntry[];
-  points: ParsedPoint[];
   bounds: HistoryBounds;
   nowMs: number;
 }
 
 interface AcceptanceRules {
-  isField: boolean;
+  fieldFlag: FieldFlagHistory;
   duty: Interval[];
   nowMs: number;
 }
@@ -73,12 +76,12 @@ function parseBatch(batch: LocationPointBatch, nowMs: number): BatchEntry[] {
 
 function findRejectionCode(
   point: ParsedPoint | undefined,
-  { isField, duty, nowMs }: AcceptanceRules,
+  { fieldFlag, duty, nowMs }: AcceptanceRules,
 ): PointRejectionCode | undefined {
   if (!point) {
     return 'invalid_record';
   }
-  if (!isField) {
+  if (!wasFieldAt(fieldFlag, point.recordedAtMs)) {
     return 'not_field_employee';
   }
   if (isInFuture(point.recordedAtMs, nowMs)) {
@@ -104,24 +107,27 @@ export async function readPointBatch(
     endMs: nowMs + DAY_MS,
   });
   const facts = await findPointBatchFacts(db, claims, bounds);
-  return { facts, batch: { entries, points, bounds, nowMs } };
+  return { facts, batch: { entries, bounds, nowMs } };
 }
 
 export async function uploadPoints(
   { db }: Context,
   facts: PointBatchFacts,
-  { entries, points, bounds, nowMs }: ParsedBatch,
+  { entries, bounds, nowMs }: ParsedBatch,
 ): Promise<{ results: BatchResult[] }> {
   const rules = {
-    isField: facts.is_field,
+    fieldFlag: facts,
     duty: listDutyIntervals(toPunchHistory(facts, bounds)),
     nowMs,
   };
-  const validPoints = points.filter(point => !findRejectionCode(point, rules));
+  const codes = entries.map(({ point }) => findRejectionCode(point, rules));
+  const validPoints = entries.flatMap(({ point }, index) =>
+    point && !codes[index] ? point : [],
+  );
   const insertedIds = await insertPoints(db, facts, validPoints, nowMs);
 
-  const results = entries.map(({ sentId: id, point }): BatchResult => {
-    const code = findRejectionCode(point, rules);
+  const results = entries.map(({ sentId: id, point }, index): BatchResult => {
+    const code = codes[index];
     if (!point || code) {
       return { id, status: 'rejected', code };
     }

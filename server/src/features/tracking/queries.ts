@@ -2,6 +2,7 @@ import { isTimeVerified } from '@muster/domain/punches/clock-skew';
 import type { HistoryBounds } from '@muster/domain/attendance/input-bounds';
 import { toIsoInstant } from '@muster/domain/time/calendar';
 import type { PointListQuery } from '@muster/domain/tracking/admin-endpoints';
+import type { FieldFlagHistory } from '@muster/domain/tracking/field-flag';
 import type {
   LocationPoint,
   NewLocationPoint,
@@ -18,11 +19,11 @@ import {
   toSqlBounds,
   type HistoryRow,
 } from '../attendance/history-queries';
+import { FIELD_FLAG_COLUMNS } from '../employees/field-flag-queries';
 
 /** The caller, and everything stored that bears on their batch. */
-export interface PointBatchFacts extends EmployeeActor, HistoryRow {
-  is_field: boolean;
-}
+export interface PointBatchFacts
+  extends EmployeeActor, HistoryRow, FieldFlagHistory {}
 
 type PointOwner = Pick<EmployeeActor, 'companyId' | 'employeeId'>;
 
@@ -41,7 +42,7 @@ export function findPointBatchFacts(
   return queryOptionalRow<PointBatchFacts>(
     db,
     sql`
-      SELECT actor.*, employees.is_field, ${selectHistoryColumns(toSqlBounds(bounds))}
+      SELECT actor.*, ${FIELD_FLAG_COLUMNS}, ${selectHistoryColumns(toSqlBounds(bounds))}
       FROM (${selectEmployeeActor(claims)}) AS actor
       JOIN employees ON employees.id = actor."employeeId"`,
     'find_point_batch_facts',
