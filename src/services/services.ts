@@ -16,11 +16,13 @@ import { startNotifications } from './notifications/start-notifications';
 import { startDraftCleanup } from './onboarding/onboarding-draft';
 import { createOutbox } from './outbox/outbox';
 import { createQueries } from './queries/queries';
+import { startQueryPersistence } from './queries/query-persistence';
 import { startLiveRefresh } from './queries/start-live-refresh';
 import { startReminders } from './reminders/start-reminders';
 import { createChangeStream } from './stream/change-stream';
 import { startTracking } from './tracking/start-tracking';
 import type { Services } from './types';
+import { createReadMarks } from './writes/read-marks';
 
 interface Runtime {
   services: Services;
@@ -41,6 +43,11 @@ async function startRuntime(device: Device): Promise<Runtime> {
   const tokens = createTokenManager(transport, device.keystore, store);
   const http = createHttpClient(transport, tokens, device.files);
   const queries = createQueries(device, cacheStore, http);
+  const stopQueryPersistence = await startQueryPersistence(
+    queries.client,
+    cacheStore,
+    device.system.appVersion,
+  );
   const profile = createProfileSource(store, stateStore, queries);
   const auth = createAuth({
     device,
@@ -60,6 +67,13 @@ async function startRuntime(device: Device): Promise<Runtime> {
     http,
     tokens,
   });
+  const readMarks = createReadMarks({
+    device,
+    store,
+    stateStore,
+    http,
+    queries,
+  });
 
   const services: Services = {
     device,
@@ -75,6 +89,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     lock,
     outbox,
     stream,
+    readMarks,
   };
 
   const backgroundSync = createBackgroundSync(services);
@@ -83,11 +98,13 @@ async function startRuntime(device: Device): Promise<Runtime> {
     onMinuteChange(device, clock, clock.updateOffset),
     localization.start(),
     queries.start(),
+    stopQueryPersistence,
     auth.start(),
     profile.start(),
     lock.start(),
     outbox.start(),
     stream.start(),
+    readMarks.start(),
     startLiveRefresh(queries.client, stream),
     startHomeRefresh(services),
     backgroundSync.start(),

@@ -11,6 +11,7 @@ import type { HttpClient } from './http/http-client';
 import type { Outbox } from './outbox/outbox';
 import type { Queries } from './queries/queries';
 import type { ChangeStream } from './stream/change-stream';
+import type { ReadMarks } from './writes/read-marks';
 
 /** Everything that runs without React, and so also in a headless task. */
 export interface Services {
@@ -28,4 +29,5 @@ export interface Services {
   lock: Lock;
   outbox: Outbox;
   stream: ChangeStream;
+  readMarks: ReadMarks;
 }

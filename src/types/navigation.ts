@@ -9,6 +9,11 @@ export type RootStackParamList = StackParamList & {
 export type ScreenProps<Name extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Name>;
 
+/** A screen's name, with the params that it takes. */
+export type ScreenRoute = {
+  [Name in keyof StackParamList]: { name: Name; params: StackParamList[Name] };
+}[keyof StackParamList];
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList extends RootStackParamList {}

@@ -14,6 +14,7 @@ import { usePagedQuery } from '../../src/hooks/api/usePagedQuery';
 import { usePermission } from '../../src/hooks/app/usePermission';
 import { ServicesContext } from '../../src/hooks/app/useServices';
 import { useSignOut } from '../../src/hooks/auth/useSignOut';
+import { ToastContext } from '../../src/hooks/feedback/useToast';
 import { loadServices, stopServices } from '../../src/services/services';
 import type { Services } from '../../src/services/types';
 import { startFaultProxy } from '../stand-ins/fault-proxy';
@@ -50,7 +51,7 @@ function Providers({ children }: { children: ReactNode }) {
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={services.queryClient}>
-        {children}
+        <ToastContext value={jest.fn()}>{children}</ToastContext>
       </QueryClientProvider>
     </ServicesContext>
   );
@@ -107,14 +108,10 @@ describe('data hooks', () => {
   }
 
   function useRegularizations() {
-    const { data, fetchNextPage } = usePagedQuery(
-      listRegularizations,
-      { query: { limit: 1 } },
-      { dependsOn: ['regularization'] },
-    );
-    const { mutate, error } = useApiMutation(createRegularization, {
-      changes: ['regularization'],
+    const { data, fetchNextPage } = usePagedQuery(listRegularizations, {
+      query: { limit: 1 },
     });
+    const { mutate, error } = useApiMutation(createRegularization);
     return { data, fetchNextPage, mutate, error };
   }
 

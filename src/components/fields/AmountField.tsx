@@ -35,7 +35,7 @@ export function AmountField<Input extends FieldValues, Output>({
   currency,
 }: AmountFieldProps<Input, Output>) {
   const decimalSeparator = useDevice().system.getDecimalSeparator();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
   const [typedText, setTypedText] = useState<string>();
   const { onChange } = field;
   const amount: string = field.value ?? '';
@@ -64,6 +64,7 @@ export function AmountField<Input extends FieldValues, Output>({
         placeholder={formatMoney('0', currency)}
         value={typedText ?? amount.replace('.', decimalSeparator)}
         isInvalid={fieldState.invalid}
+        readOnly={formState.isSubmitting}
         onChangeText={setTypedText}
         onBlur={field.onBlur}
       />

@@ -15,7 +15,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
   isInvalid,
   ...inputProps
 }: DateTimeFieldProps<Input, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
   return (
     <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <DateTimeInput
@@ -23,6 +23,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
         label={label}
         value={field.value || undefined}
         isInvalid={isInvalid || fieldState.invalid}
+        isDisabled={formState.isSubmitting}
         onChange={field.onChange}
       />
     </Field>

@@ -25,6 +25,7 @@ interface DateTimeInputProps extends DateTimeOptions {
   label: string;
   /** `YYYY-MM-DD` in date mode, and `HH:mm` in time mode. */
   value: string | undefined;
+  isDisabled?: boolean;
   onChange(value: string): void;
 }
 
@@ -34,6 +35,7 @@ export function DateTimeInput({
   onChange,
   initialPickerValue,
   isInvalid = false,
+  isDisabled = false,
   ...pickerProps
 }: DateTimeInputProps) {
   const { t, i18n } = useTranslation();
@@ -60,6 +62,7 @@ export function DateTimeInput({
         icon={isDateMode ? Calendar : Clock}
         valueText={value && isDateMode ? formatDate(value) : value}
         isInvalid={isInvalid}
+        isDisabled={isDisabled}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && !isCovered && (

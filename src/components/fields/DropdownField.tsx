@@ -21,7 +21,7 @@ export function DropdownField<Input extends FieldValues, Output>({
   hint,
   options,
 }: DropdownFieldProps<Input, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const isSearchable = options.length > MAX_UNSEARCHABLE_OPTION_COUNT;
   const selectProps = {
@@ -29,6 +29,7 @@ export function DropdownField<Input extends FieldValues, Output>({
     options,
     selectedOption: options.find(({ value }) => value === field.value),
     isInvalid: fieldState.invalid,
+    isDisabled: formState.isSubmitting,
     onChange: field.onChange,
   };
 

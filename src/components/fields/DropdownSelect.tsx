@@ -18,6 +18,7 @@ export function DropdownSelect({
   options,
   selectedOption,
   isInvalid,
+  isDisabled,
   onChange,
 }: SelectProps) {
   const { colors } = useTheme();
@@ -54,6 +55,7 @@ export function DropdownSelect({
       valueField="value"
       value={selectedOption?.value}
       onChange={selectOption}
+      disable={isDisabled}
       autoScroll={false}
       inverted={false}
       backgroundColor={colors.backdrop}
@@ -78,6 +80,7 @@ export function DropdownSelect({
           valueText={selectedOption?.label}
           detail={selectedOption?.detail}
           isInvalid={isInvalid}
+          isDisabled={isDisabled}
           onPress={() => dropdownRef.current?.open()}
         />
       )}

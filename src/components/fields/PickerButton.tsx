@@ -15,6 +15,7 @@ interface PickerButtonProps {
   /** A leading icon, which takes the place of the trailing chevron. */
   icon?: LucideIcon;
   isInvalid: boolean;
+  isDisabled: boolean;
   onPress(): void;
 }
 
@@ -25,6 +26,7 @@ export function PickerButton({
   detail,
   icon,
   isInvalid,
+  isDisabled,
   onPress,
 }: PickerButtonProps) {
   const { t } = useTranslation();
@@ -39,6 +41,7 @@ export function PickerButton({
   return (
     <Touchable
       aria-label={[label, text, detail].filter(Boolean).join(', ')}
+      disabled={isDisabled}
       onPress={handlePress}
       style={[
         inputStyles.box,

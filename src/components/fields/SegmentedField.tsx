@@ -17,12 +17,15 @@ export function SegmentedField<Input extends FieldValues, Output>({
   hint,
   options,
 }: SegmentedFieldProps<Input, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
   return (
     <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <SegmentedControl
         label={label}
-        options={options}
+        options={options.map(option => ({
+          ...option,
+          isDisabled: option.isDisabled || formState.isSubmitting,
+        }))}
         value={field.value}
         onChange={field.onChange}
       />

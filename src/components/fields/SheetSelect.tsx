@@ -17,6 +17,7 @@ export function SheetSelect({
   options,
   selectedOption,
   isInvalid,
+  isDisabled,
   isSearchable,
   onChange,
 }: SheetSelectProps) {
@@ -45,6 +46,7 @@ export function SheetSelect({
         valueText={selectedOption?.label}
         detail={selectedOption?.detail}
         isInvalid={isInvalid}
+        isDisabled={isDisabled}
         onPress={openSheet}
       />
       <BottomSheet

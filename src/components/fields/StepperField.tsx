@@ -15,7 +15,7 @@ export function StepperField<Input extends FieldValues, Output>({
   hint,
   ...stepperProps
 }: StepperFieldProps<Input, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
   return (
     <Field
       label={stepperProps.label}
@@ -24,6 +24,7 @@ export function StepperField<Input extends FieldValues, Output>({
     >
       <Stepper
         {...stepperProps}
+        {...(formState.isSubmitting && { min: field.value, max: field.value })}
         value={field.value}
         onChange={field.onChange}
       />

@@ -25,7 +25,7 @@ export function TextField<Input extends FieldValues, Output>({
   isLabelHidden = false,
   ...textBoxProps
 }: TextFieldProps<Input, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
   const { multiline, returnKeyType } = textBoxProps;
 
   return (
@@ -44,6 +44,7 @@ export function TextField<Input extends FieldValues, Output>({
         label={label}
         value={field.value ?? ''}
         isInvalid={fieldState.invalid}
+        readOnly={formState.isSubmitting}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
         style={multiline && styles.multiline}

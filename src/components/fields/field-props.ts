@@ -32,5 +32,6 @@ export interface SelectProps {
   options: readonly Option[];
   selectedOption: Option | undefined;
   isInvalid: boolean;
+  isDisabled: boolean;
   onChange(value: string): void;
 }

@@ -1,9 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
+import { useCloseScreen } from '../../hooks/forms/useCloseScreen';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import type { ZodForm } from '../../hooks/forms/useZodForm';
+import type { ScreenRoute } from '../../types/navigation';
 import { Button } from '../buttons/Button';
 import { Banner } from '../feedback/Banner';
 import { ConfirmDialog, type Confirmation } from '../feedback/ConfirmDialog';
@@ -17,8 +19,11 @@ interface FormScreenProps<
   Output,
 > extends ScreenHeaderOptions {
   form: ZodForm<Input, Output>;
-  /** Saves and then navigates. A rejection is shown above the button. */
-  onSubmit(values: Output): Promise<unknown>;
+  /**
+   * Saves. The screen then closes, or gives way to the returned route. A
+   * rejection is shown above the button.
+   */
+  onSubmit(values: Output): Promise<ScreenRoute | void>;
   submitLabel?: string;
   /** Only for a reason that the form already displays. */
   isSubmitDisabled?: boolean;
@@ -41,21 +46,15 @@ export function FormScreen<Input extends FieldValues, Output>({
 }: FormScreenProps<Input, Output>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const closeScreen = useCloseScreen();
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
     form,
-    onSubmit,
+    async values => closeScreen(await onSubmit(values)),
   );
-  const { control, getValues, reset } = form;
-  const { errors, isSubmitted, isSubmitSuccessful } = useFormState({ control });
+  const { control } = form;
+  const { errors, isSubmitted } = useFormState({ control });
   // An invalid field can be scrolled out of view when the button is pressed.
   const hasErrors = isSubmitted && Object.keys(errors).length > 0;
-
-  // The saved values become the baseline, so later edits count as unsaved.
-  useEffect(() => {
-    if (isSubmitSuccessful) {
-      reset(getValues());
-    }
-  }, [isSubmitSuccessful, getValues, reset]);
 
   const [isConfirming, setIsConfirming] = useState(false);
 

@@ -2,9 +2,5 @@ import { advanceEndpoints } from '@muster/domain/advances/endpoints';
 import { useApiQuery } from '../api/useApiQuery';
 
 export function useAdvanceEligibility() {
-  return useApiQuery(
-    advanceEndpoints.getEligibility,
-    {},
-    { dependsOn: ['advance', 'payslip'] },
-  );
+  return useApiQuery(advanceEndpoints.getEligibility, {});
 }

@@ -1,24 +1,25 @@
 import { announcementEndpoints } from '@muster/domain/announcements/endpoints';
-import { useApiMutation } from '../api/useApiMutation';
-import { useApiQuery } from '../api/useApiQuery';
+import { useListedRecord } from '../api/useListedRecord';
+import { usePagedQuery } from '../api/usePagedQuery';
 import { useReadMark } from '../api/useReadMark';
+import { useServices } from '../app/useServices';
+import { useHome } from '../home/useHome';
+
+const { getAnnouncement, listAnnouncements } = announcementEndpoints;
 
 /** Reads an announcement, and marks it as read. */
 export function useAnnouncement(id: string) {
-  const query = useApiQuery(
-    announcementEndpoints.getAnnouncement,
-    { params: { id } },
-    { dependsOn: ['announcement'] },
-  );
-  const { mutate: markRead } = useApiMutation(announcementEndpoints.markRead, {
-    changes: ['announcement'],
-  });
-  const { data: announcement, dataUpdatedAt } = query;
-  useReadMark({
+  const { readMarks } = useServices();
+  const { data: home, dataUpdatedAt } = useHome();
+  const latest = home?.latest_announcement;
+  const query = useListedRecord(
+    getAnnouncement,
     id,
-    isUnread: announcement?.read === false,
-    dataUpdatedAt,
-    markRead,
-  });
+    usePagedQuery(listAnnouncements, { query: {} }, { enabled: false }),
+    { data: latest ? [latest] : [], dataUpdatedAt },
+  );
+  useReadMark(query.data?.read === false ? id : undefined, () =>
+    readMarks.addMark({ entity: 'announcement', id }),
+  );
   return query;
 }

@@ -3,14 +3,10 @@ import { useApiMutation } from '../api/useApiMutation';
 import { usePagedQuery } from '../api/usePagedQuery';
 
 export function useAnnouncements() {
-  const query = usePagedQuery(
-    announcementEndpoints.listAnnouncements,
-    { query: {} },
-    { dependsOn: ['announcement'] },
-  );
-  const mutation = useApiMutation(announcementEndpoints.markAllRead, {
-    changes: ['announcement'],
+  const query = usePagedQuery(announcementEndpoints.listAnnouncements, {
+    query: {},
   });
+  const mutation = useApiMutation(announcementEndpoints.markAllRead);
   const announcements = query.data ?? [];
 
   return {

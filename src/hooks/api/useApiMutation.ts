@@ -1,20 +1,22 @@
-import type {
-  Endpoint,
-  EndpointInput,
-  EndpointResponse,
-} from '@muster/domain/api/endpoint';
-import type { UseMutationResult } from '@tanstack/react-query';
-import { useServices } from '../app/useServices';
+import type { EndpointInput } from '@muster/domain/api/endpoint';
+import { useMutation } from '@tanstack/react-query';
 import {
-  useOnlineMutation,
-  type OnlineMutationOptions,
-} from './useOnlineMutation';
+  sendWrite,
+  type WriteEndpoint,
+} from '../../services/writes/send-write';
+import { useServices } from '../app/useServices';
+import { useToast } from '../feedback/useToast';
 
-/** A write of one request: `mutate({ params, body })`. */
-export function useApiMutation<E extends Endpoint>(
+/** A write other than a create: `mutate({ params, body })`. */
+export function useApiMutation<E extends WriteEndpoint>(
   endpoint: E,
-  options: OnlineMutationOptions<EndpointResponse<E>, EndpointInput<E>>,
-): UseMutationResult<EndpointResponse<E>, Error, EndpointInput<E>> {
-  const { http } = useServices();
-  return useOnlineMutation(input => http.request(endpoint, input), options);
+  successMessage?: string,
+) {
+  const services = useServices();
+  const showToast = useToast();
+  return useMutation({
+    mutationFn: (input: EndpointInput<E>) =>
+      sendWrite(services, endpoint, input),
+    onSuccess: () => successMessage && showToast(successMessage),
+  });
 }

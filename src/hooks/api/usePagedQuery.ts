@@ -7,7 +7,6 @@ import {
 } from '@tanstack/react-query';
 import type { PagedEndpoint, PageItem } from '../../services/queries/queries';
 import { useServices } from '../app/useServices';
-import type { ApiQueryOptions } from './useApiQuery';
 
 function flattenPages<Item>({
   pages,
@@ -19,11 +18,11 @@ function flattenPages<Item>({
 export function usePagedQuery<E extends PagedEndpoint>(
   endpoint: E,
   input: EndpointInput<E>,
-  { dependsOn, enabled = true }: ApiQueryOptions,
+  { enabled = true } = {},
 ): UseInfiniteQueryResult<PageItem<E>[]> {
   const { queries } = useServices();
   return useInfiniteQuery({
-    ...queries.buildPagedOptions(endpoint, input, dependsOn),
+    ...queries.buildPagedOptions(endpoint, input),
     select: flattenPages<PageItem<E>>,
     enabled,
   });

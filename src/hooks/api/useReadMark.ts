@@ -1,28 +1,19 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useIsOnline } from '../app/useIsOnline';
 import { useIsScreenVisible } from '../app/useIsScreenVisible';
 
-interface ReadMarkOptions {
-  id: string;
-  isUnread: boolean;
-  /** Each new response that is still unread sends the mark again. */
-  dataUpdatedAt: number;
-  markRead(input: { params: { id: string } }): void;
-}
-
-/** Marks a record as read while the employee can see its screen. */
-export function useReadMark({
-  id,
-  isUnread,
-  dataUpdatedAt,
-  markRead,
-}: ReadMarkOptions): void {
+/** Calls `markRead` when the employee sees `unreadId`, and again on a reconnect. */
+export function useReadMark(
+  unreadId: string | undefined,
+  markRead: (id: string) => void,
+): void {
   const isOnline = useIsOnline();
   const isVisible = useIsScreenVisible();
+  const sendMark = useEffectEvent(markRead);
 
   useEffect(() => {
-    if (isUnread && isVisible && isOnline) {
-      markRead({ params: { id } });
+    if (unreadId && isVisible) {
+      sendMark(unreadId);
     }
-  }, [id, isUnread, isVisible, isOnline, dataUpdatedAt, markRead]);
+  }, [unreadId, isVisible, isOnline]);
 }

@@ -3,7 +3,6 @@ import { attendanceEndpoints } from '@muster/domain/attendance/endpoints';
 import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
 import { listDates } from '@muster/domain/time/calendar';
 import { useMemo } from 'react';
-import type { QueryDependencies } from '../../services/queries/query-client';
 import { useApiQuery } from '../api/useApiQuery';
 import { useIsOnline } from '../app/useIsOnline';
 import { useNow } from '../app/useNow';
@@ -12,16 +11,6 @@ import { useHome } from '../home/useHome';
 import { useWithLocalPunches } from '../outbox/useWithLocalPunches';
 import { selectSource, type AttendanceSource } from './attendance-sources';
 import { getCalendarRange, getPeriodRange, type PeriodUnit } from './periods';
-
-const ATTENDANCE_DEPENDENCIES: QueryDependencies = [
-  'company',
-  'employee',
-  'holiday',
-  'leave_request',
-  'punch',
-  'regularization',
-  'shift',
-];
 
 function useAttendanceSource(
   storedInputs: AttendanceInputs | undefined,
@@ -44,11 +33,9 @@ export function useAttendanceDays(unit: PeriodUnit, date: string) {
   const today = useToday();
   const isOnline = useIsOnline();
   const home = useHome();
-  const month = useApiQuery(
-    attendanceEndpoints.getAttendance,
-    { query: getCalendarRange(date) },
-    { dependsOn: ATTENDANCE_DEPENDENCIES },
-  );
+  const month = useApiQuery(attendanceEndpoints.getAttendance, {
+    query: getCalendarRange(date),
+  });
   const sources = {
     month: useAttendanceSource(month.data?.inputs, month.dataUpdatedAt),
     fetchedDays: month.data?.days ?? [],

@@ -2,5 +2,5 @@ import { authEndpoints } from '@muster/domain/auth/endpoints';
 import { useApiMutation } from '../api/useApiMutation';
 
 export function useRequestCode() {
-  return useApiMutation(authEndpoints.requestCode, { changes: [] });
+  return useApiMutation(authEndpoints.requestCode);
 }

@@ -1,6 +1,11 @@
-import { useOnlineMutation } from '../api/useOnlineMutation';
+import { useMutation } from '@tanstack/react-query';
+import { assertOnline } from '../../services/http/api-error';
 import { useServices } from '../app/useServices';
 
 export function useSignIn() {
-  return useOnlineMutation(useServices().auth.signIn, { changes: [] });
+  const { auth, device } = useServices();
+  return useMutation({
+    onMutate: () => assertOnline(device.network),
+    mutationFn: auth.signIn,
+  });
 }

@@ -4,19 +4,20 @@ import {
   type ClaimFormValues,
 } from '@muster/domain/expenses/form-schema';
 import type { ExpenseClaim } from '@muster/domain/expenses/schemas';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { sendClaim } from '../../services/expenses/claim-requests';
+import type { ScreenRoute } from '../../types/navigation';
 import { isNetworkError } from '../../utils/error-code';
-import { useOnlineMutation } from '../api/useOnlineMutation';
 import { useIsOnline } from '../app/useIsOnline';
 import { useServices } from '../app/useServices';
 import { useToday } from '../app/useToday';
 import { useProfile } from '../auth/useProfile';
 import { useToast } from '../feedback/useToast';
-import { useCreateToast } from '../forms/useCreateToast';
+import { useCloseScreen } from '../forms/useCloseScreen';
+import { useSaveToast } from '../forms/useSaveToast';
 import { useFormSubmit } from '../forms/useFormSubmit';
 import { useZodForm } from '../forms/useZodForm';
 import { useUnsentClaim } from './useUnsentClaim';
@@ -24,10 +25,10 @@ import { useUnsentClaim } from './useUnsentClaim';
 /** The form of a new claim or, with `draft`, of a saved one. */
 export function useClaimForm(draft: ExpenseClaim | undefined) {
   const { t } = useTranslation('expenses');
-  const navigation = useNavigation();
-  const { http } = useServices();
+  const services = useServices();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
-  const showCreateToast = useCreateToast();
+  const showSaveToast = useSaveToast();
   const showToast = useToast();
   const today = useToday();
   const { company } = useProfile();
@@ -52,23 +53,17 @@ export function useClaimForm(draft: ExpenseClaim | undefined) {
     receiptQueue.getState().receipts.some(({ status }) => status === 'failed'),
   );
 
-  const mutation = useOnlineMutation(
-    (values: ClaimFormValues) => sendClaim(http, claim, values),
-    { changes: ['expense_claim'] },
-  );
+  const mutation = useMutation({
+    mutationFn: (values: ClaimFormValues) => sendClaim(services, claim, values),
+  });
 
-  async function saveClaim(values: ClaimFormValues) {
+  async function saveClaim(
+    values: ClaimFormValues,
+  ): Promise<ScreenRoute | void> {
     const { isEarlierAttempt } = await mutation.mutateAsync(values);
-    showCreateToast({
-      isEarlierAttempt,
-      successMessage: t(`form.saved.${values.status}`),
-    });
+    showSaveToast(isEarlierAttempt, t(`form.saved.${values.status}`));
     if (isEarlierAttempt) {
-      navigation.dispatch(
-        StackActions.replace('ExpenseDetail', { id: claim.id }),
-      );
-    } else {
-      navigation.goBack();
+      return { name: 'ExpenseDetail', params: { id: claim.id } };
     }
   }
 
@@ -77,7 +72,9 @@ export function useClaimForm(draft: ExpenseClaim | undefined) {
     claim.closeAndKeep();
   }
 
-  const { submitForm, isSubmitting } = useFormSubmit(form, saveClaim);
+  const { submitForm, isSubmitting } = useFormSubmit(form, async values =>
+    closeScreen(await saveClaim(values)),
+  );
 
   function saveDraft() {
     setValue('status', 'draft');

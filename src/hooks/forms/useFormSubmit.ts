@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   get,
   useFormState,
@@ -6,6 +7,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../services/http/api-error';
+import { useToast } from '../feedback/useToast';
 import { useErrorMessage } from '../format/useErrorMessage';
 import { FORM_ISSUE_KEY, type ZodForm } from './useZodForm';
 
@@ -26,6 +28,8 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   onSubmit: (values: Output) => Promise<unknown>,
 ): FormSubmission {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const { errors, isSubmitting } = useFormState({ control: form.control });
 
@@ -33,7 +37,11 @@ export function useFormSubmit<Input extends FieldValues, Output>(
     try {
       await onSubmit(values);
     } catch (error) {
-      form.setError('root', { message: getErrorMessage(error) });
+      const reason = getErrorMessage(error);
+      form.setError('root', { message: reason });
+      if (!navigation.isFocused()) {
+        showToast(t('form.notSaved', { reason }), 'bad');
+      }
       for (const name of listRefusedFields(error)) {
         form.setError(name as FieldPath<Input>, {
           message: t('validation.invalid'),

@@ -6,30 +6,27 @@ import {
   type LeaveTerms,
 } from '@muster/domain/leave/terms';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { hasStatus } from '../../services/http/api-error';
-import { useApiMutation } from '../api/useApiMutation';
-import { useClientId } from '../api/useClientId';
+import type { ScreenRoute } from '../../types/navigation';
+import { useCreate } from '../api/useCreate';
 import type { LeaveDraft } from './useLeaveDraft';
 import { useLeavePreview, type LeavePreview } from './useLeavePreview';
-import { useCacheLeaveRequest } from './useLeaveRequests';
 
 interface Attempt {
   terms: LeaveTerms;
   preview: LeavePreview;
 }
 
-function isRefusedByRule(error: unknown): boolean {
-  return hasStatus(error, 422);
-}
-
-/** Previews and sends a draft. Every attempt carries the same id. */
+/** Previews and sends a draft. */
 export function useLeaveApplication(draft: LeaveDraft) {
-  const { clientId } = useClientId();
-  const cacheRequest = useCacheLeaveRequest();
-  const mutation = useApiMutation(leaveEndpoints.createRequest, {
-    changes: ['leave_request'],
-    onSuccess: cacheRequest,
-  });
+  const { t } = useTranslation('leave');
+  const { createRecord } = useCreate(
+    leaveEndpoints.createRequest,
+    (request, body) =>
+      areTermsEqual(request, toLeaveTerms(body)) &&
+      request.reason === body.reason,
+  );
   const [attempt, setAttempt] = useState<Attempt>();
   const livePreview = useLeavePreview(draft);
 
@@ -37,21 +34,27 @@ export function useLeaveApplication(draft: LeaveDraft) {
   // after the reply is lost. The live preview would then report that the draft
   // overlaps itself, so sent terms keep the preview that they were sent with.
   const mayBeStored =
-    attempt !== undefined &&
-    areTermsEqual(attempt.terms, draft.terms) &&
-    !isRefusedByRule(mutation.error);
+    attempt !== undefined && areTermsEqual(attempt.terms, draft.terms);
   const preview = mayBeStored ? attempt.preview : livePreview;
 
-  /** `isEarlierAttempt` means that the server had already stored other values. */
-  async function sendApplication(values: NewLeaveRequest) {
-    const terms = toLeaveTerms(values);
-    setAttempt({ terms, preview });
-    const request = await mutation.mutateAsync({
-      body: { ...values, id: clientId },
-    });
-    const isEarlierAttempt =
-      !areTermsEqual(request, terms) || request.reason !== values.reason;
-    return { request, isEarlierAttempt };
+  async function sendApplication(
+    body: NewLeaveRequest,
+  ): Promise<ScreenRoute | void> {
+    setAttempt({ terms: toLeaveTerms(body), preview });
+    try {
+      const { record, isEarlierAttempt } = await createRecord(
+        { body },
+        t('form.sent'),
+      );
+      if (isEarlierAttempt) {
+        return { name: 'LeaveDetail', params: { id: record.id } };
+      }
+    } catch (error) {
+      if (hasStatus(error, 422)) {
+        setAttempt(undefined);
+      }
+      throw error;
+    }
   }
 
   return { preview, sendApplication };

@@ -7,9 +7,7 @@ import { useToday } from '../app/useToday';
 /** Every leave type's balance for the year of `date`, or else of today. */
 export function useLeaveBalances(date?: string) {
   const today = useToday();
-  return usePagedQuery(
-    leaveEndpoints.listBalances,
-    { query: { year: getYear(date || today), limit: MAX_PAGE_SIZE } },
-    { dependsOn: ['leave_balance', 'leave_request', 'leave_type'] },
-  );
+  return usePagedQuery(leaveEndpoints.listBalances, {
+    query: { year: getYear(date || today), limit: MAX_PAGE_SIZE },
+  });
 }

@@ -55,7 +55,12 @@ export function useLeavePreview({
   if (!hasValidRange) {
     return { status: 'incomplete' };
   }
-  if (!roster.data || !startBalances.data || !endBalances.data) {
+  if (
+    !roster.data ||
+    !roster.isComplete ||
+    !startBalances.data ||
+    !endBalances.data
+  ) {
     const hasFailed = [roster, startBalances, endBalances].some(
       query => query.isError,
     );

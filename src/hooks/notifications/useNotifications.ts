@@ -3,7 +3,6 @@ import type { Notification } from '@muster/domain/notifications/schemas';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { NOTIFICATION_SOURCE } from '../../services/notifications/update-sources';
-import { useOnlineMutation } from '../api/useOnlineMutation';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useReadMark } from '../api/useReadMark';
 import { useServices } from '../app/useServices';
@@ -12,33 +11,21 @@ import { getRecordRoute } from './notification-routes';
 /** The bell's list. Seeing it marks it read and clears it from the system tray. */
 export function useNotifications() {
   const navigation = useNavigation();
-  const { device, http } = useServices();
+  const { device, readMarks } = useServices();
   const [highlightedIds, setHighlightedIds] = useState<string[]>([]);
-  const query = usePagedQuery(
-    notificationEndpoints.listNotifications,
-    { query: {} },
-    { dependsOn: ['notification'] },
-  );
+  const query = usePagedQuery(notificationEndpoints.listNotifications, {
+    query: {},
+  });
   const unreadIds = (query.data ?? [])
     .filter(notification => !notification.read)
     .map(notification => notification.id);
 
-  const readMark = useOnlineMutation(
-    async (input: { params: { id: string } }) => {
-      setHighlightedIds(ids => [...new Set([...ids, ...unreadIds])]);
-      for (const id of [...unreadIds, NOTIFICATION_SOURCE.summaryType]) {
-        void device.notifications.cancelNotification(id);
-      }
-      await http.request(notificationEndpoints.markRead, input);
-    },
-    { changes: ['notification'] },
-  );
-
-  useReadMark({
-    id: unreadIds[0] ?? '',
-    isUnread: unreadIds.length > 0,
-    dataUpdatedAt: query.dataUpdatedAt,
-    markRead: readMark.mutate,
+  useReadMark(unreadIds[0], newestId => {
+    setHighlightedIds(ids => [...new Set([...ids, ...unreadIds])]);
+    for (const id of [...unreadIds, NOTIFICATION_SOURCE.summaryType]) {
+      void device.notifications.cancelNotification(id);
+    }
+    readMarks.addMark({ entity: 'notification', id: newestId });
   });
 
   function openNotification(notification: Notification): void {

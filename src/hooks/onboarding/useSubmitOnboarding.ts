@@ -6,7 +6,7 @@ import type {
 } from '@muster/domain/onboarding/form-schema';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnlineMutation } from '../api/useOnlineMutation';
+import { sendWrite } from '../../services/writes/send-write';
 import { useServices } from '../app/useServices';
 import { useToast } from '../feedback/useToast';
 import { useFormSubmit } from '../forms/useFormSubmit';
@@ -14,7 +14,8 @@ import { useOnboardingFormContext } from './useOnboardingForm';
 
 export function useSubmitOnboarding() {
   const { t } = useTranslation('onboarding');
-  const { http, profile } = useServices();
+  const services = useServices();
+  const { http, profile } = services;
   const showToast = useToast();
   const form = useOnboardingFormContext();
   const lastUpload = useRef<{ phonePath: string; serverPath: string }>(null);
@@ -36,7 +37,7 @@ export function useSubmitOnboarding() {
   }
 
   async function sendDetails(values: OnboardingValues) {
-    return http.request(onboardingEndpoints.submitOnboarding, {
+    return sendWrite(services, onboardingEndpoints.submitOnboarding, {
       body: {
         full_name: values.full_name,
         date_of_birth: values.date_of_birth,
@@ -49,13 +50,8 @@ export function useSubmitOnboarding() {
     });
   }
 
-  const mutation = useOnlineMutation(sendDetails, {
-    changes: ['employee'],
-    onSuccess(submittedProfile) {
-      profile.setProfile(submittedProfile);
-      showToast(t('sent'));
-    },
+  return useFormSubmit(form, async values => {
+    profile.setProfile(await sendDetails(values));
+    showToast(t('sent'));
   });
-
-  return useFormSubmit(form, mutation.mutateAsync);
 }

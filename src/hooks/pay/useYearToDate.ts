@@ -6,6 +6,6 @@ export function useYearToDate(month: string | undefined) {
   return useApiQuery(
     payslipEndpoints.getYearToDate,
     { query: { month } },
-    { dependsOn: ['payslip', 'company'], enabled: month !== undefined },
+    { enabled: month !== undefined },
   );
 }

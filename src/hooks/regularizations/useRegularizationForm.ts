@@ -13,10 +13,9 @@ import {
   suggestEdits,
   suggestEditsWith,
 } from '@muster/domain/regularizations/suggestions';
-import { useEffect, useRef } from 'react';
-import { v5 as deriveUuid } from 'uuid';
+import { useEffect, useRef, useState } from 'react';
+import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 import type { RootStackParamList } from '../../types/navigation';
-import { useClientId } from '../api/useClientId';
 import { useNow } from '../app/useNow';
 import { useAttendanceDay } from '../attendance/useAttendanceDays';
 import { useCurrentWorkDate } from '../attendance/useCurrentWorkDate';
@@ -45,7 +44,7 @@ function getInitialEdits(
 /** The Regularize form, prefilled from its day and checked on every change. */
 export function useRegularizationForm(params: RegularizeParams = {}) {
   const nowMs = useNow();
-  const { clientId } = useClientId();
+  const [clientId] = useState(() => createUuid());
   const { workDate } = useCurrentWorkDate();
   const form = useZodForm(regularizationDraftSchema, {
     date: params.date ?? workDate,

@@ -6,11 +6,9 @@ import { usePagedQuery } from '../api/usePagedQuery';
 
 /** The requests, newest first. `range` filters by the day being corrected. */
 export function useRegularizations(range: Partial<DateRange> = {}) {
-  const query = usePagedQuery(
-    regularizationEndpoints.listRegularizations,
-    { query: range },
-    { dependsOn: ['regularization'] },
-  );
+  const query = usePagedQuery(regularizationEndpoints.listRegularizations, {
+    query: range,
+  });
   const { data } = query;
   const requests = useMemo(() => data && groupRequests(data), [data]);
   return { ...query, data: requests };

@@ -1,14 +1,32 @@
 import { regularizationEndpoints } from '@muster/domain/regularizations/endpoints';
 import type { NewRegularization } from '@muster/domain/regularizations/schemas';
+import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../services/http/api-error';
 import { isQueued } from '../../services/outbox/outbox-format';
-import { useOnlineMutation } from '../api/useOnlineMutation';
+import { useCreate } from '../api/useCreate';
 import { useServices } from '../app/useServices';
 
-export function useSendRegularizations() {
-  const { http, outbox } = useServices();
+function describeContent(regularizations: NewRegularization[]): string {
+  return regularizations
+    .map(({ date, punch_type, proposed_time, reason }) =>
+      [date, punch_type, Date.parse(proposed_time ?? ''), reason].join(),
+    )
+    .sort()
+    .join();
+}
 
-  async function sendRegularizations(regularizations: NewRegularization[]) {
+export function useSendRegularizations() {
+  const { t } = useTranslation('regularizations');
+  const { outbox } = useServices();
+  const { createRecord } = useCreate(
+    regularizationEndpoints.createRegularizations,
+    ({ items }, { regularizations }) =>
+      describeContent(items) === describeContent(regularizations),
+  );
+
+  return async function sendRegularizations(
+    regularizations: NewRegularization[],
+  ) {
     // The server checks the fit against the punches that it has received.
     await outbox.flush();
     if (outbox.getPunches().some(isQueued)) {
@@ -17,12 +35,6 @@ export function useSendRegularizations() {
         message: 'The outbox still holds queued punches.',
       });
     }
-    return http.request(regularizationEndpoints.createRegularizations, {
-      body: { regularizations },
-    });
-  }
-
-  return useOnlineMutation(sendRegularizations, {
-    changes: ['regularization'],
-  });
+    await createRecord({ body: { regularizations } }, t('form.sent'));
+  };
 }

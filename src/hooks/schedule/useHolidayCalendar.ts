@@ -5,11 +5,7 @@ import { usePagedQuery } from '../api/usePagedQuery';
 import { useToday } from '../app/useToday';
 
 function useHolidays(year: number) {
-  return usePagedQuery(
-    scheduleEndpoints.listHolidays,
-    { query: { year } },
-    { dependsOn: ['holiday'] },
-  );
+  return usePagedQuery(scheduleEndpoints.listHolidays, { query: { year } });
 }
 
 /** The holidays of last, this or next year. */

@@ -9,19 +9,12 @@ import { useCurrentWorkDate } from '../attendance/useCurrentWorkDate';
 const UPCOMING_DAY_COUNT = 60;
 
 /**
- * Widens a nearby `range` to one that stays the same all month. Its cached copy
- * then serves every draft of the leave form, and the following days offline.
+ * One range for all of the month of `date`. Its cached copy serves every draft
+ * of the leave form, and the following days offline.
  */
-function getRequestRange(range: DateRange, today: string): DateRange {
-  const { from, to } = getMonthRange(getMonth(today));
-  const sharedRange = {
-    from: addDays(from, -1),
-    to: addDays(to, UPCOMING_DAY_COUNT),
-  };
-  const isNearby =
-    containsDate(sharedRange, range.from) &&
-    containsDate(sharedRange, range.to);
-  return isNearby ? sharedRange : range;
+function getSharedRange(date: string): DateRange {
+  const { from, to } = getMonthRange(getMonth(date));
+  return { from: addDays(from, -1), to: addDays(to, UPCOMING_DAY_COUNT) };
 }
 
 /** Starts yesterday while that date's night shift is still the current one. */
@@ -34,16 +27,27 @@ export function useUpcomingRange(): DateRange {
   };
 }
 
-/** `data` holds one item for each date of `range`. */
+/** `data` holds the known dates of `range`, and `isComplete` says if that is all. */
 export function useRoster(range: DateRange) {
-  const today = useToday();
-  const query = usePagedQuery(
+  const sharedRange = getSharedRange(useToday());
+  const isNearby =
+    containsDate(sharedRange, range.from) &&
+    containsDate(sharedRange, range.to);
+  const query = usePagedQuery(scheduleEndpoints.listRoster, {
+    query: isNearby ? sharedRange : range,
+  });
+  // On the 1st, only the previous month's range can be in the cache.
+  const previousQuery = usePagedQuery(
     scheduleEndpoints.listRoster,
-    { query: getRequestRange(range, today) },
-    {
-      dependsOn: ['company', 'holiday', 'leave_request', 'leave_type', 'shift'],
-    },
+    { query: getSharedRange(sharedRange.from) },
+    { enabled: false },
   );
-  const data = query.data?.filter(day => containsDate(range, day.date));
-  return { ...query, data };
+  const { data, dataUpdatedAt } = query.data ? query : previousQuery;
+  const days = data?.filter(day => containsDate(range, day.date)) ?? [];
+  return {
+    ...query,
+    data: days[0]?.date === range.from ? days : undefined,
+    dataUpdatedAt,
+    isComplete: days.at(-1)?.date === range.to,
+  };
 }

@@ -6,32 +6,24 @@ import { usePagedQuery } from '../api/usePagedQuery';
 import { useReadMark } from '../api/useReadMark';
 import { useTasks } from './useTasks';
 
-const dependsOn = ['task'] as const;
-
 /** Reads a task with its comments and time logs, and marks it as read. */
 export function useTask(id: string) {
   const params = { id };
-  const taskQuery = useApiQuery(
-    taskEndpoints.getTask,
-    { params },
-    { dependsOn },
-  );
-  const { data: task, dataUpdatedAt } = taskQuery;
+  const taskQuery = useApiQuery(taskEndpoints.getTask, { params });
+  const task = taskQuery.data;
   const commentPages = usePagedQuery(
     taskEndpoints.listComments,
     { params, query: {} },
-    { dependsOn, enabled: Boolean(task?.comments_next_cursor) },
+    { enabled: Boolean(task?.comments_next_cursor) },
   );
   const timeLogPages = usePagedQuery(
     taskEndpoints.listTimeLogs,
     { params, query: {} },
-    { dependsOn, enabled: Boolean(task?.time_logs_next_cursor) },
+    { enabled: Boolean(task?.time_logs_next_cursor) },
   );
-  const listedTask = useTasks(undefined).data?.find(item => item.id === id);
-  const { mutate: markRead } = useApiMutation(taskEndpoints.markRead, {
-    changes: dependsOn,
-  });
-  useReadMark({ id, isUnread: Boolean(task?.unread), dataUpdatedAt, markRead });
+  const listedTask = useTasks().data?.find(item => item.id === id);
+  const { mutate: markRead } = useApiMutation(taskEndpoints.markRead);
+  useReadMark(task?.unread ? id : undefined, () => markRead({ params }));
 
   return {
     task,

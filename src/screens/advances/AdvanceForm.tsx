@@ -1,7 +1,6 @@
 import {
   MAX_REPAYMENT_MONTHS,
   type AdvanceCap,
-  type NewAdvance,
 } from '@muster/domain/advances/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -14,36 +13,23 @@ import { FormScreen } from '../../components/layout/FormScreen';
 import { HeadlineAmount } from '../../components/text/HeadlineAmount';
 import { Text } from '../../components/text/Text';
 import { useAdvanceForm } from '../../hooks/advances/useAdvanceForm';
-import { useCreateToast } from '../../hooks/forms/useCreateToast';
 import { useFormat } from '../../hooks/format/useFormat';
 import { InstalmentsCard } from './InstalmentsCard';
 
 interface AdvanceFormProps {
   cap: AdvanceCap;
   pendingAdvanceId: string | null;
-  onCreated(id: string): void;
 }
 
-export function AdvanceForm({
-  cap,
-  pendingAdvanceId,
-  onCreated,
-}: AdvanceFormProps) {
+export function AdvanceForm({ cap, pendingAdvanceId }: AdvanceFormProps) {
   const { t } = useTranslation('advances');
   const { formatMonth } = useFormat();
   const navigation = useNavigation();
-  const showCreateToast = useCreateToast();
-  const { form, clientId, instalments, requestAdvance } = useAdvanceForm(cap);
-
-  async function submitRequest(values: NewAdvance) {
-    const { advance, isEarlierAttempt } = await requestAdvance(values);
-    showCreateToast({ isEarlierAttempt, successMessage: t('form.sent') });
-    onCreated(advance.id);
-  }
+  const { form, advanceId, instalments, requestAdvance } = useAdvanceForm(cap);
 
   return (
-    <FormScreen title={t('request')} form={form} onSubmit={submitRequest}>
-      {pendingAdvanceId && pendingAdvanceId !== clientId ? (
+    <FormScreen title={t('request')} form={form} onSubmit={requestAdvance}>
+      {pendingAdvanceId && pendingAdvanceId !== advanceId ? (
         <Notice
           tone="waiting"
           message={t('form.anotherPending')}

@@ -4,10 +4,9 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { useAdvanceEligibility } from '../../hooks/advances/useAdvanceEligibility';
 import { useAskPayroll } from '../../hooks/pay/useAskPayroll';
-import type { ScreenProps } from '../../types/navigation';
 import { AdvanceForm } from './AdvanceForm';
 
-export function AdvanceFormScreen({ navigation }: ScreenProps<'AdvanceForm'>) {
+export function AdvanceFormScreen() {
   const { t } = useTranslation('advances');
   const askPayroll = useAskPayroll();
   const query = useAdvanceEligibility();
@@ -17,7 +16,6 @@ export function AdvanceFormScreen({ navigation }: ScreenProps<'AdvanceForm'>) {
       <AdvanceForm
         cap={query.data.cap}
         pendingAdvanceId={query.data.pending_advance_id}
-        onCreated={id => navigation.replace('AdvanceDetail', { id })}
       />
     );
   }

@@ -1,9 +1,9 @@
 import type { Announcement } from '@muster/domain/announcements/schemas';
+import { useNavigation } from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { StyleSheet } from 'react-native';
 import { ListCard } from '../../components/cards/ListCard';
 import { Text } from '../../components/text/Text';
-import { useOpenAnnouncement } from '../../hooks/announcements/useOpenAnnouncement';
 import { useFormat } from '../../hooks/format/useFormat';
 import { sizes, spacing } from '../../themes/metrics';
 import { toPreviewText } from '../../utils/preview-text';
@@ -14,14 +14,16 @@ interface AnnouncementCardProps {
 
 export function AnnouncementCard({ announcement }: AnnouncementCardProps) {
   const { formatRelativeTime } = useFormat();
-  const openAnnouncement = useOpenAnnouncement();
+  const navigation = useNavigation();
   return (
     <ListCard
       icon={Megaphone}
       title={announcement.title}
       caption={formatRelativeTime(announcement.published_at)}
       isUnread={!announcement.read}
-      onPress={() => openAnnouncement(announcement)}
+      onPress={() =>
+        navigation.navigate('AnnouncementDetail', { id: announcement.id })
+      }
     >
       <Text
         variant="caption"

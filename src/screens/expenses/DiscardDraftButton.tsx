@@ -1,9 +1,10 @@
+import { expenseEndpoints } from '@muster/domain/expenses/endpoints';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/buttons/IconButton';
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
-import { useDiscardDraft } from '../../hooks/expenses/useDiscardDraft';
+import { useApiMutation } from '../../hooks/api/useApiMutation';
 import { useErrorMessage } from '../../hooks/format/useErrorMessage';
 
 interface DiscardDraftButtonProps {
@@ -19,7 +20,10 @@ export function DiscardDraftButton({
 }: DiscardDraftButtonProps) {
   const { t } = useTranslation('expenses');
   const getErrorMessage = useErrorMessage();
-  const mutation = useDiscardDraft(id);
+  const mutation = useApiMutation(
+    expenseEndpoints.discardDraft,
+    t('discard.done'),
+  );
   const [isAsking, setIsAsking] = useState(false);
 
   function openDialog() {
@@ -49,7 +53,7 @@ export function DiscardDraftButton({
         isBusy={mutation.isPending}
         errorMessage={mutation.error && getErrorMessage(mutation.error)}
         onConfirm={() =>
-          mutation.mutate(undefined, { onSuccess: handleDiscarded })
+          mutation.mutate({ params: { id } }, { onSuccess: handleDiscarded })
         }
         onCancel={() => setIsAsking(false)}
       />

@@ -1,14 +1,9 @@
 import type { LeaveBalance } from '@muster/domain/leave/balance-schemas';
-import {
-  newLeaveRequestSchema,
-  type NewLeaveRequest,
-} from '@muster/domain/leave/schemas';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { newLeaveRequestSchema } from '@muster/domain/leave/schemas';
 import { useTranslation } from 'react-i18next';
 import { SegmentedField } from '../../components/fields/SegmentedField';
 import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
-import { useCreateToast } from '../../hooks/forms/useCreateToast';
 import { useLeaveApplication } from '../../hooks/leave/useLeaveApplication';
 import { useLeaveDraft } from '../../hooks/leave/useLeaveDraft';
 import { LeavePeriodFields } from './LeavePeriodFields';
@@ -22,29 +17,15 @@ interface LeaveFormProps {
 
 export function LeaveForm({ balances }: LeaveFormProps) {
   const { t } = useTranslation('leave');
-  const navigation = useNavigation();
-  const showCreateToast = useCreateToast();
   const draft = useLeaveDraft(balances);
   const { preview, sendApplication } = useLeaveApplication(draft);
   const { form, terms, typeName, allowsHourly } = draft;
-
-  async function submitApplication(values: NewLeaveRequest) {
-    const { request, isEarlierAttempt } = await sendApplication(values);
-    showCreateToast({ isEarlierAttempt, successMessage: t('form.sent') });
-    if (isEarlierAttempt) {
-      navigation.dispatch(
-        StackActions.replace('LeaveDetail', { id: request.id }),
-      );
-    } else {
-      navigation.goBack();
-    }
-  }
 
   return (
     <FormScreen
       title={t('apply')}
       form={form}
-      onSubmit={submitApplication}
+      onSubmit={sendApplication}
       isSubmitDisabled={Boolean(preview.assessment?.violation)}
     >
       <LeaveTypeField draft={draft} currentBalances={balances} />

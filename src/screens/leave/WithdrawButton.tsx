@@ -1,9 +1,10 @@
+import { leaveEndpoints } from '@muster/domain/leave/endpoints';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
+import { useApiMutation } from '../../hooks/api/useApiMutation';
 import { useErrorMessage } from '../../hooks/format/useErrorMessage';
-import { useLeaveWithdrawal } from '../../hooks/leave/useLeaveWithdrawal';
 
 interface WithdrawButtonProps {
   requestId: string;
@@ -12,7 +13,10 @@ interface WithdrawButtonProps {
 export function WithdrawButton({ requestId }: WithdrawButtonProps) {
   const { t } = useTranslation('leave');
   const getErrorMessage = useErrorMessage();
-  const withdrawal = useLeaveWithdrawal();
+  const withdrawal = useApiMutation(
+    leaveEndpoints.withdrawRequest,
+    t('withdraw.done'),
+  );
   const [isConfirming, setIsConfirming] = useState(false);
 
   function openDialog() {

@@ -10,7 +10,6 @@ import { useCurrentWorkDate } from '../../hooks/attendance/useCurrentWorkDate';
 import { useDayFormat } from '../../hooks/attendance/useDayFormat';
 import { useIsApproved } from '../../hooks/auth/useIsApproved';
 import { useFormat } from '../../hooks/format/useFormat';
-import { useCreateToast } from '../../hooks/forms/useCreateToast';
 import { useDraftMessages } from '../../hooks/regularizations/useDraftMessages';
 import { useRegularizationForm } from '../../hooks/regularizations/useRegularizationForm';
 import { useSendRegularizations } from '../../hooks/regularizations/useSendRegularizations';
@@ -19,31 +18,23 @@ import { ApprovalFigures } from './ApprovalFigures';
 import { DraftPunches } from './DraftPunches';
 import { LatestRequestNotice } from './LatestRequestNotice';
 
-export function RegularizeScreen({
-  navigation,
-  route,
-}: ScreenProps<'Regularize'>) {
+export function RegularizeScreen({ route }: ScreenProps<'Regularize'>) {
   const { t } = useTranslation(['regularizations', 'common']);
-  const showCreateToast = useCreateToast();
   const { formatDate } = useFormat();
   const { formatPlan } = useDayFormat();
   const isApproved = useIsApproved();
   const { latestDate } = useCurrentWorkDate();
-  const { mutateAsync: sendRegularizations } = useSendRegularizations();
+  const sendRegularizations = useSendRegularizations();
   const { form, dayQuery, editor, proposals, violation, approvedDay } =
     useRegularizationForm(route.params);
   const { formatViolation, getLongDayQuestion } = useDraftMessages();
   const day = dayQuery.data;
   const fixedDate = route.params?.date;
 
-  async function submitProposals({ reason }: { reason: string }) {
-    const { items } = await sendRegularizations(
+  function submitProposals({ reason }: { reason: string }) {
+    return sendRegularizations(
       proposals.map(proposal => ({ ...proposal, reason })),
     );
-    // After a lost response, the server answers with the first attempt's record.
-    const isEarlierAttempt = items.some(item => item.reason !== reason);
-    showCreateToast({ isEarlierAttempt, successMessage: t('form.sent') });
-    navigation.goBack();
   }
 
   return (

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../components/buttons/TextButton';
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
 import { useApiMutation } from '../../hooks/api/useApiMutation';
-import { useToast } from '../../hooks/feedback/useToast';
 import { useErrorMessage } from '../../hooks/format/useErrorMessage';
 
 interface WithdrawRequestButtonProps {
@@ -14,12 +13,11 @@ interface WithdrawRequestButtonProps {
 
 export function WithdrawRequestButton({ id }: WithdrawRequestButtonProps) {
   const { t } = useTranslation('regularizations', { keyPrefix: 'withdraw' });
-  const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const [isConfirming, setIsConfirming] = useState(false);
   const { error, isPending, isSuccess, mutate, reset } = useApiMutation(
     regularizationEndpoints.withdrawRegularization,
-    { changes: ['regularization'], onSuccess: () => showToast(t('done')) },
+    t('done'),
   );
 
   function closeDialog() {

@@ -1,4 +1,3 @@
-import type { NewMessage } from '@muster/domain/messages/schemas';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Timer from 'lucide-react-native/icons/timer';
 import { useRef, useState } from 'react';
@@ -7,7 +6,6 @@ import { View, type FlatList } from 'react-native';
 import { MessageComposer } from '../../components/fields/MessageComposer';
 import { SegmentedControl } from '../../components/fields/SegmentedControl';
 import { ListScreen } from '../../components/layout/ListScreen';
-import { useAddComment } from '../../hooks/tasks/useAddComment';
 import { useTask } from '../../hooks/tasks/useTask';
 import type { ScreenProps } from '../../types/navigation';
 import { TaskActivityItem, type TaskActivity } from './TaskActivityItem';
@@ -21,13 +19,11 @@ export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
   const { id } = route.params;
   const { t } = useTranslation('tasks');
   const { task, overview, ...queriesByTab } = useTask(id);
-  const addComment = useAddComment(id, task);
   const [tab, setTab] = useState<(typeof TABS)[number]>('comments');
   const [overviewHeight, setOverviewHeight] = useState(0);
   const listRef = useRef<FlatList<TaskActivity>>(null);
 
-  async function sendAndShowComment(comment: NewMessage) {
-    await addComment(comment);
+  function showNewestComment() {
     setTab('comments');
     listRef.current?.scrollToOffset({ offset: overviewHeight });
   }
@@ -67,8 +63,9 @@ export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
       footer={
         task && (
           <MessageComposer
+            thread={{ kind: 'task', id }}
             label={t('comments.add')}
-            onSubmit={sendAndShowComment}
+            onSent={showNewestComment}
           />
         )
       }

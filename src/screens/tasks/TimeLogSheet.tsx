@@ -1,3 +1,4 @@
+import { taskEndpoints } from '@muster/domain/tasks/endpoints';
 import {
   MAX_TIME_LOG_MINUTES,
   type NewTimeLog,
@@ -11,12 +12,11 @@ import { FormError } from '../../components/feedback/FormError';
 import { DiscardGuard } from '../../components/fields/DiscardGuard';
 import { FilterChips } from '../../components/fields/FilterChips';
 import { TextField } from '../../components/fields/TextField';
-import { useCreateToast } from '../../hooks/forms/useCreateToast';
+import { useCreate } from '../../hooks/api/useCreate';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useZodForm } from '../../hooks/forms/useZodForm';
 import { timeLogFormSchema } from '../../hooks/tasks/time-log-form';
-import { useLogTime } from '../../hooks/tasks/useLogTime';
 
 const PRESET_MINUTES = [15, 30, 60, 120, 240];
 
@@ -33,8 +33,7 @@ export function TimeLogSheet({
 }: TimeLogSheetProps) {
   const { t } = useTranslation(['tasks', 'common']);
   const { formatShortDuration } = useFormat();
-  const showCreateToast = useCreateToast();
-  const logTime = useLogTime(taskId);
+  const { createRecord } = useCreate(taskEndpoints.createTimeLog);
   const form = useZodForm(timeLogFormSchema, { minutes: '', note: '' });
   const { control, reset, setValue } = form;
   const minutesText = useWatch({ control, name: 'minutes' });
@@ -44,14 +43,12 @@ export function TimeLogSheet({
     saveTimeLog,
   );
 
-  async function saveTimeLog(timeLog: NewTimeLog) {
-    const { isEarlierAttempt } = await logTime(timeLog);
-    const duration = formatShortDuration(timeLog.minutes);
+  async function saveTimeLog(body: NewTimeLog) {
+    await createRecord(
+      { params: { id: taskId }, body },
+      t('time.saved', { duration: formatShortDuration(body.minutes) }),
+    );
     onClose();
-    showCreateToast({
-      isEarlierAttempt,
-      successMessage: t('time.saved', { duration }),
-    });
   }
 
   useEffect(() => {
@@ -65,13 +62,15 @@ export function TimeLogSheet({
       <BottomSheet
         isVisible={isVisible}
         title={t('time.log')}
-        onClose={onClose}
+        // A closed sheet would hide the failure of its save.
+        onClose={() => !isSubmitting && onClose()}
       >
         <FilterChips
           label={t('time.presets')}
           options={PRESET_MINUTES.map(minutes => ({
             value: String(minutes),
             label: formatShortDuration(minutes),
+            isDisabled: isSubmitting,
           }))}
           value={minutesText}
           onChange={text => setValue('minutes', text, { shouldValidate: true })}

@@ -1,4 +1,6 @@
+import { hasValues } from '@muster/domain/api/changed-values';
 import { findCategory } from '@muster/domain/company/categories';
+import { ticketEndpoints } from '@muster/domain/tickets/endpoints';
 import {
   newTicketSchema,
   type NewTicket,
@@ -8,35 +10,33 @@ import { Notice } from '../../components/feedback/Notice';
 import { DropdownField } from '../../components/fields/DropdownField';
 import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
+import { useCreate } from '../../hooks/api/useCreate';
 import { useIsApproved } from '../../hooks/auth/useIsApproved';
 import { useProfile } from '../../hooks/auth/useProfile';
-import { useCreateToast } from '../../hooks/forms/useCreateToast';
 import { useZodForm } from '../../hooks/forms/useZodForm';
-import { useCreateTicket } from '../../hooks/tickets/useCreateTicket';
 import { useTicketCategoryLabel } from '../../hooks/tickets/useTicketCategoryLabel';
-import type { ScreenProps } from '../../types/navigation';
+import type { ScreenProps, ScreenRoute } from '../../types/navigation';
 
-export function TicketFormScreen({
-  navigation,
-  route,
-}: ScreenProps<'TicketForm'>) {
+export function TicketFormScreen({ route }: ScreenProps<'TicketForm'>) {
   const { subject = '', category = '' } = route.params ?? {};
   const { t } = useTranslation(['tickets', 'common']);
-  const showCreateToast = useCreateToast();
   const isApproved = useIsApproved();
   const categories = useProfile().company.ticket_categories;
   const getCategoryLabel = useTicketCategoryLabel();
-  const createTicket = useCreateTicket();
+  const { createRecord } = useCreate(
+    ticketEndpoints.createTicket,
+    (ticket, body) =>
+      hasValues({ ...ticket, message: ticket.messages[0]?.body }, body),
+  );
   const form = useZodForm(newTicketSchema, {
     subject,
     category: findCategory(categories, category) ?? '',
     message: '',
   });
 
-  async function sendTicket(newTicket: NewTicket) {
-    const { ticket, isEarlierAttempt } = await createTicket(newTicket);
-    showCreateToast({ isEarlierAttempt, successMessage: t('form.sent') });
-    navigation.replace('TicketThread', { id: ticket.id });
+  async function sendTicket(body: NewTicket): Promise<ScreenRoute> {
+    const { record } = await createRecord({ body }, t('form.sent'));
+    return { name: 'TicketThread', params: { id: record.id } };
   }
 
   return (

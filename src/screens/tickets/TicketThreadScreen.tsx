@@ -1,4 +1,3 @@
-import type { NewMessage } from '@muster/domain/messages/schemas';
 import type { TicketMessage } from '@muster/domain/tickets/schemas';
 import { isTicketReadOnly } from '@muster/domain/tickets/status';
 import Plus from 'lucide-react-native/icons/plus';
@@ -23,13 +22,8 @@ export function TicketThreadScreen({
   route,
 }: ScreenProps<'TicketThread'>) {
   const { t } = useTranslation('tickets');
-  const { ticket, messagesQuery, sendReply } = useTicketThread(route.params.id);
+  const { ticket, messagesQuery } = useTicketThread(route.params.id);
   const listRef = useRef<FlatList<TicketMessage>>(null);
-
-  async function sendAndShowReply(reply: NewMessage) {
-    await sendReply(reply);
-    listRef.current?.scrollToOffset({ offset: 0 });
-  }
 
   if (!ticket) {
     return (
@@ -58,8 +52,9 @@ export function TicketThreadScreen({
           />
         ) : (
           <MessageComposer
+            thread={{ kind: 'ticket', id: ticket.id }}
             label={t('thread.reply')}
-            onSubmit={sendAndShowReply}
+            onSent={() => listRef.current?.scrollToOffset({ offset: 0 })}
           />
         )
       }

@@ -20,11 +20,7 @@ export function createProfileSource(
   const storedProfile = createStoredValue(stateStore, 'profile', profileSchema);
   const profileChanges = createEmitter();
   const queryOptions = {
-    ...queries.buildOptions(profileEndpoints.getProfile, {}, [
-      'employee',
-      'company',
-      'site',
-    ]),
+    ...queries.buildOptions(profileEndpoints.getProfile, {}),
     staleTime: Infinity,
   };
   let currentProfile: Profile | null = null;
@@ -65,7 +61,7 @@ export function createProfileSource(
     /** Stores a profile that came in another response, which saves a request. */
     setProfile(profile: Profile): void {
       storedProfile.write(profile);
-      queries.setData(profileEndpoints.getProfile, {}, profile);
+      queries.client.setQueryData(queryOptions.queryKey, profile);
     },
     subscribe: profileChanges.subscribe,
     start: () => runWhileSignedIn(store, observeProfile),

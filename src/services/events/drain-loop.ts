@@ -9,7 +9,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
  */
 export function createDrainLoop(
   hasWork: () => boolean,
-  runStep: () => Promise<void>,
+  runStep: () => Promise<unknown>,
   signal: AbortSignal,
 ): () => Promise<void> {
   const backoff = createBackoffTimer(drainQueue, MAX_RETRY_DELAY_MS);

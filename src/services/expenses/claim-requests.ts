@@ -3,8 +3,8 @@ import type { ClaimFormValues } from '@muster/domain/expenses/form-schema';
 import { matchesInput } from '@muster/domain/expenses/matches-input';
 import type { ClaimInput } from '@muster/domain/expenses/schemas';
 import { getErrorCode } from '../../utils/error-code';
-import { hasStatus } from '../http/api-error';
-import type { HttpClient } from '../http/http-client';
+import type { Services } from '../types';
+import { sendWrite } from '../writes/send-write';
 import type { ReceiptQueue } from './receipt-queue';
 
 interface ClaimTarget {
@@ -20,12 +20,12 @@ interface SaveResult {
 }
 
 async function updateDraft(
-  http: HttpClient,
+  services: Services,
   id: string,
   input: ClaimInput,
 ): Promise<SaveResult> {
   try {
-    await http.request(expenseEndpoints.updateDraft, {
+    await sendWrite(services, expenseEndpoints.updateDraft, {
       params: { id },
       body: input,
     });
@@ -43,28 +43,30 @@ async function updateDraft(
  * attempt. If `input` has changed since, it is sent again as an edit.
  */
 async function createClaim(
-  http: HttpClient,
+  services: Services,
   id: string,
   input: ClaimInput,
 ): Promise<SaveResult> {
-  const claim = await http.request(expenseEndpoints.createClaim, {
+  const claim = await sendWrite(services, expenseEndpoints.createClaim, {
     body: { ...input, id },
   });
   return matchesInput(claim, input)
     ? { isEarlierAttempt: false }
-    : updateDraft(http, id, input);
+    : updateDraft(services, id, input);
 }
 
 /** Finishes the uploads, then saves the claim as a draft or submits it. */
 export async function sendClaim(
-  http: HttpClient,
+  services: Services,
   { id, isNew, receiptQueue }: ClaimTarget,
   { receiptKeys, ...fields }: ClaimFormValues,
 ): Promise<SaveResult> {
   async function uploadAndSave() {
     const receipt_paths = await receiptQueue.finishUploads(receiptKeys);
     const input = { ...fields, receipt_paths };
-    return isNew ? createClaim(http, id, input) : updateDraft(http, id, input);
+    return isNew
+      ? createClaim(services, id, input)
+      : updateDraft(services, id, input);
   }
 
   try {
@@ -76,16 +78,5 @@ export async function sendClaim(
     // The server deletes an upload that stays unattached for too long.
     receiptQueue.invalidateUploads();
     return uploadAndSave();
-  }
-}
-
-/** A 404 counts as success, since it is the answer to a retry. */
-export async function deleteDraft(http: HttpClient, id: string): Promise<void> {
-  try {
-    await http.request(expenseEndpoints.discardDraft, { params: { id } });
-  } catch (error) {
-    if (!hasStatus(error, 404)) {
-      throw error;
-    }
   }
 }

@@ -3,28 +3,10 @@ import type { PunchHistory } from '@muster/domain/punches/history';
 import { listPairedEvents, pairPunches } from '@muster/domain/punches/pairing';
 import { DAY_MS, truncateToMinute } from '@muster/domain/time/calendar';
 import type { OutboxPunch } from '../outbox/outbox-format';
-import type { QueryDependencies } from '../queries/query-client';
 import type { Services } from '../types';
 
 /** Other cached responses, such as a month's history, can still lack the punch. */
 const ACKNOWLEDGED_RETENTION_MS = DAY_MS;
-
-const HOME_DEPENDENCIES: QueryDependencies = [
-  'announcement',
-  'company',
-  'employee',
-  'holiday',
-  'leave_balance',
-  'leave_request',
-  'leave_type',
-  'notification',
-  'punch',
-  'regularization',
-  'shift',
-  'site',
-  'task',
-  'ticket',
-];
 
 function isPastRetention(
   { record, answer }: OutboxPunch,
@@ -57,11 +39,7 @@ function isRefusalResolved(
 
 /** Options for `useQuery` or, outside React, for a `QueryObserver`. */
 export function buildHomeQuery({ queries, profile, outbox, clock }: Services) {
-  const options = queries.buildOptions(
-    homeEndpoints.getHome,
-    {},
-    HOME_DEPENDENCIES,
-  );
+  const options = queries.buildOptions(homeEndpoints.getHome, {});
 
   async function fetchHome({ signal }: { signal: AbortSignal }): Promise<Home> {
     // The response reflects every punch that was acknowledged before the request.

@@ -10,7 +10,7 @@ const cursorResponseSchema = z.object({ change_cursor: changeCursorSchema });
 
 export function dependsOnEntity(query: Query, entity: Entity): boolean {
   const dependsOn = query.meta?.dependsOn;
-  // Data that was set before any screen read it has no declaration yet.
+  // Data that no screen has read since it was set has no declaration yet.
   return Array.isArray(dependsOn)
     ? dependsOn.includes(entity)
     : query.options.queryFn === undefined;

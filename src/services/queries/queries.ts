@@ -1,18 +1,12 @@
-import type {
-  Endpoint,
-  EndpointInput,
-  EndpointResponse,
+import {
+  buildPath,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
 } from '@muster/domain/api/endpoint';
 import type { Page } from '@muster/domain/api/pagination';
 import type { Entity } from '@muster/domain/changes/schemas';
-import {
-  hashKey,
-  type InfiniteData,
-  type QueryCacheNotifyEvent,
-  type QueryKey,
-  type SetDataOptions,
-} from '@tanstack/query-core';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Device } from '../../device/device';
 import type { KeyValueStore } from '../../device/storage';
 import {
@@ -21,15 +15,17 @@ import {
 } from '../events/subscriptions';
 import { assertOnline } from '../http/api-error';
 import type { HttpClient } from '../http/http-client';
+import type { RequestParts } from '../http/transport';
 import { invalidateEntities } from './invalidation';
-import { createQueryClient, type QueryDependencies } from './query-client';
-import { createQueryStorage } from './query-storage';
+import { createQueryClient } from './query-client';
+import { buildPagedQueryKey, buildQueryKey } from './query-key';
 
-const API_KEY_PREFIX = 'api';
+export type QueryEndpoint = Endpoint & {
+  reads: readonly Entity[];
+  response: z.ZodType;
+};
 
-export type QueryEndpoint = Endpoint & { response: z.ZodType };
-
-export type PagedEndpoint = Endpoint & {
+export type PagedEndpoint = QueryEndpoint & {
   query: z.ZodObject;
   response: z.ZodType<Page<unknown>>;
 };
@@ -38,20 +34,13 @@ export type PageItem<E extends PagedEndpoint> = z.output<
   E['response']
 >['items'][number];
 
-type PageCursor = string | null;
-
-function buildQueryKey(endpoint: Endpoint, input: unknown): QueryKey {
-  return [API_KEY_PREFIX, endpoint.path, input];
-}
-
-/** Server data: the query client, its persistence and its invalidation. */
+/** Reads of server data: the query client, its options and its invalidation. */
 export function createQueries(
   device: Device,
   cacheStore: KeyValueStore,
   http: HttpClient,
 ) {
   const client = createQueryClient(device.network);
-  const storage = createQueryStorage(cacheStore);
 
   async function fetchData<E extends Endpoint>(
     endpoint: E,
@@ -61,32 +50,15 @@ export function createQueries(
     return http.request(endpoint, input);
   }
 
-  function buildCacheOptions<Data>(
-    queryKey: QueryKey,
-    schema: z.ZodType,
-    dependsOn: QueryDependencies,
-  ) {
-    return {
-      queryKey,
-      meta: { dependsOn },
-      initialData: () =>
-        storage.readData(hashKey(queryKey), schema) as Data | undefined,
-      initialDataUpdatedAt: () => storage.getUpdatedAt(hashKey(queryKey)),
-    };
-  }
-
   /** Options for `useQuery` or, outside React, for a `QueryObserver`. */
   function buildOptions<E extends QueryEndpoint>(
     endpoint: E,
     input: EndpointInput<E>,
-    dependsOn: QueryDependencies,
   ) {
+    const { params, query } = input as RequestParts;
     return {
-      ...buildCacheOptions<EndpointResponse<E>>(
-        buildQueryKey(endpoint, input),
-        endpoint.response,
-        dependsOn,
-      ),
+      queryKey: buildQueryKey(buildPath(endpoint, params), query),
+      meta: { dependsOn: endpoint.reads },
       queryFn: () => fetchData(endpoint, input),
     };
   }
@@ -94,22 +66,12 @@ export function createQueries(
   function buildPagedOptions<E extends PagedEndpoint>(
     endpoint: E,
     input: EndpointInput<E>,
-    dependsOn: QueryDependencies,
   ) {
-    const queryKey = [...buildQueryKey(endpoint, input), 'pages'];
-    const schema = z.lazy(() =>
-      z.object({
-        pages: z.array(endpoint.response),
-        pageParams: z.array(z.string().nullable()),
-      }),
-    );
+    const path = buildPath(endpoint, (input as RequestParts).params);
     return {
-      ...buildCacheOptions<InfiniteData<Page<PageItem<E>>, PageCursor>>(
-        queryKey,
-        schema,
-        dependsOn,
-      ),
-      queryFn: ({ pageParam }: { pageParam: PageCursor }) => {
+      queryKey: buildPagedQueryKey(path, input.query),
+      meta: { dependsOn: endpoint.reads },
+      queryFn: ({ pageParam }: { pageParam: string | null }) => {
         const query = { ...input.query, cursor: pageParam ?? undefined };
         return fetchData(endpoint, { ...input, query }) as Promise<
           Page<PageItem<E>>
@@ -118,27 +80,6 @@ export function createQueries(
       initialPageParam: null,
       getNextPageParam: (lastPage: Page<PageItem<E>>) => lastPage.next_cursor,
     };
-  }
-
-  /** Stores `data` as the response of a query made with `buildOptions`. */
-  function setData<E extends QueryEndpoint>(
-    endpoint: E,
-    input: EndpointInput<E>,
-    data: EndpointResponse<E>,
-    options?: SetDataOptions,
-  ): void {
-    client.setQueryData<unknown>(buildQueryKey(endpoint, input), data, options);
-  }
-
-  function persistQuery(event: QueryCacheNotifyEvent): void {
-    const { queryKey, queryHash, state } = event.query;
-    if (
-      event.type === 'updated' &&
-      event.action.type === 'success' &&
-      queryKey[0] === API_KEY_PREFIX
-    ) {
-      storage.writeData(queryHash, state.data, state.dataUpdatedAt);
-    }
   }
 
   function refetchStaleQueries(): void {
@@ -152,16 +93,14 @@ export function createQueries(
     client,
     buildOptions,
     buildPagedOptions,
-    setData,
     invalidateEntities: (entities: readonly Entity[]) =>
       invalidateEntities(client, entities),
     clearCache(): void {
       client.getQueryCache().clear();
-      storage.clear();
+      cacheStore.clear();
     },
     start: () =>
       combineSubscriptions([
-        client.getQueryCache().subscribe(persistQuery),
         onForegroundOrReconnect(device, refetchStaleQueries),
         () => client.clear(),
       ]),

@@ -1,4 +1,3 @@
-import type { Entity } from '@muster/domain/changes/schemas';
 import { MINUTE_MS } from '@muster/domain/time/calendar';
 import { QueryClient } from '@tanstack/query-core';
 import type { Network } from '../../device/network';
@@ -6,8 +5,6 @@ import { ApiError } from '../http/api-error';
 
 const STALE_TIME_MS = MINUTE_MS;
 const MUTATION_GC_TIME_MS = 1000;
-
-export type QueryDependencies = readonly Entity[];
 
 function isRetryable(error: Error): boolean {
   return (
@@ -24,9 +21,7 @@ export function createQueryClient(network: Network): QueryClient {
       queries: {
         networkMode: 'always',
         refetchOnWindowFocus: false,
-        // Restored data has missed every change since it was stored.
-        staleTime: query =>
-          query.state.dataUpdateCount === 0 ? 0 : STALE_TIME_MS,
+        staleTime: STALE_TIME_MS,
         gcTime: Infinity,
         retry: (failureCount, error) =>
           failureCount === 0 && network.isOnline() && isRetryable(error),

@@ -1,10 +1,13 @@
 import { z } from 'zod';
+import { watchStore } from '../../redux/store';
 import type { Services } from '../types';
 import { createStoredValue } from './stored-value';
 
+export type SessionStorage = Pick<Services, 'store' | 'stateStore'>;
+
 /** A stored value that only the employee who wrote it can read. */
 export function createSessionValue<Value>(
-  { auth, store, stateStore }: Services,
+  { store, stateStore }: SessionStorage,
   key: string,
   schema: z.ZodType<Value>,
 ) {
@@ -29,6 +32,7 @@ export function createSessionValue<Value>(
     },
     remove: storedValue.remove,
     /** Removes the value whenever a session starts or ends. */
-    start: () => auth.subscribe(storedValue.remove),
+    start: () =>
+      watchStore(store, state => state.auth.employeeId, storedValue.remove),
   };
 }

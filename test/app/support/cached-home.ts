@@ -54,9 +54,8 @@ export async function createPhoneWithCachedHome(
   const company = { ...home.profile.company, attendance_mode: mode };
   const profile = { ...home.profile, company, ...overrides.profile };
   services.profile.setProfile(profile);
-  services.queries.setData(
-    homeEndpoints.getHome,
-    {},
+  services.queryClient.setQueryData(
+    services.queries.buildOptions(homeEndpoints.getHome, {}).queryKey,
     {
       ...home,
       profile,

@@ -8,6 +8,7 @@ import { Text } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { IsCoveredContext } from '../../../src/components/feedback/IsCoveredContext';
 import { ServicesContext } from '../../../src/hooks/app/useServices';
+import { ToastContext } from '../../../src/hooks/feedback/useToast';
 import { createI18n } from '../../../src/i18n/create-i18n';
 import type { Services } from '../../../src/services/types';
 
@@ -57,14 +58,18 @@ export function renderTemplate(
           <QueryClientProvider client={queryClient}>
             <I18nextProvider i18n={i18n}>
               <IsCoveredContext value={isCovered}>
-                <NavigationContainer initialState={NAVIGATION_STATE}>
-                  <Stack.Navigator screenOptions={{ headerShown: false }}>
-                    <Stack.Screen name="Previous">
-                      {() => <Text>{PREVIOUS_SCREEN_TEXT}</Text>}
-                    </Stack.Screen>
-                    <Stack.Screen name="Template">{() => element}</Stack.Screen>
-                  </Stack.Navigator>
-                </NavigationContainer>
+                <ToastContext value={jest.fn()}>
+                  <NavigationContainer initialState={NAVIGATION_STATE}>
+                    <Stack.Navigator screenOptions={{ headerShown: false }}>
+                      <Stack.Screen name="Previous">
+                        {() => <Text>{PREVIOUS_SCREEN_TEXT}</Text>}
+                      </Stack.Screen>
+                      <Stack.Screen name="Template">
+                        {() => element}
+                      </Stack.Screen>
+                    </Stack.Navigator>
+                  </NavigationContainer>
+                </ToastContext>
               </IsCoveredContext>
             </I18nextProvider>
           </QueryClientProvider>

@@ -1,0 +1,52 @@
+import { DAY_MS } from '@muster/domain/time/calendar';
+import type { QueryClient } from '@tanstack/query-core';
+import {
+  experimental_createQueryPersister as createQueryPersister,
+  PERSISTER_KEY_PREFIX,
+} from '@tanstack/query-persist-client-core';
+import type { KeyValueStore } from '../../device/storage';
+import type { Unsubscribe } from '../../device/types';
+import { API_KEY_PREFIX } from './query-key';
+
+const MAX_AGE_MS = 60 * DAY_MS;
+
+/**
+ * Restores the queries that this `appVersion` stored, so that a screen has its
+ * data on its first frame, and stores each later result under its own key.
+ */
+export async function startQueryPersistence(
+  client: QueryClient,
+  cacheStore: KeyValueStore,
+  appVersion: string,
+): Promise<Unsubscribe> {
+  const keys = cacheStore.getAllKeys();
+  const persister = createQueryPersister({
+    buster: appVersion,
+    maxAge: MAX_AGE_MS,
+    storage: {
+      getItem: key => cacheStore.getItem(key),
+      setItem: (key, value) => cacheStore.setItem(key, value),
+      removeItem: key => cacheStore.removeItem(key),
+      entries: () => keys.map(key => [key, cacheStore.getItem(key) ?? '']),
+    },
+  });
+  keys
+    .filter(key => !key.startsWith(PERSISTER_KEY_PREFIX))
+    .forEach(key => cacheStore.removeItem(key));
+  await persister.restoreQueries(client);
+  // Restored data has missed every change since it was stored.
+  await client.invalidateQueries();
+
+  return client.getQueryCache().subscribe(event => {
+    if (
+      event.type === 'updated' &&
+      event.action.type === 'success' &&
+      event.query.queryKey[0] === API_KEY_PREFIX
+    ) {
+      // A full disk costs the offline copy, but must not fail the query.
+      persister
+        .persistQuery(event.query)
+        .catch(error => console.warn('Persisting a query failed.', error));
+    }
+  });
+}
