@@ -60,7 +60,7 @@ export function ClaimDetails({ claim }: ClaimDetailsProps) {
           tone={CLAIM_TONES[claim.status]}
         />
       </Card>
-      {partialAmount && (
+      {partialAmount !== undefined && (
         <Notice
           tone="waiting"
           title={t('partial.title')}
