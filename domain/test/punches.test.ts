@@ -15,13 +15,13 @@ import type { PunchRecord } from '../src/punches/schemas';
 import { getDistanceMeters } from '../src/sites/distance';
 import { MINUTE_MS } from '../src/time/calendar';
 import { parseTime, toInstant } from './support/attendance';
+import { OFFICE, buildSiteSources } from './support/sites';
 
 const RULES: PunchRules = {
   attendance_mode: 'selfie_location',
   earlier_modes: [],
   max_offline_days: 14,
 };
-const SITE = { lat: 12.9716, lng: 77.5946, radius_m: 200 };
 
 /** Assesses a complete "in", taken and received on 8 February at 09:00. */
 function assessRecord(
@@ -33,15 +33,15 @@ function assessRecord(
       id: randomUUID(),
       type: 'in',
       taken_at: toInstant('02-08 09:00'),
-      lat: SITE.lat,
-      lng: SITE.lng,
+      lat: OFFICE.lat,
+      lng: OFFICE.lng,
       accuracy_m: 10,
       selfie_path: 'selfie.jpg',
       ...record,
     },
     {
       rules: RULES,
-      site: SITE,
+      siteSources: buildSiteSources(),
       correctionMs: 0,
       nowMs: parseTime('02-08 09:00'),
       ...context,
@@ -85,12 +85,14 @@ describe('the site check', () => {
   });
 
   it('sets no flag inside the radius', () => {
-    const { punch } = assessRecord({ lat: SITE.lat + 0.00179 });
+    const { punch } = assessRecord({ lat: OFFICE.lat + 0.00179 });
     assert.deepEqual([punch.inside_site, punch.flags], [true, []]);
   });
 
   it('accepts and flags a punch outside the radius', () => {
-    const { punch, rejectionCode } = assessRecord({ lat: SITE.lat + 0.00181 });
+    const { punch, rejectionCode } = assessRecord({
+      lat: OFFICE.lat + 0.00181,
+    });
     assert.deepEqual(
       [rejectionCode, punch.inside_site, punch.flags],
       [null, false, ['outside_site']],
@@ -98,7 +100,11 @@ describe('the site check', () => {
   });
 
   it('leaves inside_site null without a site or a position', () => {
-    assert.equal(assessRecord({}, { site: null }).punch.inside_site, null);
+    assert.equal(
+      assessRecord({}, { siteSources: buildSiteSources({ site_id: null }) })
+        .punch.inside_site,
+      null,
+    );
     assert.equal(
       assessRecord({ lat: null, lng: null }).punch.inside_site,
       null,

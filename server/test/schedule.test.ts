@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import type { RosterDay } from '@muster/domain/schedule/schemas';
 import { buildShift, toInstant } from '../../domain/test/support/attendance';
 import { assertError } from './support/assert-error';
 import { fetchDay } from './support/punches';
+import { fetchRoster } from './support/sites';
 import { requireSuccess } from './support/test-client';
 import type { TestEmployee } from './support/test-company';
 import { createLeaveFixture } from './support/test-leave';
@@ -24,15 +24,6 @@ function putShifts(
   return admin.put('/admin/shifts', {
     shifts: shifts.map(shift => ({ ...shift, employee_id: employee.id })),
   });
-}
-
-async function fetchRoster(
-  employee: TestEmployee,
-  from: string,
-  to = from,
-): Promise<RosterDay[]> {
-  return (await requireSuccess(employee.get(`/roster?from=${from}&to=${to}`)))
-    .items;
 }
 
 describe('the roster', () => {

@@ -7,6 +7,7 @@ import {
 } from '../punches/schemas';
 import { proposedPunchSchema } from '../regularizations/schemas';
 import { dayPlanSchema, scheduledLeaveSchema } from '../schedule/schemas';
+import { workSiteSchema } from '../sites/schemas';
 
 /** Everything that determines one employee's days from `from` to `to`. */
 export const attendanceInputsSchema = z
@@ -18,6 +19,8 @@ export const attendanceInputsSchema = z
     left_on: dateSchema.nullable(),
     /** The lists extend past the range, since shifts cross midnight. */
     plans: z.array(dayPlanSchema),
+    /** The employee's own sites, and those that `plans` name. */
+    sites: z.array(workSiteSchema).default([]),
     /** Includes unpaired punches, but no voided one. */
     punches: z.array(punchSchema),
     voided_punches: z.array(voidedPunchSchema).default([]),

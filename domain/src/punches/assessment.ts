@@ -1,4 +1,4 @@
-import { isInsideSite, type SiteArea } from '../sites/distance';
+import { matchSite, type SiteSources } from '../sites/punch-sites';
 import { DAY_MS, MINUTE_MS, toIsoInstant } from '../time/calendar';
 import { isClockSkewed, isInFuture, isTimeVerified } from './clock-skew';
 import { getModeAt, listToldModes, type PunchRules } from './mode-check';
@@ -14,7 +14,7 @@ const OFFLINE_THRESHOLD_MS = 5 * MINUTE_MS;
 
 export interface AssessmentContext {
   rules: PunchRules;
-  site: SiteArea | null;
+  siteSources: SiteSources;
   /** Applies to a record without its own `clock_offset_ms`. */
   correctionMs: number;
   nowMs: number;
@@ -28,17 +28,24 @@ interface Assessment {
 /** The punch that `record` stands for until the server has received it. */
 export function toUnsyncedPunch(
   record: PunchRecord,
-  site: SiteArea | null,
+  siteSources: SiteSources | null,
   correctionMs = 0,
 ): Punch {
   const offsetMs = record.clock_offset_ms ?? correctionMs;
   const { lat = null, lng = null } = record;
-  const insideSite =
-    site && lat !== null && lng !== null
-      ? isInsideSite({ lat, lng }, site)
+  const atMs = Date.parse(record.taken_at) + offsetMs;
+  const match =
+    siteSources && lat !== null && lng !== null
+      ? matchSite(
+          siteSources,
+          { type: record.type, atMs },
+          { lat, lng },
+          record.site_id,
+        )
       : null;
+  const site = match?.isInside ? match.site : null;
   const flags: PunchFlag[] = [];
-  if (insideSite === false) {
+  if (match && !match.isInside) {
     flags.push('outside_site');
   }
   if (record.mocked) {
@@ -53,12 +60,14 @@ export function toUnsyncedPunch(
   return {
     id: record.id,
     type: record.type,
-    taken_at: toIsoInstant(Date.parse(record.taken_at) + offsetMs),
+    taken_at: toIsoInstant(atMs),
     lat,
     lng,
     accuracy_m: record.accuracy_m ?? null,
     selfie_path: record.selfie_path ?? null,
-    inside_site: insideSite,
+    inside_site: match?.isInside ?? null,
+    site_id: site?.id ?? null,
+    site_name: site?.name ?? null,
     source: 'app',
     flags,
     regularized_date: null,
@@ -69,9 +78,9 @@ export function toUnsyncedPunch(
 /** Applies the rules that need no other punch: clock, mode, site and flags. */
 export function assessPunch(
   record: PunchRecord,
-  { rules, site, correctionMs, nowMs }: AssessmentContext,
+  { rules, siteSources, correctionMs, nowMs }: AssessmentContext,
 ): Assessment {
-  const punch = toUnsyncedPunch(record, site, correctionMs);
+  const punch = toUnsyncedPunch(record, siteSources, correctionMs);
   punch.synced_at = toIsoInstant(nowMs);
 
   const takenAtMs = Date.parse(punch.taken_at);

@@ -58,6 +58,8 @@ export const punchRecordSchema = z
     mocked: z.boolean().nullish(),
     /** The mode that the phone had last been told of. */
     attendance_mode: attendanceModeSchema.nullish(),
+    /** The site that the phone showed as holding the position. */
+    site_id: idSchema.nullish(),
     ...recordTimingSchema.shape,
   })
   .refine(
@@ -74,7 +76,7 @@ export const punchBatchSchema = z.object({
     .array(z.unknown())
     .max(MAX_BATCH_SIZE)
     .describe(
-      'Records of {id, type, taken_at, lat?, lng?, accuracy_m?, selfie_path?, selfie_pending?, mocked?, attendance_mode?, clock_offset_ms?, time_verified?}',
+      'Records of {id, type, taken_at, lat?, lng?, accuracy_m?, selfie_path?, selfie_pending?, mocked?, attendance_mode?, site_id?, clock_offset_ms?, time_verified?}',
     ),
 });
 
@@ -92,6 +94,9 @@ export const punchSchema = z
     selfie_path: z.string().nullable(),
     /** Null without a position or a site. */
     inside_site: z.boolean().nullable(),
+    /** The site that holds the position. */
+    site_id: idSchema.nullable(),
+    site_name: z.string().nullable(),
     source: z.enum(['app', 'regularized']),
     flags: z.array(punchFlagSchema),
     /** The `date` of the employee's regularization that added the punch. */
@@ -146,6 +151,7 @@ export const newAdminPunchSchema = z.object({
 export type NewAdminPunch = z.infer<typeof newAdminPunchSchema>;
 
 export const adminPunchSchema = punchSchema
+  .omit({ site_name: true })
   .extend({
     employee_id: idSchema,
     /** `type` and `taken_at` are null where a rejected record's are malformed. */

@@ -14,6 +14,7 @@ const planOutlineSchema = dayPlanSchema.pick({
   holiday_name: true,
   site_id: true,
   site_name: true,
+  is_site_rostered: true,
 });
 
 export type PlanOutline = z.infer<typeof planOutlineSchema>;
@@ -42,12 +43,6 @@ export function getLastNotifiedDate(today: string): string {
   return addDays(today, NOTICE_DAY_COUNT);
 }
 
-function toPlanOutline(plan: DayPlan): PlanOutline {
-  const { date, kind, start_time, end_time, holiday_name, site_id, site_name } =
-    plan;
-  return { date, kind, start_time, end_time, holiday_name, site_id, site_name };
-}
-
 /** A new name for a site or holiday is no change, nor is the site of a day off. */
 export function hasPlanChanged(
   previous: PlanOutline,
@@ -74,5 +69,5 @@ export function listReplacedPlans(
       const plan = plans[index];
       return plan?.is_employed && hasPlanChanged(previous, plan);
     })
-    .map(toPlanOutline);
+    .map(plan => planOutlineSchema.parse(plan));
 }

@@ -1,12 +1,5 @@
 import { toIsoInstant } from '../time/calendar';
-import type { SiteArea } from './distance';
 import type { WorkSite } from './schemas';
-
-export function getAreaAt(site: WorkSite, epochMs: number): SiteArea {
-  return (
-    site.earlier_areas.find(area => epochMs < Date.parse(area.ended_at)) ?? site
-  );
-}
 
 /** Keeps the area that `next` replaces, for punches that are not uploaded yet. */
 export function reviseSite(

@@ -18,7 +18,7 @@ export function useCurrentAttendance(): AttendanceInputs {
       addLocalPunches(
         addFallbackPlans(homeInputs, profile, today),
         outboxPunches,
-        profile.site,
+        profile,
       ),
     [homeInputs, profile, today, outboxPunches],
   );

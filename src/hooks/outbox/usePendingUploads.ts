@@ -3,12 +3,12 @@ import { toPunch } from '../../services/outbox/local-punches';
 import { isQueued, isRefused } from '../../services/outbox/outbox-format';
 import { useServices } from '../app/useServices';
 import { useStoreSelector } from '../app/useStoreSelector';
-import { useProfile } from '../auth/useProfile';
+import { useSiteSources } from '../home/useSiteSources';
 import { useOutboxPunches } from './useOutboxPunches';
 
 export function usePendingUploads() {
   const { outbox } = useServices();
-  const { site } = useProfile();
+  const siteSources = useSiteSources();
   const punches = useOutboxPunches();
   const pointCount = useSyncExternalStore(outbox.subscribe, outbox.countPoints);
   const unreadableCount = useSyncExternalStore(
@@ -18,9 +18,11 @@ export function usePendingUploads() {
   const { isUploading, errorCode } = useStoreSelector(state => state.uploads);
 
   return {
-    queuedPunches: punches.filter(isQueued).map(punch => toPunch(punch, site)),
+    queuedPunches: punches
+      .filter(isQueued)
+      .map(punch => toPunch(punch, siteSources)),
     refusedPunches: punches.filter(isRefused).map(punch => ({
-      punch: toPunch(punch, site),
+      punch: toPunch(punch, siteSources),
       rejectionCode: punch.answer?.rejectionCode ?? undefined,
     })),
     pointCount,

@@ -12,9 +12,9 @@ export function useWithLocalPunches(
   inputs: AttendanceInputs | undefined,
 ): AttendanceInputs | undefined {
   const outboxPunches = useOutboxPunches();
-  const { site } = useProfile();
+  const profile = useProfile();
   return useMemo(
-    () => inputs && addLocalPunches(inputs, outboxPunches, site),
-    [inputs, outboxPunches, site],
+    () => inputs && addLocalPunches(inputs, outboxPunches, profile),
+    [inputs, outboxPunches, profile],
   );
 }

@@ -16,6 +16,7 @@ import { useProfile } from '../auth/useProfile';
 import { useLocationCheck } from './useLocationCheck';
 import { useNextPunchType } from './useNextPunchType';
 import { usePunchPermissions } from './usePunchPermissions';
+import { usePunchSite } from './usePunchSite';
 import { useSelfieCheck } from './useSelfieCheck';
 
 interface PunchFlowOptions {
@@ -55,6 +56,7 @@ export function usePunchFlow({
     isEnabled,
     permission: permissions.location,
   });
+  const siteMatch = usePunchSite(type, locationCheck.fix);
 
   const isSaving = saveMutation.isPending || saveMutation.isSuccess;
   // Another phone's punch, or the missing-punch flag, can arrive while the screen is open.
@@ -74,7 +76,8 @@ export function usePunchFlow({
     } else if (isExpired(fix, MAX_FIX_AGE_MS, uptimeMs)) {
       locationCheck.restartWatch();
     } else {
-      saveMutation.mutate({ selfie, fix }, { onSuccess: onSaved });
+      const siteId = fix && siteMatch?.isInside ? siteMatch.site.id : undefined;
+      saveMutation.mutate({ selfie, fix, siteId }, { onSuccess: onSaved });
     }
   }
 
@@ -85,6 +88,7 @@ export function usePunchFlow({
     needsLocation,
     selfieCheck,
     locationCheck,
+    siteMatch,
     isObsolete,
     canConfirm,
     isSaving,

@@ -52,6 +52,12 @@ export function PunchRow({ day, punch }: PunchRowProps) {
   const time = formatTimeOn(day.date, punch.taken_at);
   const isCounted = day.punches.includes(punch);
 
+  function formatAttribute(attribute: PunchAttribute): string {
+    return attribute === 'inside_site' && punch.site_name
+      ? t('punch.insideNamedSite', { site: punch.site_name })
+      : t(`punch.attributes.${attribute}`);
+  }
+
   return (
     <View style={styles.row}>
       <View accessible style={styles.details}>
@@ -71,7 +77,7 @@ export function PunchRow({ day, punch }: PunchRowProps) {
               iconColor={tone}
               color={tone}
               variant="caption"
-              text={t(`punch.attributes.${attribute}`)}
+              text={formatAttribute(attribute)}
             />
           );
         })}

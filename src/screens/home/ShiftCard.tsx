@@ -43,7 +43,7 @@ export function ShiftCard() {
   const { formatTime } = useFormat();
   const { formatDayLabel } = useLeaveFormat();
   const { fontScale } = useWindowDimensions();
-  const { company, site } = useProfile();
+  const { company } = useProfile();
   const isApproved = useIsApproved();
   const day = useCurrentDay();
   const note = useDayNote(day);
@@ -82,8 +82,8 @@ export function ShiftCard() {
         ))}
         <IconText
           icon={MapPin}
-          color={site ? 'text' : 'muted'}
-          text={site?.name ?? t('shift.noSite')}
+          color={summary.plan.site_name ? 'text' : 'muted'}
+          text={summary.plan.site_name ?? t('shift.noSite')}
           numberOfLines={2}
         />
         {note && (

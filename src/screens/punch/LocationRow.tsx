@@ -1,8 +1,8 @@
 import { MAX_ACCURACY_M } from '@muster/domain/punches/requirements';
-import { getDistanceMeters, isInsideSite } from '@muster/domain/sites/distance';
+import { getDistanceMeters } from '@muster/domain/sites/distance';
+import type { SiteMatch } from '@muster/domain/sites/punch-sites';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../hooks/auth/useProfile';
 import { useFormat } from '../../hooks/format/useFormat';
 import type { LocationCheck } from '../../hooks/punch/useLocationCheck';
 import { LOCATION_CHECK_STATES } from './check-states';
@@ -10,16 +10,18 @@ import { CheckRow, type CheckDescription } from './CheckRow';
 
 interface LocationRowProps {
   check: LocationCheck;
+  siteMatch: SiteMatch | null;
   isRequired: boolean;
 }
 
 export function LocationRow({
   check: { status, fix },
+  siteMatch,
   isRequired,
 }: LocationRowProps) {
   const { t } = useTranslation('punch');
   const { formatDistance } = useFormat();
-  const { site } = useProfile();
+  const site = siteMatch?.site;
 
   function getSiteTitle(): string {
     if (!site || !fix) {
@@ -52,7 +54,7 @@ export function LocationRow({
     if (!site || !fix) {
       return { state, title, caption: t('location.captions.noSite', values) };
     }
-    return isInsideSite(fix, site)
+    return siteMatch.isInside
       ? { state, title, caption: t('location.captions.inside', values) }
       : { state: 'warning', title, caption: t('location.captions.outside') };
   }

@@ -82,7 +82,7 @@ export function PunchForm({
         {flow.needsSelfie ? (
           <SelfiePreview check={flow.selfieCheck} />
         ) : (
-          <SiteDiagram check={flow.locationCheck} />
+          <SiteDiagram check={flow.locationCheck} siteMatch={flow.siteMatch} />
         )}
       </View>
       <PunchClock mode={flow.mode} />
@@ -90,6 +90,7 @@ export function PunchForm({
         {flow.needsSelfie && <SelfieRow status={flow.selfieCheck.status} />}
         <LocationRow
           check={flow.locationCheck}
+          siteMatch={flow.siteMatch}
           isRequired={flow.needsLocation}
         />
       </Card>

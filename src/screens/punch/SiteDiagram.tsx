@@ -1,16 +1,15 @@
 import {
   getDistanceMeters,
-  isInsideSite,
   type Coordinates,
   type SiteArea,
 } from '@muster/domain/sites/distance';
+import type { SiteMatch } from '@muster/domain/sites/punch-sites';
 import Building from 'lucide-react-native/icons/building';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Icon } from '../../components/text/Icon';
-import { useProfile } from '../../hooks/auth/useProfile';
 import type { LocationCheck } from '../../hooks/punch/useLocationCheck';
 import { useTheme } from '../../hooks/theme/useTheme';
 import { toTint } from '../../themes/colors';
@@ -27,6 +26,7 @@ const MAX_MARKER_OFFSET = 42;
 
 interface SiteDiagramProps {
   check: LocationCheck;
+  siteMatch: SiteMatch | null;
 }
 
 /** North is up. The offset is to scale, within what the view box can show. */
@@ -45,16 +45,18 @@ function getMarkerCenter(position: Coordinates, site: SiteArea) {
 }
 
 /** Decorative: `LocationRow` states the distance in words. */
-export function SiteDiagram({ check: { status, fix } }: SiteDiagramProps) {
+export function SiteDiagram({
+  check: { status, fix },
+  siteMatch,
+}: SiteDiagramProps) {
   const { colors } = useTheme();
-  const { site } = useProfile();
+  const site = siteMatch?.site;
   if (LOCATION_CHECK_STATES[status] === 'failed') {
     return <Icon icon={MapPinOff} color="muted" size={scaleSize(56)} />;
   }
 
   const marker = site && fix && getMarkerCenter(fix, site);
-  const isInside =
-    status === 'accepted' && site && fix && isInsideSite(fix, site);
+  const isInside = status === 'accepted' && siteMatch?.isInside;
   const markerColor = isInside ? colors.good : colors.waiting;
   return (
     <>

@@ -52,7 +52,7 @@ export function createDurableAttendance(
     const inputs = addLocalPunches(
       addFallbackPlans(getCachedInputs() ?? backup.read(), profile, today),
       outbox.getPunches(),
-      profile.site,
+      profile,
     );
     return { profile, inputs };
   }

@@ -2,10 +2,17 @@ import { getRangeBounds } from '@muster/domain/attendance/input-bounds';
 import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
 import type { Profile } from '@muster/domain/employees/schemas';
 import { buildDayPlans } from '@muster/domain/schedule/day-plans';
+import type { WorkSite } from '@muster/domain/sites/schemas';
 import { addDays } from '@muster/domain/time/calendar';
 
 /** The current work date can be this far from today. */
 const MARGIN_DAYS = 2;
+
+function addHomeSite(sites: WorkSite[], { site }: Profile): WorkSite[] {
+  return !site || sites.some(({ id }) => id === site.id)
+    ? sites
+    : [...sites, { ...site, earlier_areas: [] }];
+}
 
 /**
  * Makes `inputs` cover the dates around `today`. A date that they lack, because
@@ -23,6 +30,7 @@ export function addFallbackPlans(
   };
   const knownPlans = inputs?.plans ?? [];
   const knownDates = new Set(knownPlans.map(plan => plan.date));
+  const sites = addHomeSite(inputs?.sites ?? [], profile);
   const policies = [{ ...company, effective_on: today }];
   const fallbackPlans = buildDayPlans(
     {
@@ -32,7 +40,7 @@ export function addFallbackPlans(
       holidays: [],
       shifts: [],
       patterns: [],
-      sites: profile.site ? [{ ...profile.site, earlier_areas: [] }] : [],
+      sites,
     },
     getRangeBounds({ from: today, to: today }),
   ).filter(plan => !knownDates.has(plan.date));
@@ -46,6 +54,7 @@ export function addFallbackPlans(
     plans: [...knownPlans, ...fallbackPlans].sort((a, b) =>
       a.date < b.date ? -1 : 1,
     ),
+    sites,
     punches: inputs?.punches ?? [],
     voided_punches: inputs?.voided_punches ?? [],
     discarded_punches: inputs?.discarded_punches ?? [],

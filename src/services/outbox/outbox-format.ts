@@ -26,6 +26,7 @@ export const outboxPunchSchema = z.object({
     lng: z.number().nullish(),
     accuracy_m: z.number().nullish(),
     mocked: z.boolean().nullish(),
+    site_id: z.string().nullish(),
     /** Set once the selfie is uploaded. */
     selfie_path: z.string().nullish(),
     /** These two follow the clock's anchors until the punch is answered. */

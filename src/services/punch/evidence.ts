@@ -12,6 +12,8 @@ export type Captured<Value> = Value & { capturedAtMs: number };
 export interface PunchEvidence {
   selfie: Captured<Selfie> | null;
   fix: Captured<PositionFix> | null;
+  /** The site that the screen showed as holding `fix`. */
+  siteId?: string;
 }
 
 export function isExpired(

@@ -12,7 +12,7 @@ export function createPunchWriter(
   const id = createUuid();
   let latestWrite = Promise.resolve();
 
-  function savePunch({ selfie, fix }: PunchEvidence): Promise<void> {
+  function savePunch({ selfie, fix, siteId }: PunchEvidence): Promise<void> {
     latestWrite = outbox.addPunch(
       {
         id,
@@ -22,6 +22,7 @@ export function createPunchWriter(
         lng: fix?.lng,
         accuracy_m: fix?.accuracyMeters,
         mocked: fix?.isMocked,
+        site_id: siteId,
       },
       selfie?.uri,
     );

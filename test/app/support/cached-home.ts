@@ -3,6 +3,7 @@ import type { Profile } from '@muster/domain/employees/schemas';
 import { homeEndpoints, type Home } from '@muster/domain/home/endpoints';
 import { waitFor } from '@testing-library/react-native';
 import {
+  SOURCES,
   buildInputs,
   parseTime,
   type Scenario,
@@ -25,6 +26,13 @@ export interface CachedHomeOptions {
 const runningProxies: { stop(): Promise<void> }[] = [];
 
 afterAll(() => Promise.all(runningProxies.map(proxy => proxy.stop())));
+
+function buildHomeSiteScenario({ site }: Profile): Scenario {
+  return {
+    employment: { ...SOURCES.employment, site_id: site?.id ?? null },
+    sites: site ? [{ ...site, earlier_areas: [] }] : [],
+  };
+}
 
 /** A signed-in, offline phone whose app is stopped and has `options` in its cache. */
 export async function createPhoneWithCachedHome(
@@ -59,7 +67,10 @@ export async function createPhoneWithCachedHome(
     {
       ...home,
       profile,
-      attendance: buildInputs(scenario),
+      attendance: buildInputs({
+        ...buildHomeSiteScenario(profile),
+        ...scenario,
+      }),
       unread: { ...home.unread, ...overrides.unread },
     },
   );

@@ -24,7 +24,8 @@ const PAIRABLE_PUNCH_COLUMNS = sql`
   ${formatInstantColumn('taken_at')}, ${formatInstantColumn('synced_at')}`;
 
 export const NESTED_PUNCH_COLUMNS = sql`
-  ${PAIRABLE_PUNCH_COLUMNS}, lat, lng, accuracy_m, selfie_path, inside_site, flags`;
+  ${PAIRABLE_PUNCH_COLUMNS}, lat, lng, accuracy_m, selfie_path, inside_site, flags,
+  site_id, (SELECT name FROM sites WHERE id = punches.site_id) AS site_name`;
 
 export function toSqlBounds({ startMs, endMs, from, to }: HistoryBounds) {
   return { start: toIsoInstant(startMs), end: toIsoInstant(endMs), from, to };

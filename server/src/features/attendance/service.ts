@@ -43,6 +43,7 @@ export function toAttendanceInputs(
     joined_on: row.joined_on,
     left_on: row.left_on,
     plans: buildDayPlans(row, getRangeBounds(range)),
+    sites: row.sites,
     punches: row.punches,
     voided_punches: row.voided_punches,
     discarded_punches: row.discarded_punches,

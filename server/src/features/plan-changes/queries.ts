@@ -1,5 +1,15 @@
 import type { PlanOutline } from '@muster/domain/schedule/plan-changes';
+import {
+  MAX_UNTOLD_DAYS,
+  type ReplacedPlan,
+} from '@muster/domain/sites/punch-sites';
+import type { WorkSite } from '@muster/domain/sites/schemas';
 import sql, { type Sql } from 'sql-template-tag';
+import {
+  formatInstantColumn,
+  toJsonArray,
+  toJsonObject,
+} from '../../core/db/json';
 import {
   executeStatement,
   queryOptionalRow,
@@ -8,6 +18,7 @@ import {
   type Database,
 } from '../../core/db/query';
 import { selectUnreadCount } from '../../core/db/unread-count';
+import { WORK_SITE_COLUMNS } from '../plans/queries';
 
 /** Bounds the reads for someone who never opens Roster. */
 const MAX_UNSEEN_CHANGE_COUNT = 50;
@@ -51,6 +62,31 @@ export function selectUnseenDayCount(employeeId: string): Sql {
     SELECT DISTINCT plan.date
     FROM (${selectUnseenChanges(employeeId)}) AS unseen,
       jsonb_to_recordset(previous_plans) AS plan (date text)`);
+}
+
+export interface ReplacedPlanRow extends ReplacedPlan {
+  site: WorkSite;
+}
+
+/**
+ * A JSON array of the plans from `from` to `to` that named a site and that a phone
+ * can still know, for a statement that reads `employees`.
+ */
+export function selectReplacedPlans({
+  from,
+  to,
+}: Record<'from' | 'to', Sql>): Sql {
+  return toJsonArray(sql`
+    SELECT
+      plan.*,
+      ${formatInstantColumn('changed_at')},
+      ${toJsonObject(sql`SELECT ${WORK_SITE_COLUMNS} FROM sites WHERE id = plan.site_id`)} AS site
+    FROM plan_changes, jsonb_to_recordset(previous_plans) AS plan (
+      date date, start_time text, end_time text, site_id uuid, is_site_rostered boolean
+    )
+    WHERE employee_id = employees.id
+      AND changed_at > ${from} - ${MAX_UNTOLD_DAYS}::integer
+      AND plan.is_site_rostered AND plan.date BETWEEN ${from} AND ${to}`);
 }
 
 export function findChangePosition(

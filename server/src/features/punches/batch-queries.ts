@@ -11,6 +11,10 @@ import {
   toSqlBounds,
   type HistoryRow,
 } from '../attendance/history-queries';
+import {
+  selectReplacedPlans,
+  type ReplacedPlanRow,
+} from '../plan-changes/queries';
 
 export interface FactsRequest {
   sessionId: string;
@@ -29,7 +33,8 @@ interface RecordLookup {
 
 /** The caller, and everything stored that bears on their batch. */
 export interface BatchFacts
-  extends EmployeeActor, Pick<AssessmentContext, 'rules' | 'site'>, HistoryRow {
+  extends EmployeeActor, Pick<AssessmentContext, 'rules'>, HistoryRow {
+  replaced_plans: ReplacedPlanRow[];
   lookups: RecordLookup[];
 }
 
@@ -40,10 +45,6 @@ const RULES = toJsonObject(sql`
   WHERE companies.id = employees.company_id
   ORDER BY effective_on DESC
   LIMIT 1`);
-
-const SITE = toJsonObject(
-  sql`SELECT lat, lng, radius_m FROM sites WHERE id = employees.site_id`,
-);
 
 const LOOKUPS = toJsonArray(sql`
   SELECT
@@ -57,15 +58,20 @@ const LOOKUPS = toJsonArray(sql`
     ) AS is_selfie_used
   FROM json_to_recordset(request.records) AS record (id uuid, selfie_path text)`);
 
-const HISTORY = selectHistoryColumns({
+const BOUNDS = {
   start: sql`request.start`,
   end: sql`request."end"`,
   from: sql`request."from"`,
   to: sql`request."to"`,
-});
+};
 
 const FACTS = toJsonObject(sql`
-  SELECT actor.*, ${HISTORY}, ${RULES} AS rules, ${SITE} AS site, ${LOOKUPS} AS lookups
+  SELECT
+    actor.*,
+    ${selectHistoryColumns(BOUNDS)},
+    ${selectReplacedPlans(BOUNDS)} AS replaced_plans,
+    ${RULES} AS rules,
+    ${LOOKUPS} AS lookups
   FROM (${selectEmployeeActor({ sessionId: sql`request."sessionId"` })}) AS actor
   JOIN employees ON employees.id = actor."employeeId"`);
 

@@ -5,6 +5,8 @@ import type {
   PunchRecord,
   PunchRejectionCode,
 } from '@muster/domain/punches/schemas';
+import type { Schedule } from '@muster/domain/schedule/work-date';
+import type { SiteSources } from '@muster/domain/sites/punch-sites';
 import type { BatchFacts } from './batch-queries';
 import type { BatchEntry, ParsedBatch } from './parse-batch';
 
@@ -16,14 +18,28 @@ type Outcome =
 
 export type CheckedEntry = Outcome & Pick<BatchEntry, 'sentId'>;
 
+function toSiteSources(
+  { employment, sites, replaced_plans }: BatchFacts,
+  { plans, timezone }: Schedule,
+): SiteSources {
+  return {
+    plans,
+    timezone,
+    employment,
+    sites: [...sites, ...replaced_plans.map(plan => plan.site)],
+    replacedPlans: replaced_plans,
+  };
+}
+
 /** Applies every check but the punch order, to each entry in request order. */
 export function checkRecords(
   batch: ParsedBatch,
   facts: BatchFacts,
+  schedule: Schedule,
 ): CheckedEntry[] {
   const context = {
     rules: facts.rules,
-    site: facts.site,
+    siteSources: toSiteSources(facts, schedule),
     correctionMs: batch.correctionMs,
     nowMs: batch.nowMs,
   };

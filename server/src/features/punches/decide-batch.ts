@@ -69,7 +69,7 @@ export function decideBatch(
 ): BatchDecision {
   const history = buildHistory(batch, facts);
   const { checkedEntries, countedIds } = pairEntries(
-    checkRecords(batch, facts),
+    checkRecords(batch, facts, history),
     history,
   );
   const acceptedIds = new Set(

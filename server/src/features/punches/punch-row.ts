@@ -12,6 +12,7 @@ export function buildPunchRow(
     accuracy_m: null,
     selfie_path: null,
     inside_site: null,
+    site_id: null,
     flags: [],
     regularized_date: null,
     reason: null,

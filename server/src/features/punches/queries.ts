@@ -25,6 +25,7 @@ const COLUMN_NAMES: (keyof AdminPunch)[] = [
   'accuracy_m',
   'selfie_path',
   'inside_site',
+  'site_id',
   'source',
   'flags',
   'regularized_date',
