@@ -12,6 +12,8 @@ export interface ShiftScenario {
   missedPunch?: PunchType;
   outsideSitePunch?: PunchType;
   offlinePunch?: PunchType;
+  /** Out is tapped by accident just after arriving, and replaced on request. */
+  hasAccidentalOut?: boolean;
   /** Requests `missedPunch`; it stays pending without a `decision`. */
   regularization?: { reason: string; decision?: RegularizationDecision };
 }
@@ -31,6 +33,17 @@ export const SHIFT_SCENARIOS: Record<
 > = {
   office: {
     1: { arrivalOffset: 25, departureOffset: -50 },
+    3: {
+      hasAccidentalOut: true,
+      missedPunch: 'out',
+      regularization: {
+        reason: 'I tapped Out by mistake.',
+        decision: {
+          status: 'approved',
+          reviewer_note: 'Your team lead confirms the full day.',
+        },
+      },
+    },
     4: { outsideSitePunch: 'out' },
     6: {
       missedPunch: 'out',

@@ -31,6 +31,7 @@ import { sendPunches } from './upload';
 const HISTORY_DAYS = 63;
 const SELFIE_WIDTH = 240;
 const BREAK_AFTER_MS = 4 * HOUR_MS;
+const ACCIDENTAL_OUT_MS = 2 * MINUTE_MS;
 const OFFLINE_DELAY_MS = 40 * MINUTE_MS;
 const REQUEST_DELAY_MS = 15 * HOUR_MS;
 const DECISION_DELAY_MS = 18 * HOUR_MS;
@@ -119,6 +120,7 @@ async function seedPunch(seed: EmployeeSeed, punch: PlannedPunch) {
       `The demo punch at ${record.taken_at} was rejected: ${results[0]?.code}.`,
     );
   }
+  return record.id;
 }
 
 async function seedRegularization(
@@ -126,6 +128,7 @@ async function seedRegularization(
   shift: WorkShift,
   punch: PlannedPunch,
   { reason, decision }: NonNullable<ShiftScenario['regularization']>,
+  replacedPunchId: string | null,
 ) {
   const { id } = await createRegularization(
     createContextAt(seed, shift.endMs + REQUEST_DELAY_MS),
@@ -134,6 +137,7 @@ async function seedRegularization(
       date: shift.date,
       punch_type: punch.type,
       proposed_time: toIsoInstant(punch.atMs),
+      replaces_punch_id: replacedPunchId,
       reason,
     },
   );
@@ -150,7 +154,19 @@ async function seedShift(seed: EmployeeSeed, shift: WorkShift, age: number) {
     if (!punch.isMissed) {
       await seedPunch(seed, punch);
     } else if (scenario.regularization) {
-      await seedRegularization(seed, shift, punch, scenario.regularization);
+      const replacedId = scenario.hasAccidentalOut
+        ? await seedPunch(seed, {
+            type: 'out',
+            atMs: shift.startMs + ACCIDENTAL_OUT_MS,
+          })
+        : null;
+      await seedRegularization(
+        seed,
+        shift,
+        punch,
+        scenario.regularization,
+        replacedId,
+      );
     }
   }
 }

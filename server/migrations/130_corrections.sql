@@ -52,7 +52,7 @@ SET decisions = jsonb_build_array(jsonb_build_object(
   'reviewer_note', reviewer_note
 ))
 FROM (
-  SELECT regularizations.id, max(actor) AS actor
+  SELECT regularizations.id, regexp_replace(max(actor), '^cli:', '') AS actor
   FROM regularizations
   LEFT JOIN audit_entries ON entity = 'regularization' AND record_id = regularizations.id
   GROUP BY regularizations.id

@@ -320,3 +320,65 @@ describe('trail', () => {
     assert.deepEqual(body.items, []);
   });
 });
+
+describe("an admin's decision", () => {
+  async function rejectDeparture(employee: TestEmployee) {
+    const { id } = await requireSuccess(
+      employee.post('/regularizations', {
+        date: '2027-02-08',
+        punch_type: 'out',
+        proposed_time: toInstant('02-08 19:00'),
+        reason: 'I left at 19:00',
+      }),
+    );
+    await requireSuccess(
+      company.admin.patch(`/admin/regularizations/${id}`, {
+        status: 'rejected',
+      }),
+    );
+  }
+
+  test('lets no point after a rejected departure be stored', async () => {
+    const employee = await addPunchedInEmployee();
+    await rejectDeparture(employee);
+    assert.deepEqual(
+      await sendPointsAt(employee, ['02-08 18:55', '02-08 20:45']),
+      ['accepted', 'off_duty'],
+    );
+  });
+
+  test('shows no stored point after a rejected departure', async () => {
+    const employee = await addPunchedInEmployee();
+    await sendPointsAt(employee, ['02-08 18:55', '02-08 20:00']);
+    await rejectDeparture(employee);
+    assert.deepEqual(listTimes(await fetchTrail(employee)), ['18:55']);
+  });
+
+  test('does not restart the duty by voiding its "out"', async () => {
+    const employee = await addPunchedInEmployee();
+    const out = buildPunchRecord('out', '02-08 17:00');
+    await sendPunchBatch(employee, server.clock.now(), [out]);
+    await requireSuccess(
+      company.admin.post(`/admin/punches/${out.id}/void`, {
+        reason: 'Outside the site',
+      }),
+    );
+    assert.deepEqual(await sendPointsAt(employee, ['02-08 18:00']), [
+      'off_duty',
+    ]);
+  });
+
+  test('does not start a duty by adding an "in"', async () => {
+    const employee = await company.addEmployee({ is_field: true });
+    const punch = {
+      employee_id: employee.id,
+      type: 'in',
+      taken_at: toInstant('02-08 09:00'),
+      reason: 'Seen on site',
+    };
+    await requireSuccess(company.admin.post('/admin/punches', punch));
+    assert.deepEqual(await sendPointsAt(employee, ['02-08 10:00']), [
+      'off_duty',
+    ]);
+  });
+});

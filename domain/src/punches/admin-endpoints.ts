@@ -1,7 +1,12 @@
 import { z } from 'zod';
+import { MAX_BATCH_SIZE } from '../api/batch';
 import { defineEndpoint } from '../api/endpoint';
-import { idParamsSchema } from '../api/fields';
-import { adminListQuerySchema, createPageSchema } from '../api/pagination';
+import { idParamsSchema, idSchema } from '../api/fields';
+import {
+  MAX_PAGE_SIZE,
+  adminListQuerySchema,
+  createPageSchema,
+} from '../api/pagination';
 import {
   adminPunchSchema,
   correctionReasonSchema,
@@ -11,11 +16,13 @@ import {
 
 const punchListQuerySchema = adminListQuerySchema.extend({
   flag: punchFlagSchema.optional(),
-  /** By default, the list has every punch that can count, extras included. */
+  /** By default, the list has every stored punch, unpaired and voided ones included. */
   status: z.enum(['accepted', 'rejected']).optional(),
 });
 
 export type PunchListQuery = z.output<typeof punchListQuerySchema>;
+
+const punchIdsSchema = z.array(idSchema).min(1);
 
 export const punchAdminEndpoints = {
   createPunch: defineEndpoint({
@@ -35,6 +42,26 @@ export const punchAdminEndpoints = {
     params: idParamsSchema,
     body: correctionReasonSchema,
     response: adminPunchSchema,
+  }),
+  acceptPunches: defineEndpoint({
+    method: 'POST',
+    path: '/admin/punches/accept',
+    summary: 'Add a regularized punch for each refused one; all or none',
+    access: 'admin',
+    body: correctionReasonSchema.extend({
+      ids: punchIdsSchema.max(MAX_BATCH_SIZE),
+    }),
+    response: z.object({ items: z.array(adminPunchSchema) }),
+    status: 201,
+  }),
+  reviewPunches: defineEndpoint({
+    method: 'POST',
+    path: '/admin/punches/review',
+    summary: 'Mark flagged or refused punches as reviewed',
+    access: 'admin',
+    body: z.object({ ids: punchIdsSchema.max(MAX_PAGE_SIZE) }),
+    /** Counts those that had not been reviewed before. */
+    response: z.object({ reviewed_count: z.number() }),
   }),
   listPunches: defineEndpoint({
     method: 'GET',

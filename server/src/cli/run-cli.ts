@@ -1,6 +1,7 @@
 import { Command, CommanderError } from 'commander';
 import { getErrorMessage } from './command-error';
 import { addAnnouncementCommands } from './commands/announcement';
+import { addAttendanceCommands } from './commands/attendance';
 import { addAuditCommands } from './commands/audit';
 import { addCompanyCommands } from './commands/company';
 import { addDecisionCommands } from './commands/decisions';
@@ -30,6 +31,7 @@ const COMMAND_GROUPS = [
   addEmployeeCommands,
   addInboxCommands,
   addDecisionCommands,
+  addAttendanceCommands,
   addPunchCommands,
   addTaskCommands,
   addAnnouncementCommands,

@@ -1,10 +1,24 @@
 import { punchAdminEndpoints } from '@muster/domain/punches/admin-endpoints';
-import type { AdminPunch, PunchFlag } from '@muster/domain/punches/schemas';
+import { getPunchStatus } from '@muster/domain/punches/review-status';
+import {
+  punchTypeSchema,
+  type AdminPunch,
+  type PunchFlag,
+} from '@muster/domain/punches/schemas';
+import { toIsoInstant } from '@muster/domain/time/calendar';
+import { toEpochMs } from '@muster/domain/time/zone';
+import { DEMO_TIME_ZONE } from '../../../demo/logins';
 import { formatInstant } from '../format';
+import { callAdmin } from './admin-client';
+import { DeskForm } from './parts/DeskForm';
 import { MediaLink } from './parts/MediaLink';
 import { RecordList } from './parts/RecordList';
 import type { RecordRowProps } from './parts/RecordRow';
 import { useAdminQuery } from './useAdminQuery';
+import { useEmployeeNames } from './useEmployeeNames';
+
+const { acceptPunches, createPunch, listPunches, reviewPunches, voidPunch } =
+  punchAdminEndpoints;
 
 const PAGE_SIZE = 12;
 
@@ -30,19 +44,82 @@ function listFacts(punch: AdminPunch): string[] {
   ].flatMap(fact => fact || []);
 }
 
-function getStatus({ rejection_code, flags }: AdminPunch): string | undefined {
-  if (rejection_code) {
-    return 'rejected';
-  }
-  return flags.length > 0 ? 'flagged' : undefined;
+function listActions(punch: AdminPunch): RecordRowProps['actions'] {
+  const { id, rejection_code: code } = punch;
+  const status = getPunchStatus(punch);
+  const awaitsReview =
+    ['refused', 'flagged'].includes(status) && !punch.reviewed_at;
+  const isStored = code === null || code === 'punch_order';
+  return [
+    awaitsReview && {
+      label: 'Mark reviewed',
+      runAction: () => callAdmin(reviewPunches, { body: { ids: [id] } }),
+    },
+    awaitsReview &&
+      !isStored && {
+        label: 'Accept',
+        runAction: (reason = '') =>
+          callAdmin(acceptPunches, { body: { ids: [id], reason } }),
+      },
+    isStored &&
+      status !== 'voided' && {
+        label: 'Void',
+        runAction: (reason = '') =>
+          callAdmin(voidPunch, { params: { id }, body: { reason } }),
+      },
+  ].flatMap(action => action || []);
+}
+
+function formatTitle({ type, taken_at }: AdminPunch): string {
+  const time = taken_at ? formatInstant(taken_at) : 'unknown time';
+  return `Punch ${type ?? 'of unknown type'} · ${time}`;
+}
+
+function CorrectionForm({ punches = [] }: { punches?: AdminPunch[] }) {
+  const employeeNames = useEmployeeNames();
+  const replaceable = punches
+    .filter(punch => !punch.voided_at)
+    .map(punch => [
+      punch.id,
+      `${employeeNames[punch.employee_id]}: ${formatTitle(punch)}`,
+    ]);
+  return (
+    <DeskForm
+      title="Add or replace a punch"
+      fields={{
+        employee_id: { label: 'Employee', options: employeeNames },
+        replaced: {
+          label: 'In place of',
+          options: { '': 'No other punch', ...Object.fromEntries(replaceable) },
+          isOptional: true,
+        },
+        type: { label: 'Type', options: { in: 'In', out: 'Out' } },
+        date: { label: 'Date', type: 'date' },
+        time: { label: 'Time', type: 'time' },
+        reason: { label: 'Reason' },
+      }}
+      submitLabel="Save punch"
+      onSubmit={({ replaced, type, date, time, ...fields }) =>
+        callAdmin(createPunch, {
+          body: {
+            ...fields,
+            type: punchTypeSchema.parse(type),
+            taken_at: toIsoInstant(toEpochMs(date, time, DEMO_TIME_ZONE)),
+            replaces_punch_id: replaced || null,
+          },
+        })
+      }
+    />
+  );
 }
 
 function describePunch(punch: AdminPunch): RecordRowProps {
-  const time = punch.taken_at ? formatInstant(punch.taken_at) : 'unknown time';
   return {
-    title: `Punch ${punch.type ?? 'of unknown type'} · ${time}`,
+    title: formatTitle(punch),
     employeeId: punch.employee_id,
-    status: getStatus(punch),
+    status: getPunchStatus(punch),
+    noteLabel: 'Reason',
+    actions: listActions(punch),
     details: (
       <div className="row">
         <div>{listFacts(punch).join('\n')}</div>
@@ -55,15 +132,16 @@ function describePunch(punch: AdminPunch): RecordRowProps {
 }
 
 export function PunchesDesk() {
-  const punches = useAdminQuery(punchAdminEndpoints.listPunches, {
-    query: { limit: PAGE_SIZE, status: 'accepted' },
+  const punches = useAdminQuery(listPunches, {
+    query: { limit: PAGE_SIZE },
   });
-  const refusedPunches = useAdminQuery(punchAdminEndpoints.listPunches, {
+  const refusedPunches = useAdminQuery(listPunches, {
     query: { limit: PAGE_SIZE, status: 'rejected' },
   });
 
   return (
     <>
+      <CorrectionForm punches={punches.data?.items} />
       <RecordList
         title="Latest punches"
         query={punches}

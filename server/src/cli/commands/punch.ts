@@ -1,12 +1,17 @@
 import { dateSchema, timeSchema } from '@muster/domain/api/fields';
+import { getTimeZoneOn } from '@muster/domain/company/zone-history';
 import {
+  correctionReasonSchema,
   newAdminPunchSchema,
   type AdminPunch,
 } from '@muster/domain/punches/schemas';
 import { toIsoInstant } from '@muster/domain/time/calendar';
 import { toEpochMs } from '@muster/domain/time/zone';
 import { Option, type Command } from 'commander';
-import { createPunch } from '../../features/regularizations/correction-service';
+import {
+  createPunch,
+  voidPunch,
+} from '../../features/regularizations/correction-service';
 import { CommandError } from '../command-error';
 import {
   addFieldOptions,
@@ -15,15 +20,23 @@ import {
 } from '../field-options';
 import { formatExamples } from '../format';
 import { describePunch } from '../../features/inbox/sources/punch';
-import { punchKind } from '../records/punch';
-import { findPunch } from '../../features/punches/review-queries';
-import { resolveRecord } from '../records/resolve-record';
+import { resolvePunch } from '../records/punch';
 import { resolveEmployee } from '../resolve-names';
 import type { CompanySession, Runtime } from '../runtime';
+import { addPunchReviewCommands } from './punch-review';
+
+const AT_OPTION = [
+  '--at <time>',
+  `"YYYY-MM-DD HH:MM" in the company's time zone`,
+] as const;
+
+const REASON_OPTIONS: FieldOptions = {
+  reason: ['--reason <text>', 'why; the employee sees it'],
+};
 
 const PUNCH_OPTIONS: FieldOptions = {
   type: ['--type <in|out>', 'the type of punch'],
-  reason: ['--reason <text>', 'why it is added'],
+  ...REASON_OPTIONS,
 };
 
 interface PunchOptions {
@@ -32,7 +45,7 @@ interface PunchOptions {
   at?: string;
 }
 
-function parseLocalInstant(text: string, timeZone: string): string {
+function parseLocalInstant(text: string, { actor }: CompanySession): string {
   const [, date = '', time = ''] = /^(\S+)[ T](\S+)$/.exec(text.trim()) ?? [];
   if (
     !dateSchema.safeParse(date).success ||
@@ -40,6 +53,7 @@ function parseLocalInstant(text: string, timeZone: string): string {
   ) {
     throw new CommandError(`--at: Expected "YYYY-MM-DD HH:MM", not "${text}".`);
   }
+  const timeZone = getTimeZoneOn(actor.zoneHistory, date);
   return toIsoInstant(toEpochMs(date, time, timeZone));
 }
 
@@ -47,13 +61,8 @@ async function resolveRefusedPunch(
   session: CompanySession,
   idPrefix: string,
 ): Promise<AdminPunch> {
-  const { id } = await resolveRecord(session, idPrefix, [punchKind]);
-  const punch = await findPunch(
-    session.context.db,
-    session.actor.companyId,
-    id,
-  );
-  if (!punch?.rejection_code) {
+  const punch = await resolvePunch(session, idPrefix);
+  if (!punch.rejection_code) {
     throw new CommandError(
       `The punch ${idPrefix} was not refused, so it counts already.`,
     );
@@ -72,9 +81,7 @@ async function resolvePunchFields(
   const employeeId = employee
     ? (await resolveEmployee(session, employee)).id
     : original?.employee_id;
-  const takenAt = at
-    ? parseLocalInstant(at, session.actor.timeZone)
-    : original?.taken_at;
+  const takenAt = at ? parseLocalInstant(at, session) : original?.taken_at;
   if (!employeeId) {
     throw new CommandError('Pass either --refused or --employee.');
   }
@@ -98,7 +105,7 @@ export function addPunchCommands(program: Command, runtime: Runtime): void {
       ).conflicts('employee'),
     )
     .option('--employee <employee>', 'code or e-mail address')
-    .option('--at <time>', `"YYYY-MM-DD HH:MM" in the company's time zone`)
+    .option(...AT_OPTION)
     .addHelpText(
       'after',
       formatExamples(
@@ -121,4 +128,65 @@ export function addPunchCommands(program: Command, runtime: Runtime): void {
         `Added the punch ${describePunch(punch, session.actor.timeZone)}.`,
       );
     });
+
+  addFieldOptions(group.command('replace <id>'), PUNCH_OPTIONS, ['reason'])
+    .description('void a punch, and add one with another time or type')
+    .option(...AT_OPTION)
+    .addHelpText(
+      'after',
+      formatExamples(
+        'punch replace 3f2a9c1e --at "2027-02-08 17:00" --reason "Tapped Out by mistake"',
+      ),
+    )
+    .action(
+      async (idPrefix: string, { at }: PunchOptions, command: Command) => {
+        const session = await runtime.openCompany();
+        const { timeZone } = session.actor;
+        const original = await resolvePunch(session, idPrefix);
+        const fields = parseFieldOptions(
+          command,
+          PUNCH_OPTIONS,
+          newAdminPunchSchema,
+          {
+            employee_id: original.employee_id,
+            replaces_punch_id: original.id,
+            type: original.type,
+            taken_at: at ? parseLocalInstant(at, session) : original.taken_at,
+          },
+        );
+        const punch = await createPunch(session.context, session.actor, fields);
+        runtime.printResult(
+          punch,
+          `Replaced the punch ${describePunch(original, timeZone)} with ${describePunch(punch, timeZone)}.`,
+        );
+      },
+    );
+
+  addFieldOptions(group.command('void <id>'), REASON_OPTIONS, ['reason'])
+    .description('void a punch; it is kept, and no longer counts')
+    .addHelpText(
+      'after',
+      formatExamples('punch void 3f2a9c1e --reason "Punched for a colleague"'),
+    )
+    .action(async (idPrefix: string, _options: unknown, command: Command) => {
+      const details = parseFieldOptions(
+        command,
+        REASON_OPTIONS,
+        correctionReasonSchema,
+      );
+      const session = await runtime.openCompany();
+      const { id } = await resolvePunch(session, idPrefix);
+      const punch = await voidPunch(
+        session.context,
+        session.actor,
+        id,
+        details,
+      );
+      runtime.printResult(
+        punch,
+        `Voided the punch ${describePunch(punch, session.actor.timeZone)}.`,
+      );
+    });
+
+  addPunchReviewCommands(group, runtime);
 }

@@ -1,9 +1,24 @@
+import type { DaySummary } from '@muster/domain/attendance/schemas';
+import type { DayPlan } from '@muster/domain/schedule/schemas';
 import { listAttendance } from '../../features/attendance/service';
 import { formatInstant } from '../../core/format-instant';
-import { type Fields } from '../format';
+import { formatShortId, type Fields } from '../format';
 import type { CompanySession } from '../runtime';
 
-/** The shift and the punches that count on `date`, as background for a correction. */
+export function describePlan({ kind, start_time, end_time }: DayPlan): string {
+  return kind === 'work' ? `${start_time}–${end_time}` : kind;
+}
+
+/** Every punch of `day` in time order, with a `note` on those that do not count. */
+export function listDayPunches(day: DaySummary) {
+  return [
+    ...day.punches.map(punch => ({ punch, note: '' })),
+    ...day.extra_punches.map(punch => ({ punch, note: ', unpaired' })),
+    ...day.voided_punches.map(punch => ({ punch, note: ', voided' })),
+  ].sort((a, b) => Date.parse(a.punch.taken_at) - Date.parse(b.punch.taken_at));
+}
+
+/** The shift and the punches of `date`, as background for a correction. */
 export async function loadDayFields(
   { context, actor }: CompanySession,
   employeeId: string,
@@ -14,13 +29,13 @@ export async function loadDayFields(
   if (!day) {
     return {};
   }
-  const { kind, start_time, end_time } = day.plan;
-  const punchLines = day.punches.map(
-    punch => `${formatInstant(punch.taken_at, actor.timeZone)} ${punch.type}`,
+  const punchLines = listDayPunches(day).map(
+    ({ punch, note }) =>
+      `${formatShortId(punch.id)}  ${formatInstant(punch.taken_at, day.plan.timezone)} ${punch.type}${note}`,
   );
   return {
     Day: `${date}, ${day.status}, ${day.worked_minutes} min worked`,
-    Shift: kind === 'work' ? `${start_time}–${end_time}` : kind,
+    Shift: describePlan(day.plan),
     Punches: punchLines.join('\n') || 'none',
   };
 }

@@ -7,10 +7,11 @@ import {
   decideRegularization,
   getRegularization,
 } from '../../features/regularizations/service';
+import { listRequestItems } from '../../features/regularizations/queries';
 import { loadDayFields } from './day-fields';
 import {
   regularizationSource,
-  describeProposal,
+  describeChanges,
 } from '../../features/inbox/sources/regularization';
 import type { RecordKind } from './record-kind';
 
@@ -19,17 +20,16 @@ export const regularizationKind: RecordKind<Regularization['status']> = {
   decisionStatuses: ['approved', 'rejected'],
 
   async getDetail(session, id) {
-    const request = await getRegularization(
-      session.context.db,
-      session.actor,
-      id,
-    );
+    const { context, actor } = session;
+    const request = await getRegularization(context.db, actor, id);
+    const items = await listRequestItems(context.db, actor, request.request_id);
     return {
       record: request,
       fields: {
         Status: request.status,
-        Proposed: describeProposal(request, session.actor.timeZone),
+        Proposed: describeChanges(items, actor.timeZone).join('\n'),
         Reason: request.reason,
+        'Made by': request.created_by,
         ...(await loadDayFields(session, request.employee_id, request.date)),
         Note: request.reviewer_note,
       },

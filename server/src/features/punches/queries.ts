@@ -41,16 +41,20 @@ const COLUMN_NAMES: (keyof AdminPunch)[] = [
 export const PUNCH_COLUMNS = raw(COLUMN_NAMES.join());
 
 // A refusal is superseded once the same id has been stored as a punch.
-export const REJECTED_PUNCHES = sql`(
-  SELECT * FROM punches WHERE rejection_code IS NOT NULL
-  UNION ALL
-  SELECT * FROM refused_punches AS refused
+export const REFUSED_PUNCHES = sql`
+  refused_punches AS refused
   WHERE NOT EXISTS (
     SELECT FROM punches WHERE id = refused.id AND employee_id = refused.employee_id
-  )
+  )`;
+
+const REJECTED_PUNCHES = sql`(
+  SELECT company_id, ${PUNCH_COLUMNS} FROM punches WHERE rejection_code IS NOT NULL
+  UNION ALL
+  SELECT company_id, ${PUNCH_COLUMNS} FROM ${REFUSED_PUNCHES}
 ) AS rejected`;
 
-export function listPunches(
+/** Leaves `query.status` to the caller where it depends on pairing. */
+export function listPunchRows(
   db: Database,
   actor: AdminActor,
   query: PunchListQuery,
@@ -67,7 +71,6 @@ export function listPunches(
       filterByValue('employee_id', query.employee_id),
       filterByLocalDates(timeColumn, query, actor.timeZone),
       query.flag ? sql`${query.flag} = ANY (flags)` : sql`TRUE`,
-      query.status === 'accepted' ? sql`rejection_code IS NULL` : sql`TRUE`,
     ],
     orderBy: [timeColumn, 'id'],
     direction: 'DESC',
@@ -98,13 +101,15 @@ export async function insertPunches(
   );
 }
 
-/** Keeps the latest attempt of each id. */
+/** Keeps the latest attempt of each id, and an admin's review of an earlier one. */
 export function upsertRefusedPunches(
   db: Database,
   companyId: string,
   refusals: AdminPunch[],
 ) {
-  const assignments = COLUMN_NAMES.map(name => `${name} = excluded.${name}`);
+  const assignments = COLUMN_NAMES.filter(name => name !== 'reviewed_at').map(
+    name => `${name} = excluded.${name}`,
+  );
   return executeStatement(
     db,
     sql`

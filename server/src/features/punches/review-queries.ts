@@ -1,52 +1,84 @@
 import type { AdminListQuery } from '@muster/domain/api/pagination';
 import type { AdminPunch } from '@muster/domain/punches/schemas';
-import sql from 'sql-template-tag';
+import type { ReviewStatus } from '@muster/domain/punches/review-status';
+import sql, { type Sql } from 'sql-template-tag';
 import type { AdminActor } from '../../core/auth/actors';
 import { filterByLocalDates, filterByValue } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
-import { queryOptionalRow, type Database } from '../../core/db/query';
-import { PUNCH_COLUMNS, REJECTED_PUNCHES } from './queries';
+import {
+  executeStatement,
+  queryRows,
+  type Database,
+} from '../../core/db/query';
+import { PUNCH_COLUMNS, REFUSED_PUNCHES } from './queries';
 
-export type ReviewStatus = 'refused' | 'flagged';
+/** `from` and `to` are dates of arrival. */
+export interface ReviewQuery extends AdminListQuery {
+  status?: ReviewStatus;
+  isReviewed: boolean;
+}
 
-// A refusal needs no review once a punch of its type was added within an hour of it.
-const PUNCHES_FOR_REVIEW = sql`(
-  SELECT *, 'refused' AS review_status, coalesce(taken_at, synced_at) AS listed_at
-  FROM ${REJECTED_PUNCHES}
-  WHERE NOT EXISTS (
-    SELECT FROM punches
-    WHERE employee_id = rejected.employee_id AND type = rejected.type AND source = 'regularized'
-      AND taken_at BETWEEN rejected.taken_at - interval '1 hour' AND rejected.taken_at + interval '1 hour'
-  )
+const ALL_PUNCHES = sql`(
+  SELECT company_id, ${PUNCH_COLUMNS} FROM punches
   UNION ALL
-  SELECT *, 'flagged', taken_at FROM punches WHERE flags <> '{}' AND rejection_code IS NULL
-) AS for_review`;
+  SELECT company_id, ${PUNCH_COLUMNS} FROM ${REFUSED_PUNCHES}
+) AS punch`;
 
-export function listPunchesForReview(
+// Adding a punch of its type within an hour of it answers a refusal.
+const IS_ANSWERED = sql`
+  rejection_code IS NOT NULL AND EXISTS (
+    SELECT FROM punches AS added
+    WHERE added.employee_id = punch.employee_id AND added.type = punch.type
+      AND added.source = 'regularized' AND added.voided_at IS NULL
+      AND added.taken_at BETWEEN punch.taken_at - interval '1 hour' AND punch.taken_at + interval '1 hour'
+  )`;
+
+// A punch that was out of order on arrival can have either status by now.
+const CANDIDATE_FILTERS: Record<ReviewStatus, Sql> = {
+  refused: sql`rejection_code IS NOT NULL`,
+  flagged: sql`flags <> '{}' AND coalesce(rejection_code, 'punch_order') = 'punch_order'`,
+};
+
+export function listReviewCandidates(
   db: Database,
   actor: AdminActor,
-  query: AdminListQuery & { status?: ReviewStatus },
+  query: ReviewQuery,
 ) {
   return queryPage<AdminPunch>(db, query, {
     select: PUNCH_COLUMNS,
-    from: PUNCHES_FOR_REVIEW,
+    from: ALL_PUNCHES,
     where: [
       sql`company_id = ${actor.companyId}`,
+      sql`flags <> '{}' OR rejection_code IS NOT NULL`,
+      query.isReviewed
+        ? sql`reviewed_at IS NOT NULL`
+        : sql`reviewed_at IS NULL AND NOT (${IS_ANSWERED})`,
+      query.status ? CANDIDATE_FILTERS[query.status] : sql`TRUE`,
       filterByValue('employee_id', query.employee_id),
-      filterByValue('review_status', query.status),
-      filterByLocalDates('listed_at', query, actor.timeZone),
+      filterByLocalDates('synced_at', query, actor.timeZone),
     ],
-    orderBy: ['listed_at', 'id'],
+    orderBy: ['synced_at', 'id'],
     direction: 'DESC',
   });
 }
 
-export function findPunch(db: Database, companyId: string, id: string) {
-  return queryOptionalRow<AdminPunch>(
+export function findPunches(db: Database, companyId: string, ids: string[]) {
+  return queryRows<AdminPunch>(
     db,
-    sql`
-      SELECT ${PUNCH_COLUMNS}
-      FROM (SELECT * FROM punches UNION ALL SELECT * FROM ${REJECTED_PUNCHES}) AS all_punches
-      WHERE company_id = ${companyId} AND id = ${id}`,
+    sql`SELECT ${PUNCH_COLUMNS} FROM ${ALL_PUNCHES} WHERE company_id = ${companyId} AND id = ANY (${ids})`,
   );
+}
+
+export async function markReviewed(
+  db: Database,
+  companyId: string,
+  ids: string[],
+  now: Date,
+): Promise<void> {
+  for (const table of [sql`punches`, sql`refused_punches`]) {
+    await executeStatement(
+      db,
+      sql`UPDATE ${table} SET reviewed_at = ${now} WHERE company_id = ${companyId} AND id = ANY (${ids})`,
+    );
+  }
 }

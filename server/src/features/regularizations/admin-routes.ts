@@ -1,7 +1,11 @@
 import { punchAdminEndpoints } from '@muster/domain/punches/admin-endpoints';
 import { regularizationAdminEndpoints as endpoints } from '@muster/domain/regularizations/admin-endpoints';
 import { defineRoute } from '../../core/http/route';
-import { createPunch, voidPunch } from './correction-service';
+import {
+  acceptRefusedPunches,
+  createPunch,
+  voidPunch,
+} from './correction-service';
 import { listRegularizations } from './queries';
 import { decideRegularization, getRegularization } from './service';
 
@@ -24,5 +28,8 @@ export const regularizationAdminRoutes = [
     punchAdminEndpoints.voidPunch,
     ({ context, actor, params, body }) =>
       voidPunch(context, actor, params.id, body),
+  ),
+  defineRoute(punchAdminEndpoints.acceptPunches, ({ context, actor, body }) =>
+    acceptRefusedPunches(context, actor, body),
   ),
 ];

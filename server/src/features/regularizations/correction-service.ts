@@ -11,11 +11,16 @@ import type { Regularization } from '@muster/domain/regularizations/schemas';
 import { toLocalDate } from '@muster/domain/time/zone';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
-import { assertNoViolation, requireRecord } from '../../core/errors';
+import {
+  assertNoViolation,
+  createRuleError,
+  requireRecord,
+} from '../../core/errors';
 import { lockEmployeeRecords } from '../../core/writes/locks';
 import { runWrite, type Write } from '../../core/writes/run-write';
 import { loadPunchHistory } from '../attendance/history-queries';
 import { listStoredPunches } from '../punches/queries';
+import { getPunches, saveReview } from '../punches/review-service';
 import { applyDecision } from './apply-decision';
 import { insertRegularizations, listRequestItems } from './queries';
 import { getRegularization } from './service';
@@ -53,10 +58,48 @@ async function saveCorrection(
     reviewer_note: null,
     earlier_notes: [],
   });
-  const subject = { entity: 'regularization', employeeId } as const;
-  write.publishChange({ ...subject, id });
-  write.notifyEmployee({ ...subject, recordId: id, event: 'revised' });
+  write.publishChange({ entity: 'regularization', id, employeeId });
   return getRegularization(db, actor, id);
+}
+
+/** Sends each employee one notification, for the last of their `corrections`. */
+function notifyEmployees(write: Write, corrections: Regularization[]): void {
+  const lastIds = new Map(
+    corrections.map(({ employee_id, id }) => [employee_id, id]),
+  );
+  for (const [employeeId, recordId] of lastIds) {
+    write.notifyEmployee({
+      entity: 'regularization',
+      employeeId,
+      recordId,
+      event: 'revised',
+    });
+  }
+}
+
+async function addPunch(write: Write, fields: NewAdminPunch) {
+  const assessed = assessAdminPunch(
+    {
+      ...fields,
+      id: randomUUID(),
+      source: 'regularized',
+      regularized_date: null,
+      synced_at: null,
+    },
+    fields.replaces_punch_id ?? null,
+    await lockHistory(write, fields),
+    write.now.getTime(),
+  );
+  const correction = await saveCorrection(write, assessed, fields);
+  const punch = await getStoredPunch(write, correction.punch_id);
+  write.recordAudit({
+    entity: 'punch',
+    id: punch.id,
+    employeeId: punch.employee_id,
+    action: 'create',
+    details: fields,
+  });
+  return { correction, punch };
 }
 
 /** Adds a punch, in place of the punch `replaces_punch_id` if that is given. */
@@ -66,28 +109,50 @@ export function createPunch(
   fields: NewAdminPunch,
 ): Promise<AdminPunch> {
   return runWrite(context, actor, async write => {
-    const correction = assessAdminPunch(
-      {
-        ...fields,
-        id: randomUUID(),
-        source: 'regularized',
-        regularized_date: null,
-        synced_at: null,
-      },
-      fields.replaces_punch_id ?? null,
-      await lockHistory(write, fields),
-      write.now.getTime(),
-    );
-    const { punch_id } = await saveCorrection(write, correction, fields);
-    const punch = await getStoredPunch(write, punch_id);
-    write.recordAudit({
-      entity: 'punch',
-      id: punch.id,
-      employeeId: punch.employee_id,
-      action: 'create',
-      details: fields,
-    });
+    const { correction, punch } = await addPunch(write, fields);
+    notifyEmployees(write, [correction]);
     return punch;
+  });
+}
+
+function toNewPunch(refused: AdminPunch, reason: string): NewAdminPunch {
+  const { id, employee_id, type, taken_at, rejection_code } = refused;
+  if (!rejection_code || !type || !taken_at) {
+    throw createRuleError({
+      code: 'punch_not_acceptable',
+      message: `The punch ${id} ${rejection_code ? 'has no readable type and time' : 'was not refused'}.`,
+      field: 'ids',
+    });
+  }
+  return { employee_id, type, taken_at, reason };
+}
+
+/** Adds a punch for each refused one, in time order, and marks those as reviewed. */
+export function acceptRefusedPunches(
+  context: Context,
+  actor: AdminActor,
+  { ids, reason }: { ids: string[]; reason: string },
+): Promise<{ items: AdminPunch[] }> {
+  return runWrite(context, actor, async write => {
+    const refusedPunches = await getPunches(write.db, actor.companyId, ids);
+    // Employees are locked in id order, so that two such calls cannot deadlock.
+    const newPunches = refusedPunches
+      .map(refused => toNewPunch(refused, reason))
+      .sort(
+        (a, b) =>
+          a.employee_id.localeCompare(b.employee_id) ||
+          Date.parse(a.taken_at) - Date.parse(b.taken_at),
+      );
+    const results = [];
+    for (const fields of newPunches) {
+      results.push(await addPunch(write, fields));
+    }
+    await saveReview(write, refusedPunches);
+    notifyEmployees(
+      write,
+      results.map(result => result.correction),
+    );
+    return { items: results.map(result => result.punch) };
   });
 }
 
@@ -100,7 +165,9 @@ export function voidPunch(
   return runWrite(context, actor, async write => {
     const punch = await getStoredPunch(write, id);
     const correction = assessAdminVoid(punch, await lockHistory(write, punch));
-    await saveCorrection(write, correction, { ...punch, ...details });
+    notifyEmployees(write, [
+      await saveCorrection(write, correction, { ...punch, ...details }),
+    ]);
     write.recordAudit({
       entity: 'punch',
       id,

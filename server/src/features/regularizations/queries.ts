@@ -28,8 +28,9 @@ const COLUMNS = sql`
   replaces_punch_id, ${REPLACED_PUNCH} AS replaced_punch, punch_id, reason,
   status, reviewer_note, earlier_notes, created_by, created_at, decided_at, decisions`;
 
+/** The employee sees this name, so it loses the audit log's command-line prefix. */
 function getAdminName(actor: Actor): string | null {
-  return actor.kind === 'admin' ? actor.name : null;
+  return actor.kind === 'admin' ? actor.name.replace(/^cli:/, '') : null;
 }
 
 /** With `onePerRequest`, lists only the first regularization of each request. */

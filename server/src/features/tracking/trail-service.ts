@@ -7,6 +7,7 @@ import type { PointListQuery } from '@muster/domain/tracking/admin-endpoints';
 import type { LocationPoint } from '@muster/domain/tracking/schemas';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
+import { fillPage } from '../../core/db/fill-page';
 import type { Database } from '../../core/db/query';
 import { loadHistoriesByEmployee } from '../attendance/history-queries';
 import { listStoredPoints } from './queries';
@@ -35,22 +36,14 @@ async function removeOffDutyPoints(
   );
 }
 
-/**
- * Omits the points that a later "out" shows to be off duty, and reads on until
- * the page is full.
- */
-export async function listTrail(
+/** Omits the points that a later "out" shows to be off duty. */
+export function listTrail(
   { db }: Context,
   actor: AdminActor,
   query: PointListQuery,
 ): Promise<Page<LocationPoint>> {
-  const items: LocationPoint[] = [];
-  let { cursor } = query;
-  do {
-    const limit = query.limit - items.length;
-    const page = await listStoredPoints(db, actor, { ...query, cursor, limit });
-    items.push(...(await removeOffDutyPoints(db, page.items)));
-    cursor = page.next_cursor ?? undefined;
-  } while (cursor && items.length < query.limit);
-  return { items, next_cursor: cursor ?? null };
+  return fillPage(query, async pageQuery => {
+    const page = await listStoredPoints(db, actor, { ...query, ...pageQuery });
+    return { ...page, items: await removeOffDutyPoints(db, page.items) };
+  });
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildPayslip } from '../payslips';
 import { TEST_SITE } from '../test-company';
+import { sendPunchBatch } from '../punches';
 import type { SampleBuilders } from './sample-request';
 import {
   OWNER_DETAILS,
@@ -88,6 +89,18 @@ export const ADMIN_SAMPLES: SampleBuilders = {
       taken_at: `${takePastDate()}T09:00:00+05:30`,
       reason: 'Phone was broken',
     },
+  }),
+  'POST /admin/punches/accept': async ({ server, owner, takePastDate }) => {
+    const punch = {
+      id: randomUUID(),
+      type: 'in',
+      taken_at: `${takePastDate()}T09:00:00+05:30`,
+    };
+    await sendPunchBatch(owner, server.clock.now(), [punch]);
+    return { body: { ids: [punch.id], reason: 'No GPS in the basement' } };
+  },
+  'POST /admin/punches/review': async (_scenario, sendSample) => ({
+    body: { ids: [(await sendSample('POST /admin/punches')).id] },
   }),
   'POST /admin/punches/:id/void': () => ({
     body: { reason: 'Added in error' },

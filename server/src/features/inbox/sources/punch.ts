@@ -1,56 +1,37 @@
-import type { AdminPunch } from '@muster/domain/punches/schemas';
-import { addDays, addMonths, getMonth } from '@muster/domain/time/calendar';
-import { toLocalDate } from '@muster/domain/time/zone';
-import { formatInstant } from '../../../core/format-instant';
 import {
-  listPunchesForReview,
+  getPunchStatus,
   type ReviewStatus,
-} from '../../punches/review-queries';
+} from '@muster/domain/punches/review-status';
+import type { AdminPunch } from '@muster/domain/punches/schemas';
+import { formatInstant } from '../../../core/format-instant';
+import { listPunchesForReview } from '../../punches/review-service';
 import { buildSummary, summarizePage, type InboxSource } from '../source';
 
-const FLAGGED_DAY_COUNT = 7;
-
-/** A flag needs no answer, whereas a refusal matters until its month is paid. */
-function getDefaultFromDate(
-  status: ReviewStatus | undefined,
-  today: string,
-): string {
-  return status === 'flagged'
-    ? addDays(today, -FLAGGED_DAY_COUNT)
-    : `${addMonths(getMonth(today), -1)}-01`;
-}
-
-export function getPunchStatus({ rejection_code, flags }: AdminPunch): string {
-  if (rejection_code) {
-    return 'refused';
-  }
-  return flags.length > 0 ? 'flagged' : 'accepted';
-}
+export type PunchInboxStatus = ReviewStatus | 'reviewed';
 
 export function describePunch(
-  { type, taken_at }: AdminPunch,
+  { type, taken_at }: Pick<AdminPunch, 'type' | 'taken_at'>,
   timeZone: string,
 ): string {
   return `${type ?? 'unknown type'} at ${formatInstant(taken_at, timeZone) || 'an unknown time'}`;
 }
 
-export const punchSource: InboxSource<ReviewStatus> = {
+export const punchSource: InboxSource<PunchInboxStatus> = {
   name: 'punch',
   tables: ['punches', 'refused_punches'],
-  statuses: ['refused', 'flagged'],
+  statuses: ['refused', 'flagged', 'reviewed'],
   waitingStatuses: ['refused', 'flagged'],
 
-  async listPage(context, actor, query) {
-    const today = toLocalDate(context.clock.now(), actor.timeZone);
-    const from =
-      query.from ?? getDefaultFromDate(query.status, query.to ?? today);
-    const page = await listPunchesForReview(context.db, actor, {
+  async listPage(context, actor, { status, ...query }) {
+    const isReviewed = status === 'reviewed';
+    const page = await listPunchesForReview(context, actor, {
       ...query,
-      from,
+      isReviewed,
+      status: isReviewed ? undefined : status,
     });
     return summarizePage(page, punch =>
       buildSummary(
-        { ...punch, status: getPunchStatus(punch) },
+        { ...punch, status: status ?? getPunchStatus(punch) },
         punch.synced_at,
         `${describePunch(punch, actor.timeZone)}: ${punch.rejection_code ?? punch.flags.join(', ')}`,
       ),

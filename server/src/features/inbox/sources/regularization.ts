@@ -1,16 +1,33 @@
+import { groupRequests } from '@muster/domain/regularizations/requests';
 import {
   regularizationStatusSchema,
   type Regularization,
 } from '@muster/domain/regularizations/schemas';
-import { listRegularizations } from '../../regularizations/queries';
-import { formatInstant } from '../../../core/format-instant';
+import {
+  listRegularizations,
+  listRequestItems,
+} from '../../regularizations/queries';
 import { buildSummary, summarizePage, type InboxSource } from '../source';
+import { describePunch } from './punch';
 
-export function describeProposal(
-  request: Regularization,
+function describeChange(item: Regularization, timeZone: string): string {
+  const { punch_type: type, proposed_time: taken_at, replaced_punch } = item;
+  const proposed = describePunch({ type, taken_at }, timeZone);
+  if (!replaced_punch) {
+    return proposed;
+  }
+  const replaced = describePunch(replaced_punch, timeZone);
+  return taken_at ? `${proposed} instead of ${replaced}` : `remove ${replaced}`;
+}
+
+/** One phrase for each regularization of a request, in time order. */
+export function describeChanges(
+  items: Regularization[],
   timeZone: string,
-): string {
-  return `${request.punch_type} at ${formatInstant(request.proposed_time, timeZone)}`;
+): string[] {
+  return groupRequests(items)
+    .flat()
+    .map(item => describeChange(item, timeZone));
 }
 
 export const regularizationSource: InboxSource<Regularization['status']> = {
@@ -19,14 +36,18 @@ export const regularizationSource: InboxSource<Regularization['status']> = {
   statuses: regularizationStatusSchema.options,
   waitingStatuses: ['pending'],
 
-  async listPage(context, actor, query) {
-    const page = await listRegularizations(context.db, actor, query);
-    return summarizePage(page, request =>
-      buildSummary(
-        request,
-        request.created_at,
-        describeProposal(request, actor.timeZone),
-      ),
-    );
+  async listPage({ db }, actor, query) {
+    const page = await listRegularizations(db, actor, query, {
+      onePerRequest: true,
+    });
+    const requestIds = page.items.map(first => first.request_id);
+    const items = await listRequestItems(db, actor, ...requestIds);
+    return summarizePage(page, first => {
+      const request = items.filter(
+        item => item.request_id === first.request_id,
+      );
+      const summary = describeChanges(request, actor.timeZone).join('; ');
+      return buildSummary(first, first.created_at, summary);
+    });
   },
 };

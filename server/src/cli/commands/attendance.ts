@@ -1,0 +1,98 @@
+import { dateSchema } from '@muster/domain/api/fields';
+import type { DaySummary } from '@muster/domain/attendance/schemas';
+import { toLocalDate, toLocalTime } from '@muster/domain/time/zone';
+import type { Command } from 'commander';
+import { z } from 'zod';
+import { requireRecord } from '../../core/errors';
+import { listAbsentees } from '../../features/attendance/absentee-service';
+import { listAttendance } from '../../features/attendance/service';
+import {
+  addFieldOptions,
+  parseFieldOptions,
+  type FieldOptions,
+} from '../field-options';
+import { formatExamples, formatShortId, formatTable } from '../format';
+import { describePlan, listDayPunches } from '../records/day-fields';
+import { loadEmployeeLabels, resolveEmployee } from '../resolve-names';
+import type { Runtime } from '../runtime';
+
+const RANGE_OPTIONS: FieldOptions = {
+  from: ['--from <date>', 'first date (default: the 1st of the month of --to)'],
+  to: ['--to <date>', 'last date (default: today)'],
+};
+
+const DATE_OPTIONS: FieldOptions = {
+  date: ['--date <date>', 'as YYYY-MM-DD (default: today)'],
+};
+
+const datesSchema = z
+  .object({ from: dateSchema, to: dateSchema, date: dateSchema })
+  .partial();
+
+function toDayRow(day: DaySummary) {
+  const punches = listDayPunches(day).map(({ punch, note }) => {
+    const time = toLocalTime(Date.parse(punch.taken_at), day.plan.timezone);
+    return `${punch.type} ${time} (${formatShortId(punch.id)}${note})`;
+  });
+  return {
+    Date: day.date,
+    Shift: describePlan(day.plan),
+    Status: day.status,
+    Worked: day.worked_minutes,
+    Late: day.late_minutes,
+    Early: day.early_minutes,
+    Punches: punches.join(', '),
+  };
+}
+
+export function addAttendanceCommands(
+  program: Command,
+  runtime: Runtime,
+): void {
+  const group = program.command('attendance').description("employees' days");
+
+  addFieldOptions(group.command('show <employee>'), RANGE_OPTIONS)
+    .description("show one person's days in minutes, with each punch's id")
+    .addHelpText(
+      'after',
+      formatExamples('attendance show E001 --from 2027-02-01'),
+    )
+    .action(async (name: string, _options: unknown, command: Command) => {
+      const range = parseFieldOptions(command, RANGE_OPTIONS, datesSchema);
+      const session = await runtime.openCompany();
+      const { id } = await resolveEmployee(session, name);
+      const { items } = await listAttendance(session.context, session.actor, {
+        ...range,
+        employee_id: id,
+        limit: 1,
+      });
+      const attendance = requireRecord(items[0], 'employee');
+      runtime.printResult(
+        attendance,
+        formatTable(attendance.days.map(toDayRow), 'No days.'),
+      );
+    });
+
+  addFieldOptions(group.command('absent'), DATE_OPTIONS)
+    .description(
+      'list those whose shift has started and who have not punched in',
+    )
+    .action(async (_options: unknown, command: Command) => {
+      const session = await runtime.openCompany();
+      const { context, actor } = session;
+      const { date = toLocalDate(context.clock.now(), actor.timeZone) } =
+        parseFieldOptions(command, DATE_OPTIONS, datesSchema);
+      const absentees = await listAbsentees(context, actor, date);
+      const labels = await loadEmployeeLabels(session, absentees);
+      const rows = absentees.flatMap(({ employee_id, days }) =>
+        days.map(day => ({
+          Employee: labels.get(employee_id),
+          Shift: describePlan(day.plan),
+        })),
+      );
+      runtime.printResult(
+        absentees,
+        formatTable(rows, `Nobody is absent on ${date}.`),
+      );
+    });
+}
