@@ -1,21 +1,24 @@
 import { MAX_RANGE_DAYS } from '@muster/domain/api/fields';
 import { FULL_DAY_HOURS } from '@muster/domain/leave/count';
-import type { NewLeaveRequest } from '@muster/domain/leave/schemas';
+import type {
+  LeaveStatus,
+  NewLeaveRequest,
+} from '@muster/domain/leave/schemas';
+import type { NewLeaveType } from '@muster/domain/leave/type-schemas';
 import {
   DAY_MS,
   HOUR_MS,
   addDays,
   getYear,
 } from '@muster/domain/time/calendar';
-import { saveLeaveBalances } from '../../server/src/features/leave/balance-service';
-import type { StatusChange } from '../../server/src/features/leave/request-queries';
+import type { Decision } from '../../server/src/core/writes/decide-request';
+import { createLeaveCancellation } from '../../server/src/features/leave/cancellation-service';
 import {
   changeLeaveStatus,
   createLeaveRequest,
 } from '../../server/src/features/leave/request-service';
 import { createLeaveType } from '../../server/src/features/leave/type-service';
 import { listRoster } from '../../server/src/features/schedule/roster-service';
-import { runWrite } from '../../server/src/core/writes/run-write';
 import type { DemoSeed, Seeder } from './demo-seed';
 import type { DemoRole } from './logins';
 
@@ -25,24 +28,24 @@ interface DemoRequest {
   dayOffset: number;
   workDayCount?: number;
   fields: Omit<NewLeaveRequest, 'leave_type_id' | 'start_date' | 'end_date'>;
-  outcome?: StatusChange;
+  outcome?: Decision<LeaveStatus>;
+  /** An admin's cancellation applies at once; the employee's awaits a decision. */
+  lastDateCancelledBy?: 'admin' | 'employee';
 }
 
-interface DemoLeaveType {
-  name: string;
-  allowsHourly: boolean;
-  entitledDays: number;
+interface DemoLeaveType extends NewLeaveType {
   requests: DemoRequest[];
 }
 
-const APPROVED: StatusChange = { status: 'approved' };
+const APPROVED: Decision<LeaveStatus> = { status: 'approved' };
 
 // One employee's offsets are a week or more apart, so no weekday makes them overlap.
 const DEMO_LEAVE_TYPES: DemoLeaveType[] = [
   {
     name: 'Casual',
-    allowsHourly: true,
-    entitledDays: 8,
+    allow_hourly: true,
+    accrual: 'yearly',
+    hours_per_year: 8 * FULL_DAY_HOURS,
     requests: [
       {
         role: 'office',
@@ -86,8 +89,9 @@ const DEMO_LEAVE_TYPES: DemoLeaveType[] = [
   },
   {
     name: 'Sick',
-    allowsHourly: true,
-    entitledDays: 7,
+    allow_hourly: true,
+    accrual: 'yearly',
+    hours_per_year: 7 * FULL_DAY_HOURS,
     requests: [
       {
         role: 'office',
@@ -105,8 +109,9 @@ const DEMO_LEAVE_TYPES: DemoLeaveType[] = [
   },
   {
     name: 'Earned',
-    allowsHourly: false,
-    entitledDays: 15,
+    accrual: 'monthly',
+    hours_per_year: 18 * FULL_DAY_HOURS,
+    carry_forward_max_hours: 6 * FULL_DAY_HOURS,
     requests: [
       {
         role: 'office',
@@ -120,8 +125,24 @@ const DEMO_LEAVE_TYPES: DemoLeaveType[] = [
         workDayCount: 5,
         fields: { unit: 'full', reason: 'Visiting family' },
         outcome: APPROVED,
+        lastDateCancelledBy: 'admin',
+      },
+      {
+        role: 'night',
+        dayOffset: 30,
+        workDayCount: 3,
+        fields: { unit: 'full', reason: 'Harvest at home' },
+        outcome: APPROVED,
+        lastDateCancelledBy: 'employee',
       },
     ],
+  },
+  {
+    name: 'Unpaid',
+    allow_hourly: true,
+    paid: false,
+    limited: false,
+    requests: [],
   },
 ];
 
@@ -146,11 +167,11 @@ async function seedRequest(
   request: DemoRequest,
 ) {
   const { context, clock, now, admin, employees } = seed;
-  const { role, dayOffset, fields, outcome } = request;
+  const { role, dayOffset, fields, outcome, lastDateCancelledBy } = request;
   const employee = employees[role];
 
   clock.setTime(now + (Math.min(dayOffset, 0) - 1) * DAY_MS);
-  const { id } = await createLeaveRequest(context, employee, {
+  const { id, end_date } = await createLeaveRequest(context, employee, {
     ...fields,
     ...(await findLeaveDates(seed, request)),
     leave_type_id: leaveTypeId,
@@ -160,31 +181,24 @@ async function seedRequest(
     const actor = outcome.status === 'withdrawn' ? employee : admin;
     await changeLeaveStatus(context, actor, id, outcome);
   }
+  if (lastDateCancelledBy) {
+    clock.setTime(clock.now() + 2 * HOUR_MS);
+    const actor = { admin, employee }[lastDateCancelledBy];
+    await createLeaveCancellation(context, actor, id, {
+      start_date: end_date,
+      end_date,
+      reason: 'Coming back a day early',
+    });
+  }
 }
 
 export const seedLeave: Seeder = async seed => {
-  const { context, admin, employees, today } = seed;
-  const years = [-1, 0, 1].map(offset => getYear(today) + offset);
-
-  for (const {
-    name,
-    allowsHourly,
-    entitledDays,
-    requests,
-  } of DEMO_LEAVE_TYPES) {
+  const { context, admin, today } = seed;
+  for (const { requests, ...fields } of DEMO_LEAVE_TYPES) {
     const { id } = await createLeaveType(context, admin, {
-      name,
-      allow_hourly: allowsHourly,
+      ...fields,
+      accrual_starts_on: `${getYear(today) - 1}-01-01`,
     });
-    const balances = Object.values(employees).flatMap(({ employeeId }) =>
-      years.map(year => ({
-        employee_id: employeeId,
-        leave_type_id: id,
-        year,
-        entitled_hours: entitledDays * FULL_DAY_HOURS,
-      })),
-    );
-    await runWrite(context, admin, write => saveLeaveBalances(write, balances));
     for (const request of requests) {
       await seedRequest(seed, id, request);
     }

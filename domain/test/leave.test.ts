@@ -1,23 +1,29 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
-import {
-  assessLeave,
-  type LeaveAssessmentInputs,
-} from '../src/leave/assessment';
+import { assessLeave } from '../src/leave/assessment';
+import type { LeaveLedger } from '../src/leave/ledger-schemas';
 import { newLeaveRequestSchema } from '../src/leave/schemas';
 import { toDateRange } from '../src/leave/terms';
 import { buildDayPlans, type ScheduleSources } from '../src/schedule/day-plans';
 import type { LeavePeriod } from '../src/schedule/leave-interval';
-import { SOURCES, TIME_ZONE, buildShift } from './support/attendance';
+import { SOURCES, buildShift } from './support/attendance';
+import {
+  LEAVE_TYPE,
+  buildAllowance,
+  buildFullDays,
+  buildLedger,
+  buildLedgerRequest,
+} from './support/leave';
 
 const MONDAY = '2027-03-08';
-const REPUBLIC_DAY = { date: '2027-01-26', name: 'Republic Day' };
+const REPUBLIC_DAY = { date: '2027-01-26', name: 'Republic Day', site_ids: [] };
 
-type Scenario = Partial<LeaveAssessmentInputs & ScheduleSources>;
-
-function buildFullDays(from: string, to = from): LeavePeriod {
-  return { unit: 'full', start_date: from, end_date: to };
+interface Scenario extends Partial<ScheduleSources> {
+  allowsHourly?: boolean;
+  allowances?: LeaveLedger['allowances'];
+  otherLeave?: LeavePeriod[];
+  workedDates?: string[];
 }
 
 function buildHalfDay(half: 'first' | 'second', date = MONDAY): LeavePeriod {
@@ -33,17 +39,22 @@ function buildHours(startTime: string, hours: number): LeavePeriod {
   };
 }
 
-function assessScenario(
-  leave: LeavePeriod,
-  { holidays = [], shifts = [], ...overrides }: Scenario = {},
-) {
+function assessScenario(leave: LeavePeriod, scenario: Scenario = {}) {
+  const {
+    allowsHourly = true,
+    allowances = [buildAllowance(2027, 64)],
+    otherLeave = [],
+    workedDates = [],
+    ...sources
+  } = scenario;
   return assessLeave(leave, {
-    timeZone: TIME_ZONE,
-    allowsHourly: true,
-    plans: buildDayPlans({ ...SOURCES, holidays, shifts }, toDateRange(leave)),
-    otherLeave: [],
-    balances: [{ year: 2027, remaining_hours: 64 }],
-    ...overrides,
+    type: { ...LEAVE_TYPE, allow_hourly: allowsHourly },
+    ledger: buildLedger({
+      allowances,
+      requests: otherLeave.map(buildLedgerRequest),
+    }),
+    plans: buildDayPlans({ ...SOURCES, ...sources }, toDateRange(leave)),
+    workedDates,
   });
 }
 
@@ -60,8 +71,8 @@ describe('counting', () => {
     assert.deepEqual(count, {
       hours: 16,
       charges: [{ year: 2027, hours: 16 }],
-      weekOffCount: 2,
-      holidayCount: 1,
+      counted_dates: ['2027-01-25', '2027-01-27'],
+      start_time_date: null,
     });
   });
 
@@ -117,6 +128,30 @@ describe('hourly leave', () => {
       undefined,
     );
   });
+
+  test('after midnight starts on the next date', () => {
+    const shifts = [buildShift(MONDAY, '22:00', '06:00')];
+    const { count } = assessScenario(buildHours('04:00', 2), { shifts });
+    assert.equal(count.start_time_date, '2027-03-09');
+  });
+});
+
+describe('a date worked in full', () => {
+  const workedDates = [MONDAY];
+
+  test('refuses a full day', () => {
+    assert.equal(
+      getViolationCode(buildFullDays(MONDAY), { workedDates }),
+      'leave_day_worked',
+    );
+  });
+
+  test('takes hourly leave for the part that was missed', () => {
+    assert.equal(
+      getViolationCode(buildHours('16:00', 1), { workedDates }),
+      undefined,
+    );
+  });
 });
 
 describe('other requests', () => {
@@ -152,9 +187,9 @@ describe('other requests', () => {
 
 describe('the balance', () => {
   test('may be used to the last hour', () => {
-    const balances = [{ year: 2027, remaining_hours: 8 }];
+    const allowances = [buildAllowance(2027, 8)];
     assert.equal(
-      getViolationCode(buildFullDays(MONDAY), { balances }),
+      getViolationCode(buildFullDays(MONDAY), { allowances }),
       undefined,
     );
   });
@@ -167,12 +202,11 @@ describe('the balance', () => {
   });
 
   test('of an overdrawn year does not matter when no date is charged to it', () => {
-    const balances = [
-      { year: 2027, remaining_hours: 8 },
-      { year: 2028, remaining_hours: -8 },
-    ];
+    const allowances = [buildAllowance(2027, 8), buildAllowance(2028, 0, 8)];
     assert.equal(
-      getViolationCode(buildFullDays('2027-12-31', '2028-01-02'), { balances }),
+      getViolationCode(buildFullDays('2027-12-31', '2028-01-02'), {
+        allowances,
+      }),
       undefined,
     );
   });

@@ -87,6 +87,16 @@ test('hourly leave is refunded when the shift moves away from it', async () => {
   assert.equal((await leave.getBalance()).used, 0);
 });
 
+test('leave after a new last day of employment counts 0 hours', async () => {
+  const leave = await createLeaveFixture(server);
+  await leave.addApprovedRequest('2027-02-15', { end_date: '2027-02-19' });
+  const path = `/admin/employees/${leave.employee.id}`;
+  await leave.admin.patch(path, { left_on: '2027-02-12' });
+  assert.equal((await leave.getBalance()).used, 0);
+  await leave.admin.patch(path, { left_on: null });
+  assert.equal((await leave.getBalance()).used, 40);
+});
+
 test('a withdrawn request keeps its count', async () => {
   const leave = await createLeaveFixture(server);
   const { id } = await leave.addPendingRequest(MONDAY);

@@ -87,6 +87,32 @@ describe('applying', () => {
     assert.deepEqual(listStatuses(responses), [201, 422]);
   });
 
+  test('leave after the last day of employment is refused', async () => {
+    const leave = await createLeaveFixture(server);
+    await leave.admin.patch(`/admin/employees/${leave.employee.id}`, {
+      left_on: '2027-02-12',
+    });
+    const response = await leave.sendRequest('2027-02-15', {
+      end_date: '2027-02-19',
+    });
+    assertError(response, 422, 'leave_outside_employment');
+  });
+
+  test('leave that an admin enters is approved, and the employee is told', async () => {
+    const leave = await createLeaveFixture(server);
+    const { body } = await leave.admin.post('/admin/leave-requests', {
+      ...leave.buildRequest('2027-02-08'),
+      employee_id: leave.employee.id,
+    });
+    assert.deepEqual(
+      [body.status, body.is_entered_by_admin],
+      ['approved', true],
+    );
+    assert.deepEqual(await leave.listNotifications(), [
+      'leave_request approved',
+    ]);
+  });
+
   test('one id sent twice at once stores one request', async () => {
     const leave = await createLeaveFixture(server, 8);
     const id = randomUUID();
@@ -126,14 +152,26 @@ describe('deciding and withdrawing', () => {
     assert.equal((await leave.getBalance()).remaining, 64);
   });
 
-  test('a rejected request cannot be approved', async () => {
+  test('a request rejected by mistake is recounted and approved', async () => {
     const leave = await createLeaveFixture(server);
+    const { id } = await leave.addPendingRequest('2027-04-05', {
+      end_date: '2027-04-06',
+    });
+    await leave.sendDecision(id, 'rejected');
+    await leave.addHoliday('2027-04-06');
+    const { body } = await leave.sendDecision(id, 'approved');
+    assert.deepEqual([body.status, body.hours], ['approved', 8]);
+  });
+
+  test('a rejected request stays so once its hours are spent', async () => {
+    const leave = await createLeaveFixture(server, 8);
     const { id } = await leave.addPendingRequest('2027-04-05');
     await leave.sendDecision(id, 'rejected');
+    await leave.addPendingRequest('2027-04-06');
     assertError(
       await leave.sendDecision(id, 'approved'),
-      409,
-      'invalid_transition',
+      422,
+      'leave_balance_exceeded',
     );
   });
 

@@ -12,8 +12,10 @@ import { PermissionsPrimerScreen } from '../screens/auth/PermissionsPrimerScreen
 import { ExpenseDetailScreen } from '../screens/expenses/ExpenseDetailScreen';
 import { ExpenseFormScreen } from '../screens/expenses/ExpenseFormScreen';
 import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
+import { LeaveCancellationScreen } from '../screens/leave/LeaveCancellationScreen';
 import { LeaveDetailScreen } from '../screens/leave/LeaveDetailScreen';
 import { LeaveFormScreen } from '../screens/leave/LeaveFormScreen';
+import { LeaveStatementScreen } from '../screens/leave/LeaveStatementScreen';
 import { MediaViewerScreen } from '../screens/media/MediaViewerScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -71,6 +73,11 @@ export function SignedInNavigator() {
       <Stack.Screen name="Holidays" component={HolidaysScreen} />
       <Stack.Screen name="LeaveForm" component={LeaveFormScreen} />
       <Stack.Screen name="LeaveDetail" component={LeaveDetailScreen} />
+      <Stack.Screen
+        name="LeaveCancellation"
+        component={LeaveCancellationScreen}
+      />
+      <Stack.Screen name="LeaveStatement" component={LeaveStatementScreen} />
       <Stack.Screen name="PayslipDetail" component={PayslipDetailScreen} />
       <Stack.Screen name="PayslipPdf" component={PayslipPdfScreen} />
       <Stack.Screen name="Expenses" component={ExpensesScreen} />

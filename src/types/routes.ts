@@ -22,8 +22,11 @@ export type StackParamList = {
   Regularizations: undefined;
   Roster: undefined;
   Holidays: undefined;
-  LeaveForm: undefined;
+  LeaveForm: { date?: string; leaveTypeId?: string } | undefined;
   LeaveDetail: { id: string };
+  LeaveCancellation: { id: string; date?: string };
+  /** `id` is the leave type's. */
+  LeaveStatement: { id: string; year?: number };
   PayslipDetail: { id: string };
   PayslipPdf: { id: string };
   Expenses: undefined;

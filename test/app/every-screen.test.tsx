@@ -52,7 +52,16 @@ const PARAMS_LOADERS: Record<ScreenName, ParamsLoader> = {
   Holidays: NO_PARAMS,
   LeaveDetail: http =>
     getFirstId(http.request(leaveEndpoints.listRequests, FIRST_PAGE)),
+  LeaveCancellation: http =>
+    getFirstId(http.request(leaveEndpoints.listRequests, FIRST_PAGE)),
   LeaveForm: NO_PARAMS,
+  async LeaveStatement(http) {
+    const { items } = await http.request(
+      leaveEndpoints.listBalances,
+      FIRST_PAGE,
+    );
+    return { id: items[0]?.leave_type_id };
+  },
   async MediaViewer(http) {
     const { items } = await http.request(
       expenseEndpoints.listClaims,

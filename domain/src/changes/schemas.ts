@@ -9,6 +9,7 @@ const entitySchema = z.enum([
   'expense_claim',
   'holiday',
   'leave_balance',
+  'leave_cancellation',
   'leave_request',
   'leave_type',
   'notification',

@@ -9,11 +9,14 @@ export type Employment = Pick<
   'joined_on' | 'left_on' | 'earlier_periods'
 >;
 
-/** Whether `date` lies in one of the person's employment periods. */
-export function isEmployedOn(employment: Employment, date: string): boolean {
-  return [employment, ...employment.earlier_periods].some(
+export function findEmploymentPeriod(employment: Employment, date: string) {
+  return [employment, ...employment.earlier_periods].find(
     ({ joined_on, left_on }) => joined_on <= date && date <= (left_on ?? date),
   );
+}
+
+export function isEmployedOn(employment: Employment, date: string): boolean {
+  return findEmploymentPeriod(employment, date) !== undefined;
 }
 
 export function hasLeft(leftOn: string | null, today: string): boolean {

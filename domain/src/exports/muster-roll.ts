@@ -30,35 +30,35 @@ export interface MusterRollEntry {
   pendingRegularizationCount: number;
 }
 
-function listLeaveCharges(day: DaySummary, timeZone: string) {
+function listLeaveCharges(day: DaySummary) {
   const requests = day.is_employed ? day.leave : [];
   return requests.map(leave => ({
     typeName: leave.leave_type_name,
-    hours: countLeave(leave, [day.plan], timeZone).hours,
+    hours: countLeave(leave, [day.plan]).hours,
   }));
 }
 
-function getLeaveHours(day: DaySummary, timeZone: string): number {
-  return sumBy(listLeaveCharges(day, timeZone), charge => charge.hours);
+function getLeaveHours(day: DaySummary): number {
+  return sumBy(listLeaveCharges(day), charge => charge.hours);
 }
 
 /** From 0 to 1. Leave that covers a short shift is still the whole day. */
-function getLeaveShare(day: DaySummary, timeZone: string): number {
+function getLeaveShare(day: DaySummary): number {
   return day.is_employed && day.status === 'on_leave'
     ? 1
-    : Math.min(1, getLeaveHours(day, timeZone) / FULL_DAY_HOURS);
+    : Math.min(1, getLeaveHours(day) / FULL_DAY_HOURS);
 }
 
 function isWorkedDayOff(day: DaySummary): boolean {
   return day.plan.kind !== 'work' && day.stretches.length > 0;
 }
 
-function getDayMark(day: DaySummary, timeZone: string): string {
+function getDayMark(day: DaySummary): string {
   if (!day.is_employed && day.stretches.length === 0) {
     return '';
   }
   const marks = [STATUS_MARKS[day.status]];
-  const leaveHours = getLeaveHours(day, timeZone);
+  const leaveHours = getLeaveHours(day);
   if (leaveHours > 0 && day.status !== 'on_leave') {
     marks.push(`${STATUS_MARKS.on_leave}${leaveHours}`);
   }
@@ -68,18 +68,15 @@ function getDayMark(day: DaySummary, timeZone: string): string {
   return marks.filter(Boolean).join('+');
 }
 
-export function buildMusterRollEntry(
-  days: DaySummary[],
-  timeZone: string,
-): MusterRollEntry {
+export function buildMusterRollEntry(days: DaySummary[]): MusterRollEntry {
   const sumDays = (...statuses: DayStatus[]) =>
     sumBy(days, day =>
-      statuses.includes(day.status) ? 1 - getLeaveShare(day, timeZone) : 0,
+      statuses.includes(day.status) ? 1 - getLeaveShare(day) : 0,
     );
 
   const leaveHoursByType = new Map<string, number>();
   for (const { typeName, hours } of days.flatMap(day =>
-    listLeaveCharges(day, timeZone),
+    listLeaveCharges(day),
   )) {
     leaveHoursByType.set(
       typeName,
@@ -89,11 +86,11 @@ export function buildMusterRollEntry(
 
   const punches = days.flatMap(day => day.punches);
   return {
-    marks: days.map(day => getDayMark(day, timeZone)),
+    marks: days.map(day => getDayMark(day)),
     presentDays: sumDays('present', 'working'),
     missingPunchDays: sumDays('missing_punch'),
     absentDays: sumDays('absent'),
-    leaveDays: sumBy(days, day => getLeaveShare(day, timeZone)),
+    leaveDays: sumBy(days, day => getLeaveShare(day)),
     leaveHoursByType,
     workedDaysOff: days.filter(isWorkedDayOff).length,
     flaggedPunchCount: punches.filter(punch => punch.flags.length > 0).length,

@@ -6,6 +6,7 @@ import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 const inboxKindSchema = z.enum([
   'profile',
   'leave',
+  'cancellation',
   'regularization',
   'claim',
   'advance',

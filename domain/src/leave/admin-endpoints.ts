@@ -8,17 +8,23 @@ import {
 } from '../api/pagination';
 import {
   adminLeaveBalanceSchema,
+  leaveAdjustmentSchema,
   leaveBalanceInputSchema,
-  leaveTypePatchSchema,
-  leaveTypeSchema,
-  newLeaveTypeSchema,
+  newLeaveAdjustmentSchema,
 } from './balance-schemas';
 import { leaveEndpoints } from './endpoints';
 import {
+  adminLeaveRequestSchema,
+  leaveCancellationSchema,
   leaveDecisionSchema,
   leaveRequestSchema,
   leaveStatusSchema,
 } from './schemas';
+import {
+  leaveTypePatchSchema,
+  leaveTypeSchema,
+  newLeaveTypeSchema,
+} from './type-schemas';
 
 /** `from` and `to` match every year that the range touches. */
 const balanceListQuerySchema = adminListQuerySchema.extend({
@@ -77,6 +83,30 @@ export const leaveAdminEndpoints = {
     body: leaveBalanceInputSchema.required({ entitled_hours: true }),
     response: adminLeaveBalanceSchema,
   }),
+  listEntries: defineEndpoint({
+    ...leaveEndpoints.listEntries,
+    path: '/admin/leave-entries',
+    access: 'admin',
+    query: leaveEndpoints.listEntries.query.extend({ employee_id: idSchema }),
+  }),
+  createAdjustment: defineEndpoint({
+    method: 'POST',
+    path: '/admin/leave-adjustments',
+    summary: "Add hours to an employee's balance, or take some away",
+    access: 'admin',
+    body: newLeaveAdjustmentSchema,
+    response: leaveAdjustmentSchema,
+    status: 201,
+  }),
+  createRequest: defineEndpoint({
+    method: 'POST',
+    path: '/admin/leave-requests',
+    summary: 'Enter leave for an employee, approved at once',
+    access: 'admin',
+    body: adminLeaveRequestSchema,
+    response: leaveRequestSchema,
+    status: 201,
+  }),
   listRequests: defineEndpoint({
     method: 'GET',
     path: '/admin/leave-requests',
@@ -94,10 +124,33 @@ export const leaveAdminEndpoints = {
   decideRequest: defineEndpoint({
     method: 'PATCH',
     path: '/admin/leave-requests/:id',
-    summary: 'Approve a pending request, or reject a pending or approved one',
+    summary: 'Approve or reject a request, or reverse that decision',
     access: 'admin',
     params: idParamsSchema,
     body: leaveDecisionSchema,
     response: leaveRequestSchema,
+  }),
+  createCancellation: defineEndpoint({
+    ...leaveEndpoints.createCancellation,
+    path: '/admin/leave-requests/:id/cancellations',
+    summary: 'Cancel all or some dates of approved leave at once',
+    access: 'admin',
+  }),
+  listCancellations: defineEndpoint({
+    method: 'GET',
+    path: '/admin/leave-cancellations',
+    summary: 'List cancellations of leave, newest first',
+    access: 'admin',
+    query: requestListQuerySchema,
+    response: createPageSchema(leaveCancellationSchema),
+  }),
+  decideCancellation: defineEndpoint({
+    method: 'PATCH',
+    path: '/admin/leave-cancellations/:id',
+    summary: 'Approve or reject a cancellation',
+    access: 'admin',
+    params: idParamsSchema,
+    body: leaveDecisionSchema,
+    response: leaveCancellationSchema,
   }),
 };

@@ -2,85 +2,110 @@ import type { Violation } from '../api/errors';
 import { sumBy } from '../collections/sum-by';
 import { containsInstant } from '../schedule/interval';
 import {
+  coversDate,
   getLeaveInterval,
   listLeaveOn,
   type LeavePeriod,
 } from '../schedule/leave-interval';
 import type { DayPlan } from '../schedule/schemas';
 import { getShiftInterval } from '../schedule/shift-interval';
-import {
-  findOverdrawnBalance,
-  projectBalances,
-  type ProjectedBalance,
-  type YearBalance,
-} from './balance';
+import { buildAccount } from './account';
 import {
   FULL_DAY_HOURS,
   countLeave,
   getDailyHours,
+  isChargedOn,
   type LeaveCount,
 } from './count';
+import type { LeaveEntry, LeaveLedger } from './ledger-schemas';
 import { doesLeaveOverlap } from './overlap';
+import {
+  checkBalances,
+  projectBalances,
+  type ProjectedBalance,
+} from './spending';
+import { toLeavePeriod } from './terms';
+import type { LeaveType } from './type-schemas';
 
 export interface LeaveAssessmentInputs {
-  timeZone: string;
-  allowsHourly: boolean;
+  type: LeaveType;
+  /** Starts no later than the year of `start_date`, and omits this request. */
+  ledger: LeaveLedger;
   /** Exactly the dates from `start_date` to `end_date`. */
   plans: DayPlan[];
-  /** The employee's other pending and approved requests. */
-  otherLeave: LeavePeriod[];
-  /** The requested type's balances, for the years of the request. */
-  balances: YearBalance[];
+  /** Those of the dates that the employee has worked in full. */
+  workedDates: string[];
 }
 
 export interface LeaveAssessment {
   count: LeaveCount;
+  /** Empty for an unlimited type. */
   projectedBalances: ProjectedBalance[];
   /** The first rule that refuses the request, or null. */
   violation: Violation | null;
 }
 
-function isInsideShift(
-  leave: LeavePeriod,
-  plan: DayPlan,
-  timeZone: string,
-): boolean {
-  const shift = getShiftInterval(plan, timeZone);
-  const interval = getLeaveInterval(leave, plan, timeZone);
+/** False for a date whose shift is not published yet. */
+function isOutsideShift(leave: LeavePeriod, plan: DayPlan): boolean {
+  const shift = getShiftInterval(plan, plan.timezone);
+  const interval = getLeaveInterval(leave, plan, plan.timezone);
   return (
     shift !== null &&
     interval !== null &&
-    containsInstant(shift, interval.startMs) &&
-    containsInstant(shift, interval.endMs)
+    !(
+      containsInstant(shift, interval.startMs) &&
+      containsInstant(shift, interval.endMs)
+    )
   );
 }
 
-function checkWorkDays({ plans }: LeaveAssessmentInputs): Violation | null {
-  if (plans.some(plan => plan.kind === 'work')) {
-    return null;
+function checkDates(
+  leave: LeavePeriod,
+  { plans, workedDates }: LeaveAssessmentInputs,
+): Violation | null {
+  const unemployedPlan = plans.find(
+    plan => !plan.is_employed && coversDate(leave, plan.date),
+  );
+  if (unemployedPlan) {
+    return {
+      code: 'leave_outside_employment',
+      message: `${unemployedPlan.date} lies outside the employment.`,
+      field: 'end_date',
+    };
   }
-  return {
-    code: 'leave_no_work_days',
-    message: 'The request counts 0 hours: it covers only days off.',
-    field: 'end_date',
-  };
+  if (plans.every(plan => listLeaveOn([leave], plan).length === 0)) {
+    return {
+      code: 'leave_no_work_days',
+      message: 'The request counts 0 hours: it covers only days off.',
+      field: 'end_date',
+    };
+  }
+  const workedDate = workedDates.find(date => coversDate(leave, date));
+  if (workedDate && leave.unit === 'full') {
+    return {
+      code: 'leave_day_worked',
+      message: `${workedDate} was worked in full.`,
+      field: 'end_date',
+    };
+  }
+  return null;
 }
 
 function checkHourlyLeave(
   leave: LeavePeriod,
-  { allowsHourly, plans, timeZone }: LeaveAssessmentInputs,
+  { type, plans }: LeaveAssessmentInputs,
 ): Violation | null {
   if (leave.unit !== 'hourly') {
     return null;
   }
-  if (!allowsHourly) {
+  if (!type.allow_hourly) {
     return {
       code: 'leave_hourly_not_allowed',
       message: 'The leave type does not allow hourly leave.',
       field: 'unit',
     };
   }
-  if (!plans.every(plan => isInsideShift(leave, plan, timeZone))) {
+  if (plans.some(plan => isOutsideShift(leave, plan))) {
     return {
       code: 'leave_outside_shift',
       message: 'Hourly leave must start and end inside the shift.',
@@ -92,11 +117,10 @@ function checkHourlyLeave(
 
 function checkOtherLeave(
   leave: LeavePeriod,
-  { otherLeave, plans, timeZone }: LeaveAssessmentInputs,
+  { ledger, plans }: LeaveAssessmentInputs,
 ): Violation | null {
-  if (
-    otherLeave.some(other => doesLeaveOverlap(leave, other, plans, timeZone))
-  ) {
+  const otherLeave = ledger.requests.map(toLeavePeriod);
+  if (otherLeave.some(other => doesLeaveOverlap(leave, other, plans))) {
     return {
       code: 'leave_overlap',
       message: 'The request overlaps a pending or approved request.',
@@ -104,7 +128,10 @@ function checkOtherLeave(
     };
   }
   const getHoursOn = (plan: DayPlan) =>
-    sumBy(listLeaveOn([leave, ...otherLeave], plan), getDailyHours);
+    sumBy(
+      [leave, ...otherLeave].filter(request => isChargedOn(request, plan)),
+      getDailyHours,
+    );
   if (plans.some(plan => getHoursOn(plan) > FULL_DAY_HOURS)) {
     return {
       code: 'leave_daily_limit',
@@ -115,17 +142,17 @@ function checkOtherLeave(
   return null;
 }
 
-function checkBalances(balances: ProjectedBalance[]): Violation | null {
-  const overdrawn = findOverdrawnBalance(balances);
-  if (!overdrawn) {
-    return null;
-  }
-  const { year, hours, availableHours } = overdrawn;
-  return {
-    code: 'leave_balance_exceeded',
-    message: `The request exceeds the ${year} balance: it counts ${hours} hours, and ${availableHours} remain.`,
-    field: 'end_date',
-  };
+function projectLeave(
+  leave: LeavePeriod,
+  { type, ledger, plans }: LeaveAssessmentInputs,
+): ProjectedBalance[] {
+  const hours = -getDailyHours(leave);
+  const charges = plans
+    .filter(plan => isChargedOn(leave, plan))
+    .map(({ date }): LeaveEntry => ({ date, kind: 'leave', hours }));
+  return type.limited
+    ? projectBalances(buildAccount(ledger, type), charges)
+    : [];
 }
 
 /** The form previews this result; the server decides by it. */
@@ -133,12 +160,12 @@ export function assessLeave(
   leave: LeavePeriod,
   inputs: LeaveAssessmentInputs,
 ): LeaveAssessment {
-  const count = countLeave(leave, inputs.plans, inputs.timeZone);
-  const projectedBalances = projectBalances(count.charges, inputs.balances);
+  const projectedBalances = projectLeave(leave, inputs);
   const violation =
-    checkWorkDays(inputs) ??
+    checkDates(leave, inputs) ??
     checkHourlyLeave(leave, inputs) ??
     checkOtherLeave(leave, inputs) ??
-    checkBalances(projectedBalances);
+    checkBalances(projectedBalances, 'end_date');
+  const count = countLeave(leave, inputs.plans);
   return { count, projectedBalances, violation };
 }

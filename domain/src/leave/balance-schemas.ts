@@ -1,36 +1,26 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, yearSchema } from '../api/fields';
+import { describeIssue } from '../api/errors';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  yearSchema,
+} from '../api/fields';
+import { roundHours } from './hours';
 
 const MAX_BALANCE_HOURS = 99_999;
 
-const leaveTypeFieldsSchema = z.object({
-  name: createTextSchema(100),
-  allow_hourly: z.boolean(),
-});
-
-export const newLeaveTypeSchema = leaveTypeFieldsSchema.extend({
-  allow_hourly: z.boolean().default(false),
-});
-
-export type NewLeaveType = z.infer<typeof newLeaveTypeSchema>;
-
-export const leaveTypePatchSchema = leaveTypeFieldsSchema.partial();
-
-export const leaveTypeSchema = leaveTypeFieldsSchema
-  .extend({ id: idSchema, company_id: idSchema })
-  .meta({ id: 'LeaveType' });
-
-export type LeaveType = z.infer<typeof leaveTypeSchema>;
-
 /** Stored to two decimal places. */
-const balanceHoursSchema = z.number().min(0).max(MAX_BALANCE_HOURS);
+export const balanceHoursSchema = z.number().min(0).max(MAX_BALANCE_HOURS);
 
-/** An omitted amount keeps its stored value, or is 0 in a new balance. */
+/** An omitted amount keeps its stored value. */
 export const leaveBalanceInputSchema = z.object({
   employee_id: idSchema,
   leave_type_id: idSchema,
   year: yearSchema,
-  entitled_hours: balanceHoursSchema.optional(),
+  /** Replaces the year's accrual and carry-forward; null restores them. */
+  entitled_hours: balanceHoursSchema.nullish(),
   /** Leave taken before Muster. Approvals never change it. */
   prior_used_hours: balanceHoursSchema.optional(),
 });
@@ -42,13 +32,23 @@ export const leaveBalanceSchema = z
     leave_type_id: idSchema,
     name: z.string(),
     allow_hourly: z.boolean(),
+    paid: z.boolean(),
+    limited: z.boolean(),
     year: yearSchema,
+    /** The year's credits so far, and its adjustments. */
     entitled_hours: z.number(),
-    /** Leave taken before Muster plus approved requests. */
+    /** Leave taken before Muster plus approved requests, less cancelled dates. */
     used_hours: z.number(),
     pending_hours: z.number(),
-    /** Negative when a recount or a lower entitlement overdrew the balance. */
+    /** Negative when requests spend credits still to come, or after a recount. */
     remaining_hours: z.number(),
+    /** What remains once the year's last credit has come. */
+    year_end_hours: z.number(),
+    next_credit: z.object({ date: dateSchema, hours: z.number() }).nullable(),
+    /** The most that can open the next year. */
+    carry_forward_max_hours: z.number(),
+    /** What will not be carried forward; 0 until the year's last two months. */
+    lapsing_hours: z.number(),
   })
   .meta({ id: 'LeaveBalance' });
 
@@ -63,3 +63,31 @@ export const adminLeaveBalanceSchema = leaveBalanceSchema
   .meta({ id: 'AdminLeaveBalance' });
 
 export type AdminLeaveBalance = z.infer<typeof adminLeaveBalanceSchema>;
+
+export const newLeaveAdjustmentSchema = z.object({
+  id: idSchema.optional(),
+  employee_id: idSchema,
+  leave_type_id: idSchema,
+  date: dateSchema,
+  /** Negative takes hours away. Stored to two decimal places. */
+  hours: z
+    .number()
+    .min(-MAX_BALANCE_HOURS)
+    .max(MAX_BALANCE_HOURS)
+    .refine(
+      hours => roundHours(hours) !== 0,
+      describeIssue({
+        code: 'leave_adjustment_zero',
+        message: 'hours must not be 0.',
+      }),
+    ),
+  reason: createTextSchema(1000),
+});
+
+export type NewLeaveAdjustment = z.infer<typeof newLeaveAdjustmentSchema>;
+
+export const leaveAdjustmentSchema = newLeaveAdjustmentSchema
+  .extend({ id: idSchema, created_by: z.string(), created_at: instantSchema })
+  .meta({ id: 'LeaveAdjustment' });
+
+export type LeaveAdjustment = z.infer<typeof leaveAdjustmentSchema>;

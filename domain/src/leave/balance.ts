@@ -1,61 +1,92 @@
+import { getYear } from '../time/calendar';
+import {
+  buildAccount,
+  getCarryLimit,
+  listCredits,
+  listYearEntries,
+  type LeaveAccount,
+} from './account';
 import type { LeaveBalance } from './balance-schemas';
-import type { LeaveCharge } from './schemas';
+import { roundHours, sumHours } from './hours';
+import type { LeaveEntry, LeaveLedger } from './ledger-schemas';
 
-type BalanceAmounts = Pick<
-  LeaveBalance,
-  'entitled_hours' | 'used_hours' | 'pending_hours'
->;
+const PART_BY_KIND = {
+  allowance: 'entitled',
+  carry_forward: 'entitled',
+  accrual: 'entitled',
+  adjustment: 'entitled',
+  prior_use: 'used',
+  leave: 'used',
+  cancellation: 'used',
+  pending_leave: 'pending',
+} as const;
 
-export type YearBalance = Pick<LeaveBalance, 'year' | 'remaining_hours'>;
-
-/** One year's charge, with that year's balance before and after it. */
-export interface ProjectedBalance extends LeaveCharge {
-  availableHours: number;
-  remainingHours: number;
+/** An accrual counts from its date. A later year stands at its 1 January. */
+export function isEntryDue({ kind, date }: LeaveEntry, today: string): boolean {
+  return kind !== 'accrual' || date <= today || date.endsWith('-01-01');
 }
 
-/** Removes floating-point error; balances have two decimal places. */
-function roundHours(hours: number): number {
-  return Math.round(hours * 100) / 100 || 0;
+function findNextCredit(
+  account: LeaveAccount,
+  year: number,
+  today: string,
+): LeaveBalance['next_credit'] {
+  const credit =
+    listCredits(account, year).find(entry => !isEntryDue(entry, today)) ??
+    (year === getYear(today) ? listCredits(account, year + 1)[0] : undefined);
+  return credit?.hours ? { date: credit.date, hours: credit.hours } : null;
 }
 
-export function addRemainingHours<Balance extends BalanceAmounts>(
-  balance: Balance,
-): Balance & { remaining_hours: number } {
-  const { entitled_hours, used_hours, pending_hours } = balance;
+export function computeBalance(
+  account: LeaveAccount,
+  year: number,
+  today: string,
+): LeaveBalance {
+  const { id, name, allow_hourly, paid, limited } = account.type;
+  const yearEntries = listYearEntries(account, year);
+  const entries = yearEntries.filter(entry => isEntryDue(entry, today));
+  const sumPart = (part: (typeof PART_BY_KIND)[LeaveEntry['kind']]) =>
+    sumHours(entries.filter(entry => PART_BY_KIND[entry.kind] === part));
+  const yearEndHours = sumHours(yearEntries);
+  const carryLimit = getCarryLimit(account, year);
+  const isYearEnding = today >= `${year}-11-01`;
   return {
-    ...balance,
-    remaining_hours: roundHours(entitled_hours - used_hours - pending_hours),
+    leave_type_id: id,
+    name,
+    allow_hourly,
+    paid,
+    limited,
+    year,
+    entitled_hours: sumPart('entitled'),
+    used_hours: Math.abs(sumPart('used')),
+    pending_hours: Math.abs(sumPart('pending')),
+    remaining_hours: sumHours(entries),
+    year_end_hours: yearEndHours,
+    next_credit: findNextCredit(account, year, today),
+    carry_forward_max_hours: carryLimit,
+    lapsing_hours: isYearEnding
+      ? Math.max(0, roundHours(yearEndHours - carryLimit))
+      : 0,
   };
 }
 
-/** False for a leave type that the employee neither has nor has taken. */
-export function isBalanceInUse(balance: BalanceAmounts): boolean {
-  return (
-    balance.entitled_hours + balance.used_hours + balance.pending_hours > 0
+/** One for each leave type. `year` must not precede `ledger.first_year`. */
+export function listBalances(
+  ledger: LeaveLedger,
+  year: number,
+  today: string,
+): LeaveBalance[] {
+  return ledger.types.map(type =>
+    computeBalance(buildAccount(ledger, type), year, today),
   );
 }
 
-/** `balances` are of one leave type. A year without a balance has 0 hours. */
-export function projectBalances(
-  charges: LeaveCharge[],
-  balances: YearBalance[],
-): ProjectedBalance[] {
-  return charges
-    .filter(charge => charge.hours > 0)
-    .map(charge => {
-      const balance = balances.find(({ year }) => year === charge.year);
-      const availableHours = balance?.remaining_hours ?? 0;
-      return {
-        ...charge,
-        availableHours,
-        remainingHours: roundHours(availableHours - charge.hours),
-      };
-    });
-}
-
-export function findOverdrawnBalance(
-  projectedBalances: ProjectedBalance[],
-): ProjectedBalance | undefined {
-  return projectedBalances.find(balance => balance.remainingHours < 0);
+/** False for a limited type of which the employee has, took and expects none. */
+export function isBalanceInUse(balance: LeaveBalance): boolean {
+  const { entitled_hours, used_hours, pending_hours } = balance;
+  return (
+    !balance.limited ||
+    Boolean(balance.next_credit) ||
+    entitled_hours + used_hours + pending_hours > 0
+  );
 }

@@ -1,21 +1,24 @@
-import { sumBy } from '../collections/sum-by';
-import { getLeaveInterval, type LeavePeriod } from '../schedule/leave-interval';
+import {
+  getLeaveInterval,
+  listLeaveOn,
+  type LeavePeriod,
+} from '../schedule/leave-interval';
 import type { DayPlan } from '../schedule/schemas';
 import { getShiftInterval } from '../schedule/shift-interval';
 import { getYear } from '../time/calendar';
+import { toLocalDate } from '../time/zone';
+import { sumHours } from './hours';
 import { doIntervalsOverlap } from './overlap';
-import type { LeaveCharge } from './schemas';
+import type { LeaveRequest } from './schemas';
 
 export const FULL_DAY_HOURS = 8;
 export const HALF_DAY_HOURS = 4;
 
-export interface LeaveCount {
-  hours: number;
-  /** One for each calendar year of the period, even when it is 0 hours. */
-  charges: LeaveCharge[];
-  weekOffCount: number;
-  holidayCount: number;
-}
+/** The fields of a request that depend on the schedule. */
+export type LeaveCount = Pick<
+  LeaveRequest,
+  'hours' | 'charges' | 'counted_dates' | 'start_time_date'
+>;
 
 /** What `leave` costs on a work day, whatever the length of the shift. */
 export function getDailyHours(leave: LeavePeriod): number {
@@ -29,41 +32,54 @@ export function getDailyHours(leave: LeavePeriod): number {
   }
 }
 
-/** A request spans at most 366 days, and so at most two calendar years. */
-export function listLeaveYears(leave: LeavePeriod): number[] {
-  return [...new Set([leave.start_date, leave.end_date].map(getYear))];
-}
-
-function isChargedOn(
-  leave: LeavePeriod,
-  plan: DayPlan,
-  timeZone: string,
-): boolean {
-  if (leave.unit !== 'hourly') {
-    return plan.kind === 'work';
+export function isChargedOn(leave: LeavePeriod, plan: DayPlan): boolean {
+  if (!plan.is_employed || listLeaveOn([leave], plan).length === 0) {
+    return false;
   }
+  const shift =
+    leave.unit === 'hourly' && getShiftInterval(plan, plan.timezone);
   // A change of roster can move the shift away from the requested hours.
-  return doIntervalsOverlap(
-    getLeaveInterval(leave, plan, timeZone),
-    getShiftInterval(plan, timeZone),
+  return (
+    !shift ||
+    doIntervalsOverlap(getLeaveInterval(leave, plan, plan.timezone), shift)
   );
 }
 
-/** `plans` holds exactly the dates from `start_date` to `end_date`. */
-export function countLeave(
+/** One charge for each calendar year of `leave`, even when it is 0 hours. */
+export function chargeDates(
   leave: LeavePeriod,
-  plans: DayPlan[],
-  timeZone: string,
-): LeaveCount {
-  const chargedPlans = plans.filter(plan => isChargedOn(leave, plan, timeZone));
-  const charges = listLeaveYears(leave).map(year => {
-    const yearPlans = chargedPlans.filter(plan => getYear(plan.date) === year);
-    return { year, hours: yearPlans.length * getDailyHours(leave) };
+  countedDates: string[],
+): Pick<LeaveCount, 'hours' | 'charges'> {
+  const dates = countedDates.filter(
+    date => !leave.cancelled_dates?.includes(date),
+  );
+  // A request spans at most 366 days, and so at most two calendar years.
+  const years = new Set([leave.start_date, leave.end_date].map(getYear));
+  const charges = [...years].map(year => {
+    const dateCount = dates.filter(date => getYear(date) === year).length;
+    return { year, hours: dateCount * getDailyHours(leave) };
   });
+  return { hours: sumHours(charges), charges };
+}
+
+function getStartTimeDate(leave: LeavePeriod, plan: DayPlan): string {
+  const interval = getLeaveInterval(leave, plan, plan.timezone);
+  return interval ? toLocalDate(interval.startMs, plan.timezone) : plan.date;
+}
+
+/** `plans` holds exactly the dates from `start_date` to `end_date`. */
+export function countLeave(leave: LeavePeriod, plans: DayPlan[]): LeaveCount {
+  const wholeLeave = { ...leave, cancelled_dates: [] };
+  const countedDates = plans
+    .filter(plan => isChargedOn(wholeLeave, plan))
+    .map(plan => plan.date);
+  const [firstPlan] = plans;
   return {
-    hours: sumBy(charges, charge => charge.hours),
-    charges,
-    weekOffCount: plans.filter(plan => plan.kind === 'week_off').length,
-    holidayCount: plans.filter(plan => plan.kind === 'holiday').length,
+    ...chargeDates(leave, countedDates),
+    counted_dates: countedDates,
+    start_time_date:
+      leave.unit === 'hourly' && firstPlan
+        ? getStartTimeDate(wholeLeave, firstPlan)
+        : null,
   };
 }

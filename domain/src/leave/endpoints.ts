@@ -1,16 +1,34 @@
+import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
-import { idParamsSchema, yearQuerySchema } from '../api/fields';
+import { idParamsSchema, idSchema, yearQuerySchema } from '../api/fields';
 import {
   createPageSchema,
   datedListQuerySchema,
   pageQuerySchema,
 } from '../api/pagination';
 import { leaveBalanceSchema } from './balance-schemas';
+import { leaveEntrySchema, leaveLedgerSchema } from './ledger-schemas';
 import {
+  leaveCancellationSchema,
   leaveRequestSchema,
   leaveStatusSchema,
+  newLeaveCancellationSchema,
   newLeaveRequestSchema,
 } from './schemas';
+
+const BALANCE_ENTITIES = [
+  'employee',
+  'leave_balance',
+  'leave_request',
+  'leave_type',
+] as const;
+
+const entryListQuerySchema = pageQuerySchema.extend({
+  leave_type_id: idSchema,
+  year: yearQuerySchema.optional(),
+});
+
+export type LeaveEntryListQuery = z.output<typeof entryListQuerySchema>;
 
 export const leaveEndpoints = {
   listBalances: defineEndpoint({
@@ -18,9 +36,28 @@ export const leaveEndpoints = {
     path: '/leave-balances',
     summary: "List each leave type's balance, by default for the current year",
     access: 'employee',
-    reads: ['leave_balance', 'leave_request', 'leave_type'],
+    reads: BALANCE_ENTITIES,
     query: pageQuerySchema.extend({ year: yearQuerySchema.optional() }),
     response: createPageSchema(leaveBalanceSchema),
+  }),
+  listEntries: defineEndpoint({
+    method: 'GET',
+    path: '/leave-entries',
+    summary:
+      'List the credits and charges that add up to a balance, oldest first',
+    access: 'employee',
+    reads: BALANCE_ENTITIES,
+    query: entryListQuerySchema,
+    response: createPageSchema(leaveEntrySchema),
+  }),
+  getLedger: defineEndpoint({
+    method: 'GET',
+    path: '/leave-ledger',
+    summary: 'Get the facts from which balances and previews are computed',
+    access: 'employee',
+    reads: BALANCE_ENTITIES,
+    query: z.object({ first_year: yearQuerySchema.optional() }),
+    response: leaveLedgerSchema,
   }),
   listRequests: defineEndpoint({
     method: 'GET',
@@ -60,5 +97,26 @@ export const leaveEndpoints = {
     changes: ['leave_request'],
     params: idParamsSchema,
     response: leaveRequestSchema,
+  }),
+  createCancellation: defineEndpoint({
+    method: 'POST',
+    path: '/leave-requests/:id/cancellations',
+    summary: 'Ask to cancel all or some dates of approved leave',
+    access: 'approved_employee',
+    changes: ['leave_request'],
+    embeddedIn: 'cancellations',
+    params: idParamsSchema,
+    body: newLeaveCancellationSchema,
+    response: leaveCancellationSchema,
+    status: 201,
+  }),
+  withdrawCancellation: defineEndpoint({
+    method: 'POST',
+    path: '/leave-cancellations/:id/withdraw',
+    summary: 'Withdraw a pending cancellation',
+    access: 'approved_employee',
+    changes: ['leave_request'],
+    params: idParamsSchema,
+    response: leaveCancellationSchema,
   }),
 };

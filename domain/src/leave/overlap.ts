@@ -1,5 +1,9 @@
 import type { Interval } from '../schedule/interval';
-import { getLeaveInterval, type LeavePeriod } from '../schedule/leave-interval';
+import {
+  coversDate,
+  getLeaveInterval,
+  type LeavePeriod,
+} from '../schedule/leave-interval';
 import type { DayPlan } from '../schedule/schemas';
 
 /** Intervals that only touch do not overlap. */
@@ -18,19 +22,18 @@ export function doesLeaveOverlap(
   leave: LeavePeriod,
   other: LeavePeriod,
   plans: DayPlan[],
-  timeZone: string,
 ): boolean {
   // Full-day leave also occupies the days off inside its period. Otherwise a
   // change of roster could charge one date to two requests.
   if (leave.unit === 'full' || other.unit === 'full') {
-    return (
-      leave.start_date <= other.end_date && other.start_date <= leave.end_date
+    return plans.some(
+      ({ date }) => coversDate(leave, date) && coversDate(other, date),
     );
   }
   return plans.some(plan =>
     doIntervalsOverlap(
-      getLeaveInterval(leave, plan, timeZone),
-      getLeaveInterval(other, plan, timeZone),
+      getLeaveInterval(leave, plan, plan.timezone),
+      getLeaveInterval(other, plan, plan.timezone),
     ),
   );
 }

@@ -26,6 +26,20 @@ export const leaveStatusSchema = z.enum([
 
 export type LeaveStatus = z.infer<typeof leaveStatusSchema>;
 
+function isValidPeriod(period: { start_date: string; end_date: string }) {
+  const { start_date, end_date } = period;
+  return (
+    start_date <= end_date &&
+    countDaysBetween(start_date, end_date) < MAX_RANGE_DAYS
+  );
+}
+
+const invalidPeriodIssue = describeIssue({
+  code: 'leave_range_invalid',
+  message: `start_date to end_date must span 1 to ${MAX_RANGE_DAYS} days.`,
+  field: 'end_date',
+});
+
 const hourlyHoursSchema = z.int().min(MIN_HOURLY_HOURS).max(MAX_HOURLY_HOURS);
 
 /** `half`, `start_time` and `hours` are ignored unless `unit` calls for them. */
@@ -41,16 +55,7 @@ export const newLeaveRequestSchema = z
     hours: z.number().nullish(),
     reason: createTextSchema(1000),
   })
-  .refine(
-    ({ start_date, end_date }) =>
-      start_date <= end_date &&
-      countDaysBetween(start_date, end_date) < MAX_RANGE_DAYS,
-    describeIssue({
-      code: 'leave_range_invalid',
-      message: `start_date to end_date must span 1 to ${MAX_RANGE_DAYS} days.`,
-      field: 'end_date',
-    }),
-  )
+  .refine(isValidPeriod, invalidPeriodIssue)
   .refine(
     leave => leave.unit === 'full' || leave.start_date === leave.end_date,
     describeIssue({
@@ -88,27 +93,68 @@ export const newLeaveRequestSchema = z
 
 export type NewLeaveRequest = z.infer<typeof newLeaveRequestSchema>;
 
+export const adminLeaveRequestSchema = newLeaveRequestSchema.safeExtend({
+  employee_id: idSchema,
+});
+
+export const newLeaveCancellationSchema = z
+  .object({
+    id: idSchema.optional(),
+    start_date: dateSchema,
+    end_date: dateSchema,
+    reason: createTextSchema(1000),
+  })
+  .refine(isValidPeriod, invalidPeriodIssue);
+
+export type NewLeaveCancellation = z.infer<typeof newLeaveCancellationSchema>;
+
+const decidedFields = {
+  status: leaveStatusSchema,
+  reason: z.string(),
+  ...reviewerNotesSchema.shape,
+  /** True when an admin entered it, and the employee did not ask in the app. */
+  is_entered_by_admin: z.boolean(),
+  created_at: instantSchema,
+  /** When it reached its current status; null while pending. */
+  decided_at: instantSchema.nullable(),
+};
+
+export const leaveCancellationSchema = z
+  .object({
+    id: idSchema,
+    employee_id: idSchema,
+    leave_request_id: idSchema,
+    leave_type_name: z.string(),
+    start_date: dateSchema,
+    end_date: dateSchema,
+    ...decidedFields,
+  })
+  .meta({ id: 'LeaveCancellation' });
+
+export type LeaveCancellation = z.infer<typeof leaveCancellationSchema>;
+
 /** The hours that a request takes from one calendar year's balance. */
 const leaveChargeSchema = z.object({ year: yearSchema, hours: z.number() });
 
 export type LeaveCharge = z.infer<typeof leaveChargeSchema>;
 
-/** `hours` is the counted total, which a change of schedule can alter. */
+/** `hours` is the counted total, which a cancellation or a recount alters. */
 export const leaveRequestSchema = scheduledLeaveSchema
   .extend({
     employee_id: idSchema,
     leave_type_id: idSchema,
-    status: leaveStatusSchema,
     /** The length of hourly leave as requested; null for the other units. */
     requested_hours: z.number().nullable(),
     charges: z.array(leaveChargeSchema),
-    reason: z.string(),
-    ...reviewerNotesSchema.shape,
-    created_at: instantSchema,
+    /** The dates that cost hours, or would had they not been cancelled. */
+    counted_dates: z.array(dateSchema),
+    /** The date of `start_time`: after midnight in a night shift, the next day. */
+    start_time_date: dateSchema.nullable(),
+    /** Oldest first. */
+    cancellations: z.array(leaveCancellationSchema),
+    ...decidedFields,
     /** Kept when an approved request is later rejected. */
     approved_at: instantSchema.nullable(),
-    /** When the request reached its current status; null while pending. */
-    decided_at: instantSchema.nullable(),
   })
   .meta({ id: 'LeaveRequest' });
 

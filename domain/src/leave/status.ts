@@ -1,8 +1,16 @@
 import type { LeaveStatus } from './schemas';
 
-export const LEAVE_TRANSITIONS: Record<LeaveStatus, readonly LeaveStatus[]> = {
+type Transitions = Record<LeaveStatus, readonly LeaveStatus[]>;
+
+export const LEAVE_TRANSITIONS: Transitions = {
   pending: ['approved', 'rejected', 'withdrawn'],
   approved: ['rejected'],
-  rejected: [],
+  rejected: ['approved'],
   withdrawn: [],
+};
+
+/** Cancelled dates may have been taken since, so only a new request restores them. */
+export const CANCELLATION_TRANSITIONS: Transitions = {
+  ...LEAVE_TRANSITIONS,
+  approved: [],
 };

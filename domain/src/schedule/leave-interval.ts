@@ -12,10 +12,16 @@ export interface LeavePeriod extends Pick<
   half?: ScheduledLeave['half'];
   start_time?: string | null;
   hours?: number | null;
+  applied_on?: string;
+  cancelled_dates?: string[];
 }
 
-function coversDate(leave: LeavePeriod, date: string): boolean {
-  return leave.start_date <= date && date <= leave.end_date;
+export function coversDate(leave: LeavePeriod, date: string): boolean {
+  return (
+    leave.start_date <= date &&
+    date <= leave.end_date &&
+    !leave.cancelled_dates?.includes(date)
+  );
 }
 
 /** The requests that apply to `plan`. Leave skips week-offs and holidays. */

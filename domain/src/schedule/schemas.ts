@@ -120,6 +120,10 @@ export const scheduledLeaveSchema = z
     half: z.enum(['first', 'second']).nullable(),
     start_time: timeSchema.nullable(),
     hours: z.number(),
+    paid: z.boolean(),
+    applied_on: dateSchema,
+    /** The leave no longer covers these dates. */
+    cancelled_dates: z.array(dateSchema),
   })
   .meta({ id: 'ScheduledLeave' });
 

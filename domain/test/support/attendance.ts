@@ -151,6 +151,9 @@ export function buildLeave(
   return {
     id: randomUUID(),
     leave_type_name: 'Casual',
+    paid: true,
+    applied_on: '2026-01-01',
+    cancelled_dates: [],
     status: 'approved',
     unit: 'full',
     start_date: date,

@@ -83,3 +83,15 @@ export async function resolveEmployee(
   }
   return employee;
 }
+
+/** The two ids that name one employee's leave of one type. */
+export async function resolveLeaveAccount(
+  session: CompanySession,
+  employee: string,
+  leaveType: string,
+) {
+  return {
+    employee_id: (await resolveEmployee(session, employee)).id,
+    leave_type_id: (await resolveLeaveType(session, leaveType)).id,
+  };
+}

@@ -11,6 +11,7 @@ import { addHolidayCommands } from './commands/holiday';
 import { addImportCommands } from './commands/import';
 import { addInboxCommands } from './commands/inbox';
 import { addKeyCommands } from './commands/key';
+import { addLeaveCommands } from './commands/leave';
 import { addLeaveBalanceCommands } from './commands/leave-balance';
 import { addLeaveTypeCommands } from './commands/leave-type';
 import { addPayslipCommands } from './commands/payslip';
@@ -27,6 +28,7 @@ const COMMAND_GROUPS = [
   addSiteCommands,
   addLeaveTypeCommands,
   addLeaveBalanceCommands,
+  addLeaveCommands,
   addHolidayCommands,
   addEmployeeCommands,
   addInboxCommands,

@@ -4,22 +4,24 @@ import type {
   LeaveRequest,
   NewLeaveRequest,
 } from '@muster/domain/leave/schemas';
+import type { NewLeaveType } from '@muster/domain/leave/type-schemas';
+import type { Notification } from '@muster/domain/notifications/schemas';
 import { requireSuccess } from './test-client';
 import type { TestServer } from './test-server';
 
 /**
- * A new company with one employee, who has `entitledHours` of Casual leave
- * (hourly allowed) in 2027.
+ * A new company with one employee, and Casual leave that allows hours.
+ * `entitlement` is the hours set for 2027, or else the type's policy.
  */
 export async function createLeaveFixture(
   server: TestServer,
-  entitledHours = 64,
+  entitlement: number | Partial<NewLeaveType> = 64,
 ) {
   const company = await server.createCompany();
   const { admin } = company;
   const employee = await company.addEmployee();
 
-  function putBalance(leaveTypeId: string, hours: number, year = 2027) {
+  function putBalance(leaveTypeId: string, hours: number | null, year = 2027) {
     return requireSuccess(
       admin.put('/admin/leave-balances', {
         employee_id: employee.id,
@@ -30,15 +32,26 @@ export async function createLeaveFixture(
     );
   }
 
-  async function addType(name: string, hours: number, allowsHourly = false) {
+  async function addType(
+    name: string,
+    terms: typeof entitlement,
+    allowsHourly = false,
+  ) {
+    const policy = typeof terms === 'number' ? {} : terms;
     const { id }: { id: string } = await requireSuccess(
-      admin.post('/admin/leave-types', { name, allow_hourly: allowsHourly }),
+      admin.post('/admin/leave-types', {
+        name,
+        allow_hourly: allowsHourly,
+        ...policy,
+      }),
     );
-    await putBalance(id, hours);
+    if (typeof terms === 'number') {
+      await putBalance(id, terms);
+    }
     return id;
   }
 
-  const casualId = await addType('Casual', entitledHours, true);
+  const casualId = await addType('Casual', entitlement, true);
 
   /** One full Casual day on `date`, unless `fields` say otherwise. */
   function buildRequest(date: string, fields?: Partial<NewLeaveRequest>) {
@@ -98,6 +111,14 @@ export async function createLeaveFixture(
 
     async listRequests(): Promise<LeaveRequest[]> {
       return (await requireSuccess(employee.get('/leave-requests'))).items;
+    },
+
+    /** Newest first, such as `leave_request approved`. */
+    async listNotifications(): Promise<string[]> {
+      const { items } = await requireSuccess(employee.get('/notifications'));
+      return items.map(
+        ({ entity, event }: Notification) => `${entity} ${event}`,
+      );
     },
 
     /** The hours of the Casual balance. */

@@ -1,13 +1,13 @@
-import { MAX_PAGE_SIZE } from '@muster/domain/api/pagination';
-import { leaveEndpoints } from '@muster/domain/leave/endpoints';
+import { isBalanceInUse, listBalances } from '@muster/domain/leave/balance';
 import { getYear } from '@muster/domain/time/calendar';
-import { usePagedQuery } from '../api/usePagedQuery';
 import { useToday } from '../app/useToday';
+import { useLeaveLedger } from './useLeaveLedger';
 
-/** Every leave type's balance for the year of `date`, or else of today. */
-export function useLeaveBalances(date?: string) {
+/** Today's balance of each leave type that the employee can use or has used. */
+export function useLeaveBalances() {
   const today = useToday();
-  return usePagedQuery(leaveEndpoints.listBalances, {
-    query: { year: getYear(date || today), limit: MAX_PAGE_SIZE },
-  });
+  const query = useLeaveLedger();
+  const balances =
+    query.data && listBalances(query.data, getYear(today), today);
+  return { ...query, data: balances?.filter(isBalanceInUse) };
 }

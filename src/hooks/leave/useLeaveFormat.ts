@@ -1,4 +1,6 @@
+import { isCancelledInFull } from '@muster/domain/leave/cancellation';
 import { FULL_DAY_HOURS, HALF_DAY_HOURS } from '@muster/domain/leave/count';
+import type { LeaveRequest } from '@muster/domain/leave/schemas';
 import type { ScheduledLeave } from '@muster/domain/schedule/schemas';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../format/useFormat';
@@ -44,22 +46,45 @@ export function useLeaveFormat() {
       : formatAmount(totalHours);
   }
 
-  /** "3 days", "half day" or "2 hours" */
-  function formatLength({ unit, hours }: DescribedLeave): string {
+  /** A statement's figure, in days unless marked: "+1.5", "−3h" or "+1d 2h" */
+  function formatChange(totalHours: number): string {
+    const { sign, days, hours } = splitLeaveHours(totalHours);
+    const parts = { sign: sign || '+', days, hours: formatDecimal(hours) };
+    if (days === 0 && hours > 0) {
+      return t('amount.extraHours', parts);
+    }
+    return (
+      parts.sign +
+      (hours === 0 ? formatDecimal(days) : t('amount.compact', parts))
+    );
+  }
+
+  /** In the unit that was asked in: "3 days", "half a day" or "4 hours" */
+  function formatInUnit(unit: LeaveRequest['unit'], hours: number): string {
     if (unit === 'hourly') {
       return formatHours(hours);
     }
-    return hours === HALF_DAY_HOURS ? t('amount.halfDay') : formatAmount(hours);
+    return hours === HALF_DAY_HOURS
+      ? t('amount.halfOfDay')
+      : formatAmount(hours);
   }
 
-  /** "Casual · 3 days" */
-  function formatTitle(leave: DescribedLeave): string {
-    return `${leave.leave_type_name} · ${formatLength(leave)}`;
+  /** "Casual · 3 days", "Casual · half day" or "Casual · 2 hours" */
+  function formatTitle(request: LeaveRequest): string {
+    const { leave_type_name: name, unit, hours } = request;
+    const length =
+      unit === 'half' && hours > 0
+        ? t('amount.halfDay')
+        : formatInUnit(unit, hours);
+    return isCancelledInFull(request) ? name : `${name} · ${length}`;
   }
 
   /** "15 – 17 Feb", "14 Jan, second half" or "12 Jan, from 16:00" */
-  function formatPeriod(leave: DescribedLeave): string {
-    const date = formatDateRange(leave.start_date, leave.end_date);
+  function formatPeriod(leave: LeaveRequest): string {
+    const date = formatDateRange(
+      leave.start_time_date ?? leave.start_date,
+      leave.start_time_date ?? leave.end_date,
+    );
     if (leave.half) {
       return t(`period.${leave.half}`, { date });
     }
@@ -87,6 +112,8 @@ export function useLeaveFormat() {
     formatDayLabel,
     formatAmount,
     formatCompactAmount,
+    formatChange,
+    formatInUnit,
     formatTitle,
     formatPeriod,
   };

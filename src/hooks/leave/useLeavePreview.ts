@@ -3,83 +3,68 @@ import {
   assessLeave,
   type LeaveAssessment,
 } from '@muster/domain/leave/assessment';
-import type { LeaveRequest } from '@muster/domain/leave/schemas';
-import { toDateRange, toLeavePeriod } from '@muster/domain/leave/terms';
-import type { DayPlan, RosterDay } from '@muster/domain/schedule/schemas';
-import { useTimeZone } from '../app/useTimeZone';
+import {
+  toDateRange,
+  toLeavePeriod,
+  type LeaveTerms,
+} from '@muster/domain/leave/terms';
+import type { LeaveType } from '@muster/domain/leave/type-schemas';
+import type { DayPlan } from '@muster/domain/schedule/schemas';
+import { getYear } from '@muster/domain/time/calendar';
+import { useToday } from '../app/useToday';
 import { useRoster, useUpcomingRange } from '../schedule/useRoster';
-import { useLeaveBalances } from './useLeaveBalances';
-import type { LeaveDraft } from './useLeaveDraft';
-import { useLeaveRequests } from './useLeaveRequests';
+import { useLeaveLedger } from './useLeaveLedger';
 
 export interface LeavePreview {
   status: 'incomplete' | 'loading' | 'unavailable' | 'ready';
-  /** The plan of the start date, once it has loaded. */
-  firstPlan?: DayPlan;
+  /** The plans of the chosen dates, once they have loaded. */
+  plans: DayPlan[];
   /** Present when `status` is `ready`. */
   assessment?: LeaveAssessment;
+  /** When the balance is short, an unpaid type that would be accepted. */
+  unpaidAlternative?: LeaveType;
 }
 
-/**
- * Neither source is complete: the roster omits leave on days off, and only some
- * pages of the list are loaded.
- */
-function listOtherLeave(
-  days: RosterDay[],
-  listedRequests: readonly LeaveRequest[],
-) {
-  const requests = [
-    ...days.flatMap(day => day.leave),
-    ...listedRequests.filter(
-      ({ status }) => status === 'pending' || status === 'approved',
-    ),
-  ];
-  return [...new Map(requests.map(leave => [leave.id, leave])).values()];
-}
-
-/** Runs the server's rules on a draft, with the roster and balances in cache. */
-export function useLeavePreview({
-  terms,
-  allowsHourly,
-}: LeaveDraft): LeavePreview {
-  const timeZone = useTimeZone();
+/** Runs the server's rules on a draft, with the roster and the ledger in cache. */
+export function useLeavePreview(
+  terms: LeaveTerms,
+  requestId: string,
+): LeavePreview {
+  const today = useToday();
   const range = toDateRange(terms);
   const hasValidRange = dateRangeSchema.safeParse(range).success;
   const upcomingRange = useUpcomingRange();
   // Until dates are chosen, the roster that they most likely fall in is preloaded.
   const roster = useRoster(hasValidRange ? range : upcomingRange);
-  const { data: listedRequests = [] } = useLeaveRequests();
-  const startBalances = useLeaveBalances(range.from);
-  const endBalances = useLeaveBalances(range.to);
+  const ledgerQuery = useLeaveLedger(
+    getYear(hasValidRange ? range.from : today),
+  );
+  const { data: plans } = roster;
+  const { data: ledger } = ledgerQuery;
+  const type = ledger?.types.find(({ id }) => id === terms.leave_type_id);
 
   if (!hasValidRange) {
-    return { status: 'incomplete' };
+    return { status: 'incomplete', plans: [] };
   }
-  if (
-    !roster.data ||
-    !roster.isComplete ||
-    !startBalances.data ||
-    !endBalances.data
-  ) {
-    const hasFailed = [roster, startBalances, endBalances].some(
-      query => query.isError,
-    );
-    return { status: hasFailed ? 'unavailable' : 'loading' };
+  if (!plans || !ledger) {
+    const hasFailed = roster.isError || ledgerQuery.isError;
+    return { status: hasFailed ? 'unavailable' : 'loading', plans: [] };
   }
-  const plans = roster.data;
-  const [firstPlan] = plans;
-  if (terms.unit === 'hourly' && !terms.start_time) {
-    return { status: 'incomplete', firstPlan };
+  if (!type || (terms.unit === 'hourly' && !terms.start_time)) {
+    return { status: 'incomplete', plans };
   }
 
-  const assessment = assessLeave(toLeavePeriod(terms), {
-    timeZone,
-    allowsHourly,
-    plans,
-    otherLeave: listOtherLeave(plans, listedRequests),
-    balances: [...startBalances.data, ...endBalances.data].filter(
-      balance => balance.leave_type_id === terms.leave_type_id,
-    ),
-  });
-  return { status: 'ready', firstPlan, assessment };
+  // The change stream can deliver this request before, or without, its reply.
+  const requests = ledger.requests.filter(({ id }) => id !== requestId);
+  const leave = { ...toLeavePeriod(terms), applied_on: today };
+  const inputs = { ledger: { ...ledger, requests }, plans, workedDates: [] };
+  const assessment = assessLeave(leave, { ...inputs, type });
+  const isShort = assessment.violation?.code === 'leave_balance_exceeded';
+  const unpaidAlternative = ledger.types.find(
+    other =>
+      isShort &&
+      !other.paid &&
+      !assessLeave(leave, { ...inputs, type: other }).violation,
+  );
+  return { status: 'ready', plans, assessment, unpaidAlternative };
 }

@@ -11,6 +11,7 @@ const DETAIL_SCREENS = {
   advance: 'AdvanceDetail',
   expense_claim: 'ExpenseDetail',
   leave_request: 'LeaveDetail',
+  leave_type: 'LeaveStatement',
   payslip: 'PayslipDetail',
   task: 'TaskDetail',
   ticket: 'TicketThread',

@@ -10,6 +10,7 @@ import {
   useLeaveFormat,
 } from '../../hooks/leave/useLeaveFormat';
 import { spacing } from '../../themes/metrics';
+import { getBalanceHeadline } from './balance-headline';
 
 interface BalanceCardProps {
   balance: LeaveBalance;
@@ -21,9 +22,10 @@ export function BalanceCard({ balance, onPress }: BalanceCardProps) {
   const { formatDecimal } = useFormat();
   const { formatAmount } = useLeaveFormat();
   const { name, entitled_hours, remaining_hours } = balance;
-  const { sign, days, hours } = splitLeaveHours(remaining_hours);
+  const headline = getBalanceHeadline(balance);
+  const { days, hours } = splitLeaveHours(headline.hours);
   const extraHours = t('amount.extraHours', {
-    sign: sign || '+',
+    sign: '+',
     hours: formatDecimal(hours),
   });
 
@@ -31,18 +33,20 @@ export function BalanceCard({ balance, onPress }: BalanceCardProps) {
     <Card onPress={onPress} style={styles.card}>
       <ProgressRing
         size="small"
-        label={formatAmount(remaining_hours)}
+        label={formatAmount(headline.hours)}
         value={remaining_hours}
         max={entitled_hours}
-        title={days > 0 ? sign + formatDecimal(days) : '0'}
+        title={formatDecimal(days)}
         caption={hours > 0 ? extraHours : undefined}
       />
       <View style={styles.texts}>
         <Text weight="medium" align="center" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="caption" color="muted" align="center">
-          {t('balance.ofTotal', { total: formatAmount(entitled_hours) })}
+        <Text variant="caption" color={headline.tone ?? 'muted'} align="center">
+          {headline.kind === 'left'
+            ? t('balance.ofTotal', { total: formatAmount(entitled_hours) })
+            : t(`balance.${headline.kind}`)}
         </Text>
       </View>
     </Card>

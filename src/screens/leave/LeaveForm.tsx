@@ -1,4 +1,4 @@
-import type { LeaveBalance } from '@muster/domain/leave/balance-schemas';
+import type { LeaveLedger } from '@muster/domain/leave/ledger-schemas';
 import { newLeaveRequestSchema } from '@muster/domain/leave/schemas';
 import { useTranslation } from 'react-i18next';
 import { SegmentedField } from '../../components/fields/SegmentedField';
@@ -6,20 +6,22 @@ import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { useLeaveApplication } from '../../hooks/leave/useLeaveApplication';
 import { useLeaveDraft } from '../../hooks/leave/useLeaveDraft';
+import type { StackParamList } from '../../types/routes';
 import { LeavePeriodFields } from './LeavePeriodFields';
 import { LeavePreviewCard } from './LeavePreviewCard';
 import { LeaveTypeField } from './LeaveTypeField';
 
 interface LeaveFormProps {
-  /** This year's balances, one for each leave type. */
-  balances: readonly LeaveBalance[];
+  ledger: LeaveLedger;
+  initialValues: StackParamList['LeaveForm'];
 }
 
-export function LeaveForm({ balances }: LeaveFormProps) {
+export function LeaveForm({ ledger, initialValues }: LeaveFormProps) {
   const { t } = useTranslation('leave');
-  const draft = useLeaveDraft(balances);
+  const draft = useLeaveDraft(ledger, initialValues);
   const { preview, sendApplication } = useLeaveApplication(draft);
-  const { form, terms, typeName, allowsHourly } = draft;
+  const { form, terms, type } = draft;
+  const allowsHourly = type?.allow_hourly;
 
   return (
     <FormScreen
@@ -28,12 +30,14 @@ export function LeaveForm({ balances }: LeaveFormProps) {
       onSubmit={sendApplication}
       isSubmitDisabled={Boolean(preview.assessment?.violation)}
     >
-      <LeaveTypeField draft={draft} currentBalances={balances} />
+      <LeaveTypeField draft={draft} ledger={ledger} />
       <SegmentedField
         control={form.control}
         name="unit"
         label={t('form.length')}
-        hint={allowsHourly ? undefined : t('form.noHourly', { type: typeName })}
+        hint={
+          allowsHourly ? undefined : t('form.noHourly', { type: type?.name })
+        }
         options={newLeaveRequestSchema.shape.unit.options.map(unit => ({
           value: unit,
           label: t(`unit.${unit}`),

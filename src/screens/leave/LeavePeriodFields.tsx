@@ -22,7 +22,10 @@ export function LeavePeriodFields({ draft, preview }: LeavePeriodFieldsProps) {
   const { control } = draft.form;
   const { unit } = draft.terms;
   const startDate = draft.terms.start_date || undefined;
-  const { assessment, firstPlan } = preview;
+  const {
+    assessment,
+    plans: [firstPlan],
+  } = preview;
   const invalidField = assessment?.violation?.field;
   const shiftHint =
     firstPlan?.kind === 'work'
@@ -91,7 +94,13 @@ export function LeavePeriodFields({ draft, preview }: LeavePeriodFieldsProps) {
           />
         </FieldRow>
       )}
-      {assessment?.violation && <LeaveViolation assessment={assessment} />}
+      {assessment?.violation && (
+        <LeaveViolation
+          draft={draft}
+          assessment={assessment}
+          unpaidAlternative={preview.unpaidAlternative}
+        />
+      )}
     </>
   );
 }

@@ -1,10 +1,10 @@
 import { toLeavePeriod, type LeaveTerms } from '@muster/domain/leave/terms';
 import { getLeaveInterval } from '@muster/domain/schedule/leave-interval';
+import { toLocalDate } from '@muster/domain/time/zone';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/cards/Card';
 import { ValueRow } from '../../components/cards/ValueRow';
 import { Text } from '../../components/text/Text';
-import { useTimeZone } from '../../hooks/app/useTimeZone';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat';
 import type { LeavePreview } from '../../hooks/leave/useLeavePreview';
@@ -18,10 +18,10 @@ interface LeavePreviewCardProps {
 /** What a draft counts, what it skips and what it leaves. */
 export function LeavePreviewCard({ terms, preview }: LeavePreviewCardProps) {
   const { t } = useTranslation('leave');
-  const { formatTime } = useFormat();
+  const { formatDate, formatTime } = useFormat();
   const { formatAmount } = useLeaveFormat();
-  const timeZone = useTimeZone();
-  const { status, assessment, firstPlan } = preview;
+  const { status, assessment, plans } = preview;
+  const [firstPlan] = plans;
   if (status === 'loading' || status === 'unavailable') {
     return (
       <Card>
@@ -34,8 +34,15 @@ export function LeavePreviewCard({ terms, preview }: LeavePreviewCardProps) {
   }
 
   const { count, projectedBalances, violation } = assessment;
-  const { hours, charges, weekOffCount, holidayCount } = count;
-  const interval = getLeaveInterval(toLeavePeriod(terms), firstPlan, timeZone);
+  const { hours, charges } = count;
+  const weekOffCount = plans.filter(plan => plan.kind === 'week_off').length;
+  const holidayCount = plans.filter(plan => plan.kind === 'holiday').length;
+  const { timezone } = firstPlan;
+  const interval = getLeaveInterval(toLeavePeriod(terms), firstPlan, timezone);
+  const awayDate = interval && toLocalDate(interval.startMs, timezone);
+  // In a night shift, the hours after midnight fall on the next date.
+  const datePrefix =
+    awayDate && awayDate !== firstPlan.date ? `${formatDate(awayDate)}, ` : '';
   const skippedDays = [
     weekOffCount > 0 && t('preview.weekOffs', { count: weekOffCount }),
     holidayCount > 0 && t('preview.holidays', { count: holidayCount }),
@@ -49,7 +56,7 @@ export function LeavePreviewCard({ terms, preview }: LeavePreviewCardProps) {
       {terms.unit !== 'full' && interval && (
         <ValueRow
           label={t('preview.away')}
-          value={`${formatTime(interval.startMs)} – ${formatTime(interval.endMs)}`}
+          value={`${datePrefix}${formatTime(interval.startMs)} – ${formatTime(interval.endMs)}`}
         />
       )}
       {skippedDays.length > 0 && (

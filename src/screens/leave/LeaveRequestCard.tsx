@@ -7,7 +7,7 @@ import { ValueRow } from '../../components/cards/ValueRow';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat';
-import { LEAVE_TONES } from './leave-tones';
+import { LEAVE_TONES, getDisplayStatus } from './leave-tones';
 import { LeaveCountRows } from './LeaveCountRows';
 
 interface LeaveRequestCardProps {
@@ -18,7 +18,8 @@ export function LeaveRequestCard({ request }: LeaveRequestCardProps) {
   const { t } = useTranslation('leave');
   const { formatDate } = useFormat();
   const { formatTitle } = useLeaveFormat();
-  const { status, start_date, end_date, half, start_time } = request;
+  const { start_date, end_date, half, start_time } = request;
+  const status = getDisplayStatus(request);
   const isSingleDate = start_date === end_date;
 
   return (
@@ -30,7 +31,7 @@ export function LeaveRequestCard({ request }: LeaveRequestCardProps) {
       <Divider />
       <ValueRow
         label={t(isSingleDate ? 'form.date' : 'form.from')}
-        value={formatDate(start_date)}
+        value={formatDate(request.start_time_date ?? start_date)}
       />
       {!isSingleDate && (
         <ValueRow label={t('form.to')} value={formatDate(end_date)} />
@@ -40,6 +41,13 @@ export function LeaveRequestCard({ request }: LeaveRequestCardProps) {
         <ValueRow label={t('form.startTime')} value={start_time} />
       ) : null}
       <LeaveCountRows {...request} />
+      {!request.paid && (
+        <ValueRow
+          label={t('unpaid.pay')}
+          value={t('unpaid.label')}
+          valueColor="waiting"
+        />
+      )}
     </Card>
   );
 }

@@ -8,7 +8,33 @@ import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Text } from '../../components/text/Text';
 import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat';
 import { spacing } from '../../themes/metrics';
+import { getBalanceHeadline } from './balance-headline';
 import { BalanceGrid } from './BalanceGrid';
+
+function SummaryCard({ balance }: { balance: LeaveBalance }) {
+  const { t } = useTranslation('leave');
+  const { formatCompactAmount } = useLeaveFormat();
+  const navigation = useNavigation();
+  const { kind, hours, tone } = getBalanceHeadline(balance);
+  return (
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Leave' })}
+    >
+      <Text variant="section" color={tone}>
+        {formatCompactAmount(hours)}
+      </Text>
+      {tone && (
+        <Text variant="caption" color={tone}>
+          {t(`balance.${kind}`)}
+        </Text>
+      )}
+      <Text variant="caption" color="muted" numberOfLines={1}>
+        {balance.name}
+      </Text>
+    </Card>
+  );
+}
 
 interface LeaveSummaryProps {
   balances: readonly LeaveBalance[];
@@ -17,9 +43,9 @@ interface LeaveSummaryProps {
 /** Home's "Leave left" section with its heading; absent without balances. */
 export function LeaveSummary({ balances }: LeaveSummaryProps) {
   const { t } = useTranslation('leave');
-  const { formatCompactAmount } = useLeaveFormat();
-  const navigation = useNavigation();
-  const balancesInUse = balances.filter(isBalanceInUse);
+  const balancesInUse = balances.filter(
+    balance => balance.limited && isBalanceInUse(balance),
+  );
   if (balancesInUse.length === 0) {
     return null;
   }
@@ -29,22 +55,7 @@ export function LeaveSummary({ balances }: LeaveSummaryProps) {
       <SectionHeader title={t('summaryTitle')} />
       <BalanceGrid
         balances={balancesInUse}
-        renderBalance={({ name, remaining_hours }) => (
-          <Card
-            style={styles.card}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Leave' })}
-          >
-            <Text
-              variant="section"
-              color={remaining_hours < 0 ? 'bad' : 'text'}
-            >
-              {formatCompactAmount(remaining_hours)}
-            </Text>
-            <Text variant="caption" color="muted" numberOfLines={1}>
-              {name}
-            </Text>
-          </Card>
-        )}
+        renderBalance={balance => <SummaryCard balance={balance} />}
       />
     </>
   );

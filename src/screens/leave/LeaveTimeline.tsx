@@ -23,7 +23,9 @@ export function LeaveTimeline({ request }: LeaveTimelineProps) {
 
   const steps: TimelineStep[] = [
     {
-      title: t('detail.applied'),
+      title: t(
+        request.is_entered_by_admin ? 'detail.entered' : 'detail.applied',
+      ),
       caption: formatDateTime(created_at),
       tone: 'good',
     },

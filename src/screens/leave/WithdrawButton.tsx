@@ -6,17 +6,24 @@ import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
 import { useApiMutation } from '../../hooks/api/useApiMutation';
 import { useErrorMessage } from '../../hooks/format/useErrorMessage';
 
+const SUBJECTS = {
+  application: { endpoint: leaveEndpoints.withdrawRequest, texts: 'withdraw' },
+  cancellation: {
+    endpoint: leaveEndpoints.withdrawCancellation,
+    texts: 'withdrawCancellation',
+  },
+} as const;
+
 interface WithdrawButtonProps {
-  requestId: string;
+  subject: keyof typeof SUBJECTS;
+  id: string;
 }
 
-export function WithdrawButton({ requestId }: WithdrawButtonProps) {
+export function WithdrawButton({ subject, id }: WithdrawButtonProps) {
   const { t } = useTranslation('leave');
   const getErrorMessage = useErrorMessage();
-  const withdrawal = useApiMutation(
-    leaveEndpoints.withdrawRequest,
-    t('withdraw.done'),
-  );
+  const { endpoint, texts } = SUBJECTS[subject];
+  const withdrawal = useApiMutation(endpoint, t(`${texts}.done`));
   const [isConfirming, setIsConfirming] = useState(false);
 
   function openDialog() {
@@ -28,19 +35,19 @@ export function WithdrawButton({ requestId }: WithdrawButtonProps) {
     <>
       <Button
         variant="danger"
-        label={t('withdraw.action')}
+        label={t(`${texts}.action`)}
         onPress={openDialog}
       />
       <ConfirmDialog
         isVisible={isConfirming && !withdrawal.isSuccess}
-        title={t('withdraw.title')}
-        message={t('withdraw.message')}
+        title={t(`${texts}.title`)}
+        message={t(`${texts}.message`)}
         confirmLabel={t('withdraw.confirm')}
         cancelLabel={t('withdraw.cancel')}
         isDestructive
         isBusy={withdrawal.isPending}
         errorMessage={withdrawal.error && getErrorMessage(withdrawal.error)}
-        onConfirm={() => withdrawal.mutate({ params: { id: requestId } })}
+        onConfirm={() => withdrawal.mutate({ params: { id } })}
         onCancel={() => setIsConfirming(false)}
       />
     </>

@@ -20,6 +20,7 @@ const ICONS_BY_ENTITY: Record<Notification['entity'], LucideIcon> = {
   employee: User,
   expense_claim: Receipt,
   leave_request: TreePalm,
+  leave_type: TreePalm,
   payslip: Wallet,
   plan_change: CalendarDays,
   regularization: CalendarClock,
@@ -30,6 +31,8 @@ const ICONS_BY_ENTITY: Record<Notification['entity'], LucideIcon> = {
 const TONES_BY_EVENT: Record<Notification['event'], Tone> = {
   approved: 'good',
   assigned: 'neutral',
+  cancellation_rejected: 'bad',
+  cancelled: 'neutral',
   closed: 'muted',
   commented: 'neutral',
   disbursed: 'good',
@@ -41,6 +44,7 @@ const TONES_BY_EVENT: Record<Notification['event'], Tone> = {
   resolved: 'good',
   retracted: 'waiting',
   revised: 'neutral',
+  shortened: 'neutral',
 };
 
 interface NotificationCardProps {

@@ -2,7 +2,7 @@ import {
   leaveTypePatchSchema,
   newLeaveTypeSchema,
   type LeaveType,
-} from '@muster/domain/leave/balance-schemas';
+} from '@muster/domain/leave/type-schemas';
 import type { Command } from 'commander';
 import {
   createLeaveType,
@@ -13,6 +13,7 @@ import {
   assertHasOptions,
   parseBoolean,
   parseFieldOptions,
+  parseNumber,
   type FieldOptions,
 } from '../field-options';
 import { formatExamples, formatTable } from '../format';
@@ -26,12 +27,44 @@ const TYPE_OPTIONS: FieldOptions = {
     'whether it can be taken by the hour',
     parseBoolean,
   ],
+  paid: ['--paid <yes|no>', 'whether its days are paid', parseBoolean],
+  limited: ['--limited <yes|no>', 'whether it needs a balance', parseBoolean],
+  accrual: ['--accrual <none|yearly|monthly>', 'when its hours are credited'],
+  hours_per_year: [
+    '--hours-per-year <hours>',
+    'what a full year earns; a day is 8 hours',
+    parseNumber,
+  ],
+  carry_forward_max_hours: [
+    '--carry-forward <hours>',
+    'the most that opens the next year',
+    parseNumber,
+  ],
+  accrual_starts_on: [
+    '--accrual-starts <YYYY-MM-DD>',
+    'nothing is earned before it; by default 1 January of this year',
+  ],
+};
+
+const PATCH_OPTIONS: FieldOptions = {
+  ...TYPE_OPTIONS,
+  effective_on: [
+    '--effective <YYYY-MM-DD>',
+    'when a new policy or --paid starts; by default tomorrow',
+  ],
 };
 
 function formatLeaveTypes(leaveTypes: LeaveType[]): string {
-  const rows = leaveTypes.map(({ name, allow_hourly }) => ({
-    Name: name,
-    Hourly: allow_hourly,
+  const rows = leaveTypes.map(type => ({
+    Name: type.name,
+    Hourly: type.allow_hourly,
+    Paid: type.paid,
+    Limited: type.limited,
+    Accrual:
+      type.accrual === 'none'
+        ? 'none'
+        : `${type.hours_per_year} h a year, ${type.accrual}, from ${type.accrual_starts_on}`,
+    'Carry-forward': `${type.carry_forward_max_hours} h`,
   }));
   return formatTable(rows, 'No leave types.');
 }
@@ -43,7 +76,11 @@ export function addLeaveTypeCommands(program: Command, runtime: Runtime): void {
     .description('add a leave type')
     .addHelpText(
       'after',
-      formatExamples('leave-type add --name Casual --hourly yes'),
+      formatExamples(
+        'leave-type add --name Casual --hourly yes --accrual yearly --hours-per-year 64',
+        'leave-type add --name Earned --accrual monthly --hours-per-year 144 --carry-forward 48',
+        'leave-type add --name Unpaid --paid no --limited no',
+      ),
     )
     .action(async (_options, command: Command) => {
       const fields = parseFieldOptions(
@@ -56,14 +93,14 @@ export function addLeaveTypeCommands(program: Command, runtime: Runtime): void {
       runtime.printResult(leaveType, formatLeaveTypes([leaveType]));
     });
 
-  addFieldOptions(group.command('set <leave-type>'), TYPE_OPTIONS)
+  addFieldOptions(group.command('set <leave-type>'), PATCH_OPTIONS)
     .description('change a leave type')
     .addHelpText('after', formatExamples('leave-type set Casual --hourly no'))
     .action(async (name: string, _options, command: Command) => {
       assertHasOptions(command);
       const patch = parseFieldOptions(
         command,
-        TYPE_OPTIONS,
+        PATCH_OPTIONS,
         leaveTypePatchSchema,
       );
       const session = await runtime.openCompany();

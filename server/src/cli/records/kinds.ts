@@ -1,6 +1,7 @@
 import { advanceKind } from './advance';
 import { claimKind } from './claim';
 import { leaveKind } from './leave';
+import { cancellationKind } from './leave-cancellation';
 import { profileKind } from './profile';
 import { punchKind } from './punch';
 import type { RecordKind } from './record-kind';
@@ -12,6 +13,7 @@ import { ticketKind } from './ticket';
 export const RECORD_KINDS: RecordKind[] = [
   profileKind,
   leaveKind,
+  cancellationKind,
   regularizationKind,
   claimKind,
   advanceKind,

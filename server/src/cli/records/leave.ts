@@ -3,8 +3,7 @@ import {
   type LeaveRequest,
   type LeaveStatus,
 } from '@muster/domain/leave/schemas';
-import { collectPages } from '../../core/db/iterate-pages';
-import { listCompanyBalances } from '../../features/leave/balance-service';
+import { listCompanyBalances } from '../../features/leave/ledger-service';
 import {
   changeLeaveStatus,
   getLeaveRequest,
@@ -18,15 +17,15 @@ async function describeBalances(
   { context, actor }: CompanySession,
   { employee_id, leave_type_id, charges }: LeaveRequest,
 ): Promise<string> {
-  const balances = await collectPages(page =>
-    listCompanyBalances(context.db, actor.companyId, {
-      ...page,
-      employee_id,
-      leave_type_id,
-    }),
+  const query = { employee_id, leave_type_id, limit: 1 };
+  const pages = await Promise.all(
+    charges.map(({ year }) =>
+      listCompanyBalances(context, actor, { ...query, year }),
+    ),
   );
-  return balances
-    .filter(balance => charges.some(charge => charge.year === balance.year))
+  return pages
+    .flatMap(page => page.items)
+    .filter(balance => balance.limited)
     .map(
       ({ year, entitled_hours, used_hours, pending_hours, remaining_hours }) =>
         `${year}: ${remaining_hours} of ${entitled_hours} h left, after ${used_hours} h used and ${pending_hours} h pending`,
@@ -49,6 +48,7 @@ export const leaveKind: RecordKind<LeaveStatus> = {
       fields: {
         Status: request.status,
         Leave: describeLeave(request),
+        Cancelled: request.cancelled_dates.join(', '),
         Balance: await describeBalances(session, request),
         Reason: request.reason,
         Note: request.reviewer_note,

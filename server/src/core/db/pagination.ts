@@ -44,6 +44,23 @@ function filterAfterCursor(
   return sql`(${raw(orderBy.join())}) ${raw(operator)} (${join(sortValues)})`;
 }
 
+/** Pages a short list that is computed whole. The cursor holds an index. */
+export function slicePage<Item>(
+  items: Item[],
+  { cursor, limit }: PageQuery,
+): Page<Item> {
+  const startIndex = cursor ? Number(decodeCursor(cursor, 1)[0]) : 0;
+  if (!Number.isInteger(startIndex) || startIndex < 0) {
+    throw createCursorError();
+  }
+  const endIndex = startIndex + limit;
+  return {
+    items: items.slice(startIndex, endIndex),
+    next_cursor:
+      endIndex < items.length ? encodeCursor([String(endIndex)]) : null,
+  };
+}
+
 /** Keyset pagination: a page costs the same however long the list is. */
 export async function queryPage<Item>(
   db: Database,

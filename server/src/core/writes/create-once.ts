@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { EmployeeActor } from '../auth/actors';
+import type { Actor } from '../auth/actors';
 import type { Context } from '../context';
 import { isPrimaryKeyViolation } from '../db/errors';
 import type { Database } from '../db/query';
@@ -16,10 +16,10 @@ interface Creation<Created> {
   createRecord(write: Write, id: string): Promise<Created>;
 }
 
-/** Creates an employee's record; a retry with the same id gets the first record. */
+/** Creates a record of `actor.employeeId`; a retry with the same id gets the first record. */
 export async function createRecordOnce<Created>(
   context: Context,
-  actor: EmployeeActor,
+  actor: Actor & { employeeId: string },
   { id = randomUUID(), findRecord, createRecord }: Creation<Created>,
 ): Promise<Created> {
   try {

@@ -1,9 +1,6 @@
 import type { ReviewerNotes } from '@muster/domain/api/reviewer-notes';
 import type { Entity } from '@muster/domain/changes/schemas';
-import {
-  notificationSchema,
-  type Notification,
-} from '@muster/domain/notifications/schemas';
+import { notificationSchema } from '@muster/domain/notifications/schemas';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Actor } from '../auth/actors';
 import type { Context } from '../context';
@@ -27,7 +24,9 @@ export interface RequestKind<
   Request extends StoredRequest,
   Input extends Decision = Decision<Request['status']>,
 > {
-  entity: Entity & Notification['entity'];
+  entity: Entity;
+  /** `saveDecision` then tells the employee, about the record that the request is part of. */
+  hasOwnNotifications?: boolean;
   transitions: Record<Request['status'], readonly Request['status'][]>;
   /** A decision that the request already has then succeeds, and changes nothing. */
   allowsRepeat?: boolean;
@@ -96,9 +95,10 @@ export function decideRequest<
 
     const subject = { entity: kind.entity, employeeId };
     write.recordChange({ ...subject, id, action: 'update', details: decision });
-    if (actor.kind === 'admin') {
+    if (actor.kind === 'admin' && !kind.hasOwnNotifications) {
+      const entity = notificationSchema.shape.entity.parse(kind.entity);
       const event = notificationSchema.shape.event.parse(decision.status);
-      write.notifyEmployee({ ...subject, recordId: id, event });
+      write.notifyEmployee({ entity, employeeId, recordId: id, event });
     }
     return getRequest();
   });

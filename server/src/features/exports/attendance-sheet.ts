@@ -95,7 +95,7 @@ async function* computeRows(
       const { days, totals } = computeAttendance(inputs, nowMs);
       return {
         ...employee,
-        ...buildMusterRollEntry(days, actor.timeZone),
+        ...buildMusterRollEntry(days),
         totals,
       };
     });

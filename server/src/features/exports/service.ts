@@ -9,9 +9,11 @@ import { createAttendanceSheet } from './attendance-sheet';
 import { encodeCsv } from './encode-csv';
 import { encodeXlsx } from './encode-xlsx';
 import { createInstalmentSheet } from './instalment-sheet';
+import { createLeaveBalanceSheet } from './leave-balance-sheet';
 
 const SHEET_FACTORIES = {
   attendance: createAttendanceSheet,
+  'leave-balances': createLeaveBalanceSheet,
   'expense-claims': createClaimSheet,
   advances: createAdvanceSheet,
   'advance-instalments': createInstalmentSheet,

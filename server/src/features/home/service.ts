@@ -6,7 +6,7 @@ import type { EmployeeActor } from '../../core/auth/actors';
 import { getLatestCursor } from '../changes/queries';
 import type { Context } from '../../core/context';
 import { getProfile } from '../employees/service';
-import { listEmployeeBalances } from '../leave/balance-service';
+import { listEmployeeBalances } from '../leave/ledger-service';
 import { getHomeActivity } from './queries';
 
 /** Reaches a punch that was missed before a long weekend. */

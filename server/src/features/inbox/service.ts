@@ -9,6 +9,7 @@ import type { InboxSource } from './source';
 import { advanceSource } from './sources/advance';
 import { claimSource } from './sources/claim';
 import { leaveSource } from './sources/leave';
+import { cancellationSource } from './sources/leave-cancellation';
 import { profileSource } from './sources/profile';
 import { punchSource } from './sources/punch';
 import { regularizationSource } from './sources/regularization';
@@ -18,6 +19,7 @@ import { ticketSource } from './sources/ticket';
 const SOURCES: InboxSource[] = [
   profileSource,
   leaveSource,
+  cancellationSource,
   regularizationSource,
   claimSource,
   advanceSource,

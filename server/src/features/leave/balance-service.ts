@@ -1,56 +1,21 @@
-import {
-  MAX_PAGE_SIZE,
-  type Page,
-  type PageQuery,
-} from '@muster/domain/api/pagination';
-import type { LeaveBalanceListQuery } from '@muster/domain/leave/admin-endpoints';
-import { addRemainingHours } from '@muster/domain/leave/balance';
 import type {
   AdminLeaveBalance,
-  LeaveBalance,
   LeaveBalanceInput,
 } from '@muster/domain/leave/balance-schemas';
-import { getYear } from '@muster/domain/time/calendar';
-import { toLocalDate } from '@muster/domain/time/zone';
-import type { AdminActor, EmployeeActor } from '../../core/auth/actors';
+import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { mapConstraintErrors } from '../../core/db/errors';
-import type { Database } from '../../core/db/query';
 import { createNotFoundError, requireRecord } from '../../core/errors';
 import { applyPatch } from '../../core/writes/apply-patch';
 import { runWrite, type Write } from '../../core/writes/run-write';
-import {
-  listCompanyBalanceRows,
-  listEmployeeBalanceRows,
-  upsertBalanceRows,
-  type SavedLeaveBalance,
-} from './balance-queries';
+import { upsertBalanceRows, type SavedLeaveBalance } from './balance-queries';
+import { listCompanyBalances } from './ledger-service';
 import { lockLeaveInputs } from './locks';
 
 const CONSTRAINT_ERRORS = {
   leave_balances_employee_fkey: () => createNotFoundError('employee'),
   leave_balances_leave_type_fkey: () => createNotFoundError('leave type'),
 };
-
-/** Lists every leave type. `query.year` defaults to the company's current year. */
-export async function listEmployeeBalances(
-  { db, clock }: Context,
-  actor: EmployeeActor,
-  query: PageQuery & { year?: number } = { limit: MAX_PAGE_SIZE },
-): Promise<Page<LeaveBalance>> {
-  const year = query.year ?? getYear(toLocalDate(clock.now(), actor.timeZone));
-  const page = await listEmployeeBalanceRows(db, actor, year, query);
-  return { ...page, items: page.items.map(addRemainingHours) };
-}
-
-export async function listCompanyBalances(
-  db: Database,
-  companyId: string,
-  query: LeaveBalanceListQuery,
-): Promise<Page<AdminLeaveBalance>> {
-  const page = await listCompanyBalanceRows(db, companyId, query);
-  return { ...page, items: page.items.map(addRemainingHours) };
-}
 
 /** Inputs with the same employee, type and year apply in order. */
 function mergeRepeatedInputs(inputs: LeaveBalanceInput[]): LeaveBalanceInput[] {
@@ -95,10 +60,14 @@ export function putLeaveBalance(
 ): Promise<AdminLeaveBalance> {
   return runWrite(context, actor, async write => {
     await saveLeaveBalances(write, [input]);
-    const { items } = await listCompanyBalances(write.db, actor.companyId, {
-      ...input,
-      limit: 1,
-    });
+    const { items } = await listCompanyBalances(
+      { ...context, db: write.db },
+      actor,
+      {
+        ...input,
+        limit: 1,
+      },
+    );
     return requireRecord(items[0], 'leave balance');
   });
 }

@@ -32,11 +32,11 @@ async function listRecountedRequests(
       requireRecord(schedules.get(request.employee_id), 'employee'),
       toDateRange(request),
     );
-    const period = toLeavePeriod(request);
-    const { hours, charges } = countLeave(period, plans, actor.timeZone);
-    return isDeepStrictEqual(charges, request.charges)
-      ? []
-      : [{ ...request, hours, charges }];
+    const recounted = {
+      ...request,
+      ...countLeave(toLeavePeriod(request), plans),
+    };
+    return isDeepStrictEqual(recounted, request) ? [] : [recounted];
   });
 }
 

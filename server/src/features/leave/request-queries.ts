@@ -1,12 +1,15 @@
 import type { DateRange } from '@muster/domain/api/fields';
 import type { LeaveRequestListQuery } from '@muster/domain/leave/admin-endpoints';
+import type { LeaveCount } from '@muster/domain/leave/count';
 import type { LeaveRequest, LeaveStatus } from '@muster/domain/leave/schemas';
 import type { LeaveTerms } from '@muster/domain/leave/terms';
+import type { LeaveType } from '@muster/domain/leave/type-schemas';
 import type { ReviewerNotes } from '@muster/domain/api/reviewer-notes';
 import sql from 'sql-template-tag';
-import type { Actor, EmployeeActor } from '../../core/auth/actors';
+import type { Actor } from '../../core/auth/actors';
 import { filterByActor } from '../../core/db/actor-filter';
 import { filterByDates, filterByValue } from '../../core/db/filters';
+import { toJsonArray } from '../../core/db/json';
 import { queryPage } from '../../core/db/pagination';
 import {
   executeStatement,
@@ -19,15 +22,31 @@ import {
   assignDecision,
   type Decision,
 } from '../../core/writes/decide-request';
+import type { Write } from '../../core/writes/run-write';
+import {
+  CANCELLATION_COLUMNS,
+  getCreationFields,
+} from './cancellation-queries';
 
-type RequestCount = Pick<LeaveRequest, 'id' | 'hours' | 'charges'>;
+type RequestCount = LeaveCount & Pick<LeaveRequest, 'id' | 'cancelled_dates'>;
 
-type NewRequestRow = LeaveTerms & RequestCount & { reason: string };
+type NewRequestRow = LeaveTerms &
+  RequestCount &
+  Pick<LeaveRequest, 'employee_id' | 'reason' | 'paid' | 'applied_on'>;
+
+const CANCELLATIONS = sql`
+  SELECT ${CANCELLATION_COLUMNS}
+  FROM leave_cancellations
+  WHERE leave_request_id = leave_requests.id
+  ORDER BY created_at, start_date`;
 
 const REQUEST_COLUMNS = sql`
   id, employee_id, leave_type_id, unit, start_date, end_date, half, start_time,
   requested_hours, hours, reason, status, reviewer_note, earlier_notes,
-  created_at, approved_at, decided_at,
+  created_at, approved_at, decided_at, applied_on,
+  counted_dates::text[], cancelled_dates::text[], start_time_date,
+  paid IS NOT FALSE AS paid, entered_by IS NOT NULL AS is_entered_by_admin,
+  ${toJsonArray(CANCELLATIONS)} AS cancellations,
   (SELECT name FROM leave_types WHERE id = leave_type_id) AS leave_type_name,
   (
     SELECT json_agg(json_build_object('year', year, 'hours', hours) ORDER BY year)
@@ -59,6 +78,13 @@ export function findLeaveRequest(db: Database, actor: Actor, id: string) {
   return queryOptionalRow<LeaveRequest>(
     db,
     sql`SELECT ${REQUEST_COLUMNS} FROM leave_requests WHERE id = ${id} AND ${filterByActor(actor)}`,
+  );
+}
+
+export function listRequestsByIds(db: Database, actor: Actor, ids: string[]) {
+  return queryRows<LeaveRequest>(
+    db,
+    sql`SELECT ${REQUEST_COLUMNS} FROM leave_requests WHERE id = ANY (${ids}) AND ${filterByActor(actor)}`,
   );
 }
 
@@ -95,26 +121,17 @@ function upsertCharges(db: Database, counts: RequestCount[]) {
 }
 
 export async function insertLeaveRequest(
-  db: Database,
-  actor: EmployeeActor,
+  write: Write,
   request: NewRequestRow,
-  now: Date,
 ): Promise<void> {
+  const row = { ...request, ...getCreationFields(write) };
   await executeStatement(
-    db,
+    write.db,
     sql`
-      INSERT INTO leave_requests (
-        id, company_id, employee_id, leave_type_id, unit, start_date, end_date,
-        half, start_time, requested_hours, hours, reason, status, created_at
-      )
-      VALUES (
-        ${request.id}, ${actor.companyId}, ${actor.employeeId}, ${request.leave_type_id},
-        ${request.unit}, ${request.start_date}, ${request.end_date},
-        ${request.half}, ${request.start_time}, ${request.requested_hours},
-        ${request.hours}, ${request.reason}, 'pending', ${now}
-      )`,
+      INSERT INTO leave_requests
+      SELECT * FROM json_populate_record(NULL::leave_requests, ${toJsonParameter(row)})`,
   );
-  await upsertCharges(db, [request]);
+  await upsertCharges(write.db, [request]);
 }
 
 export async function updateRequestCounts(
@@ -125,14 +142,32 @@ export async function updateRequestCounts(
     db,
     sql`
       UPDATE leave_requests
-      SET hours = counted.hours
-      FROM unnest(
-        ${counts.map(count => count.id)}::uuid[],
-        ${counts.map(count => count.hours)}::integer[]
-      ) AS counted (id, hours)
+      SET hours = counted.hours,
+        counted_dates = counted.counted_dates,
+        cancelled_dates = counted.cancelled_dates,
+        start_time_date = counted.start_time_date
+      FROM json_populate_recordset(NULL::leave_requests, ${toJsonParameter(counts)}) AS counted
       WHERE leave_requests.id = counted.id`,
   );
   await upsertCharges(db, counts);
+}
+
+/** Returns the requests whose `paid` changes. A first value covers all earlier time. */
+export function updateRequestsPaid(
+  db: Database,
+  { id, company_id, paid }: LeaveType,
+  firstDate: string,
+) {
+  return queryRows<Pick<LeaveRequest, 'id' | 'employee_id' | 'status'>>(
+    db,
+    sql`
+      UPDATE leave_requests
+      SET paid = ${paid}
+      WHERE company_id = ${company_id} AND leave_type_id = ${id}
+        AND (paid IS NULL OR start_date >= ${firstDate})
+        AND (paid IS NOT FALSE) <> ${paid}
+      RETURNING id, employee_id, status`,
+  );
 }
 
 export function updateRequestStatus(

@@ -1,6 +1,5 @@
 import { assessLeave } from '@muster/domain/leave/assessment';
-import { addRemainingHours } from '@muster/domain/leave/balance';
-import { listLeaveYears, type LeaveCount } from '@muster/domain/leave/count';
+import { listPendingCancellations } from '@muster/domain/leave/cancellation';
 import type {
   LeaveRequest,
   LeaveStatus,
@@ -14,25 +13,32 @@ import {
   type LeaveTerms,
 } from '@muster/domain/leave/terms';
 import { buildDayPlans } from '@muster/domain/schedule/day-plans';
-import type { Actor, EmployeeActor } from '../../core/auth/actors';
+import { getYear } from '@muster/domain/time/calendar';
+import type { Actor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
 import { assertNoViolation, requireRecord } from '../../core/errors';
-import { getRosterSources } from '../plans/queries';
 import { createRecordOnce } from '../../core/writes/create-once';
 import {
   decideRequest,
   type Decision,
   type RequestKind,
 } from '../../core/writes/decide-request';
-import { listTypeBalanceRows } from './balance-queries';
+import type { Write } from '../../core/writes/run-write';
+import { getRosterSources, type EmployeeScope } from '../plans/queries';
+import { settleCancellations } from './cancelled-dates';
+import { getLeaveLedger } from './ledger-queries';
+import { requireType } from './ledger-service';
 import { lockLeaveInputs } from './locks';
 import {
   findLeaveRequest,
   insertLeaveRequest,
-  listActiveRequests,
+  updateRequestCounts,
   updateRequestStatus,
 } from './request-queries';
+
+type AssessedRequest = LeaveTerms &
+  Pick<LeaveRequest, 'employee_id' | 'applied_on' | 'cancelled_dates'>;
 
 export async function getLeaveRequest(
   db: Database,
@@ -42,57 +48,63 @@ export async function getLeaveRequest(
   return requireRecord(await findLeaveRequest(db, actor, id), 'leave request');
 }
 
-/** Counts the hours of `terms`, or throws the rule that refuses them. */
-async function countAcceptedLeave(
-  db: Database,
-  actor: EmployeeActor,
-  terms: LeaveTerms,
-): Promise<LeaveCount> {
-  const { companyId, employeeId, timeZone } = actor;
-  const period = toLeavePeriod(terms);
-  const range = toDateRange(terms);
-  const balances = await listTypeBalanceRows(
-    db,
-    actor,
-    terms.leave_type_id,
-    listLeaveYears(period),
-  );
-  const { allow_hourly } = requireRecord(balances[0], 'leave type');
-  const schedule = await getRosterSources(db, actor, range);
-  const others = await listActiveRequests(db, companyId, range, [employeeId]);
+/** Counts `request`, or throws the rule that refuses it. */
+async function acceptLeave({ db, actor }: Write, request: AssessedRequest) {
+  const employee = {
+    companyId: actor.companyId,
+    employeeId: request.employee_id,
+  };
+  const range = toDateRange(request);
+  await lockLeaveInputs(db, actor.companyId, 'shared');
+  const ledger = await getLeaveLedger(db, employee, getYear(range.from));
+  const type = requireType(ledger, request.leave_type_id);
+  const schedule = await getRosterSources(db, employee, range);
 
-  const { count, violation } = assessLeave(period, {
-    timeZone,
-    allowsHourly: allow_hourly,
+  const { count, violation } = assessLeave(toLeavePeriod(request), {
+    type,
+    ledger,
     plans: buildDayPlans(schedule, range),
-    otherLeave: others.map(toLeavePeriod),
-    balances: balances.map(addRemainingHours),
+    workedDates: [],
   });
   assertNoViolation(violation);
-  return count;
+  return { count, type };
 }
 
+/** An admin's request is approved at once; an employee's awaits a decision. */
 export function createLeaveRequest(
   context: Context,
-  actor: EmployeeActor,
+  actor: Actor & EmployeeScope,
   newRequest: NewLeaveRequest,
 ): Promise<LeaveRequest> {
-  const terms = toLeaveTerms(newRequest);
+  const { employeeId } = actor;
+  const details = { ...toLeaveTerms(newRequest), reason: newRequest.reason };
   return createRecordOnce(context, actor, {
     id: newRequest.id,
-    findRecord: (db, id) => findLeaveRequest(db, actor, id),
+    async findRecord(db, id) {
+      const stored = await findLeaveRequest(db, actor, id);
+      return stored?.employee_id === employeeId ? stored : undefined;
+    },
     async createRecord(write, id) {
-      const { db, now } = write;
-      await lockLeaveInputs(db, actor.companyId, 'shared');
-      const { hours, charges } = await countAcceptedLeave(db, actor, terms);
-      const row = { ...terms, id, hours, charges, reason: newRequest.reason };
-      await insertLeaveRequest(db, actor, row, now);
-      write.publishChange({
-        entity: 'leave_request',
+      const request = {
+        ...details,
         id,
-        employeeId: actor.employeeId,
+        employee_id: employeeId,
+        applied_on: write.today,
+        cancelled_dates: [],
+      };
+      const { count, type } = await acceptLeave(write, request);
+      await insertLeaveRequest(write, {
+        ...request,
+        ...count,
+        paid: type.paid,
       });
-      return getLeaveRequest(db, actor, id);
+
+      const subject = { entity: 'leave_request', employeeId } as const;
+      write.recordChange({ ...subject, id, action: 'create', details });
+      if (actor.kind === 'admin') {
+        write.notifyEmployee({ ...subject, recordId: id, event: 'approved' });
+      }
+      return getLeaveRequest(write.db, actor, id);
     },
   });
 }
@@ -101,8 +113,20 @@ const LEAVE_KIND: RequestKind<LeaveRequest> = {
   entity: 'leave_request',
   transitions: LEAVE_TRANSITIONS,
   getRequest: getLeaveRequest,
-  saveDecision: ({ db, now }, { id }, decision) =>
-    updateRequestStatus(db, id, decision, now),
+
+  async saveDecision(write, request, decision) {
+    // A rejection freed the dates and hours, which may have been taken since.
+    if (request.status === 'rejected') {
+      const { count } = await acceptLeave(write, request);
+      await updateRequestCounts(write.db, [{ ...request, ...count }]);
+    }
+    await settleCancellations(
+      write,
+      listPendingCancellations(request),
+      'withdrawn',
+    );
+    await updateRequestStatus(write.db, request.id, decision, write.now);
+  },
 };
 
 export function changeLeaveStatus(

@@ -1,13 +1,26 @@
+import {
+  datePolicyChange,
+  getDefaultTypeFields,
+  getEffectiveDate,
+} from '@muster/domain/leave/policy';
 import type {
   LeaveType,
+  LeaveTypePatch,
   NewLeaveType,
-} from '@muster/domain/leave/balance-schemas';
+} from '@muster/domain/leave/type-schemas';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { mapConstraintErrors } from '../../core/db/errors';
 import { createConflictError, requireRecord } from '../../core/errors';
-import { runWrite } from '../../core/writes/run-write';
-import { insertLeaveType, patchLeaveType } from './type-queries';
+import { applyPatch } from '../../core/writes/apply-patch';
+import { runWrite, type Write } from '../../core/writes/run-write';
+import { lockLeaveInputs } from './locks';
+import { updateRequestsPaid } from './request-queries';
+import {
+  findLeaveType,
+  insertLeaveType,
+  replaceLeaveType,
+} from './type-queries';
 
 const CONSTRAINT_ERRORS = {
   leave_types_name_key: () =>
@@ -24,8 +37,13 @@ export function createLeaveType(
   newType: NewLeaveType,
 ): Promise<LeaveType> {
   return runWrite(context, actor, async write => {
+    const defaultType: Omit<LeaveType, 'id'> = {
+      ...getDefaultTypeFields(write.today),
+      company_id: actor.companyId,
+      name: newType.name,
+    };
     const leaveType = await mapConstraintErrors(
-      insertLeaveType(write.db, actor.companyId, newType),
+      insertLeaveType(write.db, applyPatch(defaultType, newType)),
       CONSTRAINT_ERRORS,
     );
     write.recordChange({
@@ -39,20 +57,52 @@ export function createLeaveType(
   });
 }
 
+/** Leave that has begun before `firstDate` stays as paid as it was. */
+async function applyPaidChange(
+  write: Write,
+  type: LeaveType,
+  firstDate: string,
+) {
+  for (const request of await updateRequestsPaid(write.db, type, firstDate)) {
+    const subject = {
+      entity: 'leave_request',
+      employeeId: request.employee_id,
+    } as const;
+    write.publishChange({ ...subject, id: request.id });
+    if (request.status === 'pending' || request.status === 'approved') {
+      write.notifyEmployee({
+        ...subject,
+        recordId: request.id,
+        event: 'revised',
+      });
+    }
+  }
+}
+
 export function updateLeaveType(
   context: Context,
   actor: AdminActor,
   id: string,
-  patch: Partial<NewLeaveType>,
+  patch: LeaveTypePatch,
 ): Promise<LeaveType> {
   return runWrite(context, actor, async write => {
-    const leaveType = requireRecord(
-      await mapConstraintErrors(
-        patchLeaveType(write.db, actor.companyId, id, patch),
-        CONSTRAINT_ERRORS,
-      ),
+    const { db, today } = write;
+    await lockLeaveInputs(db, actor.companyId, 'exclusive');
+    const stored = requireRecord(
+      await findLeaveType(db, actor.companyId, id),
       'leave type',
     );
+    const revised = applyPatch(stored, patch);
+    const leaveType = await mapConstraintErrors(
+      replaceLeaveType(db, {
+        ...revised,
+        ...datePolicyChange(stored, revised, patch, today),
+      }),
+      CONSTRAINT_ERRORS,
+    );
+    if (patch.paid !== undefined) {
+      await applyPaidChange(write, leaveType, getEffectiveDate(patch, today));
+    }
     write.recordChange({
       entity: 'leave_type',
       id,

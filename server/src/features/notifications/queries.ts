@@ -25,6 +25,8 @@ const RECORD_SUMMARY = sql`
   SELECT (SELECT name FROM leave_types WHERE id = leave_type_id), start_date, end_date
   FROM leave_requests WHERE entity = 'leave_request' AND id = record_id
   UNION ALL
+  SELECT name, NULL, NULL FROM leave_types WHERE entity = 'leave_type' AND id = record_id
+  UNION ALL
   SELECT NULL, month, NULL FROM payslips WHERE entity = 'payslip' AND id = record_id
   UNION ALL
   SELECT NULL, (previous_plans -> 0 ->> 'date')::date, (previous_plans -> -1 ->> 'date')::date

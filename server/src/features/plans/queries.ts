@@ -99,6 +99,7 @@ export function selectScheduledLeave(
   return toJsonArray(sql`
     SELECT
       id, status, unit, start_date, end_date, half, hours,
+      paid IS NOT FALSE AS paid, applied_on, cancelled_dates,
       ${formatTimeColumn('start_time')},
       (SELECT name FROM leave_types WHERE id = leave_type_id) AS leave_type_name
     FROM leave_requests

@@ -17,10 +17,6 @@ function buildSiteRequest() {
   return { body: { ...TEST_SITE, name: `Site ${randomUUID()}` } };
 }
 
-function buildLeaveTypeRequest() {
-  return { body: { name: `Leave ${randomUUID()}`, allow_hourly: true } };
-}
-
 function buildEmployeeRequest({ company }: SampleScenario) {
   const code = randomUUID();
   const body = {
@@ -104,17 +100,6 @@ export const ADMIN_SAMPLES: SampleBuilders = {
   }),
   'POST /admin/punches/:id/void': () => ({
     body: { reason: 'Added in error' },
-  }),
-  'POST /admin/leave-types': buildLeaveTypeRequest,
-  'PATCH /admin/leave-types/:id': buildLeaveTypeRequest,
-  'PUT /admin/leave-balances': ({ owner, leaveType }) => ({
-    body: {
-      employee_id: owner.id,
-      leave_type_id: leaveType.id,
-      year: 2028,
-      entitled_hours: 96,
-      prior_used_hours: 4.5,
-    },
   }),
   'PUT /admin/payslips': ({ owner }) => ({
     body: buildPayslip(owner, {

@@ -105,20 +105,6 @@ export const EMPLOYEE_SAMPLES: SampleBuilders = {
   'POST /regularizations/batch': scenario => ({
     body: { regularizations: [buildRegularization(scenario)] },
   }),
-  'POST /leave-requests': ({ leaveType, takeFutureDate }) => {
-    const date = takeFutureDate();
-    const body = {
-      id: randomUUID(),
-      leave_type_id: leaveType.id,
-      unit: 'hourly',
-      start_date: date,
-      end_date: date,
-      start_time: '10:00',
-      hours: 2,
-      reason: 'Family event',
-    };
-    return { body };
-  },
   'POST /expense-claims': async scenario => ({
     body: { id: randomUUID(), ...(await buildClaim(scenario, 'submitted')) },
   }),

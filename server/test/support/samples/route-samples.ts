@@ -4,6 +4,7 @@ import { routeTable } from '../../../src/route-table';
 import { requireSuccess, type TestClient } from '../test-client';
 import { ADMIN_SAMPLES } from './admin-samples';
 import { EMPLOYEE_SAMPLES } from './employee-samples';
+import { LEAVE_SAMPLES } from './leave-samples';
 import {
   sendRequestAs,
   type SampleRequest,
@@ -18,6 +19,7 @@ const SAMPLE_BUILDERS = {
   ...EMPLOYEE_SAMPLES,
   ...ADMIN_SAMPLES,
   ...SCHEDULE_SAMPLES,
+  ...LEAVE_SAMPLES,
 };
 
 /** A request gets those that its endpoint declares. */
@@ -45,6 +47,7 @@ const PARAM_BUILDERS: Record<string, ParamBuilder> = {
   exports: async () => 'attendance',
   holidays: takeFieldOf('POST /admin/holidays'),
   imports: async () => 'employees',
+  'leave-cancellations': takeFieldOf('POST /leave-requests/:id/cancellations'),
   'leave-requests': takeFieldOf('POST /leave-requests'),
   'leave-types': takeFieldOf('POST /admin/leave-types'),
   media: takeFieldOf('POST /media', 'path'),

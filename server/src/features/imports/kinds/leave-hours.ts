@@ -1,5 +1,5 @@
 import {
-  leaveBalanceInputSchema,
+  balanceHoursSchema,
   type LeaveBalanceInput,
 } from '@muster/domain/leave/balance-schemas';
 import { FULL_DAY_HOURS } from '@muster/domain/leave/count';
@@ -25,8 +25,6 @@ type BalanceHours = Pick<
   'entitled_hours' | 'prior_used_hours'
 >;
 
-const hoursSchema = leaveBalanceInputSchema.shape.entitled_hours;
-
 function checkColumns(
   { headerRow, log }: Table<LeaveBalanceField>,
   columns: BalanceColumns,
@@ -37,7 +35,7 @@ function checkColumns(
     addNotice(
       log,
       { row: headerRow, column: usedColumn },
-      'No column holds the entitlement for this one, so a new balance is entitled to nothing.',
+      'No column holds the entitlement for this one, so a new balance is entitled to nothing beyond what its type accrues.',
     );
   }
   for (const column of [entitled, used].filter(item => item !== undefined)) {
@@ -62,7 +60,7 @@ export function createHoursReader(
   );
   const parseHours = (cell: Cell, hoursPerUnit: number) =>
     validateValue(
-      hoursSchema,
+      balanceHoursSchema,
       Math.round(Number(parseNumber(cell)) * hoursPerUnit * 100) / 100,
     );
 

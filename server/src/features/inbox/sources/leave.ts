@@ -6,27 +6,31 @@ import {
 import { listLeaveRequests } from '../../leave/request-queries';
 import { buildSummary, summarizePage, type InboxSource } from '../source';
 
+export function describeDates(startDate: string, endDate: string): string {
+  return startDate === endDate ? startDate : `${startDate} to ${endDate}`;
+}
+
 function describePeriod({
   unit,
   start_date,
   end_date,
   half,
   start_time,
+  start_time_date,
 }: LeaveRequest): string {
   switch (unit) {
     case 'full':
-      return start_date === end_date
-        ? start_date
-        : `${start_date} to ${end_date}`;
+      return describeDates(start_date, end_date);
     case 'half':
       return `${start_date}, ${half} half`;
     case 'hourly':
-      return `${start_date} from ${start_time}`;
+      return `${start_time_date} from ${start_time}`;
   }
 }
 
 export function describeLeave(request: LeaveRequest): string {
-  return `${request.leave_type_name}, ${request.hours} h, ${describePeriod(request)}`;
+  const hours = `${request.hours} h${request.paid ? '' : ' unpaid'}`;
+  return `${request.leave_type_name}, ${hours}, ${describePeriod(request)}`;
 }
 
 export const leaveSource: InboxSource<LeaveStatus> = {

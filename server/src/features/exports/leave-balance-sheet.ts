@@ -1,0 +1,81 @@
+import type { DateRange } from '@muster/domain/api/fields';
+import {
+  listMonthEndBalances,
+  type MonthEndBalance,
+} from '@muster/domain/leave/month-end';
+import { getYear } from '@muster/domain/time/calendar';
+import type { AdminActor } from '../../core/auth/actors';
+import type { Context } from '../../core/context';
+import { requireRecord } from '../../core/errors';
+import { getLedgersByEmployee } from '../leave/ledger-queries';
+import { listRollEmployees } from './queries';
+import {
+  EMPLOYEE_COLUMNS,
+  createSheet,
+  defineColumn,
+  type Column,
+  type ExportedEmployee,
+  type Sheet,
+} from './sheet';
+
+/** Small, because computing a batch blocks the event loop that also serves punches. */
+const EMPLOYEES_PER_BATCH = 50;
+
+type BalanceRow = ExportedEmployee & MonthEndBalance;
+
+/** Empty for an unlimited type, which has no balance. */
+function defineBalanceColumn(
+  heading: string,
+  getHours: (row: BalanceRow) => number,
+) {
+  return defineColumn<BalanceRow>(heading, 'number', row =>
+    row.limited ? getHours(row) : null,
+  );
+}
+
+const COLUMNS: Column<BalanceRow>[] = [
+  ...EMPLOYEE_COLUMNS,
+  defineColumn('Leave type', 'text', row => row.name, 20),
+  defineColumn('Paid', 'text', row => (row.paid ? 'yes' : 'no')),
+  defineColumn('Year', 'number', row => row.year),
+  defineBalanceColumn('Entitled hours', row => row.entitled_hours),
+  defineColumn('Used hours', 'number', row => row.used_hours),
+  defineColumn('Pending hours', 'number', row => row.pending_hours),
+  defineBalanceColumn('Remaining hours', row => row.remaining_hours),
+  defineColumn('Hours taken in month', 'number', row => row.takenHours),
+  defineBalanceColumn('Hours at month end', row => row.closingHours),
+];
+
+/** A row for each employee and each leave type that they have or took. */
+export async function createLeaveBalanceSheet(
+  { db }: Context,
+  actor: AdminActor,
+  month: DateRange,
+): Promise<Sheet> {
+  const employees = await listRollEmployees(db, actor, month);
+
+  async function* computeRows(): AsyncGenerator<BalanceRow[]> {
+    for (
+      let index = 0;
+      index < employees.length;
+      index += EMPLOYEES_PER_BATCH
+    ) {
+      const batch = employees.slice(index, index + EMPLOYEES_PER_BATCH);
+      const ledgers = await getLedgersByEmployee(
+        db,
+        actor.companyId,
+        batch.map(employee => employee.id),
+        getYear(month.to),
+      );
+      yield batch.flatMap(employee => {
+        const ledger = requireRecord(ledgers.get(employee.id), 'employee');
+        return listMonthEndBalances(ledger, month).map(balance => ({
+          ...employee,
+          ...balance,
+        }));
+      });
+    }
+  }
+
+  return createSheet(COLUMNS, computeRows());
+}

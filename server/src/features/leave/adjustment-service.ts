@@ -1,0 +1,54 @@
+import { checkAdjustment } from '@muster/domain/leave/adjustment';
+import type {
+  LeaveAdjustment,
+  NewLeaveAdjustment,
+} from '@muster/domain/leave/balance-schemas';
+import { getYear } from '@muster/domain/time/calendar';
+import type { AdminActor } from '../../core/auth/actors';
+import type { Context } from '../../core/context';
+import { assertNoViolation } from '../../core/errors';
+import { createRecordOnce } from '../../core/writes/create-once';
+import { findAdjustment, insertAdjustment } from './adjustment-queries';
+import { getLeaveLedger } from './ledger-queries';
+import { requireAccount } from './ledger-service';
+import { lockLeaveInputs } from './locks';
+
+export function createLeaveAdjustment(
+  context: Context,
+  actor: AdminActor,
+  input: NewLeaveAdjustment,
+): Promise<LeaveAdjustment> {
+  const { employee_id: employeeId, leave_type_id: typeId } = input;
+  const scopedActor = { ...actor, employeeId };
+  return createRecordOnce(context, scopedActor, {
+    id: input.id,
+    findRecord: (db, id) => findAdjustment(db, employeeId, id),
+    async createRecord(write, id) {
+      const { db, now } = write;
+      await lockLeaveInputs(db, actor.companyId, 'shared');
+      const ledger = await getLeaveLedger(db, scopedActor, getYear(input.date));
+      assertNoViolation(checkAdjustment(requireAccount(ledger, typeId), input));
+
+      write.recordChange({
+        entity: 'leave_balance',
+        id,
+        employeeId,
+        action: 'adjust',
+        details: input,
+      });
+      write.notifyEmployee({
+        entity: 'leave_type',
+        recordId: typeId,
+        employeeId,
+        event: 'revised',
+      });
+      return insertAdjustment(db, {
+        ...input,
+        id,
+        company_id: actor.companyId,
+        created_by: actor.name,
+        created_at: now.toISOString(),
+      });
+    },
+  });
+}
