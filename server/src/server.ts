@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { setTimeout as delay } from 'node:timers/promises';
 import { startAnnouncementSchedule } from './features/announcements/schedule';
 import { startCleanup } from './features/cleanup/schedule';
 import type { Context } from './core/context';
@@ -11,28 +12,41 @@ import { SettingsError } from './core/settings';
 import { startStreamServer } from './features/stream/stream-server';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+/** For the answers to aborted work to reach their clients. */
+const FINAL_ANSWER_TIMEOUT_MS = 2000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
 const LISTEN_BACKLOG = 4096;
 
 export interface RunningServer {
   port: number;
   /** Finishes the requests in flight. The caller then closes the context. */
-  stop(): Promise<void>;
+  stop(timeoutMs?: number): Promise<void>;
 }
 
-async function drainHttpServer(httpServer: Server): Promise<void> {
+/** A write that outlasts the timeout is rolled back and answered, before its connection is cut. */
+async function drainHttpServer(
+  context: Context,
+  httpServer: Server,
+  timeoutMs: number,
+): Promise<void> {
   // `close` ends only the connections that are idle at the moment of the call.
   const sweepTimer = setInterval(
     () => httpServer.closeIdleConnections(),
     IDLE_SWEEP_INTERVAL_MS,
   );
-  const deadlineTimer = setTimeout(
-    () => httpServer.closeAllConnections(),
-    SHUTDOWN_TIMEOUT_MS,
-  );
-  await once(httpServer.close(), 'close');
+  const closing = once(httpServer.close(), 'close').then(() => true);
+  const closesWithin = (delayMs: number) =>
+    Promise.race([closing, delay(delayMs, false, { ref: false })]);
+
+  if (!(await closesWithin(timeoutMs))) {
+    context.abortWork();
+    await context.queues.imports.waitForTasks();
+    await context.queues.longWrites.waitForTasks();
+    await closesWithin(FINAL_ANSWER_TIMEOUT_MS);
+    httpServer.closeAllConnections();
+    await closing;
+  }
   clearInterval(sweepTimer);
-  clearTimeout(deadlineTimer);
 }
 
 /** Listens on the settings' HOST and PORT. The caller has run `prepareDatabase`. */
@@ -52,10 +66,13 @@ export async function startServer(context: Context): Promise<RunningServer> {
 
   return {
     port: (httpServer.address() as AddressInfo).port,
-    async stop() {
+    async stop(timeoutMs = SHUTDOWN_TIMEOUT_MS) {
       stopCleanup();
       stopAnnouncementSchedule();
-      await Promise.all([drainHttpServer(httpServer), stopStreamServer()]);
+      await Promise.all([
+        drainHttpServer(context, httpServer, timeoutMs),
+        stopStreamServer(),
+      ]);
     },
   };
 }

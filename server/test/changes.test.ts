@@ -9,7 +9,7 @@ import { closeContext, createContext } from '../src/core/context';
 import { runTransaction } from '../src/core/db/transaction';
 import { startServer } from '../src/server';
 import { requireSuccess, type TestClient } from './support/test-client';
-import type { TestCompany } from './support/test-company';
+import { TEST_SITE, type TestCompany } from './support/test-company';
 import { startTestServer } from './support/test-server';
 import { openTestSocket } from './support/test-socket';
 import { waitUntil } from './support/wait-until';
@@ -51,6 +51,7 @@ describe('GET /changes', () => {
     await company.addEmployee();
     await server.createCompany();
     assert.deepEqual(listIds(await listChanges(employee, '/changes')), [
+      company.id,
       company.site.id,
       employee.id,
     ]);
@@ -68,6 +69,7 @@ describe('GET /changes', () => {
       `/admin/changes?since=${page.next_cursor}`,
     );
     assert.deepEqual(listIds([...page.items, ...rest]), [
+      company.id,
       company.site.id,
       first.id,
       second.id,
@@ -99,11 +101,11 @@ describe('GET /changes', () => {
 
   it('records nothing for a write that fails', async () => {
     const company = await server.createCompany();
-    const response = await company.admin.post('/admin/sites', company.site);
+    const response = await company.admin.post('/admin/sites', TEST_SITE);
     assert.equal(response.status, 409);
     assert.deepEqual(
       listIds(await listChanges(company.admin, '/admin/changes')),
-      [company.site.id],
+      [company.id, company.site.id],
     );
   });
 });
@@ -132,7 +134,7 @@ describe('/stream on another server', () => {
 
     const lastChange = (await listChanges(employee, '/changes')).at(-1);
     await waitUntil(() => stream.changes.at(-1)?.cursor === lastChange?.cursor);
-    const ownIds = [employee.id, company.site.id];
+    const ownIds = [employee.id, company.id, company.site.id];
     assert.deepEqual(
       listIds(stream.changes).filter(id => !ownIds.includes(id)),
       [],

@@ -41,8 +41,8 @@ async function countRows(table: string): Promise<number | null> {
 }
 
 function hasFile(path: string): Promise<boolean> {
-  return server.context.mediaStore.readFile(path).then(
-    () => true,
+  return server.context.mediaStore.openFile(path).then(
+    content => content.destroy().destroyed,
     () => false,
   );
 }

@@ -1,6 +1,17 @@
+import type { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import { createPageSchema, pageQuerySchema } from '../api/pagination';
 import { changeCursorSchema, changeSchema } from './schemas';
+
+const changePageSchema = createPageSchema(changeSchema).extend({
+  resync_cursor: changeCursorSchema
+    .optional()
+    .describe(
+      'Present when the given cursor predates a restore, a failover or pruning. Load the records again, then continue from this cursor',
+    ),
+});
+
+export type ChangePage = z.infer<typeof changePageSchema>;
 
 export const changeEndpoints = {
   listChanges: defineEndpoint({
@@ -13,6 +24,6 @@ export const changeEndpoints = {
       since: changeCursorSchema.optional(),
       cursor: changeCursorSchema.optional(),
     }),
-    response: createPageSchema(changeSchema),
+    response: changePageSchema,
   }),
 };

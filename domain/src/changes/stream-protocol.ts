@@ -8,6 +8,9 @@ export const HEARTBEAT_INTERVAL_MS = 25_000;
 /** Close code for a refused token, a sign-out or a deactivation. */
 export const CLOSE_CODE_UNAUTHORIZED = 4401;
 
+/** Close code for everything else: reconnect after a delay, with the same token. */
+export const CLOSE_CODE_TRY_AGAIN = 1013;
+
 /** The first and only message that a client sends. */
 export const streamHandshakeSchema = z.object({
   token: z.string(),

@@ -94,6 +94,8 @@ export function createContext(
 }
 
 export async function closeContext(context: Context): Promise<void> {
+  context.abortWork();
   await context.backgroundTasks.waitForTasks();
+  context.mailer.close();
   await Promise.all([context.db.end(), context.punchDb.end()]);
 }

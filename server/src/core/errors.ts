@@ -33,6 +33,15 @@ export function createBusyError(
   return new ServiceError(503, 'service_unavailable', message);
 }
 
+export function createStorageError(cause: unknown): ServiceError {
+  return new ServiceError(
+    503,
+    'storage_unavailable',
+    'The media storage is unavailable. Retry later.',
+    { cause },
+  );
+}
+
 /** Also the answer for a record that belongs to someone else. */
 export function createNotFoundError(recordName: string): ServiceError {
   return new ServiceError(

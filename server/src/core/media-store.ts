@@ -1,12 +1,16 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rm, statfs, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { MAX_MEDIA_BYTES } from '@muster/domain/media/schemas';
 
 /** Every `path` comes from the `media` table, never directly from a request. */
 export interface MediaStore {
   /** Resolves once the content is flushed to disk. */
   saveFile(path: string, content: Buffer): Promise<void>;
-  readFile(path: string): Promise<Buffer>;
+  openFile(path: string): Promise<Readable>;
   deleteFile(path: string): Promise<void>;
+  /** False while the largest upload would not fit, and after a save that failed. */
+  canSaveFiles(): Promise<boolean>;
 }
 
 export function createDiskMediaStore(mediaDirectory: string): MediaStore {
@@ -14,19 +18,33 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
   const resolvePath = (path: string) =>
     join(mediaDirectory, path.slice(0, 3), path);
   const deleteFile = (path: string) => rm(resolvePath(path), { force: true });
+  // Free space shows neither a quota, nor a read-only mount, nor a lack of inodes.
+  let hasLastSaveFailed = false;
 
   return {
     async saveFile(path, content) {
       const filePath = resolvePath(path);
-      await mkdir(dirname(filePath), { recursive: true });
       try {
+        await mkdir(dirname(filePath), { recursive: true });
         await writeFile(filePath, content, { flush: true, mode: 0o640 });
+        hasLastSaveFailed = false;
       } catch (error) {
+        hasLastSaveFailed = true;
         await deleteFile(path);
         throw error;
       }
     },
-    readFile: path => readFile(resolvePath(path)),
+
+    openFile: async path => (await open(resolvePath(path))).createReadStream(),
+
     deleteFile,
+
+    async canSaveFiles() {
+      const freeBytes = await statfs(mediaDirectory).then(
+        ({ bavail, bsize }) => bavail * bsize,
+        () => 0,
+      );
+      return freeBytes >= MAX_MEDIA_BYTES && !hasLastSaveFailed;
+    },
   };
 }

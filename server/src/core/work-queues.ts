@@ -75,8 +75,9 @@ export function createWorkQueues(stopSignal: AbortSignal) {
     longWrites: createQueue({ concurrency: 1, ...companyLimits }),
     longReads: createQueue({ concurrency: 2, ...companyLimits }),
     /** Selfies as the app sends them. */
-    smallUploads: createQueue({ concurrency: 8, ...employeeLimits }),
-    largeUploads: createQueue({ concurrency: 1, ...employeeLimits }),
+    selfies: createQueue({ concurrency: 16, ...employeeLimits }),
+    documents: createQueue({ concurrency: 2, ...employeeLimits }),
+    largePhotos: createQueue({ concurrency: 1, ...employeeLimits }),
   };
 }
 

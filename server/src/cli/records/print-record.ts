@@ -32,7 +32,7 @@ async function saveMediaFiles(
       );
       await writeOutputFile(
         filePath,
-        await context.mediaStore.readFile(mediaPath),
+        await context.mediaStore.openFile(mediaPath),
       );
       return filePath;
     }),

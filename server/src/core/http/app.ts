@@ -2,6 +2,7 @@ import {
   REQUEST_ID_HEADER,
   SERVER_TIME_HEADER,
 } from '@muster/domain/api/headers';
+import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -52,10 +53,16 @@ export function createApp(context: Context, routes: Route[]): Express {
     next();
   });
 
+  // Only reads answer with enough bytes to repay it.
+  const compressResponse = compression();
   for (const route of routes) {
     const { method, path } = route.endpoint;
     const routeContext = getRouteContext(context, route.endpoint);
-    app[EXPRESS_METHODS[method]](path, createRouteHandler(routeContext, route));
+    app[EXPRESS_METHODS[method]](
+      path,
+      method === 'GET' ? [compressResponse] : [],
+      createRouteHandler(routeContext, route),
+    );
   }
 
   app.use((_request, _response, next) => next(createNotFoundError('route')));

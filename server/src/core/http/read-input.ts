@@ -1,13 +1,9 @@
 import { promisify } from 'node:util';
 import type { Endpoint } from '@muster/domain/api/endpoint';
-import express, {
-  type Request,
-  type RequestHandler,
-  type Response,
-} from 'express';
-import multer from 'multer';
-import { ServiceError } from '../errors';
+import express, { type Request, type Response } from 'express';
+import { ServiceError, createStorageError } from '../errors';
 import { assertKnownFields, parseInput } from '../parse-input';
+import { parseMultipartBody, type UploadedFile } from './uploaded-file';
 
 const MAX_JSON_BYTES = 256 * 1024;
 /** Leaves room for a bulk `PUT /admin/shifts`. */
@@ -20,19 +16,20 @@ function getMaxBodyBytes({ upload, access }: Endpoint): number {
   );
 }
 
-function createBodyParser(endpoint: Endpoint): RequestHandler {
+function createBodyParser(endpoint: Endpoint) {
   const maxBytes = getMaxBodyBytes(endpoint);
-  if (!endpoint.upload) {
-    return express.json({ limit: maxBytes });
-  }
-  return multer({
-    limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 },
-  }).single('file');
+  const parseJsonBody = promisify<Request, Response, void>(
+    express.json({ limit: maxBytes }),
+  );
+  return (request: Request, response: Response, directory?: string) =>
+    endpoint.upload
+      ? parseMultipartBody(request, response, { maxBytes, directory })
+      : parseJsonBody(request, response);
 }
 
-/** `type` is set by body-parser, and `code` by multer. */
+/** `type` is set by body-parser, `code` by multer, and `syscall` by the file system. */
 function toBodyError(
-  error: Error & { type?: string; code?: string },
+  error: NodeJS.ErrnoException & { type?: string },
   endpoint: Endpoint,
 ): ServiceError {
   if (error.type === 'entity.too.large' || error.code === 'LIMIT_FILE_SIZE') {
@@ -42,6 +39,9 @@ function toBodyError(
       'payload_too_large',
       `The ${subject} exceeds ${getMaxBodyBytes(endpoint)} bytes.`,
     );
+  }
+  if (error.syscall === 'open' || error.syscall === 'write') {
+    return createStorageError(error);
   }
   const expectedFormat = endpoint.upload
     ? 'multipart form data with one file part named "file"'
@@ -53,27 +53,29 @@ function toBodyError(
   );
 }
 
-function requireFile(request: Request): Buffer {
-  if (!request.file) {
+function requireFile({ file }: Request): UploadedFile {
+  if (!file) {
     throw new ServiceError(
       400,
       'invalid_request',
       'The multipart body has no file part named "file".',
     );
   }
-  return request.file.buffer;
+  return file.buffer ?? { path: file.path, length: file.size };
 }
 
 /** Returns the function that reads and validates what `endpoint` declares. */
 export function createInputReader(endpoint: Endpoint) {
   const { params, query, body, upload } = endpoint;
-  const parseBody = promisify<Request, Response, void>(
-    createBodyParser(endpoint),
-  );
+  const parseBody = createBodyParser(endpoint);
 
-  return async function readInput(request: Request, response: Response) {
+  return async function readInput(
+    request: Request,
+    response: Response,
+    uploadDirectory?: string,
+  ) {
     if (body || upload) {
-      await parseBody(request, response).catch(error => {
+      await parseBody(request, response, uploadDirectory).catch(error => {
         throw toBodyError(error, endpoint);
       });
     }

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { assertCapacity } from './admission';
 import { createInputReader } from './read-input';
 import type { FileResponse, Route } from './route';
+import { runWithUploadSpace } from './uploaded-file';
 
 /** A reader that takes no byte for this long is disconnected. */
 const DOWNLOAD_IDLE_TIMEOUT_MS = 30_000;
@@ -48,8 +49,13 @@ export function createRouteHandler(
   return async (request, response) => {
     assertCapacity(context);
     const caller = await route.identifyCaller(context, getBearerToken(request));
-    const input = await readInput(request, response);
-    const result = await route.handleRequest({ context, ...caller, ...input });
+    async function getResult(uploadDirectory?: string) {
+      const input = await readInput(request, response, uploadDirectory);
+      return route.handleRequest({ context, ...caller, ...input });
+    }
+    const result = await (endpoint.upload
+      ? runWithUploadSpace(request, getResult)
+      : getResult());
 
     response.status(getSuccessStatus(endpoint));
     if (endpoint.download) {

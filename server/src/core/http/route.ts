@@ -14,6 +14,7 @@ import {
 } from '../auth/authenticate';
 import type { AccessClaims } from '../auth/tokens';
 import type { Context } from '../context';
+import type { UploadedFile } from './uploaded-file';
 
 export interface FileResponse {
   mime: string;
@@ -31,7 +32,7 @@ interface CallerByAccess {
 
 type ParsedInput<E extends Endpoint> = {
   [Part in RequestPart & keyof E]: z.output<E[Part]>;
-} & (E extends { upload: object } ? { file: Buffer } : unknown);
+} & (E extends { upload: object } ? { file: UploadedFile } : unknown);
 
 type Handler<E extends Endpoint, Caller> = (
   request: { context: Context } & Caller & ParsedInput<E>,

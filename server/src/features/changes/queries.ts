@@ -1,29 +1,33 @@
-import type { AdminListQuery } from '@muster/domain/api/pagination';
-import type { Change } from '@muster/domain/changes/schemas';
 import type { Pool } from 'pg';
-import sql, { type Sql } from 'sql-template-tag';
-import type { Actor } from '../../core/auth/actors';
-import { filterByLocalDates, filterByValue } from '../../core/db/filters';
-import { queryRow, queryRows, type Database } from '../../core/db/query';
-import { REVOCATION_ENTITY } from '../../core/writes/log-queries';
-
-export type FeedItem =
-  Change | (Omit<Change, 'entity'> & { entity: typeof REVOCATION_ENTITY });
-
-interface FeedRange {
-  after: string;
-  limit: number;
-}
-
-const CHANGE_COLUMNS = sql`position::text AS cursor, entity, record_id AS id, employee_id, changed_at`;
+import sql from 'sql-template-tag';
+import { executeStatement, queryRow, type Database } from '../../core/db/query';
 
 /**
- * Gives every committed change its position. Both statements run in one
- * implicit transaction, whose lock makes positions commit in ascending order.
+ * Differs after a failover or any restore. It differs after a plain restart of
+ * PostgreSQL too, since nothing tells that from the restore of a disk snapshot.
+ */
+const DATABASE_IDENTITY = `concat_ws(
+  ' ', extract(epoch FROM pg_postmaster_start_time()), 'changes'::regclass::oid,
+  (SELECT oid FROM pg_database WHERE datname = current_database())
+)`;
+
+const POSITION_SEQUENCE = `pg_get_serial_sequence('changes', 'position')`;
+
+/** Grows faster than positions are used, so it is above those that a rewind lost. */
+const CLOCK_POSITION = `(extract(epoch FROM clock_timestamp()) * 100000)::bigint`;
+
+/**
+ * Gives every committed change its position, and never one that was used before
+ * a rewind. The statements run in one implicit transaction, whose lock makes
+ * positions commit in ascending order.
  */
 export async function sequencePendingChanges(pool: Pool): Promise<void> {
   await pool.query(`
     SELECT pg_advisory_xact_lock(hashtext('sequence_pending_changes'));
+    UPDATE change_feed
+    SET database_identity = ${DATABASE_IDENTITY},
+      oldest_cursor = setval(${POSITION_SEQUENCE}, greatest(nextval(${POSITION_SEQUENCE}), ${CLOCK_POSITION}))
+    WHERE database_identity <> ${DATABASE_IDENTITY};
     WITH moved AS (DELETE FROM pending_changes RETURNING *)
     INSERT INTO changes (company_id, employee_id, entity, record_id, changed_at)
     SELECT company_id, employee_id, entity, record_id, changed_at
@@ -31,73 +35,27 @@ export async function sequencePendingChanges(pool: Pool): Promise<void> {
     ORDER BY id`);
 }
 
+/** Makes the next `sequencePendingChanges` treat the database as rewound. */
+export function clearDatabaseIdentity(db: Database) {
+  return executeStatement(
+    db,
+    sql`UPDATE change_feed SET database_identity = ''`,
+  );
+}
+
+/** The cursors from which a client can continue without missing a change. */
+export function getCursorRange(db: Database) {
+  return queryRow<{ oldest: number; latest: number }>(
+    db,
+    sql`
+      SELECT
+        oldest_cursor AS oldest,
+        greatest(oldest_cursor, (SELECT max(position) FROM changes)) AS latest
+      FROM change_feed`,
+    'get_cursor_range',
+  );
+}
+
 export async function getLatestCursor(db: Database): Promise<string> {
-  const { cursor } = await queryRow<{ cursor: string }>(
-    db,
-    sql`SELECT coalesce(max(position), 0)::text AS cursor FROM changes`,
-  );
-  return cursor;
-}
-
-export function listFeedItems(db: Database, { after, limit }: FeedRange) {
-  return queryRows<FeedItem & { company_id: string }>(
-    db,
-    sql`
-      SELECT company_id, ${CHANGE_COLUMNS}
-      FROM changes
-      WHERE position > ${after}
-      ORDER BY position
-      LIMIT ${limit}`,
-  );
-}
-
-function selectChangesWhere(condition: Sql, { after, limit }: FeedRange): Sql {
-  return sql`(
-    SELECT * FROM changes
-    WHERE ${condition} AND position > ${after} AND entity <> ${REVOCATION_ENTITY}
-    ORDER BY position
-    LIMIT ${limit}
-  )`;
-}
-
-function selectVisibleChanges(
-  actor: Actor,
-  range: FeedRange & AdminListQuery,
-): Sql {
-  const isInCompany = sql`company_id = ${actor.companyId}`;
-  if (actor.kind === 'admin') {
-    const matchesFilters = sql`
-      ${isInCompany}
-      AND ${filterByValue('employee_id', range.employee_id)}
-      AND ${filterByLocalDates('changed_at', range, actor.timeZone)}`;
-    return selectChangesWhere(matchesFilters, range);
-  }
-  const ownChanges = selectChangesWhere(
-    sql`employee_id = ${actor.employeeId}`,
-    range,
-  );
-  if (actor.isLeaver) {
-    return ownChanges;
-  }
-  // A union, unlike OR, lets each half stop at the limit in its own index.
-  return sql`(
-    ${ownChanges}
-    UNION ALL
-    ${selectChangesWhere(sql`${isInCompany} AND employee_id IS NULL`, range)}
-  )`;
-}
-
-export function listVisibleChanges(
-  db: Database,
-  actor: Actor,
-  range: FeedRange & AdminListQuery,
-) {
-  return queryRows<Change>(
-    db,
-    sql`
-      SELECT ${CHANGE_COLUMNS}
-      FROM ${selectVisibleChanges(actor, range)} AS visible
-      ORDER BY position
-      LIMIT ${range.limit}`,
-  );
+  return String((await getCursorRange(db)).latest);
 }

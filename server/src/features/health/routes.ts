@@ -1,9 +1,7 @@
 import { healthEndpoints } from '@muster/domain/health/endpoints';
 import { defineRoute } from '../../core/http/route';
+import { checkHealth } from './service';
 
 export const healthRoutes = [
-  defineRoute(healthEndpoints.getHealth, async ({ context }) => {
-    await context.db.query('SELECT 1');
-    return { status: 'ok' as const };
-  }),
+  defineRoute(healthEndpoints.getHealth, ({ context }) => checkHealth(context)),
 ];

@@ -7,6 +7,10 @@ import pLimit from 'p-limit';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { ServiceError } from '../../core/errors';
+import {
+  readUploadedFile,
+  type UploadedFile,
+} from '../../core/http/uploaded-file';
 import { runLongWrite, type Write } from '../../core/writes/run-write';
 import { deserializeBatch } from './file/batches';
 import { createTooLargeError } from './file/file-errors';
@@ -18,7 +22,7 @@ import { RECORD_STORES } from './stores';
 export interface ImportRequest {
   kind: ImportKind;
   /** CSV or XLSX, as judged by its bytes. */
-  file: Buffer;
+  file: UploadedFile;
   isDryRun?: boolean;
   readOptions?: ReadOptions;
   /** Called once the file has been read, and after each batch of records. */
@@ -29,7 +33,7 @@ type RecordCounts = Pick<ImportReport, 'created' | 'updated' | 'unchanged'>;
 
 const ZERO_COUNTS: RecordCounts = { created: 0, updated: 0, unchanged: 0 };
 
-/** Bounds the memory and the database connections that imports take. */
+/** All the contexts of a process share one parser. */
 const runExclusively = pLimit(1);
 
 function buildReport(
@@ -107,10 +111,13 @@ async function runImport(
   const today = toLocalDate(context.clock.now(), actor.timeZone);
   // Parsing precedes the transaction, whose idle timeout it could outlast. If
   // the company's data changes meanwhile, the tables' constraints still hold.
-  const parsedFile = await parseFileInChildProcess(file, {
-    kind,
-    context: { ...companyData, ...readOptions, today },
-  });
+  const parsedFile = await parseFileInChildProcess(
+    await readUploadedFile(file),
+    {
+      kind,
+      context: { ...companyData, ...readOptions, today },
+    },
+  );
   const counts = await runLongWrite(
     context,
     actor,
@@ -138,5 +145,7 @@ export async function importSpreadsheet(
       `The file is over ${MAX_IMPORT_BYTES / MEGABYTE} MB.`,
     );
   }
-  return runExclusively(() => runImport(context, actor, request));
+  return context.queues.imports.runTask(actor.companyId, () =>
+    runExclusively(runImport, context, actor, request),
+  );
 }

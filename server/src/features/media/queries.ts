@@ -8,20 +8,44 @@ import {
   type Database,
 } from '../../core/db/query';
 
-export function insertMedia(
+interface NewMedia extends Media {
+  employeeId: string;
+  kind: MediaKind;
+  digest: Buffer | null;
+  quotaBytes: number;
+  createdAt: Date;
+}
+
+/**
+ * Resolves false, and inserts nothing, if the employee's last 24 hours would pass
+ * `maxQuotaBytes`. Selfies are counted apart, so that receipts never block a punch.
+ */
+export async function insertMediaWithinQuota(
   db: Database,
-  media: Media & {
-    employeeId: string;
-    kind: MediaKind;
-    digest: Buffer | null;
-    createdAt: Date;
-  },
-) {
-  return executeStatement(
+  media: NewMedia,
+  maxQuotaBytes: number,
+): Promise<boolean> {
+  const { path, employeeId, kind, mime, digest, quotaBytes, createdAt } = media;
+  const rows = await queryRows(
     db,
     sql`
-      INSERT INTO media (path, employee_id, kind, mime, digest, created_at)
-      VALUES (${media.path}, ${media.employeeId}, ${media.kind}, ${media.mime}, ${media.digest}, ${media.createdAt})`,
+      INSERT INTO media (path, employee_id, kind, mime, digest, quota_bytes, created_at)
+      SELECT ${path}, ${employeeId}, ${kind}, ${mime}, ${digest}, ${quotaBytes}, ${createdAt}
+      FROM media
+      WHERE employee_id = ${employeeId} AND quota_bytes > 0
+        AND created_at > ${createdAt}::timestamptz - interval '24 hours'
+        AND (kind = 'selfie') = ${kind === 'selfie'}
+      HAVING coalesce(sum(quota_bytes), 0) <= ${maxQuotaBytes - quotaBytes}
+      RETURNING 1`,
+    'insert_media',
+  );
+  return rows.length > 0;
+}
+
+export function deleteMediaRows(db: Database, paths: string[]) {
+  return executeStatement(
+    db,
+    sql`DELETE FROM media WHERE path = ANY (${paths})`,
   );
 }
 

@@ -1,5 +1,6 @@
 import type { Server } from 'node:http';
 import {
+  CLOSE_CODE_TRY_AGAIN,
   CLOSE_CODE_UNAUTHORIZED,
   HEARTBEAT_INTERVAL_MS,
   STREAM_PATH,
@@ -8,13 +9,46 @@ import {
 import { WebSocket, WebSocketServer, type RawData } from 'ws';
 import { authenticateActor } from '../../core/auth/authenticate';
 import type { Context } from '../../core/context';
-import { isDatabaseUnavailable } from '../../core/db/errors';
+import { ServiceError, createUnauthorizedError } from '../../core/errors';
+import { assertCapacity } from '../../core/http/admission';
 import { startChangeFeed } from './change-feed';
-import { Subscriptions, broadcastMessage } from './subscriptions';
+import { Subscriptions, encodeMessage, sendPayload } from './subscriptions';
 
 const HANDSHAKE_TIMEOUT_MS = 10_000;
 const MAX_MESSAGE_BYTES = 4096;
-const CLOSE_CODE_TRY_AGAIN_LATER = 1013;
+
+function parseHandshake(message: RawData) {
+  try {
+    return streamHandshakeSchema.parse(JSON.parse(String(message)));
+  } catch {
+    throw createUnauthorizedError();
+  }
+}
+
+/** Only a refused token makes a phone refresh it, or sign out. */
+function getCloseCode(error: unknown): number {
+  return error instanceof ServiceError && [401, 403].includes(error.status)
+    ? CLOSE_CODE_UNAUTHORIZED
+    : CLOSE_CODE_TRY_AGAIN;
+}
+
+/** Each socket has its own timer, because pinging thousands at once would delay punches. */
+function startPinging(socket: WebSocket, onPing: () => void): void {
+  let isAwaitingPong = false;
+  const timer = setInterval(() => {
+    if (isAwaitingPong) {
+      socket.terminate();
+    } else {
+      isAwaitingPong = true;
+      socket.ping();
+      onPing();
+    }
+  }, HEARTBEAT_INTERVAL_MS);
+  socket.on('pong', () => {
+    isAwaitingPong = false;
+  });
+  socket.once('close', () => clearInterval(timer));
+}
 
 /** Serves the WebSocket at `STREAM_PATH`. Resolves with the function that stops it. */
 export async function startStreamServer(
@@ -28,30 +62,36 @@ export async function startStreamServer(
     path: STREAM_PATH,
     maxPayload: MAX_MESSAGE_BYTES,
   });
-  const heartbeatSockets = new WeakSet<WebSocket>();
-  const socketsAwaitingPong = new WeakSet<WebSocket>();
-
-  function sendHeartbeat(sockets: WebSocket[]): void {
-    broadcastMessage(sockets, { type: 'heartbeat', cursor: feed.getCursor() });
-  }
 
   async function completeHandshake(
     socket: WebSocket,
     message: RawData,
   ): Promise<void> {
-    const handshake = streamHandshakeSchema.parse(JSON.parse(String(message)));
+    const { token, heartbeats } = parseHandshake(message);
+    assertCapacity(context);
     const { revocationCount } = subscriptions;
-    const actor = await authenticateActor(context, handshake.token);
-    if (socket.readyState !== WebSocket.OPEN) {
-      return;
+    const actor = await authenticateActor(context, token);
+
+    function sendHeartbeat(): void {
+      if (heartbeats) {
+        const cursor = feed.getCursor();
+        sendPayload(socket, encodeMessage({ type: 'heartbeat', cursor }));
+      }
     }
-    if (subscriptions.revocationCount !== revocationCount) {
-      return completeHandshake(socket, message);
-    }
-    subscriptions.addSocket(socket, actor);
-    if (handshake.heartbeats) {
-      heartbeatSockets.add(socket);
-      sendHeartbeat([socket]);
+
+    const isActorCurrent = await feed.runBetweenDeliveries(() => {
+      if (subscriptions.revocationCount !== revocationCount) {
+        return false;
+      }
+      if (socket.readyState === WebSocket.OPEN) {
+        subscriptions.addSocket(socket, actor);
+        sendHeartbeat();
+        startPinging(socket, sendHeartbeat);
+      }
+      return true;
+    });
+    if (!isActorCurrent) {
+      await completeHandshake(socket, message);
     }
   }
 
@@ -63,39 +103,19 @@ export async function startStreamServer(
     socket.on('error', error =>
       context.logger.debug({ err: error }, 'socket protocol error'),
     );
-    socket.on('pong', () => socketsAwaitingPong.delete(socket));
     socket.once('message', message => {
       clearTimeout(handshakeTimer);
       completeHandshake(socket, message).catch(error =>
-        socket.close(
-          isDatabaseUnavailable(error)
-            ? CLOSE_CODE_TRY_AGAIN_LATER
-            : CLOSE_CODE_UNAUTHORIZED,
-        ),
+        socket.close(getCloseCode(error)),
       );
     });
-  }
-
-  function checkSockets(): void {
-    const sockets = [...socketServer.clients];
-    for (const socket of sockets) {
-      if (socketsAwaitingPong.has(socket)) {
-        socket.terminate();
-      } else {
-        socketsAwaitingPong.add(socket);
-        socket.ping();
-      }
-    }
-    sendHeartbeat(sockets.filter(socket => heartbeatSockets.has(socket)));
   }
 
   httpServer.on('upgrade', (request, connection, head) =>
     socketServer.handleUpgrade(request, connection, head, acceptSocket),
   );
-  const heartbeatTimer = setInterval(checkSockets, HEARTBEAT_INTERVAL_MS);
 
   return async function stopStreamServer() {
-    clearInterval(heartbeatTimer);
     socketServer.close();
     socketServer.clients.forEach(socket => socket.terminate());
     await feed.stop();

@@ -1,5 +1,7 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Change } from '@muster/domain/changes/schemas';
 import {
+  CLOSE_CODE_TRY_AGAIN,
   CLOSE_CODE_UNAUTHORIZED,
   type StreamMessage,
 } from '@muster/domain/changes/stream-protocol';
@@ -8,74 +10,108 @@ import type { Actor } from '../../core/auth/actors';
 
 /** A client further behind is dropped, and catches up through `GET /changes`. */
 const MAX_BUFFERED_BYTES = 1024 * 1024;
+/** For each session or key. Every tab of a dashboard may share one admin key. */
+export const MAX_SOCKETS = { employee: 4, admin: 32 };
+/** About 2 ms of writes, after which a broadcast lets requests run. */
+const SOCKETS_PER_TURN = 128;
 
 type Topic = `${'admins' | 'company' | 'employee' | 'credential'}:${string}`;
 
-function listTopics(actor: Actor): Topic[] {
-  if (actor.kind === 'admin') {
-    return [`admins:${actor.companyId}`, `credential:${actor.adminKeyId}`];
-  }
-  const ownTopics: Topic[] = [
-    `employee:${actor.employeeId}`,
-    `credential:${actor.sessionId}`,
-  ];
-  return actor.isLeaver
-    ? ownTopics
-    : [...ownTopics, `company:${actor.companyId}`];
+function getCredentialTopic(actor: Actor): Topic {
+  return `credential:${actor.kind === 'admin' ? actor.adminKeyId : actor.sessionId}`;
 }
 
-export function broadcastMessage(
-  sockets: Iterable<WebSocket>,
-  message: StreamMessage,
-): void {
-  const payload = Buffer.from(JSON.stringify(message));
-  for (const socket of sockets) {
-    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
-      socket.terminate();
-    } else {
-      socket.send(payload, { binary: false });
-    }
+function listTopics(actor: Actor): Topic[] {
+  return actor.kind === 'admin'
+    ? [`admins:${actor.companyId}`, getCredentialTopic(actor)]
+    : [
+        `company:${actor.companyId}`,
+        `employee:${actor.employeeId}`,
+        getCredentialTopic(actor),
+      ];
+}
+
+export function encodeMessage(message: StreamMessage): Buffer {
+  return Buffer.from(JSON.stringify(message));
+}
+
+export function sendPayload(socket: WebSocket, payload: Buffer): void {
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
+    socket.terminate();
+  } else {
+    socket.send(payload, { binary: false });
   }
 }
 
 /** This process's authenticated sockets, indexed by what each may receive. */
 export class Subscriptions {
   private readonly socketsByTopic = new Map<Topic, Set<WebSocket>>();
+  private readonly topicsBySocket = new Map<WebSocket, Topic[]>();
   /** Lets a handshake detect a revocation that raced with its authentication. */
   revocationCount = 0;
 
   get isEmpty(): boolean {
-    return this.socketsByTopic.size === 0;
+    return this.topicsBySocket.size === 0;
   }
 
+  /** Past the cap, the credential's oldest socket closes: it is the likeliest to be dead. */
   addSocket(socket: WebSocket, actor: Actor): void {
+    const [oldest, ...others] = this.getSockets(getCredentialTopic(actor));
+    if (oldest && others.length + 1 >= MAX_SOCKETS[actor.kind]) {
+      this.closeSocket(oldest, CLOSE_CODE_TRY_AGAIN);
+    }
     const topics = listTopics(actor);
+    this.topicsBySocket.set(socket, topics);
     for (const topic of topics) {
       this.socketsByTopic.set(topic, this.getSockets(topic).add(socket));
     }
-    socket.once('close', () => this.removeSocket(socket, topics));
+    socket.once('close', () => this.removeSocket(socket));
   }
 
-  deliverChange(companyId: string, change: Change): void {
+  async deliverChange(companyId: string, change: Change): Promise<void> {
     const audience: Topic = change.employee_id
       ? `employee:${change.employee_id}`
       : `company:${companyId}`;
-    broadcastMessage(this.getSockets(audience), change);
-    broadcastMessage(this.getSockets(`admins:${companyId}`), change);
+    const sockets = [
+      ...this.getSockets(audience),
+      ...this.getSockets(`admins:${companyId}`),
+    ];
+    const payload = encodeMessage(change);
+    for (const [index, socket] of sockets.entries()) {
+      sendPayload(socket, payload);
+      if ((index + 1) % SOCKETS_PER_TURN === 0) {
+        await yieldToEventLoop();
+      }
+    }
   }
 
   revokeCredential(credentialId: string): void {
     this.revocationCount += 1;
     for (const socket of this.getSockets(`credential:${credentialId}`)) {
-      socket.close(CLOSE_CODE_UNAUTHORIZED);
+      this.closeSocket(socket, CLOSE_CODE_UNAUTHORIZED);
     }
+  }
+
+  /** Makes every client reconnect, and so authenticate again. */
+  closeAllSockets(): void {
+    this.revocationCount += 1;
+    for (const socket of this.topicsBySocket.keys()) {
+      this.closeSocket(socket, CLOSE_CODE_TRY_AGAIN);
+    }
+  }
+
+  private closeSocket(socket: WebSocket, closeCode: number): void {
+    this.removeSocket(socket);
+    socket.close(closeCode);
   }
 
   private getSockets(topic: Topic): Set<WebSocket> {
     return this.socketsByTopic.get(topic) ?? new Set();
   }
 
-  private removeSocket(socket: WebSocket, topics: Topic[]): void {
+  private removeSocket(socket: WebSocket): void {
+    const topics = this.topicsBySocket.get(socket) ?? [];
+    this.topicsBySocket.delete(socket);
     for (const topic of topics) {
       const sockets = this.getSockets(topic);
       sockets.delete(socket);
