@@ -79,4 +79,7 @@ export const LEAVE_SAMPLES: SampleBuilders = {
     body: { ...buildLeave(scenario), employee_id: scenario.owner.id },
   }),
   'POST /admin/leave-requests/:id/cancellations': buildCancellationRequest,
+  'PATCH /admin/leave-cancellations/:id': () => ({
+    body: { status: 'approved', reviewer_note: 'Checked' },
+  }),
 };
