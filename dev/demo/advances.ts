@@ -1,7 +1,9 @@
+import { computeRepayment } from '@muster/domain/advances/repayment';
 import type {
   AdvanceDecision,
   NewAdvance,
 } from '@muster/domain/advances/schemas';
+import { sumBy } from '@muster/domain/collections/sum-by';
 import { addDays } from '@muster/domain/time/calendar';
 import { toEpochMs } from '@muster/domain/time/zone';
 import { decideAdvance } from '../../server/src/features/advances/review';
@@ -30,7 +32,7 @@ const ADVANCES: DemoAdvance[] = [
   {
     role: 'office',
     daysAgo: 96,
-    request: { amount: '25000', months: 6, reason: 'School fees' },
+    request: { amount: '24000', months: 6, reason: 'School fees' },
     decisions: [
       [
         95,
@@ -63,6 +65,27 @@ const ADVANCES: DemoAdvance[] = [
     decisions: [],
   },
 ];
+
+/** The rupees that the demo's payroll deducts from a month's payslip. */
+export function sumDemoInstalments(
+  role: DemoRole,
+  month: string,
+  today: string,
+): number {
+  const instalments = ADVANCES.filter(advance => advance.role === role).flatMap(
+    ({ request, decisions }) => {
+      const payout = decisions.find(([, { status }]) => status === 'disbursed');
+      const disbursed_on = payout ? addDays(today, -payout[0]) : null;
+      return computeRepayment(
+        { ...request, currency: 'INR', status: 'disbursed', disbursed_on },
+        [],
+      ).schedule;
+    },
+  );
+  return sumBy(instalments, instalment =>
+    instalment.month === month ? Number(instalment.amount) : 0,
+  );
+}
 
 export const seedAdvances: Seeder = async seed => {
   const { context, clock, today, admin, employees } = seed;

@@ -5,8 +5,8 @@ import {
   getMonthRange,
 } from '@muster/domain/time/calendar';
 import { toEpochMs } from '@muster/domain/time/zone';
-import { publishPayslips } from '../../server/src/features/payslips/publish';
-import { runWrite } from '../../server/src/core/writes/run-write';
+import { publishPayslip } from '../../server/src/features/payslips/publish';
+import { sumDemoInstalments } from './advances';
 import type { Seeder } from './demo-seed';
 import { DEMO_TIME_ZONE } from './logins';
 
@@ -16,9 +16,24 @@ const BONUS_MONTHS_AGO = 2;
 
 /** Current basic pay in whole rupees. */
 const SALARIES = [
-  { role: 'office', basic: 62_500 },
-  { role: 'night', basic: 24_000 },
-  { role: 'field', basic: 32_000 },
+  {
+    role: 'office',
+    basic: 62_500,
+    designation: 'Accountant',
+    uan: '100000000001',
+  },
+  {
+    role: 'night',
+    basic: 24_000,
+    designation: 'Warehouse operator',
+    uan: '100000000002',
+  },
+  {
+    role: 'field',
+    basic: 32_000,
+    designation: 'Service technician',
+    uan: '100000000003',
+  },
 ] as const;
 
 function buildLines(
@@ -30,10 +45,14 @@ function buildLines(
     .map(([label, rupees]) => ({ kind, label, amount: rupees.toFixed(0) }));
 }
 
-function buildMonthlyLines(currentBasic: number, monthsAgo: number) {
+function buildMonthlyLines(
+  currentBasic: number,
+  monthsAgo: number,
+  hasBonus = false,
+) {
   const basic =
     monthsAgo > RAISE_MONTHS_AGO ? currentBasic * 0.9 : currentBasic;
-  const bonus = monthsAgo === BONUS_MONTHS_AGO ? basic * 0.6 : 0;
+  const bonus = hasBonus ? basic * 0.6 : 0;
   return [
     ...buildLines('earning', {
       Basic: basic,
@@ -53,13 +72,30 @@ export const seedPayslips: Seeder = async seed => {
   const { context, clock, today, admin, employees } = seed;
   for (let monthsAgo = MONTH_COUNT; monthsAgo >= 1; monthsAgo -= 1) {
     const month = addMonths(getMonth(today), -monthsAgo);
-    const payslips = SALARIES.map(({ role, basic }) => ({
-      employee_id: employees[role].employeeId,
-      month,
-      currency: 'INR',
-      lines: buildMonthlyLines(basic, monthsAgo),
-    }));
-    clock.setTime(toEpochMs(getMonthRange(month).to, '16:00', DEMO_TIME_ZONE));
-    await runWrite(context, admin, write => publishPayslips(write, payslips));
+    const payday = getMonthRange(month).to;
+    for (const { role, basic, designation, uan } of SALARIES) {
+      const recoveryLines = buildLines('deduction', {
+        'Advance recovery': sumDemoInstalments(role, month, today),
+      });
+      const payslip = {
+        employee_id: employees[role].employeeId,
+        month,
+        currency: 'INR',
+        lines: [...buildMonthlyLines(basic, monthsAgo), ...recoveryLines],
+        details: [
+          { label: 'Designation', value: designation },
+          { label: 'UAN', value: uan },
+        ],
+      };
+      clock.setTime(toEpochMs(payday, '16:00', DEMO_TIME_ZONE));
+      await publishPayslip(context, admin, payslip);
+      if (monthsAgo === BONUS_MONTHS_AGO) {
+        const lines = [
+          ...buildMonthlyLines(basic, monthsAgo, true),
+          ...recoveryLines,
+        ];
+        await publishPayslip(context, admin, { ...payslip, lines });
+      }
+    }
   }
 };

@@ -83,6 +83,18 @@ test('a republished month replaces the PDF that is open', async () => {
   await phone.page.getByAltText('Net pay ₹44,000.00').waitFor();
 });
 
+test('a retracted payslip leaves the screen that shows it', async () => {
+  const employee = await company.addEmployee();
+  const { id } = await publishTestPayslip(company, employee);
+  const phone = await openPayTab(employee.id);
+  await phone.getButton(/^January 2027/).click();
+  await phone.waitForText('Total deductions');
+
+  await requireSuccess(company.admin.delete(`/admin/payslips/${id}`));
+
+  await phone.waitForText('This is no longer available.');
+});
+
 test('a payslip that was only listed opens offline after a restart', async () => {
   const employee = await addPaidEmployee();
   await publishTestPayslip(company, employee, { month: '2026-12' });

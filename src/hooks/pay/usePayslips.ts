@@ -1,4 +1,5 @@
 import { payslipEndpoints } from '@muster/domain/payslips/endpoints';
+import { hasStatus } from '../../services/http/api-error';
 import { useListedRecord } from '../api/useListedRecord';
 import { usePagedQuery } from '../api/usePagedQuery';
 
@@ -11,5 +12,7 @@ export function usePayslips() {
 }
 
 export function usePayslip(id: string) {
-  return useListedRecord(payslipEndpoints.getPayslip, id, usePayslips());
+  const query = useListedRecord(payslipEndpoints.getPayslip, id, usePayslips());
+  const isRetracted = hasStatus(query.error, 404);
+  return { ...query, data: isRetracted ? undefined : query.data };
 }

@@ -1,5 +1,6 @@
 import {
   MAX_REPAYMENT_MONTHS,
+  type Advance,
   type AdvanceCap,
 } from '@muster/domain/advances/schemas';
 import { useNavigation } from '@react-navigation/native';
@@ -15,13 +16,19 @@ import { Text } from '../../components/text/Text';
 import { useAdvanceForm } from '../../hooks/advances/useAdvanceForm';
 import { useFormat } from '../../hooks/format/useFormat';
 import { InstalmentsCard } from './InstalmentsCard';
+import { OpenAdvancesCard } from './OpenAdvancesCard';
 
 interface AdvanceFormProps {
   cap: AdvanceCap;
   pendingAdvanceId: string | null;
+  openAdvances: Advance[];
 }
 
-export function AdvanceForm({ cap, pendingAdvanceId }: AdvanceFormProps) {
+export function AdvanceForm({
+  cap,
+  pendingAdvanceId,
+  openAdvances,
+}: AdvanceFormProps) {
   const { t } = useTranslation('advances');
   const { formatMonth } = useFormat();
   const navigation = useNavigation();
@@ -50,6 +57,7 @@ export function AdvanceForm({ cap, pendingAdvanceId }: AdvanceFormProps) {
           {t('form.capSource', { month: formatMonth(cap.month) })}
         </Text>
       </Card>
+      {openAdvances.length > 0 && <OpenAdvancesCard advances={openAdvances} />}
       <AmountField
         control={form.control}
         name="amount"

@@ -16,6 +16,7 @@ export function AdvanceFormScreen() {
       <AdvanceForm
         cap={query.data.cap}
         pendingAdvanceId={query.data.pending_advance_id}
+        openAdvances={query.data.open_advances}
       />
     );
   }

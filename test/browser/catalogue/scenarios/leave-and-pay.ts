@@ -69,6 +69,15 @@ export const LEAVE_AND_PAY_SCENARIOS = {
       getParams: selectRecord('/payslips'),
       steps: { offline: goOffline },
     },
+    {
+      name: 'revised',
+      async getParams({ user }) {
+        const { body } = await user.admin.get(
+          `/admin/payslips?employee_id=${user.id}&month=2026-12`,
+        );
+        return { id: body.items[0].id };
+      },
+    },
   ],
   PayslipPdf: [
     {
@@ -104,6 +113,10 @@ export const LEAVE_AND_PAY_SCENARIOS = {
       name: 'rejected',
       getParams: selectRecord('/expense-claims', 'rejected'),
     },
+    {
+      name: 'approvedInPart',
+      getParams: selectRecord('/expense-claims', 'approved'),
+    },
   ],
   MediaViewer: [
     {
@@ -127,5 +140,8 @@ export const LEAVE_AND_PAY_SCENARIOS = {
     },
     { name: 'noPayslip', user: 'withoutRecords' },
   ],
-  AdvanceDetail: [{ ...FILLED, getParams: selectRecord('/advances') }],
+  AdvanceDetail: [
+    { ...FILLED, getParams: selectRecord('/advances') },
+    { name: 'pending', user: 'field', getParams: selectRecord('/advances') },
+  ],
 } satisfies Partial<Catalogue>;
