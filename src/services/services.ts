@@ -103,6 +103,8 @@ async function startRuntime(device: Device): Promise<Runtime> {
     profile.start(),
     lock.start(),
     outbox.start(),
+    // The change feed restarts after a restore of the server's database.
+    stream.onReset(outbox.resendPunches),
     stream.start(),
     readMarks.start(),
     startLiveRefresh(queries.client, stream),

@@ -132,12 +132,12 @@ test('a selfie is sent before its punch, and the punch before its points', async
 });
 
 describe('selfies', () => {
-  test('the selfie file stays until its punch is answered', async t => {
+  test('the selfie file of a refused punch is deleted', async t => {
     const { phone } = await startSignedInPhone(t);
-    phone.proxy.injectFault(PUNCH_PATH, 'drop_request', 1);
-    await addSelfiePunch(phone);
-    assert.equal(phone.device.files.storedFiles.size, 1);
-    await phone.services.outbox.flush();
+    await addSelfiePunch(phone, {
+      ...buildSitePunch(phone, 'in'),
+      accuracy_m: 500,
+    });
     assert.equal(phone.device.files.storedFiles.size, 0);
   });
 
@@ -196,6 +196,17 @@ describe('triggers', () => {
       storedPunches.map(stored => stored.taken_at),
       [punch.taken_at],
     );
+  });
+
+  test('an upload holds a background task until it ends', async t => {
+    const { phone } = await startSignedInPhone(t);
+    const { background } = phone.device;
+    let isHeld = false;
+    phone.proxy.injectFault(PUNCH_PATH, async () => {
+      isHeld = background.runningTaskCount > 0;
+    });
+    await addSelfiePunch(phone);
+    assert.deepEqual([isHeld, background.runningTaskCount], [true, 0]);
   });
 
   const triggers = {

@@ -3,7 +3,10 @@ import { beforeEach, describe, test, type TestContext } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@muster/domain/time/calendar';
 import { toLocalTime } from '@muster/domain/time/zone';
 import { TIME_ZONE, parseTime } from '../../domain/test/support/attendance';
+import { createCorrectedClock } from '../../src/services/clock/corrected-clock';
 import { toPunch } from '../../src/services/outbox/local-punches';
+import { FakeClock } from '../stand-ins/fake-clock';
+import { MemoryStorage } from '../stand-ins/memory-storage';
 import { startFieldPhone } from './support/field-phone';
 import {
   startPhoneFixture,
@@ -184,6 +187,39 @@ describe('offline', () => {
       );
     });
     assert.deepEqual(offsetsInMinutes, [52, 0]);
+  });
+});
+
+describe('on a slow network', () => {
+  /** Each exchange is the delay of a request and that of its response. */
+  function measureErrorSeconds(...exchanges: [number, number][]): number {
+    const phoneClock = new FakeClock();
+    phoneClock.errorMs = HOUR_MS;
+    const getTrueTime = () => phoneClock.now() - phoneClock.errorMs;
+    const clock = createCorrectedClock(
+      phoneClock,
+      new MemoryStorage().stores.state,
+    );
+    for (const [requestMs, responseMs] of exchanges) {
+      const requestedAt = phoneClock.takeReading();
+      phoneClock.advanceTime(requestMs);
+      const serverTime = getTrueTime();
+      phoneClock.advanceTime(responseMs);
+      clock.recordServerTime(serverTime, requestedAt);
+    }
+    return Math.round(Math.abs(clock.now() - getTrueTime()) / 1000);
+  }
+
+  test('the first anchor is off by at most half of the round trip', () => {
+    assert.equal(measureErrorSeconds([4000, 0]), 2);
+  });
+
+  test('a fast response corrects a slow one', () => {
+    assert.equal(measureErrorSeconds([0, 18_000], [50, 50]), 0);
+  });
+
+  test('a slow response does not undo a fast one', () => {
+    assert.equal(measureErrorSeconds([50, 50], [0, 18_000]), 0);
   });
 });
 

@@ -5,6 +5,7 @@ import { HOUR_MS } from '@muster/domain/time/calendar';
 import { sendToServer, startHttpProxy } from '../stand-ins/http-proxy';
 import { SERVER_COUNT, type Cluster } from './cluster';
 import type { Random } from './random';
+import { createUploadLog } from './upload-log';
 
 const FAULT_PROBABILITY = 0.04;
 const MAX_DELAY_MS = 400;
@@ -22,6 +23,7 @@ interface NetworkOptions {
 export async function startFaultyNetwork(options: NetworkOptions) {
   const { cluster, random, isOnline, onStep } = options;
   const internalErrorPaths: string[] = [];
+  const uploadLog = createUploadLog();
   const shouldInject = (name: string) =>
     options.shouldInjectFault(name, FAULT_PROBABILITY);
   const chooseServerUrl = () =>
@@ -41,6 +43,9 @@ export async function startFaultyNetwork(options: NetworkOptions) {
     const reply = await sendToServer(chooseServerUrl(), request, body);
     if (reply.status === 500) {
       internalErrorPaths.push(String(request.url));
+    }
+    if (reply.status === 200 && request.url?.endsWith('/batch')) {
+      uploadLog.addAnsweredBatch(body);
     }
     return reply;
   }
@@ -94,5 +99,5 @@ export async function startFaultyNetwork(options: NetworkOptions) {
     forwardRequest,
     routeSocket: () => (isOnline() ? chooseServerUrl() : undefined),
   });
-  return { ...proxy, internalErrorPaths };
+  return { ...proxy, internalErrorPaths, uploadLog };
 }

@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { createTestClient } from '../../server/test/support/test-client';
 import { waitUntil } from '../../server/test/support/wait-until';
+import { injectClockFaults } from './clock-faults';
 import { SERVER_COUNT, type Cluster } from './cluster';
 import type { FaultCounter } from './fault-counter';
 import type { Participant } from './invariants';
@@ -43,14 +44,15 @@ export async function runRound(
 
   async function addRecords(participant: Participant, phoneIndex: number) {
     const random = createRandom(`${seed}/round/${roundIndex}/${phoneIndex}`);
-    const { phone, clockSkewMs } = participant;
+    const { phone } = participant;
     phone.changeConnectivity();
     for (const record of listRoundRecords(participant)) {
       await delay(random.drawInteger(MAX_PAUSE_MS));
-      await addRecord(phone, record, clockSkewMs);
+      await injectClockFaults(participant, random, faultCounter);
+      await addRecord(phone, record);
       addedCount += 1;
       if (random.drawBoolean(FLUSH_PROBABILITY)) {
-        await phone.runInApp(({ outbox }) => outbox.flush());
+        await phone.flushNewRecord();
       }
       if (random.drawBoolean(TASK_PROBABILITY)) {
         await postAsAdmin(random.drawInteger(SERVER_COUNT), '/admin/tasks', {

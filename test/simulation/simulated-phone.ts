@@ -33,6 +33,9 @@ export async function startSimulatedPhone({
   const random = createRandom(seed);
   const connectivityRandom = createRandom(`${seed}/connectivity`);
   const receivedCursors = new Set<string>();
+  const bootIdsByRecordId = new Map<string, string>();
+  /** Boots in which the app has certainly received a response. */
+  const anchoredBootIds = new Set<string>();
   let areFaultsEnabled = false;
   /** Undefined during a launch. */
   let runningApp: AppProcess | undefined;
@@ -75,6 +78,7 @@ export async function startSimulatedPhone({
     onStep: handleStep,
   });
   const device = createTestDevice(network.url);
+  const getBootId = () => device.clock.takeReading().bootId;
   let latestLaunch = startApp();
 
   /** Runs `action` again after each kill that interrupts it, as its user would. */
@@ -97,6 +101,30 @@ export async function startSimulatedPhone({
     );
     await auth.signIn({ email, code });
     await waitUntil(stream.isLive);
+    anchoredBootIds.add(getBootId());
+  }
+
+  async function reboot(): Promise<void> {
+    while (!runningApp) {
+      await latestLaunch;
+    }
+    latestLaunch = runningApp.kill().then(() => {
+      device.clock.startNewBoot();
+      return startApp();
+    });
+    runningApp = undefined;
+    await latestLaunch;
+  }
+
+  /** Call it after adding a record, which only a response can take out of the queue. */
+  async function flushNewRecord(): Promise<void> {
+    const isAnswered = await runInApp(async ({ outbox }) => {
+      await outbox.flush();
+      return !outbox.hasQueuedRecords();
+    });
+    if (isAnswered) {
+      anchoredBootIds.add(getBootId());
+    }
   }
 
   return {
@@ -104,7 +132,12 @@ export async function startSimulatedPhone({
     device,
     receivedCursors,
     internalErrorPaths: network.internalErrorPaths,
+    uploadLog: network.uploadLog,
+    bootIdsByRecordId,
+    anchoredBootIds,
     runInApp,
+    reboot,
+    flushNewRecord,
     signIn: () => runInApp(signIn),
     changeConnectivity(): void {
       if (!device.network.isOnline()) {
@@ -121,6 +154,7 @@ export async function startSimulatedPhone({
     },
     disableFaults(): void {
       areFaultsEnabled = false;
+      anchoredBootIds.add(getBootId());
       // A reconnect of an online phone would hide a change that its socket missed.
       if (!device.network.isOnline()) {
         device.network.setOnline(true);

@@ -4,8 +4,10 @@ import { runSimulation } from './simulation';
 
 const EXPECTED_FAULTS = [
   'app killed',
+  'clock changed',
   'database connections cut',
   'phone offline',
+  'phone rebooted',
   'reply delayed',
   'reply dropped',
   'request delayed',
@@ -16,7 +18,7 @@ const EXPECTED_FAULTS = [
   'token expired',
 ];
 
-const { violations, faultCounts } = await runSimulation({
+const { violations, faultCounts, recordCounts } = await runSimulation({
   seed: 'short',
   phoneCount: 12,
   recordCount: 1200,
@@ -31,4 +33,8 @@ test('the run injects every kind of fault', () => {
     EXPECTED_FAULTS.filter(name => !faultCounts[name]),
     [],
   );
+});
+
+test('the run has records from a boot without an anchor', () => {
+  assert.ok(recordCounts['records with an unverified time'] > 0);
 });

@@ -8,7 +8,11 @@ import {
 import { createTestCompany } from '../../server/test/support/test-company';
 import { startCluster, type Cluster } from './cluster';
 import { createFaultCounter } from './fault-counter';
-import { listViolations, type Participant } from './invariants';
+import {
+  listStoredRecords,
+  listViolations,
+  type Participant,
+} from './invariants';
 import { RECORDS_PER_ROUND, runRound } from './rounds';
 import { startSimulatedPhone } from './simulated-phone';
 import { planRecords } from './workload';
@@ -54,7 +58,11 @@ async function waitForConvergence(
   return violations;
 }
 
-function countRecords(participants: Participant[]) {
+async function countRecords({ context }: Cluster, participants: Participant[]) {
+  const rows = [];
+  for (const { phone } of participants) {
+    rows.push(...(await listStoredRecords(context.db, phone.employeeId)));
+  }
   const records = participants.flatMap(participant => participant.records);
   const punches = records.filter(record => record.kind !== 'point');
   const refusedCount = punches.filter(punch => punch.isInaccurate).length;
@@ -62,6 +70,8 @@ function countRecords(participants: Participant[]) {
     'valid punches': punches.length - refusedCount,
     'punches to refuse': refusedCount,
     points: records.length - punches.length,
+    'records with an unverified time': rows.filter(row => !row.is_verified)
+      .length,
     'changes received': sumBy(
       participants,
       ({ phone }) => phone.receivedCursors.size,
@@ -97,9 +107,8 @@ export async function runSimulation({
       });
       const records = planRecords(`${seed}/records/${index}`, recordsPerPhone);
       const skewMinutes = CLOCK_SKEW_MINUTES[index % CLOCK_SKEW_MINUTES.length];
-      const clockSkewMs = (skewMinutes ?? 0) * MINUTE_MS;
-      phone.device.clock.advanceTime(clockSkewMs);
-      participants.push({ phone, records, clockSkewMs });
+      phone.device.clock.errorMs = (skewMinutes ?? 0) * MINUTE_MS;
+      participants.push({ phone, records, changesClock: index % 2 === 1 });
       await phone.signIn();
     }
     await sequencePendingChanges(context.db);
@@ -122,7 +131,7 @@ export async function runSimulation({
     cluster.assertServersRunning();
     return {
       violations,
-      recordCounts: countRecords(participants),
+      recordCounts: await countRecords(cluster, participants),
       faultCounts: faultCounter.getCounts(),
     };
   } finally {

@@ -45,13 +45,13 @@ export function planRecords(
 
 /** Resolves once a running app has confirmed that the record is stored. */
 export async function addRecord(
-  { device, runInApp }: SimulatedPhone,
+  { device, bootIdsByRecordId, runInApp }: SimulatedPhone,
   { id, kind, atMs, isInaccurate }: PlannedRecord,
-  clockSkewMs: number,
 ): Promise<void> {
-  const phoneTime = toIsoInstant(atMs + clockSkewMs);
+  const phoneTime = toIsoInstant(atMs + device.clock.errorMs);
   const { lat, lng } = TEST_SITE;
   const fields = { id, lat, lng, accuracy_m: isInaccurate ? 500 : 8 };
+  bootIdsByRecordId.set(id, device.clock.takeReading().bootId);
   await runInApp(({ outbox }) =>
     kind === 'point'
       ? outbox.addPoint({ ...fields, recorded_at: phoneTime })

@@ -21,6 +21,22 @@ export const clockStampSchema = z.object({
 export type ClockStamp = z.infer<typeof clockStampSchema>;
 
 /**
+ * The server read `serverTime` during the round trip, which bounds the time at
+ * its end. An estimate near those bounds only moves into them, so that a slow
+ * response cannot undo the accuracy of a fast one.
+ */
+function refineTime(
+  estimate: number,
+  serverTime: number,
+  roundTripMs: number,
+): number {
+  const midpoint = Math.round(serverTime + roundTripMs / 2);
+  return Math.abs(estimate - midpoint) > roundTripMs
+    ? midpoint
+    : Math.min(Math.max(estimate, serverTime), serverTime + roundTripMs);
+}
+
+/**
  * The server's time. Once a response has anchored a boot, it comes from the
  * since-boot clock; until then, from the wall clock and its last known offset.
  */
@@ -55,26 +71,18 @@ export function createCorrectedClock(
     }
   }
 
-  /**
-   * The server read `serverTime` during the round trip, which bounds the time
-   * now. Moving only into those bounds keeps a slow response from undoing the
-   * accuracy of a fast one.
-   */
   function recordServerTime(
     serverTime: number,
     requestedAt: ClockReading,
   ): void {
     const reading = phoneClock.takeReading();
     const roundTripMs = reading.uptimeMs - requestedAt.uptimeMs;
-    if (roundTripMs > MAX_ROUND_TRIP_MS) {
+    if (roundTripMs < 0 || roundTripMs > MAX_ROUND_TRIP_MS) {
       return;
     }
-    const boundedTime = Math.max(
-      serverTime,
-      Math.min(getTimeAt(reading), serverTime + roundTripMs),
-    );
-    if (boundedTime !== anchors.findServerTime(reading)) {
-      anchors.setServerTime(reading, boundedTime);
+    const time = refineTime(getTimeAt(reading), serverTime, roundTripMs);
+    if (time !== anchors.findServerTime(reading)) {
+      anchors.setServerTime(reading, time);
     }
     updateOffset();
   }

@@ -10,7 +10,7 @@ export const FORMAT_VERSION = 1;
 
 const SEQUENCE_DIGITS = 12;
 
-type RecordKind = 'punch' | 'point';
+type RecordKind = 'punch' | 'point' | 'archive';
 
 // These schemas check the shape alone. Judging the values is left to the server,
 // which keeps a refused punch for the admin.
@@ -29,6 +29,8 @@ export const outboxPunchSchema = z.object({
     site_id: z.string().nullish(),
     /** Set once the selfie is uploaded. */
     selfie_path: z.string().nullish(),
+    /** Set when the punch is sent ahead of its selfie. */
+    selfie_pending: z.boolean().optional(),
     /** These two follow the clock's anchors until the punch is answered. */
     clock_offset_ms: z.number().optional(),
     time_verified: z.boolean().optional(),
@@ -54,8 +56,20 @@ export type OutboxPunch = z.infer<typeof outboxPunchSchema>;
 
 export type NewPunch = Omit<
   OutboxPunch['record'],
-  'selfie_path' | 'clock_offset_ms' | 'time_verified'
+  'selfie_path' | 'selfie_pending' | 'clock_offset_ms' | 'time_verified'
 >;
+
+export const archivedPunchSchema = outboxPunchSchema
+  .pick({ version: true, record: true, selfieUploadCount: true })
+  .extend({
+    /** Null without a selfie. A sign-out deletes the file once it is uploaded. */
+    selfieFile: z.string().nullable(),
+    /** On the corrected clock. */
+    answeredAt: z.number(),
+    nextStep: z.enum(['resend', 'upload_selfie', 'attach_selfie']).nullable(),
+  });
+
+export type ArchivedPunch = z.infer<typeof archivedPunchSchema>;
 
 export const outboxPointSchema = z.object({
   version: z.literal(FORMAT_VERSION),
@@ -69,6 +83,10 @@ export function isQueued(punch: OutboxPunch): boolean {
 
 export function isRefused(punch: OutboxPunch): boolean {
   return Boolean(punch.answer?.rejectionCode);
+}
+
+export function isSelfieDue({ nextStep }: ArchivedPunch): boolean {
+  return nextStep === 'upload_selfie' || nextStep === 'attach_selfie';
 }
 
 export function buildKeyPrefix(employeeId: string, kind: RecordKind): string {

@@ -13,6 +13,7 @@ import { createSessionEndedError } from '../http/api-error';
 import type { HttpClient } from '../http/http-client';
 import { isQueued, type NewPunch, type OutboxPunch } from './outbox-format';
 import { openPointQueue } from './point-queue';
+import { openPunchArchive } from './punch-archive';
 import { openPunchQueue } from './punch-queue';
 import { buildSelfiePath, deleteSelfieFile } from './selfie-file';
 import { createUploader } from './uploader';
@@ -51,6 +52,12 @@ export function createOutbox({
       changes.emit,
     );
     const pointQueue = openPointQueue(outboxStore, employeeId, changes.emit);
+    const archive = openPunchArchive(
+      outboxStore,
+      employeeId,
+      device.files,
+      changes.emit,
+    );
     const uploader = createUploader(
       {
         device,
@@ -58,12 +65,13 @@ export function createOutbox({
         http,
         punchQueue,
         pointQueue,
+        archive,
         signal,
         onPointsRefused: pointRefusals.emit,
       },
       store,
     );
-    return { employeeId, punchQueue, pointQueue, uploader };
+    return { employeeId, punchQueue, pointQueue, archive, uploader };
   }
 
   function requireSession() {
@@ -73,15 +81,9 @@ export function createOutbox({
     return currentSession;
   }
 
-  /**
-   * Resolves when the queues are empty or an attempt has failed; never rejects.
-   * The upload continues if the phone is pocketed meanwhile.
-   */
+  /** Resolves when the queues are empty or an attempt has failed; never rejects. */
   async function flush(): Promise<void> {
-    const uploader = currentSession?.uploader;
-    if (uploader?.hasQueuedRecords()) {
-      await device.background.keepRunningUntil(uploader.flushQueues());
-    }
+    await currentSession?.uploader.flushQueues();
   }
 
   async function storePunch(
@@ -126,9 +128,9 @@ export function createOutbox({
   function startSession(employeeId: string) {
     const abortController = new AbortController();
     currentSession = openSession(employeeId, abortController.signal);
-    const { updateTimings } = currentSession.punchQueue;
-    const unsubscribe = clock.subscribe(updateTimings);
-    updateTimings();
+    const { archive, punchQueue } = currentSession;
+    const unsubscribe = clock.subscribe(punchQueue.updateTimings);
+    punchQueue.updateTimings();
     changes.emit();
     void flush();
     return () => {
@@ -136,6 +138,9 @@ export function createOutbox({
       abortController.abort();
       currentSession = undefined;
       changes.emit();
+      if (store.getState().auth.employeeId !== employeeId) {
+        void archive.deleteUploadedSelfies();
+      }
     };
   }
 
@@ -145,9 +150,16 @@ export function createOutbox({
     addPoint: (point: NewLocationPoint) =>
       requireSession().pointQueue.addPoint(point, clock.createStamp()),
     flush,
+    /** Sends the last 14 days' punches again; the server ignores those that it has. */
+    resendPunches(): void {
+      currentSession?.archive.requestResend();
+      void flush();
+    },
     /** Queued, acknowledged and refused punches, oldest first. */
     getPunches: () => currentSession?.punchQueue.getPunches() ?? NO_PUNCHES,
     countPoints: () => currentSession?.pointQueue.countPoints() ?? 0,
+    /** Selfies whose punches the server already has. */
+    countDueSelfies: () => currentSession?.archive.countDueSelfies() ?? 0,
     hasQueuedRecords: () =>
       currentSession?.uploader.hasQueuedRecords() ?? false,
     /** A queued punch is never removed, whatever `shouldRemove` returns. */

@@ -7,15 +7,25 @@ import {
 import { getErrorCode } from '../../utils/error-code';
 import { createDrainLoop } from '../events/drain-loop';
 import { isQueued } from './outbox-format';
-import { runUploadStep, type UploadContext } from './upload-steps';
+import type { UploadContext } from './upload-requests';
+import { runUploadStep } from './upload-steps';
 
 /** Empties one session's queues, one request at a time, and retries after a failure. */
 export function createUploader(context: UploadContext, store: Store) {
-  const { punchQueue, pointQueue, signal } = context;
+  const { device, punchQueue, pointQueue, archive, signal } = context;
 
   function hasQueuedRecords(): boolean {
     return (
-      pointQueue.countPoints() > 0 || punchQueue.getPunches().some(isQueued)
+      pointQueue.countPoints() > 0 ||
+      punchQueue.getPunches().some(isQueued) ||
+      archive.countDueSelfies() > 0
+    );
+  }
+
+  function hasWork(): boolean {
+    return (
+      hasQueuedRecords() ||
+      archive.getPunches().some(punch => punch.nextStep === 'resend')
     );
   }
 
@@ -32,8 +42,14 @@ export function createUploader(context: UploadContext, store: Store) {
     }
   }
 
-  return {
-    flushQueues: createDrainLoop(hasQueuedRecords, uploadNextRecords, signal),
-    hasQueuedRecords,
-  };
+  const drainQueues = createDrainLoop(hasWork, uploadNextRecords, signal);
+
+  /** The upload continues if the phone is pocketed meanwhile. */
+  async function flushQueues(): Promise<void> {
+    if (hasWork()) {
+      await device.background.keepRunningUntil(drainQueues());
+    }
+  }
+
+  return { flushQueues, hasQueuedRecords };
 }
