@@ -1,3 +1,4 @@
+import { attendanceModeSchema } from '@muster/domain/company/schemas';
 import { punchTypeSchema } from '@muster/domain/punches/schemas';
 import { z } from 'zod';
 import { clockStampSchema } from '../clock/corrected-clock';
@@ -27,6 +28,7 @@ export const outboxPunchSchema = z.object({
     accuracy_m: z.number().nullish(),
     mocked: z.boolean().nullish(),
     site_id: z.string().nullish(),
+    attendance_mode: attendanceModeSchema.optional(),
     /** Set once the selfie is uploaded. */
     selfie_path: z.string().nullish(),
     /** Set when the punch is sent ahead of its selfie. */
