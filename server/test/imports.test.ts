@@ -192,6 +192,21 @@ test('a roster without time columns keeps the stored times', async () => {
   assert.equal(report.unchanged, 1);
 });
 
+test('a roster without a site column keeps the stored sites', async () => {
+  await company.importFile(
+    'roster',
+    'employee,date,shift,site\n007,2027-02-12,09:00-17:00,Depot',
+  );
+  await company.importFile(
+    'roster',
+    'employee,date,shift\n007,2027-02-12,14:00-22:00',
+  );
+
+  assert.deepEqual(await company.listStored('shifts', ['start_time', 'site']), [
+    '14:00 | Depot',
+  ]);
+});
+
 test('importing balances again does not undo an approval', async () => {
   const employee = await company.addEmployee({ code: '100' });
   const file =

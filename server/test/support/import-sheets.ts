@@ -10,6 +10,7 @@ const CONTEXT: ImportContext = {
     id: `id-${code}`,
     code,
     email: `e${code}@example.com`,
+    site_id: null,
     active: true,
     joined_on: '2026-01-01',
     left_on: null,

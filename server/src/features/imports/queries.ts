@@ -11,10 +11,10 @@ export function getCompanyData(db: Database, companyId: string) {
     sql`
       SELECT
         currency,
-        ${toJsonArray(sql`SELECT id, code, email, active, joined_on, left_on, earlier_periods FROM employees ${ofCompany}`)} AS employees,
+        ${toJsonArray(sql`SELECT id, code, email, site_id, active, joined_on, left_on, earlier_periods FROM employees ${ofCompany}`)} AS employees,
         ${toJsonArray(sql`SELECT id, name FROM sites ${ofCompany} ORDER BY name`)} AS sites,
         ${toJsonArray(sql`SELECT id, name FROM leave_types ${ofCompany} ORDER BY name`)} AS "leaveTypes",
-        ${toJsonArray(sql`SELECT date, name FROM holidays ${ofCompany}`)} AS holidays
+        ${toJsonArray(sql`SELECT date, name, site_ids FROM holidays ${ofCompany}`)} AS holidays
       FROM companies
       WHERE id = ${companyId}`,
   );

@@ -28,25 +28,40 @@ interface RecordStore<Item> {
   ): Promise<{ is_new: boolean }[]>;
 }
 
-/** "Work" without times keeps the times of a stored shift. */
-async function keepStoredTimes(
+/** Work keeps the stored times and the stored site, where the file gives none. */
+async function keepStoredTerms(
   { db }: Write,
   shifts: NewShift[],
 ): Promise<NewShift[]> {
-  const untimedShifts = shifts.filter(
-    shift => shift.kind === 'work' && !shift.start_time,
+  const partialShifts = shifts.filter(
+    shift =>
+      shift.kind === 'work' &&
+      (!shift.start_time || shift.site_id === undefined),
   );
-  if (untimedShifts.length === 0) {
+  if (partialShifts.length === 0) {
     return shifts;
   }
   const getKey = (shift: NewShift) => shift.employee_id + shift.date;
-  const storedShifts = await listMatchingShifts(db, untimedShifts);
+  const storedShifts = await listMatchingShifts(db, partialShifts);
   const storedByKey = new Map(
     storedShifts.map(shift => [getKey(shift), shift]),
   );
   return shifts.map(shift => {
-    const { start_time, end_time } = storedByKey.get(getKey(shift)) ?? shift;
-    return { ...shift, start_time, end_time };
+    const stored = storedByKey.get(getKey(shift));
+    if (!stored) {
+      return shift;
+    }
+    const { start_time, end_time } = shift.start_time ? shift : stored;
+    const keepsSite = shift.site_id === undefined && stored.site_id !== null;
+    return {
+      ...shift,
+      start_time,
+      end_time,
+      site_id: keepsSite ? stored.site_id : shift.site_id,
+      // The file was checked against the home site's holidays alone.
+      works_on_holiday:
+        shift.works_on_holiday || (keepsSite && stored.works_on_holiday),
+    };
   });
 }
 
@@ -62,7 +77,7 @@ export const RECORD_STORES: {
   },
   roster: {
     saveRecords: async (write, shifts) =>
-      saveShifts(write, await keepStoredTimes(write, shifts)),
+      saveShifts(write, await keepStoredTerms(write, shifts)),
   },
   holidays: { saveRecords: saveHolidays },
   'leave-balances': { saveRecords: saveLeaveBalances },

@@ -6,11 +6,11 @@ const TEMPLATE_LINES: Record<ImportKind, string[]> = {
     'EXAMPLE-1,name@your-company.example,Example Employee,+919800000001,,no,2026-04-23,,,,000123456789,,approved,yes',
   ],
   roster: [
-    'employee,date,start,end,kind',
-    'EXAMPLE-1,2027-02-12,09:00,18:00,work',
-    'EXAMPLE-1,2027-02-13,,,week_off',
+    'employee,date,start,end,kind,site',
+    'EXAMPLE-1,2027-02-12,09:00,18:00,work,',
+    'EXAMPLE-1,2027-02-13,,,week_off,',
   ],
-  holidays: ['date,name', '2027-01-01,Example Holiday'],
+  holidays: ['date,name,sites', '2027-01-01,Example Holiday,All'],
   'leave-balances': [
     'employee,year,type,entitled_days,used_days',
     'EXAMPLE-1,2027,Casual,12,1.5',

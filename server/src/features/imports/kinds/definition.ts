@@ -1,6 +1,6 @@
 import type { Employee } from '@muster/domain/employees/schemas';
 import type { ExistingMode } from '@muster/domain/imports/schemas';
-import type { NewHoliday } from '@muster/domain/schedule/schemas';
+import type { Holiday } from '@muster/domain/schedule/schemas';
 import type { Synonyms } from '../sheet/synonyms';
 import type { Table } from '../sheet/table';
 import type { NamedRecord } from '../values/choices';
@@ -12,6 +12,7 @@ export type StoredEmployee = Pick<
   | 'id'
   | 'code'
   | 'email'
+  | 'site_id'
   | 'active'
   | 'joined_on'
   | 'left_on'
@@ -24,7 +25,7 @@ export interface CompanyData {
   employees: StoredEmployee[];
   sites: NamedRecord[];
   leaveTypes: NamedRecord[];
-  holidays: NewHoliday[];
+  holidays: Pick<Holiday, 'date' | 'name' | 'site_ids'>[];
 }
 
 /** What the operator says about a file, where the file itself is ambiguous. */

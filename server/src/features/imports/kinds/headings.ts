@@ -17,6 +17,9 @@ export type ReferenceField = keyof typeof REFERENCE_HEADINGS;
 
 export const REFERENCE_FIELDS: ReferenceField[] = ['employee', 'code', 'email'];
 
+const SITE_HEADINGS =
+  'site name, work site, location, work location, branch, office, centro';
+
 export const EMPLOYEE_HEADINGS = {
   ...IDENTITY_HEADINGS,
   full_name: `name, employee name, employee full name, emp name, staff name,
@@ -28,7 +31,7 @@ export const EMPLOYEE_HEADINGS = {
   second_last_name: 'segundo apellido, apellido 2, apellido materno',
   phone: `phone no, phone number, mobile, mobile no, mobile number, mobile phone,
     contact no, contact number, telephone, cell phone, teléfono, móvil`,
-  site: 'site name, work site, location, work location, branch, office, centro',
+  site: SITE_HEADINGS,
   is_field: 'field, field staff, field employee, field worker, is field staff',
   joined_on: `date of joining, joining date, join date, date joined, joined, doj,
     hire date, date of hire, start date, fecha de alta, fecha de ingreso`,
@@ -53,6 +56,7 @@ export const ROSTER_HEADINGS = {
   end: 'end time, shift end, to, out, out time, time out, finish, fin, salida',
   kind: 'type, day type, tipo',
   shift: 'shift time, shift timing, shift timings, timing, timings, turno',
+  site: `${SITE_HEADINGS}, client site, duty site, duty location`,
 };
 
 export type RosterField = keyof typeof ROSTER_HEADINGS;
@@ -62,6 +66,8 @@ export const HOLIDAY_HEADINGS = {
   name: `holiday, holidays, holiday name, name of holiday, name of the holiday,
     occasion, festival, occasion/festival, description, holiday description,
     nombre, festivo, festividad, अवकाश, ছুটির দিন`,
+  site: `${SITE_HEADINGS}, sites, locations, branches, offices, centros,
+    applicable to, applies to`,
 };
 
 export type HolidayField = keyof typeof HOLIDAY_HEADINGS;

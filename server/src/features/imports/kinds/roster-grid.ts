@@ -16,6 +16,7 @@ import {
 } from './employee-reference';
 import { REFERENCE_FIELDS, type RosterField } from './headings';
 import { createHolidayWorkMarker } from './holiday-work';
+import { createSiteReader } from './roster-site';
 
 const WEEKDAY_INITIALS = /^(mo?|t[uh]?|we?|fr?|s[au]?)$/i;
 
@@ -119,23 +120,39 @@ function readShifts(
   const [employeeColumn] = listReferenceColumns(table);
   const readEmployeeId = createEmployeeIdReader(table, context.employees);
   const { parsePlan } = createShiftParsers(context.namedShifts);
-  const markHolidayWork = createHolidayWorkMarker(context.holidays, table.log);
+  const readSite = createSiteReader(table, context.sites);
+  const markHolidayWork = createHolidayWorkMarker(context, table.log);
 
   return rows.flatMap(row => {
     const employee_id = readEmployeeId(row);
+    const site = readSite(row);
     if (employee_id) {
-      table.checkUnique(row, employeeColumn, 'employee', employee_id);
+      table.checkUnique(
+        row,
+        employeeColumn,
+        'employee',
+        employee_id,
+        site.site_id ?? '',
+      );
     }
     return columnDates.flatMap(({ column, date }) => {
       const plan = table.readCell(row, column, parsePlan);
-      return employee_id && date && plan
-        ? markHolidayWork({ employee_id, date, ...plan }, { row, column })
-        : [];
+      if (!employee_id || !date || !plan) {
+        return [];
+      }
+      // A reliever has a row for each site, and a date belongs in only one.
+      if (table.columns.site) {
+        table.checkUnique(row, column, 'employee and date', employee_id);
+      }
+      return markHolidayWork(
+        { employee_id, date, ...plan, ...site },
+        { row, column },
+      );
     });
   });
 }
 
-/** One row for each employee, and one column for each date. */
+/** One row for each employee and site, and one column for each date. */
 export const rosterGridForm: SheetForm<RosterField, NewShift> = {
   requiredFields: [REFERENCE_FIELDS],
   readRecords: readShifts,

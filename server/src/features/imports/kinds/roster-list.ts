@@ -9,6 +9,7 @@ import type { ImportContext, SheetForm } from './definition';
 import { createEmployeeIdReader } from './employee-reference';
 import { REFERENCE_FIELDS, type RosterField } from './headings';
 import { createHolidayWorkMarker } from './holiday-work';
+import { createSiteReader } from './roster-site';
 
 function readTimeColumns(
   table: Table<RosterField>,
@@ -57,11 +58,13 @@ function readShifts(
   const readEmployeeId = createEmployeeIdReader(table, context.employees);
   const parseDate = createDateParser(table.listCells(columns.date), context);
   const shiftParsers = createShiftParsers(context.namedShifts);
-  const markHolidayWork = createHolidayWorkMarker(context.holidays, table.log);
+  const readSite = createSiteReader(table, context.sites);
+  const markHolidayWork = createHolidayWorkMarker(context, table.log);
   table.markAsRead([columns.start, columns.end, columns.shift]);
 
   return table.rows.flatMap(row => {
     const employee_id = readEmployeeId(row);
+    const site = readSite(row);
     const date = table.readRequiredCell(row, columns.date, parseDate);
     const plan = readShiftPlan(table, row, shiftParsers);
     if (!employee_id || !date) {
@@ -76,7 +79,7 @@ function readShifts(
     );
     return plan
       ? markHolidayWork(
-          { employee_id, date, ...plan },
+          { employee_id, date, ...plan, ...site },
           { row, column: columns.date },
         )
       : [];

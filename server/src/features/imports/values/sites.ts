@@ -1,0 +1,40 @@
+import { CellError, getText } from '../sheet/cells';
+import { createSynonymLookup } from '../sheet/synonyms';
+import type { CellParser } from '../sheet/table';
+import { createNameParser, type NamedRecord } from './choices';
+
+const LIST_SEPARATORS = [';', ',', '/'];
+
+const findEverySite = createSynonymLookup({
+  all: 'all sites, all locations, all branches, all offices, everyone, national, todos, todas',
+});
+
+/** Reads "Depot, Mall" as their ids in order, and "All" as an empty list. */
+export function createSiteListParser(
+  sites: NamedRecord[],
+): CellParser<string[]> {
+  const parseSite = createNameParser('site', sites);
+  const siteNames = new Set(sites.map(site => site.name.toLowerCase()));
+
+  // A site's own name can hold a separator, as in "Gate 2, North Yard".
+  function splitNames(text: string): string[] {
+    const separator = LIST_SEPARATORS.find(candidate =>
+      text.includes(candidate),
+    );
+    return separator && !siteNames.has(text.toLowerCase())
+      ? text.split(separator).flatMap(part => splitNames(part.trim()))
+      : [text];
+  }
+
+  return cell => {
+    const text = getText(cell);
+    if (!siteNames.has(text.toLowerCase()) && findEverySite(text)) {
+      return [];
+    }
+    const names = splitNames(text).filter(Boolean);
+    if (names.length === 0) {
+      throw new CellError('Write the names of sites, or "All".');
+    }
+    return [...new Set(names.flatMap(name => parseSite(name) ?? []))].sort();
+  };
+}
