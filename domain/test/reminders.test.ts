@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { listWatchedSites } from '../src/reminders/arrival-sites';
 import {
   findArrivalReminder,
+  findReminderAtSite,
   listTimedReminders,
 } from '../src/reminders/reminders';
 import { toLocalDate, toLocalTime } from '../src/time/zone';
@@ -15,6 +17,13 @@ import {
   parseTime,
   type Scenario,
 } from './support/attendance';
+import {
+  DEPOT,
+  MALL,
+  OFFICE,
+  buildSiteScenario,
+  buildSiteSources,
+} from './support/sites';
 
 const FULL_DAY_LEAVE = { approved_leave: [buildLeave('2027-02-08')] };
 const FIRST_HALF_LEAVE = {
@@ -48,6 +57,52 @@ describe('arrival', () => {
       assert.equal(reminder !== null, isExpected);
     });
   }
+});
+
+describe('arrival at one of several sites', () => {
+  const nowMs = parseTime('02-08 08:00');
+
+  function buildShiftAt(date: string, site_id: string) {
+    return { ...buildShift(date, '09:00', '17:00'), site_id };
+  }
+
+  test("names any of the employee's own when the shift names none", () => {
+    const scenario = buildSiteScenario({ other_site_ids: [MALL.id] });
+    const reminder = findReminderAtSite(
+      buildInputs(scenario),
+      scenario.employment,
+      MALL.id,
+      nowMs,
+    );
+    assert.equal(reminder?.siteName, 'Mall');
+  });
+
+  test('is watched at the sites of coming shifts, but not of past ones', () => {
+    const shifts = [
+      buildShiftAt('2027-02-05', MALL.id),
+      buildShiftAt('2027-02-09', DEPOT.id),
+    ];
+    assert.deepEqual(
+      listWatchedSites(buildSiteSources({}, { shifts }), nowMs),
+      [OFFICE, DEPOT],
+    );
+  });
+
+  test("is watched at 20 sites at most, the coming shifts' first", () => {
+    const sites = Array.from({ length: 30 }, (_item, index) => ({
+      ...DEPOT,
+      id: `site-${index}`,
+    }));
+    const sources = buildSiteSources(
+      { site_id: null, other_site_ids: sites.map(site => site.id) },
+      { sites, shifts: [buildShiftAt('2027-02-20', 'site-29')] },
+    );
+    const watchedSites = listWatchedSites(sources, nowMs);
+    assert.deepEqual(
+      [watchedSites.length, watchedSites[0]?.id],
+      [20, 'site-29'],
+    );
+  });
 });
 
 describe('timed reminders', () => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 import { MINUTE_MS } from '@muster/domain/time/calendar';
 import { parseTime } from '../../domain/test/support/attendance';
+import { addSite, sendShifts } from '../../server/test/support/sites';
 import { requireSuccess } from '../../server/test/support/test-client';
 import { waitUntil } from '../../server/test/support/wait-until';
 import { preferencesChanged } from '../../src/redux/preferences-slice';
@@ -10,7 +11,7 @@ import { startPhoneFixture } from './support/phone-fixture';
 import { addSitePunch } from './support/site-punch';
 import type { TestPhone } from './support/test-phone';
 
-const ARRIVAL_TITLE = 'You’ve reached your site';
+const ARRIVAL_TITLE = 'You’ve reached Head Office';
 
 const { server, company, startSignedInPhone } = await startPhoneFixture();
 beforeEach(() => server.clock.setTime(parseTime('02-08 08:00')));
@@ -21,10 +22,10 @@ function setTime({ device }: TestPhone, time: string): void {
   device.notifications.showDueNotifications(device.clock.now());
 }
 
-function enterSite({ device }: TestPhone): Promise<void> {
+function enterSite({ device }: TestPhone, site = company.site): Promise<void> {
   return device.tracker.emitEvent({
     type: 'geofence_enter',
-    geofenceId: company.site.id,
+    geofenceId: site.id,
   });
 }
 
@@ -86,6 +87,23 @@ describe('arrival', () => {
     assert.equal(countArrivalReminders(phone), 1);
   });
 
+  test("it waits for the shift's site, past the home site", async t => {
+    const { phone, employee } = await startSignedInPhone(t);
+    const depot = await addSite(company, 'Depot');
+    await sendShifts(company, employee, {
+      date: '2027-02-08',
+      site_id: depot.id,
+    });
+    await waitUntil(() => phone.device.tracker.plan.geofences.length === 2);
+    await enterSite(phone);
+    await enterSite(phone, depot);
+    const titles = phone.device.notifications.history.map(({ title }) => title);
+    assert.deepEqual(
+      titles.filter(title => title.includes('reached')),
+      ['You’ve reached Depot'],
+    );
+  });
+
   test('a site_arrival push message shows it', async t => {
     const push = new MemoryPush();
     const { phone } = await startSignedInPhone(t, {}, push);
@@ -132,6 +150,12 @@ describe('timed reminders', () => {
     assert.equal(displayed.size, 2);
     await addSitePunch(phone, 'in');
     await waitUntil(() => displayed.size === 0);
+  });
+
+  test("they name the shift's site", async t => {
+    const { phone } = await startSignedInPhone(t);
+    const { body } = await waitForNextReminder(phone, '02-08 08:50');
+    assert.equal(body, 'Remember to punch in at Head Office.');
   });
 
   test('they follow a roster change', async t => {

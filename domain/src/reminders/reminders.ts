@@ -3,8 +3,10 @@ import { createDayRecordsLookup } from '../attendance/day-records';
 import { getExpectedWork } from '../attendance/expected-work';
 import type { AttendanceInputs } from '../attendance/schemas';
 import { getPunchState } from '../punches/punch-state';
-import { findShiftAt, type WorkShift } from '../schedule/work-date';
+import { findPlan, findShiftAt, type WorkShift } from '../schedule/work-date';
+import type { Assignment } from '../sites/schemas';
 import { MINUTE_MS } from '../time/calendar';
+import { listArrivalSiteIds } from './arrival-sites';
 
 const SHIFT_START_LEAD_MS = 10 * MINUTE_MS;
 /** Android's limit on pending notifications. */
@@ -15,6 +17,7 @@ export interface Reminder {
   /** Each end is moved by the approved leave at that end. */
   shift: WorkShift;
   dueAtMs: number;
+  siteName: string | null;
 }
 
 /** Excludes days off, full-day leave and dates outside the employment. */
@@ -25,6 +28,16 @@ function listExpectedShifts(inputs: AttendanceInputs): WorkShift[] {
       const expectedWork = getExpectedWork(plan, inputs);
       return expectedWork ? [{ date: plan.date, ...expectedWork }] : [];
     });
+}
+
+function buildReminder(
+  inputs: AttendanceInputs,
+  kind: Reminder['kind'],
+  shift: WorkShift,
+  dueAtMs: number,
+): Reminder {
+  const siteName = findPlan(inputs, shift.date)?.site_name ?? null;
+  return { kind, shift, dueAtMs, siteName };
 }
 
 /**
@@ -41,8 +54,28 @@ export function findArrivalReminder(
   }
   const { intervals } = createDayRecordsLookup(inputs, nowMs)(shift.date);
   return intervals.length === 0
-    ? { kind: 'arrival', shift, dueAtMs: nowMs }
+    ? buildReminder(inputs, 'arrival', shift, nowMs)
     : null;
+}
+
+/** Null also when `siteId` is not a place at which that shift is worked. */
+export function findReminderAtSite(
+  inputs: AttendanceInputs,
+  assignment: Assignment,
+  siteId: string,
+  nowMs: number,
+): Reminder | null {
+  const reminder = findArrivalReminder(inputs, nowMs);
+  const plan = reminder && findPlan(inputs, reminder.shift.date);
+  if (
+    !reminder ||
+    !plan ||
+    !listArrivalSiteIds(plan, assignment).includes(siteId)
+  ) {
+    return null;
+  }
+  const site = inputs.sites.find(({ id }) => id === siteId);
+  return { ...reminder, siteName: site?.name ?? null };
 }
 
 /**
@@ -60,7 +93,7 @@ export function listTimedReminders(
   function findReminder(shift: WorkShift): Reminder | null {
     if (openSinceMs !== null && shift.date === currentDate) {
       return openSinceMs < shift.endMs
-        ? { kind: 'punch_out', shift, dueAtMs: shift.endMs }
+        ? buildReminder(inputs, 'punch_out', shift, shift.endMs)
         : null;
     }
     const hasPunchedIn = getDayRecords(shift.date).intervals.length > 0;
@@ -68,7 +101,7 @@ export function listTimedReminders(
       return null;
     }
     const dueAtMs = shift.startMs - SHIFT_START_LEAD_MS;
-    return { kind: 'shift_start', shift, dueAtMs };
+    return buildReminder(inputs, 'shift_start', shift, dueAtMs);
   }
 
   return listExpectedShifts(inputs)

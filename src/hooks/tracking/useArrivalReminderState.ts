@@ -1,6 +1,6 @@
 import { usePermission } from '../app/usePermission';
 import { usePreferences } from '../app/usePreferences';
-import { useProfile } from '../auth/useProfile';
+import { useWatchedSites } from './useWatchedSites';
 
 export type ArrivalReminderState =
   | 'on'
@@ -11,7 +11,7 @@ export type ArrivalReminderState =
 
 /** Undefined until the permissions are checked. */
 export function useArrivalReminderState(): ArrivalReminderState | undefined {
-  const { site } = useProfile();
+  const sites = useWatchedSites();
   const { preferences } = usePreferences();
   const notifications = usePermission('notifications');
   const backgroundLocation = usePermission('backgroundLocation');
@@ -19,7 +19,7 @@ export function useArrivalReminderState(): ArrivalReminderState | undefined {
   if (!notifications.status || !backgroundLocation.status) {
     return undefined;
   }
-  if (!site) {
+  if (sites.length === 0) {
     return 'no_site';
   }
   if (!preferences.areNotificationsEnabled) {

@@ -6,18 +6,18 @@ import { StatusBadge } from '../../components/cards/StatusBadge';
 import { Text } from '../../components/text/Text';
 import { usePermission } from '../../hooks/app/usePermission';
 import { usePreferences } from '../../hooks/app/usePreferences';
-import { useProfile } from '../../hooks/auth/useProfile';
 import {
   useArrivalReminderState,
   type ArrivalReminderState,
 } from '../../hooks/tracking/useArrivalReminderState';
 import { useLocationConsent } from '../../hooks/tracking/useLocationConsent';
+import { useWatchedSites } from '../../hooks/tracking/useWatchedSites';
 import { spacing } from '../../themes/metrics';
 import { LocationDisclosure } from './LocationDisclosure';
 
 export function ArrivalReminderCard() {
   const { t } = useTranslation('tracking');
-  const { site } = useProfile();
+  const sites = useWatchedSites();
   const { updatePreferences } = usePreferences();
   const notifications = usePermission('notifications');
   const consent = useLocationConsent();
@@ -45,6 +45,7 @@ export function ArrivalReminderCard() {
   };
   const action = actions[state];
   const isOn = state === 'on';
+  const site = sites.length > 1 ? t('arrival.yourSite') : sites[0]?.name;
 
   return (
     <Card style={styles.card}>
@@ -57,7 +58,7 @@ export function ArrivalReminderCard() {
           tone={isOn ? 'good' : 'muted'}
         />
       </View>
-      <Text color="muted">{t(`arrival.${state}`, { site: site?.name })}</Text>
+      <Text color="muted">{t(`arrival.${state}`, { site })}</Text>
       {action && <Button {...action} />}
       <LocationDisclosure consent={consent} />
     </Card>

@@ -1,6 +1,9 @@
 import { dateSchema } from '@muster/domain/api/fields';
-import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
-import { findArrivalReminder } from '@muster/domain/reminders/reminders';
+import {
+  findArrivalReminder,
+  findReminderAtSite,
+} from '@muster/domain/reminders/reminders';
+import type { EmployeeAttendance } from '../home/durable-attendance';
 import { createEmployeeValue } from '../storage/employee-value';
 import type { Services } from '../types';
 import {
@@ -10,6 +13,11 @@ import {
 
 /** Constant, so that the reminder can be dismissed after a restart. */
 const NOTIFICATION_ID = `${REMINDER_ID_PREFIX}arrival`;
+
+export interface Arrival {
+  /** A push message names no site, and stands for the shift's own. */
+  siteId?: string;
+}
 
 export function createArrivalReminder(services: Services) {
   const { clock, device, i18n } = services;
@@ -21,13 +29,25 @@ export function createArrivalReminder(services: Services) {
 
   /** Shows the reminder once per work date, and dismisses it when it is obsolete. */
   async function updateReminder(
-    inputs: AttendanceInputs | null,
-    hasArrived: boolean,
+    attendance: EmployeeAttendance | null,
+    arrivals: Arrival[],
   ): Promise<void> {
-    const reminder = inputs && findArrivalReminder(inputs, clock.now());
-    if (!reminder) {
+    const nowMs = clock.now();
+    const dueReminder =
+      attendance && findArrivalReminder(attendance.inputs, nowMs);
+    if (!dueReminder) {
       await device.notifications.cancelNotification(NOTIFICATION_ID);
-    } else if (hasArrived && lastShownDate.read() !== reminder.shift.date) {
+      return;
+    }
+    const { inputs, profile } = attendance;
+    const reminder = arrivals
+      .map(({ siteId }) =>
+        siteId
+          ? findReminderAtSite(inputs, profile, siteId, nowMs)
+          : dueReminder,
+      )
+      .find(Boolean);
+    if (reminder && lastShownDate.read() !== reminder.shift.date) {
       await device.notifications.showNotification({
         ...buildReminderNotification(i18n, reminder, inputs.timezone),
         id: NOTIFICATION_ID,

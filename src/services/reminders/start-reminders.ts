@@ -5,7 +5,7 @@ import { combineSubscriptions, onForeground } from '../events/subscriptions';
 import { waitUntilSettled } from '../events/wait-until-settled';
 import { createDurableAttendance } from '../home/durable-attendance';
 import type { Services } from '../types';
-import { createArrivalReminder } from './arrival-reminder';
+import { createArrivalReminder, type Arrival } from './arrival-reminder';
 import {
   areRemindersEnabled,
   onNotificationSettingsChange,
@@ -25,35 +25,33 @@ export function startReminders(
   const attendanceSource = createDurableAttendance(services, requestUpdate);
   const arrivalReminder = createArrivalReminder(services);
   const timedReminders = createTimedReminders(services);
-  let hasPendingArrival = false;
+  const pendingArrivals: Arrival[] = [];
   let isStopped = false;
 
   async function updateReminders(): Promise<void> {
     if (isStopped) {
       return;
     }
-    const attendance = attendanceSource.getAttendance();
-    const inputs =
-      attendance && areRemindersEnabled(services) ? attendance.inputs : null;
-    const hasArrived = hasPendingArrival;
-    hasPendingArrival = false;
-    await arrivalReminder.updateReminder(inputs, hasArrived);
-    await timedReminders.updateReminders(inputs);
+    const attendance = areRemindersEnabled(services)
+      ? attendanceSource.getAttendance()
+      : null;
+    await arrivalReminder.updateReminder(attendance, pendingArrivals.splice(0));
+    await timedReminders.updateReminders(attendance?.inputs ?? null);
   }
 
-  async function handleArrival(): Promise<void> {
+  async function handleArrival(arrival: Arrival): Promise<void> {
     // Leave may have been approved since the app last ran.
     await waitUntilSettled(
       backgroundSync.synchronize(),
       ARRIVAL_SYNC_TIMEOUT_MS,
     );
-    hasPendingArrival = true;
+    pendingArrivals.push(arrival);
     await requestUpdate();
   }
 
   const unsubscribeFromPush = device.push?.onMessage(({ data }) => {
     if (data.type === 'site_arrival') {
-      void handleArrival();
+      void handleArrival({});
     }
   });
 
@@ -65,7 +63,7 @@ export function startReminders(
     },
     device.tracker.subscribe(async event => {
       if (event.type === 'geofence_enter') {
-        await handleArrival();
+        await handleArrival({ siteId: event.geofenceId });
       }
     }),
     attendanceSource.start(),

@@ -44,6 +44,7 @@ export function startTracking(
     const day =
       attendance && recorder.recordLocations(attendance, conditions, locations);
     const isPlanApplied = await updatePlan(
+      attendance,
       day?.decision,
       conditions.locationAccess,
     );

@@ -1,4 +1,5 @@
-import type { Site } from '@muster/domain/sites/schemas';
+import { listWatchedSites } from '@muster/domain/reminders/arrival-sites';
+import type { WorkSite } from '@muster/domain/sites/schemas';
 import type {
   LocationAccess,
   TrackingDecision,
@@ -8,6 +9,7 @@ import type {
   TrackerPlan,
   TrackerRecording,
 } from '../../device/tracker';
+import type { EmployeeAttendance } from '../home/durable-attendance';
 import { areRemindersEnabled } from '../reminders/reminder-settings';
 import type { Services } from '../types';
 
@@ -30,8 +32,18 @@ function buildRecording(
   };
 }
 
-function toGeofence({ id, lat, lng, radius_m }: Site): TrackerGeofence {
+function toGeofence({ id, lat, lng, radius_m }: WorkSite): TrackerGeofence {
   return { id, lat, lng, radiusMeters: radius_m };
+}
+
+/** In id order, so that the plan changes only when the set of sites does. */
+function listGeofences(
+  { inputs, profile }: EmployeeAttendance,
+  nowMs: number,
+): TrackerGeofence[] {
+  return listWatchedSites({ ...inputs, employment: profile }, nowMs)
+    .map(toGeofence)
+    .sort((a, b) => (a.id < b.id ? -1 : 1));
 }
 
 /**
@@ -42,17 +54,19 @@ export function createPlanUpdater(services: Services) {
   let appliedPlanJson: string | undefined;
 
   return async (
+    attendance: EmployeeAttendance | null,
     decision: TrackingDecision | undefined,
     locationAccess: LocationAccess,
   ): Promise<boolean> => {
-    const site = services.profile.getProfile()?.site;
-    // The geofence stays registered between shifts: nothing could add it back
-    // while the app is closed.
-    const hasGeofence =
-      site && locationAccess === 'always' && areRemindersEnabled(services);
+    const hasGeofences =
+      attendance &&
+      locationAccess === 'always' &&
+      areRemindersEnabled(services);
     const plan: TrackerPlan = {
       recording: buildRecording(services, decision),
-      geofences: hasGeofence ? [toGeofence(site)] : [],
+      geofences: hasGeofences
+        ? listGeofences(attendance, services.clock.now())
+        : [],
     };
     const planJson = JSON.stringify(plan);
     if (planJson === appliedPlanJson) {
