@@ -46,6 +46,15 @@ export async function createPhone(
   const getText = (text: string | RegExp) =>
     page.getByText(text, { exact: true }).filter({ visible: true });
 
+  /** Runs a control that reloads the page, and waits for the new one. */
+  async function reloadWith(script: string) {
+    await Promise.all([
+      page.waitForEvent('load', { timeout: LAUNCH_TIMEOUT_MS }),
+      page.evaluate(script),
+    ]);
+    await page.locator('#splash').waitFor({ state: 'detached' });
+  }
+
   return {
     page,
     controls: createRemoteControls(page),
@@ -62,6 +71,12 @@ export async function createPhone(
       await page.goto(`${appUrl}/app.html`, { timeout: LAUNCH_TIMEOUT_MS });
       await page.locator('#splash').waitFor({ state: 'detached' });
     },
+
+    closeApp: () =>
+      reloadWith(
+        "phoneControls.setState({ isAppClosed: true, lifecycle: 'background' })",
+      ),
+    reboot: () => reloadWith('phoneControls.rebootPhone()'),
 
     /** Submits `email` on the sign-in screen, then the code mailed to it. */
     async signIn(email: string) {
