@@ -39,6 +39,8 @@ import { taskRoutes } from './features/tasks/routes';
 import { taskAdminRoutes } from './features/tasks/admin-routes';
 import { ticketRoutes } from './features/tickets/routes';
 import { ticketAdminRoutes } from './features/tickets/admin-routes';
+import { timesheetRoutes } from './features/timesheets/routes';
+import { timesheetAdminRoutes } from './features/timesheets/admin-routes';
 import { trackingRoutes } from './features/tracking/routes';
 import { trackingAdminRoutes } from './features/tracking/admin-routes';
 import type { Route } from './core/http/route';
@@ -65,6 +67,7 @@ export const routeTable: Route[] = [
   ...scheduleRoutes,
   ...taskRoutes,
   ...ticketRoutes,
+  ...timesheetRoutes,
   ...advanceAdminRoutes,
   ...announcementAdminRoutes,
   ...attendanceAdminRoutes,
@@ -87,5 +90,6 @@ export const routeTable: Route[] = [
   ...siteAdminRoutes,
   ...taskAdminRoutes,
   ...ticketAdminRoutes,
+  ...timesheetAdminRoutes,
   ...trackingAdminRoutes,
 ];

@@ -22,6 +22,7 @@ const entitySchema = z.enum([
   'site',
   'task',
   'ticket',
+  'timesheet',
 ]);
 
 export type Entity = z.infer<typeof entitySchema>;

@@ -7,6 +7,7 @@ export type SpreadsheetFormat = z.infer<typeof spreadsheetFormatSchema>;
 
 export const exportKindSchema = z.enum([
   'attendance',
+  'timesheets',
   'leave-balances',
   'expense-claims',
   'advances',

@@ -15,6 +15,7 @@ import { addLeaveCommands } from './commands/leave';
 import { addLeaveBalanceCommands } from './commands/leave-balance';
 import { addLeaveTypeCommands } from './commands/leave-type';
 import { addPayslipCommands } from './commands/payslip';
+import { addPayPeriodCommands } from './commands/pay-period';
 import { addPunchCommands } from './commands/punch';
 import { addSiteCommands } from './commands/site';
 import { addTaskCommands } from './commands/task';
@@ -35,6 +36,7 @@ const COMMAND_GROUPS = [
   addDecisionCommands,
   addAttendanceCommands,
   addPunchCommands,
+  addPayPeriodCommands,
   addTaskCommands,
   addAnnouncementCommands,
   addPayslipCommands,

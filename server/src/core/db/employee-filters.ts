@@ -7,6 +7,9 @@ import { filterByDates } from './filters';
 /** By e-mail address, or by code for those who have none. */
 export const EMPLOYEE_ORDER = ['coalesce(email, lower(code))', 'employees.id'];
 
+/** By code, with E2 before E10. */
+export const EXPORT_ORDER = sql`length(code), code, email, employees.id`;
+
 /** Those with an employment period that overlaps the inclusive dates. */
 export function filterByEmployment({ from, to }: Partial<DateRange>): Sql {
   const overlapsRange = sql`

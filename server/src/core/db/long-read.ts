@@ -1,6 +1,6 @@
 import type { PoolClient } from 'pg';
 import type { Context } from '../context';
-import { runTransaction } from './transaction';
+import { runSnapshotRead } from './transaction';
 
 /**
  * Runs a read of a whole company, such as an export, in its turn. Every
@@ -12,8 +12,6 @@ export function runLongRead<Result>(
   work: (db: PoolClient) => Promise<Result>,
 ): Promise<Result> {
   return context.queues.longReads.runTask(companyId, () =>
-    runTransaction(context.db, work, {
-      setup: 'SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY',
-    }),
+    runSnapshotRead(context.db, work),
   );
 }

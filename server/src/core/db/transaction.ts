@@ -33,3 +33,13 @@ export async function runTransaction<Result>(
     client.release(isConnectionBroken);
   }
 }
+
+/** Every statement of `work` sees the same state of the database. */
+export function runSnapshotRead<Result>(
+  pool: Pool,
+  work: (db: PoolClient) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(pool, work, {
+    setup: 'SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY',
+  });
+}

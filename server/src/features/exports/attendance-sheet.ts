@@ -1,19 +1,10 @@
 import type { DateRange } from '@muster/domain/api/fields';
-import { computeAttendance } from '@muster/domain/attendance/compute';
-import type { AttendanceTotals } from '@muster/domain/attendance/schemas';
-import {
-  buildMusterRollEntry,
-  type MusterRollEntry,
-} from '@muster/domain/exports/muster-roll';
-import { listDates } from '@muster/domain/time/calendar';
-import { listAttendanceRows } from '../attendance/queries';
-import { toAttendanceInputs } from '../attendance/service';
+import { sumBy } from '@muster/domain/collections/sum-by';
+import { getMonth, listDates } from '@muster/domain/time/calendar';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
-import { collectPages } from '../../core/db/iterate-pages';
-import { requireRecord } from '../../core/errors';
-import { listLeaveTypes } from '../leave/type-queries';
-import { listRollEmployees, type RollEmployee } from './queries';
+import { listLeaveTypeNames } from '../timesheets/period-queries';
+import { loadPeriodScope } from '../timesheets/scope';
 import {
   EMPLOYEE_COLUMNS,
   createSheet,
@@ -21,100 +12,79 @@ import {
   type Column,
   type Sheet,
 } from './sheet';
-
-/** Small, because computing a batch blocks the event loop that also serves punches. */
-const EMPLOYEES_PER_BATCH = 20;
-
-type RollRow = RollEmployee & MusterRollEntry & { totals: AttendanceTotals };
+import {
+  defineFigureColumn,
+  iterateExportedTimesheets,
+  type ExportedTimesheet,
+} from './timesheet-sheet';
 
 function listColumns(
   range: DateRange,
   leaveTypeNames: string[],
-): Column<RollRow>[] {
-  const defineTotal = (heading: string, getValue: (row: RollRow) => number) =>
-    defineColumn(heading, 'number', getValue);
+): Column<ExportedTimesheet>[] {
+  const defineTotal = (
+    heading: string,
+    getValue: (row: ExportedTimesheet) => number,
+  ) => defineColumn(heading, 'number', getValue);
   return [
     ...EMPLOYEE_COLUMNS,
     defineColumn('Site', 'text', row => row.site_name, 18),
     defineColumn('Joined', 'date', row => row.joined_on),
     defineColumn('Left', 'date', row => row.left_on),
     ...listDates(range.from, range.to).map((date, index) =>
-      defineColumn<RollRow>(date, 'text', row => row.marks[index] ?? null),
+      defineColumn<ExportedTimesheet>(
+        date,
+        'text',
+        row => row.roll.marks[index] ?? null,
+      ),
     ),
-    defineTotal('Present days', row => row.presentDays),
-    defineTotal('Missing punch days', row => row.missingPunchDays),
-    defineTotal('Absent days', row => row.absentDays),
-    defineTotal('Leave days', row => row.leaveDays),
-    defineTotal('Week-offs', row => row.totals.week_off_days),
-    defineTotal('Holidays', row => row.totals.holiday_days),
-    defineTotal('Days off worked', row => row.workedDaysOff),
+    defineTotal('Present days', row => row.roll.presentDays),
+    defineTotal('Missing punch days', row => row.roll.missingPunchDays),
+    defineTotal('Absent days', row => row.roll.absentDays),
+    defineTotal('Leave days', row => row.roll.leaveDays),
+    defineTotal('Week-offs', row => row.roll.totals.week_off_days),
+    defineTotal('Holidays', row => row.roll.totals.holiday_days),
+    defineFigureColumn('days_off_worked'),
     ...leaveTypeNames.map(name =>
-      defineTotal(
-        `Leave hours: ${name}`,
-        row => row.leaveHoursByType.get(name) ?? 0,
+      defineTotal(`Leave hours: ${name}`, row =>
+        sumBy(row.roll.leaveCharges, charge =>
+          charge.typeName === name ? charge.hours : 0,
+        ),
       ),
     ),
     defineTotal('Worked hours', row =>
       Number((row.totals.worked_minutes / 60).toFixed(2)),
     ),
-    defineTotal('Worked minutes', row => row.totals.worked_minutes),
-    defineTotal('Late days', row => row.totals.late_days),
-    defineTotal('Late minutes', row => row.totals.late_minutes),
-    defineTotal('Early days', row => row.totals.early_days),
-    defineTotal('Early minutes', row => row.totals.early_minutes),
-    defineTotal('Flagged punches', row => row.flaggedPunchCount),
+    defineFigureColumn('worked_minutes'),
+    defineTotal('Late days', row => row.roll.totals.late_days),
+    defineTotal('Late minutes', row => row.roll.totals.late_minutes),
+    defineTotal('Early days', row => row.roll.totals.early_days),
+    defineTotal('Early minutes', row => row.roll.totals.early_minutes),
+    defineTotal('Flagged punches', row => row.roll.flaggedPunchCount),
     defineTotal(
       'Pending regularizations',
-      row => row.pendingRegularizationCount,
+      row => row.roll.pendingRegularizationCount,
     ),
+    defineFigureColumn('paid_days'),
+    defineFigureColumn('unpaid_days'),
+    defineTotal('Unpaid leave days', row =>
+      sumBy(row.days, day => day.unpaid_leave_days),
+    ),
+    defineFigureColumn('overtime_minutes'),
   ];
 }
 
-async function* computeRows(
+/** The muster roll: a row for each employee, and a column for each date of the pay period. */
+export async function createAttendanceSheet(
   { db, clock }: Context,
   actor: AdminActor,
-  employees: RollEmployee[],
-  range: DateRange,
-): AsyncGenerator<RollRow[]> {
-  const nowMs = clock.now();
-  for (let index = 0; index < employees.length; index += EMPLOYEES_PER_BATCH) {
-    const batch = employees.slice(index, index + EMPLOYEES_PER_BATCH);
-    const employeeIds = batch.map(employee => employee.id);
-    const sources = await listAttendanceRows(
-      db,
-      actor.companyId,
-      employeeIds,
-      range,
-    );
-    yield batch.map(employee => {
-      const source = sources.find(row => row.employee_id === employee.id);
-      const inputs = toAttendanceInputs(
-        requireRecord(source, 'employee'),
-        range,
-      );
-      const { days, totals } = computeAttendance(inputs, nowMs);
-      return {
-        ...employee,
-        ...buildMusterRollEntry(days),
-        totals,
-      };
-    });
-  }
-}
-
-/** The muster roll: a row for each employee, and a column for each date. */
-export async function createAttendanceSheet(
-  context: Context,
-  actor: AdminActor,
-  range: DateRange,
+  monthRange: DateRange,
 ): Promise<Sheet> {
-  const employees = await listRollEmployees(context.db, actor, range);
-  const leaveTypes = await collectPages(page =>
-    listLeaveTypes(context.db, actor.companyId, page),
+  const month = getMonth(monthRange.to);
+  const scope = await loadPeriodScope(db, actor, month, clock.now());
+  const leaveTypeNames = await listLeaveTypeNames(db, actor.companyId, month);
+  return createSheet(
+    listColumns(scope.period, leaveTypeNames),
+    iterateExportedTimesheets(scope),
   );
-  const columns = listColumns(
-    range,
-    leaveTypes.map(leaveType => leaveType.name),
-  );
-  return createSheet(columns, computeRows(context, actor, employees, range));
 }

@@ -8,7 +8,7 @@ import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { requireRecord } from '../../core/errors';
 import { getLedgersByEmployee } from '../leave/ledger-queries';
-import { listRollEmployees } from './queries';
+import { listEmployeesInRange } from './queries';
 import {
   EMPLOYEE_COLUMNS,
   createSheet,
@@ -52,7 +52,7 @@ export async function createLeaveBalanceSheet(
   actor: AdminActor,
   month: DateRange,
 ): Promise<Sheet> {
-  const employees = await listRollEmployees(db, actor, month);
+  const employees = await listEmployeesInRange(db, actor.companyId, month);
 
   async function* computeRows(): AsyncGenerator<BalanceRow[]> {
     for (

@@ -2,18 +2,17 @@ import type { Repayment } from '@muster/domain/advances/repayment';
 import type { Advance } from '@muster/domain/advances/schemas';
 import type { DateRange } from '@muster/domain/api/fields';
 import type { PageQuery } from '@muster/domain/api/pagination';
-import type { Employee } from '@muster/domain/employees/schemas';
 import type { ExpenseClaim } from '@muster/domain/expenses/schemas';
 import sql, { type Sql } from 'sql-template-tag';
-import { filterEmployedInRange } from '../attendance/queries';
 import type { AdminActor } from '../../core/auth/actors';
+import {
+  EXPORT_ORDER,
+  filterByEmployment,
+} from '../../core/db/employee-filters';
 import { filterByLocalDates } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
 import { queryRows, type Database } from '../../core/db/query';
 import type { ExportedEmployee } from './sheet';
-
-export type RollEmployee = ExportedEmployee &
-  Pick<Employee, 'id' | 'joined_on' | 'left_on'> & { site_name: string | null };
 
 export type ApprovedClaim = ExportedEmployee &
   Omit<ExpenseClaim, 'receipts' | 'receipt_paths'>;
@@ -22,20 +21,18 @@ export type ApprovedAdvance = ExportedEmployee & Omit<Advance, keyof Repayment>;
 
 type ApprovalQuery = DateRange & PageQuery;
 
-export function listRollEmployees(
+export function listEmployeesInRange(
   db: Database,
-  actor: AdminActor,
+  companyId: string,
   range: DateRange,
 ) {
-  return queryRows<RollEmployee>(
+  return queryRows<ExportedEmployee & { id: string }>(
     db,
     sql`
-      SELECT
-        id, code, full_name, email, joined_on, left_on,
-        (SELECT name FROM sites WHERE id = site_id) AS site_name
+      SELECT id, code, full_name, email
       FROM employees
-      WHERE company_id = ${actor.companyId} AND (${filterEmployedInRange(range, actor.timeZone)})
-      ORDER BY length(code), code, email, id`,
+      WHERE company_id = ${companyId} AND ${filterByEmployment(range)}
+      ORDER BY ${EXPORT_ORDER}`,
   );
 }
 

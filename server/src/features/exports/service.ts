@@ -10,9 +10,11 @@ import { encodeCsv } from './encode-csv';
 import { encodeXlsx } from './encode-xlsx';
 import { createInstalmentSheet } from './instalment-sheet';
 import { createLeaveBalanceSheet } from './leave-balance-sheet';
+import { createTimesheetSheet } from './timesheet-sheet';
 
 const SHEET_FACTORIES = {
   attendance: createAttendanceSheet,
+  timesheets: createTimesheetSheet,
   'leave-balances': createLeaveBalanceSheet,
   'expense-claims': createClaimSheet,
   advances: createAdvanceSheet,

@@ -12,12 +12,14 @@ import {
 } from './sample-request';
 import { SCHEDULE_SAMPLES } from './schedule-samples';
 import type { SampleScenario } from './sample-scenario';
+import { TIMESHEET_SAMPLES } from './timesheet-samples';
 
 export const ENDPOINTS = routeTable.map(route => route.endpoint);
 
 const SAMPLE_BUILDERS = {
   ...EMPLOYEE_SAMPLES,
   ...ADMIN_SAMPLES,
+  ...TIMESHEET_SAMPLES,
   ...SCHEDULE_SAMPLES,
   ...LEAVE_SAMPLES,
 };

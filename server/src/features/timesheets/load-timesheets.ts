@@ -1,0 +1,80 @@
+import { buildMusterRollEntry } from '@muster/domain/exports/muster-roll';
+import { computeTimesheet } from '@muster/domain/timesheets/compute';
+import { requireRecord } from '../../core/errors';
+import { loadAdjustments } from './adjustments';
+import { loadEmployeeDays } from './employee-days';
+import { listCandidates, listEmployeeRows } from './employee-queries';
+import {
+  listClosedTimesheets,
+  listPendingLeave,
+  type TimesheetRow,
+} from './queries';
+import type { PeriodScope } from './scope';
+
+/** Small, because computing a batch blocks the event loop that also serves punches. */
+const EMPLOYEES_PER_BATCH = 10;
+
+/** Leaves out an employee with no employment, punch or adjustment in the period. */
+export async function computeTimesheetRows(
+  scope: PeriodScope,
+  employeeIds: string[],
+) {
+  const { db, period, nowMs } = scope;
+  const { rules } = scope.calendar;
+  const employees = await listEmployeeRows(db, employeeIds);
+  const employeeDays = await loadEmployeeDays(scope, employeeIds, period);
+  const allPendingLeave = await listPendingLeave(db, employeeIds, period);
+  const adjustmentsByEmployee = await loadAdjustments(scope, employeeIds);
+
+  return employees.flatMap(employee => {
+    const { id } = employee;
+    const { days, siteName } = requireRecord(
+      employeeDays.find(({ employeeId }) => employeeId === id),
+      'employee',
+    );
+    const adjustments = adjustmentsByEmployee.get(id) ?? [];
+    if (
+      adjustments.length === 0 &&
+      !days.some(day => day.is_employed || day.punches.length > 0)
+    ) {
+      return [];
+    }
+    const pendingLeave = allPendingLeave.filter(
+      request => request.employee_id === id,
+    );
+    const row: TimesheetRow = {
+      ...computeTimesheet({ days, rules, pendingLeave }, nowMs),
+      employee_id: id,
+      employee: { ...employee, site_name: siteName },
+      adjustments,
+      roll: buildMusterRollEntry(days, rules),
+    };
+    return [{ row, days }];
+  });
+}
+
+/** A closed period's stored rows, or an open period's as of now. */
+export async function loadTimesheetRows(
+  scope: PeriodScope,
+  employeeIds: string[],
+): Promise<TimesheetRow[]> {
+  if (scope.period.status === 'closed') {
+    return listClosedTimesheets(scope.db, scope.period.month, employeeIds);
+  }
+  const results = await computeTimesheetRows(scope, employeeIds);
+  return results.map(result => result.row);
+}
+
+export function* splitIntoBatches(employees: { id: string }[]) {
+  for (let index = 0; index < employees.length; index += EMPLOYEES_PER_BATCH) {
+    yield employees
+      .slice(index, index + EMPLOYEES_PER_BATCH)
+      .map(employee => employee.id);
+  }
+}
+
+export async function* iterateTimesheetRows(scope: PeriodScope) {
+  for (const employeeIds of splitIntoBatches(await listCandidates(scope))) {
+    yield await loadTimesheetRows(scope, employeeIds);
+  }
+}
