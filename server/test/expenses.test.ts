@@ -271,3 +271,36 @@ describe('decisions', () => {
     assertError(await decideClaim(id, 'rejected'), 409, 'invalid_transition');
   });
 });
+
+describe('an edit that states the values it was made from', () => {
+  const previous = { amount: '450', receipt_paths: [photoPath] };
+
+  it('is refused when the draft has changed since', async () => {
+    const { id } = await addClaim({ status: 'draft' });
+    await requireSuccess(patchClaim(id, { amount: '900' }));
+
+    const response = await patchClaim(id, { status: 'submitted', previous });
+
+    assertError(response, 409, 'stale_draft');
+  });
+
+  it('can be repeated after a lost reply', async () => {
+    const { id } = await addClaim({ status: 'draft' });
+    await requireSuccess(patchClaim(id, { amount: '900', previous }));
+
+    const { body } = await patchClaim(id, { amount: '900', previous });
+
+    assert.equal(body.amount, '900.00');
+  });
+
+  it('is not taken for a repeat when other values were submitted', async () => {
+    const { id } = await addClaim({ status: 'draft' });
+    await requireSuccess(
+      patchClaim(id, { amount: '900', status: 'submitted' }),
+    );
+
+    const response = await patchClaim(id, { status: 'submitted', previous });
+
+    assertError(response, 409, 'claim_not_draft');
+  });
+});

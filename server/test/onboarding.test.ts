@@ -175,3 +175,16 @@ test('a correction that omits bank_account keeps the stored account', async () =
 
   assert.equal((await joiner.getStoredRecord()).bank_account, '123456789012');
 });
+
+test('a submission made before the admin’s correction is refused', async () => {
+  const joiner = await addJoiner();
+  const previous = await requireSuccess(joiner.submitDetails());
+  await joiner.setStatus('rejected', 'Check your account.');
+  await requireSuccess(
+    company.admin.patch(`/admin/employees/${joiner.employee.id}`, {
+      bank_code: 'TEST0009999',
+    }),
+  );
+
+  assertError(await joiner.submitDetails({ previous }), 409, 'stale_draft');
+});

@@ -259,3 +259,38 @@ describe('access', () => {
     assert.equal((await joiner.post('/tickets', NEW_TICKET)).status, 403);
   });
 });
+
+describe('the note of a resolution', () => {
+  const decision = { status: 'resolved', reviewer_note: 'Paid in February.' };
+
+  async function resolveTicket() {
+    const { employee, ticket, path } = await raiseTicket();
+    await requireSuccess(company.admin.patch(`/admin${path}`, decision));
+
+    async function listReplies(): Promise<string[]> {
+      const { messages }: TicketDetail = await requireSuccess(
+        employee.get(path),
+      );
+      return messages.slice(1).map(message => message.body);
+    }
+    return { employee, ticket, path, listReplies };
+  }
+
+  it('stays in the thread when the employee replies', async () => {
+    const { employee, path, listReplies } = await resolveTicket();
+    await employee.post(`${path}/messages`, { body: 'It was not.' });
+    assert.deepEqual(await listReplies(), ['Paid in February.', 'It was not.']);
+  });
+
+  it('stays in the thread when the ticket is closed', async () => {
+    const { ticket, listReplies } = await resolveTicket();
+    await setStatus(ticket, 'closed');
+    assert.deepEqual(await listReplies(), ['Paid in February.']);
+  });
+
+  it('is added once when the decision is repeated', async () => {
+    const { path, listReplies } = await resolveTicket();
+    await company.admin.patch(`/admin${path}`, decision);
+    assert.deepEqual(await listReplies(), ['Paid in February.']);
+  });
+});

@@ -7,13 +7,14 @@ import { createTokenManager } from './auth/token-manager';
 import { createBackgroundSync } from './background/background-sync';
 import { createCorrectedClock } from './clock/corrected-clock';
 import { onMinuteChange } from './clock/on-minute-change';
+import { createDraftStore } from './drafts/draft-store';
+import { upgradeDrafts } from './drafts/upgrade-drafts';
 import { startHomeRefresh } from './home/start-home-refresh';
-import { startUnsentClaimCleanup } from './expenses/unsent-claim';
 import { createHttpClient } from './http/http-client';
 import { createTransport } from './http/transport';
 import { createLocalization } from './localization/localization';
 import { startNotifications } from './notifications/start-notifications';
-import { startDraftCleanup } from './onboarding/onboarding-draft';
+import { startOnboardingDraftUpdates } from './onboarding/onboarding-draft';
 import { createOutbox } from './outbox/outbox';
 import { createQueries } from './queries/queries';
 import { startQueryPersistence } from './queries/query-persistence';
@@ -90,7 +91,9 @@ async function startRuntime(device: Device): Promise<Runtime> {
     outbox,
     stream,
     readMarks,
+    drafts: createDraftStore({ store, stateStore }, device.files),
   };
+  upgradeDrafts(services);
 
   const backgroundSync = createBackgroundSync(services);
   const stopFunctions = [
@@ -107,14 +110,14 @@ async function startRuntime(device: Device): Promise<Runtime> {
     stream.onReset(outbox.resendPunches),
     stream.start(),
     readMarks.start(),
+    services.drafts.start(),
     startLiveRefresh(queries.client, stream),
     startHomeRefresh(services),
     backgroundSync.start(),
     startTracking(services, backgroundSync),
     startReminders(services, backgroundSync),
     startNotifications(services, backgroundSync),
-    startDraftCleanup(services),
-    startUnsentClaimCleanup(services),
+    startOnboardingDraftUpdates(services),
   ];
 
   return {

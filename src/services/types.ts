@@ -7,6 +7,7 @@ import type { Auth } from './auth/auth';
 import type { Lock } from './auth/lock';
 import type { ProfileSource } from './auth/profile-source';
 import type { CorrectedClock } from './clock/corrected-clock';
+import type { DraftStore } from './drafts/draft-store';
 import type { HttpClient } from './http/http-client';
 import type { Outbox } from './outbox/outbox';
 import type { Queries } from './queries/queries';
@@ -30,4 +31,5 @@ export interface Services {
   outbox: Outbox;
   stream: ChangeStream;
   readMarks: ReadMarks;
+  drafts: DraftStore;
 }

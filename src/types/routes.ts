@@ -41,7 +41,14 @@ export type StackParamList = {
   Announcements: undefined;
   AnnouncementDetail: { id: string };
   Tickets: undefined;
-  TicketForm: { subject?: string; category?: string } | undefined;
+  TicketForm:
+    | {
+        subject?: string;
+        category?: string;
+        /** The ticket whose unsent reply `message` is. */
+        closedTicketId?: string;
+      }
+    | undefined;
   TicketThread: { id: string };
   Notifications: undefined;
   Profile: undefined;

@@ -2,7 +2,7 @@ import { defineEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
 import { createPageSchema, datedListQuerySchema } from '../api/pagination';
 import {
-  claimInputSchema,
+  claimPatchSchema,
   claimStatusSchema,
   expenseClaimSchema,
   newClaimSchema,
@@ -48,7 +48,7 @@ export const expenseEndpoints = {
     access: 'approved_employee',
     changes: ['expense_claim'],
     params: idParamsSchema,
-    body: claimInputSchema.partial(),
+    body: claimPatchSchema,
     response: expenseClaimSchema,
   }),
   discardDraft: defineEndpoint({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Violation } from '../api/errors';
+import { attachmentSchema } from '../media/attachment';
 import { checkClaimAmount, checkClaimDate, checkReceiptCount } from './limits';
 import { claimInputSchema } from './schemas';
 
@@ -20,7 +21,7 @@ function reportViolation(
 }
 
 /**
- * The claim as the form holds it: a receipt has a key before it has a path. The
+ * The claim as the form holds it: a receipt can still be a file on the phone. The
  * two halves are validated apart, so that one attempt reports the issues of both.
  */
 export function createClaimFormSchema(today: string) {
@@ -31,14 +32,14 @@ export function createClaimFormSchema(today: string) {
     );
   const submissionSchema = claimInputSchema
     .pick({ status: true, date: true })
-    .extend({ receiptKeys: z.array(z.string()) })
+    .extend({ receipts: z.array(attachmentSchema) })
     .superRefine((values, context) => {
-      const { status, receiptKeys } = values;
+      const { status, receipts } = values;
       reportViolation(context, 'date', checkClaimDate(values, today));
       reportViolation(
         context,
-        'receiptKeys',
-        checkReceiptCount(status, receiptKeys.length),
+        'receipts',
+        checkReceiptCount(status, receipts.length),
       );
     });
   return expenseSchema.and(submissionSchema);

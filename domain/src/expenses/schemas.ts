@@ -40,6 +40,13 @@ export const claimInputSchema = z.object({
 
 export type ClaimInput = z.infer<typeof claimInputSchema>;
 
+export const claimPatchSchema = claimInputSchema.partial().extend({
+  /** Answers 409 `stale_draft` unless the draft still holds these values. */
+  previous: claimInputSchema.partial().optional(),
+});
+
+export type ClaimPatch = z.infer<typeof claimPatchSchema>;
+
 export const newClaimSchema = claimInputSchema.extend({
   id: idSchema.optional(),
   description: claimInputSchema.shape.description.default(''),

@@ -1,21 +1,9 @@
 import { z } from 'zod';
 import { describeIssue } from '../api/errors';
 import { bankAccountSchema } from '../employees/schemas';
+import { attachmentSchema } from '../media/attachment';
 import { BIRTH_DATE_VIOLATION, isPlausibleBirthDate } from './birth-date';
 import { bankCodeSchema, onboardingDetailsSchema } from './schemas';
-
-/** An upload on the server, or a file on the phone that is yet to be uploaded. */
-const idPhotoSchema = z.discriminatedUnion('location', [
-  z.object({ location: z.literal('server'), path: z.string() }),
-  z.object({
-    location: z.literal('phone'),
-    path: z.string(),
-    name: z.string(),
-    mime: z.string(),
-  }),
-]);
-
-export type IdPhoto = z.infer<typeof idPhotoSchema>;
 
 /** The form's fields as typed, valid or not. */
 export const onboardingInputSchema = z.object({
@@ -26,7 +14,7 @@ export const onboardingInputSchema = z.object({
   bank_account: z.string(),
   repeatedBankAccount: z.string(),
   bank_code: z.string(),
-  idPhoto: idPhotoSchema.nullable(),
+  idPhoto: attachmentSchema.nullable(),
 });
 
 export type OnboardingInput = z.infer<typeof onboardingInputSchema>;
@@ -67,7 +55,7 @@ export function createOnboardingFormSchema(
         : bankAccountSchema,
       repeatedBankAccount: z.string(),
       bank_code: bankCodeSchema,
-      idPhoto: idPhotoSchema
+      idPhoto: attachmentSchema
         .nullable()
         .refine(photo => photo !== null, missingPhotoIssue),
     })

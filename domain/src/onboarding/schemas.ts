@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createTextSchema, dateSchema } from '../api/fields';
 import {
   bankAccountSchema,
+  employeeSchema,
   fullNameSchema,
   phoneSchema,
 } from '../employees/schemas';
@@ -13,6 +14,17 @@ export const bankCodeSchema = createTextSchema(20, 0).overwrite(text =>
   compactNumber(text).toUpperCase(),
 );
 
+/** The stored details that a form starts from, with `bank_account` masked. */
+export const storedDetailsSchema = employeeSchema.pick({
+  full_name: true,
+  phone: true,
+  date_of_birth: true,
+  address: true,
+  bank_account: true,
+  bank_code: true,
+  id_doc_path: true,
+});
+
 export const onboardingDetailsSchema = z.object({
   full_name: fullNameSchema.overwrite(name => name.replace(/\s+/g, ' ')),
   phone: phoneSchema,
@@ -22,6 +34,8 @@ export const onboardingDetailsSchema = z.object({
   bank_account: bankAccountSchema.optional(),
   bank_code: bankCodeSchema.nullish(),
   id_doc_path: mediaPathSchema,
+  /** Answers 409 `stale_draft` unless the server still holds these values. */
+  previous: storedDetailsSchema.partial().optional(),
 });
 
 export type OnboardingDetails = z.infer<typeof onboardingDetailsSchema>;

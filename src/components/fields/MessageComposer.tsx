@@ -1,9 +1,9 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { useMessageForm, type Thread } from '../../hooks/forms/useMessageForm';
+import { useComposer } from '../../hooks/drafts/useComposer';
 import { useTheme } from '../../hooks/theme/useTheme';
+import type { Thread } from '../../services/writes/send-message';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, sizes, spacing } from '../../themes/metrics';
 import { scaleSize } from '../../themes/scale';
@@ -11,11 +11,9 @@ import { Touchable } from '../buttons/Touchable';
 import { ApprovedOnly } from '../feedback/ApprovedOnly';
 import { FormError } from '../feedback/FormError';
 import { Icon } from '../text/Icon';
-import { DiscardGuard } from './DiscardGuard';
 import { TextBox } from './TextBox';
 
-interface MessageComposerProps {
-  thread: Thread;
+interface MessageComposerProps extends Thread {
   /** The placeholder and accessible name of the input. */
   label: string;
   onSent(): void;
@@ -23,24 +21,19 @@ interface MessageComposerProps {
 
 /** Composes a ticket's reply or a task's comment, in a screen's `footer`. */
 export function MessageComposer({
-  thread,
   label,
   onSent,
+  ...thread
 }: MessageComposerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { control, submitForm, isSubmitting, errorMessage } = useMessageForm(
-    thread,
-    onSent,
-  );
-  const { field, fieldState } = useController({ control, name: 'body' });
-  const text = field.value;
-  const isBlank = text.trim() === '';
+  const { text, setText, sendText, isValid, isSending, errorMessage } =
+    useComposer(thread, onSent);
 
   return (
     <ApprovedOnly>
-      <FormError message={errorMessage ?? fieldState.error?.message} />
+      <FormError message={errorMessage} />
       <View style={styles.row}>
         <View style={styles.inputColumn}>
           <TextBox
@@ -49,28 +42,25 @@ export function MessageComposer({
             label={label}
             placeholder={label}
             value={text}
-            isInvalid={fieldState.invalid}
-            // Text typed during a send would be cleared with the sent message, so
-            // it is refused. `readOnly` would also close the keyboard.
-            onChangeText={isSubmitting ? undefined : field.onChange}
+            // `readOnly` would also close the keyboard.
+            onChangeText={isSending ? undefined : setText}
             style={styles.input}
           />
         </View>
         <Touchable
           aria-label={t('actions.send')}
-          aria-busy={isSubmitting}
-          disabled={isBlank || isSubmitting}
-          onPress={submitForm}
-          style={[styles.sendButton, isBlank && styles.disabled]}
+          aria-busy={isSending}
+          disabled={!isValid || isSending}
+          onPress={sendText}
+          style={[styles.sendButton, !isValid && styles.disabled]}
         >
-          {isSubmitting ? (
+          {isSending ? (
             <ActivityIndicator aria-hidden color={colors.onAccent} />
           ) : (
             <Icon icon={SendHorizontal} color="onAccent" />
           )}
         </Touchable>
       </View>
-      <DiscardGuard control={control} />
     </ApprovedOnly>
   );
 }

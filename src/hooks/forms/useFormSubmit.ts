@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   get,
   useFormState,
@@ -7,8 +6,8 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../services/http/api-error';
-import { useToast } from '../feedback/useToast';
 import { useErrorMessage } from '../format/useErrorMessage';
+import { useHiddenFailureToast } from './useSaveToast';
 import { FORM_ISSUE_KEY, type ZodForm } from './useZodForm';
 
 interface FormSubmission {
@@ -28,8 +27,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   onSubmit: (values: Output) => Promise<unknown>,
 ): FormSubmission {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const showToast = useToast();
+  const showHiddenFailure = useHiddenFailureToast();
   const getErrorMessage = useErrorMessage();
   const { errors, isSubmitting } = useFormState({ control: form.control });
 
@@ -37,11 +35,8 @@ export function useFormSubmit<Input extends FieldValues, Output>(
     try {
       await onSubmit(values);
     } catch (error) {
-      const reason = getErrorMessage(error);
-      form.setError('root', { message: reason });
-      if (!navigation.isFocused()) {
-        showToast(t('form.notSaved', { reason }), 'bad');
-      }
+      form.setError('root', { message: getErrorMessage(error) });
+      showHiddenFailure(error);
       for (const name of listRefusedFields(error)) {
         form.setError(name as FieldPath<Input>, {
           message: t('validation.invalid'),

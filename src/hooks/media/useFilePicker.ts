@@ -6,14 +6,14 @@ import { useWithoutLocking } from '../auth/useWithoutLocking';
 
 export type FileSource = 'camera' | 'library' | 'pdf';
 
-interface FilePickerOptions {
-  getMaxPhotoCount(): number;
-  /** `files` is empty after a cancellation. */
-  onPick(files: PickedFile[]): Promise<unknown>;
-}
-
-/** Opens the phone's camera and pickers without locking the app. */
-export function useFilePicker({ getMaxPhotoCount, onPick }: FilePickerOptions) {
+/**
+ * Opens the phone's camera and pickers without locking the app. `onPick` gets no
+ * files after a cancellation.
+ */
+export function useFilePicker(
+  maxPhotoCount: number,
+  onPick: (files: PickedFile[]) => Promise<void>,
+) {
   const { pickers } = useDevice();
   const camera = usePermission('camera');
   const runWithoutLocking = useWithoutLocking();
@@ -25,7 +25,7 @@ export function useFilePicker({ getMaxPhotoCount, onPick }: FilePickerOptions) {
           ? pickers.takePhoto()
           : [];
       case 'library':
-        return pickers.pickPhotos(getMaxPhotoCount());
+        return pickers.pickPhotos(maxPhotoCount);
       case 'pdf':
         return pickers.pickPdfs();
     }

@@ -5,14 +5,14 @@ import {
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PickedFile } from '../../device/pickers';
-import { importIdPhoto } from '../../services/onboarding/onboarding-draft';
-import { useServices } from '../app/useServices';
+import { importAttachment } from '../../services/media/attachments';
+import { useDevice } from '../app/useDevice';
 import { useFilePicker } from '../media/useFilePicker';
 import { useOnboardingFormContext } from './useOnboardingForm';
 
 export function useIdPhotoField() {
   const { t } = useTranslation('onboarding');
-  const services = useServices();
+  const { files } = useDevice();
   const { control, setError } = useOnboardingFormContext();
   const { field, fieldState } = useController({ control, name: 'idPhoto' });
 
@@ -24,13 +24,14 @@ export function useIdPhotoField() {
       ACCEPTED_MIME_TYPES.id_doc.includes(file.mime) &&
       file.sizeBytes <= MAX_MEDIA_BYTES;
     if (isAccepted) {
-      field.onChange(await importIdPhoto(services, file));
+      field.onChange(await importAttachment(files, file));
     } else {
       setError('idPhoto', { message: t('identity.unsupported') });
     }
+    await files.deleteTemporaryFile(file.uri);
   }
 
-  const picker = useFilePicker({ getMaxPhotoCount: () => 1, onPick: setPhoto });
+  const picker = useFilePicker(1, setPhoto);
 
   return {
     photo: field.value,

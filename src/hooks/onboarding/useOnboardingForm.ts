@@ -5,14 +5,11 @@ import {
 } from '@muster/domain/onboarding/form-schema';
 import { useEffect, useMemo, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
-import {
-  getStoredDraft,
-  loadInitialInput,
-} from '../../services/onboarding/onboarding-draft';
-import { useServices } from '../app/useServices';
+import { ONBOARDING_DRAFT_ID } from '../../services/drafts/draft-format';
+import { toOnboardingInput } from '../../services/onboarding/onboarding-draft';
 import { useToday } from '../app/useToday';
 import { useProfile } from '../auth/useProfile';
-import { useZodForm } from '../forms/useZodForm';
+import { useDraftForm } from '../drafts/useDraftForm';
 import {
   findFirstInvalidStep,
   INPUT_STEPS,
@@ -23,7 +20,6 @@ const FIELD_NAMES = Object.values(INPUT_STEPS).flatMap(step => step.fields);
 
 /** The one form that all steps share. Each change is stored as the draft. */
 export function useOnboardingForm() {
-  const services = useServices();
   const profile = useProfile();
   const today = useToday();
   const hasStoredAccount = profile.bank_account !== null;
@@ -31,32 +27,33 @@ export function useOnboardingForm() {
     () => createOnboardingFormSchema(today, hasStoredAccount),
     [today, hasStoredAccount],
   );
-  const [initialInput] = useState(() => loadInitialInput(services, profile));
-  const form = useZodForm(schema, initialInput);
+  const savedValues = useMemo(() => toOnboardingInput(profile), [profile]);
+  const { form, isRestored } = useDraftForm(schema, savedValues, {
+    kind: 'onboarding',
+    id: ONBOARDING_DRAFT_ID,
+    edits: {},
+  });
   const [initialStep] = useState((): Step => {
     if (profile.onboarding_status === 'rejected') {
       return 'review';
     }
-    const draft = getStoredDraft(services).read();
-    return draft
-      ? findFirstInvalidStep(schema.safeParse(draft).error)
+    return isRestored
+      ? findFirstInvalidStep(schema.safeParse(form.getValues()).error)
       : 'personal';
   });
 
-  useEffect(() => {
-    // react-hook-form revalidates only after a submit, which is the last step.
-    function revalidateInvalidFields() {
-      void form.trigger(
-        FIELD_NAMES.filter(name => form.getFieldState(name).invalid),
-      );
-    }
-    return form.watch((_values, { type }) => {
-      if (type === 'change') {
-        getStoredDraft(services).write(form.getValues());
-        revalidateInvalidFields();
-      }
-    }).unsubscribe;
-  }, [form, services]);
+  // react-hook-form revalidates only after a submit, which is the last step.
+  useEffect(
+    () =>
+      form.watch((_values, { type }) => {
+        if (type === 'change') {
+          void form.trigger(
+            FIELD_NAMES.filter(name => form.getFieldState(name).invalid),
+          );
+        }
+      }).unsubscribe,
+    [form],
+  );
 
   return { form, initialStep };
 }

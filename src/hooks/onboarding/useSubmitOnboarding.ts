@@ -1,13 +1,11 @@
-import { mediaEndpoints } from '@muster/domain/media/endpoints';
 import { onboardingEndpoints } from '@muster/domain/onboarding/endpoints';
-import type {
-  IdPhoto,
-  OnboardingValues,
-} from '@muster/domain/onboarding/form-schema';
-import { useRef } from 'react';
+import type { OnboardingValues } from '@muster/domain/onboarding/form-schema';
+import { storedDetailsSchema } from '@muster/domain/onboarding/schemas';
 import { useTranslation } from 'react-i18next';
+import { sendWithUploads } from '../../services/media/attachments';
 import { sendWrite } from '../../services/writes/send-write';
 import { useServices } from '../app/useServices';
+import { useProfile } from '../auth/useProfile';
 import { useToast } from '../feedback/useToast';
 import { useFormSubmit } from '../forms/useFormSubmit';
 import { useOnboardingFormContext } from './useOnboardingForm';
@@ -15,43 +13,32 @@ import { useOnboardingFormContext } from './useOnboardingForm';
 export function useSubmitOnboarding() {
   const { t } = useTranslation('onboarding');
   const services = useServices();
-  const { http, profile } = services;
+  const profile = useProfile();
   const showToast = useToast();
-  const form = useOnboardingFormContext();
-  const lastUpload = useRef<{ phonePath: string; serverPath: string }>(null);
 
-  /** Uploads a photo once, so that the body of a retry is identical. */
-  async function uploadPhoto(photo: IdPhoto): Promise<string> {
-    if (photo.location === 'server') {
-      return photo.path;
-    }
-    if (lastUpload.current?.phonePath !== photo.path) {
-      const media = await http.upload(
-        mediaEndpoints.uploadMedia,
-        { kind: 'id_doc' },
-        photo,
-      );
-      lastUpload.current = { phonePath: photo.path, serverPath: media.path };
-    }
-    return lastUpload.current.serverPath;
+  function sendDetails(values: OnboardingValues) {
+    return sendWithUploads(
+      services,
+      'id_doc',
+      [values.idPhoto],
+      ([path = '']) =>
+        sendWrite(services, onboardingEndpoints.submitOnboarding, {
+          body: {
+            full_name: values.full_name,
+            date_of_birth: values.date_of_birth,
+            phone: values.phone,
+            address: values.address,
+            bank_account: values.bank_account || undefined,
+            bank_code: values.bank_code,
+            id_doc_path: path,
+            previous: storedDetailsSchema.parse(profile),
+          },
+        }),
+    );
   }
 
-  async function sendDetails(values: OnboardingValues) {
-    return sendWrite(services, onboardingEndpoints.submitOnboarding, {
-      body: {
-        full_name: values.full_name,
-        date_of_birth: values.date_of_birth,
-        phone: values.phone,
-        address: values.address,
-        bank_account: values.bank_account || undefined,
-        bank_code: values.bank_code,
-        id_doc_path: await uploadPhoto(values.idPhoto),
-      },
-    });
-  }
-
-  return useFormSubmit(form, async values => {
-    profile.setProfile(await sendDetails(values));
+  return useFormSubmit(useOnboardingFormContext(), async values => {
+    services.profile.setProfile(await sendDetails(values));
     showToast(t('sent'));
   });
 }

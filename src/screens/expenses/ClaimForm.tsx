@@ -1,6 +1,5 @@
 import type { ExpenseClaim } from '@muster/domain/expenses/schemas';
 import { CURRENCY_CODES } from '@muster/domain/money/currency';
-import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -39,14 +38,12 @@ function listCurrencyOptions(companyCurrency: string): Option[] {
 
 export function ClaimForm({ draft }: ClaimFormProps) {
   const { t } = useTranslation('expenses');
-  const navigation = useNavigation();
   const { company } = useProfile();
   const today = useToday();
   const isOnline = useIsOnline();
   const getCategoryLabel = useExpenseCategoryLabel();
   const {
     form,
-    receiptQueue,
     isSubmitting,
     isSavingDraft,
     isRestored,
@@ -54,14 +51,10 @@ export function ClaimForm({ draft }: ClaimFormProps) {
     saveClaim,
     saveDraft,
     finishLater,
+    closeWithoutAsking,
   } = useClaimForm(draft);
   const { control } = form;
   const currency = useWatch({ control, name: 'currency' });
-
-  function closeWithoutAsking() {
-    form.reset();
-    navigation.goBack();
-  }
 
   return (
     <FormScreen
@@ -95,11 +88,7 @@ export function ClaimForm({ draft }: ClaimFormProps) {
       }
     >
       {isRestored && <Notice message={t('unsent.restored')} />}
-      <ReceiptsField
-        control={control}
-        queue={receiptQueue}
-        isDisabled={isSubmitting}
-      />
+      <ReceiptsField control={control} />
       <View style={styles.moneyRow}>
         <View style={styles.amount}>
           <AmountField

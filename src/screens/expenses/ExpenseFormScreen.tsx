@@ -1,5 +1,3 @@
-import type { ExpenseClaim } from '@muster/domain/expenses/schemas';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
@@ -14,15 +12,8 @@ interface DraftLoaderProps {
 function DraftLoader({ id }: DraftLoaderProps) {
   const { t } = useTranslation('expenses');
   const query = useExpenseClaim(id);
-  const [draft, setDraft] = useState<ExpenseClaim>();
-
-  // The form reads the draft once, so it waits for any refresh in flight.
-  if (!draft && query.data && !query.isFetching) {
-    setDraft(query.data);
-  }
-
-  return draft ? (
-    <ClaimForm draft={draft} />
+  return query.data ? (
+    <ClaimForm draft={query.data} />
   ) : (
     <ScrollScreen title={t('form.draftTitle')}>
       <QueryFallback query={query} />

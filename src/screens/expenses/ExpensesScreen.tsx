@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { ApprovedOnly } from '../../components/feedback/ApprovedOnly';
 import { ListScreen } from '../../components/layout/ListScreen';
+import { useUnsentDrafts } from '../../hooks/drafts/useUnsentDrafts';
 import { useExpenseClaims } from '../../hooks/expenses/useExpenseClaims';
-import { useHasUnsentClaim } from '../../hooks/expenses/useUnsentClaim';
+import { isNewClaim } from '../../services/drafts/draft-format';
 import type { ScreenProps } from '../../types/navigation';
 import { ClaimCard } from './ClaimCard';
 
 export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
   const { t } = useTranslation('expenses');
-  const hasUnsentClaim = useHasUnsentClaim();
+  const hasUnsentClaim = useUnsentDrafts().some(isNewClaim);
   const query = useExpenseClaims();
 
   function openClaim({ id, status }: ExpenseClaim) {

@@ -10,11 +10,11 @@ import { FormError } from '../../components/feedback/FormError';
 import { Notice } from '../../components/feedback/Notice';
 import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
+import type { PickedFile } from '../../device/pickers';
 import {
   useFilePicker,
   type FileSource,
 } from '../../hooks/media/useFilePicker';
-import type { ReceiptQueue } from '../../services/expenses/receipt-queue';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, sizes, spacing } from '../../themes/metrics';
 
@@ -25,18 +25,19 @@ const SOURCES: { source: FileSource; icon: LucideIcon }[] = [
 ];
 
 interface ReceiptPickerProps {
-  queue: ReceiptQueue;
+  maxCount: number;
   isDisabled: boolean;
+  onPick(files: PickedFile[]): Promise<void>;
 }
 
-export function ReceiptPicker({ queue, isDisabled }: ReceiptPickerProps) {
+export function ReceiptPicker({
+  maxCount,
+  isDisabled,
+  onPick,
+}: ReceiptPickerProps) {
   const { t } = useTranslation(['expenses', 'common']);
   const styles = useStyles();
-  const picker = useFilePicker({
-    getMaxPhotoCount: () =>
-      MAX_RECEIPT_COUNT - queue.getState().receipts.length,
-    onPick: queue.addFiles,
-  });
+  const picker = useFilePicker(maxCount, onPick);
 
   return (
     <>

@@ -1,3 +1,5 @@
+import type { Attachment } from '@muster/domain/media/attachment';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +8,25 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { ProgressBar } from '../../components/charts/ProgressBar';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { Text } from '../../components/text/Text';
-import { useDevice } from '../../hooks/app/useDevice';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
+import { useServices } from '../../hooks/app/useServices';
 import { useChangeAnnouncement } from '../../hooks/feedback/useChangeAnnouncement';
-import type { QueuedReceipt } from '../../services/expenses/queued-receipt';
+import {
+  toRejectionReason,
+  type ReceiptRejection,
+} from '../../services/expenses/receipt-files';
+import {
+  buildProgressKey,
+  buildUploadQuery,
+} from '../../services/media/attachments';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, spacing } from '../../themes/metrics';
+
+const UPLOAD_STATUSES = {
+  pending: 'uploading',
+  success: 'uploaded',
+  error: 'failed',
+} as const;
 
 const UPLOAD_TONES = {
   uploading: 'muted',
@@ -21,11 +36,11 @@ const UPLOAD_TONES = {
 } as const;
 
 interface ReceiptRowProps {
-  receipt: QueuedReceipt;
+  receipt: Attachment;
   /** Counted from 1. */
   number: number;
   isDisabled: boolean;
-  onRetry(): void;
+  formatRejection(rejection: ReceiptRejection): string;
   onRemove(): void;
 }
 
@@ -33,47 +48,54 @@ export function ReceiptRow({
   receipt,
   number,
   isDisabled,
-  onRetry,
+  formatRejection,
   onRemove,
 }: ReceiptRowProps) {
   const { t } = useTranslation('expenses');
   const styles = useStyles();
-  const { files } = useDevice();
+  const services = useServices();
   const isOnline = useIsOnline();
+  const upload = useQuery(buildUploadQuery(services, 'receipt', receipt));
+  const { data: progress = 0 } = useQuery<number>({
+    queryKey: buildProgressKey(receipt),
+    queryFn: skipToken,
+  });
   const label = t('receipts.numbered', { number });
   const status =
-    receipt.status === 'failed' && !isOnline ? 'offline' : receipt.status;
-  const statusText = t(`receipts.upload.${status}`);
-  const source =
-    receipt.status === 'uploaded'
-      ? {
-          path: receipt.media.path,
-          mime: receipt.media.mime,
-          previewUri: receipt.file && files.getUri(receipt.file.path),
-        }
-      : { uri: files.getUri(receipt.file.path), mime: receipt.file.mime };
+    upload.isError && !isOnline ? 'offline' : UPLOAD_STATUSES[upload.status];
+  const reason = toRejectionReason(upload.error);
+  const statusText = reason
+    ? formatRejection({ name: receipt.name, reason })
+    : t(`receipts.upload.${status}`);
+  const uri = services.device.files.getUri(receipt.path);
+  const source = upload.data
+    ? {
+        path: upload.data.path,
+        previewUri: receipt.location === 'phone' ? uri : undefined,
+      }
+    : { uri };
 
   useChangeAnnouncement(`${label}, ${statusText}`);
   return (
     <View style={styles.row}>
-      <Thumbnail {...source} label={label} />
+      <Thumbnail {...source} mime={receipt.mime} label={label} />
       <View style={styles.texts}>
         <Text weight="medium" numberOfLines={1} ellipsizeMode="middle">
-          {receipt.file?.name ?? label}
+          {receipt.name || label}
         </Text>
         <Text variant="caption" color={UPLOAD_TONES[status]}>
           {statusText}
         </Text>
-        {receipt.status === 'uploading' && (
-          <ProgressBar label={label} value={receipt.progress} max={1} />
+        {status === 'uploading' && (
+          <ProgressBar label={label} value={progress} max={1} />
         )}
       </View>
-      {status === 'failed' && (
+      {status === 'failed' && !reason && (
         <IconButton
           icon={RotateCw}
           color="good"
           label={t('receipts.retry', { number })}
-          onPress={onRetry}
+          onPress={() => upload.refetch()}
         />
       )}
       <IconButton

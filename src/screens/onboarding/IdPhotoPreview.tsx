@@ -1,4 +1,4 @@
-import type { IdPhoto } from '@muster/domain/onboarding/form-schema';
+import type { Attachment } from '@muster/domain/media/attachment';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
@@ -13,7 +13,7 @@ import { scaleSize } from '../../themes/scale';
 const ID_CARD_ASPECT_RATIO = 1.586;
 
 interface IdPhotoPreviewProps {
-  photo: IdPhoto | null;
+  photo: Attachment | null;
 }
 
 export function IdPhotoPreview({ photo }: IdPhotoPreviewProps) {

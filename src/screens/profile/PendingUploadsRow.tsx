@@ -2,13 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { SettingsRow } from '../../components/cards/SettingsRow';
+import { useUnsentDrafts } from '../../hooks/drafts/useUnsentDrafts';
 import { usePendingUploads } from '../../hooks/outbox/usePendingUploads';
 
 export function PendingUploadsRow() {
   const { t } = useTranslation(['profile', 'uploads']);
   const navigation = useNavigation();
   const { queuedPunches, refusedPunches, pointCount } = usePendingUploads();
-  const queuedCount = queuedPunches.length + pointCount;
+  const drafts = useUnsentDrafts();
+  const queuedCount = queuedPunches.length + pointCount + drafts.length;
 
   return (
     <SettingsRow

@@ -30,7 +30,7 @@ export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
 
   return (
     <ListScreen<TaskActivity>
-      // A notification can open another task here; drafts must not carry over.
+      // A notification can open another task here; its state must not carry over.
       key={id}
       title={t('detailTitle')}
       listRef={listRef}
@@ -63,7 +63,8 @@ export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
       footer={
         task && (
           <MessageComposer
-            thread={{ kind: 'task', id }}
+            thread="task"
+            id={id}
             label={t('comments.add')}
             onSent={showNewestComment}
           />

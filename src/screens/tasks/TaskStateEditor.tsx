@@ -23,7 +23,7 @@ interface TaskStateEditorProps {
 }
 
 export function TaskStateEditor({ task, isReadOnly }: TaskStateEditorProps) {
-  const { t } = useTranslation(['tasks', 'common']);
+  const { t } = useTranslation('tasks');
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const { state, updateState } = useTaskState(task);
@@ -32,10 +32,7 @@ export function TaskStateEditor({ task, isReadOnly }: TaskStateEditorProps) {
   // A toast also reports a failure that arrives after the screen has closed.
   function saveState(patch: Partial<TaskState>) {
     updateState(patch).catch(error =>
-      showToast(
-        t('common:form.notSaved', { reason: getErrorMessage(error) }),
-        'bad',
-      ),
+      showToast(t('notSaved', { reason: getErrorMessage(error) }), 'bad'),
     );
   }
 

@@ -1,6 +1,4 @@
-import { hasValues } from '@muster/domain/api/changed-values';
 import { findCategory } from '@muster/domain/company/categories';
-import { ticketEndpoints } from '@muster/domain/tickets/endpoints';
 import {
   newTicketSchema,
   type NewTicket,
@@ -10,24 +8,22 @@ import { Notice } from '../../components/feedback/Notice';
 import { DropdownField } from '../../components/fields/DropdownField';
 import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
-import { useCreate } from '../../hooks/api/useCreate';
+import { useServices } from '../../hooks/app/useServices';
 import { useIsApproved } from '../../hooks/auth/useIsApproved';
 import { useProfile } from '../../hooks/auth/useProfile';
 import { useZodForm } from '../../hooks/forms/useZodForm';
+import { useCreateTicket } from '../../hooks/tickets/useCreateTicket';
 import { useTicketCategoryLabel } from '../../hooks/tickets/useTicketCategoryLabel';
 import type { ScreenProps, ScreenRoute } from '../../types/navigation';
 
 export function TicketFormScreen({ route }: ScreenProps<'TicketForm'>) {
   const { subject = '', category = '' } = route.params ?? {};
   const { t } = useTranslation(['tickets', 'common']);
+  const { drafts } = useServices();
   const isApproved = useIsApproved();
   const categories = useProfile().company.ticket_categories;
   const getCategoryLabel = useTicketCategoryLabel();
-  const { createRecord } = useCreate(
-    ticketEndpoints.createTicket,
-    (ticket, body) =>
-      hasValues({ ...ticket, message: ticket.messages[0]?.body }, body),
-  );
+  const { createRecord } = useCreateTicket();
   const form = useZodForm(newTicketSchema, {
     subject,
     category: findCategory(categories, category) ?? '',
@@ -36,6 +32,9 @@ export function TicketFormScreen({ route }: ScreenProps<'TicketForm'>) {
 
   async function sendTicket(body: NewTicket): Promise<ScreenRoute> {
     const { record } = await createRecord({ body }, t('form.sent'));
+    if (route.params?.closedTicketId) {
+      drafts.removeDraft(route.params.closedTicketId);
+    }
     return { name: 'TicketThread', params: { id: record.id } };
   }
 

@@ -7,19 +7,18 @@ interface TicketStatusNoticeProps {
   ticket: Ticket;
 }
 
-/** Explains a resolved or closed ticket, with the admin's note if there is one. */
+/** Explains a resolved or closed ticket. The admin's note is a message of the thread. */
 export function TicketStatusNotice({ ticket }: TicketStatusNoticeProps) {
   const { t } = useTranslation('tickets');
-  const { status, reviewer_note: note } = ticket;
+  const { status } = ticket;
   if (status !== 'resolved' && status !== 'closed') {
     return null;
   }
-  const hint = t(`thread.${status}.hint`);
   return (
     <Notice
       tone={TICKET_TONES[status]}
       title={t(`thread.${status}.title`)}
-      message={note ? `${note}\n${hint}` : hint}
+      message={t(`thread.${status}.hint`)}
     />
   );
 }

@@ -1,10 +1,8 @@
 import type { TicketMessage } from '@muster/domain/tickets/schemas';
 import { isTicketReadOnly } from '@muster/domain/tickets/status';
-import Plus from 'lucide-react-native/icons/plus';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlatList } from 'react-native';
-import { Button } from '../../components/buttons/Button';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { StaleDataBanner } from '../../components/feedback/StaleDataBanner';
 import { MessageComposer } from '../../components/fields/MessageComposer';
@@ -13,14 +11,12 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useTicketThread } from '../../hooks/tickets/useTicketThread';
 import { sizes } from '../../themes/metrics';
 import type { ScreenProps } from '../../types/navigation';
+import { ClosedTicketFooter } from './ClosedTicketFooter';
 import { MessageList } from './MessageList';
 import { TicketHeading } from './TicketHeading';
 import { TicketStatusNotice } from './TicketStatusNotice';
 
-export function TicketThreadScreen({
-  navigation,
-  route,
-}: ScreenProps<'TicketThread'>) {
+export function TicketThreadScreen({ route }: ScreenProps<'TicketThread'>) {
   const { t } = useTranslation('tickets');
   const { ticket, messagesQuery } = useTicketThread(route.params.id);
   const listRef = useRef<FlatList<TicketMessage>>(null);
@@ -33,26 +29,19 @@ export function TicketThreadScreen({
     );
   }
 
-  const { subject, category, status } = ticket;
   return (
     <Screen
-      // A notification can open another ticket here; a draft must not carry over.
+      // A notification can open another ticket here; its state must not carry over.
       key={ticket.id}
       title={t('thread.title')}
       banner={<StaleDataBanner query={messagesQuery} />}
       footer={
-        isTicketReadOnly(status) ? (
-          <Button
-            variant="secondary"
-            icon={Plus}
-            label={t('new')}
-            onPress={() =>
-              navigation.navigate('TicketForm', { subject, category })
-            }
-          />
+        isTicketReadOnly(ticket.status) ? (
+          <ClosedTicketFooter ticket={ticket} />
         ) : (
           <MessageComposer
-            thread={{ kind: 'ticket', id: ticket.id }}
+            thread="ticket"
+            id={ticket.id}
             label={t('thread.reply')}
             onSent={() => listRef.current?.scrollToOffset({ offset: 0 })}
           />

@@ -13,16 +13,19 @@ import { Screen } from '../../components/layout/Screen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { useScreenLayout } from '../../components/layout/useScreenLayout';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
+import { useUnsentDrafts } from '../../hooks/drafts/useUnsentDrafts';
 import { useFormat } from '../../hooks/format/useFormat';
 import { usePendingUploads } from '../../hooks/outbox/usePendingUploads';
 import { translateErrorCode } from '../../i18n/translate-error';
 import { spacing } from '../../themes/metrics';
+import { DraftCard } from './DraftCard';
 import { RefusedPunchCard } from './RefusedPunchCard';
 
 export function PendingUploadsScreen() {
   const { t, i18n } = useTranslation(['uploads', 'common']);
   const { formatDateTime } = useFormat();
   const isOnline = useIsOnline();
+  const drafts = useUnsentDrafts();
   const uploads = usePendingUploads();
   const {
     queuedPunches,
@@ -32,7 +35,8 @@ export function PendingUploadsScreen() {
     errorCode,
   } = uploads;
   const hasQueuedRecords = queuedPunches.length + pointCount > 0;
-  const isEmpty = !hasQueuedRecords && !uploads.needsAttention;
+  const isEmpty =
+    !hasQueuedRecords && !uploads.needsAttention && drafts.length === 0;
   const layout = useScreenLayout(hasQueuedRecords);
   const failureText = errorCode
     ? translateErrorCode(i18n, errorCode)
@@ -64,6 +68,10 @@ export function PendingUploadsScreen() {
           rejectionCode={rejectionCode}
           onDismiss={() => uploads.dismissRefusedPunch(punch.id)}
         />
+      ))}
+      {drafts.length > 0 && <SectionHeader title={t('sections.drafts')} />}
+      {drafts.map(draft => (
+        <DraftCard key={draft.id} draft={draft} />
       ))}
       {hasQueuedRecords && (
         <>

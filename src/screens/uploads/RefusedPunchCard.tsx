@@ -8,13 +8,12 @@ import { toLocalTime } from '@muster/domain/time/zone';
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../../components/buttons/TextButton';
+import { CardActions } from '../../components/cards/CardActions';
 import { ListCard } from '../../components/cards/ListCard';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useCurrentAttendance } from '../../hooks/home/useCurrentAttendance';
-import { spacing } from '../../themes/metrics';
 
 interface RefusedPunchCardProps {
   punch: Punch;
@@ -59,20 +58,10 @@ export function RefusedPunchCard({
           defaultValue: t('reasons.invalid_record'),
         })}
       </Text>
-      <View style={styles.actions}>
+      <CardActions>
         <TextButton label={t('dismiss')} color="muted" onPress={onDismiss} />
         <TextButton label={t('regularize')} onPress={openRegularizeForm} />
-      </View>
+      </CardActions>
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: spacing.xl,
-    marginVertical: -spacing.sm,
-  },
-});

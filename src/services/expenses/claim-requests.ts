@@ -1,82 +1,78 @@
+import {
+  hasValues,
+  pickChangedValues,
+} from '@muster/domain/api/changed-values';
 import { expenseEndpoints } from '@muster/domain/expenses/endpoints';
 import type { ClaimFormValues } from '@muster/domain/expenses/form-schema';
 import { matchesInput } from '@muster/domain/expenses/matches-input';
-import type { ClaimInput } from '@muster/domain/expenses/schemas';
+import {
+  claimInputSchema,
+  type ClaimInput,
+  type ExpenseClaim,
+} from '@muster/domain/expenses/schemas';
 import { getErrorCode } from '../../utils/error-code';
+import type { DraftOf } from '../drafts/draft-format';
+import { getUploadPath, sendWithUploads } from '../media/attachments';
 import type { Services } from '../types';
+import { sendCreate } from '../writes/send-create';
 import { sendWrite } from '../writes/send-write';
-import type { ReceiptQueue } from './receipt-queue';
 
-interface ClaimTarget {
-  id: string;
-  /** False for a draft that the server already holds. */
-  isNew: boolean;
-  receiptQueue: ReceiptQueue;
-}
+const { createClaim, updateDraft } = expenseEndpoints;
 
-interface SaveResult {
-  /** An earlier attempt had already submitted the claim with other values. */
-  isEarlierAttempt: boolean;
-}
-
-async function updateDraft(
+/** Returns false when `claim` has been submitted with other values. */
+async function sendChanges(
   services: Services,
-  id: string,
+  claim: ExpenseClaim,
   input: ClaimInput,
-): Promise<SaveResult> {
+): Promise<boolean> {
+  const previous = claimInputSchema.parse({ ...claim, status: 'draft' });
   try {
-    await sendWrite(services, expenseEndpoints.updateDraft, {
-      params: { id },
-      body: input,
+    await sendWrite(services, updateDraft, {
+      params: { id: claim.id },
+      body: { ...pickChangedValues(previous, input), previous },
     });
-    return { isEarlierAttempt: false };
+    return true;
   } catch (error) {
     if (getErrorCode(error) === 'claim_not_draft') {
-      return { isEarlierAttempt: true };
+      return false;
     }
     throw error;
   }
 }
 
-/**
- * After a lost response, the server answers `id` with the claim of the earlier
- * attempt. If `input` has changed since, it is sent again as an edit.
- */
-async function createClaim(
+/** Saves or submits claim `id`. `savedClaim` is the server's draft that the form shows. */
+export function sendClaim(
   services: Services,
   id: string,
-  input: ClaimInput,
-): Promise<SaveResult> {
-  const claim = await sendWrite(services, expenseEndpoints.createClaim, {
-    body: { ...input, id },
+  savedClaim: ExpenseClaim | undefined,
+  { receipts, ...fields }: ClaimFormValues,
+): Promise<{ isEarlierAttempt: boolean }> {
+  return sendWithUploads(services, 'receipt', receipts, async receipt_paths => {
+    const input = { ...fields, receipt_paths };
+    if (savedClaim) {
+      return {
+        isEarlierAttempt: !(await sendChanges(services, savedClaim, input)),
+      };
+    }
+    return sendCreate(
+      services,
+      createClaim,
+      { body: { ...input, id } },
+      claim => matchesInput(claim, input),
+      claim => sendChanges(services, claim, input),
+    );
   });
-  return matchesInput(claim, input)
-    ? { isEarlierAttempt: false }
-    : updateDraft(services, id, input);
 }
 
-/** Finishes the uploads, then saves the claim as a draft or submits it. */
-export async function sendClaim(
+/** Whether the server's `claim` holds everything that `draft` does. */
+export function holdsDraft(
   services: Services,
-  { id, isNew, receiptQueue }: ClaimTarget,
-  { receiptKeys, ...fields }: ClaimFormValues,
-): Promise<SaveResult> {
-  async function uploadAndSave() {
-    const receipt_paths = await receiptQueue.finishUploads(receiptKeys);
-    const input = { ...fields, receipt_paths };
-    return isNew
-      ? createClaim(services, id, input)
-      : updateDraft(services, id, input);
-  }
-
-  try {
-    return await uploadAndSave();
-  } catch (error) {
-    if (getErrorCode(error) !== 'unknown_receipt') {
-      throw error;
-    }
-    // The server deletes an upload that stays unattached for too long.
-    receiptQueue.invalidateUploads();
-    return uploadAndSave();
-  }
+  claim: ExpenseClaim,
+  { edits }: DraftOf<'claim'>,
+): boolean {
+  const { data: input } = claimInputSchema.partial().safeParse({
+    ...edits,
+    receipt_paths: edits.receipts?.map(file => getUploadPath(services, file)),
+  });
+  return input !== undefined && hasValues(claim, input);
 }

@@ -23,12 +23,10 @@ export function createSessionValue<Value>(
       const { employeeId } = store.getState().auth;
       return stored?.employeeId === employeeId ? stored.value : undefined;
     },
-    /** Does nothing while nobody is signed in. */
-    write(value: Value): void {
+    /** Returns whether `value` is durable. Does nothing while nobody is signed in. */
+    write(value: Value): boolean {
       const { employeeId } = store.getState().auth;
-      if (employeeId) {
-        storedValue.write({ employeeId, value });
-      }
+      return employeeId !== null && storedValue.write({ employeeId, value });
     },
     remove: storedValue.remove,
     /** Removes the value whenever a session starts or ends. */

@@ -38,10 +38,21 @@ export function createStoredValue<Value>(
   schema: z.ZodType<Value>,
 ) {
   let unsavedValue: Value | undefined;
+  let parsed: { text?: string; value?: Value } = {};
   return {
-    read: () => unsavedValue ?? parseStoredJson(store.getItem(key), schema),
-    write(value: Value): void {
-      unsavedValue = tryWriteJson(store, key, value) ? undefined : value;
+    /** Returns the same object until the value changes. */
+    read(): Value | undefined {
+      const text = store.getItem(key);
+      if (text !== parsed.text) {
+        parsed = { text, value: parseStoredJson(text, schema) };
+      }
+      return unsavedValue ?? parsed.value;
+    },
+    /** Returns false when `value` is only in memory. */
+    write(value: Value): boolean {
+      const isDurable = tryWriteJson(store, key, value);
+      unsavedValue = isDurable ? undefined : value;
+      return isDurable;
     },
     remove(): void {
       unsavedValue = undefined;

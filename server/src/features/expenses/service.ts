@@ -1,6 +1,7 @@
 import { matchesInput } from '@muster/domain/expenses/matches-input';
 import type {
   ClaimInput,
+  ClaimPatch,
   ExpenseClaim,
   NewClaim,
 } from '@muster/domain/expenses/schemas';
@@ -11,6 +12,7 @@ import { createConflictError, requireRecord } from '../../core/errors';
 import { applyPatch } from '../../core/writes/apply-patch';
 import { createRecordOnce } from '../../core/writes/create-once';
 import { runWrite, type Write } from '../../core/writes/run-write';
+import { assertCurrentDraft } from '../../core/writes/stale-draft';
 import {
   deleteClaim,
   findClaim,
@@ -85,7 +87,7 @@ export function updateDraft(
   context: Context,
   actor: EmployeeActor,
   id: string,
-  patch: Partial<ClaimInput>,
+  { previous, ...patch }: ClaimPatch,
 ): Promise<ExpenseClaim> {
   return runWrite(context, actor, async write => {
     const claim = await getLockedClaim(write, id);
@@ -94,11 +96,13 @@ export function updateDraft(
       patch,
     );
     const isRepeatedSubmit =
-      patch.status === 'submitted' && matchesInput(claim, patched);
+      patch.status === 'submitted' &&
+      matchesInput(claim, { ...patched, ...previous, ...patch });
     if (isRepeatedSubmit) {
       return claim;
     }
     assertDraft(claim);
+    assertCurrentDraft(claim, previous, patch);
     const input = await validateClaim(write, actor, patched);
     await updateClaimFields(write.db, id, input);
     return completeSave(write, actor, id, input);

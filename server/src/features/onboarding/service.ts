@@ -8,7 +8,7 @@ import type { OnboardingDetails } from '@muster/domain/onboarding/schemas';
 import { canSubmitOnboarding } from '@muster/domain/onboarding/status';
 import type { EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
-import { decryptEmployee } from '../employees/bank-details';
+import { decryptEmployee, maskEmployee } from '../employees/bank-details';
 import { lockEmployee } from '../employees/queries';
 import { saveEmployees } from '../employees/save-employees';
 import { getProfile } from '../employees/service';
@@ -20,6 +20,7 @@ import {
 import { lockOwnMedia } from '../media/queries';
 import { applyPatch } from '../../core/writes/apply-patch';
 import { runWrite, type Write } from '../../core/writes/run-write';
+import { assertCurrentDraft } from '../../core/writes/stale-draft';
 
 async function validateDetails(
   write: Write,
@@ -54,7 +55,7 @@ async function validateDetails(
 export async function submitOnboarding(
   context: Context,
   actor: EmployeeActor,
-  details: OnboardingDetails,
+  { previous: knownDetails, ...details }: OnboardingDetails,
 ): Promise<Profile> {
   await runWrite(context, actor, async write => {
     const row = await lockEmployee(write.db, actor.companyId, actor.employeeId);
@@ -78,6 +79,7 @@ export async function submitOnboarding(
       });
     }
 
+    assertCurrentDraft(maskEmployee(previous), knownDetails);
     await validateDetails(write, previous, details);
     const next: Employee = {
       ...updated,

@@ -123,11 +123,26 @@ export function decideTicket(
         event: status,
       });
     }
+    const note = decision.reviewer_note || null;
+    const updated_at = write.now.toISOString();
+    const isRepeat = status === ticket.status && note === ticket.reviewer_note;
+    // The next change of status replaces `reviewer_note`, so the thread keeps it.
+    const addsMessage = note !== null && !isRepeat;
+    if (addsMessage) {
+      await insertMessage(write.db, {
+        id: randomUUID(),
+        ticket_id: id,
+        author_role: 'admin',
+        body: note,
+        created_at: updated_at,
+      });
+    }
     return saveTicket(write.db, {
       ...ticket,
       status,
-      reviewer_note: decision.reviewer_note || null,
-      updated_at: write.now.toISOString(),
+      reviewer_note: note,
+      unread_count: ticket.unread_count + Number(addsMessage),
+      updated_at,
     });
   });
 }

@@ -1,10 +1,12 @@
-import { MAX_RECEIPT_COUNT } from '@muster/domain/expenses/schemas';
+import type { Attachment } from '@muster/domain/media/attachment';
 import {
   ACCEPTED_MIME_TYPES,
   MAX_MEDIA_BYTES,
 } from '@muster/domain/media/schemas';
+import type { Files } from '../../device/files';
 import type { PickedFile } from '../../device/pickers';
 import { hasStatus } from '../http/api-error';
+import { importAttachment } from '../media/attachments';
 import { getErrorCode } from '../../utils/error-code';
 
 /** A file that cannot be a receipt, however often its upload is retried. */
@@ -15,9 +17,9 @@ export interface ReceiptRejection {
 
 type RejectionReason = ReceiptRejection['reason'];
 
-export function checkPickedFile(
+function checkPickedFile(
   { mime, sizeBytes }: PickedFile,
-  receiptCount: number,
+  freeCount: number,
 ): RejectionReason | undefined {
   if (!ACCEPTED_MIME_TYPES.receipt.includes(mime)) {
     return 'wrongType';
@@ -25,7 +27,30 @@ export function checkPickedFile(
   if (sizeBytes > MAX_MEDIA_BYTES) {
     return 'tooLarge';
   }
-  return receiptCount >= MAX_RECEIPT_COUNT ? 'tooMany' : undefined;
+  return freeCount > 0 ? undefined : 'tooMany';
+}
+
+/** Copies up to `maxCount` acceptable files, and deletes the picker's copies. */
+export async function importReceipts(
+  files: Files,
+  pickedFiles: PickedFile[],
+  maxCount: number,
+) {
+  const receipts: Attachment[] = [];
+  const rejections: ReceiptRejection[] = [];
+  for (const file of pickedFiles) {
+    const reason = checkPickedFile(file, maxCount - receipts.length);
+    if (reason) {
+      rejections.push({ name: file.name, reason });
+    } else {
+      await importAttachment(files, file).then(
+        receipt => receipts.push(receipt),
+        () => rejections.push({ name: file.name, reason: 'notCopied' }),
+      );
+    }
+    await files.deleteTemporaryFile(file.uri);
+  }
+  return { receipts, rejections };
 }
 
 /** Undefined for an `uploadError` that a retry can resolve. */

@@ -1,0 +1,35 @@
+import { hasValues } from '@muster/domain/api/changed-values';
+import { taskEndpoints } from '@muster/domain/tasks/endpoints';
+import { ticketEndpoints } from '@muster/domain/tickets/endpoints';
+import { v5 as deriveUuid } from 'uuid';
+import { sendCreate } from './send-create';
+import type { WriteServices } from './send-write';
+
+const ENDPOINTS = {
+  task: taskEndpoints.createComment,
+  ticket: ticketEndpoints.createMessage,
+};
+
+export interface Thread {
+  thread: keyof typeof ENDPOINTS;
+  /** The task's or the ticket's. */
+  id: string;
+}
+
+/** A `body` that was edited after a lost reply follows as the next message. */
+export async function sendMessage(
+  services: WriteServices,
+  { thread, id }: Thread,
+  body: string,
+  clientId: string,
+): Promise<true> {
+  await sendCreate(
+    services,
+    ENDPOINTS[thread],
+    { params: { id }, body: { id: clientId, body } },
+    hasValues,
+    () =>
+      sendMessage(services, { thread, id }, body, deriveUuid('next', clientId)),
+  );
+  return true;
+}
