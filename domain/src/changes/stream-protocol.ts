@@ -27,4 +27,9 @@ interface Heartbeat {
   cursor: string;
 }
 
-export type StreamMessage = Change | Heartbeat;
+export interface StreamedChange extends Change {
+  /** How long a phone waits before it fetches, when one write reaches many. */
+  fetch_delay_ms?: number;
+}
+
+export type StreamMessage = StreamedChange | Heartbeat;

@@ -6,11 +6,7 @@ import { changeCursorSchema } from '../changes/schemas';
 import { profileSchema } from '../employees/schemas';
 import { leaveBalanceSchema } from '../leave/balance-schemas';
 
-const homeSchema = z.object({
-  profile: profileSchema,
-  /** The last days and the next weeks, from which the app works offline. */
-  attendance: attendanceInputsSchema,
-  leave_balances: z.array(leaveBalanceSchema),
+const homeActivitySchema = z.object({
   latest_announcement: announcementSchema.nullable(),
   unread: z.object({
     announcements: z.number(),
@@ -18,6 +14,16 @@ const homeSchema = z.object({
     tasks: z.number(),
     tickets: z.number(),
   }),
+});
+
+export type HomeActivity = z.infer<typeof homeActivitySchema>;
+
+const homeSchema = z.object({
+  profile: profileSchema,
+  /** The last days and the next weeks, from which the app works offline. */
+  attendance: attendanceInputsSchema,
+  leave_balances: z.array(leaveBalanceSchema),
+  ...homeActivitySchema.shape,
   /** The response reflects every change up to this cursor. */
   change_cursor: changeCursorSchema,
 });
@@ -48,5 +54,15 @@ export const homeEndpoints = {
       'ticket',
     ],
     response: homeSchema,
+  }),
+  getActivity: defineEndpoint({
+    method: 'GET',
+    path: '/home/activity',
+    summary: "Get only Home's unread counts and latest announcement",
+    access: 'employee',
+    admitsLeavers: true,
+    // No other part of Home may read these: their changes refresh only this part.
+    reads: ['announcement', 'notification', 'task', 'ticket'],
+    response: homeActivitySchema,
   }),
 };

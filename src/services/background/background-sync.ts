@@ -47,6 +47,7 @@ export function createBackgroundSync(services: Services) {
 
   async function fetchUpdates(): Promise<void> {
     if (auth.getEmployeeId() !== null && device.network.isOnline()) {
+      await stream.fetchChanges();
       await refreshHome();
     }
     await Promise.all([...tasks].map(task => task()));

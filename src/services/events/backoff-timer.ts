@@ -8,14 +8,17 @@ export function createBackoffTimer(retry: () => void, maxDelayMs: number) {
   let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   return {
-    scheduleRetry(): void {
+    scheduleRetry(minDelayMs = 0): void {
       const delayMs = Math.min(
         INITIAL_DELAY_MS * 2 ** failureCount,
         maxDelayMs,
       );
       failureCount += 1;
       clearTimeout(timer);
-      timer = setTimeout(retry, delayMs * (0.5 + Math.random() / 2));
+      timer = setTimeout(
+        retry,
+        Math.max(minDelayMs, delayMs * (0.5 + Math.random() / 2)),
+      );
     },
     /** Cancels the scheduled retry and returns to the initial delay. */
     reset(): void {

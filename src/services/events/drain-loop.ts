@@ -1,3 +1,4 @@
+import { chooseRetryDelayMs } from '../http/api-error';
 import { createBackoffTimer } from './backoff-timer';
 
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -22,9 +23,9 @@ export function createDrainLoop(
         await runStep();
         backoff.reset();
       }
-    } catch {
+    } catch (error) {
       if (!signal.aborted) {
-        backoff.scheduleRetry();
+        backoff.scheduleRetry(chooseRetryDelayMs(error));
       }
     } finally {
       currentRun = undefined;

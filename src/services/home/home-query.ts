@@ -3,6 +3,7 @@ import type { PunchHistory } from '@muster/domain/punches/history';
 import { listPairedEvents, pairPunches } from '@muster/domain/punches/pairing';
 import { DAY_MS, truncateToMinute } from '@muster/domain/time/calendar';
 import type { OutboxPunch } from '../outbox/outbox-format';
+import type { QueryPart } from '../queries/invalidation';
 import type { Services } from '../types';
 
 /** Other cached responses, such as a month's history, can still lack the punch. */
@@ -58,5 +59,9 @@ export function buildHomeQuery({ queries, profile, outbox, clock }: Services) {
     return home;
   }
 
-  return { ...options, queryFn: fetchHome };
+  const part: QueryPart = {
+    entities: homeEndpoints.getActivity.reads,
+    fetchFields: queries.buildOptions(homeEndpoints.getActivity, {}).queryFn,
+  };
+  return { ...options, meta: { ...options.meta, part }, queryFn: fetchHome };
 }

@@ -7,6 +7,7 @@ interface ApiErrorOptions {
   fields?: Record<string, string>;
   details?: unknown;
   requestId?: string;
+  retryAfterMs?: number;
 }
 
 /**
@@ -20,6 +21,8 @@ export class ApiError extends Error {
   readonly fields: Record<string, string> | undefined;
   readonly details: unknown;
   readonly requestId: string | undefined;
+  /** From the `Retry-After` header; 0 without one. */
+  readonly retryAfterMs: number;
 
   constructor(options: ApiErrorOptions) {
     super(options.message);
@@ -29,6 +32,7 @@ export class ApiError extends Error {
     this.fields = options.fields;
     this.details = options.details;
     this.requestId = options.requestId;
+    this.retryAfterMs = options.retryAfterMs ?? 0;
   }
 }
 
@@ -37,6 +41,13 @@ export function hasStatus(error: unknown, ...statuses: number[]): boolean {
     error instanceof ApiError &&
     statuses.some(status => status === error.status)
   );
+}
+
+/** One to two times the server's `Retry-After`, so that refused phones return apart. */
+export function chooseRetryDelayMs(error: unknown): number {
+  return error instanceof ApiError
+    ? error.retryAfterMs * (1 + Math.random())
+    : 0;
 }
 
 export function assertOnline(network: Network): void {

@@ -44,6 +44,7 @@ function toResponseError({ data, headers, status }: AxiosResponse): ApiError {
     ...error,
     status,
     requestId: headers[REQUEST_ID_HEADER],
+    retryAfterMs: Number(headers['retry-after']) * 1000 || 0,
   });
 }
 

@@ -4,6 +4,7 @@ import {
 } from '@muster/domain/changes/schemas';
 import type { Query, QueryClient } from '@tanstack/query-core';
 import { z } from 'zod';
+import { chooseRetryDelayMs } from '../http/api-error';
 
 /** A response that states the last change that it reflects, as `/home` does. */
 const cursorResponseSchema = z.object({ change_cursor: changeCursorSchema });
@@ -43,4 +44,49 @@ export async function invalidateUpToCursor(
       predicate: candidate => candidate === query,
     });
   }
+}
+
+/** A query's `meta.part`: the fields that alone depend on `entities`, and cost less than the whole. */
+export interface QueryPart {
+  entities: readonly Entity[];
+  fetchFields(): Promise<object>;
+}
+
+function waitForRetry(error: unknown): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, chooseRetryDelayMs(error)));
+}
+
+/** Resolves false if the whole of `query` has to be fetched instead. */
+export async function refreshQueryPart(
+  client: QueryClient,
+  query: Query,
+  changedEntities: Entity[],
+): Promise<boolean> {
+  const part = query.meta?.part as QueryPart | undefined;
+  const { state } = query;
+  const isCurrent =
+    state.status === 'success' &&
+    state.fetchStatus === 'idle' &&
+    !state.isInvalidated;
+  if (
+    !part ||
+    !isCurrent ||
+    !query.isActive() ||
+    !changedEntities.every(entity => part.entities.includes(entity))
+  ) {
+    return false;
+  }
+  const fields = await part.fetchFields().catch(waitForRetry);
+  // With any other state, a newer response may have arrived meanwhile.
+  if (!fields || query.state !== state || !query.isActive()) {
+    return false;
+  }
+  client.setQueryData<object>(
+    query.queryKey,
+    data => data && { ...data, ...fields },
+    {
+      updatedAt: state.dataUpdatedAt,
+    },
+  );
+  return true;
 }

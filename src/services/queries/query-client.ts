@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@muster/domain/time/calendar';
 import { QueryClient } from '@tanstack/query-core';
 import type { Network } from '../../device/network';
-import { ApiError } from '../http/api-error';
+import { ApiError, chooseRetryDelayMs } from '../http/api-error';
 
 const STALE_TIME_MS = MINUTE_MS;
+const DEFAULT_RETRY_DELAY_MS = 1000;
 const MUTATION_GC_TIME_MS = 1000;
 
 function isRetryable(error: Error): boolean {
@@ -25,6 +26,8 @@ export function createQueryClient(network: Network): QueryClient {
         gcTime: Infinity,
         retry: (failureCount, error) =>
           failureCount === 0 && network.isOnline() && isRetryable(error),
+        retryDelay: (_failureCount, error) =>
+          chooseRetryDelayMs(error) || DEFAULT_RETRY_DELAY_MS,
       },
       mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
     },

@@ -1,9 +1,13 @@
 import type { Entity } from '@muster/domain/changes/schemas';
-import type { QueryClient } from '@tanstack/query-core';
+import type { Query, QueryClient } from '@tanstack/query-core';
 import type { Unsubscribe } from '../../device/types';
 import { combineSubscriptions } from '../events/subscriptions';
 import type { ChangeStream } from '../stream/change-stream';
-import { dependsOnEntity, invalidateUpToCursor } from './invalidation';
+import {
+  dependsOnEntity,
+  invalidateUpToCursor,
+  refreshQueryPart,
+} from './invalidation';
 
 const COALESCING_WINDOW_MS = 50;
 
@@ -15,15 +19,22 @@ export function startLiveRefresh(
   const latestCursors = new Map<Entity, number>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function refreshAffectedQueries(): void {
-    for (const query of client.getQueryCache().getAll()) {
-      const cursors = [...latestCursors]
-        .filter(([entity]) => dependsOnEntity(query, entity))
-        .map(([, cursor]) => cursor);
-      if (cursors.length > 0) {
-        void invalidateUpToCursor(client, query, Math.max(...cursors));
-      }
+  async function refreshIfAffected(query: Query): Promise<void> {
+    const changes = [...latestCursors].filter(([entity]) =>
+      dependsOnEntity(query, entity),
+    );
+    if (changes.length === 0) {
+      return;
     }
+    const entities = changes.map(([entity]) => entity);
+    if (!(await refreshQueryPart(client, query, entities))) {
+      const cursors = changes.map(([, cursor]) => cursor);
+      await invalidateUpToCursor(client, query, Math.max(...cursors));
+    }
+  }
+
+  function refreshAffectedQueries(): void {
+    client.getQueryCache().getAll().forEach(refreshIfAffected);
     latestCursors.clear();
     timer = undefined;
   }

@@ -30,36 +30,49 @@ export function createChangeFeed(http: HttpClient, stateStore: KeyValueStore) {
     }
   }
 
+  /** Delivers every change after the stored cursor, if there is one. */
+  async function fetchChanges(signal: AbortSignal): Promise<void> {
+    const since = storedCursor.read();
+    if (since === undefined) {
+      return;
+    }
+    const { items, next_cursor, resync_cursor } = await http.request(
+      changeEndpoints.listChanges,
+      { query: { since, limit: MAX_PAGE_SIZE } },
+    );
+    if (signal.aborted) {
+      return;
+    }
+    if (resync_cursor) {
+      resets.emit(resync_cursor);
+    }
+    items.forEach(deliverChange);
+    if (next_cursor) {
+      await fetchChanges(signal);
+    } else if (resync_cursor) {
+      storedCursor.write(resync_cursor);
+    }
+  }
+
   /** Delivers the changes up to `socketCursor`, after which the socket has them. */
   async function fetchMissedChanges(
     socketCursor: string,
     signal: AbortSignal,
   ): Promise<void> {
     const startCursor = storedCursor.read();
-    // The stored cursor is ahead of the server's after a database restore.
-    if (
-      startCursor === undefined ||
-      Number(startCursor) > Number(socketCursor)
-    ) {
+    if (startCursor === undefined) {
       resets.emit(socketCursor);
-      storedCursor.write(socketCursor);
+    } else if (startCursor !== socketCursor) {
+      await fetchChanges(signal);
     }
-    while (isUndelivered(socketCursor)) {
-      const page = await http.request(changeEndpoints.listChanges, {
-        query: { since: storedCursor.read(), limit: MAX_PAGE_SIZE },
-      });
-      if (signal.aborted) {
-        return;
-      }
-      page.items.forEach(deliverChange);
-      if (page.items.length < MAX_PAGE_SIZE && isUndelivered(socketCursor)) {
-        storedCursor.write(socketCursor);
-      }
+    if (!signal.aborted && (!startCursor || isUndelivered(socketCursor))) {
+      storedCursor.write(socketCursor);
     }
   }
 
   return {
     deliverChange,
+    fetchChanges,
     fetchMissedChanges,
     clearCursor: storedCursor.remove,
     onChange: changes.subscribe,

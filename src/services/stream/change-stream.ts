@@ -7,6 +7,7 @@ import type { TokenManager } from '../auth/token-manager';
 import { createBackoffTimer } from '../events/backoff-timer';
 import { combineSubscriptions, onForeground } from '../events/subscriptions';
 import type { HttpClient } from '../http/http-client';
+import { createChangeDelay } from './change-delay';
 import { createChangeFeed } from './change-feed';
 import { HEARTBEAT_TIMEOUT_MS, readSocket } from './stream-socket';
 
@@ -29,7 +30,9 @@ export function createChangeStream({
   tokens,
 }: Dependencies) {
   const feed = createChangeFeed(http, stateStore);
+  const delay = createChangeDelay(feed.deliverChange);
   const backoff = createBackoffTimer(openConnection, MAX_RECONNECT_DELAY_MS);
+  let currentSession: AbortController | undefined;
   let currentConnection: AbortController | undefined;
   /** Undefined unless the current connection has caught up. */
   let lastMessageAt: number | undefined;
@@ -38,6 +41,7 @@ export function createChangeStream({
     currentConnection?.abort();
     currentConnection = undefined;
     lastMessageAt = undefined;
+    delay.discardChanges();
   }
 
   async function handleMessage(
@@ -48,7 +52,7 @@ export function createChangeStream({
       return;
     }
     if ('entity' in message) {
-      feed.deliverChange(message);
+      delay.addChange(message);
     } else if (lastMessageAt === undefined) {
       await feed.fetchMissedChanges(message.cursor, signal);
     }
@@ -99,7 +103,15 @@ export function createChangeStream({
     );
   }
 
+  async function fetchChanges(): Promise<void> {
+    if (currentSession?.signal.aborted === false) {
+      await Promise.allSettled([feed.fetchChanges(currentSession.signal)]);
+    }
+  }
+
   function startSession() {
+    const session = new AbortController();
+    currentSession = session;
     void openConnection();
     return combineSubscriptions([
       device.network.subscribe(openConnection),
@@ -110,14 +122,17 @@ export function createChangeStream({
       }),
       backoff.reset,
       closeConnection,
+      () => session.abort(),
     ]);
   }
 
   return {
     isLive,
+    /** Catches up over HTTP, with no socket and no timer. Never rejects. */
+    fetchChanges,
     /** Every change, oldest first and at least once. */
     onChange: feed.onChange,
-    /** The feed starts at the given cursor; earlier changes are not delivered. */
+    /** Up to the given cursor, changes may be missing or undone: after a sign-in, a restore or pruning. */
     onReset: feed.onReset,
     start: () =>
       combineSubscriptions([

@@ -4,10 +4,10 @@ import type { Context } from '../context';
 import { isPrimaryKeyViolation } from '../db/errors';
 import type { Database } from '../db/query';
 import { createConflictError } from '../errors';
-import { lockEmployeeRecords } from './locks';
+import { lockEmployeeRecords, type LockOptions } from './locks';
 import { runWrite, type Write } from './run-write';
 
-interface Creation<Created> {
+interface Creation<Created> extends LockOptions {
   /** The id that the client chose, if any. */
   id: string | undefined;
   /** Must find only the actor's own record. */
@@ -20,11 +20,16 @@ interface Creation<Created> {
 export async function createRecordOnce<Created>(
   context: Context,
   actor: Actor & { employeeId: string },
-  { id = randomUUID(), findRecord, createRecord }: Creation<Created>,
+  {
+    id = randomUUID(),
+    findRecord,
+    createRecord,
+    ...lockOptions
+  }: Creation<Created>,
 ): Promise<Created> {
   try {
     return await runWrite(context, actor, async write => {
-      await lockEmployeeRecords(write, actor.employeeId);
+      await lockEmployeeRecords(write, actor.employeeId, lockOptions);
       return (await findRecord(write.db, id)) ?? createRecord(write, id);
     });
   } catch (error) {

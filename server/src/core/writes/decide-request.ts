@@ -6,7 +6,7 @@ import type { Actor } from '../auth/actors';
 import type { Context } from '../context';
 import type { Database } from '../db/query';
 import { assertTransition } from '../errors';
-import { lockEmployeeRecords } from './locks';
+import { lockEmployeeRecords, type LockOptions } from './locks';
 import { runWrite, type Write } from './run-write';
 
 interface StoredRequest extends ReviewerNotes {
@@ -23,7 +23,7 @@ export interface Decision<Status extends string = string> {
 export interface RequestKind<
   Request extends StoredRequest,
   Input extends Decision = Decision<Request['status']>,
-> {
+> extends LockOptions {
   entity: Entity;
   /** `saveDecision` then tells the employee, about the record that the request is part of. */
   hasOwnNotifications?: boolean;
@@ -81,7 +81,7 @@ export function decideRequest<
   return runWrite(context, actor, async write => {
     const getRequest = () => kind.getRequest(write.db, actor, id);
     const { employee_id: employeeId } = await getRequest();
-    await lockEmployeeRecords(write, employeeId);
+    await lockEmployeeRecords(write, employeeId, kind);
     // Read again under the lock: a concurrent decision may have committed.
     const request = await getRequest();
     if (kind.allowsRepeat && request.status === decision.status) {

@@ -28,8 +28,13 @@ export function lockCompanyRecords(
 ): Promise<void> {
   return executeStatement(
     db,
-    sql`SELECT ${COMPANY_LOCK_FUNCTIONS[mode]}(hashtext('leave_inputs'), hashtext(${actor.companyId}))`,
+    sql`SELECT ${COMPANY_LOCK_FUNCTIONS[mode]}(hashtext('company_records'), hashtext(${actor.companyId}))`,
   );
+}
+
+export interface LockOptions {
+  /** Takes `lockCompanyRecords` shared first, for a record that depends on what it guards. */
+  needsCompanyLock?: boolean;
 }
 
 /**
@@ -39,7 +44,11 @@ export function lockCompanyRecords(
 export async function lockEmployeeRecords(
   { db, actor }: Transaction,
   employeeId: string,
+  { needsCompanyLock }: LockOptions = {},
 ): Promise<void> {
+  if (needsCompanyLock) {
+    await lockCompanyRecords({ db, actor }, 'shared');
+  }
   const row = await queryOptionalRow(
     db,
     sql`

@@ -1,4 +1,4 @@
-import type { Home } from '@muster/domain/home/endpoints';
+import type { Home, HomeActivity } from '@muster/domain/home/endpoints';
 import { addDays } from '@muster/domain/time/calendar';
 import { toLocalDate } from '@muster/domain/time/zone';
 import { loadAttendanceInputs } from '../attendance/service';
@@ -14,13 +14,17 @@ const PAST_DAY_COUNT = 4;
 /** How long an offline phone knows its shifts and can schedule reminders. */
 const FUTURE_DAY_COUNT = 14;
 
-function restrictToLeaver(home: Home): Home {
-  return {
-    ...home,
-    leave_balances: [],
-    latest_announcement: null,
-    unread: { ...home.unread, announcements: 0, tasks: 0 },
-  };
+export async function getActivity(
+  { db }: Context,
+  actor: EmployeeActor,
+): Promise<HomeActivity> {
+  const activity = await getHomeActivity(db, actor.employeeId);
+  return actor.isLeaver
+    ? {
+        latest_announcement: null,
+        unread: { ...activity.unread, announcements: 0, tasks: 0 },
+      }
+    : activity;
 }
 
 export async function getHome(
@@ -40,14 +44,13 @@ export async function getHome(
     getProfile(context, actor),
     loadAttendanceInputs(db, actor, range),
     listEmployeeBalances(context, actor),
-    getHomeActivity(db, actor.employeeId),
+    getActivity(context, actor),
   ]);
-  const home = {
+  return {
     profile,
     attendance,
-    leave_balances: balances.items,
+    leave_balances: actor.isLeaver ? [] : balances.items,
     ...activity,
     change_cursor: changeCursor,
   };
-  return actor.isLeaver ? restrictToLeaver(home) : home;
 }

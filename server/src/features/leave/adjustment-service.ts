@@ -11,7 +11,6 @@ import { createRecordOnce } from '../../core/writes/create-once';
 import { findAdjustment, insertAdjustment } from './adjustment-queries';
 import { getLeaveLedger } from './ledger-queries';
 import { requireAccount } from './ledger-service';
-import { lockLeaveInputs } from './locks';
 
 export function createLeaveAdjustment(
   context: Context,
@@ -22,10 +21,10 @@ export function createLeaveAdjustment(
   const scopedActor = { ...actor, employeeId };
   return createRecordOnce(context, scopedActor, {
     id: input.id,
+    needsCompanyLock: true,
     findRecord: (db, id) => findAdjustment(db, employeeId, id),
     async createRecord(write, id) {
       const { db, now } = write;
-      await lockLeaveInputs(db, actor.companyId, 'shared');
       const ledger = await getLeaveLedger(db, scopedActor, getYear(input.date));
       assertNoViolation(checkAdjustment(requireAccount(ledger, typeId), input));
 

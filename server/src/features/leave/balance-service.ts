@@ -10,7 +10,7 @@ import { applyPatch } from '../../core/writes/apply-patch';
 import { runWrite, type Write } from '../../core/writes/run-write';
 import { upsertBalanceRows, type SavedLeaveBalance } from './balance-queries';
 import { listCompanyBalances } from './ledger-service';
-import { lockLeaveInputs } from './locks';
+import { lockCompanyRecords } from '../../core/writes/locks';
 
 const CONSTRAINT_ERRORS = {
   leave_balances_employee_fkey: () => createNotFoundError('employee'),
@@ -36,7 +36,7 @@ export async function saveLeaveBalances(
   inputs: LeaveBalanceInput[],
 ): Promise<SavedLeaveBalance[]> {
   const { companyId } = write.actor;
-  await lockLeaveInputs(write.db, companyId, 'exclusive');
+  await lockCompanyRecords(write, 'exclusive');
   const savedBalances = await mapConstraintErrors(
     upsertBalanceRows(write.db, companyId, mergeRepeatedInputs(inputs)),
     CONSTRAINT_ERRORS,

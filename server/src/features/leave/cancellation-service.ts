@@ -26,7 +26,6 @@ import {
   type NewCancellationRow,
 } from './cancellation-queries';
 import { applyCancellations, enterCancellations } from './cancelled-dates';
-import { lockLeaveInputs } from './locks';
 import { getLeaveRequest } from './request-service';
 
 export async function getLeaveCancellation(
@@ -48,7 +47,6 @@ function publishRequestChange(write: Write, cancellation: NewCancellationRow) {
 
 async function saveCancellation(write: Write, row: NewCancellationRow) {
   const { db, actor } = write;
-  await lockLeaveInputs(db, actor.companyId, 'shared');
   const request = await getLeaveRequest(db, actor, row.leave_request_id);
   if (actor.kind === 'admin') {
     assertNoViolation(checkCancellation(request, row));
@@ -76,6 +74,7 @@ export async function createLeaveCancellation(
   const scopedActor = { ...actor, employeeId: employee_id };
   return createRecordOnce(context, scopedActor, {
     id: input.id,
+    needsCompanyLock: true,
     async findRecord(db, id) {
       const stored = await findCancellation(db, actor, id);
       return stored?.leave_request_id === requestId ? stored : undefined;
@@ -94,6 +93,7 @@ export async function createLeaveCancellation(
 
 const CANCELLATION_KIND: RequestKind<LeaveCancellation> = {
   entity: 'leave_cancellation',
+  needsCompanyLock: true,
   hasOwnNotifications: true,
   transitions: CANCELLATION_TRANSITIONS,
   getRequest: getLeaveCancellation,
@@ -101,7 +101,6 @@ const CANCELLATION_KIND: RequestKind<LeaveCancellation> = {
   async saveDecision(write, cancellation, decision) {
     const { db, actor } = write;
     const { id, employee_id, leave_request_id } = cancellation;
-    await lockLeaveInputs(db, actor.companyId, 'shared');
     await updateCancellationStatus(write, id, decision);
     if (decision.status === 'approved') {
       const request = await getLeaveRequest(db, actor, leave_request_id);

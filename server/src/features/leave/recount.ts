@@ -7,7 +7,7 @@ import { buildDayPlans } from '@muster/domain/schedule/day-plans';
 import { getEnclosingRange } from '@muster/domain/time/date-range';
 import { requireRecord } from '../../core/errors';
 import type { Write } from '../../core/writes/run-write';
-import { lockLeaveInputs } from './locks';
+import { lockCompanyRecords } from '../../core/writes/locks';
 import { listActiveRequests, updateRequestCounts } from './request-queries';
 import { getSchedulesByEmployee } from '../plans/queries';
 
@@ -51,7 +51,7 @@ export async function recountLeave(
 ): Promise<void> {
   const { db } = write;
   const { companyId } = write.actor;
-  await lockLeaveInputs(db, companyId, 'exclusive');
+  await lockCompanyRecords(write, 'exclusive');
   const requests = await listActiveRequests(db, companyId, range, employeeIds);
   if (requests.length === 0) {
     return;

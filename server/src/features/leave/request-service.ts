@@ -29,7 +29,6 @@ import { getRosterSources, type EmployeeScope } from '../plans/queries';
 import { settleCancellations } from './cancelled-dates';
 import { getLeaveLedger } from './ledger-queries';
 import { requireType } from './ledger-service';
-import { lockLeaveInputs } from './locks';
 import {
   findLeaveRequest,
   insertLeaveRequest,
@@ -55,7 +54,6 @@ async function acceptLeave({ db, actor }: Write, request: AssessedRequest) {
     employeeId: request.employee_id,
   };
   const range = toDateRange(request);
-  await lockLeaveInputs(db, actor.companyId, 'shared');
   const ledger = await getLeaveLedger(db, employee, getYear(range.from));
   const type = requireType(ledger, request.leave_type_id);
   const schedule = await getRosterSources(db, employee, range);
@@ -80,6 +78,7 @@ export function createLeaveRequest(
   const details = { ...toLeaveTerms(newRequest), reason: newRequest.reason };
   return createRecordOnce(context, actor, {
     id: newRequest.id,
+    needsCompanyLock: true,
     async findRecord(db, id) {
       const stored = await findLeaveRequest(db, actor, id);
       return stored?.employee_id === employeeId ? stored : undefined;
@@ -111,6 +110,7 @@ export function createLeaveRequest(
 
 const LEAVE_KIND: RequestKind<LeaveRequest> = {
   entity: 'leave_request',
+  needsCompanyLock: true,
   transitions: LEAVE_TRANSITIONS,
   getRequest: getLeaveRequest,
 

@@ -14,7 +14,7 @@ import { mapConstraintErrors } from '../../core/db/errors';
 import { createConflictError, requireRecord } from '../../core/errors';
 import { applyPatch } from '../../core/writes/apply-patch';
 import { runWrite, type Write } from '../../core/writes/run-write';
-import { lockLeaveInputs } from './locks';
+import { lockCompanyRecords } from '../../core/writes/locks';
 import { updateRequestsPaid } from './request-queries';
 import {
   findLeaveType,
@@ -87,7 +87,7 @@ export function updateLeaveType(
 ): Promise<LeaveType> {
   return runWrite(context, actor, async write => {
     const { db, today } = write;
-    await lockLeaveInputs(db, actor.companyId, 'exclusive');
+    await lockCompanyRecords(write, 'exclusive');
     const stored = requireRecord(
       await findLeaveType(db, actor.companyId, id),
       'leave type',

@@ -8,7 +8,7 @@ import {
   listReplacedPlans,
 } from '@muster/domain/schedule/plan-changes';
 import type { Write } from '../../core/writes/run-write';
-import { lockLeaveInputs } from '../leave/locks';
+import { lockCompanyRecords } from '../../core/writes/locks';
 import { recountLeave } from '../leave/recount';
 import { getSchedulesOnDates } from '../plans/queries';
 import { insertPlanChanges, type PlanChangeRow } from './queries';
@@ -89,8 +89,8 @@ async function notifyChangedPlans(
  * Serializes the company's changes of plan with each other and with new leave.
  * A write that locks an employee's row must call this first.
  */
-export function lockPlans({ db, actor }: Write): Promise<void> {
-  return lockLeaveInputs(db, actor.companyId, 'exclusive');
+export function lockPlans(write: Write): Promise<void> {
+  return lockCompanyRecords(write, 'exclusive');
 }
 
 /**

@@ -7,13 +7,12 @@ import {
 } from '@muster/domain/changes/stream-protocol';
 import type { WebSocket } from 'ws';
 import type { Actor } from '../../core/auth/actors';
+import { FetchPacer, PHONES_PER_GROUP } from './fetch-pacer';
 
 /** A client further behind is dropped, and catches up through `GET /changes`. */
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 /** For each session or key. Every tab of a dashboard may share one admin key. */
 export const MAX_SOCKETS = { employee: 4, admin: 32 };
-/** About 2 ms of writes, after which a broadcast lets requests run. */
-const SOCKETS_PER_TURN = 128;
 
 type Topic = `${'admins' | 'company' | 'employee' | 'credential'}:${string}`;
 
@@ -47,6 +46,7 @@ export function sendPayload(socket: WebSocket, payload: Buffer): void {
 export class Subscriptions {
   private readonly socketsByTopic = new Map<Topic, Set<WebSocket>>();
   private readonly topicsBySocket = new Map<WebSocket, Topic[]>();
+  private readonly pacer = new FetchPacer();
   /** Lets a handshake detect a revocation that raced with its authentication. */
   revocationCount = 0;
 
@@ -68,20 +68,24 @@ export class Subscriptions {
     socket.once('close', () => this.removeSocket(socket));
   }
 
+  /** Lets requests run between its groups of phones. */
   async deliverChange(companyId: string, change: Change): Promise<void> {
     const audience: Topic = change.employee_id
       ? `employee:${change.employee_id}`
       : `company:${companyId}`;
-    const sockets = [
-      ...this.getSockets(audience),
-      ...this.getSockets(`admins:${companyId}`),
-    ];
-    const payload = encodeMessage(change);
-    for (const [index, socket] of sockets.entries()) {
-      sendPayload(socket, payload);
-      if ((index + 1) % SOCKETS_PER_TURN === 0) {
-        await yieldToEventLoop();
-      }
+    for (const socket of this.getSockets(`admins:${companyId}`)) {
+      sendPayload(socket, encodeMessage(change));
+    }
+    const phones = [...this.getSockets(audience)];
+    for (let index = 0; index < phones.length; index += PHONES_PER_GROUP) {
+      const group = phones.slice(index, index + PHONES_PER_GROUP);
+      const delayMs = this.pacer.assignDelay(companyId, change, group);
+      const payload = encodeMessage({
+        ...change,
+        fetch_delay_ms: delayMs || undefined,
+      });
+      group.forEach(socket => sendPayload(socket, payload));
+      await yieldToEventLoop();
     }
   }
 
