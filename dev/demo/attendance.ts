@@ -7,6 +7,8 @@ import {
   HOUR_MS,
   MINUTE_MS,
   addDays,
+  addMonths,
+  getMonth,
   toIsoInstant,
 } from '@muster/domain/time/calendar';
 import sharp from 'sharp';
@@ -184,8 +186,16 @@ async function seedEmployee(seed: EmployeeSeed) {
   const endedShifts = shifts.filter(shift => shift.endMs <= now);
   // The office employee's current shift is left to whoever tries the app.
   const seededShifts = role === 'office' ? endedShifts : shifts;
+  // `seedTimesheets` regularizes this shift once its month is closed.
+  const missedShift =
+    role === 'office' &&
+    shifts.find(
+      shift => getMonth(shift.date) === addMonths(getMonth(today), -1),
+    );
   for (const [index, shift] of seededShifts.entries()) {
-    await seedShift(seed, shift, endedShifts.length - index);
+    if (shift !== missedShift) {
+      await seedShift(seed, shift, endedShifts.length - index);
+    }
   }
 }
 

@@ -22,6 +22,7 @@ import { seedSchedule } from './schedule';
 import { DEPOT, HEAD_OFFICE } from './sites';
 import { seedTasks } from './tasks';
 import { seedTickets } from './tickets';
+import { seedTimesheets } from './timesheets';
 import { seedTracking } from './tracking';
 
 export const DEMO_COMPANY_NAME = 'Demo Company';
@@ -31,6 +32,7 @@ const SEEDERS: Seeder[] = [
   seedSchedule,
   seedLeave,
   seedAttendance,
+  seedTimesheets,
   seedPayslips,
   seedExpenses,
   seedAdvances,

@@ -11,12 +11,14 @@ import { PunchesDesk } from './PunchesDesk';
 import { RegularizationsDesk } from './RegularizationsDesk';
 import { TasksDesk } from './TasksDesk';
 import { TicketsDesk } from './TicketsDesk';
+import { TimesheetsDesk } from './TimesheetsDesk';
 import { TrackingDesk } from './TrackingDesk';
 
 const DESKS: Record<string, ComponentType> = {
   Punches: PunchesDesk,
   Regularizations: RegularizationsDesk,
   Leave: LeaveDesk,
+  Timesheets: TimesheetsDesk,
   Payslips: PayslipsDesk,
   Expenses: ExpensesDesk,
   Advances: AdvancesDesk,
