@@ -4,6 +4,7 @@ import { buildDayPlans, type ScheduleSources } from '../src/schedule/day-plans';
 import { getLeaveInterval } from '../src/schedule/leave-interval';
 import { getPolicyOn } from '../src/schedule/policy';
 import { getShiftInterval } from '../src/schedule/shift-interval';
+import { isUsualWeekOff } from '../src/schedule/week-offs';
 import { buildWorkCalendar, getWorkDate } from '../src/schedule/work-date';
 import {
   buildHoliday,
@@ -32,6 +33,26 @@ function getPlan(date: string, sources: Partial<ScheduleSources> = {}) {
 function parseInterval(start: string, end: string) {
   return { startMs: parseTime(start), endMs: parseTime(end) };
 }
+
+describe('week-offs by month', () => {
+  function listDaysOff(month: string, days: string[]): string[] {
+    return days.filter(day =>
+      isUsualWeekOff(['sun', 'sat2', 'sat4'], `${month}-${day}`),
+    );
+  }
+
+  it('takes the second and fourth Saturday', () => {
+    assert.deepEqual(listDaysOff('2027-02', ['06', '13', '20', '27']), [
+      '13',
+      '27',
+    ]);
+  });
+
+  it('counts the 7th as a first Saturday, and the 29th as a fifth', () => {
+    assert.deepEqual(listDaysOff('2027-08', ['07', '14']), ['14']);
+    assert.deepEqual(listDaysOff('2027-05', ['22', '29']), ['22']);
+  });
+});
 
 describe('policy versions', () => {
   const march = { ...POLICY, effective_on: '2027-03-01', late_grace_min: 30 };

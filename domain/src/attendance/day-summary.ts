@@ -3,6 +3,7 @@ import { isOpenAt, type WorkInterval } from '../punches/work-interval';
 import { countMinutesBetween, type Interval } from '../schedule/interval';
 import { listLeaveOn } from '../schedule/leave-interval';
 import type { DayPlan } from '../schedule/schemas';
+import { settlePlan } from '../schedule/unpublished';
 import { toIsoInstant } from '../time/calendar';
 import type { DayRecords } from './day-records';
 import { getExpectedWork } from './expected-work';
@@ -62,8 +63,12 @@ function getAttendedStatus(intervals: DayInterval[]): DayStatus {
 function getUnattendedStatus(
   plan: DayPlan,
   expected: Interval | null,
+  hasLeave: boolean,
   nowMs: number,
 ): DayStatus {
+  if (plan.kind === 'unpublished') {
+    return hasLeave ? 'on_leave' : 'none';
+  }
   if (plan.kind !== 'work') {
     return plan.kind;
   }
@@ -76,11 +81,13 @@ function getUnattendedStatus(
 }
 
 export function summarizeDay(
-  plan: DayPlan,
+  scheduledPlan: DayPlan,
   records: DayRecords,
   inputs: AttendanceInputs,
   nowMs: number,
 ): DaySummary {
+  const plan = settlePlan(scheduledPlan, inputs.approved_leave, nowMs);
+  const leave = listLeaveOn(inputs.approved_leave, plan);
   const expected = getExpectedWork(plan, inputs);
   const firstIn = records.intervals[0]?.in ?? null;
   const lastOut = records.intervals[records.intervals.length - 1]?.out ?? null;
@@ -94,7 +101,7 @@ export function summarizeDay(
     status:
       intervals.length > 0
         ? getAttendedStatus(intervals)
-        : getUnattendedStatus(plan, expected, nowMs),
+        : getUnattendedStatus(plan, expected, leave.length > 0, nowMs),
     is_employed: plan.is_employed,
     plan,
     worked_minutes: sumMinutes(intervals, 'closed'),
@@ -109,6 +116,6 @@ export function summarizeDay(
     extra_punches: records.unpairedPunches,
     voided_punches: records.voidedPunches,
     pending_regularizations: records.proposals,
-    leave: listLeaveOn(inputs.approved_leave, plan),
+    leave,
   };
 }

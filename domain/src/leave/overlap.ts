@@ -30,10 +30,15 @@ export function doesLeaveOverlap(
       ({ date }) => coversDate(leave, date) && coversDate(other, date),
     );
   }
-  return plans.some(plan =>
-    doIntervalsOverlap(
-      getLeaveInterval(leave, plan, plan.timezone),
-      getLeaveInterval(other, plan, plan.timezone),
-    ),
-  );
+  return plans.some(plan => {
+    // Two halves, or two sets of hours, overlap or not whatever the shift will be.
+    const shift =
+      plan.kind === 'unpublished' && leave.unit === other.unit
+        ? { ...plan, start_time: '00:00', end_time: '00:00' }
+        : plan;
+    return doIntervalsOverlap(
+      getLeaveInterval(leave, shift, plan.timezone),
+      getLeaveInterval(other, shift, plan.timezone),
+    );
+  });
 }

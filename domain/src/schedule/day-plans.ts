@@ -36,7 +36,7 @@ function getUsualKind(
   isRosteredOnly: boolean,
 ): DayPlan['kind'] {
   if (isRosteredOnly) {
-    return 'week_off';
+    return 'unpublished';
   }
   return isUsualWeekOff(policy.week_offs, date) ? 'week_off' : 'work';
 }

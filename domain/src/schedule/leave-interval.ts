@@ -24,14 +24,25 @@ export function coversDate(leave: LeavePeriod, date: string): boolean {
   );
 }
 
+/** An unpublished date that had passed when `leave` was requested was a week-off. */
+function needsLeave(
+  { date, kind, is_employed }: DayPlan,
+  { applied_on = date }: LeavePeriod,
+): boolean {
+  return (
+    is_employed &&
+    (kind === 'work' || (kind === 'unpublished' && date >= applied_on))
+  );
+}
+
 /** The requests that apply to `plan`. Leave skips week-offs and holidays. */
 export function listLeaveOn<Leave extends LeavePeriod>(
   requests: Leave[],
   plan: DayPlan,
 ): Leave[] {
-  return plan.kind === 'work'
-    ? requests.filter(leave => coversDate(leave, plan.date))
-    : [];
+  return requests.filter(
+    leave => needsLeave(plan, leave) && coversDate(leave, plan.date),
+  );
 }
 
 /**

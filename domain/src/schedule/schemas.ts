@@ -84,7 +84,8 @@ export type Holiday = z.infer<typeof holidaySchema>;
 export const dayPlanSchema = z
   .object({
     date: dateSchema,
-    kind: shiftKindSchema,
+    /** `unpublished` is a date without a shift or pattern, for `rostered_only` staff. */
+    kind: z.enum([...shiftKindSchema.options, 'unpublished']),
     /** Both times are null unless `kind` is `work`. */
     start_time: timeSchema.nullable(),
     end_time: timeSchema.nullable(),

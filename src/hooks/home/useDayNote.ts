@@ -47,7 +47,14 @@ export function useDayNote({
   if (nextShift && phase !== 'punched_in' && phase !== 'shift_started') {
     const date = formatDate(toLocalDate(nextShift.startMs, timeZone));
     const time = formatTime(nextShift.startMs);
-    return { text: t('nextShift', { date, time }), tone: 'muted' };
+    const site = nextShift.siteName;
+    const text =
+      site && site !== summary.plan.site_name
+        ? t('nextShiftAt', { date, time, site })
+        : t('nextShift', { date, time });
+    return { text, tone: 'muted' };
   }
-  return null;
+  return phase === 'unpublished'
+    ? { text: t('unpublished'), tone: 'muted' }
+    : null;
 }

@@ -1,5 +1,6 @@
 import type { DaySummary } from '@muster/domain/attendance/schemas';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -55,6 +56,9 @@ export function DayOverview({ day }: DayOverviewProps) {
         </View>
         <DayChart day={day} />
         <IconText icon={CalendarDays} text={formatPlan(day.plan)} />
+        {day.plan.kind === 'work' && day.plan.site_name !== null && (
+          <IconText icon={MapPin} text={day.plan.site_name} />
+        )}
         {day.leave.map(leave => (
           <IconText
             key={leave.id}

@@ -36,6 +36,7 @@ const TITLE_COLORS: Record<DayPhase, TextColor> = {
   on_leave: 'neutral',
   week_off: 'neutral',
   holiday: 'neutral',
+  unpublished: 'text',
 };
 
 export function ShiftCard() {

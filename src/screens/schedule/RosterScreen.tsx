@@ -1,39 +1,44 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/feedback/Notice';
 import { ListScreen } from '../../components/layout/ListScreen';
-import { useFormat } from '../../hooks/format/useFormat';
-import { useRoster, useUpcomingRange } from '../../hooks/schedule/useRoster';
+import { useUpcomingRoster } from '../../hooks/schedule/useUpcomingRoster';
 import { MonthHeading } from './MonthHeading';
 import { RosterDayCard } from './RosterDayCard';
 import { RosterTotals } from './RosterTotals';
 
 export function RosterScreen() {
   const { t } = useTranslation('schedule');
-  const { formatDateRange } = useFormat();
-  const range = useUpcomingRange();
-  const query = useRoster(range);
-  const days = query.data;
+  const { query, changesQuery, days } = useUpcomingRoster();
+  const rows = query.data;
+  const changedCount = rows?.filter(row => row.previous).length ?? 0;
 
   return (
     <ListScreen
       title={t('roster.title')}
       query={query}
+      relatedQueries={[changesQuery]}
       header={
-        days && (
-          <RosterTotals
-            title={formatDateRange(range.from, range.to)}
-            days={days}
-          />
+        rows && (
+          <>
+            {changedCount > 0 && (
+              <Notice
+                tone="waiting"
+                message={t('roster.changedDays', { count: changedCount })}
+              />
+            )}
+            <RosterTotals days={days} />
+          </>
         )
       }
-      getItemKey={day => day.date}
-      renderItem={(day, index) => (
+      getItemKey={row => row.day.date}
+      renderItem={(row, index) => (
         <>
           <MonthHeading
-            date={day.date}
-            previousDate={days?.[index - 1]?.date}
+            date={row.day.date}
+            previousDate={rows?.[index - 1]?.day.date}
           />
-          <RosterDayCard day={day} />
+          <RosterDayCard row={row} />
         </>
       )}
       empty={{ icon: CalendarDays, title: t('roster.empty') }}

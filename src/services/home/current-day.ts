@@ -19,7 +19,8 @@ export type DayPhase =
   | 'absent'
   | 'on_leave'
   | 'week_off'
-  | 'holiday';
+  | 'holiday'
+  | 'unpublished';
 
 export interface CurrentDay {
   summary: DaySummary;
@@ -27,11 +28,11 @@ export interface CurrentDay {
   /** The shift less approved leave at its ends; null when no work is expected. */
   shift: Interval | null;
   /** The next shift to start, if the known plans hold one. */
-  nextShift: Interval | undefined;
+  nextShift: (Interval & { siteName: string | null }) | undefined;
 }
 
 function getDayPhase(
-  { status, stretches, early_breakdown: early }: DaySummary,
+  { status, plan, stretches, early_breakdown: early }: DaySummary,
   shift: Interval | null,
   nowMs: number,
 ): DayPhase {
@@ -39,6 +40,9 @@ function getDayPhase(
     case 'working':
       return 'punched_in';
     case 'none':
+      if (plan.kind === 'unpublished') {
+        return 'unpublished';
+      }
       return shift && nowMs < shift.startMs ? 'before_shift' : 'shift_started';
     case 'present':
     case 'missing_punch':
@@ -68,7 +72,10 @@ export function getCurrentDay(
 
   const shift = getExpectedWork(summary.plan, inputs);
   const nextShift = inputs.plans
-    .flatMap(plan => getExpectedWork(plan, inputs) ?? [])
+    .flatMap(plan => {
+      const work = getExpectedWork(plan, inputs);
+      return work ? { ...work, siteName: plan.site_name } : [];
+    })
     .find(candidate => candidate.startMs > nowMs);
   return {
     summary,

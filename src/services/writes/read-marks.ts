@@ -1,5 +1,6 @@
 import { announcementEndpoints } from '@muster/domain/announcements/endpoints';
 import { notificationEndpoints } from '@muster/domain/notifications/endpoints';
+import { scheduleEndpoints } from '@muster/domain/schedule/endpoints';
 import { z } from 'zod';
 import { mergeRecords } from '../../utils/merge-records';
 import { createDrainLoop } from '../events/drain-loop';
@@ -19,10 +20,11 @@ import { getRecordAddress, sendWrite, type WriteServices } from './send-write';
 const ENDPOINTS = {
   announcement: announcementEndpoints.markRead,
   notification: notificationEndpoints.markRead,
+  plan_change: scheduleEndpoints.markChangesSeen,
 };
 
 const readMarkSchema = z.object({
-  entity: z.enum(['announcement', 'notification']),
+  entity: z.enum(['announcement', 'notification', 'plan_change']),
   id: z.string(),
 });
 

@@ -1,5 +1,6 @@
 import { buildDayPlansOn } from '@muster/domain/schedule/day-plans';
 import type { UnseenChanges } from '@muster/domain/schedule/plan-changes';
+import { settlePlan } from '@muster/domain/schedule/unpublished';
 import type { EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { requireRecord } from '../../core/errors';
@@ -12,7 +13,7 @@ import {
 } from './queries';
 
 export async function getUnseenChanges(
-  { db }: Context,
+  { db, clock }: Context,
   { companyId, employeeId }: EmployeeActor,
 ): Promise<UnseenChanges> {
   const rows = await listUnseenChangeRows(db, employeeId);
@@ -34,7 +35,9 @@ export async function getUnseenChanges(
   const sources = requireRecord(schedules.get(employeeId), 'employee');
   const items = buildDayPlansOn(sources, dates).flatMap(plan => {
     const previous = previousByDate.get(plan.date);
-    return previous ? { previous, plan } : [];
+    return previous
+      ? { previous, plan: settlePlan(plan, [], clock.now()) }
+      : [];
   });
   return { items, newest_change_id: newest.id };
 }

@@ -3,6 +3,7 @@ import type { Page, PageQuery } from '@muster/domain/api/pagination';
 import { buildDayPlans } from '@muster/domain/schedule/day-plans';
 import { listLeaveOn } from '@muster/domain/schedule/leave-interval';
 import type { RosterDay } from '@muster/domain/schedule/schemas';
+import { settlePlan } from '@muster/domain/schedule/unpublished';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { getRosterSources, type EmployeeScope } from '../plans/queries';
@@ -10,7 +11,7 @@ import { assertEmployeesExist } from './shift-service';
 
 /** The cursor is the first date of a page. */
 export async function listRoster(
-  { db }: Context,
+  { db, clock }: Context,
   employee: EmployeeScope,
   { from, to, cursor = from, limit }: DateRange & PageQuery,
 ): Promise<Page<RosterDay>> {
@@ -21,6 +22,7 @@ export async function listRoster(
   return {
     items: plans
       .slice(0, limit)
+      .map(plan => settlePlan(plan, sources.leave, clock.now()))
       .map(plan => ({ ...plan, leave: listLeaveOn(sources.leave, plan) })),
     next_cursor: plans[limit]?.date ?? null,
   };
