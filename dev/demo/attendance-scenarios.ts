@@ -18,7 +18,7 @@ export interface ShiftScenario {
   regularization?: { reason: string; decision?: RegularizationDecision };
 }
 
-export const PUNCHING_ROLES = ['office', 'night', 'field'] as const;
+export const PUNCHING_ROLES = ['office', 'night', 'field', 'leaver'] as const;
 
 export type PunchingRole = (typeof PUNCHING_ROLES)[number];
 
@@ -31,6 +31,7 @@ export const SHIFT_SCENARIOS: Record<
   PunchingRole,
   Record<number, ShiftScenario>
 > = {
+  leaver: {},
   office: {
     1: { arrivalOffset: 25, departureOffset: -50 },
     3: {

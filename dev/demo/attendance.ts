@@ -30,7 +30,7 @@ import { drawCameraScene } from './camera-scene';
 import type { DemoSeed, Seeder } from './demo-seed';
 import { sendPunches } from './upload';
 
-const HISTORY_DAYS = 63;
+export const HISTORY_DAYS = 63;
 const SELFIE_WIDTH = 240;
 const BREAK_AFTER_MS = 4 * HOUR_MS;
 const ACCIDENTAL_OUT_MS = 2 * MINUTE_MS;
@@ -180,7 +180,8 @@ async function seedEmployee(seed: EmployeeSeed) {
     to: today,
   });
   const shifts = inputs.plans.flatMap(plan => {
-    const expected = plan.date <= today && getExpectedWork(plan, inputs);
+    const expected =
+      plan.is_employed && plan.date <= today && getExpectedWork(plan, inputs);
     return expected ? [{ date: plan.date, ...expected }] : [];
   });
   const endedShifts = shifts.filter(shift => shift.endMs <= now);

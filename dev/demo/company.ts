@@ -1,4 +1,4 @@
-import { DAY_MS } from '@muster/domain/time/calendar';
+import { DAY_MS, addDays } from '@muster/domain/time/calendar';
 import { toLocalDate } from '@muster/domain/time/zone';
 import { authenticateAdmin } from '../../server/src/core/auth/authenticate';
 import {
@@ -10,7 +10,7 @@ import { createSite } from '../../server/src/features/sites/service';
 import { createAdjustableClock } from '../adjustable-clock';
 import { seedAdvances } from './advances';
 import { seedAnnouncements } from './announcements';
-import { seedAttendance } from './attendance';
+import { HISTORY_DAYS, seedAttendance } from './attendance';
 import type { Seeder } from './demo-seed';
 import { createDemoEmployees, TENURE_DAYS } from './employees';
 import { seedExpenses } from './expenses';
@@ -56,6 +56,7 @@ export async function seedDemoCompany(serverContext: Context) {
     timezone: DEMO_TIME_ZONE,
     currency: 'INR',
     attendance_mode: 'selfie_location',
+    attendance_starts_on: addDays(today, -HISTORY_DAYS),
   });
   const admin = await authenticateAdmin(context, adminKey);
   await updateCompany(context, admin, {

@@ -67,5 +67,10 @@ export async function createDemoEmployees({
       site_id: sites.headOffice.id,
       joined_on: today,
     }),
+    leaver: await addApprovedEmployee(5, {
+      email: DEMO_LOGINS.leaver.email,
+      full_name: 'Demo Leaver',
+      left_on: addDays(today, -10),
+    }),
   };
 }

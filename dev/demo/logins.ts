@@ -17,6 +17,10 @@ export const DEMO_LOGINS = {
     email: 'joiner@example.com',
     description: 'New joiner, not yet onboarded',
   },
+  leaver: {
+    email: 'leaver@example.com',
+    description: 'Left ten days ago',
+  },
 };
 
 export type DemoRole = keyof typeof DEMO_LOGINS;

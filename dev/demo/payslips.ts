@@ -34,6 +34,12 @@ const SALARIES = [
     designation: 'Service technician',
     uan: '100000000003',
   },
+  {
+    role: 'leaver',
+    basic: 28_000,
+    designation: 'Receptionist',
+    uan: '100000000005',
+  },
 ] as const;
 
 function buildLines(

@@ -6,6 +6,7 @@ import { attendanceRoutes } from './features/attendance/routes';
 import { attendanceAdminRoutes } from './features/attendance/admin-routes';
 import { auditAdminRoutes } from './features/audit/admin-routes';
 import { authRoutes } from './features/auth/routes';
+import { authAdminRoutes } from './features/auth/admin-routes';
 import { changeRoutes } from './features/changes/routes';
 import { changeAdminRoutes } from './features/changes/admin-routes';
 import { companyAdminRoutes } from './features/company/admin-routes';
@@ -72,6 +73,7 @@ export const routeTable: Route[] = [
   ...announcementAdminRoutes,
   ...attendanceAdminRoutes,
   ...auditAdminRoutes,
+  ...authAdminRoutes,
   ...changeAdminRoutes,
   ...companyAdminRoutes,
   ...employeeAdminRoutes,

@@ -34,9 +34,14 @@ import {
 } from './support/test-client';
 import { startTestServer } from './support/test-server';
 
-// Neither pattern is derived from `Endpoint.access`, so a wrong declaration fails.
-const PUBLIC_PATH = /^\/(health|auth\/(request-link|verify|refresh|sign-out))$/;
+// No pattern is derived from the endpoints, so a wrong declaration fails.
+const PUBLIC_PATH =
+  /^\/(health|auth\/(request-link|verify|activate|refresh|sign-out))$/;
 const JOINER_WRITE_PATH = /^\/me\/onboarding$|^\/device-tokens$|\/read(-all)?$/;
+const LEAVER_READ_PATH =
+  /^\/(me|home|changes|attendance|regularizations|timesheets|payslips|expense-claims|advances(?!\/eligibility)|media)(\/|$)/;
+const LEAVER_PATH =
+  /^\/(tickets|notifications|sessions|device-tokens|punches\/batch|location-points\/batch)(\/|$)/;
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -50,6 +55,10 @@ const database = await createDatabaseReader(server.context.db);
 const invalidCallers = await createInvalidCallers(server, company);
 const colleague = await company.addEmployee({ is_field: true });
 const joiner = await company.addEmployee({ onboarding_status: 'draft' });
+const leaver = await company.addEmployee({
+  is_field: true,
+  left_on: '2026-10-31',
+});
 const otherCompany = await server.createCompany();
 const otherCompanyEmployee = await otherCompany.addEmployee({ is_field: true });
 
@@ -66,6 +75,7 @@ function listNonOwners({ endpoint, employee }: SampleRequest): NonOwner[] {
         { client: otherCompanyEmployee, forbiddenId: company.id },
         { client: colleague, forbiddenId: employee.id },
         { client: joiner, forbiddenId: employee.id },
+        { client: leaver, forbiddenId: employee.id },
       ];
 }
 
@@ -111,6 +121,13 @@ function isForbiddenToJoiner({ method, path }: Endpoint): boolean {
   return method !== 'GET' && !JOINER_WRITE_PATH.test(path);
 }
 
+function isForbiddenToLeaver({ method, path }: Endpoint): boolean {
+  return (
+    !LEAVER_PATH.test(path) &&
+    !(method === 'GET' && LEAVER_READ_PATH.test(path))
+  );
+}
+
 async function assertHidden(
   client: TestClient,
   request: SampleRequest,
@@ -122,6 +139,8 @@ async function assertHidden(
   const pathIds = listUuids(JSON.stringify(request.params));
   if (client === joiner && isForbiddenToJoiner(request.endpoint)) {
     assertError(response, 403, 'not_approved');
+  } else if (client === leaver && isForbiddenToLeaver(request.endpoint)) {
+    assertError(response, 403, 'employment_ended');
   } else if (pathIds.some(id => privateIds.has(id))) {
     assertError(response, 404, 'not_found');
   } else {

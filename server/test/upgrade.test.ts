@@ -55,6 +55,7 @@ for (const version of await readdir(FIXTURES_DIRECTORY)) {
 
   describe(`an installation stored by version ${version}`, () => {
     let server: TestServer;
+    let migratedStartDate: string;
 
     before(async () => {
       server = await startTestServer({
@@ -65,6 +66,14 @@ for (const version of await readdir(FIXTURES_DIRECTORY)) {
         },
       });
       await cp(paths.media, server.environment.MEDIA_DIR, { recursive: true });
+      const { body } = await server
+        .createClient(adminKey)
+        .get('/admin/company');
+      migratedStartDate = body.attendance_starts_on;
+      // Version 1.0 also counted absences from before the company was created.
+      await server.context.db.query(
+        "UPDATE companies SET attendance_starts_on = '1900-01-01'",
+      );
     });
 
     after(async () => {
@@ -81,6 +90,10 @@ for (const version of await readdir(FIXTURES_DIRECTORY)) {
         assert.deepEqual(omitAddedFields(body, expectedBody), expectedBody);
       });
     }
+
+    it('starts attendance on the day that the company was created', () => {
+      assert.equal(migratedStartDate, '2027-02-08');
+    });
 
     it('decrypts bank details', async () => {
       const { body } = await server

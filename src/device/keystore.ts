@@ -1,4 +1,4 @@
-export type SecretName = 'tokens' | 'pin';
+export type SecretName = 'tokens' | 'pin' | 'revocations';
 
 /**
  * The platform keystore. A rejected call means "unavailable now", never "no

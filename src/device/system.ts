@@ -3,6 +3,8 @@ import type { Unsubscribe } from './types';
 export interface System {
   platform: 'android' | 'ios';
   appVersion: string;
+  /** The brand and model, such as "Google Pixel 8". */
+  modelName: string;
   /** BCP 47 tags, most preferred first. */
   getLanguageTags(): string[];
   getDecimalSeparator(): string;

@@ -1,12 +1,12 @@
 import type { PropsWithChildren } from 'react';
-import { usePreferences } from '../hooks/app/usePreferences';
-import { useProfile } from '../hooks/auth/useProfile';
+import { useIsLeaver } from '../hooks/auth/useIsLeaver';
 import { useNotificationNavigation } from '../hooks/notifications/useNotificationNavigation';
 import { AdvanceDetailScreen } from '../screens/advances/AdvanceDetailScreen';
 import { AdvanceFormScreen } from '../screens/advances/AdvanceFormScreen';
 import { AdvancesScreen } from '../screens/advances/AdvancesScreen';
 import { AnnouncementDetailScreen } from '../screens/announcements/AnnouncementDetailScreen';
 import { AnnouncementsScreen } from '../screens/announcements/AnnouncementsScreen';
+import { AttendanceScreen } from '../screens/attendance/AttendanceScreen';
 import { DayDetailScreen } from '../screens/attendance/DayDetailScreen';
 import { PermissionsPrimerScreen } from '../screens/auth/PermissionsPrimerScreen';
 import { ExpenseDetailScreen } from '../screens/expenses/ExpenseDetailScreen';
@@ -16,13 +16,16 @@ import { LeaveCancellationScreen } from '../screens/leave/LeaveCancellationScree
 import { LeaveDetailScreen } from '../screens/leave/LeaveDetailScreen';
 import { LeaveFormScreen } from '../screens/leave/LeaveFormScreen';
 import { LeaveStatementScreen } from '../screens/leave/LeaveStatementScreen';
+import { LeaverGate } from '../screens/leaver/LeaverGate';
 import { MediaViewerScreen } from '../screens/media/MediaViewerScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PayScreen } from '../screens/pay/PayScreen';
 import { PayslipDetailScreen } from '../screens/pay/PayslipDetailScreen';
 import { PayslipPdfScreen } from '../screens/pay/PayslipPdfScreen';
 import { PersonalDetailsScreen } from '../screens/profile/PersonalDetailsScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { SessionsScreen } from '../screens/profile/SessionsScreen';
 import { PunchScreen } from '../screens/punch/PunchScreen';
 import { RegularizationsScreen } from '../screens/regularizations/RegularizationsScreen';
 import { RegularizeScreen } from '../screens/regularizations/RegularizeScreen';
@@ -35,26 +38,31 @@ import { TicketThreadScreen } from '../screens/tickets/TicketThreadScreen';
 import { TicketsScreen } from '../screens/tickets/TicketsScreen';
 import { TrackingStatusScreen } from '../screens/tracking/TrackingStatusScreen';
 import { PendingUploadsScreen } from '../screens/uploads/PendingUploadsScreen';
+import type { RootStackParamList } from '../types/navigation';
+import { LeaverRoot } from './LeaverRoot';
 import { navigationRef } from './navigation-ref';
 import { ScreenCoverProvider } from './ScreenCoverProvider';
 import { STACK_SCREEN_OPTIONS, Stack } from './Stack';
-import { getStartRouteName } from './start-route';
 import { TabNavigator } from './TabNavigator';
+import { useStartRoute } from './useStartRoute';
 
-const renderScreenLayout = ({ children }: PropsWithChildren) => (
-  <ScreenCoverProvider>{children}</ScreenCoverProvider>
+const renderScreenLayout = ({
+  route,
+  children,
+}: PropsWithChildren<{ route: { name: keyof RootStackParamList } }>) => (
+  <ScreenCoverProvider>
+    <LeaverGate routeName={route.name}>{children}</LeaverGate>
+  </ScreenCoverProvider>
 );
 
 export function SignedInNavigator() {
-  const profile = useProfile();
-  const { hasSeenPrimer } = usePreferences().preferences;
+  const isLeaver = useIsLeaver();
+  const startRouteName = useStartRoute();
   useNotificationNavigation(navigationRef);
 
   return (
     <Stack.Navigator
-      initialRouteName={
-        hasSeenPrimer ? getStartRouteName(profile) : 'PermissionsPrimer'
-      }
+      initialRouteName={startRouteName}
       screenOptions={STACK_SCREEN_OPTIONS}
       screenLayout={renderScreenLayout}
     >
@@ -63,7 +71,12 @@ export function SignedInNavigator() {
         component={PermissionsPrimerScreen}
       />
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen
+        name="Tabs"
+        component={isLeaver ? LeaverRoot : TabNavigator}
+      />
+      <Stack.Screen name="AttendanceHistory" component={AttendanceScreen} />
+      <Stack.Screen name="Payslips" component={PayScreen} />
       <Stack.Screen name="Punch" component={PunchScreen} />
       <Stack.Screen name="PendingUploads" component={PendingUploadsScreen} />
       <Stack.Screen name="DayDetail" component={DayDetailScreen} />
@@ -100,6 +113,7 @@ export function SignedInNavigator() {
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
+      <Stack.Screen name="Sessions" component={SessionsScreen} />
       <Stack.Screen name="TrackingStatus" component={TrackingStatusScreen} />
     </Stack.Navigator>
   );

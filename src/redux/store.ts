@@ -32,7 +32,7 @@ function createStore(stateStore: KeyValueStore) {
       {
         ...persistConfig,
         key: 'auth',
-        whitelist: ['employeeId', 'hasUnlocked', 'signOutReason'],
+        blacklist: ['isLocked', 'lockCount'],
       },
       authSlice.reducer,
     ),

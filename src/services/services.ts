@@ -50,6 +50,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     device.system.appVersion,
   );
   const profile = createProfileSource(store, stateStore, queries);
+  const outbox = createOutbox({ device, store, outboxStore, clock, http });
   const auth = createAuth({
     device,
     store,
@@ -58,9 +59,9 @@ async function startRuntime(device: Device): Promise<Runtime> {
     tokens,
     queries,
     profile,
+    outbox,
   });
   const lock = createLock(device, store, auth);
-  const outbox = createOutbox({ device, store, outboxStore, clock, http });
   const stream = createChangeStream({
     device,
     store,
@@ -114,6 +115,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     startLiveRefresh(queries.client, stream),
     startHomeRefresh(services),
     backgroundSync.start(),
+    backgroundSync.afterFetch(auth.flushSignOuts),
     startTracking(services, backgroundSync),
     startReminders(services, backgroundSync),
     startNotifications(services, backgroundSync),

@@ -11,6 +11,7 @@ export type TabParamList = {
 export type StackParamList = {
   SignIn: undefined;
   CodeEntry: { email: string };
+  Activation: undefined;
   PermissionsPrimer: undefined;
   Onboarding: undefined;
   Punch: undefined;
@@ -53,5 +54,9 @@ export type StackParamList = {
   Notifications: undefined;
   Profile: undefined;
   PersonalDetails: undefined;
+  Sessions: undefined;
   TrackingStatus: undefined;
+  /** The Attendance and Pay tabs as a leaver opens them. */
+  AttendanceHistory: undefined;
+  Payslips: undefined;
 };

@@ -12,7 +12,7 @@ export type Instant = number | string;
 
 export interface InstantFormatContext extends DateFormatContext {
   now: number;
-  timeZone: string;
+  getTimeZone(epochMs: number): string;
 }
 
 const MAX_RELATIVE_AGE_MS = 7 * DAY_MS;
@@ -21,12 +21,21 @@ function parseInstant(instant: Instant): number {
   return new Date(instant).getTime();
 }
 
-/** "09:04" */
-export function formatTime(
-  { timeZone }: InstantFormatContext,
+function getLocalDate(
+  { getTimeZone }: InstantFormatContext,
   instant: Instant,
 ): string {
-  return toLocalTime(parseInstant(instant), timeZone);
+  const epochMs = parseInstant(instant);
+  return toLocalDate(epochMs, getTimeZone(epochMs));
+}
+
+/** "09:04" */
+export function formatTime(
+  { getTimeZone }: InstantFormatContext,
+  instant: Instant,
+): string {
+  const epochMs = parseInstant(instant);
+  return toLocalTime(epochMs, getTimeZone(epochMs));
 }
 
 /** "7 Jan" */
@@ -34,7 +43,7 @@ export function formatInstantDate(
   context: InstantFormatContext,
   instant: Instant,
 ): string {
-  const date = toLocalDate(parseInstant(instant), context.timeZone);
+  const date = getLocalDate(context, instant);
   return formatShortDate(context, date);
 }
 
@@ -43,8 +52,8 @@ export function formatDateTime(
   context: InstantFormatContext,
   instant: Instant,
 ): string {
-  const { t, today, timeZone } = context;
-  const date = toLocalDate(parseInstant(instant), timeZone);
+  const { t, today } = context;
+  const date = getLocalDate(context, instant);
   const time = formatTime(context, instant);
   if (date === today) {
     return t('format.todayAt', { time });

@@ -21,7 +21,7 @@ import { setUpServer } from './support/server-process';
 /** The screens of an approved employee. */
 type ScreenName = Exclude<
   keyof RootStackParamList,
-  'SignIn' | 'CodeEntry' | 'Onboarding' | 'Tabs'
+  'Activation' | 'SignIn' | 'CodeEntry' | 'Onboarding' | 'Tabs'
 >;
 type ParamsLoader = (http: Services['http']) => Promise<object | undefined>;
 
@@ -44,6 +44,7 @@ const PARAMS_LOADERS: Record<ScreenName, ParamsLoader> = {
       http.request(announcementEndpoints.listAnnouncements, FIRST_PAGE),
     ),
   Announcements: NO_PARAMS,
+  AttendanceHistory: NO_PARAMS,
   DayDetail: async () => ({ date: '2027-02-04' }),
   ExpenseDetail: http =>
     getFirstId(http.request(expenseEndpoints.listClaims, FIRST_PAGE)),
@@ -74,6 +75,7 @@ const PARAMS_LOADERS: Record<ScreenName, ParamsLoader> = {
     getFirstId(http.request(payslipEndpoints.listPayslips, FIRST_PAGE)),
   PayslipPdf: http =>
     getFirstId(http.request(payslipEndpoints.listPayslips, FIRST_PAGE)),
+  Payslips: NO_PARAMS,
   PendingUploads: NO_PARAMS,
   PermissionsPrimer: NO_PARAMS,
   PersonalDetails: NO_PARAMS,
@@ -82,6 +84,7 @@ const PARAMS_LOADERS: Record<ScreenName, ParamsLoader> = {
   Regularizations: NO_PARAMS,
   Regularize: NO_PARAMS,
   Roster: NO_PARAMS,
+  Sessions: NO_PARAMS,
   TaskDetail: http =>
     getFirstId(http.request(taskEndpoints.listTasks, FIRST_PAGE)),
   Tasks: NO_PARAMS,

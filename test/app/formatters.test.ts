@@ -24,7 +24,7 @@ function createContext(language: Language) {
     t: createI18n(language).getFixedT(language),
     now: Date.parse('2027-01-07T14:00:00+05:30'),
     today: '2027-01-07',
-    timeZone: 'Asia/Kolkata',
+    getTimeZone: () => 'Asia/Kolkata',
   };
 }
 

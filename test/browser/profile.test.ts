@@ -44,6 +44,7 @@ test('a punch left at sign-out is hidden from the next person, and uploads when 
 
   await phone.controls.setState({ network: 'online' });
   await phone.signIn(second.email);
+  await phone.getButton('Continue').click();
   await phone.getButton('Punch in').waitFor();
   await phone.getButton('Profile').click();
   await phone.waitForText('Second Employee');
@@ -99,4 +100,77 @@ test('asking HR about personal details opens a prefilled ticket', async () => {
     'My personal details',
   );
   await phone.getButton('Category, Personal details').waitFor();
+});
+
+async function signOut(phone: Phone): Promise<void> {
+  await phone.getButton('Sign out').click();
+  await phone.getField('Work e-mail').waitFor();
+}
+
+test('the notification toggle and the primer belong to each employee', async () => {
+  const first = await company.addEmployee();
+  const second = await company.addEmployee({ is_field: true });
+  const phone = await harness.openPhone({ employeeId: first.id });
+  const toggle = phone.page.getByRole('switch', { name: /^Notifications/ });
+  await phone.getButton('Profile').click();
+  await toggle.click();
+  await signOut(phone);
+
+  await phone.signIn(second.email);
+  await phone.waitForText(/your route while you’re punched in/);
+  await phone.getButton('Continue').click();
+  await phone.getButton('Profile').click();
+  assert.equal(await toggle.isChecked(), true);
+  await signOut(phone);
+
+  await phone.signIn(first.email);
+  await phone.getButton('Profile').click();
+  assert.equal(await toggle.isChecked(), false);
+});
+
+test('someone who becomes a field employee is told about tracking', async () => {
+  const { id, email } = await company.addEmployee();
+  const phone = await harness.openPhone();
+  await phone.signIn(email);
+  await phone.getButton('Continue').click();
+  await phone.getButton('Punch in').waitFor();
+
+  await company.admin.patch(`/admin/employees/${id}`, { is_field: true });
+
+  await phone.waitForText(/your route while you’re punched in/);
+  await phone.getButton('Continue').click();
+  await phone.getButton('Punch in').waitFor();
+});
+
+test('a new sign-in is announced on the first phone, which signs it out', async () => {
+  const { id, email } = await company.addEmployee();
+  const ownPhone = await harness.openPhone({ employeeId: id });
+  const otherPhone = await harness.openPhone();
+  await otherPhone.signIn(email);
+
+  await ownPhone.getButton(/^Notifications/).click();
+  await ownPhone.getButton(/^New sign-in/).click();
+  await ownPhone.getButton('Sign it out').first().click();
+  await ownPhone.waitForText('Sign out Preview phone?');
+  await ownPhone.getButton('Sign out').click();
+
+  await otherPhone.waitForText(/^Your sign-in has ended/);
+});
+
+test('an offline sign-out warns first, and reaches the server later', async () => {
+  const employee = await company.addEmployee();
+  const phone = await harness.openPhone({ employeeId: employee.id });
+  await phone.getButton('Profile').click();
+  await phone.controls.setState({ network: 'offline' });
+  await phone.getButton('Sign out').click();
+  await phone.waitForText('Sign out while offline?');
+  await phone.getButton('Sign out anyway').click();
+  await phone.getField('Work e-mail').waitFor();
+
+  await phone.controls.setState({ network: 'online' });
+
+  // The test's own client holds the remaining session.
+  await waitUntil(
+    async () => (await employee.get('/sessions')).body.items.length === 1,
+  );
 });

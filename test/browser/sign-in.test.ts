@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { MINUTE_MS } from '@muster/domain/time/calendar';
 import { waitUntil } from '../../server/test/support/wait-until';
 import { setUpHarness } from './support/harness';
+import { submitAndLoseResponse } from './support/lost-response';
 import type { Phone } from './support/phone';
 
 const PIN = '482913';
@@ -48,6 +49,7 @@ test('the mailed code leads through the unlock and the primer to Home', async ()
     location: 'granted',
     notifications: 'granted',
     backgroundLocation: 'denied',
+    exactAlarms: 'denied',
   });
 });
 
@@ -102,7 +104,7 @@ test('the app stays covered until the phone’s unlock succeeds', async () => {
   await getHomeTab(phone).waitFor();
 });
 
-test('a phone without a screen lock sets a PIN, and needs it at the next start', async () => {
+async function openPhoneWithPin(): Promise<Phone> {
   const { email } = await company.addEmployee();
   const phone = await harness.openPhone({ state: { unlock: 'no_lock' } });
   await phone.signIn(email);
@@ -111,11 +113,80 @@ test('a phone without a screen lock sets a PIN, and needs it at the next start',
   await enterPin(phone, PIN);
   await phone.getButton('Not now').click();
   await getHomeTab(phone).waitFor();
+  return phone;
+}
 
+test('a phone without a screen lock sets a PIN, and needs it at the next start', async () => {
+  const phone = await openPhoneWithPin();
   await phone.controls.setState({ network: 'offline' });
   await phone.restartApp();
   await enterPin(phone, '000000');
   await phone.waitForText('Wrong PIN. 4 tries left.');
   await enterPin(phone, PIN);
   await phone.getText('Enter your PIN').waitFor({ state: 'detached' });
+});
+
+test('a screen lock that is added later replaces the PIN only when its owner chooses it', async () => {
+  const phone = await openPhoneWithPin();
+  await phone.controls.setState({ unlock: 'unlocked' });
+  await phone.restartApp();
+  await phone.waitForText('Enter your PIN');
+  assert.equal(await getHomeTab(phone).count(), 0);
+
+  await enterPin(phone, PIN);
+  await phone.getButton('Use screen lock').click();
+  await phone.waitForText('Muster now uses your screen lock.');
+  await phone.restartApp();
+  await getHomeTab(phone).waitFor();
+});
+
+test('code entry is still open after the app was closed', async () => {
+  const { phone, code } = await openCodeEntry();
+  await phone.getField('Sign-in code').waitFor();
+
+  await phone.restartApp();
+
+  await phone.getField('Sign-in code').fill(code);
+  await phone.waitForText(PRIMER_TITLE);
+});
+
+test('five wrong tries are said to be used up, and a new code works', async () => {
+  const { phone, email, code } = await openCodeEntry();
+  const field = phone.getField('Sign-in code');
+  const wrongCode = code === '000000' ? '000001' : '000000';
+  for (let count = 0; count < 4; count++) {
+    await field.fill(wrongCode);
+    await waitUntil(async () => (await field.inputValue()) === '');
+  }
+  await field.fill(wrongCode);
+  await phone.waitForText('No tries left');
+
+  await phone.getButton('Send a new code').click();
+  await field.fill(await waitForCode(email, 1));
+  await phone.waitForText(PRIMER_TITLE);
+});
+
+test('the language can be chosen before signing in', async () => {
+  const phone = await harness.openPhone();
+
+  await phone.page.getByRole('radio', { name: 'Español' }).click();
+
+  await phone.getButton('Enviar código').waitFor();
+});
+
+test('an activation code signs in without e-mail, also when its first reply is lost', async () => {
+  const { id } = await company.addEmployee({ email: null, code: 'G1' });
+  const { body } = await company.admin.post(
+    `/admin/employees/${id}/activation-codes`,
+    {},
+  );
+  const phone = await harness.openPhone();
+  await phone.getButton('I have an activation code').click();
+  await phone.getField('Activation code').fill(body.code.toLowerCase());
+  const submitCode = () => phone.getButton('Sign in').click();
+
+  await submitAndLoseResponse(phone, '**/auth/activate', submitCode);
+  await submitCode();
+
+  await phone.waitForText(PRIMER_TITLE);
 });

@@ -79,3 +79,55 @@ test('the right PIN restores all five attempts', async t => {
   await lock.unlockWithPin(PIN);
   assert.equal((await lock.unlockWithPin(WRONG_PIN)).remainingAttempts, 4);
 });
+
+test('a screen lock that is added after a removal does not open the app', async t => {
+  const { phone } = await startSignedInPhone(t);
+  await phone.services.lock.unlockWithDevice(PROMPT_LABELS);
+  phone.device.unlock.hasScreenLock = false;
+  await phone.services.lock.getUnlockMethod();
+  phone.device.unlock.hasScreenLock = true;
+  await phone.restartApp();
+  assert.equal(await phone.services.lock.getUnlockMethod(), 'sign_in');
+});
+
+test('a screen lock cannot replace a PIN that has not been entered', async t => {
+  const { phone } = await startSignedInPhone(t);
+  await phone.services.lock.savePinAndUnlock(PIN);
+  await phone.restartApp();
+  await phone.services.lock.replacePin(PROMPT_LABELS);
+  assert.equal(await phone.services.lock.getUnlockMethod(), 'pin');
+});
+
+test('a damaged PIN record does not fall back to the screen lock', async t => {
+  const { phone } = await startSignedInPhone(t);
+  phone.device.keystore.secrets.set('pin', '{"damaged');
+  assert.equal(await phone.services.lock.getUnlockMethod(), 'pin');
+});
+
+test('the sign-in, PIN and preferences that version 1.0 stored still apply', async t => {
+  const { phone, employee } = await startSignedInPhone(t);
+  const { keystore, storage } = phone.device;
+  const metadata = '"_persist":"{\\"version\\":-1,\\"rehydrated\\":true}"';
+  await phone.restartApp(() => {
+    keystore.secrets.set('pin', `{"pin":"${PIN}","attemptCount":0}`);
+    storage.stores.state.setItem(
+      'persist:auth',
+      `{"employeeId":"\\"${employee.id}\\"","hasUnlocked":"true","signOutReason":"null",${metadata}}`,
+    );
+    storage.stores.state.setItem(
+      'persist:preferences',
+      `{"theme":"\\"light\\"","language":"\\"hi\\"","areNotificationsEnabled":"false","hasSeenPrimer":"true",${metadata}}`,
+    );
+  });
+
+  await phone.services.lock.unlockWithPin(PIN);
+  const { auth, preferences } = phone.services.store.getState();
+  assert.deepEqual([auth.employeeId, auth.isLocked], [employee.id, false]);
+  assert.deepEqual(preferences, {
+    ...preferences,
+    theme: 'light',
+    language: 'hi',
+    areNotificationsEnabled: false,
+    hasSeenPrimer: true,
+  });
+});

@@ -126,6 +126,7 @@ export class FakeUnlock implements Unlock {
 export class FakeSystem implements System {
   platform: System['platform'] = 'android';
   appVersion = '1.0.0';
+  modelName = 'Test phone';
   languageTags = ['en-IN'];
   decimalSeparator = '.';
   batteryPercent: number | null = 80;

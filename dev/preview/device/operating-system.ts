@@ -53,6 +53,7 @@ export function createSystem(store: PhoneStore): System {
   return {
     platform: store.getState().platform,
     appVersion: version,
+    modelName: 'Preview phone',
     getLanguageTags: () => [store.getState().languageTag],
     getDecimalSeparator: () =>
       (1.5).toLocaleString(store.getState().languageTag).charAt(1),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import {
+  activationSchema,
   codeRequestSchema,
   codeVerificationSchema,
   refreshRequestSchema,
@@ -24,6 +25,14 @@ export const authEndpoints = {
     summary: 'Exchange a sign-in code for tokens',
     access: 'public',
     body: codeVerificationSchema,
+    response: tokenPairSchema,
+  }),
+  activate: defineEndpoint({
+    method: 'POST',
+    path: '/auth/activate',
+    summary: 'Exchange an activation code for tokens',
+    access: 'public',
+    body: activationSchema,
     response: tokenPairSchema,
   }),
   refreshTokens: defineEndpoint({

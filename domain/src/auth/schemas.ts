@@ -1,13 +1,24 @@
 import { z } from 'zod';
 import { describeIssue } from '../api/errors';
-import { emailSchema, idSchema } from '../api/fields';
+import { createTextSchema, emailSchema, idSchema } from '../api/fields';
 import { normalizeDigits } from '../text/digits';
+import { activationCodeSchema } from './activation-code';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const MAX_CODE_ATTEMPTS = 5;
+
+const signInAttemptSchema = z.object({
+  /** Shown in the list of signed-in phones. */
+  device_name: createTextSchema(100).optional(),
+  /** Random. A retry with the same one gets the same session, though the code is used. */
+  attempt_id: idSchema.optional(),
+});
+
+export type SignInAttempt = z.infer<typeof signInAttemptSchema>;
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 
-export const codeVerificationSchema = z.object({
+export const codeVerificationSchema = signInAttemptSchema.extend({
   email: emailSchema,
   code: z
     .string()
@@ -22,6 +33,12 @@ export const codeVerificationSchema = z.object({
 });
 
 export type CodeVerification = z.infer<typeof codeVerificationSchema>;
+
+export const activationSchema = signInAttemptSchema.extend({
+  code: activationCodeSchema,
+});
+
+export type Activation = z.infer<typeof activationSchema>;
 
 export const refreshRequestSchema = z.object({
   refresh_token: z.string().min(1).max(1000),

@@ -17,6 +17,7 @@ const entitySchema = z.enum([
   'plan_change',
   'punch',
   'regularization',
+  'session',
   'shift',
   'shift_pattern',
   'site',

@@ -5,7 +5,14 @@ import { formatMoney } from '../money/format';
 /** A request that awaits a decision, or money that one side still owes. */
 export const openItemSchema = z
   .object({
-    kind: z.enum(['leave', 'regularization', 'claim', 'advance', 'ticket']),
+    kind: z.enum([
+      'leave',
+      'leave_cancellation',
+      'regularization',
+      'claim',
+      'advance',
+      'ticket',
+    ]),
     id: idSchema,
     employee_id: idSchema,
     status: z.string(),
@@ -23,7 +30,7 @@ export type OpenItem = z.infer<typeof openItemSchema>;
 export function describeOpenItem(item: OpenItem): string {
   const { status, kind, amount, currency, date } = item;
   return [
-    `${status.replace('_', ' ')} ${kind}`,
+    `${status} ${kind}`.replace(/_/g, ' '),
     amount && currency && `of ${formatMoney(amount, currency)}`,
     date && `for ${date}`,
   ]

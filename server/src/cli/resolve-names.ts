@@ -95,3 +95,22 @@ export async function resolveLeaveAccount(
     leave_type_id: (await resolveLeaveType(session, leaveType)).id,
   };
 }
+
+/** The ids of the named employees or, with `--new`, of those whom `listNew` finds. */
+export async function resolveEmployeeIds(
+  session: CompanySession,
+  references: string[],
+  options: { new?: boolean },
+  listNew: () => Promise<{ employee_id: string }[]>,
+): Promise<string[]> {
+  if (references.length > 0 === Boolean(options.new)) {
+    throw new CommandError('Either name the employees, or pass --new.');
+  }
+  if (options.new) {
+    return (await listNew()).map(({ employee_id }) => employee_id);
+  }
+  const employees = await Promise.all(
+    references.map(reference => resolveEmployee(session, reference)),
+  );
+  return employees.map(({ id }) => id);
+}

@@ -22,9 +22,11 @@ export async function createInvalidCallers(
   );
   const foreignTokens = createTokens('the-secret-key-of-another-installation');
 
-  const leaver = await addEmployee();
+  const deactivatedEmployee = await addEmployee();
   await requireSuccess(
-    admin.patch(`/admin/employees/${leaver.id}`, { active: false }),
+    admin.patch(`/admin/employees/${deactivatedEmployee.id}`, {
+      active: false,
+    }),
   );
 
   const signedOutEmployee = await addEmployee();
@@ -48,7 +50,10 @@ export async function createInvalidCallers(
       foreignTokens.signAccessToken(claims, clock.now()),
     ),
     'a refresh token': createClient(employee.refreshToken),
-    "a leaver's token": leaver,
+    "a deactivated employee's token": deactivatedEmployee,
+    'the token of someone who left over 180 days ago': await addEmployee({
+      left_on: '2026-06-30',
+    }),
     'a signed-out token': signedOutEmployee,
     'a revoked admin key': createClient(revokedKey.admin_key),
   };

@@ -9,7 +9,7 @@ import {
 } from 'react-native-keychain';
 import { createDataDirectory, DATA_DIRECTORY } from './file-system';
 
-const SECRET_NAMES = ['tokens', 'pin', 'storage-key'] as const;
+const SECRET_NAMES = ['tokens', 'pin', 'revocations', 'storage-key'] as const;
 const INSTALL_MARKER_PATH = `${DATA_DIRECTORY}/installed`;
 
 type NativeSecretName = (typeof SECRET_NAMES)[number];

@@ -1,12 +1,18 @@
 import { AccessibilityInfo, Appearance, Linking, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
-import { getBatteryLevel, getVersion } from 'react-native-device-info';
+import {
+  getBatteryLevel,
+  getBrand,
+  getModel,
+  getVersion,
+} from 'react-native-device-info';
 import { getLocales, getNumberFormatSettings } from 'react-native-localize';
 import type { System } from '../system';
 
 export const system: System = {
   platform: Platform.OS === 'ios' ? 'ios' : 'android',
   appVersion: getVersion(),
+  modelName: `${getBrand()} ${getModel()}`,
 
   getLanguageTags: () => getLocales().map(locale => locale.languageTag),
 

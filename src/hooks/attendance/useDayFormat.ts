@@ -2,18 +2,19 @@ import type {
   DayInterval,
   DaySummary,
 } from '@muster/domain/attendance/schemas';
+import { getTimeZoneOn } from '@muster/domain/company/zone-history';
 import type { DayPlan } from '@muster/domain/schedule/schemas';
 import { getWeekday } from '@muster/domain/time/calendar';
-import { toLocalDate } from '@muster/domain/time/zone';
+import { toLocalDate, toLocalTime } from '@muster/domain/time/zone';
 import { useTranslation } from 'react-i18next';
-import { useTimeZone } from '../app/useTimeZone';
+import { useZoneHistory } from '../app/useTimeZone';
 import { useFormat } from '../format/useFormat';
 import { getDayOutcome } from './day-outcome';
 
 export function useDayFormat() {
   const { t } = useTranslation('attendance');
-  const { formatTime, formatShortDuration, formatWeekday } = useFormat();
-  const timeZone = useTimeZone();
+  const { formatShortDuration, formatWeekday } = useFormat();
+  const zoneHistory = useZoneHistory();
 
   /** "Present" or "Late 15 min" */
   function formatOutcome(day: DaySummary): string {
@@ -32,16 +33,21 @@ export function useDayFormat() {
 
   /** "06:10", or "Tue 06:10" when `instant` is not on `date` */
   function formatTimeOn(date: string, instant: string): string {
+    const timeZone = getTimeZoneOn(zoneHistory, date);
     const localDate = toLocalDate(Date.parse(instant), timeZone);
+    const time = toLocalTime(Date.parse(instant), timeZone);
     return localDate === date
-      ? formatTime(instant)
-      : `${formatWeekday(getWeekday(localDate))} ${formatTime(instant)}`;
+      ? time
+      : `${formatWeekday(getWeekday(localDate))} ${time}`;
   }
 
   /** "09:01 – 18:01", "09:04 – now" or "08:58 – ?" */
   function formatSpan(date: string, first: DayInterval, last = first): string {
     const missingEnd = last.state === 'open' ? t('day.now') : '?';
-    const startDate = toLocalDate(Date.parse(first.in_at), timeZone);
+    const startDate = toLocalDate(
+      Date.parse(first.in_at),
+      getTimeZoneOn(zoneHistory, date),
+    );
     const end = last.out_at ? formatTimeOn(startDate, last.out_at) : missingEnd;
     return `${formatTimeOn(date, first.in_at)} – ${end}`;
   }

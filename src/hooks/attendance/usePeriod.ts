@@ -1,6 +1,7 @@
 import { addDays } from '@muster/domain/time/calendar';
 import { containsDate } from '@muster/domain/time/date-range';
 import { useState } from 'react';
+import { useIsLeaver } from '../auth/useIsLeaver';
 import { useProfile } from '../auth/useProfile';
 import { getPeriodRange, type PeriodUnit } from './periods';
 import { useCurrentWorkDate } from './useCurrentWorkDate';
@@ -9,8 +10,12 @@ export type Period = ReturnType<typeof usePeriod>;
 
 /** The selected day, week or month. The current one follows the clock. */
 export function usePeriod() {
-  const { joined_on: joinedOn } = useProfile();
-  const { workDate, latestDate } = useCurrentWorkDate();
+  const profile = useProfile();
+  const { joined_on: joinedOn } = profile.earlier_periods[0] ?? profile;
+  const current = useCurrentWorkDate();
+  const lastDay = useIsLeaver() ? profile.left_on : null;
+  const workDate = lastDay ?? current.workDate;
+  const latestDate = lastDay ?? current.latestDate;
   const [unit, setUnit] = useState<PeriodUnit>('week');
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const date = selectedDate ?? workDate;

@@ -5,10 +5,9 @@ import { useDevice } from '../app/useDevice';
 const SECOND_MS = 1000;
 
 /** Counts against the clock, since timers pause while the mail app is in front. */
-export function useCountdown(durationSeconds: number) {
+export function useCountdown(startedAt: number, durationSeconds: number) {
   const { clock } = useDevice();
-  const [startedAt, setStartedAt] = useState(() => clock.now());
-  const [now, setNow] = useState(startedAt);
+  const [now, setNow] = useState(() => clock.now());
   const elapsedSeconds = Math.round((now - startedAt) / SECOND_MS);
   const remainingSeconds = clampNumber(
     durationSeconds - elapsedSeconds,
@@ -25,8 +24,5 @@ export function useCountdown(durationSeconds: number) {
     return () => clearInterval(timer);
   }, [clock, isRunning]);
 
-  return {
-    remainingSeconds,
-    restartCountdown: () => setStartedAt(clock.now()),
-  };
+  return remainingSeconds;
 }

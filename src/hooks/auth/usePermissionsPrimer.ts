@@ -1,9 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { usePermission } from '../app/usePermission';
 import { usePreferences } from '../app/usePreferences';
+import { useProfile } from './useProfile';
+
+/** Someone who becomes a field employee sees the primer again, with its text on tracking. */
+export function useNeedsPrimer(): boolean {
+  const { preferences } = usePreferences();
+  return useProfile().is_field
+    ? !preferences.hasSeenTrackingPrimer
+    : !preferences.hasSeenPrimer;
+}
 
 export function usePermissionsPrimer(onFinish: () => void) {
   const { updatePreferences } = usePreferences();
+  const { is_field: isField } = useProfile();
   const permissions = [
     { name: 'camera', ...usePermission('camera') },
     { name: 'location', ...usePermission('location') },
@@ -11,7 +21,7 @@ export function usePermissionsPrimer(onFinish: () => void) {
   ] as const;
 
   function finishPrimer(): void {
-    updatePreferences({ hasSeenPrimer: true });
+    updatePreferences({ hasSeenPrimer: true, hasSeenTrackingPrimer: isField });
     onFinish();
   }
 

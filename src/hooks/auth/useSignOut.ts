@@ -1,15 +1,29 @@
 import { useState } from 'react';
 import { waitUntilSettled } from '../../services/events/wait-until-settled';
 import { useServices } from '../app/useServices';
+import { useProfile } from './useProfile';
 
 const UPLOAD_TIMEOUT_MS = 10_000;
 
 type SignOutStep = 'idle' | 'uploading' | 'confirming' | 'signing_out';
+type SignOutWarning = 'queued' | 'drafts' | 'offline' | 'no_email';
 
-/** Sign-out uploads the outbox first, and needs confirmation if anything is left. */
+/** Sign-out uploads the outbox first, and needs confirmation if there is a warning. */
 export function useSignOut() {
-  const { auth, outbox } = useServices();
+  const { auth, device, drafts, outbox } = useServices();
+  const { email } = useProfile();
   const [step, setStep] = useState<SignOutStep>('idle');
+  const [warnings, setWarnings] = useState<SignOutWarning[]>([]);
+
+  function listWarnings(): SignOutWarning[] {
+    const candidates = [
+      outbox.hasQueuedRecords() && 'queued',
+      drafts.getDrafts().length > 0 && 'drafts',
+      !device.network.isOnline() && 'offline',
+      email === null && 'no_email',
+    ] as const;
+    return candidates.filter(warning => warning !== false);
+  }
 
   async function confirmSignOut(): Promise<void> {
     setStep('signing_out');
@@ -19,7 +33,9 @@ export function useSignOut() {
   async function requestSignOut(): Promise<void> {
     setStep('uploading');
     await waitUntilSettled(outbox.flush(), UPLOAD_TIMEOUT_MS);
-    if (outbox.hasQueuedRecords()) {
+    const currentWarnings = listWarnings();
+    if (currentWarnings.length > 0) {
+      setWarnings(currentWarnings);
       setStep('confirming');
     } else {
       await confirmSignOut();
@@ -28,6 +44,7 @@ export function useSignOut() {
 
   return {
     step,
+    warnings,
     requestSignOut,
     confirmSignOut,
     cancelSignOut: () => setStep('idle'),

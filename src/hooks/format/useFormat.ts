@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { getTimeZoneAt } from '@muster/domain/company/zone-history';
+import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   formatDate,
@@ -23,7 +24,7 @@ import {
   formatShortDuration,
 } from '../../utils/format-quantity';
 import { useNow } from '../app/useNow';
-import { useTimeZone } from '../app/useTimeZone';
+import { DayZoneContext, useZoneHistory } from '../app/useTimeZone';
 import { useToday } from '../app/useToday';
 
 /** The formatters, bound to the language, the clock and the company's zone. */
@@ -31,10 +32,13 @@ export function useFormat() {
   const { t } = useTranslation();
   const now = useNow();
   const today = useToday();
-  const timeZone = useTimeZone();
+  const zoneHistory = useZoneHistory();
+  const dayZone = useContext(DayZoneContext);
 
   return useMemo(() => {
-    const context = { t, now, today, timeZone };
+    const getTimeZone = (epochMs: number) =>
+      dayZone ?? getTimeZoneAt(zoneHistory, epochMs);
+    const context = { t, now, today, getTimeZone };
     return {
       formatDate: formatDate.bind(null, context),
       formatShortDate: formatShortDate.bind(null, context),
@@ -53,5 +57,5 @@ export function useFormat() {
       formatDistance: formatDistance.bind(null, t),
       formatFileSize: formatFileSize.bind(null, t),
     };
-  }, [t, now, today, timeZone]);
+  }, [t, now, today, zoneHistory, dayZone]);
 }

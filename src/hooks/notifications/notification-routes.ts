@@ -33,6 +33,8 @@ export function getRecordRoute({
       return { name: 'Roster' };
     case 'regularization':
       return { name: 'Regularizations' };
+    case 'session':
+      return { name: 'Sessions' };
     default:
       return { name: DETAIL_SCREENS[entity], params: { id: record_id } };
   }

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { ListCard } from '../../components/cards/ListCard';
-import { ApprovedOnly } from '../../components/feedback/ApprovedOnly';
+import { RequestersOnly } from '../../components/feedback/RequestersOnly';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Text } from '../../components/text/Text';
 import { useAdvances } from '../../hooks/advances/useAdvances';
@@ -53,13 +53,13 @@ export function AdvancesScreen({ navigation }: ScreenProps<'Advances'>) {
         message: t('empty.message'),
       }}
       footer={
-        <ApprovedOnly>
+        <RequestersOnly>
           <Button
             icon={Plus}
             label={t('request')}
             onPress={() => navigation.navigate('AdvanceForm')}
           />
-        </ApprovedOnly>
+        </RequestersOnly>
       }
     />
   );

@@ -12,7 +12,7 @@ import { PeriodControls } from './PeriodControls';
 import { PeriodSummary } from './PeriodSummary';
 
 export function AttendanceScreen() {
-  const { t } = useTranslation(['attendance', 'regularizations']);
+  const { t } = useTranslation(['attendance', 'navigation', 'regularizations']);
   const navigation = useNavigation();
   const period = usePeriod();
   const query = useAttendanceDays(period.unit, period.date);
@@ -24,6 +24,7 @@ export function AttendanceScreen() {
 
   return (
     <ListScreen
+      title={t('navigation:tabs.Attendance')}
       query={{ ...query, data: listedDays }}
       header={
         <>

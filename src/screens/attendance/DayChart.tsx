@@ -8,7 +8,6 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Text } from '../../components/text/Text';
 import { useNow } from '../../hooks/app/useNow';
-import { useTimeZone } from '../../hooks/app/useTimeZone';
 import { useDayFormat } from '../../hooks/attendance/useDayFormat';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useTheme } from '../../hooks/theme/useTheme';
@@ -47,7 +46,7 @@ export function DayChart({ day }: DayChartProps) {
   const { formatTime } = useFormat();
   const { formatPlan, formatSpan } = useDayFormat();
   const nowMs = useNow();
-  const shift = getShiftInterval(day.plan, useTimeZone());
+  const shift = getShiftInterval(day.plan, day.plan.timezone);
   const segments = day.stretches.map(stretch => toSegment(stretch, nowMs));
   if (shift) {
     segments.unshift({ ...shift, tone: 'muted' });

@@ -4,7 +4,9 @@ import { Button } from '../../components/buttons/Button';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { needsRegularization } from '../../hooks/attendance/day-outcome';
+import { DayZoneContext } from '../../hooks/app/useTimeZone';
 import { useAttendanceDay } from '../../hooks/attendance/useAttendanceDays';
+import { useCanRequest } from '../../hooks/auth/useCanRequest';
 import { useIsApproved } from '../../hooks/auth/useIsApproved';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useRegularizations } from '../../hooks/regularizations/useRegularizations';
@@ -24,6 +26,7 @@ export function DayDetailScreen({
   const { t } = useTranslation('attendance');
   const { formatDate } = useFormat();
   const isApproved = useIsApproved();
+  const canRequest = useCanRequest();
   const query = useAttendanceDay(date);
   const requests = useRegularizations({ from: date, to: date });
 
@@ -42,10 +45,10 @@ export function DayDetailScreen({
       title={formatDate(date)}
       query={query}
       relatedQueries={[requests]}
-      renderFooter={isApproved ? renderFooter : undefined}
+      renderFooter={canRequest ? renderFooter : undefined}
     >
       {day => (
-        <>
+        <DayZoneContext value={day.plan.timezone}>
           <DayOverview day={day} />
           <DayPunches day={day} />
           {day.stretches.length > 0 && (
@@ -57,7 +60,7 @@ export function DayDetailScreen({
           )}
           <DayHistory requests={requests.data} />
           {isApproved && <AskHrButton date={date} />}
-        </>
+        </DayZoneContext>
       )}
     </DetailScreen>
   );

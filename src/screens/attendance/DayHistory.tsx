@@ -2,7 +2,7 @@ import type { RegularizationRequest } from '@muster/domain/regularizations/reque
 import { useTranslation } from 'react-i18next';
 import { Divider } from '../../components/cards/Divider';
 import { SectionHeader } from '../../components/layout/SectionHeader';
-import { useIsApproved } from '../../hooks/auth/useIsApproved';
+import { useCanRequest } from '../../hooks/auth/useCanRequest';
 import { RequestCard } from '../regularizations/RequestCard';
 import { RequestHistory } from '../regularizations/RequestHistory';
 
@@ -14,7 +14,7 @@ interface DayHistoryProps {
 /** Every correction of one day, whether the employee asked for it or an admin made it. */
 export function DayHistory({ requests = [] }: DayHistoryProps) {
   const { t } = useTranslation('regularizations', { keyPrefix: 'history' });
-  const isApproved = useIsApproved();
+  const canRequest = useCanRequest();
   return (
     <>
       {requests.length > 0 && <SectionHeader title={t('title')} />}
@@ -25,7 +25,7 @@ export function DayHistory({ requests = [] }: DayHistoryProps) {
             key={first.request_id}
             title={t(first.created_by ? 'adminCorrection' : 'ownRequest')}
             request={request}
-            canWithdraw={isApproved}
+            canWithdraw={canRequest}
           >
             <Divider />
             <RequestHistory regularization={first} />

@@ -14,7 +14,7 @@ import {
   needsRegularization,
 } from '../../hooks/attendance/day-outcome';
 import { useDayFormat } from '../../hooks/attendance/useDayFormat';
-import { useIsApproved } from '../../hooks/auth/useIsApproved';
+import { useCanRequest } from '../../hooks/auth/useCanRequest';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat';
 import { spacing } from '../../themes/metrics';
@@ -31,7 +31,7 @@ export function DaySummaryCard({ day }: DaySummaryCardProps) {
   const { formatDate, formatDuration, formatShortDuration } = useFormat();
   const { formatOutcome, formatPlan, formatSpan } = useDayFormat();
   const { formatDayLabel } = useLeaveFormat();
-  const canRegularize = useIsApproved() && needsRegularization(day);
+  const canRegularize = useCanRequest() && needsRegularization(day);
   const { date, plan, stretches } = day;
   const [firstStretch] = stretches;
   const { tone } = OUTCOME_STYLES[getDayOutcome(day)];

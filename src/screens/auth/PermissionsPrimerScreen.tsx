@@ -32,7 +32,9 @@ export function PermissionsPrimerScreen({
   const profile = useProfile();
   const canSkipPrompt = useCanSkipPrompt();
   const primer = usePermissionsPrimer(() =>
-    navigation.replace(getStartRouteName(profile)),
+    navigation.canGoBack()
+      ? navigation.goBack()
+      : navigation.replace(getStartRouteName(profile)),
   );
 
   return (

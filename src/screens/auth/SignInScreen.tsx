@@ -1,28 +1,29 @@
 import { codeRequestSchema } from '@muster/domain/auth/schemas';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
+import { TextButton } from '../../components/buttons/TextButton';
 import { FormError } from '../../components/feedback/FormError';
-import { Notice } from '../../components/feedback/Notice';
 import { TextField } from '../../components/fields/TextField';
 import { Text } from '../../components/text/Text';
-import { useStoreSelector } from '../../hooks/app/useStoreSelector';
 import { useRequestCode } from '../../hooks/auth/useRequestCode';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useZodForm } from '../../hooks/forms/useZodForm';
 import type { ScreenProps } from '../../types/navigation';
 import { PrivacyPolicyLink } from '../profile/PrivacyPolicyLink';
 import { AuthLayout } from './AuthLayout';
+import { LanguageChoice } from './LanguageChoice';
+import { SignOutNotice } from './SignOutNotice';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation('auth');
-  const signOutReason = useStoreSelector(state => state.auth.signOutReason);
   const codeRequest = useRequestCode();
   const form = useZodForm(codeRequestSchema, { email: '' });
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
     form,
     async ({ email }) => {
-      await codeRequest.mutateAsync({ body: { email } });
+      await codeRequest.mutateAsync(email);
       navigation.navigate('CodeEntry', { email });
     },
   );
@@ -52,10 +53,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       <Text variant="caption" color="muted" align="center">
         {t('signIn.hint')}
       </Text>
-      {signOutReason && (
-        <Notice tone="waiting" message={t(`signedOut.${signOutReason}`)} />
-      )}
-      <PrivacyPolicyLink />
+      <SignOutNotice />
+      <View>
+        <TextButton
+          label={t('activation.action')}
+          onPress={() => navigation.navigate('Activation')}
+        />
+        <LanguageChoice />
+        <PrivacyPolicyLink />
+      </View>
     </AuthLayout>
   );
 }

@@ -3,12 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
 import { useSignOut } from '../../hooks/auth/useSignOut';
+import { useUnsentDrafts } from '../../hooks/drafts/useUnsentDrafts';
 import { usePendingUploads } from '../../hooks/outbox/usePendingUploads';
 
 export function SignOutRow() {
   const { t } = useTranslation('auth');
-  const { step, requestSignOut, confirmSignOut, cancelSignOut } = useSignOut();
+  const { step, warnings, requestSignOut, confirmSignOut, cancelSignOut } =
+    useSignOut();
   const { queuedPunches, pointCount } = usePendingUploads();
+  const recordCount = queuedPunches.length + pointCount;
+  const draftCount = useUnsentDrafts().length;
   return (
     <>
       <Button
@@ -20,10 +24,14 @@ export function SignOutRow() {
       />
       <ConfirmDialog
         isVisible={step === 'confirming'}
-        title={t('signOut.title')}
-        message={t('signOut.message', {
-          count: queuedPunches.length + pointCount,
-        })}
+        title={t(`signOut.titles.${warnings[0] ?? 'queued'}`)}
+        message={warnings
+          .map(warning =>
+            t(`signOut.warnings.${warning}`, {
+              count: warning === 'drafts' ? draftCount : recordCount,
+            }),
+          )
+          .join('\n\n')}
         confirmLabel={t('signOut.confirm')}
         cancelLabel={t('signOut.cancel')}
         isDestructive

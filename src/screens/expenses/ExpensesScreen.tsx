@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
-import { ApprovedOnly } from '../../components/feedback/ApprovedOnly';
+import { RequestersOnly } from '../../components/feedback/RequestersOnly';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { useUnsentDrafts } from '../../hooks/drafts/useUnsentDrafts';
 import { useExpenseClaims } from '../../hooks/expenses/useExpenseClaims';
@@ -38,13 +38,13 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
         message: t('empty.message'),
       }}
       footer={
-        <ApprovedOnly>
+        <RequestersOnly>
           <Button
             icon={hasUnsentClaim ? undefined : Plus}
             label={t(hasUnsentClaim ? 'unsent.continue' : 'newClaim')}
             onPress={() => navigation.navigate('ExpenseForm')}
           />
-        </ApprovedOnly>
+        </RequestersOnly>
       }
     />
   );

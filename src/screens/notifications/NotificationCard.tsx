@@ -6,6 +6,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Receipt from 'lucide-react-native/icons/receipt';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -24,6 +25,7 @@ const ICONS_BY_ENTITY: Record<Notification['entity'], LucideIcon> = {
   payslip: Wallet,
   plan_change: CalendarDays,
   regularization: CalendarClock,
+  session: Smartphone,
   task: ListChecks,
   ticket: LifeBuoy,
 };
@@ -45,6 +47,7 @@ const TONES_BY_EVENT: Record<Notification['event'], Tone> = {
   retracted: 'waiting',
   revised: 'neutral',
   shortened: 'neutral',
+  signed_in: 'waiting',
 };
 
 interface NotificationCardProps {

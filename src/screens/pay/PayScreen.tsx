@@ -19,7 +19,7 @@ import { YearToDateSection } from './YearToDateSection';
 const RECENT_MONTH_COUNT = 3;
 
 export function PayScreen() {
-  const { t } = useTranslation('pay');
+  const { t } = useTranslation(['pay', 'navigation']);
   const navigation = useNavigation();
   const query = usePayslips();
   const payslips = query.data ?? [];
@@ -43,6 +43,7 @@ export function PayScreen() {
 
   return (
     <ListScreen
+      title={t('navigation:tabs.Pay')}
       query={query}
       relatedQueries={[yearToDateQuery]}
       header={

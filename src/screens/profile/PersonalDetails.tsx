@@ -13,7 +13,7 @@ interface PersonalDetailsProps {
 
 export function PersonalDetails({ profile }: PersonalDetailsProps) {
   const { t } = useTranslation(['profile', 'onboarding']);
-  const { formatShortDate } = useFormat();
+  const { formatDateRange, formatShortDate } = useFormat();
 
   return (
     <>
@@ -40,6 +40,16 @@ export function PersonalDetails({ profile }: PersonalDetailsProps) {
           field="joined_on"
           value={formatShortDate(profile.joined_on)}
         />
+        {profile.left_on && (
+          <DetailRow field="left_on" value={formatShortDate(profile.left_on)} />
+        )}
+        {profile.earlier_periods.map(({ joined_on, left_on }) => (
+          <DetailRow
+            key={joined_on}
+            field="earlier_period"
+            value={formatDateRange(joined_on, left_on)}
+          />
+        ))}
       </Card>
 
       <SectionHeader title={t('onboarding:bank.title')} />

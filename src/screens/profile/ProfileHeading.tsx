@@ -1,3 +1,4 @@
+import { getDisplayName } from '@muster/domain/employees/display-name';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../../components/cards/Avatar';
@@ -16,13 +17,8 @@ const TONES_BY_STATUS = {
 export function ProfileHeading() {
   const { t } = useTranslation('home');
   const styles = useStyles();
-  const {
-    full_name,
-    email,
-    company,
-    site,
-    onboarding_status: status,
-  } = useProfile();
+  const profile = useProfile();
+  const { full_name, company, site, onboarding_status: status } = profile;
 
   return (
     <View style={styles.heading}>
@@ -30,7 +26,7 @@ export function ProfileHeading() {
         <Avatar name={full_name} size="large" />
       </View>
       <Text role="heading" variant="title" align="center" style={styles.name}>
-        {full_name ?? email}
+        {getDisplayName(profile)}
       </Text>
       <Text color="muted" align="center">
         {site ? `${company.name} · ${site.name}` : company.name}

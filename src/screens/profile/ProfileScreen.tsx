@@ -8,6 +8,7 @@ import { SettingsRow } from '../../components/cards/SettingsRow';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { Text } from '../../components/text/Text';
 import { useDevice } from '../../hooks/app/useDevice';
+import { useIsLeaver } from '../../hooks/auth/useIsLeaver';
 import { useTrackingSummary } from '../../hooks/tracking/useTrackingSummary';
 import { spacing } from '../../themes/metrics';
 import type { ScreenProps } from '../../types/navigation';
@@ -16,10 +17,12 @@ import { PendingUploadsRow } from './PendingUploadsRow';
 import { PreferenceRows } from './PreferenceRows';
 import { PrivacyPolicyLink } from './PrivacyPolicyLink';
 import { ProfileHeading } from './ProfileHeading';
+import { SecurityRows } from './SecurityRows';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { t } = useTranslation('profile');
   const { appVersion } = useDevice().system;
+  const isLeaver = useIsLeaver();
   const trackingSummary = useTrackingSummary();
 
   return (
@@ -32,16 +35,22 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           onPress={() => navigation.navigate('PersonalDetails')}
         />
         <Divider />
-        <SettingsRow
-          {...trackingSummary}
-          icon={Navigation}
-          onPress={() => navigation.navigate('TrackingStatus')}
-        />
-        <Divider />
+        {!isLeaver && (
+          <>
+            <SettingsRow
+              {...trackingSummary}
+              icon={Navigation}
+              onPress={() => navigation.navigate('TrackingStatus')}
+            />
+            <Divider />
+          </>
+        )}
         <PendingUploadsRow />
       </Card>
       <Card style={styles.rows}>
         <PreferenceRows />
+        <Divider />
+        <SecurityRows />
       </Card>
       <SignOutRow />
       <PrivacyPolicyLink />

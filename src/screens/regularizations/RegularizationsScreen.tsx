@@ -5,7 +5,7 @@ import { Button } from '../../components/buttons/Button';
 import { ReviewerNote } from '../../components/feedback/ReviewerNote';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Text } from '../../components/text/Text';
-import { useIsApproved } from '../../hooks/auth/useIsApproved';
+import { useCanRequest } from '../../hooks/auth/useCanRequest';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useRegularizations } from '../../hooks/regularizations/useRegularizations';
 import type { ScreenProps } from '../../types/navigation';
@@ -16,7 +16,7 @@ export function RegularizationsScreen({
 }: ScreenProps<'Regularizations'>) {
   const { t } = useTranslation('regularizations');
   const { formatDate } = useFormat();
-  const isApproved = useIsApproved();
+  const canRequest = useCanRequest();
   const requests = useRegularizations();
 
   return (
@@ -45,7 +45,7 @@ export function RegularizationsScreen({
         message: t('list.emptyMessage'),
       }}
       footer={
-        isApproved && (
+        canRequest && (
           <Button
             icon={Plus}
             label={t('list.new')}

@@ -7,7 +7,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 import { IconText } from '../../components/text/IconText';
-import { useTimeZone } from '../../hooks/app/useTimeZone';
 import { useFormat } from '../../hooks/format/useFormat';
 
 interface ShiftCaptionProps {
@@ -18,7 +17,7 @@ interface ShiftCaptionProps {
 export function ShiftCaption({ plan }: ShiftCaptionProps) {
   const { t } = useTranslation('schedule');
   const { formatShortDuration, formatWeekday } = useFormat();
-  const timeZone = useTimeZone();
+  const { timezone: timeZone } = plan;
   const shift = getShiftInterval(plan, timeZone);
   if (!shift) {
     return null;

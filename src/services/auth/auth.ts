@@ -1,23 +1,35 @@
 import { authEndpoints } from '@muster/domain/auth/endpoints';
-import type { CodeVerification, TokenPair } from '@muster/domain/auth/schemas';
+import type { TokenPair } from '@muster/domain/auth/schemas';
 import { profileEndpoints } from '@muster/domain/employees/endpoints';
 import type { Persistor } from 'redux-persist';
+import { v4 as createUuid } from 'uuid';
 import { CACHE_DIRECTORY } from '../../constants/files';
 import type { Device } from '../../device/device';
 import {
   signedIn,
   signedOut,
   type SignOutReason,
+  type StrandedPunch,
 } from '../../redux/auth-slice';
 import { watchStore, type Store } from '../../redux/store';
+import { combineSubscriptions } from '../events/subscriptions';
 import { waitUntilSettled } from '../events/wait-until-settled';
 import { throwKeystoreError } from '../http/api-error';
 import { buildAuthHeaders, type Transport } from '../http/transport';
+import type { Outbox } from '../outbox/outbox';
 import type { Queries } from '../queries/queries';
 import type { ProfileSource } from './profile-source';
+import { createRevocationQueue } from './revocation-queue';
+import { listStrandedPunches } from './stranded-punches';
 import type { TokenManager } from './token-manager';
 
 const REVOCATION_TIMEOUT_MS = 4000;
+
+/** A mailed code with its address, or an activation code alone. */
+interface Credentials {
+  email?: string;
+  code: string;
+}
 
 interface Dependencies {
   device: Device;
@@ -27,6 +39,7 @@ interface Dependencies {
   tokens: TokenManager;
   queries: Queries;
   profile: ProfileSource;
+  outbox: Outbox;
 }
 
 export function createAuth({
@@ -37,26 +50,28 @@ export function createAuth({
   tokens,
   queries,
   profile,
+  outbox,
 }: Dependencies) {
-  let redeemedCode: (CodeVerification & { tokenPair: TokenPair }) | undefined;
+  const revocations = createRevocationQueue(device, transport);
+  /** A code works once; this id lets a sign-in that broke off send it again. */
+  let attemptId = createUuid();
   let pendingSignOut: Promise<void> | undefined;
 
-  /** A code works once, so its tokens are kept for a retry of the later steps. */
-  async function redeemCode({
-    email,
-    code,
-  }: CodeVerification): Promise<TokenPair> {
-    if (redeemedCode?.email !== email || redeemedCode.code !== code) {
-      const tokenPair = await transport.sendRequest(authEndpoints.verifyCode, {
-        body: { email, code },
-      });
-      redeemedCode = { email, code, tokenPair };
-    }
-    return redeemedCode.tokenPair;
+  function redeemCode({ email, code }: Credentials): Promise<TokenPair> {
+    const body = {
+      code,
+      attempt_id: attemptId,
+      device_name: device.system.modelName,
+    };
+    return email
+      ? transport.sendRequest(authEndpoints.verifyCode, {
+          body: { ...body, email },
+        })
+      : transport.sendRequest(authEndpoints.activate, { body });
   }
 
-  async function signIn(verification: CodeVerification): Promise<void> {
-    const tokenPair = await redeemCode(verification);
+  async function signIn(credentials: Credentials): Promise<void> {
+    const tokenPair = await redeemCode(credentials);
     const headers = buildAuthHeaders(tokenPair.access_token);
     const fetchedProfile = await transport.sendRequest(
       profileEndpoints.getProfile,
@@ -70,15 +85,19 @@ export function createAuth({
     await device.keystore.deleteSecret('pin').catch(throwKeystoreError);
 
     await tokens.openSession(tokenPair);
-    redeemedCode = undefined;
+    attemptId = createUuid();
     profile.setProfile(fetchedProfile);
     store.dispatch(signedIn(tokenPair.employee_id));
     await persistor.flush();
   }
 
   /** Removes everything of the employee from the phone, except the outbox. */
-  async function clearSession(reason: SignOutReason | null): Promise<void> {
-    store.dispatch(signedOut(reason));
+  async function clearSession(
+    reason: SignOutReason | null,
+    strandedPunches: StrandedPunch[] = [],
+  ): Promise<void> {
+    const employeeId = tokens.getEmployeeId();
+    store.dispatch(signedOut({ employeeId, reason, strandedPunches }));
     queries.clearCache();
     await Promise.allSettled([
       tokens.closeSession(),
@@ -88,8 +107,26 @@ export function createAuth({
     ]);
   }
 
+  /** A deactivated employee cannot sign in again, so their punches are listed for HR. */
+  function handleExpiry(): void {
+    const lastProfile = profile.getProfile();
+    if (!pendingSignOut) {
+      void clearSession(
+        'session_expired',
+        lastProfile
+          ? listStrandedPunches(outbox.getPunches(), lastProfile)
+          : [],
+      );
+    }
+  }
+
+  async function revokeSession(): Promise<void> {
+    const refreshToken = await tokens.getRefreshToken();
+    await revocations.addToken(refreshToken).finally(revocations.flush);
+  }
+
   async function runSignOut(reason: SignOutReason | null): Promise<void> {
-    await waitUntilSettled(tokens.revokeSession(), REVOCATION_TIMEOUT_MS);
+    await waitUntilSettled(revokeSession(), REVOCATION_TIMEOUT_MS);
     await clearSession(reason);
   }
 
@@ -109,12 +146,13 @@ export function createAuth({
     /** Reports every sign-in, sign-out and expired session. */
     subscribe: (listener: (employeeId: string | null) => void) =>
       watchStore(store, state => state.auth.employeeId, listener),
+    /** Tells the server of sign-outs that were made offline. Never rejects. */
+    flushSignOuts: revocations.flush,
     start: () =>
-      tokens.onExpired(() => {
-        if (!pendingSignOut) {
-          void clearSession('session_expired');
-        }
-      }),
+      combineSubscriptions([
+        revocations.start(),
+        tokens.onExpired(handleExpiry),
+      ]),
   };
 }
 

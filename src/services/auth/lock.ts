@@ -4,7 +4,7 @@ import { MAX_PIN_ATTEMPTS } from '../../constants/auth';
 import type { LifecycleState } from '../../device/app-lifecycle';
 import type { Device } from '../../device/device';
 import type { UnlockResult } from '../../device/unlock';
-import { locked, unlocked } from '../../redux/auth-slice';
+import { deviceLockLost, locked, unlocked } from '../../redux/auth-slice';
 import type { Store } from '../../redux/store';
 import { throwKeystoreError } from '../http/api-error';
 import { parseStoredJson } from '../storage/stored-value';
@@ -17,19 +17,21 @@ const pinRecordSchema = z.object({ pin: z.string(), attemptCount: z.number() });
 
 /**
  * `sign_in` applies when the phone's lock was removed during the session:
- * whoever holds the phone must not get in by choosing a PIN.
+ * whoever holds the phone must not get in by choosing a PIN or a new lock.
  */
 export type UnlockMethod = 'device' | 'pin' | 'pin_setup' | 'sign_in';
+
+interface PromptLabels {
+  title: string;
+  cancel: string;
+}
 
 export function createLock(device: Device, store: Store, auth: Auth) {
   let openPromptCount = 0;
   let leftForPromptAt: number | undefined;
 
-  async function readPinRecord() {
-    const secret = await device.keystore
-      .readSecret('pin')
-      .catch(throwKeystoreError);
-    return parseStoredJson(secret, pinRecordSchema);
+  function readPinSecret() {
+    return device.keystore.readSecret('pin').catch(throwKeystoreError);
   }
 
   function writePinRecord(record: z.infer<typeof pinRecordSchema>) {
@@ -63,23 +65,50 @@ export function createLock(device: Device, store: Store, auth: Auth) {
     }
   }
 
-  async function getUnlockMethod(): Promise<UnlockMethod> {
-    if (await device.unlock.isAvailable()) {
-      return 'device';
-    }
-    if (await readPinRecord()) {
-      return 'pin';
-    }
-    return store.getState().auth.hasUnlocked ? 'sign_in' : 'pin_setup';
+  async function hasPin(): Promise<boolean> {
+    return (await readPinSecret()) !== null;
   }
 
-  async function unlockWithDevice(labels: {
-    title: string;
-    cancel: string;
-  }): Promise<UnlockResult> {
-    const result = await runWithoutLocking(() =>
-      device.unlock.requestUnlock(labels),
-    );
+  /** A PIN comes first, because anyone can add a screen lock to a phone that has none. */
+  async function getUnlockMethod(): Promise<UnlockMethod> {
+    if (await hasPin()) {
+      return 'pin';
+    }
+    const { hasUnlocked, hasLostDeviceLock } = store.getState().auth;
+    if (!hasLostDeviceLock && (await device.unlock.isAvailable())) {
+      return 'device';
+    }
+    if (!hasUnlocked) {
+      return 'pin_setup';
+    }
+    store.dispatch(deviceLockLost());
+    return 'sign_in';
+  }
+
+  function promptDeviceLock(labels: PromptLabels): Promise<UnlockResult> {
+    return runWithoutLocking(() => device.unlock.requestUnlock(labels));
+  }
+
+  /** True while the app is unlocked by its PIN on a phone that has a lock of its own. */
+  async function canReplacePin(): Promise<boolean> {
+    const hasBothLocks =
+      (await hasPin()) && (await device.unlock.isAvailable());
+    return hasBothLocks && !store.getState().auth.isLocked;
+  }
+
+  /** Deletes the PIN once its owner has also passed the phone's lock. */
+  async function replacePin(labels: PromptLabels): Promise<UnlockResult> {
+    const result = (await canReplacePin())
+      ? await promptDeviceLock(labels)
+      : 'failed';
+    if (result === 'unlocked' && (await canReplacePin())) {
+      await device.keystore.deleteSecret('pin').catch(throwKeystoreError);
+    }
+    return result;
+  }
+
+  async function unlockWithDevice(labels: PromptLabels): Promise<UnlockResult> {
+    const result = await promptDeviceLock(labels);
     if (result === 'unlocked') {
       store.dispatch(unlocked());
     }
@@ -95,7 +124,7 @@ export function createLock(device: Device, store: Store, auth: Auth) {
   async function unlockWithPin(
     pin: string,
   ): Promise<{ isUnlocked: boolean; remainingAttempts: number }> {
-    const record = await readPinRecord();
+    const record = parseStoredJson(await readPinSecret(), pinRecordSchema);
     const attemptCount = (record?.attemptCount ?? MAX_PIN_ATTEMPTS) + 1;
     if (record?.pin === pin && attemptCount <= MAX_PIN_ATTEMPTS) {
       await savePinAndUnlock(pin);
@@ -117,6 +146,8 @@ export function createLock(device: Device, store: Store, auth: Auth) {
     unlockWithDevice,
     unlockWithPin,
     savePinAndUnlock,
+    canReplacePin,
+    replacePin,
     start: () => device.lifecycle.subscribe(handleLifecycleChange),
   };
 }

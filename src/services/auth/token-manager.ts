@@ -129,13 +129,9 @@ export function createTokenManager(
     await keystore.deleteSecret('tokens');
   }
 
-  /** Ends the session on the server. */
-  async function revokeSession(): Promise<void> {
+  async function getRefreshToken(): Promise<string> {
     assertCurrent(currentSession);
-    const { refresh_token } = await loadTokens(currentSession);
-    await transport.sendRequest(authEndpoints.signOut, {
-      body: { refresh_token },
-    });
+    return (await loadTokens(currentSession)).refresh_token;
   }
 
   return {
@@ -143,7 +139,7 @@ export function createTokenManager(
     runAuthorized,
     openSession,
     closeSession,
-    revokeSession,
+    getRefreshToken,
     /** The server refused the refresh token, or the keystore holds none. */
     onExpired: expirations.subscribe,
   };

@@ -74,7 +74,9 @@ export async function createPhoneWithCachedHome(
       unread: { ...home.unread, ...overrides.unread },
     },
   );
-  services.store.dispatch(preferencesChanged({ hasSeenPrimer: true }));
+  services.store.dispatch(
+    preferencesChanged({ hasSeenPrimer: true, hasSeenTrackingPrimer: true }),
+  );
   await stopServices(device);
   device.clock.setTime(parseTime(now));
   return { device, proxy, employeeId: profile.id };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { EmployeePatch } from '@muster/domain/employees/schemas';
 import sharp from 'sharp';
 import { drawCameraScene } from '../../../dev/demo/camera-scene';
@@ -81,7 +82,23 @@ export async function seedUsers({ server, seedDemoCompany }: Harness) {
     office: async () => getDemoUser('office'),
     field: async () => getDemoUser('field'),
     night: async () => getDemoUser('night'),
+    leaver: async () => getDemoUser('leaver'),
     withoutRecords: () => addUser(emptyCompany),
+    beingDeactivated: () => addUser(emptyCompany),
+    async withoutEmail() {
+      const user = await addUser(emptyCompany, {
+        email: null,
+        code: randomUUID().slice(0, 8),
+      });
+      const { code } = await requireSuccess(
+        user.admin.post(`/admin/employees/${user.id}/activation-codes`, {}),
+      );
+      await server.anonymous.post('/auth/activate', {
+        code,
+        device_name: 'Google Pixel 8',
+      });
+      return user;
+    },
     joiner: () =>
       addUser(emptyCompany, {
         onboarding_status: 'draft',

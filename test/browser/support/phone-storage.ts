@@ -72,6 +72,7 @@ export async function buildPhoneStorage(server: TestServer, setup: PhoneSetup) {
   const preferences: Partial<Preferences> = {
     theme,
     hasSeenPrimer: Boolean(employeeId),
+    hasSeenTrackingPrimer: Boolean(employeeId),
   };
   const values = {
     [PHONE_STATE_KEY]: phoneState,

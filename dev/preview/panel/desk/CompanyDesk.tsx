@@ -1,11 +1,7 @@
 import { companyAdminEndpoints } from '@muster/domain/company/admin-endpoints';
 import { attendanceModeSchema } from '@muster/domain/company/schemas';
-import { employeeAdminEndpoints } from '@muster/domain/employees/admin-endpoints';
-import type { Employee, EmployeePatch } from '@muster/domain/employees/schemas';
 import { callAdmin } from './admin-client';
 import { DeskForm } from './parts/DeskForm';
-import { RecordList } from './parts/RecordList';
-import type { RecordRowProps } from './parts/RecordRow';
 import { useAdminQuery } from './useAdminQuery';
 
 const ATTENDANCE_MODES = {
@@ -14,37 +10,8 @@ const ATTENDANCE_MODES = {
   location: 'Location',
 };
 
-function describeEmployee({
-  id,
-  email,
-  full_name,
-  is_field,
-  active,
-}: Employee): RecordRowProps {
-  const updateEmployee = (body: EmployeePatch) =>
-    callAdmin(employeeAdminEndpoints.updateEmployee, { params: { id }, body });
-  return {
-    title: full_name ?? email,
-    status: active ? 'active' : 'deactivated',
-    actions: [
-      {
-        label: is_field ? 'Clear field flag' : 'Set field flag',
-        runAction: () => updateEmployee({ is_field: !is_field }),
-      },
-      {
-        label: active ? 'Deactivate' : 'Reactivate',
-        tone: active ? 'danger' : 'primary',
-        runAction: () => updateEmployee({ active: !active }),
-      },
-    ],
-  };
-}
-
 export function CompanyDesk() {
   const { data: company } = useAdminQuery(companyAdminEndpoints.getCompany, {});
-  const employees = useAdminQuery(employeeAdminEndpoints.listEmployees, {
-    query: {},
-  });
 
   return (
     <>
@@ -74,12 +41,26 @@ export function CompanyDesk() {
           }
         />
       )}
-      <RecordList
-        title="Employees"
-        query={employees}
-        emptyText="No employees."
-        describeRecord={describeEmployee}
-      />
+      {company && (
+        <DeskForm
+          title="Dates and zone"
+          submitLabel="Save dates and zone"
+          fields={{
+            attendance_starts_on: {
+              label: 'Attendance starts',
+              type: 'date',
+              defaultValue: company.attendance_starts_on,
+            },
+            timezone: {
+              label: 'Time zone, from tomorrow',
+              defaultValue: company.timezone,
+            },
+          }}
+          onSubmit={body =>
+            callAdmin(companyAdminEndpoints.updateCompany, { body })
+          }
+        />
+      )}
     </>
   );
 }

@@ -3,12 +3,14 @@ import { Tabs } from '../parts/Tabs';
 import { AdvancesDesk } from './AdvancesDesk';
 import { AnnouncementsDesk } from './AnnouncementsDesk';
 import { CompanyDesk } from './CompanyDesk';
+import { EmployeesDesk } from './EmployeesDesk';
 import { ExpensesDesk } from './ExpensesDesk';
 import { LeaveDesk } from './LeaveDesk';
 import { OnboardingDesk } from './OnboardingDesk';
 import { PayslipsDesk } from './PayslipsDesk';
 import { PunchesDesk } from './PunchesDesk';
 import { RegularizationsDesk } from './RegularizationsDesk';
+import { SignInsDesk } from './SignInsDesk';
 import { TasksDesk } from './TasksDesk';
 import { TicketsDesk } from './TicketsDesk';
 import { TimesheetsDesk } from './TimesheetsDesk';
@@ -27,6 +29,8 @@ const DESKS: Record<string, ComponentType> = {
   Tasks: TasksDesk,
   Announcements: AnnouncementsDesk,
   Tickets: TicketsDesk,
+  Employees: EmployeesDesk,
+  'Sign-ins': SignInsDesk,
   Company: CompanyDesk,
 };
 

@@ -1,4 +1,5 @@
 import { employeeAdminEndpoints } from '@muster/domain/employees/admin-endpoints';
+import { getDisplayName } from '@muster/domain/employees/display-name';
 import type { Employee } from '@muster/domain/employees/schemas';
 import { callAdmin } from './admin-client';
 import { MediaLink } from './parts/MediaLink';
@@ -20,7 +21,8 @@ function SubmittedDetails({ id }: Pick<Employee, 'id'>) {
     joiner && (
       <>
         <p>
-          {joiner.email} · {joiner.phone} · born {joiner.date_of_birth}
+          {joiner.email ?? joiner.code} · {joiner.phone} · born{' '}
+          {joiner.date_of_birth}
         </p>
         <p>{joiner.address}</p>
         <p>
@@ -36,7 +38,7 @@ function SubmittedDetails({ id }: Pick<Employee, 'id'>) {
 
 function describeJoiner(joiner: Employee): RecordRowProps {
   return {
-    title: joiner.full_name ?? joiner.email,
+    title: getDisplayName(joiner),
     status: joiner.onboarding_status,
     details: <SubmittedDetails id={joiner.id} />,
     noteLabel: 'What to correct',

@@ -1,5 +1,6 @@
 import { MAX_PAGE_SIZE } from '@muster/domain/api/pagination';
 import { employeeAdminEndpoints } from '@muster/domain/employees/admin-endpoints';
+import { getDisplayName } from '@muster/domain/employees/display-name';
 import { useAdminQuery } from './useAdminQuery';
 
 /** Maps employee ids to names; also usable as a `DeskForm` field's `options`. */
@@ -8,9 +9,9 @@ export function useEmployeeNames(): Record<string, string> {
     query: { limit: MAX_PAGE_SIZE },
   });
   return Object.fromEntries(
-    (data?.items ?? []).map(({ id, full_name, email }) => [
-      id,
-      full_name ?? email,
+    (data?.items ?? []).map(employee => [
+      employee.id,
+      getDisplayName(employee),
     ]),
   );
 }

@@ -29,7 +29,7 @@ export function addAuditCommands(program: Command, runtime: Runtime): void {
       );
       const labels = await loadEmployeeLabels(session, page.items);
       const rows = page.items.map(entry => ({
-        Time: formatInstant(entry.created_at, actor.timeZone),
+        Time: formatInstant(entry.created_at, actor.zoneHistory),
         Actor: entry.actor,
         Action: entry.action,
         Record: `${entry.entity} ${formatShortId(entry.record_id)}`,

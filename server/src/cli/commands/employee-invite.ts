@@ -7,7 +7,7 @@ import {
   sendInvitations,
   type InvitationReport,
 } from '../../features/invitations/service';
-import { resolveEmployee } from '../resolve-names';
+import { resolveEmployeeIds } from '../resolve-names';
 import type { CompanySession, Runtime } from '../runtime';
 
 export function assertInvitationsSent({ failed }: InvitationReport): void {
@@ -17,14 +17,13 @@ export function assertInvitationsSent({ failed }: InvitationReport): void {
   }
 }
 
-async function listUninvitedIds({ context, actor }: CompanySession) {
-  const invitations = await collectPages(page =>
+function listUninvited({ context, actor }: CompanySession) {
+  return collectPages(page =>
     listInvitations(context, actor, {
       ...page,
       status: 'uninvited',
     }),
   );
-  return invitations.map(invitation => invitation.employee_id);
 }
 
 export function addInviteCommand(group: Command, runtime: Runtime): void {
@@ -48,20 +47,10 @@ export function addInviteCommand(group: Command, runtime: Runtime): void {
         references: string[],
         options: { new?: boolean; message?: string },
       ) => {
-        const hasReferences = references.length > 0;
-        if (hasReferences === Boolean(options.new)) {
-          throw new CommandError('Either name the employees, or pass --new.');
-        }
         const session = await runtime.openCompany();
-        const ids = hasReferences
-          ? await Promise.all(
-              references.map(
-                async reference =>
-                  (await resolveEmployee(session, reference)).id,
-              ),
-            )
-          : await listUninvitedIds(session);
-
+        const ids = await resolveEmployeeIds(session, references, options, () =>
+          listUninvited(session),
+        );
         const { context, actor } = session;
         const report = await sendInvitations(context, actor, ids, {
           message: options.message,

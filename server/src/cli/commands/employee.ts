@@ -30,6 +30,7 @@ import {
 } from '../records/print-record';
 import { listAllSites, resolveEmployee, resolveSite } from '../resolve-names';
 import type { CompanySession, Runtime } from '../runtime';
+import { addAccessCommands } from './employee-access';
 import { addInviteCommand, assertInvitationsSent } from './employee-invite';
 
 const LEAVER_OPTIONS: FieldOptions = {
@@ -262,4 +263,5 @@ export function addEmployeeCommands(program: Command, runtime: Runtime): void {
     });
 
   addInviteCommand(group, runtime);
+  addAccessCommands(group, runtime);
 }

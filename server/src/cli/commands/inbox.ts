@@ -42,7 +42,7 @@ async function printRecords(
     Status: item.status,
     Employee: item.employee,
     Summary: item.summary,
-    Received: formatInstant(item.received_at, session.actor.timeZone),
+    Received: formatInstant(item.received_at, session.actor.zoneHistory),
   }));
   runtime.printResult(items, formatTable(rows, emptyMessage));
 }

@@ -56,8 +56,8 @@ export function addKeyCommands(program: Command, runtime: Runtime): void {
       const rows = keys.map(key => ({
         Id: formatShortId(key.id),
         Name: key.name,
-        Created: formatInstant(key.created_at, actor.timeZone),
-        Revoked: formatInstant(key.revoked_at, actor.timeZone),
+        Created: formatInstant(key.created_at, actor.zoneHistory),
+        Revoked: formatInstant(key.revoked_at, actor.zoneHistory),
       }));
       runtime.printResult(keys, formatTable(rows, 'No keys.'));
     });

@@ -125,7 +125,7 @@ export function addPunchCommands(program: Command, runtime: Runtime): void {
       const punch = await createPunch(session.context, session.actor, fields);
       runtime.printResult(
         punch,
-        `Added the punch ${describePunch(punch, session.actor.timeZone)}.`,
+        `Added the punch ${describePunch(punch, session.actor.zoneHistory)}.`,
       );
     });
 
@@ -141,7 +141,7 @@ export function addPunchCommands(program: Command, runtime: Runtime): void {
     .action(
       async (idPrefix: string, { at }: PunchOptions, command: Command) => {
         const session = await runtime.openCompany();
-        const { timeZone } = session.actor;
+        const { zoneHistory } = session.actor;
         const original = await resolvePunch(session, idPrefix);
         const fields = parseFieldOptions(
           command,
@@ -157,7 +157,7 @@ export function addPunchCommands(program: Command, runtime: Runtime): void {
         const punch = await createPunch(session.context, session.actor, fields);
         runtime.printResult(
           punch,
-          `Replaced the punch ${describePunch(original, timeZone)} with ${describePunch(punch, timeZone)}.`,
+          `Replaced the punch ${describePunch(original, zoneHistory)} with ${describePunch(punch, zoneHistory)}.`,
         );
       },
     );
@@ -184,7 +184,7 @@ export function addPunchCommands(program: Command, runtime: Runtime): void {
       );
       runtime.printResult(
         punch,
-        `Voided the punch ${describePunch(punch, session.actor.timeZone)}.`,
+        `Voided the punch ${describePunch(punch, session.actor.zoneHistory)}.`,
       );
     });
 

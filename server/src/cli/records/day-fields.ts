@@ -31,7 +31,7 @@ export async function loadDayFields(
   }
   const punchLines = listDayPunches(day).map(
     ({ punch, note }) =>
-      `${formatShortId(punch.id)}  ${formatInstant(punch.taken_at, day.plan.timezone)} ${punch.type}${note}`,
+      `${formatShortId(punch.id)}  ${formatInstant(punch.taken_at, actor.zoneHistory)} ${punch.type}${note}`,
   );
   return {
     Day: `${date}, ${day.status}, ${day.worked_minutes} min worked`,

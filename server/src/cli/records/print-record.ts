@@ -1,3 +1,4 @@
+import type { ZoneHistory } from '@muster/domain/company/zone-history';
 import { mkdir } from 'node:fs/promises';
 import { extname, join } from 'node:path';
 import type { Message } from '@muster/domain/messages/schemas';
@@ -41,10 +42,10 @@ async function saveMediaFiles(
 
 function formatMessage(
   { created_at, author_role, body }: Message,
-  timeZone: string,
+  zoneHistory: ZoneHistory,
 ): string {
   return indentLines(
-    `${formatInstant(created_at, timeZone)}, ${author_role}:\n${body}`,
+    `${formatInstant(created_at, zoneHistory)}, ${author_role}:\n${body}`,
     2,
   );
 }
@@ -84,8 +85,9 @@ export async function printRecord(
     Files: savedFiles?.join('\n') ?? fileHint,
   });
   const thread =
-    messages?.map(message => formatMessage(message, session.actor.timeZone)) ??
-    [];
+    messages?.map(message =>
+      formatMessage(message, session.actor.zoneHistory),
+    ) ?? [];
   runtime.printResult(
     { kind: kind.name, ...record, messages, saved_files: savedFiles },
     [heading, ...thread].join('\n\n'),

@@ -1,3 +1,4 @@
+import { describeOpenItem } from '@muster/domain/employees/open-items';
 import {
   employeePatchSchema,
   type OnboardingStatus,
@@ -35,6 +36,10 @@ export const profileKind: RecordKind<OnboardingStatus> = {
         'Field staff': employee.is_field,
         Joined: employee.joined_on,
         Left: employee.left_on,
+        'Employed before': employee.earlier_periods
+          .map(period => `${period.joined_on}..${period.left_on}`)
+          .join(', '),
+        'Still open': employee.open_items.map(describeOpenItem).join('; '),
         Note: employee.reviewer_note,
       },
       mediaPaths: employee.id_doc_path ? [employee.id_doc_path] : [],

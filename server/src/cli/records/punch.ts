@@ -1,6 +1,6 @@
 import { getPunchStatus } from '@muster/domain/punches/review-status';
 import type { AdminPunch } from '@muster/domain/punches/schemas';
-import { toLocalDate } from '@muster/domain/time/zone';
+import { getCompanyDate } from '@muster/domain/company/zone-history';
 import { formatInstant } from '../../core/format-instant';
 import {
   describePunch,
@@ -17,25 +17,25 @@ export const punchKind: RecordKind<PunchInboxStatus> = {
   ...punchSource,
 
   async getDetail(session, id) {
-    const { timeZone, companyId } = session.actor;
+    const { zoneHistory, companyId } = session.actor;
     const punch = await getPunch(session.context.db, companyId, id);
     const date =
-      punch.taken_at && toLocalDate(Date.parse(punch.taken_at), timeZone);
+      punch.taken_at && getCompanyDate(zoneHistory, Date.parse(punch.taken_at));
     return {
       record: punch,
       fields: {
         Status: getPunchStatus(punch),
-        Punch: describePunch(punch, timeZone),
+        Punch: describePunch(punch, zoneHistory),
         'Refused for': punch.rejection_code,
         Flags: punch.flags.join(', '),
-        "Phone's time": formatInstant(punch.device_taken_at, timeZone),
-        Received: formatInstant(punch.synced_at, timeZone),
+        "Phone's time": formatInstant(punch.device_taken_at, zoneHistory),
+        Received: formatInstant(punch.synced_at, zoneHistory),
         Position: punch.lat === null ? null : `${punch.lat}, ${punch.lng}`,
         'Accuracy (m)': punch.accuracy_m,
         'Inside site': punch.inside_site,
         Reason: punch.reason,
-        Voided: formatInstant(punch.voided_at, timeZone),
-        Reviewed: formatInstant(punch.reviewed_at, timeZone),
+        Voided: formatInstant(punch.voided_at, zoneHistory),
+        Reviewed: formatInstant(punch.reviewed_at, zoneHistory),
         ...(date ? await loadDayFields(session, punch.employee_id, date) : {}),
       },
       mediaPaths: punch.selfie_path ? [punch.selfie_path] : [],

@@ -27,7 +27,7 @@ export const regularizationKind: RecordKind<Regularization['status']> = {
       record: request,
       fields: {
         Status: request.status,
-        Proposed: describeChanges(items, actor.timeZone).join('\n'),
+        Proposed: describeChanges(items, actor.zoneHistory).join('\n'),
         Reason: request.reason,
         'Made by': request.created_by,
         ...(await loadDayFields(session, request.employee_id, request.date)),

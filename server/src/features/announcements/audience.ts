@@ -1,5 +1,6 @@
 import type { CompanyAnnouncement } from '@muster/domain/announcements/schemas';
 import sql, { type Sql } from 'sql-template-tag';
+import { filterCurrentStaff } from '../../core/db/employee-filters';
 import { queryRows, type Database } from '../../core/db/query';
 import type { AnnouncementDelivery } from '../../core/push/push';
 import type { NewChange } from '../../core/writes/log-queries';
@@ -24,7 +25,9 @@ export async function planDelivery(
     sql`
       SELECT id
       FROM employees AS reader
-      WHERE company_id = ${companyId} AND active AND ${ASSIGNED_SITE_IDS} && ${site_ids}`,
+      WHERE company_id = ${companyId}
+        AND ${filterCurrentStaff(sql`(SELECT published_on FROM announcements WHERE id = ${id})`)}
+        AND ${ASSIGNED_SITE_IDS} && ${site_ids}`,
   );
   return { id, companyId, employeeIds: readers.map(reader => reader.id) };
 }

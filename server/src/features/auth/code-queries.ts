@@ -2,7 +2,6 @@ import sql from 'sql-template-tag';
 import {
   executeStatement,
   queryOptionalRow,
-  queryRows,
   type Database,
 } from '../../core/db/query';
 
@@ -13,27 +12,32 @@ interface SignInCode {
   expires_at: string;
 }
 
-/** Resolves false, and stores nothing, when no active employee has `email`. */
-export async function replaceSignInCode(
+/** Resolves undefined, and stores nothing, when no active employee has `email`. */
+export function replaceSignInCode(
   db: Database,
   {
     email,
     codeHash,
     expiresAt,
   }: { email: string; codeHash: string; expiresAt: Date },
-): Promise<boolean> {
-  const rows = await queryRows(
+) {
+  return queryOptionalRow<{ left_on: string | null; timezone: string }>(
     db,
     sql`
-      INSERT INTO sign_in_codes (employee_id, code_hash, expires_at)
-      SELECT id, ${codeHash}, ${expiresAt}
-      FROM employees
-      WHERE email = ${email} AND active
-      ON CONFLICT (employee_id) DO UPDATE
-      SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, attempt_count = 0
-      RETURNING employee_id`,
+      WITH stored AS (
+        INSERT INTO sign_in_codes (employee_id, code_hash, expires_at)
+        SELECT id, ${codeHash}, ${expiresAt}
+        FROM employees
+        WHERE email = ${email} AND active
+        ON CONFLICT (employee_id) DO UPDATE
+        SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, attempt_count = 0
+        RETURNING employee_id
+      )
+      SELECT left_on, timezone
+      FROM stored
+      JOIN employees ON employees.id = stored.employee_id
+      JOIN companies ON companies.id = employees.company_id`,
   );
-  return rows.length > 0;
 }
 
 /** Also locks the code's row until the transaction ends. */

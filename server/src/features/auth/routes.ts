@@ -1,11 +1,14 @@
 import { authEndpoints } from '@muster/domain/auth/endpoints';
+import { sessionEndpoints } from '@muster/domain/sessions/endpoints';
 import { defineRoute } from '../../core/http/route';
+import { verifyActivationCode } from './activation-service';
+import { sendSignInCode, verifySignInCode } from './service';
 import {
   endSession,
+  listSessions,
   refreshSession,
-  sendSignInCode,
-  verifySignInCode,
-} from './service';
+  revokeSession,
+} from './session-service';
 
 export const authRoutes = [
   defineRoute(authEndpoints.requestCode, ({ context, body }) =>
@@ -14,10 +17,19 @@ export const authRoutes = [
   defineRoute(authEndpoints.verifyCode, ({ context, body }) =>
     verifySignInCode(context, body),
   ),
+  defineRoute(authEndpoints.activate, ({ context, body }) =>
+    verifyActivationCode(context, body),
+  ),
   defineRoute(authEndpoints.refreshTokens, ({ context, body }) =>
     refreshSession(context, body.refresh_token),
   ),
   defineRoute(authEndpoints.signOut, ({ context, body }) =>
     endSession(context, body.refresh_token),
+  ),
+  defineRoute(sessionEndpoints.listSessions, ({ context, actor, query }) =>
+    listSessions(context, actor, actor.employeeId, query),
+  ),
+  defineRoute(sessionEndpoints.deleteSession, ({ context, actor, params }) =>
+    revokeSession(context, actor, params.id),
   ),
 ];

@@ -1,31 +1,27 @@
 import { randomInt } from 'node:crypto';
 import {
+  MAX_CODE_ATTEMPTS,
   SIGN_IN_CODE_LENGTH,
   type CodeVerification,
   type TokenPair,
 } from '@muster/domain/auth/schemas';
-import { DAY_MS, MINUTE_MS } from '@muster/domain/time/calendar';
+import { hasAccessEnded } from '@muster/domain/employees/employment';
+import { MINUTE_MS } from '@muster/domain/time/calendar';
+import { toLocalDate } from '@muster/domain/time/zone';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
-import { runTransaction } from '../../core/db/transaction';
-import { ServiceError, createUnauthorizedError } from '../../core/errors';
+import { ServiceError } from '../../core/errors';
 import type { Mail } from '../../core/mail/mailer';
+import { deleteActivationCodes } from './activation-queries';
 import {
   deleteSignInCodes,
   recordCodeAttempt,
   replaceSignInCode,
 } from './code-queries';
-import {
-  deleteEmployeeSessions,
-  deleteSession,
-  insertSession,
-  rotateSession,
-  type Session,
-} from './session-queries';
+import { deleteEmployeeSessions } from './session-queries';
+import { openSession } from './session-service';
 
 const CODE_LIFETIME_MINUTES = 10;
-const MAX_CODE_ATTEMPTS = 5;
-export const SESSION_IDLE_LIMIT_MS = 90 * DAY_MS;
 
 function generateCode(): string {
   return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
@@ -50,14 +46,6 @@ function composeCodeMail({ email, code }: CodeVerification): Mail {
   };
 }
 
-function issueTokens({ tokens, clock }: Context, session: Session): TokenPair {
-  return {
-    access_token: tokens.signAccessToken(session, clock.now()),
-    refresh_token: tokens.signRefreshToken(session),
-    employee_id: session.employeeId,
-  };
-}
-
 /**
  * The mail server is checked for every address and the mail is sent after the
  * response, so that neither status nor latency reveals who is an employee.
@@ -74,14 +62,20 @@ export async function sendSignInCode(context: Context, email: string) {
   await context.rateLimits.consumeCode(context.secrets.hashText(email));
 
   const verification = { email, code: generateCode() };
-  const isEmployee = await replaceSignInCode(context.db, {
+  const employee = await replaceSignInCode(context.db, {
     email,
     codeHash: hashCode(context, verification),
     expiresAt: new Date(
       context.clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS,
     ),
   });
-  if (isEmployee) {
+  const canSignIn =
+    employee &&
+    !hasAccessEnded(
+      employee.left_on,
+      toLocalDate(context.clock.now(), employee.timezone),
+    );
+  if (canSignIn) {
     context.backgroundTasks.runTask('send sign-in code', () =>
       context.mailer.sendMail(composeCodeMail(verification)),
     );
@@ -96,55 +90,35 @@ export async function verifySignInCode(
   await context.rateLimits.consumeVerification(
     context.secrets.hashText(verification.email),
   );
-  const now = context.clock.now();
+  const codeHash = hashCode(context, verification);
 
-  // A wrong code returns instead of throwing, so that its attempt is committed.
-  const session = await runTransaction(context.db, async db => {
+  async function redeemCode(db: Database): Promise<string | undefined> {
     const storedCode = await recordCodeAttempt(db, verification.email);
     const isValid =
       storedCode &&
       storedCode.attempt_count <= MAX_CODE_ATTEMPTS &&
-      Date.parse(storedCode.expires_at) > now &&
-      storedCode.code_hash === hashCode(context, verification);
+      Date.parse(storedCode.expires_at) > context.clock.now() &&
+      storedCode.code_hash === codeHash;
     if (!isValid) {
       return undefined;
     }
     await deleteSignInCodes(db, [storedCode.employee_id]);
-    return insertSession(db, storedCode.employee_id, new Date(now));
-  });
+    return storedCode.employee_id;
+  }
 
-  if (!session) {
+  const tokens = await openSession(
+    context,
+    { ...verification, codeHash },
+    redeemCode,
+  );
+  if (!tokens) {
     throw new ServiceError(
       401,
       'invalid_code',
       'The code is wrong, used or expired.',
     );
   }
-  return issueTokens(context, session);
-}
-
-export async function refreshSession(
-  context: Context,
-  refreshToken: string,
-): Promise<TokenPair> {
-  const claims = context.tokens.verifyRefreshToken(refreshToken);
-  const now = context.clock.now();
-  const session = await rotateSession(context.db, claims, {
-    now: new Date(now),
-    idleCutoff: new Date(now - SESSION_IDLE_LIMIT_MS),
-  });
-  if (!session) {
-    throw createUnauthorizedError();
-  }
-  return issueTokens(context, session);
-}
-
-export async function endSession(
-  context: Context,
-  refreshToken: string,
-): Promise<void> {
-  const { sessionId } = context.tokens.verifyRefreshToken(refreshToken);
-  await deleteSession(context.db, sessionId);
+  return tokens;
 }
 
 /** Invalidates the employees' tokens and unused codes, and closes their sockets. */
@@ -153,5 +127,6 @@ export async function revokeCredentials(
   employeeIds: string[],
 ): Promise<void> {
   await deleteSignInCodes(db, employeeIds);
+  await deleteActivationCodes(db, employeeIds);
   await deleteEmployeeSessions(db, employeeIds);
 }

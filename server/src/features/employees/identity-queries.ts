@@ -1,4 +1,3 @@
-import type { Company } from '@muster/domain/company/schemas';
 import type { Employee } from '@muster/domain/employees/schemas';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { EMPLOYEE_ORDER } from '../../core/db/employee-filters';

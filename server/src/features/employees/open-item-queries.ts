@@ -17,6 +17,9 @@ export function listOpenItems(db: Database, employeeIds: string[]) {
         SELECT 'leave', id, employee_id, status, start_date, NULL, NULL
         FROM leave_requests WHERE status = 'pending'
         UNION ALL
+        SELECT 'leave_cancellation', id, employee_id, status, start_date, NULL, NULL
+        FROM leave_cancellations WHERE status = 'pending'
+        UNION ALL
         SELECT 'regularization', id, employee_id, status, date, NULL, NULL
         FROM regularizations WHERE status = 'pending'
         UNION ALL

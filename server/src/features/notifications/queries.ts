@@ -34,6 +34,8 @@ const RECORD_SUMMARY = sql`
   UNION ALL
   SELECT NULL, date, NULL FROM regularizations WHERE entity = 'regularization' AND id = record_id
   UNION ALL
+  SELECT device_name, NULL, NULL FROM sessions WHERE entity = 'session' AND id = record_id
+  UNION ALL
   SELECT title, NULL, NULL FROM tasks WHERE entity = 'task' AND id = record_id
   UNION ALL
   SELECT subject, NULL, NULL FROM tickets WHERE entity = 'ticket' AND id = record_id`;

@@ -21,13 +21,16 @@ function getCredentialTopic(actor: Actor): Topic {
 }
 
 function listTopics(actor: Actor): Topic[] {
-  return actor.kind === 'admin'
-    ? [`admins:${actor.companyId}`, getCredentialTopic(actor)]
-    : [
-        `company:${actor.companyId}`,
-        `employee:${actor.employeeId}`,
-        getCredentialTopic(actor),
-      ];
+  if (actor.kind === 'admin') {
+    return [`admins:${actor.companyId}`, getCredentialTopic(actor)];
+  }
+  const ownTopics: Topic[] = [
+    `employee:${actor.employeeId}`,
+    getCredentialTopic(actor),
+  ];
+  return actor.isLeaver
+    ? ownTopics
+    : [...ownTopics, `company:${actor.companyId}`];
 }
 
 export function encodeMessage(message: StreamMessage): Buffer {

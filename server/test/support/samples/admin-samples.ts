@@ -76,6 +76,13 @@ export const ADMIN_SAMPLES: SampleBuilders = {
   }),
   'POST /admin/sites': buildSiteRequest,
   'PATCH /admin/sites/:id': buildSiteRequest,
+  'GET /admin/employees/:id/sessions': ({ owner }) => ({
+    params: { id: owner.id },
+  }),
+  'POST /admin/employees/:id/activation-codes': ({ owner }) => ({
+    params: { id: owner.id },
+    body: { valid_days: 30, max_uses: 3 },
+  }),
   'POST /admin/employees': buildEmployeeRequest,
   'PATCH /admin/employees/:id': buildEmployeeRequest,
   'POST /admin/punches': ({ owner, takePastDate }) => ({

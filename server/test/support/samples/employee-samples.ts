@@ -56,6 +56,14 @@ export const EMPLOYEE_SAMPLES: SampleBuilders = {
     const { email } = await company.addEmployee();
     return { body: { email, code: await server.requestCode(email) } };
   },
+  'POST /auth/activate': async (_scenario, sendSample) => {
+    const { code } = await sendSample(
+      'POST /admin/employees/:id/activation-codes',
+    );
+    return {
+      body: { code, device_name: 'Test phone', attempt_id: randomUUID() },
+    };
+  },
   'POST /auth/refresh': buildRefreshRequest,
   'POST /auth/sign-out': buildRefreshRequest,
   'PUT /me/onboarding': async ({ company }) => {

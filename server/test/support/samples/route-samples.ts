@@ -61,6 +61,10 @@ const PARAM_BUILDERS: Record<string, ParamBuilder> = {
   punches: takeFieldOf('POST /admin/punches'),
   regularizations: takeFieldOf('POST /regularizations'),
   'shift-patterns': takeFieldOf('POST /admin/shift-patterns'),
+  async sessions(sendSample) {
+    await sendSample('POST /auth/activate');
+    return (await sendSample('GET /sessions')).items[0].id;
+  },
   sites: takeFieldOf('POST /admin/sites'),
   tasks: takeFieldOf('POST /admin/tasks'),
   tickets: takeFieldOf('POST /tickets'),

@@ -1,17 +1,24 @@
+import { MAX_CODE_ATTEMPTS } from '@muster/domain/auth/schemas';
 import { getStorePrefix } from '../../../../dev/preview/device/storage';
 import { createJpeg } from '../../../../server/test/support/sample-files';
 import { requireSuccess } from '../../../../server/test/support/test-client';
+import { waitUntil } from '../../../../server/test/support/wait-until';
 import type { Driver } from '../driver';
 import {
+  ERROR,
   FILLED,
+  LOADING,
+  goOffline,
   openPicker,
   pressButton,
   submitInvalidForm,
   type Catalogue,
+  type Scenario,
   type Step,
 } from '../scenario';
 
 const PIN = '482913';
+const LEAVER: Scenario = { name: 'leaver', user: 'leaver' };
 
 function enterPin({ phone, translate }: Driver, pin: string) {
   return phone.page
@@ -27,7 +34,19 @@ async function leaveAndReturn({ phone }: Driver) {
 /** The lock and the start-up failures are not routes, so they follow sign-in. */
 const SIGN_IN_STEPS: Record<string, Step> = {
   errors: submitInvalidForm('auth:signIn.send'),
-  async pinSetup({ phone, user, waitForText }) {
+  async triesUsedUp({ user, getField, getButton, waitForText }) {
+    await getField('auth:signIn.email').fill(user.email);
+    await getButton('auth:signIn.send').click();
+    for (let count = 0; count < MAX_CODE_ATTEMPTS; count++) {
+      await waitUntil(
+        async () => (await getField('auth:code.label').inputValue()) === '',
+      );
+      await getField('auth:code.label').fill('000000');
+    }
+    await waitForText('auth:code.usedUpTitle');
+  },
+  async pinSetup({ phone, user, getButton, waitForText }) {
+    await getButton('auth:code.changeEmail').click();
     await phone.signIn(user.email);
     await waitForText('auth:pin.setupTitle');
   },
@@ -42,7 +61,15 @@ const SIGN_IN_STEPS: Record<string, Step> = {
     await driver.waitForAlert();
   },
   forgotPinDialog: pressButton('auth:pin.forgot'),
-  async unlockFailed({ phone, waitForText }) {
+  async screenLockOffer(driver) {
+    await driver.phone.controls.setState({ unlock: 'unlocked' });
+    await driver.phone.restartApp();
+    await enterPin(driver, PIN);
+    await driver.waitForText('auth:deviceLock.title');
+  },
+  async unlockFailed({ phone, getButton, waitForText }) {
+    await getButton('auth:deviceLock.action').click();
+    await waitForText('auth:deviceLock.done');
     await phone.controls.setState({ unlock: 'failed', network: 'offline' });
     await phone.page.evaluate(
       key => localStorage.removeItem(key),
@@ -120,8 +147,53 @@ export const ACCOUNT_SCENARIOS = {
       ...FILLED,
       steps: { languageSheet: openPicker('profile:language.label') },
     },
+    {
+      name: 'withoutEmail',
+      user: 'withoutEmail',
+      steps: {
+        async signOutDialog(driver) {
+          await goOffline(driver);
+          await driver.getButton('auth:signOut.action').click();
+          await driver.waitForText('auth:signOut.titles.offline');
+        },
+      },
+    },
   ],
-  PersonalDetails: [FILLED],
+  PersonalDetails: [FILLED, LEAVER],
+  Sessions: [
+    {
+      name: 'filled',
+      user: 'withoutEmail',
+      steps: {
+        signOutDialog: ({ getButton }) =>
+          getButton('profile:sessions.signOut').first().click(),
+      },
+    },
+    LOADING,
+    ERROR,
+    {
+      name: 'unnamed',
+      user: 'beingDeactivated',
+      steps: {
+        async strandedPunch({ phone, user, getButton, translate }) {
+          await getButton('common:actions.back').click();
+          await getButton('navigation:punchAction.in').click();
+          await phone.controls.setState({ network: 'offline' });
+          await getButton('punch:actions.confirm.in').click();
+          await getButton('navigation:punchAction.out').waitFor();
+          await user.admin.patch(`/admin/employees/${user.id}`, {
+            active: false,
+          });
+          await phone.controls.setState({ network: 'online' });
+          await phone.waitForText(translate('auth:stranded.message'));
+        },
+      },
+    },
+  ],
+  Payslips: [LEAVER],
+  AttendanceHistory: [
+    { ...LEAVER, steps: { home: pressButton('common:actions.back') } },
+  ],
   PermissionsPrimer: [
     {
       name: 'partlyAllowed',
@@ -130,7 +202,21 @@ export const ACCOUNT_SCENARIOS = {
     },
   ],
   Onboarding: [{ name: 'personal', user: 'joiner', steps: ONBOARDING_STEPS }],
-  // Precedes SignIn, whose steps sign the shared phone in.
+  // These two precede SignIn, whose steps sign the shared phone in.
+  Activation: [
+    {
+      name: 'blank',
+      user: 'signedOut',
+      steps: {
+        errors: submitInvalidForm('auth:code.submit'),
+        async wrongCode({ getField, getButton, waitForText }) {
+          await getField('auth:activation.label').fill('7K2M-9QXD-4TBW');
+          await getButton('auth:code.submit').click();
+          await waitForText('auth:activation.refused');
+        },
+      },
+    },
+  ],
   CodeEntry: [
     {
       name: 'blank',

@@ -1,3 +1,4 @@
+import type { ZoneHistory } from '@muster/domain/company/zone-history';
 import {
   getPunchStatus,
   type ReviewStatus,
@@ -11,9 +12,9 @@ export type PunchInboxStatus = ReviewStatus | 'reviewed';
 
 export function describePunch(
   { type, taken_at }: Pick<AdminPunch, 'type' | 'taken_at'>,
-  timeZone: string,
+  zoneHistory: ZoneHistory,
 ): string {
-  return `${type ?? 'unknown type'} at ${formatInstant(taken_at, timeZone) || 'an unknown time'}`;
+  return `${type ?? 'unknown type'} at ${formatInstant(taken_at, zoneHistory) || 'an unknown time'}`;
 }
 
 export const punchSource: InboxSource<PunchInboxStatus> = {
@@ -33,7 +34,7 @@ export const punchSource: InboxSource<PunchInboxStatus> = {
       buildSummary(
         { ...punch, status: status ?? getPunchStatus(punch) },
         punch.synced_at,
-        `${describePunch(punch, actor.timeZone)}: ${punch.rejection_code ?? punch.flags.join(', ')}`,
+        `${describePunch(punch, actor.zoneHistory)}: ${punch.rejection_code ?? punch.flags.join(', ')}`,
       ),
     );
   },

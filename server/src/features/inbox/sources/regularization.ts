@@ -1,3 +1,4 @@
+import type { ZoneHistory } from '@muster/domain/company/zone-history';
 import { groupRequests } from '@muster/domain/regularizations/requests';
 import {
   regularizationStatusSchema,
@@ -10,24 +11,27 @@ import {
 import { buildSummary, summarizePage, type InboxSource } from '../source';
 import { describePunch } from './punch';
 
-function describeChange(item: Regularization, timeZone: string): string {
+function describeChange(
+  item: Regularization,
+  zoneHistory: ZoneHistory,
+): string {
   const { punch_type: type, proposed_time: taken_at, replaced_punch } = item;
-  const proposed = describePunch({ type, taken_at }, timeZone);
+  const proposed = describePunch({ type, taken_at }, zoneHistory);
   if (!replaced_punch) {
     return proposed;
   }
-  const replaced = describePunch(replaced_punch, timeZone);
+  const replaced = describePunch(replaced_punch, zoneHistory);
   return taken_at ? `${proposed} instead of ${replaced}` : `remove ${replaced}`;
 }
 
 /** One phrase for each regularization of a request, in time order. */
 export function describeChanges(
   items: Regularization[],
-  timeZone: string,
+  zoneHistory: ZoneHistory,
 ): string[] {
   return groupRequests(items)
     .flat()
-    .map(item => describeChange(item, timeZone));
+    .map(item => describeChange(item, zoneHistory));
 }
 
 export const regularizationSource: InboxSource<Regularization['status']> = {
@@ -46,7 +50,7 @@ export const regularizationSource: InboxSource<Regularization['status']> = {
       const request = items.filter(
         item => item.request_id === first.request_id,
       );
-      const summary = describeChanges(request, actor.timeZone).join('; ');
+      const summary = describeChanges(request, actor.zoneHistory).join('; ');
       return buildSummary(first, first.created_at, summary);
     });
   },

@@ -1,0 +1,71 @@
+import { sessionEndpoints } from '@muster/domain/sessions/endpoints';
+import type { Session } from '@muster/domain/sessions/schemas';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextButton } from '../../components/buttons/TextButton';
+import { ListCard } from '../../components/cards/ListCard';
+import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
+import { useApiMutation } from '../../hooks/api/useApiMutation';
+import { useErrorMessage } from '../../hooks/format/useErrorMessage';
+import { useFormat } from '../../hooks/format/useFormat';
+
+interface SessionCardProps {
+  session: Session;
+}
+
+export function SessionCard({ session }: SessionCardProps) {
+  const { id, created_at, last_used_at, is_current } = session;
+  const { t } = useTranslation(['profile', 'auth']);
+  const { formatDateTime } = useFormat();
+  const getErrorMessage = useErrorMessage();
+  const name = session.device_name ?? t('sessions.unnamed');
+  const removal = useApiMutation(
+    sessionEndpoints.deleteSession,
+    t('sessions.done', { name }),
+  );
+  const [isConfirming, setIsConfirming] = useState(false);
+  const details = [
+    created_at && t('sessions.signedIn', { time: formatDateTime(created_at) }),
+    !is_current &&
+      t('sessions.lastUsed', { time: formatDateTime(last_used_at) }),
+  ];
+
+  function closeDialog() {
+    setIsConfirming(false);
+    removal.reset();
+  }
+
+  return (
+    <ListCard
+      icon={Smartphone}
+      iconColor={is_current ? 'good' : 'muted'}
+      title={name}
+      subtitle={details.filter(Boolean).join('\n')}
+      badge={
+        is_current ? { label: t('sessions.current'), tone: 'good' } : undefined
+      }
+    >
+      {!is_current && (
+        <TextButton
+          icon={LogOut}
+          label={t('sessions.signOut')}
+          color="bad"
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+      <ConfirmDialog
+        isVisible={isConfirming && !removal.isSuccess}
+        title={t('sessions.confirmTitle', { name })}
+        message={t('sessions.confirmMessage')}
+        confirmLabel={t('auth:signOut.action')}
+        isDestructive
+        isBusy={removal.isPending}
+        errorMessage={removal.error && getErrorMessage(removal.error)}
+        onConfirm={() => removal.mutate({ params: { id } })}
+        onCancel={closeDialog}
+      />
+    </ListCard>
+  );
+}
