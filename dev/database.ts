@@ -4,7 +4,7 @@ import pg from 'pg';
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL || 'postgres://postgres@localhost:5432/muster_dev';
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
@@ -15,7 +15,7 @@ function replaceDatabaseName(databaseUrl: string, name: string): string {
 }
 
 /** Runs a statement in the `postgres` database of the same server. */
-async function queryMaintenanceDatabase(
+export async function queryMaintenanceDatabase(
   databaseUrl: string,
   text: string,
   values: string[] = [],

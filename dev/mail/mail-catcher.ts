@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 interface CaughtMail {
   to: string;
@@ -22,12 +22,14 @@ export interface MailCatcher {
 /** Starts a real SMTP server on loopback that keeps its mail in memory. */
 export async function startMailCatcher(
   requestedPort = 0,
+  options: SMTPServerOptions = {},
 ): Promise<MailCatcher> {
   const mails: CaughtMail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    ...options,
     onData(stream, session, callback) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         const code = /\b\d{6}\b/.exec(subject)?.[0];

@@ -2,11 +2,16 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, it } from 'node:test';
 import type { Change } from '@muster/domain/changes/schemas';
-import { CLOSE_CODE_UNAUTHORIZED } from '@muster/domain/changes/stream-protocol';
+import {
+  CLOSE_CODE_TRY_AGAIN,
+  CLOSE_CODE_UNAUTHORIZED,
+} from '@muster/domain/changes/stream-protocol';
 import { revokeAdminKey } from '../src/features/admin-keys/service';
 import { insertPendingChanges } from '../src/core/writes/log-queries';
 import { closeContext, createContext } from '../src/core/context';
 import { runTransaction } from '../src/core/db/transaction';
+import { PHONES_PER_GROUP } from '../src/features/stream/fetch-pacer';
+import { MAX_SOCKETS } from '../src/features/stream/subscriptions';
 import { startServer } from '../src/server';
 import { requireSuccess, type TestClient } from './support/test-client';
 import { TEST_SITE, type TestCompany } from './support/test-company';
@@ -181,5 +186,77 @@ describe('/stream on another server', () => {
       await waitUntil(() => stream.closeCode),
       CLOSE_CODE_UNAUTHORIZED,
     );
+  });
+});
+
+describe('the limits of /stream', () => {
+  it('tells a rate-limited phone to try again', async () => {
+    const employee = await (await server.createCompany()).addEmployee();
+    await Promise.allSettled(
+      Array.from({ length: 3000 }, () =>
+        peerContext.rateLimits.consumeRequest(employee.id),
+      ),
+    );
+    const stream = await openPeerSocket(employee.getAccessToken());
+    assert.equal(stream.closeCode, CLOSE_CODE_TRY_AGAIN);
+  });
+
+  it("closes a token's oldest socket past the cap", async () => {
+    const employee = await (await server.createCompany()).addEmployee();
+    const oldest = await openPeerSocket(employee.getAccessToken());
+    const others = await Promise.all(
+      Array.from({ length: MAX_SOCKETS.employee }, () =>
+        openPeerSocket(employee.getAccessToken()),
+      ),
+    );
+    assert.equal(await waitUntil(() => oldest.closeCode), CLOSE_CODE_TRY_AGAIN);
+    assert.ok(others.every(stream => stream.closeCode === undefined));
+  });
+});
+
+describe('a write that reaches many phones', async () => {
+  const company = await server.createCompany();
+  const employees = await Promise.all(
+    Array.from({ length: PHONES_PER_GROUP + 2 }, () => company.addEmployee()),
+  );
+  const streams = await Promise.all(
+    employees.map(employee => openPeerSocket(employee.getAccessToken())),
+  );
+
+  /** Each element of `writes` lists the employees that one write changes. */
+  async function countDelayedPhones(writes: (string | null)[][]) {
+    const id = randomUUID();
+    for (const employeeIds of writes) {
+      const changes = employeeIds.map(employeeId => ({
+        entity: 'payslip' as const,
+        id,
+        employeeId,
+      }));
+      server.clock.advanceTime(1);
+      await insertPendingChanges(
+        server.context.db,
+        company.id,
+        changes,
+        new Date(clock.now()),
+      );
+    }
+    const received = await Promise.all(
+      streams.map(stream =>
+        waitUntil(() => stream.changes.find(change => change.id === id)),
+      ),
+    );
+    return received.filter(change => change.fetch_delay_ms).length;
+  }
+
+  it('delays the fetches beyond the first group', async () => {
+    assert.equal(await countDelayedPhones([[null]]), 2);
+  });
+
+  it('does so too when each phone has a change of its own', async () => {
+    assert.equal(await countDelayedPhones([employees.map(({ id }) => id)]), 2);
+  });
+
+  it('differs from as many separate writes, which delay nobody', async () => {
+    assert.equal(await countDelayedPhones(employees.map(({ id }) => [id])), 0);
   });
 });

@@ -98,6 +98,17 @@ describe('headers', () => {
     assert.equal(JSON.parse(logLine).route, '/health');
   });
 
+  it('compresses a read for a client that accepts gzip', async () => {
+    const { getAccessToken } = await company.addEmployee();
+    const response = await fetch(`${server.url}/home`, {
+      headers: {
+        authorization: `Bearer ${getAccessToken()}`,
+        'accept-encoding': 'gzip',
+      },
+    });
+    assert.equal(response.headers.get('content-encoding'), 'gzip');
+  });
+
   it('forbids caching', async () => {
     assert.equal(
       (await company.admin.get('/admin/company')).headers.get('cache-control'),

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, describe, it } from 'node:test';
+import { mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, describe, it, type TestContext } from 'node:test';
 import { MAX_MEDIA_BYTES } from '@muster/domain/media/schemas';
+import { DAY_MS } from '@muster/domain/time/calendar';
 import sharp from 'sharp';
+import { DAILY_QUOTA_BYTES } from '../src/features/media/service';
 import { assertError } from './support/assert-error';
 import {
   SAMPLE_PDF,
@@ -20,8 +25,13 @@ after(() => server.stop());
 const uploadReceipt = (file: Buffer | string) =>
   employee.upload('/media', file, { kind: 'receipt' });
 
-async function storeAndDownload(file: Buffer): Promise<Buffer> {
-  const { path } = await requireSuccess(uploadReceipt(file));
+async function storeAndDownload(
+  file: Buffer,
+  kind = 'receipt',
+): Promise<Buffer> {
+  const { path } = await requireSuccess(
+    employee.upload('/media', file, { kind }),
+  );
   return requireSuccess(employee.get(`/media/${path}`));
 }
 
@@ -106,6 +116,51 @@ describe('POST /media', () => {
     assertError(await uploadReceipt(photo), 413, 'image_too_large');
   });
 
+  it('refuses a progressive JPEG of 50 megapixels by its header', async () => {
+    const photo = await createImage(8, 8)
+      .jpeg({ progressive: true })
+      .toBuffer();
+    const frameHeaderIndex = photo.indexOf(Buffer.from([0xff, 0xc2]));
+    photo.writeUInt16BE(6120, frameHeaderIndex + 5);
+    photo.writeUInt16BE(8160, frameHeaderIndex + 7);
+    assertError(await uploadReceipt(photo), 413, 'image_too_large');
+  });
+
+  it('refuses a 16-bit PNG of over 12.5 megapixels', async () => {
+    const photo = await createImage(3600, 3600)
+      .toColourspace('grey16')
+      .png({ compressionLevel: 1 })
+      .toBuffer();
+    assertError(await uploadReceipt(photo), 413, 'image_too_large');
+  });
+
+  it("accepts a camera's JPEG of 50 megapixels", async () => {
+    const photo = await createImage(8160, 6120)
+      .jpeg({ optimiseCoding: false })
+      .toBuffer();
+    const stored = await storeAndDownload(photo, 'selfie');
+    assert.equal((await sharp(stored).metadata()).width, 1280);
+  });
+
+  it('keeps a large upload in a temporary file only until it answers', async t => {
+    const systemDirectory = tmpdir();
+    const directory = await mkdtemp(join(systemDirectory, 'muster-test-'));
+    process.env.TMPDIR = directory;
+    t.after(() => {
+      process.env.TMPDIR = systemDirectory;
+      return rm(directory, { recursive: true });
+    });
+    const entryCounts: number[] = [];
+    const countEntries = async () =>
+      void entryCounts.push((await readdir(directory)).length);
+    t.mock.method(server.context.mediaStore, 'saveFile', countEntries);
+
+    await uploadReceipt(Buffer.concat([SAMPLE_PDF], 1024 * 1024));
+
+    await countEntries();
+    assert.deepEqual(entryCounts, [1, 0]);
+  });
+
   it('takes only an ID photo before approval', async () => {
     const joiner = await company.addEmployee({ onboarding_status: 'draft' });
     const photo = await createJpeg();
@@ -118,6 +173,139 @@ describe('POST /media', () => {
       403,
       'not_approved',
     );
+  });
+});
+
+describe('a selfie as the app sends it', () => {
+  const createSelfie = () => createImage(72, 96).jpeg({ quality: 95 });
+
+  it('keeps its picture byte for byte, and nothing else', async () => {
+    const tagged = await createSelfie()
+      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '12/1 58/1 0/1' } })
+      .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/"/>')
+      .withIccProfile('srgb')
+      .toBuffer();
+    const comment = Buffer.from('\xff\xfe\0\x06note', 'latin1');
+    const trailingImage = tagged;
+    const selfie = Buffer.concat([
+      tagged.subarray(0, 2),
+      comment,
+      tagged.subarray(2),
+      trailingImage,
+    ]);
+    assert.deepEqual(
+      await storeAndDownload(selfie, 'selfie'),
+      await createSelfie().toBuffer(),
+    );
+  });
+
+  it('loses a comment that follows its picture', async () => {
+    const photo = await createSelfie().toBuffer();
+    const comment = Buffer.from('\xff\xfe\0\x06note', 'latin1');
+    const selfie = Buffer.concat([
+      photo.subarray(0, -2),
+      comment,
+      photo.subarray(-2),
+    ]);
+    assert.equal(
+      (await storeAndDownload(selfie, 'selfie')).includes('note'),
+      false,
+    );
+  });
+
+  it('is still turned upright when it has an orientation', async () => {
+    const selfie = await createSelfie()
+      .withMetadata({ orientation: 6 })
+      .toBuffer();
+    const stored = await storeAndDownload(selfie, 'selfie');
+    assert.equal((await sharp(stored).metadata()).width, 96);
+  });
+
+  it('is refused when its picture breaks off', async () => {
+    const selfie = (await createSelfie().toBuffer()).subarray(0, -20);
+    assertError(
+      await employee.upload('/media', selfie, { kind: 'selfie' }),
+      415,
+      'unsupported_media_type',
+    );
+  });
+});
+
+describe('the daily quota', () => {
+  async function exhaustDocumentQuota() {
+    const uploader = await company.addEmployee();
+    await server.context.db.query(
+      'UPDATE media SET quota_bytes = $1 WHERE path = $2',
+      [DAILY_QUOTA_BYTES.documents, await uploader.uploadPhoto('receipt')],
+    );
+    return (kind: string) =>
+      createJpeg().then(photo => uploader.upload('/media', photo, { kind }));
+  }
+
+  it('answers 429 with Retry-After', async () => {
+    const uploadPhoto = await exhaustDocumentQuota();
+    const response = await uploadPhoto('receipt');
+    assertError(response, 429, 'upload_quota_exceeded');
+    assert.equal(response.headers.get('retry-after'), '3600');
+  });
+
+  it('counts selfies apart from documents', async () => {
+    const uploadPhoto = await exhaustDocumentQuota();
+    assert.equal((await uploadPhoto('selfie')).status, 201);
+  });
+
+  it("counts no colleague's uploads", async () => {
+    await exhaustDocumentQuota();
+    assert.equal((await uploadReceipt(SAMPLE_PDF)).status, 201);
+  });
+
+  it('forgets an upload after 24 hours', async () => {
+    const uploadPhoto = await exhaustDocumentQuota();
+    server.clock.advanceTime(DAY_MS);
+    assert.equal((await uploadPhoto('receipt')).status, 201);
+  });
+});
+
+describe('a media disk that takes no file', () => {
+  /** A file in the directory's place fails every save, also for root. */
+  async function breakDisk(t: TestContext) {
+    const { MEDIA_DIR } = server.environment;
+    await rename(MEDIA_DIR, `${MEDIA_DIR}.moved`);
+    await writeFile(MEDIA_DIR, '');
+    t.after(async () => {
+      await rm(MEDIA_DIR);
+      await rename(`${MEDIA_DIR}.moved`, MEDIA_DIR);
+    });
+    const uploader = await company.addEmployee();
+    const response = await uploader.upload('/media', SAMPLE_PDF, {
+      kind: 'receipt',
+    });
+    assertError(response, 503, 'storage_unavailable');
+    return uploader;
+  }
+
+  it('shows in /health, which still answers 200', async t => {
+    await breakDisk(t);
+    assert.deepEqual(await requireSuccess(server.anonymous.get('/health')), {
+      status: 'degraded',
+      problems: ['storage_unavailable'],
+    });
+  });
+
+  it('uses up no quota', async t => {
+    const { id } = await breakDisk(t);
+    const { rowCount } = await server.context.db.query(
+      'SELECT FROM media WHERE employee_id = $1',
+      [id],
+    );
+    assert.equal(rowCount, 0);
+  });
+
+  it('leaves /health once a file is saved again', async () => {
+    await employee.uploadPhoto('selfie');
+    assert.deepEqual(await requireSuccess(server.anonymous.get('/health')), {
+      status: 'ok',
+    });
   });
 });
 

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import type { Change } from '@muster/domain/changes/schemas';
+import type { StreamedChange } from '@muster/domain/changes/stream-protocol';
 import { WebSocket } from 'ws';
 import { waitUntil } from './wait-until';
 
@@ -8,7 +8,7 @@ export async function openTestSocket(serverUrl: string, token: string) {
   const socket = new WebSocket(`${serverUrl}/stream`);
   const state = {
     socket,
-    changes: [] as Change[],
+    changes: [] as StreamedChange[],
     isSubscribed: false,
     closeCode: undefined as number | undefined,
   };

@@ -31,7 +31,12 @@ async function sendFile(
     response.attachment(fileName);
   }
   response.type(mime);
-  response.setTimeout(DOWNLOAD_IDLE_TIMEOUT_MS);
+  response.setTimeout(DOWNLOAD_IDLE_TIMEOUT_MS, () => {
+    // With nothing unsent, it is the content that is slow, and not the reader.
+    if (response.socket?.writableLength) {
+      response.destroy();
+    }
+  });
   if (Buffer.isBuffer(content)) {
     response.send(content);
   } else {

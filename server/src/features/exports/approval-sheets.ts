@@ -3,7 +3,6 @@ import type { DateRange } from '@muster/domain/api/fields';
 import { splitIntoInstalments } from '@muster/domain/money/arithmetic';
 import { toLocalDate } from '@muster/domain/time/zone';
 import type { AdminActor } from '../../core/auth/actors';
-import type { Context } from '../../core/context';
 import { iteratePages } from '../../core/db/iterate-pages';
 import {
   listApprovedAdvances,
@@ -17,6 +16,7 @@ import {
   defineColumn,
   type Column,
   type Sheet,
+  type SheetSource,
 } from './sheet';
 
 const RECORDS_PER_BATCH = 200;
@@ -40,7 +40,7 @@ function toOptionalDate(
 }
 
 export function createClaimSheet(
-  { db }: Context,
+  { db }: SheetSource,
   actor: AdminActor,
   range: DateRange,
 ): Sheet {
@@ -71,7 +71,7 @@ export function createClaimSheet(
 }
 
 export function createAdvanceSheet(
-  { db }: Context,
+  { db }: SheetSource,
   actor: AdminActor,
   range: DateRange,
 ): Sheet {

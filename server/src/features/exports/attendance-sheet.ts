@@ -2,7 +2,6 @@ import type { DateRange } from '@muster/domain/api/fields';
 import { sumBy } from '@muster/domain/collections/sum-by';
 import { getMonth, listDates } from '@muster/domain/time/calendar';
 import type { AdminActor } from '../../core/auth/actors';
-import type { Context } from '../../core/context';
 import { listLeaveTypeNames } from '../timesheets/period-queries';
 import { loadPeriodScope } from '../timesheets/scope';
 import {
@@ -11,6 +10,7 @@ import {
   defineColumn,
   type Column,
   type Sheet,
+  type SheetSource,
 } from './sheet';
 import {
   defineFigureColumn,
@@ -76,7 +76,7 @@ function listColumns(
 
 /** The muster roll: a row for each employee, and a column for each date of the pay period. */
 export async function createAttendanceSheet(
-  { db, clock }: Context,
+  { db, clock }: SheetSource,
   actor: AdminActor,
   monthRange: DateRange,
 ): Promise<Sheet> {

@@ -3,7 +3,6 @@ import type { Instalment } from '@muster/domain/advances/schemas';
 import type { DateRange } from '@muster/domain/api/fields';
 import { getMonth } from '@muster/domain/time/calendar';
 import type { AdminActor } from '../../core/auth/actors';
-import type { Context } from '../../core/context';
 import { iteratePages } from '../../core/db/iterate-pages';
 import {
   listAdvancesInRepayment,
@@ -15,6 +14,7 @@ import {
   defineColumn,
   type Column,
   type Sheet,
+  type SheetSource,
 } from './sheet';
 
 const ADVANCES_PER_BATCH = 200;
@@ -66,7 +66,7 @@ function listInstalmentRows(
 }
 
 export function createInstalmentSheet(
-  { db }: Context,
+  { db }: SheetSource,
   actor: AdminActor,
   range: DateRange,
 ): Sheet {

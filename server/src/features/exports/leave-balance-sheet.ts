@@ -5,7 +5,6 @@ import {
 } from '@muster/domain/leave/month-end';
 import { getYear } from '@muster/domain/time/calendar';
 import type { AdminActor } from '../../core/auth/actors';
-import type { Context } from '../../core/context';
 import { requireRecord } from '../../core/errors';
 import { getLedgersByEmployee } from '../leave/ledger-queries';
 import { listEmployeesInRange } from './queries';
@@ -16,6 +15,7 @@ import {
   type Column,
   type ExportedEmployee,
   type Sheet,
+  type SheetSource,
 } from './sheet';
 
 /** Small, because computing a batch blocks the event loop that also serves punches. */
@@ -48,7 +48,7 @@ const COLUMNS: Column<BalanceRow>[] = [
 
 /** A row for each employee and each leave type that they have or took. */
 export async function createLeaveBalanceSheet(
-  { db }: Context,
+  { db }: SheetSource,
   actor: AdminActor,
   month: DateRange,
 ): Promise<Sheet> {

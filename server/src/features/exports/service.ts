@@ -1,9 +1,12 @@
-import { Readable } from 'node:stream';
+import { once } from 'node:events';
+import { PassThrough } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import type { ExportKind, ExportQuery } from '@muster/domain/exports/schemas';
 import { SPREADSHEET_MIME_TYPES } from '@muster/domain/imports/admin-endpoints';
 import { getMonthRange } from '@muster/domain/time/calendar';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
+import { runLongRead } from '../../core/db/long-read';
 import { createAdvanceSheet, createClaimSheet } from './approval-sheets';
 import { createAttendanceSheet } from './attendance-sheet';
 import { encodeCsv } from './encode-csv';
@@ -11,6 +14,10 @@ import { encodeXlsx } from './encode-xlsx';
 import { createInstalmentSheet } from './instalment-sheet';
 import { createLeaveBalanceSheet } from './leave-balance-sheet';
 import { createTimesheetSheet } from './timesheet-sheet';
+import type { SheetSource } from './sheet';
+
+/** Holds a month of 10,000 people, so that a slow reader delays no other export. */
+const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
 
 const SHEET_FACTORIES = {
   attendance: createAttendanceSheet,
@@ -28,14 +35,13 @@ interface ExportRequest extends ExportQuery {
   onProgress?(rowCount: number): void;
 }
 
-/** `content` is computed as it is read. On a failure it emits `error`, and never `end`. */
-export async function createExport(
-  context: Context,
+async function* generateContent(
+  source: SheetSource,
   actor: AdminActor,
   { kind, month, format, onProgress }: ExportRequest,
 ) {
   const { columns, rowBatches } = await SHEET_FACTORIES[kind](
-    context,
+    source,
     actor,
     getMonthRange(month),
   );
@@ -49,11 +55,34 @@ export async function createExport(
     }
   }
 
-  const name = `${kind}-${month}`;
-  const chunks = ENCODERS[format]({ columns, rowBatches: countRows() }, name);
+  const sheet = { columns, rowBatches: countRows() };
+  yield* ENCODERS[format](sheet, `${kind}-${month}`);
+}
+
+/**
+ * Resolves with the first bytes, and computes the rest from the same snapshot.
+ * On a later failure, `content` emits `error`, and never `end`.
+ */
+export async function createExport(
+  context: Context,
+  actor: AdminActor,
+  request: ExportRequest,
+) {
+  const content = new PassThrough({
+    readableHighWaterMark: MAX_BUFFERED_BYTES,
+  });
+  runLongRead(context, actor.companyId, db =>
+    pipeline(
+      generateContent({ db, clock: context.clock }, actor, request),
+      content,
+    ),
+  ).catch(error => content.destroy(error));
+  await once(content, 'readable');
+
+  const { kind, month, format } = request;
   return {
     mime: SPREADSHEET_MIME_TYPES[format],
-    fileName: `${name}.${format}`,
-    content: Readable.from(chunks),
+    fileName: `${kind}-${month}.${format}`,
+    content,
   };
 }

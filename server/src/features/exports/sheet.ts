@@ -1,4 +1,12 @@
 import type { Employee } from '@muster/domain/employees/schemas';
+import type { Clock } from '../../core/context';
+import type { Database } from '../../core/db/query';
+
+/** Every statement on `db` sees the same snapshot. */
+export interface SheetSource {
+  db: Database;
+  clock: Clock;
+}
 
 export type CellValue = string | number | null;
 

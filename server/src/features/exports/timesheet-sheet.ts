@@ -6,7 +6,6 @@ import {
   type Figures,
 } from '@muster/domain/timesheets/figures';
 import type { AdminActor } from '../../core/auth/actors';
-import type { Context } from '../../core/context';
 import { iterateTimesheetRows } from '../timesheets/load-timesheets';
 import type { TimesheetRow } from '../timesheets/queries';
 import { loadPeriodScope, type PeriodScope } from '../timesheets/scope';
@@ -16,6 +15,7 @@ import {
   defineColumn,
   type Column,
   type Sheet,
+  type SheetSource,
 } from './sheet';
 
 export type ExportedTimesheet = TimesheetRow & TimesheetRow['employee'];
@@ -49,7 +49,7 @@ function sumPayable({ totals, adjustments }: TimesheetRow): Figures {
 
 /** It leaves out confirmations, which can still arrive after the closing. */
 export async function createTimesheetSheet(
-  { db, clock }: Context,
+  { db, clock }: SheetSource,
   actor: AdminActor,
   monthRange: DateRange,
 ): Promise<Sheet> {
