@@ -205,6 +205,11 @@ it('refuses a half day that needs more work than a full one', async () => {
   );
 });
 
+it('tells the staff of a change to the pay rules', async () => {
+  await fixture.admin.patch('/admin/company', { full_day_pct: 90 });
+  assert.deepEqual(await fixture.listNotifications(), ['timesheet revised']);
+});
+
 describe('a confirmation', () => {
   const sendConfirmation = (body?: object) =>
     fixture.employee.post('/timesheets/2027-02/confirm', body);

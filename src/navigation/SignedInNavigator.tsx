@@ -36,6 +36,7 @@ import { TasksScreen } from '../screens/tasks/TasksScreen';
 import { TicketFormScreen } from '../screens/tickets/TicketFormScreen';
 import { TicketThreadScreen } from '../screens/tickets/TicketThreadScreen';
 import { TicketsScreen } from '../screens/tickets/TicketsScreen';
+import { TimesheetScreen } from '../screens/timesheets/TimesheetScreen';
 import { TrackingStatusScreen } from '../screens/tracking/TrackingStatusScreen';
 import { PendingUploadsScreen } from '../screens/uploads/PendingUploadsScreen';
 import type { RootStackParamList } from '../types/navigation';
@@ -91,6 +92,7 @@ export function SignedInNavigator() {
         component={LeaveCancellationScreen}
       />
       <Stack.Screen name="LeaveStatement" component={LeaveStatementScreen} />
+      <Stack.Screen name="Timesheet" component={TimesheetScreen} />
       <Stack.Screen name="PayslipDetail" component={PayslipDetailScreen} />
       <Stack.Screen name="PayslipPdf" component={PayslipPdfScreen} />
       <Stack.Screen name="Expenses" component={ExpensesScreen} />

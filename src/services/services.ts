@@ -21,6 +21,7 @@ import { startQueryPersistence } from './queries/query-persistence';
 import { startLiveRefresh } from './queries/start-live-refresh';
 import { startReminders } from './reminders/start-reminders';
 import { createChangeStream } from './stream/change-stream';
+import { startTimesheetRefresh } from './timesheets/timesheet-cache';
 import { startTracking } from './tracking/start-tracking';
 import type { Services } from './types';
 import { createReadMarks } from './writes/read-marks';
@@ -117,6 +118,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     backgroundSync.start(),
     backgroundSync.afterFetch(auth.flushSignOuts),
     startTracking(services, backgroundSync),
+    startTimesheetRefresh(services, backgroundSync),
     startReminders(services, backgroundSync),
     startNotifications(services, backgroundSync),
     startOnboardingDraftUpdates(services),

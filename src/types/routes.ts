@@ -28,6 +28,8 @@ export type StackParamList = {
   LeaveCancellation: { id: string; date?: string };
   /** `id` is the leave type's. */
   LeaveStatement: { id: string; year?: number };
+  /** By default the current pay period. */
+  Timesheet: { month: string } | undefined;
   PayslipDetail: { id: string };
   PayslipPdf: { id: string };
   Expenses: undefined;

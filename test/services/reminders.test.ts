@@ -222,3 +222,26 @@ describe('timed reminders', () => {
     await waitUntil(() => scheduled.size + displayed.size === 0);
   });
 });
+
+describe('a timesheet with days to mend', () => {
+  const FEBRUARY_ID = 'reminder/timesheet/2027-02';
+
+  function waitForTimesheetReminder({ device }: TestPhone) {
+    return waitUntil(() => device.notifications.scheduled.get(FEBRUARY_ID));
+  }
+
+  test('it reminds three days before the period ends', async t => {
+    const { phone } = await startSignedInPhone(t);
+    const { triggerAt } = await waitForTimesheetReminder(phone);
+    assert.ok(Math.abs(triggerAt - parseTime('02-25 10:00')) < MINUTE_MS);
+  });
+
+  test('it reminds only once, also across a restart', async t => {
+    const { phone } = await startSignedInPhone(t);
+    await waitForTimesheetReminder(phone);
+    setTime(phone, '02-25 20:00');
+    await phone.restartApp();
+    await phone.device.background.runPeriodicTask();
+    assert.equal(phone.device.notifications.scheduled.has(FEBRUARY_ID), false);
+  });
+});

@@ -17,6 +17,7 @@ export const notificationSchema = z
       'session',
       'task',
       'ticket',
+      'timesheet',
     ]),
     record_id: idSchema,
     /** The record's title, subject, reason, category or leave type. */

@@ -51,3 +51,12 @@ export function getPayPeriodOn(calendar: PayCalendar, date: string): PayPeriod {
     ? period
     : getPayPeriod(calendar, addMonths(period.month, 1));
 }
+
+/** The period of `today` and the one before it, oldest first, by the start day alone. */
+export function listRecentMonths(
+  startDay: number,
+  today: string,
+): [string, string] {
+  const { month } = getPayPeriodOn({ startDay, closedPeriods: [] }, today);
+  return [addMonths(month, -1), month];
+}

@@ -10,10 +10,12 @@ const BAR_HEIGHT = 10;
 interface SplitBarProps {
   /** Each `label`, such as "Take-home 83%", is shown below the bar. */
   segments: readonly { label: string; value: number; tone: Tone }[];
+  /** False where the text around the bar already gives its figures. */
+  hasLegend?: boolean;
 }
 
 /** Shows how a whole divides into parts. */
-export function SplitBar({ segments }: SplitBarProps) {
+export function SplitBar({ segments, hasLegend = true }: SplitBarProps) {
   const visibleSegments = segments.filter(({ value }) => value > 0);
   const total = sumBy(visibleSegments, segment => segment.value);
   return (
@@ -28,13 +30,15 @@ export function SplitBar({ segments }: SplitBarProps) {
           </View>
         ))}
       </View>
-      <View style={styles.legend}>
-        {segments.map(({ label }) => (
-          <Text key={label} variant="caption" color="muted">
-            {label}
-          </Text>
-        ))}
-      </View>
+      {hasLegend && (
+        <View style={styles.legend}>
+          {segments.map(({ label }) => (
+            <Text key={label} variant="caption" color="muted">
+              {label}
+            </Text>
+          ))}
+        </View>
+      )}
     </View>
   );
 }

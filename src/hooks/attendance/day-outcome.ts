@@ -8,7 +8,7 @@ export function getLeftEarlyMinutes(day: DaySummary): number {
   return day.early_breakdown?.has_shift_ended ? day.early_minutes : 0;
 }
 
-/** Includes the open stretch, which a period's totals do not. */
+/** Includes the open work interval, which `worked_minutes` does not. */
 export function getElapsedMinutes(day: DaySummary): number {
   return day.worked_minutes + day.open_minutes;
 }

@@ -4,7 +4,7 @@ import type { RootStackParamList } from '../../types/navigation';
 
 interface Route {
   name: keyof RootStackParamList;
-  params?: { id: string };
+  params?: { month: string } | { id: string };
 }
 
 const DETAIL_SCREENS = {
@@ -35,6 +35,8 @@ export function getRecordRoute({
       return { name: 'Regularizations' };
     case 'session':
       return { name: 'Sessions' };
+    case 'timesheet':
+      return { name: 'Timesheet' };
     default:
       return { name: DETAIL_SCREENS[entity], params: { id: record_id } };
   }
@@ -50,6 +52,8 @@ export function getPressRoute(data: PressData): Route {
       return { name: 'Notifications' };
     case 'announcement_summary':
       return { name: 'Announcements' };
+    case 'timesheet_reminder':
+      return { name: 'Timesheet', params: { month: data.month } };
     case 'punch_reminder':
       return { name: 'Punch' };
   }

@@ -7,6 +7,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { useAttendanceDays } from '../../hooks/attendance/useAttendanceDays';
 import { usePeriod } from '../../hooks/attendance/usePeriod';
+import { TimesheetLink } from '../timesheets/TimesheetLink';
 import { DaySummaryCard } from './DaySummaryCard';
 import { PeriodControls } from './PeriodControls';
 import { PeriodSummary } from './PeriodSummary';
@@ -33,6 +34,7 @@ export function AttendanceScreen() {
             <Notice tone="waiting" message={t('period.partial')} />
           )}
           {days && <PeriodSummary period={period} days={days} />}
+          <TimesheetLink />
         </>
       }
       getItemKey={day => day.date}

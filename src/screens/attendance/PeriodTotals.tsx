@@ -1,5 +1,6 @@
 import { computeTotals } from '@muster/domain/attendance/compute';
 import type { DaySummary } from '@muster/domain/attendance/schemas';
+import { sumBy } from '@muster/domain/collections/sum-by';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/text/Text';
@@ -10,6 +11,7 @@ import {
 import type { PeriodUnit } from '../../hooks/attendance/periods';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useHasLargeText } from '../../hooks/theme/useHasLargeText';
+import { useTimesheetFormat } from '../../hooks/timesheets/useTimesheetFormat';
 import { spacing } from '../../themes/metrics';
 
 interface PeriodTotalsProps {
@@ -20,35 +22,33 @@ interface PeriodTotalsProps {
 export function PeriodTotals({ unit, days }: PeriodTotalsProps) {
   const { t } = useTranslation('attendance');
   const { formatDuration, formatShortDuration } = useFormat();
+  const { formatDays } = useTimesheetFormat();
   const hasLargeText = useHasLargeText();
   const totals = computeTotals(
     days.map(day => ({ ...day, early_minutes: getLeftEarlyMinutes(day) })),
   );
 
-  /** "2 · 35 min": the number of days, and their minutes together. */
-  function formatOccurrences(dayCount: number, minutes: number): string {
-    const duration = formatShortDuration(minutes);
-    return dayCount > 0 && unit !== 'day'
-      ? `${dayCount} · ${duration}`
-      : duration;
+  /** "35 min" above "Late, 2 days". */
+  function describeOccurrences(outcome: 'late' | 'early') {
+    const name = t(`outcomes.${outcome}`);
+    const dayCount = totals[`${outcome}_days`];
+    return {
+      label:
+        dayCount > 0 && unit !== 'day'
+          ? `${name}, ${formatDays(dayCount)}`
+          : name,
+      value: formatShortDuration(totals[`${outcome}_minutes`]),
+    };
   }
 
-  const openDay = unit === 'day' && days.find(day => day.status === 'working');
+  const isWorking = days.some(day => day.status === 'working');
   const figures = [
     {
-      label: t(openDay ? 'totals.soFar' : 'totals.worked'),
-      value: formatDuration(
-        openDay ? getElapsedMinutes(openDay) : totals.worked_minutes,
-      ),
+      label: t(isWorking ? 'totals.soFar' : 'totals.worked'),
+      value: formatDuration(sumBy(days, getElapsedMinutes)),
     },
-    {
-      label: t('outcomes.late'),
-      value: formatOccurrences(totals.late_days, totals.late_minutes),
-    },
-    {
-      label: t('outcomes.early'),
-      value: formatOccurrences(totals.early_days, totals.early_minutes),
-    },
+    describeOccurrences('late'),
+    describeOccurrences('early'),
   ];
 
   return (

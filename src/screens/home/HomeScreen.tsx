@@ -5,6 +5,7 @@ import { useRefreshControl } from '../../components/layout/useRefreshControl';
 import { useHome } from '../../hooks/home/useHome';
 import { LeaveSummary } from '../leave/LeaveSummary';
 import { ArrivalOffer } from '../tracking/ArrivalOffer';
+import { TimesheetPrompt } from '../timesheets/TimesheetPrompt';
 import { TrackingWarning } from '../tracking/TrackingWarning';
 import { ApprovalNotice } from './ApprovalNotice';
 import { ClockWarning } from './ClockWarning';
@@ -29,6 +30,7 @@ export function HomeScreen() {
       <MissingPunchPrompt />
       <TrackingWarning />
       <ShiftCard />
+      <TimesheetPrompt />
       <ArrivalOffer />
       <ModuleTiles unread={home?.unread} />
       {home ? (

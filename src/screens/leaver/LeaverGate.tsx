@@ -18,6 +18,7 @@ const LEAVER_ROUTES: RouteName[] = [
   'Expenses',
   'MediaViewer',
   'Notifications',
+  'Timesheet',
   'PayslipDetail',
   'PayslipPdf',
   'Payslips',

@@ -28,6 +28,7 @@ const ICONS_BY_ENTITY: Record<Notification['entity'], LucideIcon> = {
   session: Smartphone,
   task: ListChecks,
   ticket: LifeBuoy,
+  timesheet: Wallet,
 };
 
 const TONES_BY_EVENT: Record<Notification['event'], Tone> = {

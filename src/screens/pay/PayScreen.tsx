@@ -12,6 +12,7 @@ import { SectionHeader } from '../../components/layout/SectionHeader';
 import { usePayslips } from '../../hooks/pay/usePayslips';
 import { useYearToDate } from '../../hooks/pay/useYearToDate';
 import { spacing } from '../../themes/metrics';
+import { TimesheetLink } from '../timesheets/TimesheetLink';
 import { PayslipCard } from './PayslipCard';
 import { YearToDateSection } from './YearToDateSection';
 
@@ -47,20 +48,23 @@ export function PayScreen() {
       query={query}
       relatedQueries={[yearToDateQuery]}
       header={
-        <Columns>
-          <Tile
-            icon={Receipt}
-            pastel="teal"
-            label={t('expenses')}
-            onPress={() => navigation.navigate('Expenses')}
-          />
-          <Tile
-            icon={HandCoins}
-            pastel="yellow"
-            label={t('advances')}
-            onPress={() => navigation.navigate('Advances')}
-          />
-        </Columns>
+        <>
+          <TimesheetLink />
+          <Columns>
+            <Tile
+              icon={Receipt}
+              pastel="teal"
+              label={t('expenses')}
+              onPress={() => navigation.navigate('Expenses')}
+            />
+            <Tile
+              icon={HandCoins}
+              pastel="yellow"
+              label={t('advances')}
+              onPress={() => navigation.navigate('Advances')}
+            />
+          </Columns>
+        </>
       }
       getItemKey={payslip => payslip.id}
       renderItem={renderPayslip}

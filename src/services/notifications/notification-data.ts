@@ -1,4 +1,4 @@
-import { idSchema } from '@muster/domain/api/fields';
+import { idSchema, monthSchema } from '@muster/domain/api/fields';
 import { notificationSchema } from '@muster/domain/notifications/schemas';
 import { z } from 'zod';
 
@@ -22,6 +22,7 @@ export const pushDataSchema = z.discriminatedUnion('type', [
 export const pressDataSchema = z.discriminatedUnion('type', [
   notificationDataSchema,
   announcementDataSchema,
+  z.object({ type: z.literal('timesheet_reminder'), month: monthSchema }),
   z.object({
     type: z.enum([
       'notification_summary',

@@ -4,6 +4,7 @@ import { createSerialTask } from '../events/serial-task';
 import { combineSubscriptions, onForeground } from '../events/subscriptions';
 import { waitUntilSettled } from '../events/wait-until-settled';
 import { createDurableAttendance } from '../home/durable-attendance';
+import { onTimesheetFetched } from '../timesheets/timesheet-cache';
 import type { Services } from '../types';
 import { createArrivalReminder, type Arrival } from './arrival-reminder';
 import {
@@ -68,6 +69,7 @@ export function startReminders(
     }),
     attendanceSource.start(),
     backgroundSync.afterFetch(requestUpdate),
+    onTimesheetFetched(services, requestUpdate),
     onForeground(device, requestUpdate),
     onNotificationSettingsChange(services, requestUpdate),
   ]);

@@ -6,6 +6,7 @@ import {
   REMINDER_ID_PREFIX,
   buildReminderNotification,
 } from './reminder-notification';
+import { planTimesheetReminders } from './timesheet-reminders';
 
 interface TimedNotification {
   notification: LocalNotification;
@@ -16,7 +17,8 @@ interface TimedNotification {
 }
 
 /** Keeps the system's scheduled notifications equal to the timed reminders. */
-export function createTimedReminders({ clock, device, i18n }: Services) {
+export function createTimedReminders(services: Services) {
+  const { clock, device, i18n } = services;
   const { notifications } = device;
   // Empty at start, so that everything is scheduled again: Android drops the
   // alarms of an app that was force-stopped.
@@ -26,9 +28,22 @@ export function createTimedReminders({ clock, device, i18n }: Services) {
     inputs: AttendanceInputs,
   ): Promise<TimedNotification[]> {
     const alarmStatus = await device.permissions.checkPermission('exactAlarms');
-    return listTimedReminders(inputs, clock.now()).map(reminder => ({
-      notification: buildReminderNotification(i18n, reminder, inputs.timezone),
-      triggerAt: reminder.dueAtMs - clock.getOffsetMs(),
+    const punchReminders = listTimedReminders(inputs, clock.now()).map(
+      reminder => ({
+        notification: buildReminderNotification(
+          i18n,
+          reminder,
+          inputs.timezone,
+        ),
+        dueAtMs: reminder.dueAtMs,
+      }),
+    );
+    return [
+      ...punchReminders,
+      ...planTimesheetReminders(services, inputs.timezone),
+    ].map(({ notification, dueAtMs }) => ({
+      notification,
+      triggerAt: dueAtMs - clock.getOffsetMs(),
       isExact: alarmStatus === 'granted',
     }));
   }

@@ -1,5 +1,6 @@
 import type { Company, Policy } from '@muster/domain/company/schemas';
 import sql, { raw, type Sql } from 'sql-template-tag';
+import { filterCurrentStaff } from '../../core/db/employee-filters';
 import { formatTimeColumn } from '../../core/db/json';
 import {
   executeStatement,
@@ -123,5 +124,18 @@ export function appendEarlierMode(
       UPDATE companies
       SET earlier_modes = earlier_modes || ${JSON.stringify([entry])}::jsonb
       WHERE id = ${company.id}`,
+  );
+}
+
+export function listPunchingStaff(
+  db: Database,
+  companyId: string,
+  today: string,
+) {
+  return queryRows<{ id: string }>(
+    db,
+    sql`
+      SELECT id FROM employees
+      WHERE company_id = ${companyId} AND onboarding_status = 'approved' AND ${filterCurrentStaff(today)}`,
   );
 }

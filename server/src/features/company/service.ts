@@ -20,6 +20,7 @@ import { toLocalDate } from '@muster/domain/time/zone';
 import {
   DEFAULT_PAY_RULES,
   checkPayRules,
+  payRulesSchema,
 } from '@muster/domain/timesheets/pay-rules';
 import { issueAdminKey } from '../admin-keys/service';
 import type { AdminActor } from '../../core/auth/actors';
@@ -33,6 +34,7 @@ import {
   appendEarlierMode,
   getCompany,
   hasPunches,
+  listPunchingStaff,
   lockCompany,
   replaceLatestPolicy,
   upsertCompany,
@@ -106,6 +108,22 @@ async function reviseCompany(
     : company;
 }
 
+async function announcePayRules(write: Write): Promise<void> {
+  const { companyId } = write.actor;
+  for (const { id } of await listPunchingStaff(
+    write.db,
+    companyId,
+    write.today,
+  )) {
+    write.notifyEmployee({
+      employeeId: id,
+      entity: 'timesheet',
+      recordId: companyId,
+      event: 'revised',
+    });
+  }
+}
+
 export function updateCompany(
   context: Context,
   actor: AdminActor,
@@ -133,6 +151,14 @@ export function updateCompany(
     }
     if (company.attendance_mode !== previous.attendance_mode) {
       await appendEarlierMode(write.db, previous, write.now);
+    }
+    if (
+      !isDeepStrictEqual(
+        payRulesSchema.parse(company),
+        payRulesSchema.parse(previous),
+      )
+    ) {
+      await announcePayRules(write);
     }
     write.recordChange({
       entity: 'company',

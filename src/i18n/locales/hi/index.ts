@@ -18,6 +18,7 @@ import reminders from './reminders.json';
 import schedule from './schedule.json';
 import tasks from './tasks.json';
 import tickets from './tickets.json';
+import timesheets from './timesheets.json';
 import tracking from './tracking.json';
 import uploads from './uploads.json';
 
@@ -42,6 +43,7 @@ export const hi = {
   schedule,
   tasks,
   tickets,
+  timesheets,
   tracking,
   uploads,
 };

@@ -1,0 +1,48 @@
+import { timesheetEndpoints } from '@muster/domain/timesheets/endpoints';
+import type { Timesheet } from '@muster/domain/timesheets/schemas';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { FormError } from '../../components/feedback/FormError';
+import { Text } from '../../components/text/Text';
+import { useApiMutation } from '../../hooks/api/useApiMutation';
+import { useToday } from '../../hooks/app/useToday';
+import { useErrorMessage } from '../../hooks/format/useErrorMessage';
+import { useFormat } from '../../hooks/format/useFormat';
+
+export function Confirmation({ timesheet }: { timesheet: Timesheet }) {
+  const { month, to, figures_digest, confirmed_at } = timesheet;
+  const { t } = useTranslation('timesheets', { keyPrefix: 'confirmation' });
+  const today = useToday();
+  const { formatDateTime, formatShortDate } = useFormat();
+  const getErrorMessage = useErrorMessage();
+  const confirmation = useApiMutation(timesheetEndpoints.confirmTimesheet);
+
+  if (confirmed_at) {
+    return (
+      <Text color="good" align="center">
+        {t('done', { time: formatDateTime(confirmed_at) })}
+      </Text>
+    );
+  }
+  if (today <= to) {
+    return (
+      <Text variant="caption" color="muted" align="center">
+        {t('notYet', { date: formatShortDate(to) })}
+      </Text>
+    );
+  }
+  return (
+    <>
+      {confirmation.error && (
+        <FormError message={getErrorMessage(confirmation.error)} />
+      )}
+      <Button
+        label={t('action')}
+        isBusy={confirmation.isPending}
+        onPress={() =>
+          confirmation.mutate({ params: { month }, body: { figures_digest } })
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import {
+  listCostlyDays,
+  needsAttention,
+  type CostlyDay,
+} from '@muster/domain/timesheets/attention';
+import type { Timesheet } from '@muster/domain/timesheets/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/cards/Card';
+import { Divider } from '../../components/cards/Divider';
+import { StatusBadge } from '../../components/cards/StatusBadge';
+import { Notice } from '../../components/feedback/Notice';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { Text } from '../../components/text/Text';
+import { useCanRequest } from '../../hooks/auth/useCanRequest';
+import { useTimesheetFormat } from '../../hooks/timesheets/useTimesheetFormat';
+import { TimesheetRow } from './TimesheetRow';
+
+function CostlyDayRow({ day }: { day: CostlyDay }) {
+  const { date, remedy } = day;
+  const { t } = useTranslation('timesheets');
+  const navigation = useNavigation();
+  const { describeCostlyDay } = useTimesheetFormat();
+  const canMend = useCanRequest() && needsAttention(day);
+  const screen =
+    canMend && remedy === 'regularize' ? 'Regularize' : 'DayDetail';
+  const isPending =
+    remedy === 'pending_leave' || remedy === 'pending_regularization';
+  const settledTone = remedy === 'unpaid_leave' ? 'muted' : 'bad';
+
+  return (
+    <TimesheetRow
+      date={date}
+      caption={describeCostlyDay(day)}
+      captionTone={isPending ? 'waiting' : settledTone}
+      onPress={() => navigation.navigate(screen, { date })}
+    >
+      {isPending && (
+        <StatusBadge label={t(`remedies.${remedy}`)} tone="waiting" />
+      )}
+      {canMend && remedy !== 'unpaid_leave' && (
+        <Text weight="medium" color="good">
+          {t(`remedies.${remedy}`)}
+        </Text>
+      )}
+    </TimesheetRow>
+  );
+}
+
+export function CostlyDays({ timesheet }: { timesheet: Timesheet }) {
+  const { t } = useTranslation('timesheets');
+  const days = listCostlyDays(timesheet);
+  if (days.length === 0) {
+    return timesheet.totals.paid_days > 0 ? (
+      <Notice tone="good" message={t('noCostlyDay')} />
+    ) : (
+      <Notice message={t('noDay')} />
+    );
+  }
+  return (
+    <>
+      <SectionHeader title={t(`costlyDays.${timesheet.status}`)} />
+      <Card>
+        {days.map((day, index) => (
+          <Fragment key={day.date}>
+            {index > 0 && <Divider />}
+            <CostlyDayRow day={day} />
+          </Fragment>
+        ))}
+      </Card>
+      {timesheet.status === 'closed' && (
+        <Text variant="caption" color="muted">
+          {t('closedHint')}
+        </Text>
+      )}
+    </>
+  );
+}
