@@ -37,7 +37,8 @@ import { startTestServer } from './support/test-server';
 // No pattern is derived from the endpoints, so a wrong declaration fails.
 const PUBLIC_PATH =
   /^\/(health|auth\/(request-link|verify|activate|refresh|sign-out))$/;
-const JOINER_WRITE_PATH = /^\/me\/onboarding$|^\/device-tokens$|\/read(-all)?$/;
+const JOINER_WRITE_PATH =
+  /^\/me\/onboarding$|^\/device-tokens$|\/(read(-all)?|seen)$/;
 const LEAVER_READ_PATH =
   /^\/(me|home|changes|attendance|regularizations|timesheets|payslips|expense-claims|advances(?!\/eligibility)|media)(\/|$)/;
 const LEAVER_PATH =

@@ -21,7 +21,11 @@ describe('GET /home', () => {
     const home = await (await setUpEmployee()).getHome();
     assert.deepEqual(
       [home.leave_balances, home.latest_announcement, home.unread],
-      [[], null, { announcements: 0, notifications: 0, tasks: 0, tickets: 0 }],
+      [
+        [],
+        null,
+        { announcements: 0, notifications: 0, roster: 0, tasks: 0, tickets: 0 },
+      ],
     );
   });
 
@@ -58,6 +62,7 @@ describe('GET /home', () => {
       announcements: 0,
       notifications: 1,
       tasks: 1,
+      roster: 0,
       tickets: 0,
     });
   });

@@ -259,3 +259,52 @@ describe('the command line', () => {
     );
   });
 });
+
+describe("a field employee's punches outside the sites", () => {
+  async function createFieldFixture({ is_field = true, mocked = false } = {}) {
+    const fixture = await createFixture({ is_field });
+    const punches = [
+      buildPunchRecord('in', '01-19 09:00', { lat: 13, mocked }),
+      buildPunchRecord('out', '01-19 17:00', { lat: 13 }),
+      buildPunchRecord('in', '01-20 12:00', { lat: 13 }),
+    ];
+    await fixture.sendPunches(...punches);
+    return { ...fixture, punches };
+  }
+
+  it('are one row of the inbox', async () => {
+    const { admin } = await createFieldFixture();
+    const { items } = await requireSuccess(admin.get('/admin/inbox'));
+    assert.deepEqual(
+      items.map((item: InboxItem) => item.summary),
+      ['3 punches, the latest in at 2027-01-20 12:00: outside_site'],
+    );
+  });
+
+  it("are all reviewed with that row's id", async () => {
+    const { admin, listInbox } = await createFieldFixture();
+    const { items } = await requireSuccess(admin.get('/admin/inbox'));
+    const { body } = await admin.post('/admin/punches/review', {
+      ids: [items[0].id],
+    });
+    assert.deepEqual([body.reviewed_count, await listInbox()], [3, []]);
+  });
+
+  it('can be reviewed singly', async () => {
+    const { admin, punches } = await createFieldFixture();
+    const { body } = await admin.post('/admin/punches/review', {
+      ids: [punches[1]?.id],
+    });
+    assert.equal(body.reviewed_count, 1);
+  });
+
+  it('do not hide one with a mocked position', async () => {
+    const { listInbox } = await createFieldFixture({ mocked: true });
+    assert.equal((await listInbox()).length, 2);
+  });
+
+  it("differ from other staff's, which stay apart", async () => {
+    const { listInbox } = await createFieldFixture({ is_field: false });
+    assert.equal((await listInbox()).length, 3);
+  });
+});

@@ -421,6 +421,12 @@ describe('a change of plan', () => {
     );
   });
 
+  it('is counted on Home once for each date', async () => {
+    await putShifts({ date: SATURDAY }, { date: TUESDAY, ...OFF });
+    await putShifts({ date: SATURDAY, ...NIGHT });
+    assert.equal((await employee.get('/home')).body.unread.roster, 2);
+  });
+
   it('stays listed when an older one is marked as seen', async () => {
     await putShifts({ date: SATURDAY });
     const { newest_change_id } = await fetchUnseenChanges();

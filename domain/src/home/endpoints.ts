@@ -11,6 +11,8 @@ const homeActivitySchema = z.object({
   unread: z.object({
     announcements: z.number(),
     notifications: z.number(),
+    /** Days whose changed plan has not been seen in Roster. */
+    roster: z.number(),
     tasks: z.number(),
     tickets: z.number(),
   }),
@@ -46,6 +48,7 @@ export const homeEndpoints = {
       'leave_request',
       'leave_type',
       'notification',
+      'plan_change',
       'punch',
       'regularization',
       'shift',
@@ -62,7 +65,7 @@ export const homeEndpoints = {
     access: 'employee',
     admitsLeavers: true,
     // No other part of Home may read these: their changes refresh only this part.
-    reads: ['announcement', 'notification', 'task', 'ticket'],
+    reads: ['announcement', 'notification', 'plan_change', 'task', 'ticket'],
     response: homeActivitySchema,
   }),
 };

@@ -31,6 +31,8 @@ export const newShiftTermsSchema = z
     }),
   );
 
+export type NewShiftTerms = z.infer<typeof newShiftTermsSchema>;
+
 export const newShiftSchema = newShiftTermsSchema.safeExtend({
   employee_id: idSchema,
   date: dateSchema,

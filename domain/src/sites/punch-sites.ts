@@ -73,8 +73,9 @@ function listSiteVersions(
   siteIds: string[],
   period: Interval,
 ): WorkSite[] {
+  const sitesById = new Map(sites.map(site => [site.id, site]));
   return siteIds
-    .flatMap(id => sites.find(site => site.id === id) ?? [])
+    .flatMap(id => sitesById.get(id) ?? [])
     .flatMap(site =>
       listVersionsIn<SiteArea>(site.earlier_areas, site, period).map(area => ({
         ...site,

@@ -17,6 +17,8 @@ import { addLeaveTypeCommands } from './commands/leave-type';
 import { addPayslipCommands } from './commands/payslip';
 import { addPayPeriodCommands } from './commands/pay-period';
 import { addPunchCommands } from './commands/punch';
+import { addPatternCommands } from './commands/pattern';
+import { addShiftCommands } from './commands/shift';
 import { addSiteCommands } from './commands/site';
 import { addTaskCommands } from './commands/task';
 import { formatExamples } from './format';
@@ -32,6 +34,8 @@ const COMMAND_GROUPS = [
   addLeaveCommands,
   addHolidayCommands,
   addEmployeeCommands,
+  addPatternCommands,
+  addShiftCommands,
   addInboxCommands,
   addDecisionCommands,
   addAttendanceCommands,

@@ -9,6 +9,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import { useTranslation } from 'react-i18next';
 import { Tile } from '../../components/cards/Tile';
 import { Columns } from '../../components/layout/Columns';
+import { useUnseenChanges } from '../../hooks/schedule/usePlanChanges';
 
 const TILE_ROWS = [
   [
@@ -30,7 +31,10 @@ interface ModuleTilesProps {
 export function ModuleTiles({ unread }: ModuleTilesProps) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  // Loaded ahead, so that Roster can mark the changed days offline.
+  useUnseenChanges({ enabled: Boolean(unread?.roster) });
   const countsByRoute: Record<string, number | undefined> = {
+    Roster: unread?.roster,
     Tasks: unread?.tasks,
     Tickets: unread?.tickets,
   };

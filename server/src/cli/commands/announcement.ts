@@ -8,6 +8,7 @@ import {
 } from '../field-options';
 import { formatExamples } from '../format';
 import type { Runtime } from '../runtime';
+import { createSiteListOption, resolveSiteIds } from '../site-options';
 
 const ANNOUNCEMENT_OPTIONS: FieldOptions = {
   title: ['--title <text>', 'the headline'],
@@ -22,21 +23,26 @@ export function addAnnouncementCommands(
     'title',
     'body',
   ])
-    .description('publish an announcement to every employee')
+    .description('publish an announcement to every employee, or to some sites')
+    .addOption(createSiteListOption('--site', "only to this site's staff"))
     .addHelpText(
       'after',
       formatExamples(
         'announce --title "Office closed" --body "$(cat notice.txt)"',
       ),
     )
-    .action(async (_options, command: Command) => {
+    .action(async (options: { site?: string[] }, command: Command) => {
       const fields = parseFieldOptions(
         command,
         ANNOUNCEMENT_OPTIONS,
         newAnnouncementSchema,
       );
-      const { context, actor } = await runtime.openCompany();
-      const announcement = await createAnnouncement(context, actor, fields);
+      const session = await runtime.openCompany();
+      const announcement = await createAnnouncement(
+        session.context,
+        session.actor,
+        { ...fields, site_ids: await resolveSiteIds(session, options.site) },
+      );
       runtime.printResult(announcement, `Published "${announcement.title}".`);
     });
 }

@@ -28,8 +28,13 @@ import {
   SAVE_FILES_OPTION,
   type ShowOptions,
 } from '../records/print-record';
-import { listAllSites, resolveEmployee, resolveSite } from '../resolve-names';
+import { listAllSites, resolveEmployee } from '../resolve-names';
 import type { CompanySession, Runtime } from '../runtime';
+import {
+  createSiteListOption,
+  resolveEmployeeSites,
+  type EmployeeSiteOptions,
+} from '../site-options';
 import { addAccessCommands } from './employee-access';
 import { addInviteCommand, assertInvitationsSent } from './employee-invite';
 
@@ -60,6 +65,11 @@ const EMPLOYEE_OPTIONS: FieldOptions = {
     '--status <status>',
     'approved skips onboarding; a new employee is a draft',
   ],
+  rostered_only: [
+    '--rostered-only <yes|no>',
+    "the company's usual week does not apply",
+    parseBoolean,
+  ],
   is_field: ['--field <yes|no>', 'tracked while punched in', parseBoolean],
   joined_on: [
     '--joined-on <date>',
@@ -77,18 +87,6 @@ const EMPLOYEE_OPTIONS: FieldOptions = {
   bank_account: ['--bank-account <number>', 'account number or IBAN'],
   bank_code: ['--bank-code <code>', 'IFSC, SWIFT or sort code'],
 };
-
-async function resolveSiteField(
-  session: CompanySession,
-  name: string | undefined,
-): Promise<EmployeePatch> {
-  if (name === undefined) {
-    return {};
-  }
-  return {
-    site_id: name === '' ? null : (await resolveSite(session, name)).id,
-  };
-}
 
 async function formatEmployees(
   session: CompanySession,
@@ -135,7 +133,10 @@ export function addEmployeeCommands(program: Command, runtime: Runtime): void {
 
   addFieldOptions(group.command('add'), EMPLOYEE_OPTIONS)
     .description('add an employee')
-    .option('--site <name>', 'work site')
+    .option('--site <name>', 'home site')
+    .addOption(
+      createSiteListOption('--other-site', 'another site at which they work'),
+    )
     .option('--invite', 'send an invitation mail')
     .addHelpText(
       'after',
@@ -147,16 +148,16 @@ export function addEmployeeCommands(program: Command, runtime: Runtime): void {
     )
     .action(
       async (
-        options: { site?: string; invite?: boolean },
+        options: EmployeeSiteOptions & { invite?: boolean },
         command: Command,
       ) => {
         const session = await runtime.openCompany();
-        const siteField = await resolveSiteField(session, options.site);
+        const siteFields = await resolveEmployeeSites(session, options);
         const fields = parseFieldOptions(
           command,
           EMPLOYEE_OPTIONS,
           newEmployeeSchema,
-          siteField,
+          siteFields,
         );
         const employee = await createEmployee(
           session.context,
@@ -180,7 +181,10 @@ export function addEmployeeCommands(program: Command, runtime: Runtime): void {
 
   addFieldOptions(group.command('set <employee>'), EMPLOYEE_OPTIONS)
     .description('change an employee; an empty value clears a field')
-    .option('--site <name>', 'work site')
+    .option('--site <name>', 'home site')
+    .addOption(
+      createSiteListOption('--other-site', 'another site at which they work'),
+    )
     .addHelpText(
       'after',
       formatExamples('employee set E001 --field yes --site ""'),
@@ -188,13 +192,13 @@ export function addEmployeeCommands(program: Command, runtime: Runtime): void {
     .action(
       async (
         reference: string,
-        options: { site?: string },
+        options: EmployeeSiteOptions,
         command: Command,
       ) => {
         assertHasOptions(command);
         const session = await runtime.openCompany();
         const { id } = await resolveEmployee(session, reference);
-        const siteField = await resolveSiteField(session, options.site);
+        const siteFields = await resolveEmployeeSites(session, options);
         await saveEmployee(
           session,
           id,
@@ -202,7 +206,7 @@ export function addEmployeeCommands(program: Command, runtime: Runtime): void {
             command,
             EMPLOYEE_OPTIONS,
             employeePatchSchema,
-            siteField,
+            siteFields,
           ),
         );
       },

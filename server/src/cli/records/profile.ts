@@ -7,6 +7,7 @@ import { getUnmaskedEmployee } from '../../features/employees/service';
 import { reviewOnboarding } from '../../features/onboarding/review-service';
 import { parseInput } from '../../core/parse-input';
 import { listAllSites } from '../resolve-names';
+import { formatSiteNames } from '../site-options';
 import { profileSource } from '../../features/inbox/sources/profile';
 import type { RecordKind } from './record-kind';
 
@@ -33,6 +34,8 @@ export const profileKind: RecordKind<OnboardingStatus> = {
         'Bank account': employee.bank_account,
         'Bank code': employee.bank_code,
         Site: sites.find(site => site.id === employee.site_id)?.name,
+        'Other sites': formatSiteNames(sites, employee.other_site_ids),
+        'Rostered only': employee.rostered_only,
         'Field staff': employee.is_field,
         Joined: employee.joined_on,
         Left: employee.left_on,

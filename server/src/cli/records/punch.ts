@@ -4,23 +4,25 @@ import { getCompanyDate } from '@muster/domain/company/zone-history';
 import { formatInstant } from '../../core/format-instant';
 import {
   describePunch,
-  punchSource,
+  createPunchSource,
   type PunchInboxStatus,
 } from '../../features/inbox/sources/punch';
 import { getPunch } from '../../features/punches/review-service';
+import { listAllSites } from '../resolve-names';
 import type { CompanySession } from '../runtime';
 import { loadDayFields } from './day-fields';
 import type { RecordKind } from './record-kind';
 import { resolveRecord } from './resolve-record';
 
 export const punchKind: RecordKind<PunchInboxStatus> = {
-  ...punchSource,
+  ...createPunchSource({ isGrouped: false }),
 
   async getDetail(session, id) {
     const { zoneHistory, companyId } = session.actor;
     const punch = await getPunch(session.context.db, companyId, id);
     const date =
       punch.taken_at && getCompanyDate(zoneHistory, Date.parse(punch.taken_at));
+    const sites = await listAllSites(session);
     return {
       record: punch,
       fields: {
@@ -32,6 +34,7 @@ export const punchKind: RecordKind<PunchInboxStatus> = {
         Received: formatInstant(punch.synced_at, zoneHistory),
         Position: punch.lat === null ? null : `${punch.lat}, ${punch.lng}`,
         'Accuracy (m)': punch.accuracy_m,
+        Site: sites.find(site => site.id === punch.site_id)?.name,
         'Inside site': punch.inside_site,
         Reason: punch.reason,
         Voided: formatInstant(punch.voided_at, zoneHistory),

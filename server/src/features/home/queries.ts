@@ -7,6 +7,7 @@ import {
 import { toJsonObject } from '../../core/db/json';
 import { queryRow, type Database } from '../../core/db/query';
 import { selectUnreadNotificationCount } from '../notifications/queries';
+import { selectUnseenDayCount } from '../plan-changes/queries';
 import { selectUnreadTaskCount } from '../tasks/queries';
 import { selectUnreadReplyCount } from '../tickets/queries';
 
@@ -15,6 +16,7 @@ export function getHomeActivity(db: Database, employeeId: string) {
     SELECT
       ${selectUnreadAnnouncementCount(employeeId)} AS announcements,
       ${selectUnreadNotificationCount(employeeId)} AS notifications,
+      ${selectUnseenDayCount(employeeId)} AS roster,
       ${selectUnreadTaskCount(employeeId)} AS tasks,
       ${selectUnreadReplyCount(employeeId)} AS tickets`;
 

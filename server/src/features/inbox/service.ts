@@ -11,7 +11,7 @@ import { claimSource } from './sources/claim';
 import { leaveSource } from './sources/leave';
 import { cancellationSource } from './sources/leave-cancellation';
 import { profileSource } from './sources/profile';
-import { punchSource } from './sources/punch';
+import { createPunchSource } from './sources/punch';
 import { regularizationSource } from './sources/regularization';
 import { taskSource } from './sources/task';
 import { ticketSource } from './sources/ticket';
@@ -25,7 +25,7 @@ const SOURCES: InboxSource[] = [
   advanceSource,
   ticketSource,
   taskSource,
-  punchSource,
+  createPunchSource({ isGrouped: true }),
 ];
 
 const GROUPS = SOURCES.flatMap(source =>

@@ -10,12 +10,15 @@ import {
   queryRows,
   type Database,
 } from '../../core/db/query';
+import { IS_UNGROUPED_OR_LATEST } from './field-flag-queries';
 import { PUNCH_COLUMNS, REFUSED_PUNCHES } from './queries';
 
 /** `from` and `to` are dates of arrival. */
 export interface ReviewQuery extends AdminListQuery {
   status?: ReviewStatus;
   isReviewed: boolean;
+  /** Lists only the latest of a field employee's punches outside the sites. */
+  isGrouped?: boolean;
 }
 
 const ALL_PUNCHES = sql`(
@@ -54,6 +57,7 @@ export function listReviewCandidates(
         ? sql`reviewed_at IS NOT NULL`
         : sql`reviewed_at IS NULL AND NOT (${IS_ANSWERED})`,
       query.status ? CANDIDATE_FILTERS[query.status] : sql`TRUE`,
+      query.isGrouped ? IS_UNGROUPED_OR_LATEST : sql`TRUE`,
       filterByValue('employee_id', query.employee_id),
       filterByLocalDates('synced_at', query, actor.timeZone),
     ],

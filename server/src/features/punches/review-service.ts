@@ -13,6 +13,7 @@ import type { Database } from '../../core/db/query';
 import { requireRecord } from '../../core/errors';
 import { runWrite, type Write } from '../../core/writes/run-write';
 import { loadHistoriesByEmployee } from '../attendance/history-queries';
+import { getFlagGroups } from './field-flag-queries';
 import { listPunchRows } from './queries';
 import {
   findPunches,
@@ -140,13 +141,28 @@ export async function saveReview(
   return ids.length;
 }
 
+/** The id of a group's inbox row stands for the group, unless `ids` picks others from it. */
+async function getPunchesWithGroups(
+  { db, actor }: Write,
+  ids: string[],
+): Promise<AdminPunch[]> {
+  const punches = await getPunches(db, actor.companyId, ids);
+  const groups = await getFlagGroups(db, actor.companyId, punches);
+  const namedIds = new Set(ids);
+  const earlierIds = [...namedIds]
+    .map(id => groups.get(id)?.slice(1) ?? [])
+    .filter(groupIds => !groupIds.some(id => namedIds.has(id)))
+    .flat();
+  return [...punches, ...(await getPunches(db, actor.companyId, earlierIds))];
+}
+
 export function reviewPunches(
   context: Context,
   actor: AdminActor,
   ids: string[],
 ): Promise<{ reviewed_count: number }> {
   return runWrite(context, actor, async write => {
-    const punches = await getPunches(write.db, actor.companyId, ids);
+    const punches = await getPunchesWithGroups(write, ids);
     return { reviewed_count: await saveReview(write, punches) };
   });
 }

@@ -5,7 +5,10 @@ import type {
   PatternStart,
   ShiftPattern,
 } from '@muster/domain/schedule/pattern-schemas';
-import type { ShiftTerms } from '@muster/domain/schedule/schemas';
+import type {
+  NewShiftTerms,
+  ShiftTerms,
+} from '@muster/domain/schedule/schemas';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { mapConstraintErrors } from '../../core/db/errors';
@@ -32,7 +35,7 @@ function toShiftTerms({
   start_time = null,
   end_time = null,
   site_id = null,
-}: NewShiftPattern['days'][number]): ShiftTerms {
+}: NewShiftTerms): ShiftTerms {
   return kind === 'work'
     ? { kind, start_time, end_time, site_id }
     : { kind, start_time: null, end_time: null, site_id: null };

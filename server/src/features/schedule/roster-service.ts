@@ -1,13 +1,18 @@
 import type { DateRange } from '@muster/domain/api/fields';
 import type { Page, PageQuery } from '@muster/domain/api/pagination';
 import { buildDayPlans } from '@muster/domain/schedule/day-plans';
+import { isHolidayAtSite } from '@muster/domain/schedule/holidays';
 import { listLeaveOn } from '@muster/domain/schedule/leave-interval';
-import type { RosterDay } from '@muster/domain/schedule/schemas';
+import type { NewShiftTerms, RosterDay } from '@muster/domain/schedule/schemas';
 import { settlePlan } from '@muster/domain/schedule/unpublished';
+import { getAssignmentOn } from '@muster/domain/sites/assignments';
+import { listDates } from '@muster/domain/time/calendar';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
+import { runWrite } from '../../core/writes/run-write';
 import { getRosterSources, type EmployeeScope } from '../plans/queries';
-import { assertEmployeesExist } from './shift-service';
+import { listHolidaysOn } from './holiday-queries';
+import { assertEmployeesExist, saveShifts } from './shift-service';
 
 /** The cursor is the first date of a page. */
 export async function listRoster(
@@ -36,4 +41,38 @@ export async function listEmployeeRoster(
 ): Promise<Page<RosterDay>> {
   await assertEmployeesExist(context.db, companyId, [employeeId]);
   return listRoster(context, { companyId, employeeId }, query);
+}
+
+/** Gives each date of `range` the same shift. As in an import, a stored holiday is worked. */
+export function rosterEmployee(
+  context: Context,
+  actor: AdminActor,
+  employeeId: string,
+  range: DateRange,
+  terms: NewShiftTerms,
+): Promise<void> {
+  const { companyId } = actor;
+  const dates = listDates(range.from, range.to);
+  return runWrite(context, actor, async write => {
+    await assertEmployeesExist(write.db, companyId, [employeeId]);
+    const { employment } = await getRosterSources(
+      write.db,
+      { companyId, employeeId },
+      range,
+    );
+    const holidays = await listHolidaysOn(write.db, companyId, dates);
+    const shifts = dates.map(date => {
+      const siteId = terms.site_id ?? getAssignmentOn(employment, date).site_id;
+      const isHoliday = holidays.some(
+        holiday => holiday.date === date && isHolidayAtSite(holiday, siteId),
+      );
+      return {
+        ...terms,
+        employee_id: employeeId,
+        date,
+        works_on_holiday: isHoliday && terms.kind === 'work',
+      };
+    });
+    await saveShifts(write, shifts);
+  });
 }

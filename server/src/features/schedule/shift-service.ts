@@ -6,6 +6,7 @@ import type { Database } from '../../core/db/query';
 import {
   createNotFoundError,
   createRuleError,
+  createUnknownReferenceError,
   requireRecord,
 } from '../../core/errors';
 import { runWrite, type Write } from '../../core/writes/run-write';
@@ -42,8 +43,25 @@ export async function assertEmployeesExist(
 ): Promise<void> {
   const unknown = await findUnknownEmployee(db, companyId, employeeIds);
   if (unknown) {
-    throw createNotFoundError(`employee ${unknown.id}`);
+    throw createNotFoundError('employee');
   }
+}
+
+async function assertReferencesExist(
+  write: Write,
+  shifts: NewShift[],
+): Promise<void> {
+  const employeeIds = [...new Set(shifts.map(shift => shift.employee_id))];
+  const unknown = await findUnknownEmployee(
+    write.db,
+    write.actor.companyId,
+    employeeIds,
+  );
+  if (unknown) {
+    throw createUnknownReferenceError('employee', unknown.id, 'employee_id');
+  }
+  const siteIds = shifts.flatMap(shift => shift.site_id ?? []);
+  await assertSitesExist(write, siteIds, 'site_id');
 }
 
 /** One change per employee, so that a month's roster refreshes a phone once. */
@@ -83,20 +101,10 @@ export async function saveShifts(
   if (shifts.length === 0) {
     return [];
   }
-  const { db, actor } = write;
-  const scope = buildShiftScope(shifts);
   assertDistinctDates(shifts);
-  await assertEmployeesExist(db, actor.companyId, [
-    ...scope.datesByEmployee.keys(),
-  ]);
-  await assertSitesExist(
-    write,
-    shifts.flatMap(shift => shift.site_id ?? []),
-    'site_id',
-  );
-
-  const changedShifts = await changePlans(write, scope, () =>
-    upsertShifts(db, actor.companyId, shifts),
+  await assertReferencesExist(write, shifts);
+  const changedShifts = await changePlans(write, buildShiftScope(shifts), () =>
+    upsertShifts(write.db, write.actor.companyId, shifts),
   );
   recordShiftChanges(write, changedShifts, 'update');
   return changedShifts;

@@ -35,10 +35,10 @@ export const SCHEDULE_SAMPLES: SampleBuilders = {
     await requireSuccess(company.admin.put('/admin/shifts', { shifts }));
     return { params: { id: owner.id, date } };
   },
-  'POST /admin/holidays': ({ company, takeFutureDate }) => ({
+  'POST /admin/holidays': ({ company }) => ({
     body: {
-      date: takeFutureDate(),
-      name: 'Test Holiday',
+      date: '2027-01-30',
+      name: `Holiday ${randomUUID()}`,
       site_ids: [company.site.id],
     },
   }),
