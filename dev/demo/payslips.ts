@@ -6,9 +6,10 @@ import {
 } from '@muster/domain/time/calendar';
 import { toEpochMs } from '@muster/domain/time/zone';
 import { publishPayslip } from '../../server/src/features/payslips/publish';
+import { getTimesheet } from '../../server/src/features/timesheets/service';
 import { sumDemoInstalments } from './advances';
-import type { Seeder } from './demo-seed';
-import { DEMO_TIME_ZONE } from './logins';
+import type { DemoSeed, Seeder } from './demo-seed';
+import { DEMO_TIME_ZONE, type DemoRole } from './logins';
 
 const MONTH_COUNT = 13;
 const RAISE_MONTHS_AGO = 6;
@@ -74,6 +75,19 @@ function buildMonthlyLines(
   ];
 }
 
+/** Those of the closed timesheet, except that the office employee is paid two days short. */
+async function getPaidFigures(
+  { context, employees }: DemoSeed,
+  role: DemoRole,
+  month: string,
+) {
+  const { totals } = await getTimesheet(context, employees[role], month);
+  return {
+    paid_days: totals.paid_days - (role === 'office' ? 2 : 0),
+    overtime_hours: Number((totals.overtime_minutes / 60).toFixed(2)),
+  };
+}
+
 export const seedPayslips: Seeder = async seed => {
   const { context, clock, today, admin, employees } = seed;
   for (let monthsAgo = MONTH_COUNT; monthsAgo >= 1; monthsAgo -= 1) {
@@ -88,6 +102,7 @@ export const seedPayslips: Seeder = async seed => {
         month,
         currency: 'INR',
         lines: [...buildMonthlyLines(basic, monthsAgo), ...recoveryLines],
+        ...(monthsAgo === 1 && (await getPaidFigures(seed, role, month))),
         details: [
           { label: 'Designation', value: designation },
           { label: 'UAN', value: uan },

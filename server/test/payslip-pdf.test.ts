@@ -84,6 +84,25 @@ describe('the payslip PDF', () => {
     assert.match((await readLines(payslip)).join(' '), /Old Name.*••••1111/);
   });
 
+  it('keeps its date of joining when the employee is hired again', async () => {
+    const payee = await company.addEmployee({ joined_on: '2026-01-05' });
+    const payslip = await publishTestPayslip(company, payee, {
+      month: '2026-06',
+    });
+    for (const patch of [
+      { left_on: '2026-06-15', active: false },
+      { active: true },
+    ]) {
+      await requireSuccess(
+        company.admin.patch(`/admin/employees/${payee.id}`, patch),
+      );
+    }
+    assert.match(
+      (await readLines(payslip)).join(' '),
+      /Date of joining 5 January 2026/,
+    );
+  });
+
   it('shows paid days, overtime and details', async () => {
     const payslip = await publishPayslip({
       paid_days: 27.5,
@@ -227,6 +246,7 @@ describe('the payslip PDF', () => {
       company: profile.company,
       employee: profile,
       payslip: await publishPayslip(),
+      period: { from: '2027-01-01', to: '2027-01-31' },
       yearToDate: await requireSuccess(employee.get('/payslips/ytd')),
     };
     const renders = Array.from({ length: 2 * MAX_QUEUED_RENDERS }, () =>

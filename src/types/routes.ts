@@ -48,6 +48,7 @@ export type StackParamList = {
     | {
         subject?: string;
         category?: string;
+        message?: string;
         /** The ticket whose unsent reply `message` is. */
         closedTicketId?: string;
       }

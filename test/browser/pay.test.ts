@@ -6,6 +6,7 @@ import {
   readPdfPages,
 } from '../../server/test/support/payslips';
 import { requireSuccess } from '../../server/test/support/test-client';
+import { createTimesheetFixture } from '../../server/test/support/test-timesheets';
 import { setUpHarness } from './support/harness';
 import { submitAndLoseResponse } from './support/lost-response';
 import type { Phone } from './support/phone';
@@ -81,6 +82,46 @@ test('a republished month replaces the PDF that is open', async () => {
   await publishTestPayslip(company, employee);
 
   await phone.page.getByAltText('Net pay ₹44,000.00').waitFor();
+});
+
+test('a payslip that differs from the timesheet leads to a filled-in ticket', async () => {
+  const fixture = await createTimesheetFixture(harness.server, {
+    pay_period_start_day: 6,
+  });
+  await fixture.closePeriod('2027-01');
+  await fixture.regularizeDay('01-04', '17:00');
+  await fixture.workWeekdays('01-06', '02-05', ['01-20']);
+  await publishTestPayslip(fixture.company, fixture.employee, {
+    month: '2027-02',
+    paid_days: 28,
+  });
+  const phone = await openPayTab(fixture.employee.id);
+  await phone.getButton(/^February 2027/).click();
+  await phone.waitForText('28 paid days');
+
+  await fixture.closePeriod('2027-02');
+  await phone.waitForText('Paid for 28 days; your timesheet has 31 days');
+  await phone.waitForText(
+    'That is 30 days in this period and 1 day from January 2027.',
+  );
+  await phone.getButton('Ask HR about this').click();
+  await phone.getButton(/^Send/).click();
+  await phone.getField(/reply/i).waitFor();
+
+  const { items } = await requireSuccess(fixture.admin.get('/admin/tickets'));
+  const ticket = await requireSuccess(
+    fixture.admin.get(`/admin/tickets/${items[0].id}`),
+  );
+  assert.deepEqual(
+    [ticket.category, ticket.subject, ...ticket.messages[0].body.split('\n')],
+    [
+      'payroll',
+      'Payslip for February 2027',
+      'My payslip for February 2027 differs from my timesheet for 6 Jan – 5 Feb.',
+      'Paid days: 28 days on the payslip, 31 days on the timesheet.',
+      'The timesheet includes adjustments for Mon 4 Jan.',
+    ],
+  );
 });
 
 test('a retracted payslip leaves the screen that shows it', async () => {

@@ -4,9 +4,9 @@ import { createTextSchema, idParamsSchema, monthSchema } from '../api/fields';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 import { payslipEndpoints } from './endpoints';
 import {
+  checkedPayslipSchema,
   comparedPayslipSchema,
   newPayslipSchema,
-  payslipSchema,
 } from './schemas';
 
 const listQuerySchema = adminListQuerySchema.extend({
@@ -29,7 +29,7 @@ export const payslipAdminEndpoints = {
     summary: 'List payslips, latest month first',
     access: 'admin',
     query: listQuerySchema,
-    response: createPageSchema(payslipSchema),
+    response: createPageSchema(checkedPayslipSchema),
   }),
   publishPayslip: defineEndpoint({
     method: 'PUT',
@@ -37,7 +37,7 @@ export const payslipAdminEndpoints = {
     summary: "Publish or replace an employee's payslip for a month",
     access: 'admin',
     body: newPayslipSchema,
-    response: payslipSchema,
+    response: checkedPayslipSchema,
   }),
   getPayslip: defineEndpoint({
     method: 'GET',

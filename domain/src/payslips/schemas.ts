@@ -8,6 +8,8 @@ import {
 import { createPageSchema } from '../api/pagination';
 import { amountSchema, totalSchema } from '../money/amount';
 import { currencySchema } from '../money/currency';
+import { figuresSchema } from '../timesheets/figures';
+import { timesheetSchema } from '../timesheets/schemas';
 
 const MAX_LINE_COUNT = 200;
 const MAX_LABEL_LENGTH = 200;
@@ -121,7 +123,41 @@ const revisionComparisonSchema = z.object({
 
 export type RevisionComparison = z.infer<typeof revisionComparisonSchema>;
 
-export const comparedPayslipSchema = payslipSchema
+const checkedFigureSchema = z.enum(['paid_days', 'overtime_hours']);
+
+export type CheckedFigure = z.infer<typeof checkedFigureSchema>;
+
+const payableFiguresSchema = figuresSchema.pick({
+  paid_days: true,
+  overtime_minutes: true,
+});
+
+export type PayableFigures = z.infer<typeof payableFiguresSchema>;
+
+/** The closed timesheet. Its two figures are `totals` plus `adjustments`. */
+const timesheetCheckSchema = payableFiguresSchema.extend({
+  ...timesheetSchema.pick({
+    from: true,
+    to: true,
+    totals: true,
+    adjustments: true,
+  }).shape,
+  /** The payslip's figures that differ from it. */
+  mismatches: z.array(checkedFigureSchema),
+});
+
+export type TimesheetCheck = z.infer<typeof timesheetCheckSchema>;
+
+export const checkedPayslipSchema = payslipSchema
+  .extend({
+    /** Null without a closed timesheet, or a figure to check. */
+    timesheet_check: timesheetCheckSchema.nullable(),
+  })
+  .meta({ id: 'CheckedPayslip' });
+
+export type CheckedPayslip = z.infer<typeof checkedPayslipSchema>;
+
+export const comparedPayslipSchema = checkedPayslipSchema
   .extend({
     /** Null for the first payslip, and after a change of currency. */
     comparison: comparisonSchema.nullable(),

@@ -1,4 +1,4 @@
-import type { Payslip } from '@muster/domain/payslips/schemas';
+import type { CheckedPayslip } from '@muster/domain/payslips/schemas';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -27,7 +27,7 @@ export function PayScreen() {
   const yearToDateQuery = useYearToDate(payslips[0]?.month);
   const recentCount = Math.min(RECENT_MONTH_COUNT, payslips.length);
 
-  function renderPayslip(payslip: Payslip, index: number) {
+  function renderPayslip(payslip: CheckedPayslip, index: number) {
     return (
       <View style={styles.item}>
         {index === 0 && <SectionHeader title={t('payslips')} />}

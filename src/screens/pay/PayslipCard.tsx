@@ -1,12 +1,15 @@
 import { formatMoney } from '@muster/domain/money/format';
-import type { Payslip } from '@muster/domain/payslips/schemas';
+import type { CheckedPayslip } from '@muster/domain/payslips/schemas';
+import { differsFromTimesheet } from '@muster/domain/payslips/timesheet-check';
 import { useNavigation } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/cards/ListCard';
+import { IconText } from '../../components/text/IconText';
 import { useFormat } from '../../hooks/format/useFormat';
 
 interface PayslipCardProps {
-  payslip: Payslip;
+  payslip: CheckedPayslip;
 }
 
 export function PayslipCard({ payslip }: PayslipCardProps) {
@@ -24,6 +27,16 @@ export function PayslipCard({ payslip }: PayslipCardProps) {
         revision > 1 ? { label: t('revised'), tone: 'neutral' } : undefined
       }
       onPress={() => navigation.navigate('PayslipDetail', { id })}
-    />
+    >
+      {differsFromTimesheet(payslip) && (
+        <IconText
+          icon={TriangleAlert}
+          text={t('check.differs')}
+          variant="caption"
+          color="waiting"
+          iconColor="waiting"
+        />
+      )}
+    </ListCard>
   );
 }

@@ -1,3 +1,4 @@
+import { differsFromTimesheet } from '@muster/domain/payslips/timesheet-check';
 import Download from 'lucide-react-native/icons/download';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ import { PayslipChanges } from './PayslipChanges';
 import { PayslipDetails } from './PayslipDetails';
 import { PayslipLines } from './PayslipLines';
 import { RevisionChanges } from './RevisionChanges';
+import { TimesheetCheckNotice } from './TimesheetCheckNotice';
 
 export function PayslipDetailScreen({
   navigation,
@@ -47,6 +49,12 @@ export function PayslipDetailScreen({
             />
           )}
           <NetPayCard payslip={payslip} />
+          {payslip.timesheet_check && (
+            <TimesheetCheckNotice
+              payslip={payslip}
+              check={payslip.timesheet_check}
+            />
+          )}
           {payslip.revision_comparison && (
             <RevisionChanges
               payslip={payslip}
@@ -64,13 +72,17 @@ export function PayslipDetailScreen({
           {payslip.details.length > 0 && (
             <PayslipDetails details={payslip.details} />
           )}
-          <TextButton
-            icon={LifeBuoy}
-            label={t('askHr')}
-            onPress={() =>
-              askPayroll(t('payslipFor', { month: formatMonth(payslip.month) }))
-            }
-          />
+          {!differsFromTimesheet(payslip) && (
+            <TextButton
+              icon={LifeBuoy}
+              label={t('askHr')}
+              onPress={() =>
+                askPayroll(
+                  t('payslipFor', { month: formatMonth(payslip.month) }),
+                )
+              }
+            />
+          )}
         </>
       )}
     </DetailScreen>

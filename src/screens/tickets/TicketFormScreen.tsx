@@ -17,7 +17,7 @@ import { useTicketCategoryLabel } from '../../hooks/tickets/useTicketCategoryLab
 import type { ScreenProps, ScreenRoute } from '../../types/navigation';
 
 export function TicketFormScreen({ route }: ScreenProps<'TicketForm'>) {
-  const { subject = '', category = '' } = route.params ?? {};
+  const { subject = '', category = '', message = '' } = route.params ?? {};
   const { t } = useTranslation(['tickets', 'common']);
   const { drafts } = useServices();
   const isApproved = useIsApproved();
@@ -27,7 +27,7 @@ export function TicketFormScreen({ route }: ScreenProps<'TicketForm'>) {
   const form = useZodForm(newTicketSchema, {
     subject,
     category: findCategory(categories, category) ?? '',
-    message: '',
+    message,
   });
 
   async function sendTicket(body: NewTicket): Promise<ScreenRoute> {

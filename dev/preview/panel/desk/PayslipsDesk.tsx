@@ -5,6 +5,7 @@ import type {
   PayslipDetail,
   PayslipLine,
 } from '@muster/domain/payslips/schemas';
+import { differsFromTimesheet } from '@muster/domain/payslips/timesheet-check';
 import { callAdmin } from './admin-client';
 import { DeskForm } from './parts/DeskForm';
 import { RecordList } from './parts/RecordList';
@@ -98,6 +99,9 @@ export function PayslipsDesk() {
           title: `${payslip.month}: ${formatMoney(payslip.net, payslip.currency)} net`,
           employeeId: payslip.employee_id,
           status: payslip.revision > 1 ? 'revised' : undefined,
+          details:
+            differsFromTimesheet(payslip) &&
+            'Differs from the closed timesheet.',
           noteLabel: 'Reason',
           actions: [
             {

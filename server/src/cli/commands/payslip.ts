@@ -1,13 +1,16 @@
 import { monthSchema } from '@muster/domain/api/fields';
 import { formatMoney } from '@muster/domain/money/format';
 import { retractionSchema } from '@muster/domain/payslips/admin-endpoints';
-import type { Payslip } from '@muster/domain/payslips/schemas';
+import type { CheckedPayslip } from '@muster/domain/payslips/schemas';
 import type { Command } from 'commander';
 import { collectPages } from '../../core/db/iterate-pages';
 import { parseInput } from '../../core/parse-input';
 import { retractPayslip } from '../../features/payslips/publish';
-import { listCompanyPayslips } from '../../features/payslips/queries';
-import { getPayslipPdf } from '../../features/payslips/service';
+import {
+  getPayslipPdf,
+  listCheckedPayslips,
+} from '../../features/payslips/service';
+import { describeMismatches } from '../../features/payslips/timesheet-checks';
 import { CommandError } from '../command-error';
 import { formatExamples, formatFields, formatTable } from '../format';
 import { writeOutputFile } from '../output-file';
@@ -29,7 +32,7 @@ async function listMonthPayslips(
   };
   const { context, actor } = session;
   return collectPages(page =>
-    listCompanyPayslips(context.db, actor.companyId, { ...filters, ...page }),
+    listCheckedPayslips(context, actor, { ...filters, ...page }),
   );
 }
 
@@ -39,7 +42,10 @@ function createNoPayslipError(month: string): CommandError {
   );
 }
 
-async function formatPayslips(session: CompanySession, payslips: Payslip[]) {
+async function formatPayslips(
+  session: CompanySession,
+  payslips: CheckedPayslip[],
+) {
   const labels = await loadEmployeeLabels(session, payslips);
   const rows = payslips.map(payslip => ({
     Employee: labels.get(payslip.employee_id),
@@ -47,6 +53,8 @@ async function formatPayslips(session: CompanySession, payslips: Payslip[]) {
     'Paid days': payslip.paid_days,
     'Overtime hours': payslip.overtime_hours,
     Revision: payslip.revision,
+    'Timesheet check':
+      payslip.timesheet_check && (describeMismatches(payslip) || 'agrees'),
   }));
   return formatTable(rows, 'No payslips.');
 }

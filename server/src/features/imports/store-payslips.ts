@@ -5,13 +5,19 @@ import {
   normalizeContent,
 } from '@muster/domain/payslips/publication';
 import type { Payslip } from '@muster/domain/payslips/schemas';
+import { differsFromTimesheet } from '@muster/domain/payslips/timesheet-check';
 import { createConflictError } from '../../core/errors';
 import type { Write } from '../../core/writes/run-write';
+import { listEmployeesByIds } from '../employees/identity-queries';
 import { publishPayslips } from '../payslips/publish';
 import { lockPayslips } from '../payslips/queries';
+import {
+  describeMismatches,
+  loadTimesheetChecker,
+} from '../payslips/timesheet-checks';
 import type { ReadOptions } from './kinds/definition';
 import { checkPayslipRules, type ImportedPayslip } from './kinds/payslip-rows';
-import { addError, type IssueLog } from './sheet/issue-log';
+import { addError, addNotice, type IssueLog } from './sheet/issue-log';
 
 async function lockPublishedPayslips(
   { db, actor }: Write,
@@ -79,10 +85,41 @@ export async function checkPayslips(
   }
 }
 
+async function reportTimesheetMismatches(
+  { db, actor }: Write,
+  importedPayslips: ImportedPayslip[],
+  log: IssueLog,
+): Promise<void> {
+  const payslips = importedPayslips.map(payslip => ({
+    ...payslip,
+    ...normalizeContent(payslip),
+  }));
+  const addCheck = await loadTimesheetChecker(db, payslips);
+  const differing = payslips.map(addCheck).filter(differsFromTimesheet);
+  const employees = await listEmployeesByIds(
+    db,
+    actor.companyId,
+    differing.map(payslip => payslip.employee_id),
+  );
+  const labelsById = new Map(
+    employees.map(({ id, code, email, full_name }) => [
+      id,
+      [code ?? email, full_name].filter(Boolean).join(' '),
+    ]),
+  );
+  for (const payslip of differing) {
+    addNotice(
+      log,
+      { row: payslip.row },
+      `The payslip of ${labelsById.get(payslip.employee_id)} differs from the closed timesheet: ${describeMismatches(payslip)}.`,
+    );
+  }
+}
+
 export async function storePayslips(
   write: Write,
   importedPayslips: ImportedPayslip[],
-  _log: IssueLog,
+  log: IssueLog,
   { existing }: ReadOptions,
 ) {
   const publishedByKey = await lockPublishedPayslips(write, importedPayslips);
@@ -107,5 +144,6 @@ export async function storePayslips(
         "Nothing was imported: one of the file's payslips was published during the import. Import it again.",
     });
   }
+  await reportTimesheetMismatches(write, payslips, log);
   return changedPayslips.map(({ revision }) => ({ is_new: revision === 1 }));
 }

@@ -1,12 +1,11 @@
 import { payslipAdminEndpoints as endpoints } from '@muster/domain/payslips/admin-endpoints';
 import { defineRoute } from '../../core/http/route';
 import { publishPayslip, retractPayslip } from './publish';
-import { listCompanyPayslips } from './queries';
-import { getPayslip, getPayslipPdf } from './service';
+import { getPayslip, getPayslipPdf, listCheckedPayslips } from './service';
 
 export const payslipAdminRoutes = [
   defineRoute(endpoints.listPayslips, ({ context, actor, query }) =>
-    listCompanyPayslips(context.db, actor.companyId, query),
+    listCheckedPayslips(context, actor, query),
   ),
   defineRoute(endpoints.publishPayslip, ({ context, actor, body }) =>
     publishPayslip(context, actor, body),

@@ -4,7 +4,10 @@ import {
   getPayslipKey,
   normalizeContent,
 } from '@muster/domain/payslips/publication';
-import type { NewPayslip, Payslip } from '@muster/domain/payslips/schemas';
+import type {
+  CheckedPayslip,
+  NewPayslip,
+} from '@muster/domain/payslips/schemas';
 import { checkPayslip, computeTotals } from '@muster/domain/payslips/totals';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
@@ -23,6 +26,7 @@ import {
   upsertPayslips,
   type ChangedPayslip,
 } from './queries';
+import { loadTimesheetChecker } from './timesheet-checks';
 
 function assertDistinctMonths(payslips: NewPayslip[]): void {
   const keys = payslips.map(getPayslipKey);
@@ -83,10 +87,12 @@ export function publishPayslip(
   context: Context,
   actor: AdminActor,
   payslip: NewPayslip,
-): Promise<Payslip> {
+): Promise<CheckedPayslip> {
   return runWrite(context, actor, async write => {
     await publishPayslips(write, [payslip]);
-    return getPayslipByMonth(write.db, payslip);
+    const published = await getPayslipByMonth(write.db, payslip);
+    const addCheck = await loadTimesheetChecker(write.db, [published]);
+    return addCheck(published);
   });
 }
 
@@ -95,7 +101,7 @@ export function retractPayslip(
   actor: AdminActor,
   id: string,
   { reason }: Retraction,
-): Promise<Payslip> {
+): Promise<void> {
   return runWrite(context, actor, async write => {
     const payslip = requireRecord(
       await markRetracted(write.db, actor, id, write.now),
@@ -124,6 +130,5 @@ export function retractPayslip(
       employeeId,
       event: 'retracted',
     });
-    return payslip;
   });
 }

@@ -27,12 +27,18 @@ export type PayslipWithPrevious = Payslip & {
   previous_revision: PayslipContent | null;
 };
 
-type PayslipKey = Pick<Payslip, 'employee_id' | 'month'>;
+export type PayslipKey = Pick<Payslip, 'employee_id' | 'month'>;
 
 /** The employee as the payslip names them. */
 type Payee = Pick<
   EmployeeRow,
-  'full_name' | 'code' | 'email' | 'joined_on' | 'encrypted_bank_account'
+  | 'full_name'
+  | 'code'
+  | 'email'
+  | 'joined_on'
+  | 'left_on'
+  | 'earlier_periods'
+  | 'encrypted_bank_account'
 >;
 
 export type ChangedPayslip = Pick<
@@ -130,7 +136,7 @@ export function getPayee(db: Database, payslipId: string) {
     sql`
       SELECT
         coalesce(employee_name, full_name) AS full_name,
-        code, email, joined_on, payslips.encrypted_bank_account
+        code, email, joined_on, left_on, earlier_periods, payslips.encrypted_bank_account
       FROM payslips
       JOIN employees ON employees.id = employee_id
       WHERE payslips.id = ${payslipId}`,

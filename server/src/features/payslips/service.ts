@@ -1,13 +1,16 @@
 import type { Page, PageQuery } from '@muster/domain/api/pagination';
 import type { Company } from '@muster/domain/company/schemas';
+import { findEmploymentPeriod } from '@muster/domain/employees/employment';
 import { maskBankAccount } from '@muster/domain/employees/masking';
 import { PDF_MIME_TYPE } from '@muster/domain/media/mime-types';
 import {
   comparePayslips,
   compareRevisions,
 } from '@muster/domain/payslips/comparison';
+import type { PayslipListQuery } from '@muster/domain/payslips/admin-endpoints';
 import { getPayslipFileName } from '@muster/domain/payslips/endpoints';
 import type {
+  CheckedPayslip,
   ComparedPayslip,
   YearToDate,
 } from '@muster/domain/payslips/schemas';
@@ -17,26 +20,30 @@ import {
 } from '@muster/domain/payslips/year-to-date';
 import { getMonth } from '@muster/domain/time/calendar';
 import { toLocalDate } from '@muster/domain/time/zone';
-import type { Actor, EmployeeActor } from '../../core/auth/actors';
+import { getPayPeriod } from '@muster/domain/timesheets/periods';
+import type { Actor, AdminActor, EmployeeActor } from '../../core/auth/actors';
 import { getCompany } from '../company/queries';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
 import { requireRecord } from '../../core/errors';
 import type { FileResponse } from '../../core/http/route';
+import { getPayCalendar } from '../timesheets/period-queries';
 import { renderPayslipInWorker } from './pdf/render-pool';
 import {
   findPayslip,
   getPayee,
+  listCompanyPayslips,
   listEmployeePayslips,
   listMonthlyTotals,
   type PayslipWithPrevious,
 } from './queries';
+import { loadTimesheetChecker } from './timesheet-checks';
 
 function addComparison({
   previous_payslip,
   previous_revision,
   ...payslip
-}: PayslipWithPrevious): ComparedPayslip {
+}: PayslipWithPrevious & CheckedPayslip): ComparedPayslip {
   return {
     ...payslip,
     comparison: comparePayslips(payslip, previous_payslip),
@@ -51,7 +58,18 @@ export async function listPayslips(
   query: PageQuery,
 ): Promise<Page<ComparedPayslip>> {
   const page = await listEmployeePayslips(db, actor, query);
-  return { ...page, items: page.items.map(addComparison) };
+  const addCheck = await loadTimesheetChecker(db, page.items);
+  return { ...page, items: page.items.map(addCheck).map(addComparison) };
+}
+
+export async function listCheckedPayslips(
+  { db }: Context,
+  actor: AdminActor,
+  query: PayslipListQuery,
+): Promise<Page<CheckedPayslip>> {
+  const page = await listCompanyPayslips(db, actor.companyId, query);
+  const addCheck = await loadTimesheetChecker(db, page.items);
+  return { ...page, items: page.items.map(addCheck) };
 }
 
 export async function getPayslip(
@@ -59,9 +77,9 @@ export async function getPayslip(
   actor: Actor,
   id: string,
 ): Promise<ComparedPayslip> {
-  return addComparison(
-    requireRecord(await findPayslip(db, actor, id), 'payslip'),
-  );
+  const payslip = requireRecord(await findPayslip(db, actor, id), 'payslip');
+  const addCheck = await loadTimesheetChecker(db, [payslip]);
+  return addComparison(addCheck(payslip));
 }
 
 async function sumFiscalYear(
@@ -105,10 +123,17 @@ export async function getPayslipPdf(
   const bank_account =
     encrypted_bank_account &&
     maskBankAccount(secrets.decryptText(encrypted_bank_account));
+  const period = getPayPeriod(await getPayCalendar(db, company.id), month);
+  // Someone who was hired again has a later `joined_on` than this payslip's.
+  const { joined_on } =
+    findEmploymentPeriod(payee, period.to) ??
+    findEmploymentPeriod(payee, period.from) ??
+    payee;
   const content = await renderPayslipInWorker({
     company,
-    employee: { ...payee, bank_account },
+    employee: { ...payee, joined_on, bank_account },
     payslip,
+    period,
     yearToDate: await sumFiscalYear(db, company, employee_id, month),
   });
   return {

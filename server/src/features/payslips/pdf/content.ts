@@ -1,3 +1,4 @@
+import type { DateRange } from '@muster/domain/api/fields';
 import type { Company } from '@muster/domain/company/schemas';
 import type { Employee } from '@muster/domain/employees/schemas';
 import { formatMoney } from '@muster/domain/money/format';
@@ -6,7 +7,6 @@ import type {
   Payslip,
   YearToDate,
 } from '@muster/domain/payslips/schemas';
-import { getMonthRange } from '@muster/domain/time/calendar';
 import { toLocalDate } from '@muster/domain/time/zone';
 import { spellAmount } from './spell-amount';
 
@@ -18,6 +18,7 @@ export interface PayslipSource {
     'full_name' | 'code' | 'email' | 'joined_on' | 'bank_account'
   >;
   payslip: Payslip;
+  period: DateRange;
   yearToDate: YearToDate;
 }
 
@@ -50,10 +51,18 @@ const formatMonth = (month: string) => monthFormat.format(new Date(month));
 const formatFigure = (figure: number | null) =>
   figure === null ? null : figureFormat.format(figure);
 
+/** The spaces around the dash vary with the version of ICU. */
+function formatPeriod({ from, to }: DateRange): string {
+  return dateFormat
+    .formatRange(new Date(from), new Date(to))
+    .replace(/\s*–\s*/, ' – ');
+}
+
 function listDetails({
   company,
   employee,
   payslip,
+  period,
 }: PayslipSource): LabelledValue[] {
   const issuedOn = toLocalDate(
     Date.parse(payslip.published_at),
@@ -66,7 +75,7 @@ function listDetails({
     'Date of joining': formatDate(employee.joined_on),
     'Bank account': employee.bank_account,
     Currency: payslip.currency,
-    'Pay period': `1 – ${formatDate(getMonthRange(payslip.month).to)}`,
+    'Pay period': formatPeriod(period),
     'Date of issue': formatDate(issuedOn),
     Revision:
       payslip.revision > 1
