@@ -170,6 +170,7 @@ describe('the question "Forgot to punch out?"', () => {
       inAtMs: parseTime('02-08 09:00'),
       dutyEndMs: parseTime('02-08 17:00'),
       canStartShift: false,
+      isLikelyForgotten: true,
     });
   });
 

@@ -90,6 +90,14 @@ describe('the shift card', () => {
       },
       ['22:00 – 06:00', '7h 10m', '10 min late'],
     ],
+    [
+      'the day just finished, after a punch out past midnight',
+      {
+        now: '02-09 00:35',
+        scenario: { punches: [MONDAY_IN, buildPunch('out', '02-09 00:30')] },
+      },
+      ['Punched out', '15h 30m'],
+    ],
     ['no site', { profile: { site: null } }, ['No site assigned']],
   ])('shows %s', async (_name, options, expectedTexts) => {
     await renderHome(options);
@@ -111,10 +119,7 @@ describe('an "in" without an "out" for 20 hours', () => {
   test('opens Regularize with the end of that shift', async () => {
     await renderHome(flagged);
     await pressButton('Regularize');
-    expect(navigationRef.getCurrentRoute()).toMatchObject({
-      name: 'Regularize',
-      params: { date: MONDAY, punchType: 'out', time: '17:00' },
-    });
+    expect(await screen.findByLabelText('17:00')).toBeOnTheScreen();
   });
 
   test('is still prompted after the next punch in', async () => {
@@ -154,10 +159,7 @@ test('an "out" without an "in" opens Regularize with the start of that shift', a
   const punches = [buildPunch('out', '02-08 17:05')];
   await renderHome({ now: '02-09 08:55', scenario: { punches } });
   await pressButton('Regularize');
-  expect(navigationRef.getCurrentRoute()).toMatchObject({
-    name: 'Regularize',
-    params: { date: MONDAY, punchType: 'in', time: '09:00' },
-  });
+  expect(await screen.findByLabelText('09:00')).toBeOnTheScreen();
 });
 
 describe('before approval', () => {

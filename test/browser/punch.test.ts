@@ -224,3 +224,55 @@ test('Dismiss removes a refused punch', async () => {
 
   await phone.waitForText('Everything is uploaded');
 });
+
+test('after a forgotten "out", today’s shift starts offline and the other day is prompted', async () => {
+  const employee = await locationCompany.addEmployee();
+  await harness.setTime('2027-02-09T08:55:00+05:30');
+  await sendPunchBatch(employee, server.clock.now(), [
+    buildPunchRecord('in', '02-08 17:05'),
+  ]);
+  const phone = await openPhone(employee);
+  await phone.waitForText('Punched in');
+  await phone.controls.setState({ network: 'offline' });
+
+  await phone.getButton('Punch out').click();
+  await phone.getButton('Start today’s shift').click();
+  await phone.getButton('Confirm punch in').click();
+
+  await phone.waitForText('No punch out for Mon 8 Feb');
+  await phone.controls.setState({ network: 'online' });
+  await waitUntil(
+    async () => (await fetchDay(employee, '2027-02-09')).status === 'working',
+  );
+  assert.equal((await fetchDay(employee, TODAY)).status, 'missing_punch');
+});
+
+test('a rostered 24-hour duty counts in full', async () => {
+  const employee = await locationCompany.addEmployee();
+  const shift = {
+    employee_id: employee.id,
+    date: TODAY,
+    kind: 'work',
+    start_time: '08:00',
+    end_time: '08:00',
+  };
+  await requireSuccess(
+    locationCompany.admin.put('/admin/shifts', { shifts: [shift] }),
+  );
+  await sendPunchBatch(employee, server.clock.now(), [
+    buildPunchRecord('in', '02-08 08:00'),
+  ]);
+  await harness.setTime('2027-02-09T08:00:00+05:30');
+  const phone = await openPhone(employee);
+
+  await phone.getButton('Punch out').click();
+  await phone.getButton('Punch out now').click();
+  await phone.getButton('Confirm punch out').click();
+
+  assert.equal(
+    await waitUntil(
+      async () => (await fetchDay(employee, TODAY)).worked_minutes,
+    ),
+    1440,
+  );
+});

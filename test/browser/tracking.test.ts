@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '@muster/domain/time/calendar';
 import type { LocationPoint } from '@muster/domain/tracking/schemas';
+import { buildIn, sendPunchBatch } from '../../server/test/support/punches';
 import { waitUntil } from '../../server/test/support/wait-until';
 import { setUpHarness } from './support/harness';
 import { submitPunch } from './support/submit-punch';
@@ -75,4 +76,25 @@ test('the status screen shows the points that wait offline', async () => {
 
   await harness.advanceTime(4 * MINUTE_MS, MINUTE_MS);
   await phone.waitForText('Waiting to send3 points');
+});
+
+test('rejecting "I left at 17:00" does not restart tracking', async () => {
+  await harness.setTime('2027-02-08T20:30:00+05:30');
+  const employee = await company.addEmployee({ is_field: true });
+  await sendPunchBatch(employee, harness.server.clock.now(), [buildIn()]);
+  const phone = await harness.openPhone({ employeeId: employee.id });
+  await phone.getButton('Punch out').click();
+  await phone.getButton('I left at 17:00').click();
+  await phone.getField('Reason').fill('I forgot');
+  await phone.getButton('Submit').click();
+  await phone.waitForText('Tracking is off');
+
+  const { body } = await employee.get('/regularizations');
+  await company.admin.patch(`/admin/regularizations/${body.items[0].id}`, {
+    status: 'rejected',
+  });
+
+  await phone.waitForText('No punch out for Mon 8 Feb');
+  await phone.getButton('Punch in').waitFor();
+  assert.equal((await phone.controls.getState()).trackerPlan.recording, null);
 });

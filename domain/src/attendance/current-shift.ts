@@ -21,6 +21,8 @@ export interface LateOutPrompt {
   dutyEndMs: number | null;
   /** An "in" now would start a later shift, and leave `date` a missing punch. */
   canStartShift: boolean;
+  /** False when the duty has only just ended, and a later shift is near. */
+  isLikelyForgotten: boolean;
 }
 
 /** The date of the open interval, or else the date that an "in" now would get. */
@@ -70,7 +72,8 @@ export function getLateOutPrompt(
     dutyEndMs === null
       ? inAtMs + PROMPT_WITHOUT_SHIFT_MS
       : dutyEndMs + PROMPT_AFTER_DUTY_MS;
-  return canStartShift || nowMs >= dueAtMs
-    ? { date: open.date, inAtMs, dutyEndMs, canStartShift }
+  const isLikelyForgotten = nowMs >= dueAtMs;
+  return canStartShift || isLikelyForgotten
+    ? { date: open.date, inAtMs, dutyEndMs, canStartShift, isLikelyForgotten }
     : null;
 }

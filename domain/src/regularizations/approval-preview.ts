@@ -26,12 +26,7 @@ export function previewApproval(
   inputs: AttendanceInputs,
   nowMs: number,
 ): DaySummary | undefined {
-  const approved = [
-    ...inputs.pending_regularizations.filter(
-      pending => !proposals.some(({ id }) => id === pending.id),
-    ),
-    ...proposals,
-  ];
+  const approved = [...inputs.pending_regularizations, ...proposals];
   const keptPunches = inputs.punches.filter(
     ({ id }) => !approved.some(proposal => proposal.replaces_punch_id === id),
   );

@@ -67,7 +67,10 @@ export function suggestEdits(
   }
   const unclosed = records.intervals.find(interval => interval.out === null);
   if (!unclosed) {
-    return [];
+    const [unpaired] = records.unpairedPunches;
+    return unpaired && records.proposals.length === 0
+      ? [buildAddedEdit(unpaired.type === 'in' ? 'out' : 'in', null, nowMs)]
+      : [];
   }
   const [punch] = records.punches;
   const isMistakenIn =

@@ -18,6 +18,9 @@ export function getDayOutcome(day: DaySummary): DayOutcome {
     const isOverdue = day.stretches.some(({ state }) => state === 'overdue');
     return isOverdue ? 'missing_punch' : 'pending';
   }
+  if (day.status !== 'working' && day.pending_regularizations.length > 0) {
+    return 'pending';
+  }
   if (day.late_minutes > 0) {
     return 'late';
   }

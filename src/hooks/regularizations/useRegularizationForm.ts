@@ -4,23 +4,24 @@ import type {
 } from '@muster/domain/attendance/schemas';
 import { previewApproval } from '@muster/domain/regularizations/approval-preview';
 import {
-  isEditComplete,
   regularizationDraftSchema,
+  type DraftRow,
   type PunchEdit,
 } from '@muster/domain/regularizations/draft';
 import { checkRegularizationFit } from '@muster/domain/regularizations/fit';
+import type { ProposedPunch } from '@muster/domain/regularizations/schemas';
 import {
   suggestEdits,
   suggestEditsWith,
 } from '@muster/domain/regularizations/suggestions';
-import { useEffect, useRef, useState } from 'react';
-import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
+import { useEffect, useRef } from 'react';
 import type { RootStackParamList } from '../../types/navigation';
 import { useNow } from '../app/useNow';
 import { useAttendanceDay } from '../attendance/useAttendanceDays';
 import { useCurrentWorkDate } from '../attendance/useCurrentWorkDate';
 import { useZodForm } from '../forms/useZodForm';
 import { createDraftEditor } from './draft-editor';
+import { useSendRegularizations } from './useSendRegularizations';
 
 type RegularizeParams = NonNullable<RootStackParamList['Regularize']>;
 
@@ -41,10 +42,46 @@ function getInitialEdits(
     : suggestEdits(date, inputs, nowMs);
 }
 
+/** The request that `rows` make, why it is refused, or else the day that it gives. */
+function assessDraft(
+  {
+    date,
+    rows,
+    itemIds,
+  }: { date: string; rows: DraftRow[]; itemIds: string[] },
+  storedInputs: AttendanceInputs,
+  nowMs: number,
+) {
+  const changedRows = rows.filter(row => row.change !== 'none');
+  const proposals = itemIds.flatMap((id, index): ProposedPunch[] => {
+    const row = changedRows[index];
+    if (!row) {
+      return [];
+    }
+    const { punch_type, proposed_time, replaces_punch_id } = row;
+    return [{ id, date, punch_type, proposed_time, replaces_punch_id }];
+  });
+  if (!regularizationDraftSchema.shape.edits.safeParse(changedRows).success) {
+    return { proposals, violation: null };
+  }
+  // An earlier attempt whose response was lost is pending, and must not be in the way.
+  const inputs = {
+    ...storedInputs,
+    pending_regularizations: storedInputs.pending_regularizations.filter(
+      ({ id }) => !itemIds.includes(id),
+    ),
+  };
+  const violation = checkRegularizationFit(proposals, inputs, nowMs);
+  const approvedDay = violation
+    ? undefined
+    : previewApproval(date, proposals, inputs, nowMs);
+  return { proposals, violation, approvedDay };
+}
+
 /** The Regularize form, prefilled from its day and checked on every change. */
 export function useRegularizationForm(params: RegularizeParams = {}) {
   const nowMs = useNow();
-  const [clientId] = useState(() => createUuid());
+  const { itemIds, sendRegularizations } = useSendRegularizations();
   const { workDate } = useCurrentWorkDate();
   const form = useZodForm(regularizationDraftSchema, {
     date: params.date ?? workDate,
@@ -52,6 +89,7 @@ export function useRegularizationForm(params: RegularizeParams = {}) {
     reason: '',
   });
   const { date, edits } = form.watch();
+  const { isSubmitted, isSubmitting } = form.formState;
   const dayQuery = useAttendanceDay(date);
   const { data: day, inputs } = dayQuery;
 
@@ -71,38 +109,36 @@ export function useRegularizationForm(params: RegularizeParams = {}) {
     }
   });
 
-  if (!day || !inputs) {
-    return { form, dayQuery, proposals: [], violation: null };
-  }
-
-  const editor = createDraftEditor(day, inputs, edits, changedEdits => {
+  function changeEdits(changedEdits: PunchEdit[]): void {
     editedDate.current = date;
     form.setValue('edits', changedEdits, {
       shouldDirty: true,
-      shouldValidate: form.formState.isSubmitted,
+      shouldValidate: isSubmitted,
     });
-  });
-  // An id depends on the whole request: a retry stores nothing twice, and a request
-  // that was edited after a lost response is not mistaken for a retry.
-  const changedRows = editor.rows.filter(row => row.change !== 'none');
-  const proposals = changedRows
-    .map(({ punch_type, proposed_time, replaces_punch_id }) => ({
-      date,
-      punch_type,
-      proposed_time,
-      replaces_punch_id,
-    }))
-    .map((proposal, index, request) => ({
-      ...proposal,
-      id: deriveUuid(JSON.stringify([index, request]), clientId),
-    }));
-  const isComplete = proposals.length > 0 && changedRows.every(isEditComplete);
-  const violation = isComplete
-    ? checkRegularizationFit(proposals, inputs, nowMs)
-    : null;
-  const approvedDay =
-    isComplete && !violation
-      ? previewApproval(date, proposals, inputs, nowMs)
-      : undefined;
-  return { form, dayQuery, editor, proposals, violation, approvedDay };
+  }
+
+  const editor =
+    day && inputs && createDraftEditor(day, inputs, edits, changeEdits);
+  const assessment =
+    editor &&
+    inputs &&
+    assessDraft({ date, rows: editor.rows, itemIds }, inputs, nowMs);
+
+  function submitDraft({ reason }: { reason: string }): Promise<void> {
+    const proposals = assessment?.proposals ?? [];
+    return sendRegularizations(
+      proposals.map(proposal => ({ ...proposal, reason })),
+    );
+  }
+
+  return {
+    form,
+    dayQuery,
+    editor,
+    itemIds,
+    isSubmitting,
+    violation: assessment?.violation ?? null,
+    approvedDay: assessment?.approvedDay,
+    submitDraft,
+  };
 }

@@ -1,6 +1,11 @@
 import { regularizationEndpoints } from '@muster/domain/regularizations/endpoints';
-import type { NewRegularization } from '@muster/domain/regularizations/schemas';
+import {
+  MAX_REQUEST_SIZE,
+  type NewRegularization,
+} from '@muster/domain/regularizations/schemas';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v5 as deriveUuid } from 'uuid';
 import { ApiError } from '../../services/http/api-error';
 import { isQueued } from '../../services/outbox/outbox-format';
 import { useCreate } from '../api/useCreate';
@@ -18,15 +23,22 @@ function describeContent(regularizations: NewRegularization[]): string {
 export function useSendRegularizations() {
   const { t } = useTranslation('regularizations');
   const { outbox } = useServices();
-  const { createRecord } = useCreate(
+  const { clientId, createRecord } = useCreate(
     regularizationEndpoints.createRegularizations,
     ({ items }, { regularizations }) =>
       describeContent(items) === describeContent(regularizations),
   );
 
-  return async function sendRegularizations(
-    regularizations: NewRegularization[],
-  ) {
+  // Every attempt uses the same ids, so the server stores one request.
+  const itemIds = useMemo(
+    () =>
+      Array.from({ length: MAX_REQUEST_SIZE }, (_item, index) =>
+        deriveUuid(String(index), clientId),
+      ),
+    [clientId],
+  );
+
+  async function sendRegularizations(regularizations: NewRegularization[]) {
     // The server checks the fit against the punches that it has received.
     await outbox.flush();
     if (outbox.getPunches().some(isQueued)) {
@@ -36,5 +48,7 @@ export function useSendRegularizations() {
       });
     }
     await createRecord({ body: { regularizations } }, t('form.sent'));
-  };
+  }
+
+  return { itemIds, sendRegularizations };
 }

@@ -28,26 +28,26 @@ interface DayChartProps {
   day: DaySummary;
 }
 
-function toSegment(stretch: DayInterval, nowMs: number): Segment {
-  const startMs = Date.parse(stretch.in_at);
-  if (stretch.state === 'overdue') {
+function toSegment(interval: DayInterval, nowMs: number): Segment {
+  const startMs = Date.parse(interval.in_at);
+  if (interval.state === 'overdue') {
     return { startMs, endMs: startMs, tone: 'bad' };
   }
   return {
     startMs,
-    endMs: stretch.out_at ? Date.parse(stretch.out_at) : nowMs,
-    tone: stretch.is_pending ? 'waiting' : 'good',
+    endMs: interval.out_at ? Date.parse(interval.out_at) : nowMs,
+    tone: interval.is_pending ? 'waiting' : 'good',
   };
 }
 
-/** Draws the day's stretches over its shift, on one time axis. */
+/** Draws the day's work intervals over its shift, on one time axis. */
 export function DayChart({ day }: DayChartProps) {
   const { colors } = useTheme();
   const { formatTime } = useFormat();
   const { formatPlan, formatSpan } = useDayFormat();
   const nowMs = useNow();
   const shift = getShiftInterval(day.plan, day.plan.timezone);
-  const segments = day.stretches.map(stretch => toSegment(stretch, nowMs));
+  const segments = day.stretches.map(interval => toSegment(interval, nowMs));
   if (shift) {
     segments.unshift({ ...shift, tone: 'muted' });
   }
@@ -59,7 +59,7 @@ export function DayChart({ day }: DayChartProps) {
   const axisEndMs = Math.max(...segments.map(({ endMs }) => endMs));
   const toPercent = (durationMs: number) =>
     100 * toFraction(durationMs, axisEndMs - axisStartMs);
-  const spans = day.stretches.map(stretch => formatSpan(day.date, stretch));
+  const spans = day.stretches.map(interval => formatSpan(day.date, interval));
 
   return (
     <View

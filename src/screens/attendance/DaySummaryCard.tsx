@@ -33,14 +33,14 @@ export function DaySummaryCard({ day }: DaySummaryCardProps) {
   const { formatDayLabel } = useLeaveFormat();
   const canRegularize = useCanRequest() && needsRegularization(day);
   const { date, plan, stretches } = day;
-  const [firstStretch] = stretches;
+  const [firstInterval] = stretches;
   const { tone } = OUTCOME_STYLES[getDayOutcome(day)];
-  const isDayOff = !firstStretch && plan.kind !== 'work';
+  const isDayOff = !firstInterval && plan.kind !== 'work';
   const partialLeave = day.status === 'on_leave' ? [] : day.leave;
 
   function getTitle(): string {
-    if (firstStretch) {
-      return formatSpan(date, firstStretch, stretches[stretches.length - 1]);
+    if (firstInterval) {
+      return formatSpan(date, firstInterval, stretches[stretches.length - 1]);
     }
     if (day.status === 'on_leave') {
       return day.leave.map(leave => leave.leave_type_name).join(', ');
@@ -84,7 +84,7 @@ export function DaySummaryCard({ day }: DaySummaryCardProps) {
             <Text variant="caption" color="muted" style={styles.caption}>
               {getCaption()}
             </Text>
-            {firstStretch && !canRegularize && (
+            {firstInterval && !canRegularize && (
               <Text variant="caption" color="muted">
                 {formatDuration(getElapsedMinutes(day))}
               </Text>

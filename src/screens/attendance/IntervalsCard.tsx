@@ -32,11 +32,11 @@ export function IntervalsCard({ day }: IntervalsCardProps) {
 
   return (
     <Card>
-      {day.stretches.map(stretch => (
+      {day.stretches.map(interval => (
         <ValueRow
-          key={stretch.in_at}
-          label={formatSpan(day.date, stretch)}
-          {...describeValue(stretch)}
+          key={interval.in_at}
+          label={formatSpan(day.date, interval)}
+          {...describeValue(interval)}
         />
       ))}
       <Divider />

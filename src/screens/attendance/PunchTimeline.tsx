@@ -23,39 +23,39 @@ export function PunchTimeline({ day }: PunchTimelineProps) {
     return `${formatTimeOn(day.date, instant)} · ${t(`punch.types.${type}`)}`;
   }
 
-  function buildInStep(stretch: DayInterval): TimelineStep {
-    const title = formatTitle('in', stretch.in_at);
-    if (stretch.is_pending) {
+  function buildInStep(interval: DayInterval): TimelineStep {
+    const title = formatTitle('in', interval.in_at);
+    if (interval.is_pending) {
       return { title, tone: 'waiting', caption: t('outcomes.pending') };
     }
-    const duration = formatShortDuration(stretch.minutes);
-    const caption = t(`timeline.${stretch.state}`, { duration });
+    const duration = formatShortDuration(interval.minutes);
+    const caption = t(`timeline.${interval.state}`, { duration });
     return { title, tone: 'good', caption };
   }
 
   function buildOutStep(
-    stretch: DayInterval,
+    interval: DayInterval,
     next?: DayInterval,
   ): TimelineStep {
-    if (!stretch.out_at) {
-      return stretch.state === 'open'
+    if (!interval.out_at) {
+      return interval.state === 'open'
         ? { title: t('punch.types.out') }
         : { title: t('stretches.noOut'), tone: 'bad' };
     }
     const breakMinutes = next
-      ? countMinutesBetween(Date.parse(stretch.out_at), Date.parse(next.in_at))
+      ? countMinutesBetween(Date.parse(interval.out_at), Date.parse(next.in_at))
       : 0;
     const duration = formatShortDuration(breakMinutes);
     return {
-      title: formatTitle('out', stretch.out_at),
-      tone: stretch.is_pending ? 'waiting' : 'muted',
+      title: formatTitle('out', interval.out_at),
+      tone: interval.is_pending ? 'waiting' : 'muted',
       caption: next && t('timeline.break', { duration }),
     };
   }
 
-  const steps = day.stretches.flatMap((stretch, index) => [
-    buildInStep(stretch),
-    buildOutStep(stretch, day.stretches[index + 1]),
+  const steps = day.stretches.flatMap((interval, index) => [
+    buildInStep(interval),
+    buildOutStep(interval, day.stretches[index + 1]),
   ]);
   return steps.length > 0 ? <Timeline steps={steps} /> : null;
 }

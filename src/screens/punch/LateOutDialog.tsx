@@ -15,7 +15,7 @@ interface LateOutDialogProps {
 }
 
 export function LateOutDialog({
-  prompt: { inAtMs, dutyEndMs, canStartShift },
+  prompt: { inAtMs, dutyEndMs, canStartShift, isLikelyForgotten },
   onStartShift,
   onPunchNow,
   onRegularize,
@@ -23,9 +23,10 @@ export function LateOutDialog({
 }: LateOutDialogProps) {
   const { t } = useTranslation(['punch', 'common']);
   const { formatDateTime, formatTime } = useFormat();
+  const suggestsStart = canStartShift && isLikelyForgotten;
 
   function getMessage(): string {
-    if (canStartShift) {
+    if (suggestsStart) {
       return t('lateOut.laterShiftMessage', { time: formatDateTime(inAtMs) });
     }
     return dutyEndMs === null
@@ -41,10 +42,14 @@ export function LateOutDialog({
       onClose={onCancel}
     >
       {canStartShift && (
-        <Button label={t('lateOut.startShift')} onPress={onStartShift} />
+        <Button
+          variant={suggestsStart ? 'primary' : 'secondary'}
+          label={t('lateOut.startShift')}
+          onPress={onStartShift}
+        />
       )}
       <Button
-        variant={canStartShift ? 'secondary' : 'primary'}
+        variant={suggestsStart ? 'secondary' : 'primary'}
         label={t('lateOut.punchNow')}
         onPress={onPunchNow}
       />

@@ -1,13 +1,19 @@
 import type { DaySummary } from '@muster/domain/attendance/schemas';
+import { computeDayPay } from '@muster/domain/timesheets/day-pay';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card } from '../../components/cards/Card';
 import { SectionHeader } from '../../components/layout/SectionHeader';
+import type { TextColor } from '../../components/text/Text';
 import {
   getElapsedMinutes,
   getLeftEarlyMinutes,
 } from '../../hooks/attendance/day-outcome';
+import { useProfile } from '../../hooks/auth/useProfile';
 import { useFormat } from '../../hooks/format/useFormat';
 import { ChangeRow } from './ChangeRow';
+
+const PAY_KEYS = { 0: 'none', 0.5: 'half', 1: 'full' } as const;
 
 interface ApprovalFiguresProps {
   recordedDay: DaySummary;
@@ -20,23 +26,37 @@ export function ApprovalFigures({
   approvedDay,
 }: ApprovalFiguresProps) {
   const { t } = useTranslation('regularizations');
-  const { formatDuration, formatShortDuration } = useFormat();
+  const { formatDecimal, formatDuration, formatShortDuration } = useFormat();
+  const { company } = useProfile();
+  const days = [recordedDay, approvedDay];
+  const getPaidDays = (day: DaySummary) =>
+    computeDayPay(day, company).paid_days;
+  const isPayKnown =
+    approvedDay.plan.is_attendance_required &&
+    !['working', 'none'].includes(approvedDay.status);
 
-  function renderLostTime(
+  function formatPay(day: DaySummary): string {
+    const paidDays = getPaidDays(day);
+    return paidDays === 0 || paidDays === 0.5 || paidDays === 1
+      ? t(`figures.pay.${PAY_KEYS[paidDays]}`)
+      : t('figures.pay.part', { days: formatDecimal(paidDays) });
+  }
+
+  function renderFigure(
     label: string,
-    getMinutes: (day: DaySummary) => number,
+    formatValue: (day: DaySummary) => string,
+    color?: TextColor,
   ) {
-    const before = getMinutes(recordedDay);
-    const after = getMinutes(approvedDay);
     return (
-      before + after > 0 && (
+      <View accessible>
         <ChangeRow
           label={label}
           labelColor="muted"
-          before={formatShortDuration(before)}
-          after={formatShortDuration(after)}
+          before={formatValue(recordedDay)}
+          after={formatValue(approvedDay)}
+          color={color}
         />
-      )
+      </View>
     );
   }
 
@@ -44,14 +64,23 @@ export function ApprovalFigures({
     <>
       <SectionHeader title={t('form.onceApproved')} />
       <Card>
-        <ChangeRow
-          label={t('figures.worked')}
-          labelColor="muted"
-          before={formatDuration(getElapsedMinutes(recordedDay))}
-          after={formatDuration(getElapsedMinutes(approvedDay))}
-        />
-        {renderLostTime(t('figures.late'), day => day.late_minutes)}
-        {renderLostTime(t('figures.early'), getLeftEarlyMinutes)}
+        {renderFigure(t('figures.worked'), day =>
+          formatDuration(getElapsedMinutes(day)),
+        )}
+        {days.some(day => day.late_minutes > 0) &&
+          renderFigure(t('figures.late'), day =>
+            formatShortDuration(day.late_minutes),
+          )}
+        {days.some(day => getLeftEarlyMinutes(day) > 0) &&
+          renderFigure(t('figures.early'), day =>
+            formatShortDuration(getLeftEarlyMinutes(day)),
+          )}
+        {isPayKnown &&
+          renderFigure(
+            t('figures.paid'),
+            formatPay,
+            getPaidDays(approvedDay) === 1 ? 'good' : 'waiting',
+          )}
       </Card>
     </>
   );

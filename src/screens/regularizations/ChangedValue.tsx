@@ -21,7 +21,7 @@ export function ChangedValue({ before, after, color }: ChangedValueProps) {
   const label =
     before && after ? t('change', { before, after }) : (after ?? before);
   return (
-    <View accessible role="group" aria-label={label} style={styles.values}>
+    <View role="group" aria-label={label} style={styles.values}>
       {before ? (
         <Text color="muted" isStruck>
           {before}

@@ -29,9 +29,11 @@ export function DraftPunchRow({
   const { formatTimeOn } = useDayFormat();
   const { change, original, proposed_time, punch_type } = row;
 
-  function getCaption(): string | undefined {
+  function getCaption(): string | null | undefined {
     if (change === 'none') {
-      return isUnpaired ? t('attendance:punch.notCounted') : undefined;
+      return isUnpaired
+        ? t('attendance:punch.notCounted')
+        : original?.site_name;
     }
     return change === 'changed' && original?.type !== punch_type
       ? t(`changes.retyped.${punch_type}`)

@@ -16,10 +16,11 @@ import { PunchEditor } from './PunchEditor';
 interface DraftPunchesProps {
   day: DaySummary;
   editor: DraftEditor;
+  isDisabled: boolean;
 }
 
 /** The day's punches with the draft's changes. A row opens in place to be edited. */
-export function DraftPunches({ day, editor }: DraftPunchesProps) {
+export function DraftPunches({ day, editor, isDisabled }: DraftPunchesProps) {
   const { t } = useTranslation(['regularizations', 'attendance']);
   const [expandedKey, setExpandedKey] = useState<string>();
 
@@ -28,7 +29,8 @@ export function DraftPunches({ day, editor }: DraftPunchesProps) {
       <SectionHeader title={t('attendance:detail.punches')} />
       <Card style={styles.card}>
         {editor.rows.map(row => {
-          const isExpanded = row.key === expandedKey || !isEditComplete(row);
+          const isExpanded =
+            !isDisabled && (row.key === expandedKey || !isEditComplete(row));
           return (
             <Fragment key={row.key}>
               <DraftPunchRow
@@ -47,6 +49,7 @@ export function DraftPunches({ day, editor }: DraftPunchesProps) {
           <TextButton
             icon={Plus}
             label={t('form.add')}
+            isDisabled={isDisabled}
             onPress={() => setExpandedKey(editor.addPunch())}
           />
         </View>

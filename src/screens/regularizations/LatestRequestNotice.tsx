@@ -1,4 +1,3 @@
-import type { ProposedPunch } from '@muster/domain/regularizations/schemas';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
 import { useRegularizations } from '../../hooks/regularizations/useRegularizations';
@@ -7,17 +6,17 @@ import { RequestCard } from './RequestCard';
 interface LatestRequestNoticeProps {
   date: string;
   /** The form's own request is pending too, once its response has been lost. */
-  ownProposals: ProposedPunch[];
+  ownIds: string[];
 }
 
 /** Keeps the employee from sending again what is pending or was just rejected. */
 export function LatestRequestNotice({
   date,
-  ownProposals,
+  ownIds,
 }: LatestRequestNoticeProps) {
   const { t } = useTranslation('regularizations');
   const request = useRegularizations({ from: date, to: date }).data?.[0];
-  if (!request || ownProposals.some(({ id }) => id === request[0].id)) {
+  if (!request || ownIds.includes(request[0].id)) {
     return null;
   }
 

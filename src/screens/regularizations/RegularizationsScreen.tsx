@@ -29,6 +29,9 @@ export function RegularizationsScreen({
         return (
           <RequestCard
             title={formatDate(first.date)}
+            subtitle={
+              first.created_by ? t('history.adminCorrection') : undefined
+            }
             request={request}
             onPress={() =>
               navigation.navigate('DayDetail', { date: first.date })

@@ -12,7 +12,6 @@ import { useIsApproved } from '../../hooks/auth/useIsApproved';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useDraftMessages } from '../../hooks/regularizations/useDraftMessages';
 import { useRegularizationForm } from '../../hooks/regularizations/useRegularizationForm';
-import { useSendRegularizations } from '../../hooks/regularizations/useSendRegularizations';
 import type { ScreenProps } from '../../types/navigation';
 import { ApprovalFigures } from './ApprovalFigures';
 import { DraftPunches } from './DraftPunches';
@@ -24,18 +23,19 @@ export function RegularizeScreen({ route }: ScreenProps<'Regularize'>) {
   const { formatPlan } = useDayFormat();
   const isApproved = useIsApproved();
   const { latestDate } = useCurrentWorkDate();
-  const sendRegularizations = useSendRegularizations();
-  const { form, dayQuery, editor, proposals, violation, approvedDay } =
-    useRegularizationForm(route.params);
+  const {
+    form,
+    dayQuery,
+    editor,
+    itemIds,
+    isSubmitting,
+    violation,
+    approvedDay,
+    submitDraft,
+  } = useRegularizationForm(route.params);
   const { formatViolation, getLongDayQuestion } = useDraftMessages();
   const day = dayQuery.data;
   const fixedDate = route.params?.date;
-
-  function submitProposals({ reason }: { reason: string }) {
-    return sendRegularizations(
-      proposals.map(proposal => ({ ...proposal, reason })),
-    );
-  }
 
   return (
     <FormScreen
@@ -45,7 +45,7 @@ export function RegularizeScreen({ route }: ScreenProps<'Regularize'>) {
           : t('form.title')
       }
       form={form}
-      onSubmit={submitProposals}
+      onSubmit={submitDraft}
       confirmation={approvedDay && getLongDayQuestion(approvedDay)}
       isSubmitDisabled={!isApproved || !day || violation !== null}
     >
@@ -64,8 +64,8 @@ export function RegularizeScreen({ route }: ScreenProps<'Regularize'>) {
           <Text variant="caption" color="muted">
             {t('form.hint', { plan: formatPlan(day.plan) })}
           </Text>
-          <LatestRequestNotice date={day.date} ownProposals={proposals} />
-          <DraftPunches day={day} editor={editor} />
+          <LatestRequestNotice date={day.date} ownIds={itemIds} />
+          <DraftPunches day={day} editor={editor} isDisabled={isSubmitting} />
           <FormError
             message={
               violation

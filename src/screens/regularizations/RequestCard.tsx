@@ -10,6 +10,7 @@ import { WithdrawRequestButton } from './WithdrawRequestButton';
 
 interface RequestCardProps {
   title: string;
+  subtitle?: string;
   request: RegularizationRequest;
   canWithdraw?: boolean;
   onPress?(): void;
@@ -19,6 +20,7 @@ interface RequestCardProps {
 /** One request, with a row for each punch that it changes. */
 export function RequestCard({
   title,
+  subtitle,
   request,
   canWithdraw = false,
   onPress,
@@ -57,6 +59,7 @@ export function RequestCard({
   return (
     <ListCard
       title={title}
+      subtitle={subtitle}
       badge={{ label: t(`statuses.${status}`), tone: STATUS_TONES[status] }}
       onPress={onPress}
     >

@@ -46,7 +46,7 @@ function getDayPhase(
       return shift && nowMs < shift.startMs ? 'before_shift' : 'shift_started';
     case 'present':
     case 'missing_punch':
-      if (stretches.some(stretch => stretch.state === 'overdue')) {
+      if (stretches.some(interval => interval.state === 'overdue')) {
         return 'missing_punch';
       }
       return early && !early.has_shift_ended ? 'on_break' : 'punched_out';

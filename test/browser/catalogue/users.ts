@@ -78,6 +78,15 @@ export async function seedUsers({ server, seedDemoCompany }: Harness) {
     return { id, email, admin: company.admin };
   }
 
+  async function addPunchedInUser(company: TestCompany, inTime: string) {
+    const user = await addUser(company);
+    const client = await createEmployeeClient(server, user.id);
+    await sendPunchBatch(client, server.clock.now(), [
+      buildPunchRecord('in', inTime),
+    ]);
+    return user;
+  }
+
   return {
     office: async () => getDemoUser('office'),
     field: async () => getDemoUser('field'),
@@ -107,13 +116,7 @@ export async function seedUsers({ server, seedDemoCompany }: Harness) {
     async signedOut(): Promise<User> {
       return { ...(await addUser(emptyCompany)), isSignedOut: true };
     },
-    async pastShiftEnd() {
-      const user = await addUser(earlyShiftCompany);
-      const client = await createEmployeeClient(server, user.id);
-      await sendPunchBatch(client, server.clock.now(), [
-        buildPunchRecord('in', '02-11 04:00'),
-      ]);
-      return user;
-    },
+    pastShiftEnd: () => addPunchedInUser(earlyShiftCompany, '02-11 04:00'),
+    inSinceYesterday: () => addPunchedInUser(emptyCompany, '02-10 20:30'),
   };
 }

@@ -76,9 +76,9 @@ export async function createRegularizations(
 
   const items = await createRecordOnce(context, actor, {
     id: ids[0],
-    async findRecord(db) {
-      const stored = await findRegularizations(db, actor, ids);
-      return stored.length === ids.length ? stored : undefined;
+    async findRecord(db, firstId) {
+      const [first] = await findRegularizations(db, actor, [firstId]);
+      return first && listRequestItems(db, actor, first.request_id);
     },
     async createRecord(write) {
       const history = await loadRequestHistory(write.db, employeeId, newItems);

@@ -5,10 +5,12 @@ import {
   ERROR,
   FILLED,
   LOADING,
+  openPicker,
   pressButton,
   selectOption,
   submitInvalidForm,
   type Catalogue,
+  type Step,
 } from '../scenario';
 import type { Driver } from '../driver';
 import { createEmployeeClient } from '../users';
@@ -25,7 +27,24 @@ function selectDay(isMatch: (day: DaySummary) => boolean) {
 }
 
 const selectLateDay = selectDay(day => day.late_minutes > 0);
+const selectCorrectedDay = selectDay(day => day.voided_punches.length > 0);
+const selectPendingDay = selectDay(
+  day => day.pending_regularizations.length > 0,
+);
 const selectIncompleteDay = selectDay(day => day.status === 'missing_punch');
+
+function pickOutTime(time: string): Step {
+  return async driver => {
+    await openPicker('regularizations:form.times.out')(driver);
+    await driver.phone.pickDateTime(time);
+  };
+}
+
+const pressLastOut: Step = ({ phone, translate }) =>
+  phone
+    .getButton(new RegExp(`^${translate('attendance:punch.types.out')} `))
+    .last()
+    .click();
 
 export const ATTENDANCE_SCENARIOS = {
   Attendance: [
@@ -45,6 +64,12 @@ export const ATTENDANCE_SCENARIOS = {
   DayDetail: [
     { name: 'late', getParams: selectLateDay },
     { name: 'missingPunch', user: 'night', getParams: selectIncompleteDay },
+    { name: 'corrected', getParams: selectCorrectedDay },
+    {
+      name: 'pending',
+      getParams: selectPendingDay,
+      steps: { withdrawDialog: pressButton('regularizations:withdraw.action') },
+    },
   ],
   Regularize: [
     {
@@ -53,6 +78,28 @@ export const ATTENDANCE_SCENARIOS = {
       getParams: selectIncompleteDay,
       steps: { errors: submitInvalidForm() },
     },
+    {
+      name: 'completeDay',
+      getParams: selectLateDay,
+      steps: {
+        editing: pressLastOut,
+        outOfOrder: pickOutTime('12:00'),
+        async changed(driver) {
+          await pickOutTime('18:00')(driver);
+          await pressLastOut(driver);
+        },
+        async longDayDialog(driver) {
+          await driver
+            .getField('regularizations:form.reason')
+            .fill('Stock count');
+          await pressLastOut(driver);
+          await pickOutTime('03:00')(driver);
+          await driver.getButton('common:actions.submit').click();
+          await driver.getButton('regularizations:longDay.confirm').waitFor();
+        },
+      },
+    },
+    { name: 'alreadySent', getParams: selectPendingDay },
   ],
   Regularizations: [FILLED, EMPTY],
   Roster: [FILLED, { name: 'nightShift', user: 'night' }],

@@ -39,7 +39,7 @@ const takeSelfie: Step = async ({ getButton }) => {
   await getButton('punch:actions.retake').first().waitFor();
 };
 
-/** Another phone's earlier "out" makes the queued one an extra. */
+/** Another phone's earlier "out" makes the queued one unpaired. */
 const refuseQueuedPunch: Step = async driver => {
   const { server, phone, user, waitForText } = driver;
   const client = await createEmployeeClient(server, user.id);
@@ -93,6 +93,7 @@ export const PUNCH_SCENARIOS = {
       phoneState: { gps: 'services_disabled' },
     },
     { name: 'lateOutDialog', user: 'pastShiftEnd' },
+    { name: 'startShiftDialog', user: 'inSinceYesterday' },
   ],
   PendingUploads: [
     {
