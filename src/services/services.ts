@@ -44,9 +44,9 @@ async function startRuntime(device: Device): Promise<Runtime> {
   const transport = createTransport(device, clock);
   const tokens = createTokenManager(transport, device.keystore, store);
   const http = createHttpClient(transport, tokens, device.files);
-  const queries = createQueries(device, cacheStore, http);
+  const queries = createQueries(device, cacheStore, http, clock);
   const stopQueryPersistence = await startQueryPersistence(
-    queries.client,
+    queries,
     cacheStore,
     device.system.appVersion,
   );

@@ -79,6 +79,31 @@ test('a test login signs in with the code that the panel shows', async () => {
   assert.deepEqual(problems, []);
 });
 
+test('the panel reboots the phone, and runs the periodic task of a closed app', async () => {
+  await waitUntilReady();
+  const page = await browser.newPage();
+  const problems = collectConsoleProblems(page, `http://127.0.0.1:${PORT}`);
+  const welcome = page.frameLocator('iframe').getByText('Welcome to Muster');
+  const pressButton = (name: string) =>
+    page.getByRole('button', { name }).click();
+  await page.goto(previewUrl);
+  await welcome.waitFor();
+
+  await pressButton('Reboot phone');
+  await page.waitForFunction(
+    'frames[0].phoneControls?.getState().boot.count === 2',
+  );
+  await welcome.waitFor();
+  await page.getByText('Closed', { exact: true }).click();
+  await welcome.waitFor({ state: 'detached' });
+  await page.waitForFunction('frames[0].phoneControls');
+  await pressButton('Run periodic task');
+  await pressButton('Open Muster');
+
+  await welcome.waitFor();
+  assert.deepEqual(problems, []);
+});
+
 test('the admin key is not served under a foreign host name', async () => {
   await waitUntilReady();
 

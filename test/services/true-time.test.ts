@@ -1,9 +1,20 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test, type TestContext } from 'node:test';
-import { HOUR_MS, MINUTE_MS } from '@muster/domain/time/calendar';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  toIsoInstant,
+  truncateToMinute,
+} from '@muster/domain/time/calendar';
 import { toLocalTime } from '@muster/domain/time/zone';
-import { TIME_ZONE, parseTime } from '../../domain/test/support/attendance';
+import {
+  TIME_ZONE,
+  parseTime,
+  toInstant,
+} from '../../domain/test/support/attendance';
 import { createCorrectedClock } from '../../src/services/clock/corrected-clock';
+import { buildHomeQuery } from '../../src/services/home/home-query';
 import { toPunch } from '../../src/services/outbox/local-punches';
 import { FakeClock } from '../stand-ins/fake-clock';
 import { MemoryStorage } from '../stand-ins/memory-storage';
@@ -13,6 +24,7 @@ import {
   waitUntilSynchronized,
 } from './support/phone-fixture';
 import { addSitePunch } from './support/site-punch';
+import type { TestPhone } from './support/test-phone';
 import { listStoredPunches, waitUntilUploaded } from './support/uploads';
 
 const PUNCH_PATH = '/punches/batch';
@@ -187,6 +199,47 @@ describe('offline', () => {
       );
     });
     assert.deepEqual(offsetsInMinutes, [52, 0]);
+  });
+});
+
+describe('"last updated"', () => {
+  /** On a phone, setting the clock also changes Date.now(), which the query library reads. */
+  function setSystemClock(
+    testContext: TestContext,
+    { device }: TestPhone,
+    errorMs: number,
+  ): void {
+    const readSystemClock = Date.now;
+    testContext.mock.method(Date, 'now', () => readSystemClock() + errorMs);
+    device.clock.advanceTime(-errorMs);
+    device.clock.errorMs = errorMs;
+  }
+
+  function getUpdateTime({ services }: TestPhone): string | undefined {
+    const state = services.queryClient.getQueryState(
+      buildHomeQuery(services).queryKey,
+    );
+    return (
+      state &&
+      toIsoInstant(
+        truncateToMinute(
+          services.queries.times.toServerTime(state.dataUpdatedAt),
+        ),
+      )
+    );
+  }
+
+  test('keeps its time when the clock is set while the app runs', async t => {
+    const { phone } = await startOfflinePhone(t);
+    setSystemClock(t, phone, -HOUR_MS);
+    phone.device.lifecycle.setState('active');
+    assert.equal(getUpdateTime(phone), toInstant('02-08 09:50'));
+  });
+
+  test('keeps its time, and its data, when a closed phone is set a year ahead', async t => {
+    const { phone } = await startOfflinePhone(t);
+    await phone.restartApp(() => setSystemClock(t, phone, 365 * DAY_MS));
+    assert.equal(getUpdateTime(phone), toInstant('02-08 09:50'));
   });
 });
 

@@ -36,12 +36,15 @@ function isLocationDue(state: PhoneState, elapsedMs: number): boolean {
 export function createTracker(
   store: PhoneStore,
   clock: SimulatedClock,
+  runInApp: (task: () => Promise<unknown>) => Promise<void>,
 ): SimulatedTracker {
   const listeners = new Set<TrackerListener>();
   let lastRecordedAt = -Infinity;
 
-  async function emitEvent(event: TrackerEvent) {
-    await Promise.all([...listeners].map(listener => listener(event)));
+  function emitEvent(event: TrackerEvent) {
+    return runInApp(() =>
+      Promise.all([...listeners].map(listener => listener(event))),
+    );
   }
 
   return {

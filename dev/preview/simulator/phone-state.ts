@@ -35,7 +35,7 @@ export interface PhoneState {
   isScreenReaderEnabled: boolean;
   isBatteryRestricted: boolean;
   lifecycle: LifecycleState;
-  /** While true, the app has no screen, and runs only for the periodic task. */
+  /** While true, the app has no screen, and runs only for background tasks. */
   isAppClosed: boolean;
   /** The true time of the simulated world minus the computer's. */
   timeOffsetMs: number;

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { Device } from '../../../src/device/device';
 import { loadServices, stopServices } from '../../../src/services/services';
 import { createLocalPush } from '../../push/local-push';
@@ -34,9 +35,23 @@ export async function startSimulator(
   const background = createBackground();
   const clock = createClock(store);
   const notifications = createNotifications(store, clock);
-  const tracker = createTracker(store, clock);
+  const tracker = createTracker(store, clock, runInApp);
   const push = createLocalPush();
+  const headlessMutex = new Mutex();
   let lastTickAt = clock.getTrueTime();
+
+  /** A closed app starts without a screen, and ends with `task`. */
+  async function runInApp(task: () => Promise<unknown>): Promise<void> {
+    if (!store.getState().isAppClosed) {
+      await task();
+      return;
+    }
+    await headlessMutex.runExclusive(async () => {
+      await loadServices(device);
+      await task();
+      await stopServices(device);
+    });
+  }
 
   async function runTick() {
     const { isWalking, position } = store.getState();
@@ -103,13 +118,7 @@ export async function startSimulator(
     sendSiteArrival: push.sendSiteArrival,
     closeSettings: () =>
       store.setState({ openedSettings: null, lifecycle: 'active' }),
-    async runPeriodicTask() {
-      await loadServices(device);
-      await background.runPeriodicTask();
-      if (store.getState().isAppClosed) {
-        await stopServices(device);
-      }
-    },
+    runPeriodicTask: () => runInApp(background.runPeriodicTask),
     restartApp: () => window.location.reload(),
     rebootPhone() {
       const count = store.getState().boot.count + 1;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useClockOffset } from '../../hooks/app/useClockOffset';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
+import { useServices } from '../../hooks/app/useServices';
 import { useFormat } from '../../hooks/format/useFormat';
 import { isNetworkError } from '../../utils/error-code';
 import type { ScreenQuery } from '../layout/screen-query';
@@ -15,13 +15,13 @@ export function StaleDataBanner({ query }: StaleDataBannerProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const isOnline = useIsOnline();
-  const clockOffsetMs = useClockOffset();
+  const { times } = useServices().queries;
   const { data, dataUpdatedAt, error } = query;
   if (data === undefined || (isOnline && !error)) {
     return null;
   }
 
-  const time = formatDateTime(dataUpdatedAt + clockOffsetMs);
+  const time = formatDateTime(times.toServerTime(dataUpdatedAt));
   const isOffline = !isOnline || isNetworkError(error);
   return (
     <Banner

@@ -11,21 +11,26 @@ export function usePendingUploads() {
   const siteSources = useSiteSources();
   const punches = useOutboxPunches();
   const pointCount = useSyncExternalStore(outbox.subscribe, outbox.countPoints);
+  const selfieCount = useSyncExternalStore(
+    outbox.subscribe,
+    outbox.countDueSelfies,
+  );
   const unreadableCount = useSyncExternalStore(
     outbox.subscribe,
     outbox.countUnreadablePunches,
   );
   const { isUploading, errorCode } = useStoreSelector(state => state.uploads);
+  const queuedPunches = punches.filter(isQueued);
 
   return {
-    queuedPunches: punches
-      .filter(isQueued)
-      .map(punch => toPunch(punch, siteSources)),
+    queuedPunches: queuedPunches.map(punch => toPunch(punch, siteSources)),
     refusedPunches: punches.filter(isRefused).map(punch => ({
       punch: toPunch(punch, siteSources),
       rejectionCode: punch.answer?.rejectionCode ?? undefined,
     })),
     pointCount,
+    selfieCount,
+    recordCount: queuedPunches.length + pointCount + selfieCount,
     unreadableCount,
     needsAttention: unreadableCount > 0 || punches.some(isRefused),
     isUploading,

@@ -10,8 +10,7 @@ export function SignOutRow() {
   const { t } = useTranslation('auth');
   const { step, warnings, requestSignOut, confirmSignOut, cancelSignOut } =
     useSignOut();
-  const { queuedPunches, pointCount } = usePendingUploads();
-  const recordCount = queuedPunches.length + pointCount;
+  const { recordCount } = usePendingUploads();
   const draftCount = useUnsentDrafts().length;
   return (
     <>

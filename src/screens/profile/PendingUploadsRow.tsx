@@ -8,9 +8,9 @@ import { usePendingUploads } from '../../hooks/outbox/usePendingUploads';
 export function PendingUploadsRow() {
   const { t } = useTranslation(['profile', 'uploads']);
   const navigation = useNavigation();
-  const { queuedPunches, refusedPunches, pointCount } = usePendingUploads();
+  const { recordCount, refusedPunches } = usePendingUploads();
   const drafts = useUnsentDrafts();
-  const queuedCount = queuedPunches.length + pointCount + drafts.length;
+  const queuedCount = recordCount + drafts.length;
 
   return (
     <SettingsRow

@@ -19,13 +19,13 @@ export function PendingUploadsPill() {
   const {
     queuedPunches,
     refusedPunches,
-    pointCount,
+    recordCount,
     unreadableCount,
     needsAttention,
     errorCode,
   } = usePendingUploads();
-  // Points count only after a failure, or the pill would flash at every point.
-  const queuedCount = queuedPunches.length + (errorCode ? pointCount : 0);
+  // Other records count only after a failure, or the pill would flash at every point.
+  const queuedCount = errorCode ? recordCount : queuedPunches.length;
   if (!needsAttention && queuedCount === 0) {
     return null;
   }

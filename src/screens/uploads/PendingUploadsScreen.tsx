@@ -1,3 +1,4 @@
+import Camera from 'lucide-react-native/icons/camera';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -31,10 +32,11 @@ export function PendingUploadsScreen() {
     queuedPunches,
     refusedPunches,
     pointCount,
+    selfieCount,
     unreadableCount,
     errorCode,
   } = uploads;
-  const hasQueuedRecords = queuedPunches.length + pointCount > 0;
+  const hasQueuedRecords = uploads.recordCount > 0;
   const isEmpty =
     !hasQueuedRecords && !uploads.needsAttention && drafts.length === 0;
   const layout = useScreenLayout(hasQueuedRecords);
@@ -81,6 +83,14 @@ export function PendingUploadsScreen() {
             message={t('queuedMessage')}
           />
         </>
+      )}
+      {selfieCount > 0 && (
+        <ListCard
+          icon={Camera}
+          title={t('selfies.title', { count: selfieCount })}
+          subtitle={t('selfies.message')}
+          badge={badge}
+        />
       )}
       {pointCount > 0 && (
         <ListCard

@@ -9,6 +9,7 @@ import type { Entity } from '@muster/domain/changes/schemas';
 import type { z } from 'zod';
 import type { Device } from '../../device/device';
 import type { KeyValueStore } from '../../device/storage';
+import type { CorrectedClock } from '../clock/corrected-clock';
 import {
   combineSubscriptions,
   onForegroundOrReconnect,
@@ -19,6 +20,7 @@ import type { RequestParts } from '../http/transport';
 import { invalidateEntities } from './invalidation';
 import { createQueryClient } from './query-client';
 import { buildPagedQueryKey, buildQueryKey } from './query-key';
+import { createQueryTimes } from './query-times';
 
 export type QueryEndpoint = Endpoint & {
   reads: readonly Entity[];
@@ -39,8 +41,10 @@ export function createQueries(
   device: Device,
   cacheStore: KeyValueStore,
   http: HttpClient,
+  clock: CorrectedClock,
 ) {
   const client = createQueryClient(device.network);
+  const times = createQueryTimes(client, clock);
 
   async function fetchData<E extends Endpoint>(
     endpoint: E,
@@ -91,6 +95,7 @@ export function createQueries(
 
   return {
     client,
+    times,
     buildOptions,
     buildPagedOptions,
     invalidateEntities: (entities: readonly Entity[]) =>
@@ -101,6 +106,7 @@ export function createQueries(
     },
     start: () =>
       combineSubscriptions([
+        times.start(),
         onForegroundOrReconnect(device, refetchStaleQueries),
         () => client.clear(),
       ]),

@@ -1,21 +1,30 @@
 import { DAY_MS } from '@muster/domain/time/calendar';
-import type { QueryClient } from '@tanstack/query-core';
 import {
   experimental_createQueryPersister as createQueryPersister,
   PERSISTER_KEY_PREFIX,
+  type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
 import type { KeyValueStore } from '../../device/storage';
 import type { Unsubscribe } from '../../device/types';
+import type { Queries } from './queries';
 import { API_KEY_PREFIX } from './query-key';
 
 const MAX_AGE_MS = 60 * DAY_MS;
+
+function convertTime(
+  query: PersistedQuery,
+  convert: (epochMs: number) => number,
+): PersistedQuery {
+  const dataUpdatedAt = convert(query.state.dataUpdatedAt);
+  return { ...query, state: { ...query.state, dataUpdatedAt } };
+}
 
 /**
  * Restores the queries that this `appVersion` stored, so that a screen has its
  * data on its first frame, and stores each later result under its own key.
  */
 export async function startQueryPersistence(
-  client: QueryClient,
+  { client, times }: Queries,
   cacheStore: KeyValueStore,
   appVersion: string,
 ): Promise<Unsubscribe> {
@@ -23,6 +32,9 @@ export async function startQueryPersistence(
   const persister = createQueryPersister({
     buster: appVersion,
     maxAge: MAX_AGE_MS,
+    // The phone's clock can be set while the app is closed.
+    serialize: query => JSON.stringify(convertTime(query, times.toServerTime)),
+    deserialize: text => convertTime(JSON.parse(text), times.toPhoneTime),
     storage: {
       getItem: key => cacheStore.getItem(key),
       setItem: (key, value) => cacheStore.setItem(key, value),

@@ -34,9 +34,9 @@ function createServicesStub(isOnline: boolean): Services {
     },
     clock: {
       now: () => Date.parse('2027-01-07T14:00:00Z'),
-      getOffsetMs: () => 0,
       subscribe,
     },
+    queries: { times: { toServerTime: (epochMs: number) => epochMs } },
   } as unknown as Services;
 }
 

@@ -147,6 +147,7 @@ export const ACCOUNT_SCENARIOS = {
       ...FILLED,
       steps: { languageSheet: openPicker('profile:language.label') },
     },
+    { name: 'inexactAlarms', permissions: { exactAlarms: 'denied' } },
     {
       name: 'withoutEmail',
       user: 'withoutEmail',
