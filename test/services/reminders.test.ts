@@ -38,9 +38,11 @@ function countArrivalReminders({ device }: TestPhone): number {
 /** Waits until the earliest scheduled notification is due at `time`, to the minute. */
 async function waitForNextReminder({ device }: TestPhone, time: string) {
   return waitUntil(() => {
-    const [next] = [...device.notifications.scheduled.values()].sort(
-      (a, b) => a.triggerAt - b.triggerAt,
-    );
+    const [next] = [...device.notifications.scheduled.values()]
+      .filter(
+        ({ notification }) => notification.data?.type === 'punch_reminder',
+      )
+      .sort((a, b) => a.triggerAt - b.triggerAt);
     return (
       next &&
       Math.abs(next.triggerAt - parseTime(time)) < MINUTE_MS &&
