@@ -7,6 +7,7 @@ import type { Context } from '../src/core/context';
 import { startServer } from '../src/server';
 import { submitTestClaim } from './support/money-requests';
 import { buildIn, fetchDay, sendPunchBatch } from './support/punches';
+import { requireSuccess } from './support/test-client';
 import type { TestCompany, TestEmployee } from './support/test-company';
 import { startTestServer, type TestServer } from './support/test-server';
 
@@ -167,5 +168,29 @@ describe('retention', () => {
     const context = createLaterContext(31, 30);
     await Promise.all([runCleanup(context), runCleanup(context)]);
     assert.equal(await countRows('location_points'), 0);
+  });
+});
+
+describe('the change feed', () => {
+  const fetchChanges = (since = '0') =>
+    requireSuccess(
+      company.admin.get(`/admin/changes?since=${since}&limit=1000`),
+    );
+
+  test('keeps a change for 90 days', async () => {
+    await fetchChanges();
+    await runCleanup(createLaterContext(89));
+    assert.equal((await fetchChanges()).items.at(-1).id, employee.id);
+  });
+
+  test('asks for a resynchronisation only if a cursor has missed a pruned change', async () => {
+    await company.addEmployee();
+    const [earlier] = (await fetchChanges()).items;
+    await runCleanup(createLaterContext(91));
+
+    const { items, resync_cursor } = await fetchChanges(earlier.cursor);
+    assert.deepEqual(items, []);
+    assert.ok(resync_cursor);
+    assert.equal((await fetchChanges(resync_cursor)).resync_cursor, undefined);
   });
 });

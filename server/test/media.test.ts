@@ -151,8 +151,9 @@ describe('POST /media', () => {
       return rm(directory, { recursive: true });
     });
     const entryCounts: number[] = [];
-    const countEntries = async () =>
-      void entryCounts.push((await readdir(directory)).length);
+    const countEntries = async () => {
+      entryCounts.push((await readdir(directory)).length);
+    };
     t.mock.method(server.context.mediaStore, 'saveFile', countEntries);
 
     await uploadReceipt(Buffer.concat([SAMPLE_PDF], 1024 * 1024));

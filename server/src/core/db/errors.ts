@@ -1,16 +1,15 @@
 import pg from 'pg';
 
-// SQLSTATE prefixes: connection exception, read-only standby, idle transaction
-// timeout, transaction rollback (deadlock), insufficient resources, connections
-// disallowed, operator intervention.
+/** Prefixes of SQLSTATE codes. */
 const TRANSIENT_SQL_STATES = [
-  '08',
-  '25006',
-  '25P03',
-  '40',
-  '53',
-  '55000',
-  '57',
+  '08', // connection exception
+  '25006', // read-only standby
+  '25P03', // idle transaction timeout
+  '3D000', // no such database, as during a restore
+  '40', // transaction rollback, such as a deadlock
+  '53', // insufficient resources
+  '55000', // connections disallowed
+  '57', // operator intervention
 ];
 
 const SOCKET_ERROR_CODES = [

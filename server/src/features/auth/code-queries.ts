@@ -40,6 +40,23 @@ export function replaceSignInCode(
   );
 }
 
+/** False once the code has expired, been used or been replaced. */
+export async function isCodeCurrent(
+  db: Database,
+  email: string,
+  codeHash: string,
+  now: Date,
+): Promise<boolean> {
+  const row = await queryOptionalRow(
+    db,
+    sql`
+      SELECT FROM sign_in_codes
+      WHERE employee_id = (SELECT id FROM employees WHERE email = ${email} AND active)
+        AND code_hash = ${codeHash} AND expires_at > ${now}`,
+  );
+  return row !== undefined;
+}
+
 /** Also locks the code's row until the transaction ends. */
 export function recordCodeAttempt(db: Database, email: string) {
   return queryOptionalRow<SignInCode>(

@@ -11,10 +11,12 @@ import { toLocalDate } from '@muster/domain/time/zone';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
 import { ServiceError } from '../../core/errors';
+import { deliverMail } from '../../core/mail/deliver-mail';
 import type { Mail } from '../../core/mail/mailer';
 import { deleteActivationCodes } from './activation-queries';
 import {
   deleteSignInCodes,
+  isCodeCurrent,
   recordCodeAttempt,
   replaceSignInCode,
 } from './code-queries';
@@ -51,6 +53,7 @@ function composeCodeMail({ email, code }: CodeVerification): Mail {
  * response, so that neither status nor latency reveals who is an employee.
  */
 export async function sendSignInCode(context: Context, email: string) {
+  await context.rateLimits.consumeCode(context.secrets.hashText(email));
   await context.mailer.verifyConnection().catch(cause => {
     throw new ServiceError(
       503,
@@ -59,12 +62,12 @@ export async function sendSignInCode(context: Context, email: string) {
       { cause },
     );
   });
-  await context.rateLimits.consumeCode(context.secrets.hashText(email));
 
   const verification = { email, code: generateCode() };
+  const codeHash = hashCode(context, verification);
   const employee = await replaceSignInCode(context.db, {
     email,
-    codeHash: hashCode(context, verification),
+    codeHash,
     expiresAt: new Date(
       context.clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS,
     ),
@@ -77,7 +80,14 @@ export async function sendSignInCode(context: Context, email: string) {
     );
   if (canSignIn) {
     context.backgroundTasks.runTask('send sign-in code', () =>
-      context.mailer.sendMail(composeCodeMail(verification)),
+      deliverMail(context, composeCodeMail(verification), () =>
+        isCodeCurrent(
+          context.db,
+          email,
+          codeHash,
+          new Date(context.clock.now()),
+        ),
+      ),
     );
   }
   return { expires_in_seconds: CODE_LIFETIME_MINUTES * 60 };

@@ -42,6 +42,15 @@ export function deleteExpiredCodes(db: Database, cutoff: Date) {
   );
 }
 
+export function deleteExpiredActivationCodes(db: Database, cutoff: Date) {
+  return deleteBatch(
+    db,
+    'activation_codes',
+    'employee_id',
+    sql`expires_at < ${cutoff}`,
+  );
+}
+
 export function deleteIdleSessions(db: Database, cutoff: Date) {
   return deleteBatch(db, 'sessions', 'id', sql`refreshed_at < ${cutoff}`);
 }
@@ -50,6 +59,28 @@ export function deleteOldPoints(db: Database, cutoff: Date) {
   // Listing the companies lets the index on (company_id, recorded_at) find the rows.
   const condition = sql`company_id = ANY (ARRAY(SELECT id FROM companies)) AND recorded_at < ${cutoff}`;
   return deleteBatch(db, 'location_points', 'id', condition);
+}
+
+/** Takes the start of the feed, and records the last cursor that it invalidates. */
+export async function deleteOldChanges(db: Database, cutoff: Date) {
+  const rows = await queryRows(
+    db,
+    sql`
+      WITH deleted AS (
+        DELETE FROM changes
+        WHERE changed_at < ${cutoff} AND position = ANY (ARRAY(
+          SELECT position FROM changes ORDER BY position LIMIT ${BATCH_SIZE}
+        ))
+        RETURNING position
+      ), advanced AS (
+        UPDATE change_feed
+        SET oldest_cursor = last.position
+        FROM (SELECT max(position) AS position FROM deleted) AS last
+        WHERE oldest_cursor < last.position
+      )
+      SELECT FROM deleted`,
+  );
+  return rows.length;
 }
 
 function listMediaWhere(db: Database, condition: Sql, query: PageQuery) {
@@ -120,11 +151,4 @@ export async function detachOldSelfies(
     );
   }
   return paths;
-}
-
-export function deleteMediaRows(db: Database, paths: string[]) {
-  return executeStatement(
-    db,
-    sql`DELETE FROM media WHERE path = ANY (${paths})`,
-  );
 }

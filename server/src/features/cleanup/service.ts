@@ -5,11 +5,13 @@ import type { Context } from '../../core/context';
 import { iteratePages } from '../../core/db/iterate-pages';
 import type { Database } from '../../core/db/query';
 import { runTransaction } from '../../core/db/transaction';
+import { deleteMediaRows } from '../media/queries';
 import {
   BATCH_SIZE,
+  deleteExpiredActivationCodes,
   deleteExpiredCodes,
   deleteIdleSessions,
-  deleteMediaRows,
+  deleteOldChanges,
   deleteOldPoints,
   detachOldSelfies,
   listOldDocuments,
@@ -19,6 +21,7 @@ import {
 
 /** A phone that stays offline for longer uploads its selfie again. */
 const UNATTACHED_UPLOAD_LIFETIME_MS = 7 * DAY_MS;
+const CHANGE_LIFETIME_MS = 90 * DAY_MS;
 
 /** Each iteration processes one batch, and yields the number of rows that it deleted. */
 type CleanupJob = AsyncGenerator<number>;
@@ -70,8 +73,14 @@ function listJobs(context: Context): Record<string, CleanupJob> {
     expired_codes: repeatWhileFull(() =>
       deleteExpiredCodes(pool, getCutoff(0)),
     ),
+    expired_activation_codes: repeatWhileFull(() =>
+      deleteExpiredActivationCodes(pool, getCutoff(0)),
+    ),
     idle_sessions: repeatWhileFull(() =>
       deleteIdleSessions(pool, getCutoff(SESSION_IDLE_LIMIT_MS)),
+    ),
+    old_changes: repeatWhileFull(() =>
+      deleteOldChanges(pool, getCutoff(CHANGE_LIFETIME_MS)),
     ),
     unattached_documents: deleteUnattachedUploads(context, query =>
       listOldDocuments(pool, uploadCutoff, query),
