@@ -209,6 +209,57 @@ describe('employees', () => {
   });
 });
 
+describe('leave', () => {
+  async function createLeaveCli() {
+    const fixture = await createFixture();
+    const readJson = (line: string) => fixture.cli.readJson(...line.split(' '));
+    await readJson(
+      'leave-type add --name Sick --accrual yearly --hours-per-year 56',
+    );
+    const { id } = await readJson(
+      'leave add E1 Sick --from 2027-03-08 --to 2027-03-12 --reason Fever',
+    );
+    return { ...fixture, readJson, id };
+  }
+
+  test('what an admin enters, cancels and adjusts is in the statement', async () => {
+    const { readJson, id } = await createLeaveCli();
+    await readJson(`leave cancel ${id} --from 2027-03-11 --reason Recovered`);
+    await readJson(
+      'leave-balance adjust E1 Sick --date 2027-04-01 --hours -4 --reason Encashed',
+    );
+    const entries = await readJson('leave-balance statement E1 Sick');
+    assert.deepEqual(
+      entries.map((entry: { hours: number }) => entry.hours),
+      [56, -40, 16, -4],
+    );
+  });
+
+  test("an employee's cancellation is approved like any request", async () => {
+    const { readJson, id, employee } = await createLeaveCli();
+    const { body } = await employee.post(
+      `/leave-requests/${id}/cancellations`,
+      {
+        start_date: '2027-03-12',
+        end_date: '2027-03-12',
+        reason: 'Recovered',
+      },
+    );
+    await readJson(`approve ${body.id}`);
+    const [balance] = await readJson('leave-balance list E1');
+    assert.equal(balance.used_hours, 32);
+  });
+
+  test('--hours policy undoes a set balance', async () => {
+    const { readJson } = await createLeaveCli();
+    await readJson('leave-balance set E1 Sick --year 2027 --hours 8');
+    const balance = await readJson(
+      'leave-balance set E1 Sick --year 2027 --hours policy',
+    );
+    assert.equal(balance.entitled_hours, 56);
+  });
+});
+
 describe('invitations', () => {
   test('add sends one only on request', async () => {
     const { cli } = await createFixture();

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, describe, test } from 'node:test';
 import type { LeaveRequest } from '@muster/domain/leave/schemas';
 import { assertError } from './support/assert-error';
+import { buildPunchRecord, sendPunchBatch } from './support/punches';
 import type { TestResponse } from './support/test-client';
 import { createLeaveFixture } from './support/test-leave';
 import { startTestServer } from './support/test-server';
@@ -96,6 +97,15 @@ describe('applying', () => {
       end_date: '2027-02-19',
     });
     assertError(response, 422, 'leave_outside_employment');
+  });
+
+  test('a full day is refused for a date worked in full', async () => {
+    const leave = await createLeaveFixture(server);
+    await sendPunchBatch(leave.employee, server.clock.now(), [
+      buildPunchRecord('in', '02-05 09:00'),
+      buildPunchRecord('out', '02-05 15:00'),
+    ]);
+    assertError(await leave.sendRequest('2027-02-05'), 422, 'leave_day_worked');
   });
 
   test('leave that an admin enters is approved, and the employee is told', async () => {

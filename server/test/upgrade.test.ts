@@ -12,12 +12,16 @@ import {
 } from './support/stored-installation';
 import { startTestServer, type TestServer } from './support/test-server';
 
-async function restoreDatabase(dumpPath: string): Promise<string> {
+async function restoreDatabase(
+  dumpPath: string,
+  additionalSql = '',
+): Promise<string> {
   const databaseUrl = await createTemporaryDatabase();
   const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
     await client.query(await readFile(dumpPath, 'utf8'));
+    await client.query(additionalSql);
   } finally {
     await client.end();
   }
@@ -128,3 +132,50 @@ for (const version of await readdir(FIXTURES_DIRECTORY)) {
     });
   });
 }
+
+it('dates the charges of leave that version 1.0.0 stored as yearly totals', async context => {
+  const paths = getFixturePaths('1.0.0');
+  const { storedAt, secretKey, employee }: FixtureManifest = JSON.parse(
+    await readFile(paths.manifest, 'utf8'),
+  );
+  const databaseUrl = await restoreDatabase(
+    paths.database,
+    `SET search_path = public;
+    INSERT INTO company_policies
+    SELECT id, '2027-12-01', 'location', 10, '22:00', '06:00', '{sat,sun}' FROM companies;
+    INSERT INTO holidays (company_id, date, name) SELECT id, '2028-01-03', 'Test Holiday' FROM companies;
+    INSERT INTO leave_requests (
+      company_id, employee_id, leave_type_id, reason, status, created_at,
+      unit, start_date, end_date, start_time, requested_hours, hours
+    )
+    SELECT company_id, employee_id, leave_type_id, 'Trip', 'pending', now(), request.*
+    FROM leave_balances, (VALUES
+      ('full', date '2027-12-30', date '2028-01-04', NULL, NULL, 24),
+      ('hourly', '2028-02-01', '2028-02-01', time '02:00', 2, 2)
+    ) AS request
+    WHERE year = 2027;
+    INSERT INTO leave_charges
+    SELECT id, year, charge.hours
+    FROM leave_requests
+    JOIN (VALUES ('full', 2027, 16), ('full', 2028, 8), ('hourly', 2028, 2))
+      AS charge (unit, year, hours) USING (unit)
+    WHERE reason = 'Trip'`,
+  );
+  const server = await startTestServer({
+    startTime: storedAt,
+    environment: { DATABASE_URL: databaseUrl, SECRET_KEY: secretKey },
+  });
+  context.after(async () => {
+    await server.stop();
+    await dropDatabase(databaseUrl);
+  });
+
+  const client = server.createClient(employee.accessToken);
+  const [hourly, full] = (await client.get('/leave-requests')).body.items;
+  assert.deepEqual(full.counted_dates, [
+    '2027-12-30',
+    '2027-12-31',
+    '2028-01-04',
+  ]);
+  assert.equal(hourly.start_time_date, '2028-02-02');
+});

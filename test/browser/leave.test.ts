@@ -4,6 +4,7 @@ import {
   createLeaveFixture,
   type LeaveFixture,
 } from '../../server/test/support/test-leave';
+import { requireSuccess } from '../../server/test/support/test-client';
 import { setUpHarness } from './support/harness';
 import type { Phone } from './support/phone';
 
@@ -170,4 +171,121 @@ test('the day card names a half day of leave', async () => {
   await phone.page.getByRole('tab', { name: 'Attendance' }).click();
 
   await phone.getButton(/^8 Mon Not in yet Casual · First half/).waitFor();
+});
+
+test('a short balance offers unpaid leave, which is sent as such', async () => {
+  const leave = await createLeaveFixture(harness.server, 8);
+  await leave.addType('Unpaid', { paid: false, limited: false });
+  const phone = await openLeaveTab(leave);
+  await fillApplication(phone, '2027-02-15', '2027-02-16');
+
+  await phone.getButton('Take it as unpaid leave').click();
+  await phone.waitForText('You are not paid for this leave.');
+  await phone.getButton('Submit').click();
+
+  await phone.getButton('Unpaid · 2 days 15 – 16 Feb Pending').waitFor();
+});
+
+test('part of a holiday is cancelled, and the statement shows the refund', async () => {
+  const leave = await createLeaveFixture(harness.server);
+  await leave.addApprovedRequest('2027-03-08', { end_date: '2027-03-12' });
+  const phone = await openLeaveTab(leave);
+  await phone.getText('Approved').click();
+  await phone.getButton('Cancel leave').click();
+  await pickValue(phone, 'Cancel from', '2027-03-11');
+  await phone.getField('Reason').fill('Back early');
+  await waitForRow(phone, 'To be cancelled', '2 days');
+  await phone.getButton('Ask to cancel').click();
+  await phone.getButton('Withdraw cancellation').waitFor();
+
+  const [request] = await leave.listRequests();
+  await requireSuccess(
+    leave.admin.patch(
+      `/admin/leave-cancellations/${request?.cancellations[0]?.id}`,
+      { status: 'approved' },
+    ),
+  );
+  await phone.getButton('Back').click();
+  await phone.getButton('5 days Casual of 8 days left').click();
+
+  await phone.getButton('Cancelled 11 – 12 Mar +2').waitFor();
+  await phone.getButton('Leave 8 – 12 Mar −5').waitFor();
+  await waitForRow(phone, 'Left today', '5 days');
+});
+
+test('moving From earlier keeps a one-day request at one day', async () => {
+  const phone = await openLeaveTab(await createLeaveFixture(harness.server));
+  await fillApplication(phone, '2027-03-01');
+
+  await pickValue(phone, 'From', '2027-02-15');
+
+  await phone.getButton('To, Mon 15 Feb').waitFor();
+});
+
+async function fillHourlyApplication(phone: Phone, date: string, time: string) {
+  await fillApplication(phone, date);
+  await phone.getText('Hourly').click();
+  await pickValue(phone, 'Starts at', time);
+}
+
+test('an overdrawn balance refuses hours in hours, without a negative figure', async () => {
+  const leave = await createLeaveFixture(harness.server);
+  await leave.addApprovedRequest('2027-03-01', { end_date: '2027-03-02' });
+  await leave.putBalance(leave.casualId, 5.5);
+  const phone = await openLeaveTab(leave);
+
+  await fillHourlyApplication(phone, '2027-02-15', '10:00');
+  await phone.getButton(/^Increase/).click({ clickCount: 3 });
+
+  await phone.waitForText('That is 4 hours. You have none left.');
+});
+
+test('hourly leave after midnight names the date on which it falls', async () => {
+  const leave = await createLeaveFixture(harness.server);
+  await leave.admin.patch('/admin/company', {
+    shift_start: '22:00',
+    shift_end: '06:00',
+  });
+  const phone = await openLeaveTab(leave);
+
+  await fillHourlyApplication(phone, '2027-02-15', '02:00');
+  await waitForRow(phone, 'Away', 'Tue 16 Feb, 02:00 – 03:00');
+  await phone.getButton('Submit').click();
+
+  await phone.getButton('Casual · 1 hour 16 Feb, from 02:00 Pending').waitFor();
+});
+
+test('an absent day opens the form with its date', async () => {
+  const leave = await createLeaveFixture(harness.server);
+  const phone = await openLeaveTab(leave);
+  await phone.page.evaluate(() =>
+    window.appControls.openRoute('DayDetail', { date: '2027-02-05' }),
+  );
+
+  await phone.getButton('Take leave for this day').click();
+
+  await phone.getButton('From, Fri 5 Feb').waitFor();
+});
+
+// Last, because it moves the clocks of the whole file.
+test('balances are right across New Year with no admin action, even offline', async () => {
+  await harness.setTime('2027-12-31T23:50:00+05:30');
+  const leave = await createLeaveFixture(harness.server, {
+    accrual: 'monthly',
+    hours_per_year: 144,
+    carry_forward_max_hours: 48,
+  });
+  await leave.addType('Sick', { accrual: 'yearly', hours_per_year: 56 });
+  const phone = await openLeaveTab(leave);
+  await phone.getButton('18 days Casual of 18 days left').click();
+  await phone.waitForText('12 days will lapse unless taken by 31 Dec.');
+
+  await phone.controls.setState({ network: 'offline' });
+  await harness.setTime('2028-01-01T00:01:00+05:30');
+  await phone.restartApp();
+  await phone.page.getByRole('tab', { name: 'Leave' }).click();
+
+  await phone.getButton('7.5 days Casual of 7.5 days left').waitFor();
+  await phone.getButton('7 days Sick of 7 days left').waitFor();
+  assert.equal((await leave.getBalance(2028)).remaining, 60);
 });

@@ -14,6 +14,7 @@ import { getYear } from '@muster/domain/time/calendar';
 import { useToday } from '../app/useToday';
 import { useRoster, useUpcomingRange } from '../schedule/useRoster';
 import { useLeaveLedger } from './useLeaveLedger';
+import { useWorkedDates } from './useWorkedDates';
 
 export interface LeavePreview {
   status: 'incomplete' | 'loading' | 'unavailable' | 'ready';
@@ -39,6 +40,10 @@ export function useLeavePreview(
   const ledgerQuery = useLeaveLedger(
     getYear(hasValidRange ? range.from : today),
   );
+  const workedDates = useWorkedDates(
+    range,
+    hasValidRange && terms.unit === 'full',
+  );
   const { data: plans } = roster;
   const { data: ledger } = ledgerQuery;
   const type = ledger?.types.find(({ id }) => id === terms.leave_type_id);
@@ -57,7 +62,7 @@ export function useLeavePreview(
   // The change stream can deliver this request before, or without, its reply.
   const requests = ledger.requests.filter(({ id }) => id !== requestId);
   const leave = { ...toLeavePeriod(terms), applied_on: today };
-  const inputs = { ledger: { ...ledger, requests }, plans, workedDates: [] };
+  const inputs = { ledger: { ...ledger, requests }, plans, workedDates };
   const assessment = assessLeave(leave, { ...inputs, type });
   const isShort = assessment.violation?.code === 'leave_balance_exceeded';
   const unpaidAlternative = ledger.types.find(

@@ -11,6 +11,7 @@ import { useIsApproved } from '../../hooks/auth/useIsApproved';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useRegularizations } from '../../hooks/regularizations/useRegularizations';
 import type { ScreenProps } from '../../types/navigation';
+import { DayLeaveAction } from '../leave/DayLeaveAction';
 import { AskHrButton } from './AskHrButton';
 import { DayHistory } from './DayHistory';
 import { DayOverview } from './DayOverview';
@@ -50,6 +51,7 @@ export function DayDetailScreen({
       {day => (
         <DayZoneContext value={day.plan.timezone}>
           <DayOverview day={day} />
+          {canRequest && <DayLeaveAction day={day} />}
           <DayPunches day={day} />
           {day.stretches.length > 0 && (
             <>

@@ -18,6 +18,7 @@ import { CancellationCard } from './CancellationCard';
 import { LeaveRequestCard } from './LeaveRequestCard';
 import { LeaveTimeline } from './LeaveTimeline';
 import { WithdrawButton } from './WithdrawButton';
+import { WorkedDates } from './WorkedDates';
 
 export function LeaveDetailScreen({
   navigation,
@@ -52,6 +53,7 @@ export function LeaveDetailScreen({
         <>
           <LeaveRequestCard request={request} />
           <ReviewerNote record={request} />
+          <WorkedDates request={request} />
           {request.hours === 0 && !isCancelledInFull(request) && (
             <Notice message={t('detail.notCounted')} />
           )}

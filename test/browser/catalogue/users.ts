@@ -15,6 +15,7 @@ import {
 import type { TestCompany } from '../../../server/test/support/test-company';
 import type { TestServer } from '../../../server/test/support/test-server';
 import type { Harness } from '../support/harness';
+import { addUserShortOfLeave } from './leave-user';
 
 /** A Thursday afternoon, so that the week and the shift are both under way. */
 export const CATALOGUE_START_TIME = '2027-02-11T14:16:00+05:30';
@@ -92,6 +93,7 @@ export async function seedUsers({ server, seedDemoCompany }: Harness) {
     field: async () => getDemoUser('field'),
     night: async () => getDemoUser('night'),
     leaver: async () => getDemoUser('leaver'),
+    shortOfLeave: () => addUserShortOfLeave(server),
     withoutRecords: () => addUser(emptyCompany),
     beingDeactivated: () => addUser(emptyCompany),
     async withoutEmail() {

@@ -93,7 +93,7 @@ export interface LeaveDate {
 
 /**
  * Cancels dates of any number of employees in four statements. The admin's
- * `write` must have held `lockLeaveInputs` exclusively since it read the dates.
+ * `write` must have held the company lock exclusively since it read the dates.
  */
 export function cancelLeaveDates(
   write: Write,

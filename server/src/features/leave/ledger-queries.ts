@@ -39,15 +39,21 @@ function selectLedgerColumns(companyId: string, firstYear: number): Sql {
     FROM leave_requests
     WHERE ${isActive} AND end_date >= ${firstDate}
     ORDER BY start_date, created_at`;
+  // Such a request, which is nearly every one, needs no lookup of its charges.
+  const isWithinYear = sql`(date_part('year', start_date) = date_part('year', end_date))`;
   const earlierTotals = sql`
     SELECT leave_type_id, year, sum(hours) AS hours
     FROM (
       SELECT leave_type_id, year, -charge.hours AS hours
-      FROM leave_requests
-      JOIN leave_charges AS charge ON request_id = id
-      WHERE ${isActive} AND year < ${firstYear}
+      FROM leave_requests AS request
+      CROSS JOIN LATERAL (
+        SELECT date_part('year', start_date)::integer, request.hours WHERE ${isWithinYear}
+        UNION ALL
+        SELECT year, hours FROM leave_charges WHERE request_id = id AND NOT ${isWithinYear}
+      ) AS charge (year, hours)
+      WHERE ${isActive} AND start_date < ${firstDate} AND year < ${firstYear}
       UNION ALL
-      SELECT leave_type_id, extract(year FROM date)::integer, hours
+      SELECT leave_type_id, date_part('year', date)::integer, hours
       FROM leave_adjustments
       WHERE employee_id = employees.id AND date < ${firstDate}
     ) AS entry

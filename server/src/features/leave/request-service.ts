@@ -35,6 +35,7 @@ import {
   updateRequestCounts,
   updateRequestStatus,
 } from './request-queries';
+import { loadWorkedDates } from './worked-dates';
 
 type AssessedRequest = LeaveTerms &
   Pick<LeaveRequest, 'employee_id' | 'applied_on' | 'cancelled_dates'>;
@@ -48,7 +49,8 @@ export async function getLeaveRequest(
 }
 
 /** Counts `request`, or throws the rule that refuses it. */
-async function acceptLeave({ db, actor }: Write, request: AssessedRequest) {
+async function acceptLeave(write: Write, request: AssessedRequest) {
+  const { db, actor } = write;
   const employee = {
     companyId: actor.companyId,
     employeeId: request.employee_id,
@@ -62,7 +64,7 @@ async function acceptLeave({ db, actor }: Write, request: AssessedRequest) {
     type,
     ledger,
     plans: buildDayPlans(schedule, range),
-    workedDates: [],
+    workedDates: await loadWorkedDates(write, employee, range),
   });
   assertNoViolation(violation);
   return { count, type };

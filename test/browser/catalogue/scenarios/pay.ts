@@ -3,65 +3,14 @@ import {
   ERROR,
   FILLED,
   goOffline,
-  LOADING,
   openPicker,
   pressButton,
-  selectOption,
   selectRecord,
   submitInvalidForm,
   type Catalogue,
 } from '../scenario';
 
-export const LEAVE_AND_PAY_SCENARIOS = {
-  Leave: [
-    {
-      ...FILLED,
-      steps: {
-        balanceSheet: ({ phone }) =>
-          phone
-            .getButton(/Casual/)
-            .first()
-            .click(),
-      },
-    },
-    EMPTY,
-    LOADING,
-    ERROR,
-  ],
-  LeaveForm: [
-    {
-      name: 'blank',
-      steps: {
-        errors: submitInvalidForm(),
-        async overBalance(driver) {
-          await openPicker('leave:form.from')(driver);
-          await driver.phone.pickDateTime('2027-03-05');
-          await openPicker('leave:form.to')(driver);
-          await driver.phone.pickDateTime('2027-03-12');
-          await driver.getField('leave:form.reason').fill('Family wedding');
-        },
-        halfDay: selectOption('leave:unit.half'),
-        hourly: selectOption('leave:unit.hourly'),
-        discardDialog: pressButton('common:actions.back'),
-        async typePicker(driver) {
-          await driver.getButton('common:form.keepEditing').click();
-          await openPicker('leave:form.type')(driver);
-        },
-      },
-    },
-    { name: 'noBalance', user: 'withoutRecords' },
-  ],
-  LeaveDetail: [
-    {
-      name: 'pending',
-      getParams: selectRecord('/leave-requests', 'pending'),
-      steps: { withdrawDialog: pressButton('leave:withdraw.action') },
-    },
-    {
-      name: 'rejected',
-      getParams: selectRecord('/leave-requests', 'rejected'),
-    },
-  ],
+export const PAY_SCENARIOS = {
   Pay: [FILLED, EMPTY, ERROR],
   PayslipDetail: [
     {

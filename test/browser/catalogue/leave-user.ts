@@ -1,0 +1,26 @@
+import {
+  buildIn,
+  buildOut,
+  sendPunchBatch,
+} from '../../../server/test/support/punches';
+import { createLeaveFixture } from '../../../server/test/support/test-leave';
+import type { TestServer } from '../../../server/test/support/test-server';
+
+/** Has booked one type ahead, overdrawn another, and worked on a day of leave. */
+export async function addUserShortOfLeave(server: TestServer) {
+  const leave = await createLeaveFixture(server, {
+    accrual: 'monthly',
+    hours_per_year: 100,
+  });
+  const { admin, employee } = leave;
+  const typeId = await leave.addType('Compensatory off', 16);
+  await leave.addType('Sick', 56);
+  await leave.addPendingRequest('2027-06-07', { end_date: '2027-06-10' });
+  await leave.addApprovedRequest('2027-02-08', {
+    end_date: '2027-02-09',
+    leave_type_id: typeId,
+  });
+  await leave.putBalance(typeId, 5.5);
+  await sendPunchBatch(employee, server.clock.now(), [buildIn(), buildOut()]);
+  return { id: employee.id, email: employee.email, admin };
+}

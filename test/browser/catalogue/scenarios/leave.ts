@@ -1,0 +1,116 @@
+import { requireSuccess } from '../../../../server/test/support/test-client';
+import type { Driver } from '../driver';
+import {
+  EMPTY,
+  ERROR,
+  FILLED,
+  goOffline,
+  LOADING,
+  openPicker,
+  pressButton,
+  selectOption,
+  selectRecord,
+  submitInvalidForm,
+  type Catalogue,
+} from '../scenario';
+
+function selectType(name: string, year?: number) {
+  return async ({ user }: Driver) => {
+    const { items } = await requireSuccess(
+      user.admin.get('/admin/leave-types'),
+    );
+    return {
+      id: items.find((type: { name: string }) => type.name === name).id,
+      year,
+    };
+  };
+}
+
+/** For a screen whose requests never succeed. */
+function selectAnyId({ user }: Driver) {
+  return { id: user.id };
+}
+
+export const LEAVE_SCENARIOS = {
+  Leave: [
+    FILLED,
+    { name: 'belowZero', user: 'shortOfLeave' },
+    EMPTY,
+    LOADING,
+    ERROR,
+  ],
+  LeaveStatement: [
+    {
+      ...FILLED,
+      user: 'field',
+      getParams: selectType('Earned'),
+      steps: { offline: goOffline },
+    },
+    { name: 'lapsed', getParams: selectType('Earned', 2026) },
+    { name: 'unpaid', getParams: selectType('Unpaid') },
+    {
+      name: 'bookedAhead',
+      user: 'shortOfLeave',
+      getParams: selectType('Casual'),
+    },
+    { ...LOADING, getParams: selectAnyId },
+    { ...ERROR, getParams: selectAnyId },
+  ],
+  LeaveForm: [
+    {
+      name: 'blank',
+      steps: {
+        errors: submitInvalidForm(),
+        async overBalance(driver) {
+          await openPicker('leave:form.from')(driver);
+          await driver.phone.pickDateTime('2027-03-05');
+          await openPicker('leave:form.to')(driver);
+          await driver.phone.pickDateTime('2027-03-12');
+          await driver.getField('leave:form.reason').fill('Family wedding');
+        },
+        unpaid: pressButton('leave:unpaid.offer'),
+        halfDay: selectOption('leave:unit.half'),
+        hourly: selectOption('leave:unit.hourly'),
+        discardDialog: pressButton('common:actions.back'),
+        async typePicker(driver) {
+          await driver.getButton('common:form.keepEditing').click();
+          await openPicker('leave:form.type')(driver);
+        },
+      },
+    },
+    { name: 'noBalance', user: 'withoutRecords' },
+  ],
+  LeaveDetail: [
+    {
+      name: 'pending',
+      getParams: selectRecord('/leave-requests', 'pending'),
+      steps: { withdrawDialog: pressButton('leave:withdraw.action') },
+    },
+    {
+      name: 'rejected',
+      getParams: selectRecord('/leave-requests', 'rejected'),
+    },
+    {
+      name: 'partlyCancelled',
+      user: 'field',
+      getParams: selectRecord('/leave-requests', 'approved'),
+    },
+    {
+      name: 'cancellationPending',
+      user: 'night',
+      getParams: selectRecord('/leave-requests', 'approved'),
+    },
+    {
+      name: 'worked',
+      user: 'shortOfLeave',
+      getParams: selectRecord('/leave-requests', 'approved'),
+    },
+  ],
+  LeaveCancellation: [
+    {
+      name: 'blank',
+      getParams: selectRecord('/leave-requests', 'approved'),
+      steps: { errors: submitInvalidForm('leave:cancellation.submit') },
+    },
+  ],
+} satisfies Partial<Catalogue>;
