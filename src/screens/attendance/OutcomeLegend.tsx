@@ -27,7 +27,6 @@ export function OutcomeLegend({ days }: OutcomeLegendProps) {
   const counts = countDays(days, company);
   const dayCounts: Partial<Record<DayOutcome, number>> = {
     present: counts.presentDays,
-    missing_punch: counts.missingPunchDays,
     absent: counts.absentDays,
     on_leave: counts.leaveDays,
     late: days.filter(day => day.late_minutes > 0).length,

@@ -5,6 +5,7 @@ import {
 } from '@muster/domain/timesheets/attention';
 import type { Timesheet } from '@muster/domain/timesheets/schemas';
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/cards/Card';
@@ -12,21 +13,29 @@ import { Divider } from '../../components/cards/Divider';
 import { StatusBadge } from '../../components/cards/StatusBadge';
 import { Notice } from '../../components/feedback/Notice';
 import { SectionHeader } from '../../components/layout/SectionHeader';
+import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { useCanRequest } from '../../hooks/auth/useCanRequest';
 import { useTimesheetFormat } from '../../hooks/timesheets/useTimesheetFormat';
 import { TimesheetRow } from './TimesheetRow';
 
-function CostlyDayRow({ day }: { day: CostlyDay }) {
+interface CostlyDayRowProps {
+  day: CostlyDay;
+  /** A closed period's day may have been mended since, so it only links to the day. */
+  isOpen: boolean;
+}
+
+function CostlyDayRow({ day, isOpen }: CostlyDayRowProps) {
   const { date, remedy } = day;
   const { t } = useTranslation('timesheets');
   const navigation = useNavigation();
   const { describeCostlyDay } = useTimesheetFormat();
-  const canMend = useCanRequest() && needsAttention(day);
+  const canMend = useCanRequest() && isOpen && needsAttention(day);
   const screen =
     canMend && remedy === 'regularize' ? 'Regularize' : 'DayDetail';
   const isPending =
-    remedy === 'pending_leave' || remedy === 'pending_regularization';
+    isOpen &&
+    (remedy === 'pending_leave' || remedy === 'pending_regularization');
   const settledTone = remedy === 'unpaid_leave' ? 'muted' : 'bad';
 
   return (
@@ -44,6 +53,7 @@ function CostlyDayRow({ day }: { day: CostlyDay }) {
           {t(`remedies.${remedy}`)}
         </Text>
       )}
+      {!isOpen && <Icon icon={ChevronRight} color="muted" />}
     </TimesheetRow>
   );
 }
@@ -65,7 +75,7 @@ export function CostlyDays({ timesheet }: { timesheet: Timesheet }) {
         {days.map((day, index) => (
           <Fragment key={day.date}>
             {index > 0 && <Divider />}
-            <CostlyDayRow day={day} />
+            <CostlyDayRow day={day} isOpen={timesheet.status === 'open'} />
           </Fragment>
         ))}
       </Card>

@@ -1,3 +1,4 @@
+import { requireSuccess } from '../../../../server/test/support/test-client';
 import {
   ERROR,
   FILLED,
@@ -6,6 +7,7 @@ import {
   pressButton,
   type Catalogue,
 } from '../scenario';
+import { createEmployeeClient } from '../users';
 
 export const TIMESHEET_SCENARIOS = {
   Timesheet: [
@@ -13,8 +15,18 @@ export const TIMESHEET_SCENARIOS = {
       ...FILLED,
       steps: {
         closed: pressButton('timesheets:previous'),
-        confirmed: pressButton('timesheets:confirmation.action'),
         offline: goOffline,
+      },
+    },
+    {
+      name: 'confirmed',
+      user: 'night',
+      async getParams({ server, user }) {
+        const client = await createEmployeeClient(server, user.id);
+        const { month } = await requireSuccess(
+          client.post('/timesheets/2027-01/confirm'),
+        );
+        return { month };
       },
     },
     { name: 'empty', getParams: () => ({ month: '2027-03' }) },
