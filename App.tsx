@@ -43,8 +43,8 @@ function LoadedApp({ services }: { services: Services }) {
     () => store.getState().preferences.theme,
   );
   const profile = useSyncExternalStore(
-    services.profile.subscribe,
-    services.profile.getProfile,
+    services.offlineStore.subscribe,
+    services.offlineStore.getProfile,
   );
   useEffect(() => device.system.setColorScheme(theme), [device, theme]);
 

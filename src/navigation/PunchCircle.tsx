@@ -60,6 +60,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
   },
   in: { backgroundColor: colors.accent },
+  unknown: { backgroundColor: colors.punchOut },
   out: { backgroundColor: colors.punchOut },
   disabled: { opacity: 0.4 },
 }));

@@ -2,7 +2,6 @@ import type { Device } from '../device/device';
 import { loadStore } from '../redux/store';
 import { createAuth } from './auth/auth';
 import { createLock } from './auth/lock';
-import { createProfileSource } from './auth/profile-source';
 import { createTokenManager } from './auth/token-manager';
 import { createBackgroundSync } from './background/background-sync';
 import { createCorrectedClock } from './clock/corrected-clock';
@@ -14,6 +13,7 @@ import { createHttpClient } from './http/http-client';
 import { createTransport } from './http/transport';
 import { createLocalization } from './localization/localization';
 import { startNotifications } from './notifications/start-notifications';
+import { createOfflineStore } from './offline/offline-store';
 import { startOnboardingDraftUpdates } from './onboarding/onboarding-draft';
 import { createOutbox } from './outbox/outbox';
 import { createQueries } from './queries/queries';
@@ -50,7 +50,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     cacheStore,
     device.system.appVersion,
   );
-  const profile = createProfileSource(store, stateStore, queries);
+  const offlineStore = createOfflineStore({ store, stateStore });
   const outbox = createOutbox({ device, store, outboxStore, clock, http });
   const auth = createAuth({
     device,
@@ -59,7 +59,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     transport,
     tokens,
     queries,
-    profile,
+    offlineStore,
     outbox,
   });
   const lock = createLock(device, store, auth);
@@ -88,7 +88,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     queryClient: queries.client,
     queries,
     auth,
-    profile,
+    offlineStore,
     lock,
     outbox,
     stream,
@@ -105,7 +105,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     queries.start(),
     stopQueryPersistence,
     auth.start(),
-    profile.start(),
+    offlineStore.start(),
     lock.start(),
     outbox.start(),
     // The change feed restarts after a restore of the server's database.

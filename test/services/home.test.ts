@@ -12,7 +12,7 @@ import { requireSuccess } from '../../server/test/support/test-client';
 import type { TestEmployee } from '../../server/test/support/test-company';
 import { waitUntil } from '../../server/test/support/wait-until';
 import { getCurrentDay } from '../../src/services/home/current-day';
-import { createDurableAttendance } from '../../src/services/home/durable-attendance';
+import { getCurrentAttendance } from '../../src/services/offline/current-attendance';
 import { buildHomeQuery } from '../../src/services/home/home-query';
 import { invalidateUpToCursor } from '../../src/services/queries/invalidation';
 import { startPhoneFixture } from './support/phone-fixture';
@@ -41,10 +41,7 @@ function regularizePunchIn(employee: TestEmployee, epochMs: number) {
 }
 
 function readAttendance({ services }: TestPhone) {
-  const attendance = createDurableAttendance(
-    services,
-    () => {},
-  ).getAttendance();
+  const attendance = getCurrentAttendance(services);
   assert.ok(attendance);
   const { inputs, profile } = attendance;
   const nowMs = services.clock.now();

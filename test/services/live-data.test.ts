@@ -144,7 +144,7 @@ describe('stream', () => {
 
     phone.proxy.removeFault('/stream');
     assert.equal(
-      await waitUntil(() => phone.services.profile.getProfile()?.code),
+      await waitUntil(() => phone.services.offlineStore.getProfile()?.code),
       'E-42',
     );
   });

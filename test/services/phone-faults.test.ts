@@ -68,7 +68,7 @@ describe('a full disk', () => {
 
   test('does not stop live changes', async t => {
     const { phone, employee } = await startSignedInPhone(t);
-    const getName = () => phone.services.profile.getProfile()?.full_name;
+    const getName = () => phone.services.offlineStore.getProfile()?.full_name;
     fillDisk(t, phone);
     await company.admin.patch(`/admin/employees/${employee.id}`, {
       full_name: 'Renamed',

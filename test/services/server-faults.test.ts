@@ -108,7 +108,7 @@ test('a socket that never reads is dropped, and does not delay a colleague', asy
   }
   await renameEmployee(colleague.id, 'Renamed');
   await waitUntil(
-    () => phone.services.profile.getProfile()?.full_name === 'Renamed',
+    () => phone.services.offlineStore.getProfile()?.full_name === 'Renamed',
   );
 
   stalled.socket.resume();

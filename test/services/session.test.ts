@@ -42,7 +42,7 @@ describe('sign-in', () => {
     });
 
     await services.auth.signIn({ email, code });
-    assert.equal(services.profile.getProfile()?.id, id);
+    assert.equal(services.offlineStore.getProfile()?.id, id);
   });
 
   test('tokens are stored in the keystore only', async t => {
@@ -62,15 +62,15 @@ describe('sign-in', () => {
     await phone.restartApp(() =>
       cache.getAllKeys().forEach(key => cache.setItem(key, '{"damaged')),
     );
-    assert.equal(phone.services.profile.getProfile()?.id, employee.id);
+    assert.equal(phone.services.offlineStore.getProfile()?.id, employee.id);
   });
 
   test('a damaged stored profile is fetched again', async t => {
     const { phone, employee } = await startSignedInPhone(t);
     await phone.restartApp(() =>
-      phone.device.storage.stores.state.setItem('profile', '{}'),
+      phone.device.storage.stores.state.setItem('offline', '{}'),
     );
-    const profile = await waitUntil(phone.services.profile.getProfile);
+    const profile = await waitUntil(phone.services.offlineStore.getProfile);
     assert.equal(profile.id, employee.id);
   });
 });

@@ -17,7 +17,8 @@ export function StaleDataBanner({ query }: StaleDataBannerProps) {
   const isOnline = useIsOnline();
   const { times } = useServices().queries;
   const { data, dataUpdatedAt, error } = query;
-  if (data === undefined || (isOnline && !error)) {
+  // The offline store's data, which outlives the cache, has no fetch time.
+  if (data === undefined || !dataUpdatedAt || (isOnline && !error)) {
     return null;
   }
 

@@ -15,7 +15,7 @@ interface UploadThumbnailProps extends ThumbnailOptions {
 
 interface LocalThumbnailProps extends ThumbnailOptions {
   /** A file on the phone. */
-  uri: string;
+  uri: string | undefined;
 }
 
 function UploadThumbnail({

@@ -8,6 +8,7 @@ import { useIsOnline } from '../app/useIsOnline';
 import { useNow } from '../app/useNow';
 import { useToday } from '../app/useToday';
 import { useHome } from '../home/useHome';
+import { useStoredAttendance } from '../home/useStoredAttendance';
 import { useWithLocalPunches } from '../outbox/useWithLocalPunches';
 import { selectSource, type AttendanceSource } from './attendance-sources';
 import { getCalendarRange, getPeriodRange, type PeriodUnit } from './periods';
@@ -39,7 +40,7 @@ export function useAttendanceDays(unit: PeriodUnit, date: string) {
   const sources = {
     month: useAttendanceSource(month.data?.inputs, month.dataUpdatedAt),
     fetchedDays: month.data?.days ?? [],
-    home: useAttendanceSource(home.data?.attendance, home.dataUpdatedAt),
+    home: useAttendanceSource(useStoredAttendance(), home.dataUpdatedAt),
   };
 
   function findDay(dayDate: string) {

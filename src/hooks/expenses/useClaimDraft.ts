@@ -5,7 +5,6 @@ import { toServerAttachment } from '@muster/domain/media/attachment';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { isNewClaim } from '../../services/drafts/draft-format';
 import { useServices } from '../app/useServices';
 import { useToday } from '../app/useToday';
 import { useProfile } from '../auth/useProfile';
@@ -20,7 +19,11 @@ export function useClaimDraft(claim: ExpenseClaim | undefined) {
   const { currency, expense_categories: categories } = useProfile().company;
   const isKept = useRef(false);
   const [id] = useState(
-    () => (claim ?? drafts.getDrafts().find(isNewClaim))?.id ?? createUuid(),
+    () =>
+      claim?.id ??
+      drafts.getDrafts().find(draft => draft.kind === 'claim' && draft.isNew)
+        ?.id ??
+      createUuid(),
   );
   const schema = useMemo(() => createClaimFormSchema(today), [today]);
   const savedValues = useMemo(

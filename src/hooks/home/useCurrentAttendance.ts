@@ -5,21 +5,21 @@ import { addLocalPunches } from '../../services/outbox/local-punches';
 import { useToday } from '../app/useToday';
 import { useProfile } from '../auth/useProfile';
 import { useOutboxPunches } from '../outbox/useOutboxPunches';
-import { useHome } from './useHome';
+import { useStoredAttendance } from './useStoredAttendance';
 
 /** The days around today with the outbox's punches. Never waits for the network. */
 export function useCurrentAttendance(): AttendanceInputs {
-  const homeInputs = useHome().data?.attendance;
+  const storedInputs = useStoredAttendance();
   const profile = useProfile();
   const today = useToday();
   const outboxPunches = useOutboxPunches();
   return useMemo(
     () =>
       addLocalPunches(
-        addFallbackPlans(homeInputs, profile, today),
+        addFallbackPlans(storedInputs, profile, today),
         outboxPunches,
         profile,
       ),
-    [homeInputs, profile, today, outboxPunches],
+    [storedInputs, profile, today, outboxPunches],
   );
 }

@@ -38,7 +38,7 @@ export function useSubmitOnboarding() {
   }
 
   return useFormSubmit(useOnboardingFormContext(), async values => {
-    services.profile.setProfile(await sendDetails(values));
+    services.offlineStore.updateData({ profile: await sendDetails(values) });
     showToast(t('sent'));
   });
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useStoredAttendance } from '../home/useStoredAttendance';
 import { usePunchState } from './usePunchState';
 
 const DEBOUNCE_MS = 1000;
@@ -9,6 +10,7 @@ const DEBOUNCE_MS = 1000;
  */
 export function usePunchButton() {
   const { nextType } = usePunchState();
+  const isStateKnown = useStoredAttendance() !== undefined;
   const [debouncedType, setDebouncedType] = useState(nextType);
   const isDebouncing = debouncedType !== nextType;
 
@@ -20,5 +22,8 @@ export function usePunchButton() {
     return () => clearTimeout(timer);
   }, [isDebouncing, nextType]);
 
-  return { nextType, isDebouncing };
+  return {
+    nextType: isStateKnown ? nextType : ('unknown' as const),
+    isDebouncing,
+  };
 }

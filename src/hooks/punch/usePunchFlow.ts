@@ -2,6 +2,7 @@ import {
   requiresLocation,
   requiresSelfie,
 } from '@muster/domain/punches/requirements';
+import type { PunchType } from '@muster/domain/punches/schemas';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
@@ -20,7 +21,7 @@ import { usePunchSite } from './usePunchSite';
 import { useSelfieCheck } from './useSelfieCheck';
 
 interface PunchFlowOptions {
-  startsShift: boolean;
+  chosenType: PunchType | undefined;
   /** Keeps the camera, the GPS and the permission prompts off. */
   isPaused: boolean;
   /** Called once, when the punch is stored durably. */
@@ -31,13 +32,13 @@ export type PunchFlow = ReturnType<typeof usePunchFlow>;
 
 /** The checks and the confirmation of one punch, whose type is fixed on mount. */
 export function usePunchFlow({
-  startsShift,
+  chosenType,
   isPaused,
   onSaved,
 }: PunchFlowOptions) {
   const services = useServices();
   const mode = useProfile().company.attendance_mode;
-  const nextType = useNextPunchType(startsShift);
+  const nextType = useNextPunchType(chosenType);
   const [type] = useState(nextType);
   const [writer] = useState(() => createPunchWriter(services, type));
   const saveMutation = useMutation({ mutationFn: writer.savePunch });

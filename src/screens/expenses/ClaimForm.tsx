@@ -88,7 +88,7 @@ export function ClaimForm({ draft }: ClaimFormProps) {
       }
     >
       {isRestored && <Notice message={t('unsent.restored')} />}
-      <ReceiptsField control={control} />
+      <ReceiptsField control={control} isDisabled={isSubmitting} />
       <View style={styles.moneyRow}>
         <View style={styles.amount}>
           <AmountField

@@ -7,13 +7,14 @@ import { RequestersOnly } from '../../components/feedback/RequestersOnly';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { useUnsentDrafts } from '../../hooks/drafts/useUnsentDrafts';
 import { useExpenseClaims } from '../../hooks/expenses/useExpenseClaims';
-import { isNewClaim } from '../../services/drafts/draft-format';
 import type { ScreenProps } from '../../types/navigation';
 import { ClaimCard } from './ClaimCard';
 
 export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
   const { t } = useTranslation('expenses');
-  const hasUnsentClaim = useUnsentDrafts().some(isNewClaim);
+  const hasUnsentClaim = useUnsentDrafts().some(
+    draft => draft.kind === 'claim' && draft.isNew,
+  );
   const query = useExpenseClaims();
 
   function openClaim({ id, status }: ExpenseClaim) {

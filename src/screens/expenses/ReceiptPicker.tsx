@@ -1,4 +1,3 @@
-import { MAX_RECEIPT_COUNT } from '@muster/domain/expenses/schemas';
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';

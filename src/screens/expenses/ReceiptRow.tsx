@@ -1,5 +1,4 @@
 import type { Attachment } from '@muster/domain/media/attachment';
-import { skipToken, useQuery } from '@tanstack/react-query';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -8,25 +7,10 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { ProgressBar } from '../../components/charts/ProgressBar';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { Text } from '../../components/text/Text';
-import { useIsOnline } from '../../hooks/app/useIsOnline';
-import { useServices } from '../../hooks/app/useServices';
+import { useReceiptUpload } from '../../hooks/expenses/useReceipts';
 import { useChangeAnnouncement } from '../../hooks/feedback/useChangeAnnouncement';
-import {
-  toRejectionReason,
-  type ReceiptRejection,
-} from '../../services/expenses/receipt-files';
-import {
-  buildProgressKey,
-  buildUploadQuery,
-} from '../../services/media/attachments';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, spacing } from '../../themes/metrics';
-
-const UPLOAD_STATUSES = {
-  pending: 'uploading',
-  success: 'uploaded',
-  error: 'failed',
-} as const;
 
 const UPLOAD_TONES = {
   uploading: 'muted',
@@ -40,7 +24,6 @@ interface ReceiptRowProps {
   /** Counted from 1. */
   number: number;
   isDisabled: boolean;
-  formatRejection(rejection: ReceiptRejection): string;
   onRemove(): void;
 }
 
@@ -48,37 +31,19 @@ export function ReceiptRow({
   receipt,
   number,
   isDisabled,
-  formatRejection,
   onRemove,
 }: ReceiptRowProps) {
   const { t } = useTranslation('expenses');
   const styles = useStyles();
-  const services = useServices();
-  const isOnline = useIsOnline();
-  const upload = useQuery(buildUploadQuery(services, 'receipt', receipt));
-  const { data: progress = 0 } = useQuery<number>({
-    queryKey: buildProgressKey(receipt),
-    queryFn: skipToken,
-  });
+  const { status, progress, rejectionMessage, thumbnail, retryUpload } =
+    useReceiptUpload(receipt);
   const label = t('receipts.numbered', { number });
-  const status =
-    upload.isError && !isOnline ? 'offline' : UPLOAD_STATUSES[upload.status];
-  const reason = toRejectionReason(upload.error);
-  const statusText = reason
-    ? formatRejection({ name: receipt.name, reason })
-    : t(`receipts.upload.${status}`);
-  const uri = services.device.files.getUri(receipt.path);
-  const source = upload.data
-    ? {
-        path: upload.data.path,
-        previewUri: receipt.location === 'phone' ? uri : undefined,
-      }
-    : { uri };
+  const statusText = rejectionMessage ?? t(`receipts.upload.${status}`);
 
   useChangeAnnouncement(`${label}, ${statusText}`);
   return (
     <View style={styles.row}>
-      <Thumbnail {...source} mime={receipt.mime} label={label} />
+      <Thumbnail {...thumbnail} mime={receipt.mime} label={label} />
       <View style={styles.texts}>
         <Text weight="medium" numberOfLines={1} ellipsizeMode="middle">
           {receipt.name || label}
@@ -90,12 +55,12 @@ export function ReceiptRow({
           <ProgressBar label={label} value={progress} max={1} />
         )}
       </View>
-      {status === 'failed' && !reason && (
+      {status === 'failed' && !rejectionMessage && (
         <IconButton
           icon={RotateCw}
           color="good"
           label={t('receipts.retry', { number })}
-          onPress={() => upload.refetch()}
+          onPress={retryUpload}
         />
       )}
       <IconButton

@@ -3,6 +3,7 @@ import { StaleDataBanner } from '../../components/feedback/StaleDataBanner';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useRefreshControl } from '../../components/layout/useRefreshControl';
 import { useHome } from '../../hooks/home/useHome';
+import { useStoredAttendance } from '../../hooks/home/useStoredAttendance';
 import { LeaveSummary } from '../leave/LeaveSummary';
 import { ArrivalOffer } from '../tracking/ArrivalOffer';
 import { TimesheetPrompt } from '../timesheets/TimesheetPrompt';
@@ -13,11 +14,13 @@ import { LatestAnnouncement } from './LatestAnnouncement';
 import { MissingPunchPrompt } from './MissingPunchPrompt';
 import { ModuleTiles } from './ModuleTiles';
 import { ShiftCard } from './ShiftCard';
+import { UnknownStateNotice } from './UnknownStateNotice';
 
 /** The shift and the tiles never wait for `/home`; only the sections below do. */
 export function HomeScreen() {
   const query = useHome();
   const refreshControl = useRefreshControl([query]);
+  const isStateKnown = useStoredAttendance() !== undefined;
   const home = query.data;
 
   return (
@@ -27,9 +30,9 @@ export function HomeScreen() {
     >
       <ApprovalNotice />
       <ClockWarning />
-      <MissingPunchPrompt />
+      {isStateKnown && <MissingPunchPrompt />}
       <TrackingWarning />
-      <ShiftCard />
+      {isStateKnown ? <ShiftCard /> : <UnknownStateNotice />}
       <TimesheetPrompt />
       <ArrivalOffer />
       <ModuleTiles unread={home?.unread} />

@@ -4,7 +4,8 @@ import { Button } from '../../components/buttons/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { useIsApproved } from '../../hooks/auth/useIsApproved';
-import { useProfileQuery } from '../../hooks/auth/useProfileQuery';
+import { useProfile } from '../../hooks/auth/useProfile';
+import { useHome } from '../../hooks/home/useHome';
 import type { ScreenProps } from '../../types/navigation';
 import { ApprovalNotice } from '../home/ApprovalNotice';
 import { PersonalDetails } from './PersonalDetails';
@@ -13,7 +14,7 @@ export function PersonalDetailsScreen({
   navigation,
 }: ScreenProps<'PersonalDetails'>) {
   const { t } = useTranslation('profile');
-  const query = useProfileQuery();
+  const query = { ...useHome(), data: useProfile() };
   const isApproved = useIsApproved();
 
   function openTicketForm() {

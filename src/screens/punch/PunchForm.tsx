@@ -1,3 +1,4 @@
+import type { PunchType } from '@muster/domain/punches/schemas';
 import { toLocalTime } from '@muster/domain/time/zone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,14 +24,14 @@ import { SelfieRow } from './SelfieRow';
 import { SiteDiagram } from './SiteDiagram';
 
 interface PunchFormProps extends Pick<ScreenProps<'Punch'>, 'navigation'> {
-  /** Punches in for today's shift although an earlier day has no "out". */
-  startsShift: boolean;
+  /** The employee's answer, when the phone had to ask which punch this is. */
+  chosenType: PunchType | undefined;
   onStartShift(): void;
 }
 
 export function PunchForm({
   navigation,
-  startsShift,
+  chosenType,
   onStartShift,
 }: PunchFormProps) {
   const { t } = useTranslation(['punch', 'navigation']);
@@ -41,10 +42,10 @@ export function PunchForm({
   const nowMs = useNow();
   const { date } = useCurrentDay().summary;
   const { prompt, dismissPrompt } = useLateOutPrompt({
-    isAnswered: startsShift,
+    isAnswered: chosenType === 'in',
   });
   const flow = usePunchFlow({
-    startsShift,
+    chosenType,
     isPaused: prompt !== null,
     onSaved: returnToHome,
   });

@@ -73,7 +73,7 @@ export function DraftCard({ draft }: DraftCardProps) {
         isVisible={isConfirming}
         title={t('common:form.discardTitle')}
         message={t('common:form.discardMessage')}
-        confirmLabel={t('common:form.discard')}
+        confirmLabel={t('drafts.discard')}
         isDestructive
         onConfirm={() => drafts.removeDraft(draft.id)}
         onCancel={() => setIsConfirming(false)}

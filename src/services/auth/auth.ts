@@ -16,9 +16,9 @@ import { combineSubscriptions } from '../events/subscriptions';
 import { waitUntilSettled } from '../events/wait-until-settled';
 import { throwKeystoreError } from '../http/api-error';
 import { buildAuthHeaders, type Transport } from '../http/transport';
+import type { OfflineStore } from '../offline/offline-store';
 import type { Outbox } from '../outbox/outbox';
 import type { Queries } from '../queries/queries';
-import type { ProfileSource } from './profile-source';
 import { createRevocationQueue } from './revocation-queue';
 import { listStrandedPunches } from './stranded-punches';
 import type { TokenManager } from './token-manager';
@@ -38,7 +38,7 @@ interface Dependencies {
   transport: Transport;
   tokens: TokenManager;
   queries: Queries;
-  profile: ProfileSource;
+  offlineStore: OfflineStore;
   outbox: Outbox;
 }
 
@@ -49,7 +49,7 @@ export function createAuth({
   transport,
   tokens,
   queries,
-  profile,
+  offlineStore,
   outbox,
 }: Dependencies) {
   const revocations = createRevocationQueue(device, transport);
@@ -73,7 +73,7 @@ export function createAuth({
   async function signIn(credentials: Credentials): Promise<void> {
     const tokenPair = await redeemCode(credentials);
     const headers = buildAuthHeaders(tokenPair.access_token);
-    const fetchedProfile = await transport.sendRequest(
+    const profile = await transport.sendRequest(
       profileEndpoints.getProfile,
       {},
       { headers },
@@ -86,7 +86,7 @@ export function createAuth({
 
     await tokens.openSession(tokenPair);
     attemptId = createUuid();
-    profile.setProfile(fetchedProfile);
+    offlineStore.updateData({ profile });
     store.dispatch(signedIn(tokenPair.employee_id));
     await persistor.flush();
   }
@@ -109,7 +109,7 @@ export function createAuth({
 
   /** A deactivated employee cannot sign in again, so their punches are listed for HR. */
   function handleExpiry(): void {
-    const lastProfile = profile.getProfile();
+    const lastProfile = offlineStore.getProfile();
     if (!pendingSignOut) {
       void clearSession(
         'session_expired',

@@ -54,7 +54,3 @@ export function listAttachments({ kind, edits }: Draft): Attachment[] {
   }
   return kind === 'onboarding' && edits.idPhoto ? [edits.idPhoto] : [];
 }
-
-export function isNewClaim(draft: Draft): boolean {
-  return draft.kind === 'claim' && draft.isNew;
-}

@@ -39,7 +39,12 @@ function isRefusalResolved(
 }
 
 /** Options for `useQuery` or, outside React, for a `QueryObserver`. */
-export function buildHomeQuery({ queries, profile, outbox, clock }: Services) {
+export function buildHomeQuery({
+  queries,
+  offlineStore,
+  outbox,
+  clock,
+}: Services) {
   const options = queries.buildOptions(homeEndpoints.getHome, {});
 
   async function fetchHome({ signal }: { signal: AbortSignal }): Promise<Home> {
@@ -49,7 +54,7 @@ export function buildHomeQuery({ queries, profile, outbox, clock }: Services) {
       .filter(punch => isPastRetention(punch, clock.now()));
     const home = await options.queryFn();
     if (!signal.aborted) {
-      profile.setProfile(home.profile);
+      offlineStore.updateData(home);
       outbox.removeAnsweredPunches(
         punch =>
           expiredPunches.includes(punch) ||

@@ -1,23 +1,22 @@
 import { toLocalDate } from '@muster/domain/time/zone';
+import { noop, QueryObserver } from '@tanstack/query-core';
 import type { Unsubscribe } from '../../device/types';
+import { runWhileSignedIn } from '../auth/run-while-signed-in';
 import { onMinuteChange } from '../clock/on-minute-change';
 import { combineSubscriptions } from '../events/subscriptions';
 import type { Services } from '../types';
 import { buildHomeQuery } from './home-query';
 
-/** Refetches `/home` on a new date, which the change stream cannot report. */
+/** Keeps `/home`, and so the offline store, current whether or not a screen shows it. */
 export function startHomeRefresh(services: Services): Unsubscribe {
-  const { clock, device, profile, queryClient } = services;
-  const { queryKey } = buildHomeQuery(services);
+  const { clock, device, offlineStore, queryClient, store } = services;
+  const homeQuery = buildHomeQuery(services);
+  const { queryKey } = homeQuery;
   let knownDate = getToday();
 
   function getToday(): string | undefined {
-    const timeZone = profile.getProfile()?.company.timezone;
+    const timeZone = offlineStore.getProfile()?.company.timezone;
     return timeZone && toLocalDate(clock.now(), timeZone);
-  }
-
-  function refetchHome(): void {
-    void queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
   }
 
   /** The response holds the plans around one date, and that year's balances. */
@@ -25,12 +24,16 @@ export function startHomeRefresh(services: Services): Unsubscribe {
     const previousDate = knownDate;
     knownDate = getToday();
     if (previousDate && knownDate && previousDate !== knownDate) {
-      refetchHome();
+      void queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
     }
   }
 
   return combineSubscriptions([
-    profile.subscribe(refetchOnNewDate),
+    // Sign-out clears the query cache, so each session needs a new observer.
+    runWhileSignedIn(store, () =>
+      new QueryObserver(queryClient, homeQuery).subscribe(noop),
+    ),
+    offlineStore.subscribe(refetchOnNewDate),
     onMinuteChange(device, clock, refetchOnNewDate),
   ]);
 }

@@ -32,13 +32,13 @@ export function toOnboardingInput(
  */
 export function startOnboardingDraftUpdates({
   drafts,
-  profile: profileSource,
+  offlineStore,
 }: Services): Unsubscribe {
-  let knownProfile = profileSource.getProfile();
+  let knownProfile = offlineStore.getProfile();
 
-  return profileSource.subscribe(() => {
+  return offlineStore.subscribe(() => {
     const previous = knownProfile;
-    const profile = profileSource.getProfile();
+    const profile = offlineStore.getProfile();
     const draft = drafts.findDraft('onboarding', ONBOARDING_DRAFT_ID);
     knownProfile = profile;
     if (!profile || !draft) {

@@ -6,7 +6,7 @@ import type { PunchEvidence } from './evidence';
 
 /** Writes one punch to the outbox, however often `savePunch` is called. */
 export function createPunchWriter(
-  { device, outbox, profile }: Services,
+  { device, outbox, offlineStore }: Services,
   type: PunchType,
 ) {
   const id = createUuid();
@@ -23,7 +23,7 @@ export function createPunchWriter(
         accuracy_m: fix?.accuracyMeters,
         mocked: fix?.isMocked,
         site_id: siteId,
-        attendance_mode: profile.getProfile()?.company.attendance_mode,
+        attendance_mode: offlineStore.getProfile()?.company.attendance_mode,
       },
       selfie?.uri,
     );

@@ -3,7 +3,7 @@ import {
   findArrivalReminder,
   findReminderAtSite,
 } from '@muster/domain/reminders/reminders';
-import type { EmployeeAttendance } from '../home/durable-attendance';
+import type { EmployeeAttendance } from '../offline/current-attendance';
 import { createEmployeeValue } from '../storage/employee-value';
 import type { Services } from '../types';
 import {

@@ -8,7 +8,7 @@ import type { Services } from '../types';
 /** A leaver, or an employee who is not approved, cannot punch and gets no reminders. */
 export function areRemindersEnabled(services: Services): boolean {
   const { clock, store } = services;
-  const profile = services.profile.getProfile();
+  const profile = services.offlineStore.getProfile();
   return (
     store.getState().preferences.areNotificationsEnabled &&
     profile?.onboarding_status === 'approved' &&

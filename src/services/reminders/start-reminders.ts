@@ -3,7 +3,10 @@ import type { BackgroundSync } from '../background/background-sync';
 import { createSerialTask } from '../events/serial-task';
 import { combineSubscriptions, onForeground } from '../events/subscriptions';
 import { waitUntilSettled } from '../events/wait-until-settled';
-import { createDurableAttendance } from '../home/durable-attendance';
+import {
+  getCurrentAttendance,
+  onAttendanceChange,
+} from '../offline/current-attendance';
 import { onTimesheetFetched } from '../timesheets/timesheet-cache';
 import type { Services } from '../types';
 import { createArrivalReminder, type Arrival } from './arrival-reminder';
@@ -23,7 +26,6 @@ export function startReminders(
 ): Unsubscribe {
   const { device } = services;
   const requestUpdate = createSerialTask('Updating reminders', updateReminders);
-  const attendanceSource = createDurableAttendance(services, requestUpdate);
   const arrivalReminder = createArrivalReminder(services);
   const timedReminders = createTimedReminders(services);
   const pendingArrivals: Arrival[] = [];
@@ -34,7 +36,7 @@ export function startReminders(
       return;
     }
     const attendance = areRemindersEnabled(services)
-      ? attendanceSource.getAttendance()
+      ? getCurrentAttendance(services)
       : null;
     await arrivalReminder.updateReminder(attendance, pendingArrivals.splice(0));
     await timedReminders.updateReminders(attendance?.inputs ?? null);
@@ -67,7 +69,7 @@ export function startReminders(
         await handleArrival({ siteId: event.geofenceId });
       }
     }),
-    attendanceSource.start(),
+    onAttendanceChange(services, requestUpdate),
     backgroundSync.afterFetch(requestUpdate),
     onTimesheetFetched(services, requestUpdate),
     onForeground(device, requestUpdate),

@@ -14,8 +14,8 @@ import type { Services } from '../types';
 
 const MAX_AGE_MS = 12 * HOUR_MS;
 
-function listRecentQueries({ clock, profile, queries }: Services) {
-  const employee = profile.getProfile();
+function listRecentQueries({ clock, offlineStore, queries }: Services) {
+  const employee = offlineStore.getProfile();
   if (employee?.onboarding_status !== 'approved') {
     return [];
   }

@@ -14,7 +14,7 @@ import {
 } from '@muster/domain/tracking/tracking-log';
 import { v4 as createUuid } from 'uuid';
 import type { TrackerLocation } from '../../device/tracker';
-import type { EmployeeAttendance } from '../home/durable-attendance';
+import type { EmployeeAttendance } from '../offline/current-attendance';
 import { createSessionValue } from '../storage/session-value';
 import type { Services } from '../types';
 import type { PhoneConditions } from './phone-conditions';

@@ -7,7 +7,10 @@ import type { BackgroundSync } from '../background/background-sync';
 import { onMinuteChange } from '../clock/on-minute-change';
 import { createSerialTask } from '../events/serial-task';
 import { combineSubscriptions } from '../events/subscriptions';
-import { createDurableAttendance } from '../home/durable-attendance';
+import {
+  getCurrentAttendance,
+  onAttendanceChange,
+} from '../offline/current-attendance';
 import { onNotificationSettingsChange } from '../reminders/reminder-settings';
 import type { Services } from '../types';
 import {
@@ -28,7 +31,6 @@ export function startTracking(
 ): Unsubscribe {
   const { clock, device, store } = services;
   const requestUpdate = createSerialTask('Updating tracking', updateTracking);
-  const attendanceSource = createDurableAttendance(services, requestUpdate);
   const recorder = createPointRecorder(services);
   const updatePlan = createPlanUpdater(services);
   const pendingLocations: TrackerLocation[] = [];
@@ -39,7 +41,7 @@ export function startTracking(
     if (isStopped) {
       return;
     }
-    const attendance = attendanceSource.getAttendance();
+    const attendance = getCurrentAttendance(services);
     const locations = pendingLocations.splice(0);
     const day =
       attendance && recorder.recordLocations(attendance, conditions, locations);
@@ -77,7 +79,7 @@ export function startTracking(
     },
     device.tracker.subscribe(handleTrackerEvent),
     recorder.start(),
-    attendanceSource.start(),
+    onAttendanceChange(services, requestUpdate),
     backgroundSync.afterFetch(requestUpdate),
     // Sign-out clears the query cache, so each session needs new observers.
     runWhileSignedIn(store, () =>

@@ -9,7 +9,7 @@ import type {
   TrackerPlan,
   TrackerRecording,
 } from '../../device/tracker';
-import type { EmployeeAttendance } from '../home/durable-attendance';
+import type { EmployeeAttendance } from '../offline/current-attendance';
 import { areRemindersEnabled } from '../reminders/reminder-settings';
 import type { Services } from '../types';
 

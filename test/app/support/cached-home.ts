@@ -61,16 +61,17 @@ export async function createPhoneWithCachedHome(
   const services = await loadServices(device);
   const company = { ...home.profile.company, attendance_mode: mode };
   const profile = { ...home.profile, company, ...overrides.profile };
-  services.profile.setProfile(profile);
+  const attendance = buildInputs({
+    ...buildHomeSiteScenario(profile),
+    ...scenario,
+  });
+  services.offlineStore.updateData({ profile, attendance });
   services.queryClient.setQueryData(
     services.queries.buildOptions(homeEndpoints.getHome, {}).queryKey,
     {
       ...home,
       profile,
-      attendance: buildInputs({
-        ...buildHomeSiteScenario(profile),
-        ...scenario,
-      }),
+      attendance,
       unread: { ...home.unread, ...overrides.unread },
     },
   );

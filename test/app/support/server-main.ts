@@ -8,6 +8,7 @@ const company = await server.createCompany();
 
 const EMPLOYEE_FACTORIES = {
   addEmployee: () => company.addEmployee(),
+  addJoiner: () => company.addEmployee({ onboarding_status: 'draft' }),
   async addDemoEmployee() {
     const { employees } = await seedDemoCompany(server.context);
     return { id: employees.office.employeeId, email: DEMO_LOGINS.office.email };
@@ -20,6 +21,7 @@ async function runCommand(command: keyof typeof EMPLOYEE_FACTORIES) {
     id,
     email,
     code: String(await server.requestCode(email)),
+    adminKey: company.adminKey,
     serverTime: server.clock.now(),
   });
 }

@@ -5,6 +5,8 @@ interface AddedEmployee {
   id: string;
   email: string;
   code: string;
+  /** Of the test company, to which the demo employee does not belong. */
+  adminKey: string;
   serverTime: number;
 }
 
@@ -22,6 +24,7 @@ export function setUpServer() {
     url: '',
     /** Adds an approved employee, with a sign-in code that was mailed to them. */
     addEmployee: () => sendCommand('addEmployee'),
+    addJoiner: () => sendCommand('addJoiner'),
     /** Seeds the demo company, once, and returns its office employee. */
     addDemoEmployee: () => sendCommand('addDemoEmployee'),
   };

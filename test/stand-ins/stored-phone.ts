@@ -1,0 +1,32 @@
+import type { SecretName } from '../../src/device/keystore';
+import type { StoreName } from '../../src/device/storage';
+import { SAMPLE_JPEG } from './fake-media';
+import { createTestDevice } from './test-device';
+
+/** All that an earlier release left on a phone. */
+interface StoredPhone {
+  storedAt: string;
+  stores: Record<StoreName, Record<string, string>>;
+  secrets: Partial<Record<SecretName, string>>;
+  filePaths: string[];
+}
+
+/** An offline device that holds `phone`, with a photo at each of its file paths. */
+export async function restorePhone(phone: StoredPhone, serverUrl: string) {
+  const device = createTestDevice(serverUrl);
+  const { clock, files, keystore, network, storage } = device;
+  clock.setTime(Date.parse(phone.storedAt));
+  network.setOnline(false);
+  for (const [name, items] of Object.entries(phone.stores)) {
+    for (const [key, value] of Object.entries(items)) {
+      storage.stores[name as StoreName].setItem(key, value);
+    }
+  }
+  for (const [name, secret] of Object.entries(phone.secrets)) {
+    keystore.secrets.set(name as SecretName, secret);
+  }
+  for (const path of phone.filePaths) {
+    await files.importFile(files.createTemporaryFile(SAMPLE_JPEG), path);
+  }
+  return device;
+}
