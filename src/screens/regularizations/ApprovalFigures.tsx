@@ -31,6 +31,7 @@ export function ApprovalFigures({
   const days = [recordedDay, approvedDay];
   const getPaidDays = (day: DaySummary) =>
     computeDayPay(day, company).paid_days;
+  const payColor = getPaidDays(approvedDay) === 1 ? 'good' : 'waiting';
   const isPayKnown =
     approvedDay.plan.is_attendance_required &&
     !['working', 'none'].includes(approvedDay.status);
@@ -75,12 +76,7 @@ export function ApprovalFigures({
           renderFigure(t('figures.early'), day =>
             formatShortDuration(getLeftEarlyMinutes(day)),
           )}
-        {isPayKnown &&
-          renderFigure(
-            t('figures.paid'),
-            formatPay,
-            getPaidDays(approvedDay) === 1 ? 'good' : 'waiting',
-          )}
+        {isPayKnown && renderFigure(t('figures.paid'), formatPay, payColor)}
       </Card>
     </>
   );
