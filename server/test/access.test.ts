@@ -38,7 +38,7 @@ import { startTestServer } from './support/test-server';
 const PUBLIC_PATH =
   /^\/(health|auth\/(request-link|verify|activate|refresh|sign-out))$/;
 const JOINER_WRITE_PATH =
-  /^\/me\/onboarding$|^\/device-tokens$|\/(read(-all)?|seen)$/;
+  /^\/me\/onboarding$|^\/device-tokens$|^\/sessions\/|\/(read(-all)?|seen)$/;
 const LEAVER_READ_PATH =
   /^\/(me|home|changes|attendance|regularizations|timesheets|payslips|expense-claims|advances(?!\/eligibility)|media)(\/|$)/;
 const LEAVER_PATH =

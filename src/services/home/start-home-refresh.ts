@@ -1,4 +1,4 @@
-import { toLocalDate } from '@muster/domain/time/zone';
+import { getCompanyDate } from '@muster/domain/company/zone-history';
 import { noop, QueryObserver } from '@tanstack/query-core';
 import type { Unsubscribe } from '../../device/types';
 import { runWhileSignedIn } from '../auth/run-while-signed-in';
@@ -15,8 +15,8 @@ export function startHomeRefresh(services: Services): Unsubscribe {
   let knownDate = getToday();
 
   function getToday(): string | undefined {
-    const timeZone = offlineStore.getProfile()?.company.timezone;
-    return timeZone && toLocalDate(clock.now(), timeZone);
+    const company = offlineStore.getProfile()?.company;
+    return company && getCompanyDate(company, clock.now());
   }
 
   /** The response holds the plans around one date, and that year's balances. */

@@ -1,5 +1,6 @@
 import { announcementEndpoints } from '@muster/domain/announcements/endpoints';
 import { notificationEndpoints } from '@muster/domain/notifications/endpoints';
+import { hasStatus } from '../http/api-error';
 import type { Services } from '../types';
 import type { Update } from './show-update';
 
@@ -37,10 +38,12 @@ export const ANNOUNCEMENT_SOURCE: UpdateSource = {
   storageKey: 'announcement-deliveries',
   summaryType: 'announcement_summary',
   async fetchUnread({ http, i18n }) {
-    const { items } = await http.request(
-      announcementEndpoints.listAnnouncements,
-      NEWEST_PAGE,
-    );
+    const { items } = await http
+      .request(announcementEndpoints.listAnnouncements, NEWEST_PAGE)
+      // A leaver's socket that has stayed open since their last day still gets ids.
+      .catch(error =>
+        hasStatus(error, 403) ? { items: [] } : Promise.reject(error),
+      );
     return items
       .filter(announcement => !announcement.read)
       .map(({ id, title }) => ({

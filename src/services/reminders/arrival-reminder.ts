@@ -49,7 +49,7 @@ export function createArrivalReminder(services: Services) {
       .find(Boolean);
     if (reminder && lastShownDate.read() !== reminder.shift.date) {
       await device.notifications.showNotification({
-        ...buildReminderNotification(i18n, reminder, inputs.timezone),
+        ...buildReminderNotification(i18n, reminder, inputs),
         id: NOTIFICATION_ID,
       });
       lastShownDate.write(reminder.shift.date);

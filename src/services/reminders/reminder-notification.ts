@@ -1,3 +1,4 @@
+import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
 import type { Reminder } from '@muster/domain/reminders/reminders';
 import { toLocalTime } from '@muster/domain/time/zone';
 import type { i18n as I18n } from 'i18next';
@@ -8,14 +9,16 @@ export const REMINDER_ID_PREFIX = 'reminder/';
 export function buildReminderNotification(
   i18n: I18n,
   { kind, shift, siteName }: Reminder,
-  timeZone: string,
+  inputs: AttendanceInputs,
 ): LocalNotification {
+  const { timezone } =
+    inputs.plans.find(plan => plan.date === shift.date) ?? inputs;
   const t = i18n.getFixedT(null, 'reminders');
   const values = {
     context: siteName ? 'site' : undefined,
     site: siteName,
-    start: toLocalTime(shift.startMs, timeZone),
-    end: toLocalTime(shift.endMs, timeZone),
+    start: toLocalTime(shift.startMs, timezone),
+    end: toLocalTime(shift.endMs, timezone),
   };
   return {
     id: `${REMINDER_ID_PREFIX}${kind}/${shift.date}`,

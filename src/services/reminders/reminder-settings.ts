@@ -1,5 +1,5 @@
+import { getCompanyDate } from '@muster/domain/company/zone-history';
 import { hasLeft } from '@muster/domain/employees/employment';
-import { toLocalDate } from '@muster/domain/time/zone';
 import type { Unsubscribe } from '../../device/types';
 import { watchStore } from '../../redux/store';
 import { combineSubscriptions } from '../events/subscriptions';
@@ -12,10 +12,7 @@ export function areRemindersEnabled(services: Services): boolean {
   return (
     store.getState().preferences.areNotificationsEnabled &&
     profile?.onboarding_status === 'approved' &&
-    !hasLeft(
-      profile.left_on,
-      toLocalDate(clock.now(), profile.company.timezone),
-    )
+    !hasLeft(profile.left_on, getCompanyDate(profile.company, clock.now()))
   );
 }
 

@@ -30,11 +30,7 @@ export function createTimedReminders(services: Services) {
     const alarmStatus = await device.permissions.checkPermission('exactAlarms');
     const punchReminders = listTimedReminders(inputs, clock.now()).map(
       reminder => ({
-        notification: buildReminderNotification(
-          i18n,
-          reminder,
-          inputs.timezone,
-        ),
+        notification: buildReminderNotification(i18n, reminder, inputs),
         dueAtMs: reminder.dueAtMs,
       }),
     );
