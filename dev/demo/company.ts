@@ -18,7 +18,8 @@ import { seedLeave } from './leave';
 import { DEMO_TIME_ZONE } from './logins';
 import { seedNotifications } from './notifications';
 import { seedPayslips } from './payslips';
-import { seedSchedule } from './schedule';
+import { seedReliever } from './reliever';
+import { seedHolidays, seedNightShifts } from './schedule';
 import { DEPOT, HEAD_OFFICE } from './sites';
 import { seedTasks } from './tasks';
 import { seedTickets } from './tickets';
@@ -29,7 +30,8 @@ export const DEMO_COMPANY_NAME = 'Demo Company';
 
 /** In dependency order: attendance, for example, follows the roster and leave. */
 const SEEDERS: Seeder[] = [
-  seedSchedule,
+  seedNightShifts,
+  seedReliever,
   seedLeave,
   seedAttendance,
   seedTimesheets,
@@ -68,6 +70,7 @@ export async function seedDemoCompany(serverContext: Context) {
     depot: await createSite(context, admin, DEPOT),
   };
   const seed = { context, clock, now, today, admin, sites };
+  await seedHolidays(seed);
   const employees = await createDemoEmployees(seed);
 
   for (const runSeeder of SEEDERS) {

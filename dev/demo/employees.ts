@@ -61,6 +61,12 @@ export async function createDemoEmployees({
       full_name: 'Demo Field',
       is_field: true,
     }),
+    reliever: await addApprovedEmployee(6, {
+      email: DEMO_LOGINS.reliever.email,
+      full_name: 'Demo Reliever',
+      joined_on: today,
+      rostered_only: true,
+    }),
     joiner: await addEmployee({
       email: DEMO_LOGINS.joiner.email,
       code: 'E004',

@@ -13,6 +13,10 @@ export const DEMO_LOGINS = {
     email: 'field@example.com',
     description: 'Field employee, tracked on duty',
   },
+  reliever: {
+    email: 'reliever@example.com',
+    description: 'Rotates between both sites, rostered only',
+  },
   joiner: {
     email: 'joiner@example.com',
     description: 'New joiner, not yet onboarded',

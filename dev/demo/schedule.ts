@@ -1,5 +1,6 @@
 import type { NewHoliday, NewShift } from '@muster/domain/schedule/schemas';
 import {
+  DAY_MS,
   addDays,
   getWeekday,
   getYear,
@@ -7,9 +8,9 @@ import {
   type Weekday,
 } from '@muster/domain/time/calendar';
 import { saveHolidays } from '../../server/src/features/schedule/holiday-service';
-import { saveShifts } from '../../server/src/features/schedule/shift-service';
+import { putShifts } from '../../server/src/features/schedule/shift-service';
 import { runWrite } from '../../server/src/core/writes/run-write';
-import type { Seeder } from './demo-seed';
+import type { DemoSeed, Seeder } from './demo-seed';
 
 /** Only holidays that fall on the same date every year. */
 const HOLIDAY_NAMES = {
@@ -40,16 +41,33 @@ function buildNightShift(employeeId: string, date: string): NewShift {
     : { ...key, kind: 'work', start_time: '22:00', end_time: '06:00' };
 }
 
-export const seedSchedule: Seeder = ({ context, admin, employees, today }) => {
-  const year = getYear(today);
-  const holidays = [year - 1, year, year + 1].flatMap(buildHolidays);
+/** Runs before there is anyone to notify. */
+export async function seedHolidays({
+  context,
+  admin,
+  today,
+  sites,
+}: Omit<DemoSeed, 'employees'>): Promise<void> {
+  const thisYear = getYear(today);
+  const holidays = [thisYear - 1, thisYear, thisYear + 1].flatMap(year => [
+    ...buildHolidays(year),
+    {
+      date: `${year}-09-17`,
+      name: 'Vishwakarma Jayanti',
+      site_ids: [sites.depot.id],
+    },
+  ]);
+  await runWrite(context, admin, write => saveHolidays(write, holidays));
+}
+
+export const seedNightShifts: Seeder = async seed => {
+  const { context, clock, now, today, admin, employees } = seed;
   const nightShifts = listDates(
     addDays(today, -NIGHT_ROSTER_DAYS_EACH_WAY),
     addDays(today, NIGHT_ROSTER_DAYS_EACH_WAY),
   ).map(date => buildNightShift(employees.night.employeeId, date));
 
-  return runWrite(context, admin, async write => {
-    await saveHolidays(write, holidays);
-    await saveShifts(write, nightShifts);
-  });
+  // Published well ahead, so that no day is marked as changed.
+  clock.setTime(now - 2 * NIGHT_ROSTER_DAYS_EACH_WAY * DAY_MS);
+  await putShifts(context, admin, nightShifts);
 };

@@ -5,6 +5,7 @@ import { read as readWorkbook, utils as sheetUtils } from '@e965/xlsx';
 import Papa from 'papaparse';
 import { submitTestAdvance, submitTestClaim } from './support/money-requests';
 import { buildPunchRecord, sendPunchBatch } from './support/punches';
+import { addSite, sendShifts } from './support/sites';
 import { createTestCli } from './support/test-cli';
 import { requireSuccess, type TestClient } from './support/test-client';
 import { createLeaveFixture } from './support/test-leave';
@@ -321,6 +322,61 @@ describe('a failure after the headings', () => {
         '2027-02',
       );
       assert.deepEqual(await readdir(cli.workingDirectory), []);
+    });
+  }
+});
+
+describe('exports by site', () => {
+  const DUTIES_PATH = '/admin/exports/site-duties?month=2027-02';
+
+  test('give duties and hours by site, and then by employee', async () => {
+    const company = await server.createCompany();
+    const { id, lat } = await addSite(company, 'Depot');
+    const reliever = await company.addEmployee({ code: 'E2' });
+    await sendShifts(company, reliever, {
+      date: '2027-02-28',
+      start_time: '16:00',
+      end_time: '00:30',
+      site_id: id,
+    });
+    await recordWork(
+      await company.addEmployee({ code: 'E1' }),
+      '02-08',
+      '09:00',
+      '17:00',
+    );
+    await recordWork(reliever, '02-08', '09:00', '17:00');
+    await recordWork(reliever, '02-09', '09:00', '13:15');
+    await sendPunchBatch(reliever, server.clock.now(), [
+      buildPunchRecord('in', '02-28 16:00', { lat }),
+      buildPunchRecord('out', '03-01 00:30', { lat }),
+    ]);
+
+    const rows = await fetchCsvRows(company.admin, DUTIES_PATH);
+
+    assert.deepEqual(
+      rows.map(row => [row.Site, row.Code, row.Duties, row['Worked hours']]),
+      [
+        ['Depot', 'E2', '1', '8.5'],
+        ['Head Office', 'E1', '1', '8'],
+        ['Head Office', 'E2', '2', '12.25'],
+      ],
+    );
+  });
+
+  for (const path of [ROLL_PATH, DUTIES_PATH]) {
+    test(`keep last month's site after a move, in ${path}`, async () => {
+      const company = await server.createCompany();
+      const employee = await company.addEmployee();
+      await recordWork(employee, '02-08', '09:00', '17:00');
+      const site_id = (await addSite(company, 'Depot')).id;
+      await requireSuccess(
+        company.admin.patch(`/admin/employees/${employee.id}`, { site_id }),
+      );
+
+      assertCells((await fetchCsvRows(company.admin, path))[0], {
+        Site: 'Head Office',
+      });
     });
   }
 });

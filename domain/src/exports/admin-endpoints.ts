@@ -7,8 +7,7 @@ export const exportAdminEndpoints = {
   downloadExport: defineEndpoint({
     method: 'GET',
     path: '/admin/exports/:kind',
-    summary:
-      "Download a month's muster roll, or the claims or advances approved in it",
+    summary: "Download one of a month's sheets for payroll or billing",
     access: 'admin',
     params: z.object({ kind: exportKindSchema }),
     query: exportQuerySchema,

@@ -12,6 +12,7 @@ export const exportKindSchema = z.enum([
   'expense-claims',
   'advances',
   'advance-instalments',
+  'site-duties',
 ]);
 
 export type ExportKind = z.infer<typeof exportKindSchema>;

@@ -1,3 +1,4 @@
+import { useSiteNames } from '../desk/useSiteNames';
 import { Card } from '../parts/Card';
 import { Choice } from '../parts/Choice';
 import { Slider } from '../parts/Slider';
@@ -5,6 +6,7 @@ import type { ConnectedPhone } from '../usePhone';
 
 export function TrackingCard({ state, controls }: ConnectedPhone) {
   const { recording, geofences } = state.trackerPlan;
+  const siteNames = useSiteNames();
   const hasGeofence = geofences.length > 0;
 
   return (
@@ -37,12 +39,13 @@ export function TrackingCard({ state, controls }: ConnectedPhone) {
             : 'Not recording'}
           {hasGeofence ? ' · geofence set' : ' · no geofence'}
         </p>
-        <button
-          disabled={!hasGeofence}
-          onClick={() => controls.enterGeofence()}
-        >
-          Arrive on site
-        </button>
+      </div>
+      <div className="actions">
+        {geofences.map(({ id }) => (
+          <button key={id} onClick={() => controls.enterGeofence(id)}>
+            Arrive at {siteNames[id]}
+          </button>
+        ))}
       </div>
     </Card>
   );

@@ -1,13 +1,15 @@
 import { announcementAdminEndpoints } from '@muster/domain/announcements/admin-endpoints';
 import { formatInstant } from '../format';
 import { callAdmin } from './admin-client';
-import { DeskForm } from './parts/DeskForm';
+import { DeskForm, splitChoices } from './parts/DeskForm';
 import { RecordList } from './parts/RecordList';
 import { useAdminQuery } from './useAdminQuery';
+import { formatSiteNames, useSiteNames } from './useSiteNames';
 
 const { createAnnouncement, listAnnouncements } = announcementAdminEndpoints;
 
 export function AnnouncementsDesk() {
+  const siteNames = useSiteNames();
   const query = useAdminQuery(listAnnouncements, { query: {} });
   return (
     <>
@@ -16,17 +18,22 @@ export function AnnouncementsDesk() {
         fields={{
           title: { label: 'Title' },
           body: { label: 'Text', type: 'textarea' },
+          sites: { label: 'Only to', options: siteNames, isMultiple: true },
         }}
         submitLabel="Publish"
-        onSubmit={body => callAdmin(createAnnouncement, { body })}
+        onSubmit={({ sites, ...fields }) =>
+          callAdmin(createAnnouncement, {
+            body: { ...fields, site_ids: splitChoices(sites) },
+          })
+        }
       />
       <RecordList
         title="Published"
         query={query}
         emptyText="No announcements."
-        describeRecord={({ title, body, published_at }) => ({
+        describeRecord={({ title, body, site_ids, published_at }) => ({
           title,
-          details: `${formatInstant(published_at)}\n${body}`,
+          details: `${formatInstant(published_at)} · ${formatSiteNames(siteNames, site_ids) || 'Everyone'}\n${body}`,
         })}
       />
     </>

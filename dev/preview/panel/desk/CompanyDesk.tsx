@@ -1,5 +1,6 @@
 import { companyAdminEndpoints } from '@muster/domain/company/admin-endpoints';
 import { attendanceModeSchema } from '@muster/domain/company/schemas';
+import { weekOffsSchema } from '@muster/domain/schedule/week-offs';
 import { callAdmin } from './admin-client';
 import { DeskForm } from './parts/DeskForm';
 import { useAdminQuery } from './useAdminQuery';
@@ -30,12 +31,18 @@ export function CompanyDesk() {
               type: 'number',
               defaultValue: company.late_grace_min,
             },
+            weekOffs: {
+              label: 'Week-offs, such as sun,sat2,sat4',
+              defaultValue: company.week_offs.join(),
+              isOptional: true,
+            },
           }}
-          onSubmit={({ mode, grace }) =>
+          onSubmit={({ mode, grace, weekOffs }) =>
             callAdmin(companyAdminEndpoints.updateCompany, {
               body: {
                 attendance_mode: attendanceModeSchema.parse(mode),
                 late_grace_min: Number(grace),
+                week_offs: weekOffsSchema.parse(weekOffs.match(/\w+/g) ?? []),
               },
             })
           }

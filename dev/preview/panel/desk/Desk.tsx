@@ -5,12 +5,15 @@ import { AnnouncementsDesk } from './AnnouncementsDesk';
 import { CompanyDesk } from './CompanyDesk';
 import { EmployeesDesk } from './EmployeesDesk';
 import { ExpensesDesk } from './ExpensesDesk';
+import { HolidaysDesk } from './HolidaysDesk';
 import { LeaveDesk } from './LeaveDesk';
 import { OnboardingDesk } from './OnboardingDesk';
 import { PayslipsDesk } from './PayslipsDesk';
 import { PunchesDesk } from './PunchesDesk';
 import { RegularizationsDesk } from './RegularizationsDesk';
+import { RosterDesk } from './RosterDesk';
 import { SignInsDesk } from './SignInsDesk';
+import { SitesDesk } from './SitesDesk';
 import { TasksDesk } from './TasksDesk';
 import { TicketsDesk } from './TicketsDesk';
 import { TimesheetsDesk } from './TimesheetsDesk';
@@ -19,6 +22,9 @@ import { TrackingDesk } from './TrackingDesk';
 const DESKS: Record<string, ComponentType> = {
   Punches: PunchesDesk,
   Regularizations: RegularizationsDesk,
+  Roster: RosterDesk,
+  Sites: SitesDesk,
+  Holidays: HolidaysDesk,
   Leave: LeaveDesk,
   Timesheets: TimesheetsDesk,
   Payslips: PayslipsDesk,

@@ -7,7 +7,6 @@ import {
   CANCELLATION_TRANSITIONS,
   LEAVE_TRANSITIONS,
 } from '@muster/domain/leave/status';
-import { scheduleAdminEndpoints } from '@muster/domain/schedule/admin-endpoints';
 import { callAdmin } from './admin-client';
 import { LeaveBalanceForms } from './LeaveBalanceForms';
 import { DeskForm } from './parts/DeskForm';
@@ -143,17 +142,6 @@ export function LeaveDesk() {
         }
       />
       <LeaveBalanceForms />
-      <DeskForm
-        title="Holiday"
-        submitLabel="Add holiday"
-        fields={{
-          date: { label: 'Date', type: 'date' },
-          name: { label: 'Name' },
-        }}
-        onSubmit={body =>
-          callAdmin(scheduleAdminEndpoints.createHoliday, { body })
-        }
-      />
     </>
   );
 }

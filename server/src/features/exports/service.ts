@@ -13,6 +13,7 @@ import { encodeCsv } from './encode-csv';
 import { encodeXlsx } from './encode-xlsx';
 import { createInstalmentSheet } from './instalment-sheet';
 import { createLeaveBalanceSheet } from './leave-balance-sheet';
+import { createSiteDutySheet } from './site-duty-sheet';
 import { createTimesheetSheet } from './timesheet-sheet';
 import type { SheetSource } from './sheet';
 
@@ -26,6 +27,7 @@ const SHEET_FACTORIES = {
   'expense-claims': createClaimSheet,
   advances: createAdvanceSheet,
   'advance-instalments': createInstalmentSheet,
+  'site-duties': createSiteDutySheet,
 };
 
 const ENCODERS = { csv: encodeCsv, xlsx: encodeXlsx };

@@ -7,6 +7,8 @@ interface DeskField {
   type?: 'text' | 'textarea' | 'number' | 'date' | 'month' | 'time';
   /** Makes the field a drop-down list; maps each value to its label. */
   options?: Record<string, string>;
+  /** Allows any number of `options`; `splitChoices` reads the value. */
+  isMultiple?: boolean;
   defaultValue?: string | number;
   isOptional?: boolean;
 }
@@ -18,13 +20,23 @@ interface DeskFormProps<Name extends string> {
   onSubmit(values: Record<Name, string>): Promise<unknown>;
 }
 
+export function splitChoices(value: string): string[] {
+  return value.split(',').filter(Boolean);
+}
+
 function FieldInput({ name, field }: { name: string; field: DeskField }) {
-  const { type, options, defaultValue, isOptional } = field;
+  const {
+    type,
+    options,
+    defaultValue,
+    isMultiple,
+    isOptional = isMultiple,
+  } = field;
   const inputProps = { name, defaultValue, required: !isOptional };
   if (options) {
     // React applies the defaultValue of a select only when it mounts.
     return (
-      <select key={defaultValue} {...inputProps}>
+      <select key={defaultValue} multiple={isMultiple} {...inputProps}>
         {Object.entries(options).map(([value, label]) => (
           <option key={value} value={value}>
             {label}
@@ -49,10 +61,10 @@ export function DeskForm<Name extends string>({
   const mutation = useMutation({ mutationFn: onSubmit });
 
   function submitForm(form: HTMLFormElement) {
-    const values = Object.fromEntries(new FormData(form)) as Record<
-      Name,
-      string
-    >;
+    const formData = new FormData(form);
+    const values = Object.fromEntries(
+      Object.keys(fields).map(name => [name, formData.getAll(name).join()]),
+    ) as Record<Name, string>;
     mutation.mutate(values, { onSuccess: () => form.reset() });
   }
 
