@@ -49,6 +49,15 @@ test('removing a holiday charges its date, even below zero', async () => {
   assert.equal((await leave.getBalance()).remaining, -8);
 });
 
+test('the employee is told when a recount changes the hours', async () => {
+  const leave = await createLeaveFixture(server);
+  await leave.addPendingRequest(MONDAY, { end_date: TUESDAY });
+  await leave.addHoliday(TUESDAY);
+  assert.deepEqual(await leave.listNotifications(), [
+    'leave_request recounted',
+  ]);
+});
+
 test('a rostered week-off recounts a pending request', async () => {
   const leave = await createLeaveFixture(server);
   await leave.addPendingRequest(MONDAY, { end_date: TUESDAY });

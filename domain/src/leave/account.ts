@@ -112,19 +112,26 @@ function listCarryForward(account: LeaveAccount, year: number): LeaveEntry[] {
   return hours > 0 ? [{ date, kind: 'carry_forward', hours }] : [];
 }
 
-/** Every entry of `year`, credits first, accruals still to come included. */
-export function listYearEntries(
+/** The entries of `year` that do not depend on the year before. */
+export function listOwnEntries(
   account: LeaveAccount,
   year: number,
 ): LeaveEntry[] {
   const yearPrefix = `${year}-`;
   return [
-    ...listCarryForward(account, year),
     ...listCredits(account, year),
     ...account.entries.filter(
       entry => entry.date.startsWith(yearPrefix) && entry.kind !== 'allowance',
     ),
   ];
+}
+
+/** Every entry of `year`, credits first, accruals still to come included. */
+export function listYearEntries(
+  account: LeaveAccount,
+  year: number,
+): LeaveEntry[] {
+  return [...listCarryForward(account, year), ...listOwnEntries(account, year)];
 }
 
 /** Entries of one date keep their order. */

@@ -4,6 +4,7 @@ import { getYear } from '../time/calendar';
 import { getEnclosingRange } from '../time/date-range';
 import {
   getCarryLimit,
+  listOwnEntries,
   listYearEntries,
   sortEntries,
   type LeaveAccount,
@@ -41,9 +42,7 @@ function getReservedHours(account: LeaveAccount, year: number): number {
   ) {
     return 0;
   }
-  const ownEntries = listYearEntries(account, year + 1).filter(
-    entry => entry.kind !== 'carry_forward',
-  );
+  const ownEntries = listOwnEntries(account, year + 1);
   const shortfall = -getHeadroom(account, ownEntries, nextYearStart);
   return Math.min(limit, Math.max(0, shortfall));
 }

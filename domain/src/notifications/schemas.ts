@@ -35,6 +35,7 @@ export const notificationSchema = z
       'commented',
       'disbursed',
       'published',
+      'recounted',
       'reimbursed',
       'rejected',
       'repaid',

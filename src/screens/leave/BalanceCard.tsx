@@ -24,8 +24,9 @@ export function BalanceCard({ balance, onPress }: BalanceCardProps) {
   const { name, entitled_hours, remaining_hours } = balance;
   const headline = getBalanceHeadline(balance);
   const { days, hours } = splitLeaveHours(headline.hours);
+  const sign = balance.limited && remaining_hours < 0 ? '−' : '';
   const extraHours = t('amount.extraHours', {
-    sign: '+',
+    sign: sign || '+',
     hours: formatDecimal(hours),
   });
 
@@ -36,7 +37,7 @@ export function BalanceCard({ balance, onPress }: BalanceCardProps) {
         label={formatAmount(headline.hours)}
         value={remaining_hours}
         max={entitled_hours}
-        title={formatDecimal(days)}
+        title={days > 0 ? sign + formatDecimal(days) : '0'}
         caption={hours > 0 ? extraHours : undefined}
       />
       <View style={styles.texts}>

@@ -40,6 +40,7 @@ const TONES_BY_EVENT: Record<Notification['event'], Tone> = {
   commented: 'neutral',
   disbursed: 'good',
   published: 'good',
+  recounted: 'neutral',
   reimbursed: 'good',
   rejected: 'bad',
   repaid: 'good',

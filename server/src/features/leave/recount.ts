@@ -42,7 +42,7 @@ async function listRecountedRequests(
 
 /**
  * Recounts the requests in `range`, of `employeeIds` or of the whole company.
- * Call it after `write` has changed the schedule.
+ * Call it after `write` has changed the schedule or the employment.
  */
 export async function recountLeave(
   write: Write,
@@ -57,6 +57,7 @@ export async function recountLeave(
     return;
   }
 
+  const storedHours = new Map(requests.map(({ id, hours }) => [id, hours]));
   const recountedRequests = await listRecountedRequests(write, requests);
   await updateRequestCounts(db, recountedRequests);
   for (const { id, employee_id, hours, charges } of recountedRequests) {
@@ -67,5 +68,13 @@ export async function recountLeave(
       action: 'recount',
       details: { hours, charges },
     });
+    if (hours !== storedHours.get(id)) {
+      write.notifyEmployee({
+        entity: 'leave_request',
+        recordId: id,
+        employeeId: employee_id,
+        event: 'recounted',
+      });
+    }
   }
 }

@@ -20,7 +20,7 @@ function selectType(name: string, year?: number) {
       user.admin.get('/admin/leave-types'),
     );
     return {
-      id: items.find((type: { name: string }) => type.name === name).id,
+      id: items.find((type: { name: string }) => type.name.startsWith(name)).id,
       year,
     };
   };
