@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
 import type { Payslip } from '@muster/domain/payslips/schemas';
+import { importSpreadsheet } from '../src/features/imports/service';
 import { assertError } from './support/assert-error';
 import { readErrors, readRecords } from './support/import-sheets';
+import { publishTestPayslip } from './support/payslips';
 import { createWorkbook } from './support/spreadsheets';
 import { requireSuccess } from './support/test-client';
 import {
@@ -104,6 +106,24 @@ describe('importing over a published payslip', () => {
       assertIssues(response.body.error.details.errors, [[2, null, expected]]);
     });
   }
+
+  it('lets a publication that arrives during it go second', async () => {
+    const { employee_id: id } = await getPayslip();
+    let publication: Promise<Payslip> | undefined;
+    await importSpreadsheet(server.context, company.adminActor, {
+      kind: 'payslips',
+      file: Buffer.from(BONUS_SHEET),
+      readOptions: { existing: 'add' },
+      onProgress() {
+        publication ??= publishTestPayslip(
+          company,
+          { id },
+          { month: '2026-11' },
+        );
+      },
+    });
+    assert.equal((await publication)?.revision, 3);
+  });
 
   it("reads a workbook's duration of over 24 hours", async () => {
     const workbook = await createWorkbook([

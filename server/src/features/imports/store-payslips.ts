@@ -6,11 +6,10 @@ import {
 } from '@muster/domain/payslips/publication';
 import type { Payslip } from '@muster/domain/payslips/schemas';
 import { differsFromTimesheet } from '@muster/domain/payslips/timesheet-check';
-import { createConflictError } from '../../core/errors';
 import type { Write } from '../../core/writes/run-write';
 import { listEmployeesByIds } from '../employees/identity-queries';
 import { publishPayslips } from '../payslips/publish';
-import { lockPayslips } from '../payslips/queries';
+import { listPayslipsByKeys } from '../payslips/queries';
 import {
   describeMismatches,
   loadTimesheetChecker,
@@ -19,11 +18,11 @@ import type { ReadOptions } from './kinds/definition';
 import { checkPayslipRules, type ImportedPayslip } from './kinds/payslip-rows';
 import { addError, addNotice, type IssueLog } from './sheet/issue-log';
 
-async function lockPublishedPayslips(
+async function loadPublishedPayslips(
   { db, actor }: Write,
   payslips: ImportedPayslip[],
 ): Promise<Map<string, Payslip>> {
-  const rows = await lockPayslips(db, actor, payslips);
+  const rows = await listPayslipsByKeys(db, actor, payslips);
   return new Map(rows.map(row => [getPayslipKey(row), row]));
 }
 
@@ -72,7 +71,7 @@ export async function checkPayslips(
   log: IssueLog,
   { existing }: ReadOptions,
 ): Promise<void> {
-  const publishedByKey = await lockPublishedPayslips(write, payslips);
+  const publishedByKey = await loadPublishedPayslips(write, payslips);
   for (const payslip of payslips) {
     const published = publishedByKey.get(getPayslipKey(payslip));
     if (!published || existing === 'replace') {
@@ -122,7 +121,7 @@ export async function storePayslips(
   log: IssueLog,
   { existing }: ReadOptions,
 ) {
-  const publishedByKey = await lockPublishedPayslips(write, importedPayslips);
+  const publishedByKey = await loadPublishedPayslips(write, importedPayslips);
   const payslips = importedPayslips.map(payslip => {
     const published = publishedByKey.get(getPayslipKey(payslip));
     return published && existing === 'add'
@@ -130,20 +129,6 @@ export async function storePayslips(
       : payslip;
   });
   const changedPayslips = await publishPayslips(write, payslips);
-
-  // A lock cannot hold a payslip that another transaction has yet to insert.
-  const wasMerged = (key: string) =>
-    existing === 'add' && publishedByKey.has(key);
-  const hasReplacement = changedPayslips.some(
-    payslip => payslip.revision > 1 && !wasMerged(getPayslipKey(payslip)),
-  );
-  if (hasReplacement && existing !== 'replace') {
-    throw createConflictError({
-      code: 'payslip_published_meanwhile',
-      message:
-        "Nothing was imported: one of the file's payslips was published during the import. Import it again.",
-    });
-  }
   await reportTimesheetMismatches(write, payslips, log);
   return changedPayslips.map(({ revision }) => ({ is_new: revision === 1 }));
 }

@@ -18,6 +18,7 @@ import {
   createRuleError,
   requireRecord,
 } from '../../core/errors';
+import { lockCompanyRecords } from '../../core/writes/locks';
 import { runWrite, type Write } from '../../core/writes/run-write';
 import { deleteRecordNotifications } from '../notifications/queries';
 import {
@@ -89,6 +90,8 @@ export function publishPayslip(
   payslip: NewPayslip,
 ): Promise<CheckedPayslip> {
   return runWrite(context, actor, async write => {
+    // An import, which holds the lock exclusively, adds to what it has read.
+    await lockCompanyRecords(write, 'shared');
     await publishPayslips(write, [payslip]);
     const published = await getPayslipByMonth(write.db, payslip);
     const addCheck = await loadTimesheetChecker(write.db, [published]);
@@ -103,6 +106,7 @@ export function retractPayslip(
   { reason }: Retraction,
 ): Promise<void> {
   return runWrite(context, actor, async write => {
+    await lockCompanyRecords(write, 'shared');
     const payslip = requireRecord(
       await markRetracted(write.db, actor, id, write.now),
       'payslip',

@@ -158,8 +158,11 @@ export function getPayslipByMonth(
   );
 }
 
-/** Locks in the order in which `upsertPayslips` writes. */
-export function lockPayslips(db: Database, actor: Actor, keys: PayslipKey[]) {
+export function listPayslipsByKeys(
+  db: Database,
+  actor: Actor,
+  keys: PayslipKey[],
+) {
   return queryRows<Payslip>(
     db,
     sql`
@@ -169,9 +172,7 @@ export function lockPayslips(db: Database, actor: Actor, keys: PayslipKey[]) {
         ${keys.map(key => key.employee_id)}::uuid[],
         ${keys.map(key => toFirstDay(key.month))}::date[]
       ) AS keys (employee_id, month) USING (employee_id, month)
-      WHERE ${filterByActor(actor)} AND ${IS_PUBLISHED}
-      ORDER BY employee_id, payslips.month
-      FOR UPDATE OF payslips`,
+      WHERE ${filterByActor(actor)} AND ${IS_PUBLISHED}`,
   );
 }
 
