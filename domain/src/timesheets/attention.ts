@@ -4,7 +4,7 @@ import type { Timesheet, TimesheetDay } from './schemas';
 const REVIEW_LEAD_DAYS = 3;
 
 /** The one thing that mends a day, or why there is nothing to do. */
-export type Remedy =
+type Remedy =
   | 'regularize'
   | 'fix_or_take_leave'
   | 'pending_regularization'

@@ -15,6 +15,7 @@ export function TimesheetSummary({ timesheet }: { timesheet: Timesheet }) {
   const { t } = useTranslation('timesheets');
   const { formatDateRange, formatShortDuration } = useFormat();
   const { formatDays } = useTimesheetFormat();
+  const paidDays = formatDays(totals.paid_days, 'paidDayCount');
   const daysOff = formatDays(totals.days_off_worked);
 
   return (
@@ -26,9 +27,7 @@ export function TimesheetSummary({ timesheet }: { timesheet: Timesheet }) {
           tone={status === 'open' ? 'neutral' : 'muted'}
         />
       </View>
-      <Text variant="headline">
-        {formatDays(totals.paid_days, 'paidDayCount')}
-      </Text>
+      <Text variant="headline">{paidDays}</Text>
       <SplitBar
         hasLegend={false}
         segments={[
