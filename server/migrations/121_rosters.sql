@@ -35,11 +35,12 @@ CREATE TABLE shift_patterns (
 
 CREATE UNIQUE INDEX shift_patterns_name_key ON shift_patterns (company_id, lower(name));
 
--- Each row applies until the employee's next.
 CREATE TABLE employee_patterns (
   company_id uuid NOT NULL,
   employee_id uuid NOT NULL,
   starts_on date NOT NULL,
+  -- The day before the employee's next row starts.
+  ends_on date NOT NULL DEFAULT 'infinity',
   -- Null ends the previous pattern.
   pattern_id uuid,
   PRIMARY KEY (employee_id, starts_on),

@@ -109,6 +109,7 @@ describe('a pattern', () => {
   });
 
   it('replaces one that would have started later', async () => {
+    await assignPattern([OFF], TUESDAY);
     await assignPattern([NIGHT], '2027-02-10');
     await assignPattern([MORNING], TUESDAY);
     assert.equal(await describePlans('2027-02-10'), '06:00');

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { cp, readFile, readdir } from 'node:fs/promises';
-import { after, before, describe, it } from 'node:test';
+import { after, before, describe, it, type TestContext } from 'node:test';
 import type { DayPlan } from '@muster/domain/schedule/schemas';
 import pg from 'pg';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/database';
@@ -133,15 +133,34 @@ for (const version of await readdir(FIXTURES_DIRECTORY)) {
   });
 }
 
-it('dates the charges of leave that version 1.0.0 stored as yearly totals', async context => {
+/** Upgrades the 1.0.0 installation, after `additionalSql` has run on its schema. */
+async function startUpgradedServer(
+  context: TestContext,
+  additionalSql: string,
+) {
   const paths = getFixturePaths('1.0.0');
-  const { storedAt, secretKey, employee }: FixtureManifest = JSON.parse(
+  const manifest: FixtureManifest = JSON.parse(
     await readFile(paths.manifest, 'utf8'),
   );
   const databaseUrl = await restoreDatabase(
     paths.database,
-    `SET search_path = public;
-    INSERT INTO company_policies
+    `SET search_path = public; ${additionalSql}`,
+  );
+  const server = await startTestServer({
+    startTime: manifest.storedAt,
+    environment: { DATABASE_URL: databaseUrl, SECRET_KEY: manifest.secretKey },
+  });
+  context.after(async () => {
+    await server.stop();
+    await dropDatabase(databaseUrl);
+  });
+  return { ...manifest, server };
+}
+
+it('dates the charges of leave that version 1.0.0 stored as yearly totals', async context => {
+  const { server, employee } = await startUpgradedServer(
+    context,
+    `INSERT INTO company_policies
     SELECT id, '2027-12-01', 'location', 10, '22:00', '06:00', '{sat,sun}' FROM companies;
     INSERT INTO holidays (company_id, date, name) SELECT id, '2028-01-03', 'Test Holiday' FROM companies;
     INSERT INTO leave_requests (
@@ -161,14 +180,6 @@ it('dates the charges of leave that version 1.0.0 stored as yearly totals', asyn
       AS charge (unit, year, hours) USING (unit)
     WHERE reason = 'Trip'`,
   );
-  const server = await startTestServer({
-    startTime: storedAt,
-    environment: { DATABASE_URL: databaseUrl, SECRET_KEY: secretKey },
-  });
-  context.after(async () => {
-    await server.stop();
-    await dropDatabase(databaseUrl);
-  });
 
   const client = server.createClient(employee.accessToken);
   const [hourly, full] = (await client.get('/leave-requests')).body.items;
@@ -178,4 +189,41 @@ it('dates the charges of leave that version 1.0.0 stored as yearly totals', asyn
     '2028-01-04',
   ]);
   assert.equal(hourly.start_time_date, '2028-02-02');
+});
+
+it('gives a punch of version 1.0.0 a site only where its position proves one', async context => {
+  const { server } = await startUpgradedServer(
+    context,
+    `INSERT INTO sites (company_id, name, lat, lng, radius_m)
+    SELECT id, site.*, 77.5946, 200
+    FROM companies, (VALUES ('Depot', 14), ('Mall', 15), ('Cinema', 15.001)) AS site;
+    INSERT INTO punches (id, company_id, employee_id, type, taken_at, source, synced_at, lng, reason, lat, inside_site)
+    SELECT gen_random_uuid(), company_id, employee_id, 'in', now(), 'app', now(), 77.5946, punch.*
+    FROM (SELECT company_id, employee_id FROM punches LIMIT 1) AS owner, (VALUES
+      ('at home', 12.9716, true),
+      ('at a former home', 14.0017, true),
+      ('relieving', 14, false),
+      ('just outside', 14.0019, true),
+      ('between two', 15, true),
+      ('without a position', NULL, NULL)
+    ) AS punch`,
+  );
+
+  const { rows } = await server.context.db.query(`
+    SELECT reason, inside_site, (SELECT name FROM sites WHERE id = site_id)
+    FROM punches
+    WHERE source = 'app' AND reason IS NOT NULL`);
+  assert.deepEqual(
+    Object.fromEntries(
+      rows.map(row => [row.reason, [row.inside_site, row.name]]),
+    ),
+    {
+      'at home': [true, 'Head Office'],
+      'at a former home': [true, 'Depot'],
+      relieving: [false, 'Depot'],
+      'just outside': [true, null],
+      'between two': [true, null],
+      'without a position': [null, null],
+    },
+  );
 });

@@ -166,6 +166,21 @@ test('a notification whose request failed is shown after a restart', async testC
   await fixture.assertShownTitles([TASK_TITLE]);
 });
 
+test("a site's announcement is shown without a push service", async testContext => {
+  const fixture = await createFixture(testContext);
+  await fixture.signIn();
+
+  await requireSuccess(
+    fixture.admin.post('/admin/announcements', {
+      title: 'Gate 2 is closed',
+      body: 'Use gate 1.',
+      site_ids: [fixture.company.site.id],
+    }),
+  );
+
+  await fixture.assertShownTitles(['New announcement']);
+});
+
 test('an edit does not show an announcement again', async testContext => {
   const fixture = await createRegisteredFixture(testContext);
   const { id } = await fixture.publishAnnouncement('First');

@@ -21,12 +21,11 @@ function startDelivery(
   const notifications = startDeliveryQueue(services, NOTIFICATION_SOURCE);
   const announcements = startDeliveryQueue(services, ANNOUNCEMENT_SOURCE);
 
-  function handleChange({ entity, id, employee_id }: Change): void {
+  function handleChange({ entity, id }: Change): void {
     if (entity === 'notification') {
       notifications.enqueueRecord(id);
     }
-    // An announcement's change for one employee is only their read mark.
-    if (entity === 'announcement' && employee_id === null) {
+    if (entity === 'announcement') {
       announcements.enqueueRecord(id);
     }
   }

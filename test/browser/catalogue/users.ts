@@ -92,6 +92,8 @@ export async function seedUsers({ server, seedDemoCompany }: Harness) {
     office: async () => getDemoUser('office'),
     field: async () => getDemoUser('field'),
     night: async () => getDemoUser('night'),
+    reliever: async () => getDemoUser('reliever'),
+    withoutRoster: () => addUser(emptyCompany, { rostered_only: true }),
     leaver: async () => getDemoUser('leaver'),
     shortOfLeave: () => addUserShortOfLeave(server),
     withoutRecords: () => addUser(emptyCompany),

@@ -1,6 +1,7 @@
 import type { DateRange } from '@muster/domain/api/fields';
 import type { ScheduleSources } from '@muster/domain/schedule/day-plans';
 import type { ScheduledLeave } from '@muster/domain/schedule/schemas';
+import { getEnclosingRange } from '@muster/domain/time/date-range';
 import sql, { type Sql } from 'sql-template-tag';
 import {
   formatTimeColumn,
@@ -17,18 +18,12 @@ export interface EmployeeScope {
 /** A value, or a column of the outer query. */
 type Parameter = string | Sql;
 
+type RangeParameters = Record<keyof DateRange, Parameter>;
+
 export const WORK_SITE_COLUMNS = sql`id, name, lat, lng, radius_m, earlier_areas`;
 
-const PATTERN_PERIODS = sql`
-  SELECT
-    starts_on,
-    ${toJsonObject(sql`SELECT days, works_on_holidays FROM shift_patterns WHERE id = pattern_id`)} AS pattern
-  FROM employee_patterns
-  WHERE employee_id = employees.id
-  ORDER BY starts_on DESC`;
-
 /** An array of the employee's sites, whose cost does not grow with the company's. */
-function selectSiteIds(dateFilter: Sql): Sql {
+function selectSiteIds(dateFilter: Sql, patternFilter: Sql): Sql {
   return sql`(
     employees.site_id || employees.other_site_ids || ARRAY(
       SELECT unnest(earlier.site_id || earlier.other_site_ids)
@@ -39,13 +34,19 @@ function selectSiteIds(dateFilter: Sql): Sql {
       UNION ALL
       SELECT unnest((SELECT site_ids FROM shift_patterns WHERE id = pattern_id))
       FROM employee_patterns
-      WHERE employee_id = employees.id
+      WHERE ${patternFilter}
     )
   )`;
 }
 
-function selectColumnsWhere(companyId: Parameter, dateFilter: Sql): Sql {
-  const siteIds = selectSiteIds(dateFilter);
+/** The columns of `ScheduleSources`, for a statement that reads `employees`. */
+export function selectScheduleColumns(
+  companyId: Parameter,
+  { from, to }: RangeParameters,
+  dateFilter = sql`date BETWEEN ${from} AND ${to}`,
+): Sql {
+  const patternFilter = sql`employee_id = employees.id AND starts_on <= ${to} AND ends_on >= ${from}`;
+  const siteIds = selectSiteIds(dateFilter, patternFilter);
   const company = sql`
     SELECT timezone, earlier_timezones, attendance_starts_on
     FROM companies
@@ -72,6 +73,13 @@ function selectColumnsWhere(companyId: Parameter, dateFilter: Sql): Sql {
       ${formatTimeColumn('start_time')}, ${formatTimeColumn('end_time')}
     FROM shifts
     WHERE employee_id = employees.id AND ${dateFilter}`;
+  const patterns = sql`
+    SELECT
+      starts_on,
+      ${toJsonObject(sql`SELECT days, works_on_holidays FROM shift_patterns WHERE id = pattern_id`)} AS pattern
+    FROM employee_patterns
+    WHERE ${patternFilter}
+    ORDER BY starts_on DESC`;
   const sites = sql`SELECT ${WORK_SITE_COLUMNS} FROM sites WHERE id = ANY (${siteIds})`;
   return sql`
     ${toJsonObject(company)} AS company,
@@ -79,16 +87,8 @@ function selectColumnsWhere(companyId: Parameter, dateFilter: Sql): Sql {
     ${toJsonArray(policies)} AS policies,
     ${toJsonArray(holidays)} AS holidays,
     ${toJsonArray(shifts)} AS shifts,
-    ${toJsonArray(PATTERN_PERIODS)} AS patterns,
+    ${toJsonArray(patterns)} AS patterns,
     ${toJsonArray(sites)} AS sites`;
-}
-
-/** The columns of `ScheduleSources`, for a statement that reads `employees`. */
-export function selectScheduleColumns(
-  companyId: Parameter,
-  { from, to }: Record<keyof DateRange, Parameter>,
-): Sql {
-  return selectColumnsWhere(companyId, sql`date BETWEEN ${from} AND ${to}`);
 }
 
 /** A JSON array of `ScheduledLeave`, for a statement that reads `employees`. */
@@ -157,6 +157,10 @@ export function getSchedulesOnDates(
   return getSchedules(
     db,
     employeeIds,
-    selectColumnsWhere(companyId, sql`date = ANY (${dates})`),
+    selectScheduleColumns(
+      companyId,
+      getEnclosingRange(dates.map(date => ({ date }))),
+      sql`date = ANY (${dates})`,
+    ),
   );
 }

@@ -79,9 +79,15 @@ export function replacePatternsFrom(
       WITH superseded AS (
         DELETE FROM employee_patterns
         WHERE employee_id = ANY (${employeeIds}) AND starts_on > ${starts_on}
+      ),
+      ended AS (
+        UPDATE employee_patterns
+        SET ends_on = ${starts_on}::date - 1
+        WHERE employee_id = ANY (${employeeIds}) AND starts_on < ${starts_on} AND ends_on >= ${starts_on}
       )
       INSERT INTO employee_patterns (company_id, employee_id, starts_on, pattern_id)
       SELECT ${companyId}, unnest(${employeeIds}::uuid[]), ${starts_on}, ${pattern_id}
-      ON CONFLICT (employee_id, starts_on) DO UPDATE SET pattern_id = excluded.pattern_id`,
+      ON CONFLICT (employee_id, starts_on) DO UPDATE
+      SET pattern_id = excluded.pattern_id, ends_on = excluded.ends_on`,
   );
 }

@@ -46,6 +46,15 @@ const pressLastOut: Step = ({ phone, translate }) =>
     .last()
     .click();
 
+/** The visit of an earlier variant has marked the changes as seen. */
+async function restoreChangeMarks({ server, user }: Driver) {
+  await server.context.db.query(
+    'UPDATE plan_changes SET seen = false WHERE employee_id = $1',
+    [user.id],
+  );
+  return {};
+}
+
 export const ATTENDANCE_SCENARIOS = {
   Attendance: [
     {
@@ -102,6 +111,11 @@ export const ATTENDANCE_SCENARIOS = {
     { name: 'alreadySent', getParams: selectPendingDay },
   ],
   Regularizations: [FILLED, EMPTY],
-  Roster: [FILLED, { name: 'nightShift', user: 'night' }],
+  Roster: [
+    FILLED,
+    { name: 'nightShift', user: 'night' },
+    { name: 'changedDays', user: 'reliever', getParams: restoreChangeMarks },
+    { name: 'unpublished', user: 'withoutRoster' },
+  ],
   Holidays: [FILLED, EMPTY],
 } satisfies Partial<Catalogue>;
