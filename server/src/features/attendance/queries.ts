@@ -42,14 +42,21 @@ function selectAttendanceRows(companyId: string, range: DateRange): Sql {
     WHERE employees.company_id = ${companyId}`;
 }
 
+export function selectAttendanceRow(
+  { companyId, employeeId }: EmployeeScope,
+  range: DateRange,
+): Sql {
+  return sql`${selectAttendanceRows(companyId, range)} AND employees.id = ${employeeId}`;
+}
+
 export function getAttendanceRow(
   db: Database,
-  { companyId, employeeId }: EmployeeScope,
+  employee: EmployeeScope,
   range: DateRange,
 ) {
   return queryRow<AttendanceRow>(
     db,
-    sql`${selectAttendanceRows(companyId, range)} AND employees.id = ${employeeId}`,
+    selectAttendanceRow(employee, range),
     'get_attendance_row',
   );
 }

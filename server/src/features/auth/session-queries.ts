@@ -102,6 +102,7 @@ export function rotateSession(
         AND generation <= ${generation + 1}
         AND refreshed_at > ${idleCutoff}
       RETURNING ${SESSION_COLUMNS}`,
+    'rotate_session',
   );
 }
 

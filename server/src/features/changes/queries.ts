@@ -44,14 +44,16 @@ export function clearDatabaseIdentity(db: Database) {
 }
 
 /** The cursors from which a client can continue without missing a change. */
+export const CURSOR_RANGE = sql`
+  SELECT
+    oldest_cursor AS oldest,
+    greatest(oldest_cursor, (SELECT max(position) FROM changes)) AS latest
+  FROM change_feed`;
+
 export function getCursorRange(db: Database) {
   return queryRow<{ oldest: number; latest: number }>(
     db,
-    sql`
-      SELECT
-        oldest_cursor AS oldest,
-        greatest(oldest_cursor, (SELECT max(position) FROM changes)) AS latest
-      FROM change_feed`,
+    CURSOR_RANGE,
     'get_cursor_range',
   );
 }

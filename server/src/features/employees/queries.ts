@@ -1,6 +1,6 @@
 import type { EmployeeListQuery } from '@muster/domain/employees/admin-endpoints';
 import type { Employee, Profile } from '@muster/domain/employees/schemas';
-import sql, { raw } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import type { EmployeeActor } from '../../core/auth/actors';
 import { selectCompany } from '../company/queries';
 import {
@@ -95,18 +95,20 @@ export function lockEmployee(db: Database, companyId: string, id: string) {
   );
 }
 
+export type ProfileRow = EmployeeRow & Pick<Profile, 'company' | 'site'>;
+
+export function selectProfileRow(actor: EmployeeActor): Sql {
+  return sql`
+    SELECT
+      ${EMPLOYEE_COLUMNS},
+      ${toJsonObject(selectCompany(actor.companyId))} AS company,
+      ${toJsonObject(sql`SELECT ${SITE_COLUMNS} FROM sites WHERE id = employees.site_id`)} AS site
+    FROM employees
+    WHERE id = ${actor.employeeId}`;
+}
+
 export function getProfileRow(db: Database, actor: EmployeeActor) {
-  return queryRow<EmployeeRow & Pick<Profile, 'company' | 'site'>>(
-    db,
-    sql`
-      SELECT
-        ${EMPLOYEE_COLUMNS},
-        ${toJsonObject(selectCompany(actor.companyId))} AS company,
-        ${toJsonObject(sql`SELECT ${SITE_COLUMNS} FROM sites WHERE id = employees.site_id`)} AS site
-      FROM employees
-      WHERE id = ${actor.employeeId}`,
-    'get_profile_row',
-  );
+  return queryRow<ProfileRow>(db, selectProfileRow(actor), 'get_profile_row');
 }
 
 export function upsertEmployeeRows(db: Database, rows: EmployeeRow[]) {

@@ -11,6 +11,7 @@ import type {
 } from '@muster/domain/employees/schemas';
 import type { AdminActor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
+import type { Secrets } from '../../core/secrets';
 import type { Database } from '../../core/db/query';
 import { requireRecord } from '../../core/errors';
 import { runWrite } from '../../core/writes/run-write';
@@ -20,17 +21,24 @@ import { listOpenItems } from './open-item-queries';
 import {
   findEmployeeRow,
   getProfileRow,
+  type ProfileRow,
   listEmployeeRows,
   lockEmployee,
 } from './queries';
 import { buildEmployee, reviseEmployee, saveEmployees } from './save-employees';
 
+export function toProfile(
+  secrets: Secrets,
+  { company, site, ...row }: ProfileRow,
+): Profile {
+  return { ...maskEmployee(decryptEmployee(secrets, row)), company, site };
+}
+
 export async function getProfile(
   { db, secrets }: Context,
   actor: EmployeeActor,
 ): Promise<Profile> {
-  const { company, site, ...row } = await getProfileRow(db, actor);
-  return { ...maskEmployee(decryptEmployee(secrets, row)), company, site };
+  return toProfile(secrets, await getProfileRow(db, actor));
 }
 
 export async function listEmployees(

@@ -1,25 +1,23 @@
 import type { Home, HomeActivity } from '@muster/domain/home/endpoints';
-import { addDays } from '@muster/domain/time/calendar';
+import { listBalances } from '@muster/domain/leave/balance';
+import { addDays, getYear } from '@muster/domain/time/calendar';
 import { toLocalDate } from '@muster/domain/time/zone';
-import { loadAttendanceInputs } from '../attendance/service';
 import type { EmployeeActor } from '../../core/auth/actors';
-import { getLatestCursor } from '../changes/queries';
 import type { Context } from '../../core/context';
-import { getProfile } from '../employees/service';
-import { listEmployeeBalances } from '../leave/ledger-service';
-import { getHomeActivity } from './queries';
+import { toAttendanceInputs } from '../attendance/service';
+import { toProfile } from '../employees/service';
+import { getHomeActivity, getHomeRow } from './queries';
 
 /** Reaches a punch that was missed before a long weekend. */
 const PAST_DAY_COUNT = 4;
 /** How long an offline phone knows its shifts and can schedule reminders. */
 const FUTURE_DAY_COUNT = 14;
 
-export async function getActivity(
-  { db }: Context,
-  actor: EmployeeActor,
-): Promise<HomeActivity> {
-  const activity = await getHomeActivity(db, actor.employeeId);
-  return actor.isLeaver
+function restrictActivity(
+  { isLeaver }: EmployeeActor,
+  activity: HomeActivity,
+): HomeActivity {
+  return isLeaver
     ? {
         latest_announcement: null,
         unread: { ...activity.unread, announcements: 0, tasks: 0 },
@@ -27,30 +25,30 @@ export async function getActivity(
     : activity;
 }
 
+export async function getActivity(
+  { db }: Context,
+  actor: EmployeeActor,
+): Promise<HomeActivity> {
+  return restrictActivity(actor, await getHomeActivity(db, actor.employeeId));
+}
+
 export async function getHome(
-  context: Context,
+  { db, clock, secrets }: Context,
   actor: EmployeeActor,
 ): Promise<Home> {
-  const { db, clock } = context;
   const today = toLocalDate(clock.now(), actor.timeZone);
+  const year = getYear(today);
   const range = {
     from: addDays(today, -PAST_DAY_COUNT),
     to: addDays(today, FUTURE_DAY_COUNT),
   };
-
-  // Read first, so that the queries below see every change up to it.
-  const changeCursor = await getLatestCursor(db);
-  const [profile, attendance, balances, activity] = await Promise.all([
-    getProfile(context, actor),
-    loadAttendanceInputs(db, actor, range),
-    listEmployeeBalances(context, actor),
-    getActivity(context, actor),
-  ]);
+  const { attendance, ledger, activity, change_cursor, ...profile } =
+    await getHomeRow(db, actor, range, year);
   return {
-    profile,
-    attendance,
-    leave_balances: actor.isLeaver ? [] : balances.items,
-    ...activity,
-    change_cursor: changeCursor,
+    profile: toProfile(secrets, profile),
+    attendance: toAttendanceInputs(attendance, range),
+    leave_balances: actor.isLeaver ? [] : listBalances(ledger, year, today),
+    ...restrictActivity(actor, activity),
+    change_cursor,
   };
 }

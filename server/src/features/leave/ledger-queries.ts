@@ -68,17 +68,24 @@ function selectLedgerColumns(companyId: string, firstYear: number): Sql {
     ${toJsonArray(earlierTotals)} AS earlier_totals`;
 }
 
+export function selectLeaveLedger(
+  { companyId, employeeId }: EmployeeScope,
+  firstYear: number,
+): Sql {
+  return sql`
+    SELECT ${selectLedgerColumns(companyId, firstYear)}
+    FROM employees
+    WHERE company_id = ${companyId} AND id = ${employeeId}`;
+}
+
 export async function getLeaveLedger(
   db: Database,
-  { companyId, employeeId }: EmployeeScope,
+  employee: EmployeeScope,
   firstYear: number,
 ): Promise<LeaveLedger> {
   const ledger = await queryOptionalRow<LeaveLedger>(
     db,
-    sql`
-      SELECT ${selectLedgerColumns(companyId, firstYear)}
-      FROM employees
-      WHERE company_id = ${companyId} AND id = ${employeeId}`,
+    selectLeaveLedger(employee, firstYear),
     'get_leave_ledger',
   );
   return requireRecord(ledger, 'employee');
