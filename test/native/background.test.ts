@@ -2,7 +2,12 @@ import './support/mock-libraries';
 import BackgroundFetch from 'react-native-background-fetch';
 import BackgroundGeolocation from 'react-native-background-geolocation';
 import { createBackground } from '../../src/device/native/background';
-import { flushPromises, getLastArguments } from './support/mock-controls';
+import { FakeLifecycle } from '../stand-ins/fake-system';
+import {
+  flushPromises,
+  getLastArguments,
+  setPlatform,
+} from './support/mock-controls';
 
 const TASK_ID = 'task-id';
 
@@ -19,7 +24,7 @@ function expectWarning() {
 }
 
 describe('keepRunningUntil', () => {
-  const { keepRunningUntil } = createBackground();
+  const { keepRunningUntil } = createBackground(new FakeLifecycle());
 
   it("holds the system's task until the work ends", async () => {
     const { work, resolveWork } = createPendingWork();
@@ -58,7 +63,7 @@ describe('the periodic task', () => {
   const loadServices = jest.fn(flushPromises);
 
   function registerTask() {
-    const background = createBackground();
+    const background = createBackground(new FakeLifecycle());
     background.registerPeriodicTask(async () => {
       await loadServices();
       background.onPeriodicTask(task);
@@ -138,4 +143,36 @@ describe('the periodic task', () => {
       });
     },
   );
+});
+
+describe('a process that starts without a screen', () => {
+  function startInBackground(): FakeLifecycle {
+    const lifecycle = new FakeLifecycle();
+    lifecycle.setState('background');
+    createBackground(lifecycle).registerPeriodicTask(flushPromises);
+    return lifecycle;
+  }
+
+  describe('on Android', () => {
+    setPlatform('android');
+
+    it('schedules the task once an activity opens, so as not to end a running job', () => {
+      const lifecycle = startInBackground();
+      expect(BackgroundFetch.configure).not.toHaveBeenCalled();
+
+      lifecycle.setState('active');
+      lifecycle.setState('active');
+      expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1);
+    });
+  });
+
+  describe('on iOS', () => {
+    setPlatform('ios');
+
+    it('adds at once the callback for which the running task waits', () => {
+      startInBackground();
+
+      expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1);
+    });
+  });
 });

@@ -1,5 +1,7 @@
+import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import BackgroundGeolocation from 'react-native-background-geolocation';
+import type { AppLifecycle } from '../app-lifecycle';
 import type { Background, PeriodicTask } from '../background';
 import { settleOperations } from './settle-operations';
 
@@ -24,7 +26,23 @@ export function keepRunningUntil(work: Promise<void>): Promise<void> {
   return work;
 }
 
-export function createBackground(): NativeBackground {
+function scheduleTask(runTask: (taskId: string) => Promise<void>): void {
+  // Rejects on iOS while Background App Refresh is off.
+  BackgroundFetch.configure(
+    {
+      minimumFetchInterval: PERIODIC_INTERVAL_MINUTES,
+      stopOnTerminate: false,
+      startOnBoot: true,
+      enableHeadless: true,
+    },
+    runTask,
+    taskId => BackgroundFetch.finish(taskId),
+  ).catch((error: unknown) =>
+    console.warn('Scheduling the periodic task failed:', error),
+  );
+}
+
+export function createBackground(lifecycle: AppLifecycle): NativeBackground {
   const tasks = new Set<PeriodicTask>();
 
   function registerPeriodicTask(loadListeners: () => Promise<unknown>): void {
@@ -38,23 +56,22 @@ export function createBackground(): NativeBackground {
       BackgroundFetch.finish(taskId);
     }
 
-    // Android calls this instead of the callbacks below while there is no activity.
+    // Android calls this instead of the callbacks of configure() while there is no activity.
     BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
       timeout ? BackgroundFetch.finish(taskId) : runTasks(taskId),
     );
-    // Rejects on iOS while Background App Refresh is off.
-    BackgroundFetch.configure(
-      {
-        minimumFetchInterval: PERIODIC_INTERVAL_MINUTES,
-        stopOnTerminate: false,
-        startOnBoot: true,
-        enableHeadless: true,
-      },
-      runTasks,
-      taskId => BackgroundFetch.finish(taskId),
-    ).catch((error: unknown) =>
-      console.warn('Scheduling the periodic task failed:', error),
-    );
+
+    // On Android, configure() ends the running job, which may be what started this process.
+    if (Platform.OS === 'android' && lifecycle.getState() !== 'active') {
+      const unsubscribe = lifecycle.subscribe(state => {
+        if (state === 'active') {
+          unsubscribe();
+          scheduleTask(runTasks);
+        }
+      });
+    } else {
+      scheduleTask(runTasks);
+    }
   }
 
   return {

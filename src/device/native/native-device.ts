@@ -31,7 +31,7 @@ export interface NativeDevice extends Device {
 
 export function createNativeDevice(): NativeDevice {
   const serverUrl = getServerUrl();
-  const background = createBackground();
+  const background = createBackground(lifecycle);
   const clock = createClock();
   const notificationPresses = createNotificationPresses();
   const trackerEvents = createTrackerEvents(clock);

@@ -44,9 +44,10 @@ export function createLock(device: Device, store: Store, auth: Auth) {
     if (state === 'background' && openPromptCount === 0) {
       store.dispatch(locked());
     } else if (state === 'background') {
-      leftForPromptAt = device.clock.now();
+      leftForPromptAt = device.clock.takeReading().uptimeMs;
     } else if (state === 'active' && leftForPromptAt !== undefined) {
-      if (Math.abs(device.clock.now() - leftForPromptAt) > PROMPT_TIMEOUT_MS) {
+      const { uptimeMs } = device.clock.takeReading();
+      if (uptimeMs - leftForPromptAt > PROMPT_TIMEOUT_MS) {
         store.dispatch(locked());
       }
       leftForPromptAt = undefined;

@@ -30,13 +30,12 @@ export function createBackgroundSync(services: Services) {
   }
 
   async function refreshHome(): Promise<void> {
-    if (isHomeOutdated) {
+    // A fetch in flight can predate a change, or be waiting for its retry timer.
+    const hasFailed = queryClient.getQueryState(queryKey)?.fetchFailureCount;
+    if (isHomeOutdated || hasFailed) {
       isHomeOutdated = false;
-      await queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
-    }
-    // A fetch that has failed once is waiting for its retry timer.
-    if (queryClient.getQueryState(queryKey)?.fetchFailureCount) {
       await queryClient.cancelQueries({ queryKey });
+      await queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
     }
     await queryClient.prefetchQuery({
       ...homeQuery,

@@ -57,7 +57,7 @@ export function createChangeStream({
       await feed.fetchMissedChanges(message.cursor, signal);
     }
     if (!signal.aborted) {
-      lastMessageAt = device.clock.now();
+      lastMessageAt = device.clock.takeReading().uptimeMs;
       backoff.reset();
     }
   }
@@ -99,7 +99,7 @@ export function createChangeStream({
   function isLive(): boolean {
     return (
       lastMessageAt !== undefined &&
-      device.clock.now() - lastMessageAt < HEARTBEAT_TIMEOUT_MS
+      device.clock.takeReading().uptimeMs - lastMessageAt < HEARTBEAT_TIMEOUT_MS
     );
   }
 

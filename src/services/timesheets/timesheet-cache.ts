@@ -67,7 +67,7 @@ export function startTimesheetRefresh(
   services: Services,
   backgroundSync: BackgroundSync,
 ): Unsubscribe {
-  const { device, queryClient } = services;
+  const { clock, device, queries, queryClient } = services;
 
   /** Every punch outdates a timesheet, so only one with a day to mend follows each change. */
   function isRefreshDue(queryKey: QueryKey): boolean {
@@ -75,7 +75,8 @@ export function startTimesheetRefresh(
     if (!state?.data) {
       return true;
     }
-    const isOld = device.clock.now() - state.dataUpdatedAt > MAX_AGE_MS;
+    const fetchedAtMs = queries.times.toServerTime(state.dataUpdatedAt);
+    const isOld = clock.now() - fetchedAtMs > MAX_AGE_MS;
     return (
       state.data.status === 'open' &&
       (isOld || (state.isInvalidated && listCostlyDays(state.data).length > 0))

@@ -57,6 +57,7 @@ export const PUNCH_SCENARIOS = {
     LOADING,
     ERROR,
     { name: 'tracking', user: 'field' },
+    { name: 'arrivalOffer', permissions: { backgroundLocation: 'denied' } },
     { name: 'nightShift', user: 'night' },
     { name: 'stillPunchedIn', user: 'pastShiftEnd' },
   ],
@@ -132,6 +133,11 @@ export const PUNCH_SCENARIOS = {
       user: 'field',
       phoneState: { isBatteryRestricted: true },
       permissions: { backgroundLocation: 'denied' },
+    },
+    {
+      name: 'notificationsBlocked',
+      user: 'field',
+      permissions: { notifications: 'blocked' },
     },
     {
       name: 'notTracked',
