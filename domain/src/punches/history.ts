@@ -47,7 +47,7 @@ function compareEvents(a: PunchEvent, b: PunchEvent): number {
   return a.id < b.id ? -1 : 1;
 }
 
-export function toPunchEvent(punch: PairablePunch): PunchEvent {
+function toPunchEvent(punch: PairablePunch): PunchEvent {
   return {
     id: punch.id,
     type: punch.type,
