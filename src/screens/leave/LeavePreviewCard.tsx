@@ -70,6 +70,11 @@ export function LeavePreviewCard({ terms, preview }: LeavePreviewCardProps) {
             value={formatAmount(remainingHours)}
           />
         ))}
+      {plans.some(plan => plan.kind === 'unpublished') && (
+        <Text variant="caption" color="muted">
+          {t('preview.unpublished')}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { Card } from '../../components/cards/Card';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { useFormat } from '../../hooks/format/useFormat';
+import { useSiteSources } from '../../hooks/home/useSiteSources';
 import { scaleSize } from '../../themes/scale';
 import { DetailRow } from './DetailRow';
 
@@ -14,6 +15,10 @@ interface PersonalDetailsProps {
 export function PersonalDetails({ profile }: PersonalDetailsProps) {
   const { t } = useTranslation(['profile', 'onboarding']);
   const { formatDateRange, formatShortDate } = useFormat();
+  const otherSiteNames = useSiteSources()
+    .sites.filter(site => profile.other_site_ids.includes(site.id))
+    .map(site => site.name)
+    .sort();
 
   return (
     <>
@@ -36,6 +41,9 @@ export function PersonalDetails({ profile }: PersonalDetailsProps) {
         <DetailRow field="code" value={profile.code} />
         <DetailRow field="email" value={profile.email} />
         <DetailRow field="site" value={profile.site?.name} />
+        {otherSiteNames.length > 0 && (
+          <DetailRow field="other_sites" value={otherSiteNames.join(', ')} />
+        )}
         <DetailRow
           field="joined_on"
           value={formatShortDate(profile.joined_on)}

@@ -41,6 +41,11 @@ export function RosterScreen() {
           <RosterDayCard row={row} />
         </>
       )}
+      listFooter={
+        days.at(-1)?.kind === 'unpublished' ? (
+          <Notice tone="muted" message={t('roster.unpublishedHint')} />
+        ) : undefined
+      }
       empty={{ icon: CalendarDays, title: t('roster.empty') }}
     />
   );

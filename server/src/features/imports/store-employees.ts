@@ -12,7 +12,6 @@ import {
 import { describeOpenItem } from '@muster/domain/employees/open-items';
 import { listOpenItems } from '../employees/open-item-queries';
 import type { Write } from '../../core/writes/run-write';
-import { lockPlans } from '../plan-changes/change-plans';
 import { listActiveEmailOwners, lockEmployeeRows } from './queries';
 
 const IDENTIFIER_FIELDS = ['phone', 'bank_account', 'bank_code'] as const;
@@ -93,7 +92,6 @@ export async function storeEmployees(
   employees: ImportedEmployee[],
   log: IssueLog,
 ): Promise<EmployeeRevision[]> {
-  await lockPlans(write);
   const rows = await lockEmployeeRows(
     write.db,
     write.actor.companyId,

@@ -59,6 +59,8 @@ export const PUNCH_SCENARIOS = {
     { name: 'tracking', user: 'field' },
     { name: 'arrivalOffer', permissions: { backgroundLocation: 'denied' } },
     { name: 'nightShift', user: 'night' },
+    { name: 'changedRoster', user: 'reliever' },
+    { name: 'unpublished', user: 'withoutRoster' },
     { name: 'stillPunchedIn', user: 'pastShiftEnd' },
   ],
   Punch: [
