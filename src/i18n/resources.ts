@@ -1,8 +1,8 @@
 import type { Namespace } from 'i18next';
-import { bn } from './locales/bn';
-import { en } from './locales/en';
-import { es } from './locales/es';
-import { hi } from './locales/hi';
+import * as bn from './locales/bn';
+import * as en from './locales/en';
+import * as es from './locales/es';
+import * as hi from './locales/hi';
 
 export const RESOURCES = { en, hi, bn, es };
 

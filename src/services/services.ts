@@ -23,7 +23,7 @@ import { startReminders } from './reminders/start-reminders';
 import { createChangeStream } from './stream/change-stream';
 import { startTimesheetRefresh } from './timesheets/timesheet-cache';
 import { startTracking } from './tracking/start-tracking';
-import type { Services } from './types';
+import type { BaseServices, Services } from './types';
 import { createReadMarks } from './writes/read-marks';
 
 interface Runtime {
@@ -50,35 +50,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     cacheStore,
     device.system.appVersion,
   );
-  const offlineStore = createOfflineStore({ store, stateStore });
-  const outbox = createOutbox({ device, store, outboxStore, clock, http });
-  const auth = createAuth({
-    device,
-    store,
-    persistor,
-    transport,
-    tokens,
-    queries,
-    offlineStore,
-    outbox,
-  });
-  const lock = createLock(device, store, auth);
-  const stream = createChangeStream({
-    device,
-    store,
-    stateStore,
-    http,
-    tokens,
-  });
-  const readMarks = createReadMarks({
-    device,
-    store,
-    stateStore,
-    http,
-    queries,
-  });
-
-  const services: Services = {
+  const base: BaseServices = {
     device,
     store,
     stateStore,
@@ -87,14 +59,15 @@ async function startRuntime(device: Device): Promise<Runtime> {
     http,
     queryClient: queries.client,
     queries,
-    auth,
-    offlineStore,
-    lock,
-    outbox,
-    stream,
-    readMarks,
-    drafts: createDraftStore({ store, stateStore }, device.files),
+    offlineStore: createOfflineStore({ store, stateStore }),
   };
+  const outbox = createOutbox(base, outboxStore);
+  const auth = createAuth({ ...base, outbox }, persistor, transport, tokens);
+  const lock = createLock(device, store, auth);
+  const stream = createChangeStream({ ...base, tokens });
+  const readMarks = createReadMarks(base);
+  const drafts = createDraftStore(base);
+  const services = { ...base, auth, lock, outbox, stream, readMarks, drafts };
   upgradeDrafts(services);
 
   const backgroundSync = createBackgroundSync(services);
@@ -105,14 +78,14 @@ async function startRuntime(device: Device): Promise<Runtime> {
     queries.start(),
     stopQueryPersistence,
     auth.start(),
-    offlineStore.start(),
+    base.offlineStore.start(),
     lock.start(),
     outbox.start(),
     // The change feed restarts after a restore of the server's database.
     stream.onReset(outbox.resendPunches),
     stream.start(),
     readMarks.start(),
-    services.drafts.start(),
+    drafts.start(),
     startLiveRefresh(queries.client, stream),
     startHomeRefresh(services),
     backgroundSync.start(),

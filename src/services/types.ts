@@ -14,8 +14,8 @@ import type { Queries } from './queries/queries';
 import type { ChangeStream } from './stream/change-stream';
 import type { ReadMarks } from './writes/read-marks';
 
-/** Everything that runs without React, and so also in a headless task. */
-export interface Services {
+/** What the other services are built from. */
+export interface BaseServices {
   device: Device;
   store: Store;
   /** For a service's own small values; see `createStoredValue`. */
@@ -25,8 +25,12 @@ export interface Services {
   http: HttpClient;
   queryClient: QueryClient;
   queries: Queries;
-  auth: Auth;
   offlineStore: OfflineStore;
+}
+
+/** Everything that runs without React, and so also in a headless task. */
+export interface Services extends BaseServices {
+  auth: Auth;
   lock: Lock;
   outbox: Outbox;
   stream: ChangeStream;

@@ -109,7 +109,9 @@ test("a queue retries after one to two times the server's Retry-After", async t 
   // The sixth request was refused for 10 minutes.
   const runStep = t.mock.fn(() => Promise.all(requests));
   t.mock.timers.enable({ apis: ['setTimeout'] });
-  await createDrainLoop(() => true, runStep, t.signal)();
+  const loop = createDrainLoop(phone.device, () => true, runStep);
+  t.after(loop.stop);
+  await loop.flush();
 
   const callCounts = [9, 11].map(minuteCount => {
     t.mock.timers.tick(minuteCount * MINUTE_MS);

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { defineEndpoint } from '../api/endpoint';
+import { defineAdminEndpoint, toAdminEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 import { advanceEndpoints } from './endpoints';
@@ -16,25 +16,21 @@ const listQuerySchema = adminListQuerySchema.extend({
 export type AdvanceListQuery = z.output<typeof listQuerySchema>;
 
 export const advanceAdminEndpoints = {
-  listAdvances: defineEndpoint({
+  listAdvances: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/advances',
     summary: 'List salary advances, newest first',
-    access: 'admin',
     query: listQuerySchema,
     response: createPageSchema(advanceForReviewSchema),
   }),
-  getAdvance: defineEndpoint({
+  getAdvance: toAdminEndpoint({
     ...advanceEndpoints.getAdvance,
-    path: '/admin/advances/:id',
-    access: 'admin',
     response: advanceForReviewSchema,
   }),
-  decideAdvance: defineEndpoint({
+  decideAdvance: defineAdminEndpoint({
     method: 'PATCH',
     path: '/admin/advances/:id',
     summary: 'Move a salary advance to its next status',
-    access: 'admin',
     params: idParamsSchema,
     body: advanceDecisionSchema,
     response: advanceForReviewSchema,

@@ -1,4 +1,4 @@
-import { defineEndpoint } from '../api/endpoint';
+import { defineAdminEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 import {
@@ -8,36 +8,32 @@ import {
 } from './schemas';
 
 export const announcementAdminEndpoints = {
-  listAnnouncements: defineEndpoint({
+  listAnnouncements: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/announcements',
     summary: 'List announcements, newest first',
-    access: 'admin',
     query: adminListQuerySchema.omit({ employee_id: true }),
     response: createPageSchema(companyAnnouncementSchema),
   }),
-  createAnnouncement: defineEndpoint({
+  createAnnouncement: defineAdminEndpoint({
     method: 'POST',
     path: '/admin/announcements',
     summary: 'Publish an announcement to the whole company, or to some sites',
-    access: 'admin',
     body: newAnnouncementSchema,
     response: companyAnnouncementSchema,
     status: 201,
   }),
-  getAnnouncement: defineEndpoint({
+  getAnnouncement: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/announcements/:id',
     summary: 'Get an announcement',
-    access: 'admin',
     params: idParamsSchema,
     response: companyAnnouncementSchema,
   }),
-  updateAnnouncement: defineEndpoint({
+  updateAnnouncement: defineAdminEndpoint({
     method: 'PATCH',
     path: '/admin/announcements/:id',
     summary: 'Correct an announcement; its read marks are kept',
-    access: 'admin',
     params: idParamsSchema,
     body: announcementPatchSchema,
     response: companyAnnouncementSchema,

@@ -43,6 +43,21 @@ export function defineEndpoint<const E extends Endpoint>(endpoint: E): E {
   return endpoint;
 }
 
+type AdminEndpoint = Omit<Endpoint, 'access'> & { path: `/admin/${string}` };
+
+export function defineAdminEndpoint<const E extends AdminEndpoint>(
+  endpoint: E,
+) {
+  return { ...endpoint, access: 'admin' as const };
+}
+
+/** The admin's counterpart of an employee's `endpoint`, at the same path under `/admin`. */
+export function toAdminEndpoint<E extends Endpoint>(endpoint: E) {
+  const declaration: Omit<E, 'path' | 'access'> = endpoint;
+  const path = `/admin${endpoint.path}`;
+  return { ...declaration, path, access: 'admin' as const };
+}
+
 export type RequestPart = 'params' | 'query' | 'body';
 
 /** What a client passes: only the parts that `E` declares. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineEndpoint } from '../api/endpoint';
+import { defineAdminEndpoint } from '../api/endpoint';
 import { idSchema } from '../api/fields';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 import { attendanceSchema, dayStatusSchema } from './schemas';
@@ -23,11 +23,10 @@ const employeeAttendanceSchema = attendanceSchema
 export type EmployeeAttendance = z.infer<typeof employeeAttendanceSchema>;
 
 export const attendanceAdminEndpoints = {
-  listAttendance: defineEndpoint({
+  listAttendance: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/attendance',
     summary: 'List the days and totals of a range, one item per employee',
-    access: 'admin',
     query: listQuerySchema,
     response: createPageSchema(employeeAttendanceSchema),
   }),

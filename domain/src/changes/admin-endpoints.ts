@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { defineEndpoint } from '../api/endpoint';
+import { toAdminEndpoint } from '../api/endpoint';
 import { adminListQuerySchema } from '../api/pagination';
 import { changeEndpoints } from './endpoints';
 
@@ -9,11 +9,9 @@ const listQuerySchema = adminListQuerySchema.extend(
 export type ChangeListQuery = z.output<typeof listQuerySchema>;
 
 export const changeAdminEndpoints = {
-  listChanges: defineEndpoint({
+  listChanges: toAdminEndpoint({
     ...changeEndpoints.listChanges,
-    path: '/admin/changes',
     summary: "List the whole company's changes after a cursor, oldest first",
-    access: 'admin',
     query: listQuerySchema,
   }),
 };

@@ -1,19 +1,17 @@
-import { defineEndpoint } from '../api/endpoint';
+import { defineAdminEndpoint } from '../api/endpoint';
 import { companyPatchSchema, companySchema } from './schemas';
 
 export const companyAdminEndpoints = {
-  getCompany: defineEndpoint({
+  getCompany: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/company',
     summary: "Get the company's settings and current policy",
-    access: 'admin',
     response: companySchema,
   }),
-  updateCompany: defineEndpoint({
+  updateCompany: defineAdminEndpoint({
     method: 'PATCH',
     path: '/admin/company',
     summary: 'Change settings; a change of policy applies from today',
-    access: 'admin',
     body: companyPatchSchema,
     response: companySchema,
   }),

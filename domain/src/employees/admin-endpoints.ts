@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineEndpoint } from '../api/endpoint';
+import { defineAdminEndpoint } from '../api/endpoint';
 import { idParamsSchema, idSchema } from '../api/fields';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 import { openItemSchema } from './open-items';
@@ -27,37 +27,33 @@ const employeeDetailSchema = employeeSchema.extend({
 export type EmployeeDetail = z.infer<typeof employeeDetailSchema>;
 
 export const employeeAdminEndpoints = {
-  listEmployees: defineEndpoint({
+  listEmployees: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/employees',
     summary:
       'List employees by e-mail address or else code, with masked bank accounts',
-    access: 'admin',
     query: employeeListQuerySchema,
     response: createPageSchema(employeeSchema),
   }),
-  createEmployee: defineEndpoint({
+  createEmployee: defineAdminEndpoint({
     method: 'POST',
     path: '/admin/employees',
     summary: 'Add an employee',
-    access: 'admin',
     body: newEmployeeSchema,
     response: employeeSchema,
     status: 201,
   }),
-  getEmployee: defineEndpoint({
+  getEmployee: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/employees/:id',
     summary: 'Get an employee, with bank details in full',
-    access: 'admin',
     params: idParamsSchema,
     response: employeeDetailSchema,
   }),
-  updateEmployee: defineEndpoint({
+  updateEmployee: defineAdminEndpoint({
     method: 'PATCH',
     path: '/admin/employees/:id',
     summary: 'Change, review, deactivate or rehire an employee',
-    access: 'admin',
     params: idParamsSchema,
     body: employeePatchSchema,
     response: employeeDetailSchema,

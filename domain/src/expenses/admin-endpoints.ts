@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { defineEndpoint } from '../api/endpoint';
+import { defineAdminEndpoint, toAdminEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 import { expenseEndpoints } from './endpoints';
@@ -16,25 +16,21 @@ const listQuerySchema = adminListQuerySchema.extend({
 export type ClaimListQuery = z.output<typeof listQuerySchema>;
 
 export const expenseAdminEndpoints = {
-  listClaims: defineEndpoint({
+  listClaims: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/expense-claims',
     summary: 'List expense claims other than drafts, last submitted first',
-    access: 'admin',
     query: listQuerySchema,
     response: createPageSchema(claimForReviewSchema),
   }),
-  getClaim: defineEndpoint({
+  getClaim: toAdminEndpoint({
     ...expenseEndpoints.getClaim,
-    path: '/admin/expense-claims/:id',
-    access: 'admin',
     response: claimForReviewSchema,
   }),
-  decideClaim: defineEndpoint({
+  decideClaim: defineAdminEndpoint({
     method: 'PATCH',
     path: '/admin/expense-claims/:id',
     summary: 'Approve or reject an expense claim, or mark it reimbursed',
-    access: 'admin',
     params: idParamsSchema,
     body: claimDecisionSchema,
     response: claimForReviewSchema,

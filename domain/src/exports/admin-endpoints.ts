@@ -1,14 +1,13 @@
 import { z } from 'zod';
-import { defineEndpoint } from '../api/endpoint';
+import { defineAdminEndpoint } from '../api/endpoint';
 import { SPREADSHEET_MIME_TYPES } from '../imports/admin-endpoints';
 import { exportKindSchema, exportQuerySchema } from './schemas';
 
 export const exportAdminEndpoints = {
-  downloadExport: defineEndpoint({
+  downloadExport: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/exports/:kind',
     summary: "Download one of a month's sheets for payroll or billing",
-    access: 'admin',
     params: z.object({ kind: exportKindSchema }),
     query: exportQuerySchema,
     download: { mimeTypes: Object.values(SPREADSHEET_MIME_TYPES) },

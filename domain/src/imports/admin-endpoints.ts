@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineEndpoint } from '../api/endpoint';
+import { defineAdminEndpoint } from '../api/endpoint';
 import { spreadsheetFormatSchema } from '../exports/schemas';
 import { MAX_IMPORT_BYTES } from './limits';
 import {
@@ -19,12 +19,11 @@ const MAX_LEGEND_LENGTH = 4000;
 const kindParamsSchema = z.object({ kind: importKindSchema });
 
 export const importAdminEndpoints = {
-  importSpreadsheet: defineEndpoint({
+  importSpreadsheet: defineAdminEndpoint({
     method: 'POST',
     path: '/admin/imports/:kind',
     summary:
       'Import a CSV or XLSX file; with errors, a 422 holds the report in its details',
-    access: 'admin',
     params: kindParamsSchema,
     // Strict, so that a misspelt `dry_run` cannot store anything.
     query: z.strictObject({
@@ -37,11 +36,10 @@ export const importAdminEndpoints = {
     upload: { maxBytes: MAX_IMPORT_BYTES },
     response: importReportSchema,
   }),
-  downloadTemplate: defineEndpoint({
+  downloadTemplate: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/imports/:kind/template',
     summary: "Download an import's headings, with example rows",
-    access: 'admin',
     params: kindParamsSchema,
     query: z.object({ format: spreadsheetFormatSchema.default('csv') }),
     download: { mimeTypes: Object.values(SPREADSHEET_MIME_TYPES) },

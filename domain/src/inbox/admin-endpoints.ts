@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineEndpoint } from '../api/endpoint';
+import { defineAdminEndpoint } from '../api/endpoint';
 import { idSchema, instantSchema } from '../api/fields';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 
@@ -40,11 +40,10 @@ const inboxQuerySchema = adminListQuerySchema.extend({
 export type InboxQuery = z.output<typeof inboxQuerySchema>;
 
 export const inboxAdminEndpoints = {
-  listInbox: defineEndpoint({
+  listInbox: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/inbox',
     summary: 'List all that awaits an answer, by kind and status, newest first',
-    access: 'admin',
     query: inboxQuerySchema,
     response: createPageSchema(inboxItemSchema),
   }),

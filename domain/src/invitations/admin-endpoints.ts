@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineEndpoint } from '../api/endpoint';
+import { defineAdminEndpoint } from '../api/endpoint';
 import { createTextSchema, idSchema } from '../api/fields';
 import { createPageSchema, pageQuerySchema } from '../api/pagination';
 
@@ -17,19 +17,17 @@ const invitationSchema = z.object({
 export type Invitation = z.infer<typeof invitationSchema>;
 
 export const invitationAdminEndpoints = {
-  listInvitations: defineEndpoint({
+  listInvitations: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/invitations',
     summary: 'List who can be invited, and whether they have been',
-    access: 'admin',
     query: querySchema,
     response: createPageSchema(invitationSchema),
   }),
-  sendInvitations: defineEndpoint({
+  sendInvitations: defineAdminEndpoint({
     method: 'POST',
     path: '/admin/invitations',
     summary: 'Mail employees how to sign in',
-    access: 'admin',
     body: z.object({
       employee_ids: z.array(idSchema).min(1).max(100),
       message: createTextSchema(2000).optional(),

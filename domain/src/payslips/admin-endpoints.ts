@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineEndpoint } from '../api/endpoint';
+import { defineAdminEndpoint, toAdminEndpoint } from '../api/endpoint';
 import { createTextSchema, idParamsSchema, monthSchema } from '../api/fields';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 import { payslipEndpoints } from './endpoints';
@@ -23,41 +23,33 @@ export const retractionSchema = z.object({
 export type Retraction = z.output<typeof retractionSchema>;
 
 export const payslipAdminEndpoints = {
-  listPayslips: defineEndpoint({
+  listPayslips: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/payslips',
     summary: 'List payslips, latest month first',
-    access: 'admin',
     query: listQuerySchema,
     response: createPageSchema(checkedPayslipSchema),
   }),
-  publishPayslip: defineEndpoint({
+  publishPayslip: defineAdminEndpoint({
     method: 'PUT',
     path: '/admin/payslips',
     summary: "Publish or replace an employee's payslip for a month",
-    access: 'admin',
     body: newPayslipSchema,
     response: checkedPayslipSchema,
   }),
-  getPayslip: defineEndpoint({
+  getPayslip: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/payslips/:id',
     summary: "Get any employee's payslip",
-    access: 'admin',
     params: idParamsSchema,
     response: comparedPayslipSchema,
   }),
-  retractPayslip: defineEndpoint({
+  retractPayslip: defineAdminEndpoint({
     method: 'DELETE',
     path: '/admin/payslips/:id',
     summary: 'Retract a payslip, which then remains only in the audit log',
-    access: 'admin',
     params: idParamsSchema,
     query: retractionSchema,
   }),
-  downloadPayslip: defineEndpoint({
-    ...payslipEndpoints.downloadPayslip,
-    path: '/admin/payslips/:id/pdf',
-    access: 'admin',
-  }),
+  downloadPayslip: toAdminEndpoint(payslipEndpoints.downloadPayslip),
 };

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { defineEndpoint } from '../api/endpoint';
+import { defineAdminEndpoint, toAdminEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 import { regularizationEndpoints } from './endpoints';
@@ -16,26 +16,22 @@ const listQuerySchema = adminListQuerySchema.extend({
 export type RegularizationListQuery = z.output<typeof listQuerySchema>;
 
 export const regularizationAdminEndpoints = {
-  listRegularizations: defineEndpoint({
+  listRegularizations: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/regularizations',
     summary: 'List regularizations, newest first',
-    access: 'admin',
     query: listQuerySchema,
     response: createPageSchema(regularizationSchema),
   }),
-  getRegularization: defineEndpoint({
+  getRegularization: toAdminEndpoint({
     ...regularizationEndpoints.getRegularization,
-    path: '/admin/regularizations/:id',
     summary: 'Get a regularization',
-    access: 'admin',
   }),
-  decideRegularization: defineEndpoint({
+  decideRegularization: defineAdminEndpoint({
     method: 'PATCH',
     path: '/admin/regularizations/:id',
     summary:
       'Approve or reject a regularization and those sent with it, or reverse that decision',
-    access: 'admin',
     params: idParamsSchema,
     body: regularizationDecisionSchema,
     response: regularizationSchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineEndpoint } from '../api/endpoint';
+import { defineAdminEndpoint } from '../api/endpoint';
 import { idParamsSchema, idSchema, instantSchema } from '../api/fields';
 import { createPageSchema, pageQuerySchema } from '../api/pagination';
 import { sessionSchema } from './schemas';
@@ -12,27 +12,24 @@ export const activationCodeTermsSchema = z.object({
 export type ActivationCodeTerms = z.infer<typeof activationCodeTermsSchema>;
 
 export const sessionAdminEndpoints = {
-  listEmployeeSessions: defineEndpoint({
+  listEmployeeSessions: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/employees/:id/sessions',
     summary: "List an employee's signed-in phones, newest sign-in first",
-    access: 'admin',
     params: idParamsSchema,
     query: pageQuerySchema,
     response: createPageSchema(sessionSchema),
   }),
-  deleteEmployeeSession: defineEndpoint({
+  deleteEmployeeSession: defineAdminEndpoint({
     method: 'DELETE',
     path: '/admin/sessions/:id',
     summary: "Sign an employee's phone out",
-    access: 'admin',
     params: idParamsSchema,
   }),
-  issueActivationCode: defineEndpoint({
+  issueActivationCode: defineAdminEndpoint({
     method: 'POST',
     path: '/admin/employees/:id/activation-codes',
     summary: "Issue an activation code, which replaces the employee's last one",
-    access: 'admin',
     params: idParamsSchema,
     body: activationCodeTermsSchema.prefault({}),
     response: z.object({

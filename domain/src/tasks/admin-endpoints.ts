@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { defineEndpoint } from '../api/endpoint';
+import { defineAdminEndpoint, toAdminEndpoint } from '../api/endpoint';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 import { newAdminMessageSchema } from '../messages/schemas';
 import { taskEndpoints } from './endpoints';
@@ -14,52 +14,34 @@ const listQuerySchema = adminListQuerySchema.extend({
   status: taskStatusSchema.optional(),
 });
 
-export type TaskAdminListQuery = z.output<typeof listQuerySchema>;
+export type TaskListQuery = z.output<typeof listQuerySchema>;
 
 export const taskAdminEndpoints = {
-  listTasks: defineEndpoint({
+  listTasks: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/tasks',
     summary: 'List tasks, newest first; from and to filter by due date',
-    access: 'admin',
     query: listQuerySchema,
     response: createPageSchema(taskSchema),
   }),
-  createTask: defineEndpoint({
+  createTask: defineAdminEndpoint({
     method: 'POST',
     path: '/admin/tasks',
     summary: 'Assign a task to an employee',
-    access: 'admin',
     body: newTaskSchema,
     response: taskSchema,
     status: 201,
   }),
-  getTask: defineEndpoint({
-    ...taskEndpoints.getTask,
-    path: '/admin/tasks/:id',
-    access: 'admin',
-  }),
-  updateTask: defineEndpoint({
+  getTask: toAdminEndpoint(taskEndpoints.getTask),
+  updateTask: toAdminEndpoint({
     ...taskEndpoints.updateTask,
-    path: '/admin/tasks/:id',
     summary: 'Change a task',
-    access: 'admin',
     body: taskPatchSchema,
   }),
-  listTimeLogs: defineEndpoint({
-    ...taskEndpoints.listTimeLogs,
-    path: '/admin/tasks/:id/time-logs',
-    access: 'admin',
-  }),
-  listComments: defineEndpoint({
-    ...taskEndpoints.listComments,
-    path: '/admin/tasks/:id/comments',
-    access: 'admin',
-  }),
-  createComment: defineEndpoint({
+  listTimeLogs: toAdminEndpoint(taskEndpoints.listTimeLogs),
+  listComments: toAdminEndpoint(taskEndpoints.listComments),
+  createComment: toAdminEndpoint({
     ...taskEndpoints.createComment,
-    path: '/admin/tasks/:id/comments',
-    access: 'admin',
     body: newAdminMessageSchema,
   }),
 };

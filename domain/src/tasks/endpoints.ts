@@ -1,4 +1,3 @@
-import type { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
 import { createPageSchema, pageQuerySchema } from '../api/pagination';
@@ -13,12 +12,6 @@ import {
   timeLogSchema,
 } from './schemas';
 
-const listQuerySchema = pageQuerySchema.extend({
-  status: taskStatusSchema.optional(),
-});
-
-export type TaskListQuery = z.output<typeof listQuerySchema>;
-
 export const taskEndpoints = {
   listTasks: defineEndpoint({
     method: 'GET',
@@ -26,7 +19,7 @@ export const taskEndpoints = {
     summary: "List the employee's tasks by due date, with done tasks last",
     access: 'employee',
     reads: ['task'],
-    query: listQuerySchema,
+    query: pageQuerySchema.extend({ status: taskStatusSchema.optional() }),
     response: createPageSchema(taskSchema),
   }),
   getTask: defineEndpoint({

@@ -1,4 +1,3 @@
-import type { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
 import { createPageSchema, pageQuerySchema } from '../api/pagination';
@@ -11,12 +10,6 @@ import {
   ticketStatusSchema,
 } from './schemas';
 
-const listQuerySchema = pageQuerySchema.extend({
-  status: ticketStatusSchema.optional(),
-});
-
-export type TicketListQuery = z.output<typeof listQuerySchema>;
-
 export const ticketEndpoints = {
   listTickets: defineEndpoint({
     method: 'GET',
@@ -25,7 +18,7 @@ export const ticketEndpoints = {
     access: 'employee',
     admitsLeavers: true,
     reads: ['ticket'],
-    query: listQuerySchema,
+    query: pageQuerySchema.extend({ status: ticketStatusSchema.optional() }),
     response: createPageSchema(ticketSchema),
   }),
   createTicket: defineEndpoint({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineEndpoint } from '../api/endpoint';
+import { defineAdminEndpoint } from '../api/endpoint';
 import { createTextSchema, idSchema, monthSchema } from '../api/fields';
 import { createPageSchema, pageQuerySchema } from '../api/pagination';
 import {
@@ -16,38 +16,34 @@ const listQuerySchema = pageQuerySchema.extend({
 export type TimesheetListQuery = z.output<typeof listQuerySchema>;
 
 export const timesheetAdminEndpoints = {
-  listTimesheets: defineEndpoint({
+  listTimesheets: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/timesheets',
     summary:
       "List a pay period's timesheets, with their exceptions and confirmations",
-    access: 'admin',
     query: listQuerySchema,
     response: createPageSchema(timesheetSchema),
   }),
-  listPayPeriods: defineEndpoint({
+  listPayPeriods: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/pay-periods',
     summary:
       'List the pay periods, from the current one back to the first that was closed',
-    access: 'admin',
     response: z.object({ items: z.array(periodStateSchema) }),
   }),
-  closePayPeriod: defineEndpoint({
+  closePayPeriod: defineAdminEndpoint({
     method: 'POST',
     path: '/admin/pay-periods/:month/close',
     summary:
       'Store every timesheet of a pay period; with exceptions, a 409 lists them in its details',
-    access: 'admin',
     params: monthParamsSchema,
     body: z.object({ accept_exceptions: z.boolean().optional() }).default({}),
     response: periodStateSchema,
   }),
-  reopenPayPeriod: defineEndpoint({
+  reopenPayPeriod: defineAdminEndpoint({
     method: 'POST',
     path: '/admin/pay-periods/:month/reopen',
     summary: 'Reopen the latest closed pay period',
-    access: 'admin',
     params: monthParamsSchema,
     body: z.object({ reason: createTextSchema(1000) }),
     response: periodStateSchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineEndpoint } from '../api/endpoint';
+import { defineAdminEndpoint } from '../api/endpoint';
 import { adminListQuerySchema, createPageSchema } from '../api/pagination';
 import { locationPointSchema } from './schemas';
 
@@ -10,11 +10,10 @@ const pointListQuerySchema = adminListQuerySchema.extend({
 export type PointListQuery = z.output<typeof pointListQuerySchema>;
 
 export const trackingAdminEndpoints = {
-  listPoints: defineEndpoint({
+  listPoints: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/location-points',
     summary: 'List the location points that were recorded on duty',
-    access: 'admin',
     query: pointListQuerySchema,
     response: createPageSchema(locationPointSchema),
   }),

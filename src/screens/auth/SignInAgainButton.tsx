@@ -1,30 +1,27 @@
-import { useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../components/buttons/TextButton';
-import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
-import { useLockActions } from '../../hooks/auth/useLockActions';
+import { ConfirmedAction } from '../../components/feedback/ConfirmedAction';
+import { useServices } from '../../hooks/app/useServices';
 
 interface SignInAgainButtonProps {
   label: string;
 }
 
+/** The way back in without the PIN or the phone's lock. Keeps the outbox. */
 export function SignInAgainButton({ label }: SignInAgainButtonProps) {
   const { t } = useTranslation('auth');
-  const { signOut } = useLockActions();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { auth, drafts } = useServices();
+  const count = useSyncExternalStore(drafts.subscribe, drafts.getDrafts).length;
+  const draftWarning = count > 0 ? t('signOut.warnings.drafts', { count }) : '';
   return (
-    <>
-      <TextButton label={label} onPress={() => setIsConfirming(true)} />
-      <ConfirmDialog
-        isVisible={isConfirming}
-        title={t('lock.signInAgainTitle')}
-        message={t('lock.signInAgainMessage')}
-        confirmLabel={t('signOut.action')}
-        isDestructive
-        isBusy={signOut.isPending}
-        onConfirm={signOut.mutate}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
+    <ConfirmedAction
+      title={t('lock.signInAgainTitle')}
+      message={`${t('lock.signInAgainMessage')}\n\n${draftWarning}`.trim()}
+      confirmLabel={t('signOut.action')}
+      onConfirm={() => auth.signOut()}
+    >
+      {open => <TextButton label={label} onPress={open} />}
+    </ConfirmedAction>
   );
 }

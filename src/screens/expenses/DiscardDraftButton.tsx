@@ -1,11 +1,9 @@
 import { expenseEndpoints } from '@muster/domain/expenses/endpoints';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/buttons/IconButton';
-import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
+import { ConfirmedAction } from '../../components/feedback/ConfirmedAction';
 import { useApiMutation } from '../../hooks/api/useApiMutation';
-import { useErrorMessage } from '../../hooks/format/useErrorMessage';
 
 interface DiscardDraftButtonProps {
   id: string;
@@ -18,45 +16,26 @@ export function DiscardDraftButton({
   isDisabled,
   onDiscarded,
 }: DiscardDraftButtonProps) {
-  const { t } = useTranslation('expenses');
-  const getErrorMessage = useErrorMessage();
-  const mutation = useApiMutation(
-    expenseEndpoints.discardDraft,
-    t('discard.done'),
-  );
-  const [isAsking, setIsAsking] = useState(false);
-
-  function openDialog() {
-    mutation.reset();
-    setIsAsking(true);
-  }
-
-  function handleDiscarded() {
-    setIsAsking(false);
-    onDiscarded();
-  }
+  const { t } = useTranslation('expenses', { keyPrefix: 'discard' });
+  const removal = useApiMutation(expenseEndpoints.discardDraft, t('done'));
 
   return (
-    <>
-      <IconButton
-        icon={Trash}
-        label={t('discard.action')}
-        isDisabled={isDisabled}
-        onPress={openDialog}
-      />
-      <ConfirmDialog
-        isVisible={isAsking}
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        isDestructive
-        isBusy={mutation.isPending}
-        errorMessage={mutation.error && getErrorMessage(mutation.error)}
-        onConfirm={() =>
-          mutation.mutate({ params: { id } }, { onSuccess: handleDiscarded })
-        }
-        onCancel={() => setIsAsking(false)}
-      />
-    </>
+    <ConfirmedAction
+      title={t('title')}
+      message={t('message')}
+      confirmLabel={t('confirm')}
+      onConfirm={() =>
+        removal.mutateAsync({ params: { id } }).then(onDiscarded)
+      }
+    >
+      {open => (
+        <IconButton
+          icon={Trash}
+          label={t('action')}
+          isDisabled={isDisabled}
+          onPress={open}
+        />
+      )}
+    </ConfirmedAction>
   );
 }

@@ -2,13 +2,11 @@ import { sessionEndpoints } from '@muster/domain/sessions/endpoints';
 import type { Session } from '@muster/domain/sessions/schemas';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../components/buttons/TextButton';
 import { ListCard } from '../../components/cards/ListCard';
-import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
+import { ConfirmedAction } from '../../components/feedback/ConfirmedAction';
 import { useApiMutation } from '../../hooks/api/useApiMutation';
-import { useErrorMessage } from '../../hooks/format/useErrorMessage';
 import { useFormat } from '../../hooks/format/useFormat';
 
 interface SessionCardProps {
@@ -19,23 +17,16 @@ export function SessionCard({ session }: SessionCardProps) {
   const { id, created_at, last_used_at, is_current } = session;
   const { t } = useTranslation(['profile', 'auth']);
   const { formatDateTime } = useFormat();
-  const getErrorMessage = useErrorMessage();
   const name = session.device_name ?? t('sessions.unnamed');
   const removal = useApiMutation(
     sessionEndpoints.deleteSession,
     t('sessions.done', { name }),
   );
-  const [isConfirming, setIsConfirming] = useState(false);
   const details = [
     created_at && t('sessions.signedIn', { time: formatDateTime(created_at) }),
     !is_current &&
       t('sessions.lastUsed', { time: formatDateTime(last_used_at) }),
   ];
-
-  function closeDialog() {
-    setIsConfirming(false);
-    removal.reset();
-  }
 
   return (
     <ListCard
@@ -48,24 +39,22 @@ export function SessionCard({ session }: SessionCardProps) {
       }
     >
       {!is_current && (
-        <TextButton
-          icon={LogOut}
-          label={t('sessions.signOut')}
-          color="bad"
-          onPress={() => setIsConfirming(true)}
-        />
+        <ConfirmedAction
+          title={t('sessions.confirmTitle', { name })}
+          message={t('sessions.confirmMessage')}
+          confirmLabel={t('auth:signOut.action')}
+          onConfirm={() => removal.mutateAsync({ params: { id } })}
+        >
+          {open => (
+            <TextButton
+              icon={LogOut}
+              label={t('sessions.signOut')}
+              color="bad"
+              onPress={open}
+            />
+          )}
+        </ConfirmedAction>
       )}
-      <ConfirmDialog
-        isVisible={isConfirming && !removal.isSuccess}
-        title={t('sessions.confirmTitle', { name })}
-        message={t('sessions.confirmMessage')}
-        confirmLabel={t('auth:signOut.action')}
-        isDestructive
-        isBusy={removal.isPending}
-        errorMessage={removal.error && getErrorMessage(removal.error)}
-        onConfirm={() => removal.mutate({ params: { id } })}
-        onCancel={closeDialog}
-      />
     </ListCard>
   );
 }

@@ -1,12 +1,11 @@
 import { formatMoney } from '@muster/domain/money/format';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import FilePen from 'lucide-react-native/icons/file-pen';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../components/buttons/TextButton';
 import { CardActions } from '../../components/cards/CardActions';
 import { ListCard } from '../../components/cards/ListCard';
-import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
+import { ConfirmedAction } from '../../components/feedback/ConfirmedAction';
 import { useServices } from '../../hooks/app/useServices';
 import type { Draft } from '../../services/drafts/draft-format';
 import type { ScreenRoute } from '../../types/navigation';
@@ -44,7 +43,6 @@ export function DraftCard({ draft }: DraftCardProps) {
   const { t } = useTranslation(['uploads', 'common']);
   const navigation = useNavigation();
   const { drafts } = useServices();
-  const [isConfirming, setIsConfirming] = useState(false);
   const { name, params } = getDraftRoute(draft);
 
   return (
@@ -55,11 +53,20 @@ export function DraftCard({ draft }: DraftCardProps) {
       subtitle={getPreviewText(draft)}
     >
       <CardActions>
-        <TextButton
-          label={t('common:form.discard')}
-          color="muted"
-          onPress={() => setIsConfirming(true)}
-        />
+        <ConfirmedAction
+          title={t('common:form.discardTitle')}
+          message={t('common:form.discardMessage')}
+          confirmLabel={t('drafts.discard')}
+          onConfirm={() => drafts.removeDraft(draft.id)}
+        >
+          {open => (
+            <TextButton
+              label={t('common:form.discard')}
+              color="muted"
+              onPress={open}
+            />
+          )}
+        </ConfirmedAction>
         <TextButton
           label={t('drafts.open')}
           onPress={() =>
@@ -69,15 +76,6 @@ export function DraftCard({ draft }: DraftCardProps) {
           }
         />
       </CardActions>
-      <ConfirmDialog
-        isVisible={isConfirming}
-        title={t('common:form.discardTitle')}
-        message={t('common:form.discardMessage')}
-        confirmLabel={t('drafts.discard')}
-        isDestructive
-        onConfirm={() => drafts.removeDraft(draft.id)}
-        onCancel={() => setIsConfirming(false)}
-      />
     </ListCard>
   );
 }

@@ -4,21 +4,18 @@ import { profileEndpoints } from '@muster/domain/employees/endpoints';
 import type { Persistor } from 'redux-persist';
 import { v4 as createUuid } from 'uuid';
 import { CACHE_DIRECTORY } from '../../constants/files';
-import type { Device } from '../../device/device';
 import {
   signedIn,
   signedOut,
   type SignOutReason,
   type StrandedPunch,
 } from '../../redux/auth-slice';
-import { watchStore, type Store } from '../../redux/store';
+import { watchStore } from '../../redux/store';
 import { combineSubscriptions } from '../events/subscriptions';
 import { waitUntilSettled } from '../events/wait-until-settled';
 import { throwKeystoreError } from '../http/api-error';
 import { buildAuthHeaders, type Transport } from '../http/transport';
-import type { OfflineStore } from '../offline/offline-store';
-import type { Outbox } from '../outbox/outbox';
-import type { Queries } from '../queries/queries';
+import type { BaseServices, Services } from '../types';
 import { createRevocationQueue } from './revocation-queue';
 import { listStrandedPunches } from './stranded-punches';
 import type { TokenManager } from './token-manager';
@@ -31,27 +28,14 @@ interface Credentials {
   code: string;
 }
 
-interface Dependencies {
-  device: Device;
-  store: Store;
-  persistor: Persistor;
-  transport: Transport;
-  tokens: TokenManager;
-  queries: Queries;
-  offlineStore: OfflineStore;
-  outbox: Outbox;
-}
+type Dependencies = BaseServices & Pick<Services, 'outbox'>;
 
-export function createAuth({
-  device,
-  store,
-  persistor,
-  transport,
-  tokens,
-  queries,
-  offlineStore,
-  outbox,
-}: Dependencies) {
+export function createAuth(
+  { device, store, queries, offlineStore, outbox }: Dependencies,
+  persistor: Persistor,
+  transport: Transport,
+  tokens: TokenManager,
+) {
   const revocations = createRevocationQueue(device, transport);
   /** A code works once; this id lets a sign-in that broke off send it again. */
   let attemptId = createUuid();

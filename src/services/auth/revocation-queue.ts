@@ -2,10 +2,6 @@ import { authEndpoints } from '@muster/domain/auth/endpoints';
 import { z } from 'zod';
 import type { Device } from '../../device/device';
 import { createDrainLoop } from '../events/drain-loop';
-import {
-  combineSubscriptions,
-  onForegroundOrReconnect,
-} from '../events/subscriptions';
 import { hasStatus } from '../http/api-error';
 import type { Transport } from '../http/transport';
 import { parseStoredJson } from '../storage/stored-value';
@@ -13,7 +9,6 @@ import { parseStoredJson } from '../storage/stored-value';
 /** The refresh tokens of signed-out sessions, kept until the server has ended them. */
 export function createRevocationQueue(device: Device, transport: Transport) {
   const { keystore } = device;
-  const abortController = new AbortController();
   const refreshTokens = new Set<string>();
   let isLoaded = false;
 
@@ -44,26 +39,14 @@ export function createRevocationQueue(device: Device, transport: Transport) {
     }
   }
 
-  const flush = createDrainLoop(
-    () => !isLoaded || refreshTokens.size > 0,
-    sendRevocations,
-    abortController.signal,
-  );
+  const hasWork = () => !isLoaded || refreshTokens.size > 0;
 
   return {
+    ...createDrainLoop(device, hasWork, sendRevocations),
     async addToken(refreshToken: string): Promise<void> {
       refreshTokens.add(refreshToken);
       await loadTokens();
       await saveTokens();
-    },
-    /** Resolves when the queue is empty or an attempt has failed; never rejects. */
-    flush,
-    start() {
-      void flush();
-      return combineSubscriptions([
-        onForegroundOrReconnect(device, flush),
-        () => abortController.abort(),
-      ]);
     },
   };
 }

@@ -1,10 +1,7 @@
 import { z } from 'zod';
-import type { Files } from '../../device/files';
 import { createEmitter } from '../events/emitter';
-import {
-  createSessionValue,
-  type SessionStorage,
-} from '../storage/session-value';
+import { createSessionValue } from '../storage/session-value';
+import type { BaseServices } from '../types';
 import {
   draftSchema,
   listAttachments,
@@ -15,8 +12,8 @@ import {
 const NO_DRAFTS: Draft[] = [];
 
 /** The signed-in employee's unsent input, with its files. Sign-out deletes it. */
-export function createDraftStore(storage: SessionStorage, files: Files) {
-  const stored = createSessionValue(storage, 'drafts', z.array(draftSchema));
+export function createDraftStore(services: BaseServices) {
+  const stored = createSessionValue(services, 'drafts', z.array(draftSchema));
   const changes = createEmitter();
   const getDrafts = () => stored.read() ?? NO_DRAFTS;
   const listOtherDrafts = (id: string) =>
@@ -30,7 +27,7 @@ export function createDraftStore(storage: SessionStorage, files: Files) {
         file => file.location === 'phone' && !keptPaths.includes(file.path),
       );
     const isDurable = stored.write(drafts);
-    unusedFiles.forEach(({ path }) => files.deletePath(path));
+    unusedFiles.forEach(({ path }) => services.device.files.deletePath(path));
     changes.emit();
     return isDurable;
   }

@@ -1,21 +1,23 @@
+import type { Device } from '../../device/device';
 import { chooseRetryDelayMs } from '../http/api-error';
 import { createBackoffTimer } from './backoff-timer';
+import { combineSubscriptions, onForegroundOrReconnect } from './subscriptions';
 
 const MAX_RETRY_DELAY_MS = 60_000;
 
 /**
- * Returns a function that repeats `runStep` while `hasWork`, until `signal`
- * aborts. Concurrent calls share one run, which never rejects. After a failed
- * step, the run resumes with backoff, or at once on the next call.
+ * Repeats `runStep` while `hasWork`. After a failed step, the run resumes with
+ * backoff, or at once on a reconnect, in the foreground or on `flush`.
  */
 export function createDrainLoop(
+  device: Device,
   hasWork: () => boolean,
   runStep: () => Promise<unknown>,
-  signal: AbortSignal,
-): () => Promise<void> {
-  const backoff = createBackoffTimer(drainQueue, MAX_RETRY_DELAY_MS);
-  const canRunStep = () => !signal.aborted && hasWork();
+) {
+  const backoff = createBackoffTimer(flush, MAX_RETRY_DELAY_MS);
+  let isStopped = false;
   let currentRun: Promise<void> | undefined;
+  const canRunStep = () => !isStopped && hasWork();
 
   async function runSteps(): Promise<void> {
     try {
@@ -24,7 +26,7 @@ export function createDrainLoop(
         backoff.reset();
       }
     } catch (error) {
-      if (!signal.aborted) {
+      if (!isStopped) {
         backoff.scheduleRetry(chooseRetryDelayMs(error));
       }
     } finally {
@@ -32,13 +34,23 @@ export function createDrainLoop(
     }
   }
 
-  async function drainQueue(): Promise<void> {
+  /** Concurrent calls share one run, which never rejects. */
+  async function flush(): Promise<void> {
     if (!currentRun && canRunStep()) {
       currentRun = runSteps();
     }
     await currentRun;
   }
 
-  signal.addEventListener('abort', backoff.reset);
-  return drainQueue;
+  function stop(): void {
+    isStopped = true;
+    backoff.reset();
+  }
+
+  function start() {
+    void flush();
+    return combineSubscriptions([onForegroundOrReconnect(device, flush), stop]);
+  }
+
+  return { flush, start, stop };
 }

@@ -1,5 +1,4 @@
 import { createDrainLoop } from '../events/drain-loop';
-import { onForegroundOrReconnect } from '../events/subscriptions';
 import type { Services } from '../types';
 import { createDeliveryLog } from './delivery-log';
 import { showUpdate, type Update } from './show-update';
@@ -15,7 +14,6 @@ const MAX_SEPARATE_UPDATE_COUNT = 3;
 export function startDeliveryQueue(services: Services, source: UpdateSource) {
   const { device, stateStore, auth, i18n } = services;
   const log = createDeliveryLog(stateStore, source.storageKey);
-  const abortController = new AbortController();
 
   function buildSummary(): Update {
     const type = source.summaryType;
@@ -44,23 +42,18 @@ export function startDeliveryQueue(services: Services, source: UpdateSource) {
     }
   }
 
-  const drainQueue = createDrainLoop(
-    () => log.getPendingIds().length > 0,
-    deliverPendingUpdates,
-    abortController.signal,
-  );
-  const unsubscribe = onForegroundOrReconnect(device, drainQueue);
-  void drainQueue();
+  const hasWork = () => log.getPendingIds().length > 0;
+  const loop = createDrainLoop(device, hasWork, deliverPendingUpdates);
+  const stopLoop = loop.start();
 
   return {
-    drainQueue,
+    drainQueue: loop.flush,
     enqueueRecord(id: string): void {
       log.addPendingId(id);
-      void drainQueue();
+      void loop.flush();
     },
     stop(): void {
-      abortController.abort();
-      unsubscribe();
+      stopLoop();
       if (auth.getEmployeeId() === null) {
         log.clear();
       }

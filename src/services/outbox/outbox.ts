@@ -1,16 +1,13 @@
 import type { NewLocationPoint } from '@muster/domain/tracking/schemas';
-import type { Device } from '../../device/device';
 import type { KeyValueStore } from '../../device/storage';
-import type { Store } from '../../redux/store';
 import { runWhileSignedIn } from '../auth/run-while-signed-in';
-import type { CorrectedClock } from '../clock/corrected-clock';
 import { createEmitter } from '../events/emitter';
 import {
   combineSubscriptions,
   onForegroundOrReconnect,
 } from '../events/subscriptions';
 import { createSessionEndedError } from '../http/api-error';
-import type { HttpClient } from '../http/http-client';
+import type { BaseServices } from '../types';
 import { isQueued, type NewPunch, type OutboxPunch } from './outbox-format';
 import { openPointQueue } from './point-queue';
 import { openPunchArchive } from './punch-archive';
@@ -20,25 +17,14 @@ import { createUploader } from './uploader';
 
 const NO_PUNCHES: OutboxPunch[] = [];
 
-interface Dependencies {
-  device: Device;
-  store: Store;
-  outboxStore: KeyValueStore;
-  clock: CorrectedClock;
-  http: HttpClient;
-}
-
 /**
  * Punches and location points on their way to the server. Records belong to an
  * employee and outlive the session; only the signed-in employee's are open.
  */
-export function createOutbox({
-  device,
-  store,
-  outboxStore,
-  clock,
-  http,
-}: Dependencies) {
+export function createOutbox(
+  { device, store, clock, http }: BaseServices,
+  outboxStore: KeyValueStore,
+) {
   const changes = createEmitter();
   const pointRefusals = createEmitter();
   const pendingWrites = new Map<string, Promise<void>>();

@@ -42,12 +42,13 @@ export function createUploader(context: UploadContext, store: Store) {
     }
   }
 
-  const drainQueues = createDrainLoop(hasWork, uploadNextRecords, signal);
+  const loop = createDrainLoop(device, hasWork, uploadNextRecords);
+  signal.addEventListener('abort', loop.stop);
 
   /** The upload continues if the phone is pocketed meanwhile. */
   async function flushQueues(): Promise<void> {
     if (hasWork()) {
-      await device.background.keepRunningUntil(drainQueues());
+      await device.background.keepRunningUntil(loop.flush());
     }
   }
 

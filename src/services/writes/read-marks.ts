@@ -4,17 +4,12 @@ import { scheduleEndpoints } from '@muster/domain/schedule/endpoints';
 import { z } from 'zod';
 import { mergeRecords } from '../../utils/merge-records';
 import { createDrainLoop } from '../events/drain-loop';
-import {
-  combineSubscriptions,
-  onForegroundOrReconnect,
-} from '../events/subscriptions';
+import { combineSubscriptions } from '../events/subscriptions';
 import { hasStatus } from '../http/api-error';
-import {
-  createSessionValue,
-  type SessionStorage,
-} from '../storage/session-value';
+import { createSessionValue } from '../storage/session-value';
+import type { BaseServices } from '../types';
 import { updateCachedRecord } from './cache-reply';
-import { getRecordAddress, sendWrite, type WriteServices } from './send-write';
+import { getRecordAddress, sendWrite } from './send-write';
 
 // A task's or ticket's mark cannot wait: it would cover replies that came later.
 const ENDPOINTS = {
@@ -31,26 +26,25 @@ const readMarkSchema = z.object({
 type ReadMark = z.infer<typeof readMarkSchema>;
 
 /** Keeps each read mark on the phone until the server has it. */
-export function createReadMarks(services: WriteServices & SessionStorage) {
+export function createReadMarks(services: BaseServices) {
   const stored = createSessionValue(
     services,
     'read-marks',
     z.array(readMarkSchema),
   );
-  const abortController = new AbortController();
   const listMarks = () => stored.read() ?? [];
 
   async function sendMark({ entity, id }: ReadMark): Promise<void> {
     await sendWrite(services, ENDPOINTS[entity], { params: { id } }).catch(
-      error => hasStatus(error, 404) || Promise.reject(error),
+      error => hasStatus(error, 403, 404) || Promise.reject(error),
     );
     stored.write(listMarks().filter(mark => mark.id !== id));
   }
 
-  const sendMarks = createDrainLoop(
+  const loop = createDrainLoop(
+    services.device,
     () => listMarks().length > 0,
     () => Promise.all(listMarks().map(sendMark)),
-    abortController.signal,
   );
 
   return {
@@ -60,16 +54,9 @@ export function createReadMarks(services: WriteServices & SessionStorage) {
       });
       updateCachedRecord(services.queries.client, address, { read: true });
       stored.write(mergeRecords(listMarks(), [mark]));
-      void sendMarks();
+      void loop.flush();
     },
-    start() {
-      void sendMarks();
-      return combineSubscriptions([
-        stored.start(),
-        onForegroundOrReconnect(services.device, sendMarks),
-        () => abortController.abort(),
-      ]);
-    },
+    start: () => combineSubscriptions([stored.start(), loop.start()]),
   };
 }
 

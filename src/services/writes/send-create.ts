@@ -1,11 +1,8 @@
 import { hasValues } from '@muster/domain/api/changed-values';
 import type { EndpointInput } from '@muster/domain/api/endpoint';
 import type { z } from 'zod';
-import {
-  sendWrite,
-  type WriteEndpoint,
-  type WriteServices,
-} from './send-write';
+import type { BaseServices } from '../types';
+import { sendWrite, type WriteEndpoint } from './send-write';
 
 export type CreateEndpoint = WriteEndpoint & {
   body: z.ZodType<object, object>;
@@ -24,7 +21,7 @@ export type RecordCheck<E extends CreateEndpoint, Result> = (
  * record can take it, and says whether it did.
  */
 export async function sendCreate<E extends CreateEndpoint>(
-  services: WriteServices,
+  services: BaseServices,
   endpoint: E,
   input: EndpointInput<E>,
   matchesBody: RecordCheck<E, boolean> = hasValues,

@@ -2,8 +2,8 @@ import { hasValues } from '@muster/domain/api/changed-values';
 import { taskEndpoints } from '@muster/domain/tasks/endpoints';
 import { ticketEndpoints } from '@muster/domain/tickets/endpoints';
 import { v5 as deriveUuid } from 'uuid';
+import type { BaseServices } from '../types';
 import { sendCreate } from './send-create';
-import type { WriteServices } from './send-write';
 
 const ENDPOINTS = {
   task: taskEndpoints.createComment,
@@ -18,7 +18,7 @@ export interface Thread {
 
 /** A `body` that was edited after a lost reply follows as the next message. */
 export async function sendMessage(
-  services: WriteServices,
+  services: BaseServices,
   { thread, id }: Thread,
   body: string,
   clientId: string,

@@ -7,12 +7,10 @@ import {
 import type { Entity } from '@muster/domain/changes/schemas';
 import { MutationObserver, type MutationKey } from '@tanstack/query-core';
 import { assertOnline, hasStatus } from '../http/api-error';
-import type { Services } from '../types';
+import type { BaseServices } from '../types';
 import { cacheReply, type RecordAddress } from './cache-reply';
 
 export type WriteEndpoint = Endpoint & { changes: readonly Entity[] };
-
-export type WriteServices = Pick<Services, 'device' | 'http' | 'queries'>;
 
 interface WriteInput {
   params?: Record<string, unknown>;
@@ -40,7 +38,7 @@ export function buildWriteKey(
  * screen is still open, and caches the reply. Offline, it fails at once.
  */
 export function sendWrite<E extends WriteEndpoint>(
-  { device, http, queries }: WriteServices,
+  { device, http, queries }: BaseServices,
   endpoint: E,
   input: EndpointInput<E>,
 ): Promise<EndpointResponse<E>> {

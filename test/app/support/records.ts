@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+import { loadServices } from '../../../src/services/services';
 import type { RunningApp } from './running-app';
 
 /** A draft for 100, with one receipt. */
@@ -49,5 +51,32 @@ export async function rejectOnboarding(app: RunningApp): Promise<void> {
     onboarding_status: 'rejected',
     reviewer_note: 'Check your details.',
   });
+  const { offlineStore } = await loadServices(app.device);
+  await waitFor(() =>
+    expect(offlineStore.getProfile()?.onboarding_status).toBe('rejected'),
+  );
   await app.restartApp();
+}
+
+/** A type that needs no balance. */
+export async function addLeaveType({
+  admin,
+  employeeId,
+}: RunningApp): Promise<string> {
+  const { id } = await admin.post('/admin/leave-types', {
+    name: `Leave ${employeeId.slice(0, 8)}`,
+    limited: false,
+  });
+  return id;
+}
+
+export async function addLeaveRequest(app: RunningApp): Promise<string> {
+  const { id } = await app.employee.post('/leave-requests', {
+    leave_type_id: await addLeaveType(app),
+    unit: 'full',
+    start_date: '2027-02-15',
+    end_date: '2027-02-15',
+    reason: 'Wedding',
+  });
+  return id;
 }

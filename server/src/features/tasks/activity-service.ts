@@ -19,8 +19,8 @@ import {
   listComments,
   listTimeLogs,
 } from './activity-queries';
-import { saveTask } from './queries';
-import { recordTaskChange, getLockedTask, getTask } from './service';
+import { getLockedTask, getTask, saveTask } from './queries';
+import { recordTaskChange } from './service';
 
 export async function getTimeLogPage(
   db: Database,

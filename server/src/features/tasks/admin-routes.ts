@@ -5,12 +5,12 @@ import {
   getCommentPage,
   getTimeLogPage,
 } from './activity-service';
-import { listCompanyTasks } from './queries';
+import { listTasks } from './queries';
 import { createTask, getTaskDetail, updateTask } from './service';
 
 export const taskAdminRoutes = [
   defineRoute(taskAdminEndpoints.listTasks, ({ context, actor, query }) =>
-    listCompanyTasks(context.db, actor.companyId, query),
+    listTasks(context.db, actor, query),
   ),
   defineRoute(taskAdminEndpoints.createTask, ({ context, actor, body }) =>
     createTask(context, actor, body),

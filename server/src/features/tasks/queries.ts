@@ -1,5 +1,4 @@
-import type { TaskAdminListQuery } from '@muster/domain/tasks/admin-endpoints';
-import type { TaskListQuery } from '@muster/domain/tasks/endpoints';
+import type { TaskListQuery } from '@muster/domain/tasks/admin-endpoints';
 import type { NewTask, Task, TaskState } from '@muster/domain/tasks/schemas';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Actor } from '../../core/auth/actors';
@@ -8,44 +7,26 @@ import { filterByDates, filterByValue } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
 import { queryOptionalRow, queryRow, type Database } from '../../core/db/query';
 import { selectUnreadCount } from '../../core/db/unread-count';
+import { requireRecord } from '../../core/errors';
+import type { Write } from '../../core/writes/run-write';
 
 const TASK_COLUMNS = sql`
   id, employee_id, title, description, due_date, status, progress_pct,
   logged_minutes, unread, created_at`;
 
-export function listEmployeeTasks(
-  db: Database,
-  employeeId: string,
-  query: TaskListQuery,
-) {
+export function listTasks(db: Database, actor: Actor, query: TaskListQuery) {
   return queryPage<Task>(db, query, {
     select: TASK_COLUMNS,
     from: sql`tasks`,
     where: [
-      sql`employee_id = ${employeeId}`,
-      filterByValue('status', query.status),
-    ],
-    orderBy: ['is_done', 'due_rank', 'position'],
-    direction: 'ASC',
-  });
-}
-
-export function listCompanyTasks(
-  db: Database,
-  companyId: string,
-  query: TaskAdminListQuery,
-) {
-  return queryPage<Task>(db, query, {
-    select: TASK_COLUMNS,
-    from: sql`tasks`,
-    where: [
-      sql`company_id = ${companyId}`,
+      filterByActor(actor),
       filterByValue('employee_id', query.employee_id),
       filterByValue('status', query.status),
       filterByDates('due_date', query),
     ],
-    orderBy: ['position'],
-    direction: 'DESC',
+    ...(actor.kind === 'admin'
+      ? { orderBy: ['position'], direction: 'DESC' }
+      : { orderBy: ['is_done', 'due_rank', 'position'], direction: 'ASC' }),
   });
 }
 
@@ -60,15 +41,16 @@ function selectTask(actor: Actor, id: string): Sql {
   return sql`SELECT ${TASK_COLUMNS} FROM tasks WHERE id = ${id} AND ${filterByActor(actor)}`;
 }
 
-export function findTask(db: Database, actor: Actor, id: string) {
-  return queryOptionalRow<Task>(db, selectTask(actor, id));
+export async function getTask(db: Database, actor: Actor, id: string) {
+  return requireRecord(
+    await queryOptionalRow<Task>(db, selectTask(actor, id)),
+    'task',
+  );
 }
 
-export function lockTask(db: Database, actor: Actor, id: string) {
-  return queryOptionalRow<Task>(
-    db,
-    sql`${selectTask(actor, id)} FOR NO KEY UPDATE`,
-  );
+export async function getLockedTask({ db, actor }: Write, id: string) {
+  const statement = sql`${selectTask(actor, id)} FOR NO KEY UPDATE`;
+  return requireRecord(await queryOptionalRow<Task>(db, statement), 'task');
 }
 
 export function insertTask(
@@ -92,7 +74,7 @@ export function insertTask(
   );
 }
 
-/** `task` must derive from a row that `lockTask` read in this transaction. */
+/** `task` must derive from a row that `getLockedTask` read in this transaction. */
 export function saveTask(db: Database, task: Task) {
   return queryRow<Task>(
     db,

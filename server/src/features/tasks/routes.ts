@@ -6,12 +6,12 @@ import {
   getCommentPage,
   getTimeLogPage,
 } from './activity-service';
-import { listEmployeeTasks } from './queries';
+import { listTasks } from './queries';
 import { getTaskDetail, markTaskRead, updateTask } from './service';
 
 export const taskRoutes = [
   defineRoute(taskEndpoints.listTasks, ({ context, actor, query }) =>
-    listEmployeeTasks(context.db, actor.employeeId, query),
+    listTasks(context.db, actor, query),
   ),
   defineRoute(taskEndpoints.getTask, ({ context, actor, params }) =>
     getTaskDetail(context.db, actor, params.id),

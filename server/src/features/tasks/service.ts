@@ -18,15 +18,7 @@ import { assertNoViolation, requireRecord } from '../../core/errors';
 import { applyPatch } from '../../core/writes/apply-patch';
 import { runWrite, type Write } from '../../core/writes/run-write';
 import { listComments, listTimeLogs } from './activity-queries';
-import { findTask, insertTask, lockTask, saveTask } from './queries';
-
-export async function getTask(db: Database, actor: Actor, id: string) {
-  return requireRecord(await findTask(db, actor, id), 'task');
-}
-
-export async function getLockedTask({ db, actor }: Write, id: string) {
-  return requireRecord(await lockTask(db, actor, id), 'task');
-}
+import { getLockedTask, getTask, insertTask, saveTask } from './queries';
 
 export function recordTaskChange(
   write: Write,

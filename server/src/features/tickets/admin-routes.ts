@@ -1,12 +1,12 @@
 import { ticketAdminEndpoints } from '@muster/domain/tickets/admin-endpoints';
 import { defineRoute } from '../../core/http/route';
 import { createAdminReply, getMessagePage } from './message-service';
-import { listCompanyTickets } from './queries';
+import { listTickets } from './queries';
 import { decideTicket, getTicketDetail } from './service';
 
 export const ticketAdminRoutes = [
   defineRoute(ticketAdminEndpoints.listTickets, ({ context, actor, query }) =>
-    listCompanyTickets(context.db, actor, query),
+    listTickets(context.db, actor, query),
   ),
   defineRoute(ticketAdminEndpoints.getTicket, ({ context, actor, params }) =>
     getTicketDetail(context.db, actor, params.id),

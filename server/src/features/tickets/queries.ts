@@ -1,8 +1,7 @@
-import type { TicketAdminListQuery } from '@muster/domain/tickets/admin-endpoints';
-import type { TicketListQuery } from '@muster/domain/tickets/endpoints';
+import type { TicketListQuery } from '@muster/domain/tickets/admin-endpoints';
 import type { Ticket } from '@muster/domain/tickets/schemas';
 import sql, { type Sql } from 'sql-template-tag';
-import type { Actor, AdminActor, EmployeeActor } from '../../core/auth/actors';
+import type { Actor, EmployeeActor } from '../../core/auth/actors';
 import { filterByActor } from '../../core/db/actor-filter';
 import { filterByLocalDates, filterByValue } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
@@ -25,27 +24,10 @@ const TICKET_COLUMNS = sql`
     LIMIT 1
   ) AS last_message_preview`;
 
-export function listEmployeeTickets(
+export function listTickets(
   db: Database,
-  employeeId: string,
+  actor: Actor,
   query: TicketListQuery,
-) {
-  return queryPage<Ticket>(db, query, {
-    select: TICKET_COLUMNS,
-    from: sql`tickets`,
-    where: [
-      sql`employee_id = ${employeeId}`,
-      filterByValue('status', query.status),
-    ],
-    orderBy: ['updated_at', 'position'],
-    direction: 'DESC',
-  });
-}
-
-export function listCompanyTickets(
-  db: Database,
-  actor: AdminActor,
-  query: TicketAdminListQuery,
 ) {
   return queryPage<Ticket>(db, query, {
     select: TICKET_COLUMNS,
@@ -56,7 +38,7 @@ export function listCompanyTickets(
       filterByValue('status', query.status),
       filterByLocalDates('created_at', query, actor.timeZone),
     ],
-    orderBy: ['position'],
+    orderBy: actor.kind === 'admin' ? ['position'] : ['updated_at', 'position'],
     direction: 'DESC',
   });
 }

@@ -1,12 +1,12 @@
 import { ticketEndpoints } from '@muster/domain/tickets/endpoints';
 import { defineRoute } from '../../core/http/route';
 import { createEmployeeReply, getMessagePage } from './message-service';
-import { listEmployeeTickets } from './queries';
+import { listTickets } from './queries';
 import { createTicket, getTicketDetail, markTicketRead } from './service';
 
 export const ticketRoutes = [
   defineRoute(ticketEndpoints.listTickets, ({ context, actor, query }) =>
-    listEmployeeTickets(context.db, actor.employeeId, query),
+    listTickets(context.db, actor, query),
   ),
   defineRoute(ticketEndpoints.createTicket, ({ context, actor, body }) =>
     createTicket(context, actor, body),

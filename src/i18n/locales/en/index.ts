@@ -1,49 +1,23 @@
-import advances from './advances.json';
-import announcements from './announcements.json';
-import attendance from './attendance.json';
-import auth from './auth.json';
-import common from './common.json';
-import expenses from './expenses.json';
-import home from './home.json';
-import leave from './leave.json';
-import media from './media.json';
-import navigation from './navigation.json';
-import notifications from './notifications.json';
-import onboarding from './onboarding.json';
-import pay from './pay.json';
-import profile from './profile.json';
-import punch from './punch.json';
-import regularizations from './regularizations.json';
-import reminders from './reminders.json';
-import schedule from './schedule.json';
-import tasks from './tasks.json';
-import tickets from './tickets.json';
-import timesheets from './timesheets.json';
-import tracking from './tracking.json';
-import uploads from './uploads.json';
-
-export const en = {
-  advances,
-  announcements,
-  attendance,
-  auth,
-  common,
-  expenses,
-  home,
-  leave,
-  media,
-  navigation,
-  notifications,
-  onboarding,
-  pay,
-  profile,
-  punch,
-  regularizations,
-  reminders,
-  schedule,
-  tasks,
-  tickets,
-  timesheets,
-  tracking,
-  uploads,
-};
+export { default as advances } from './advances.json';
+export { default as announcements } from './announcements.json';
+export { default as attendance } from './attendance.json';
+export { default as auth } from './auth.json';
+export { default as common } from './common.json';
+export { default as expenses } from './expenses.json';
+export { default as home } from './home.json';
+export { default as leave } from './leave.json';
+export { default as media } from './media.json';
+export { default as navigation } from './navigation.json';
+export { default as notifications } from './notifications.json';
+export { default as onboarding } from './onboarding.json';
+export { default as pay } from './pay.json';
+export { default as profile } from './profile.json';
+export { default as punch } from './punch.json';
+export { default as regularizations } from './regularizations.json';
+export { default as reminders } from './reminders.json';
+export { default as schedule } from './schedule.json';
+export { default as tasks } from './tasks.json';
+export { default as tickets } from './tickets.json';
+export { default as timesheets } from './timesheets.json';
+export { default as tracking } from './tracking.json';
+export { default as uploads } from './uploads.json';

@@ -2,7 +2,7 @@ import {
   taskStatusSchema,
   type TaskStatus,
 } from '@muster/domain/tasks/schemas';
-import { listCompanyTasks } from '../../tasks/queries';
+import { listTasks } from '../../tasks/queries';
 import { buildSummary, summarizePage, type InboxSource } from '../source';
 
 export const taskSource: InboxSource<TaskStatus> = {
@@ -12,7 +12,7 @@ export const taskSource: InboxSource<TaskStatus> = {
   waitingStatuses: ['blocked'],
 
   async listPage(context, actor, query) {
-    const page = await listCompanyTasks(context.db, actor.companyId, query);
+    const page = await listTasks(context.db, actor, query);
     return summarizePage(page, task =>
       buildSummary(task, task.created_at, task.title),
     );

@@ -2,7 +2,7 @@ import {
   ticketStatusSchema,
   type TicketStatus,
 } from '@muster/domain/tickets/schemas';
-import { listCompanyTickets } from '../../tickets/queries';
+import { listTickets } from '../../tickets/queries';
 import { buildSummary, summarizePage, type InboxSource } from '../source';
 
 export const ticketSource: InboxSource<TicketStatus> = {
@@ -12,7 +12,7 @@ export const ticketSource: InboxSource<TicketStatus> = {
   waitingStatuses: ['open', 'in_progress'],
 
   async listPage(context, actor, query) {
-    const page = await listCompanyTickets(context.db, actor, query);
+    const page = await listTickets(context.db, actor, query);
     return summarizePage(page, ticket =>
       buildSummary(ticket, ticket.updated_at, ticket.subject),
     );
