@@ -47,6 +47,7 @@ const CONDITIONAL_FIELDS = [
   'start_time',
   'hours',
   'bank_account',
+  'email',
   'receipt_paths',
 ];
 

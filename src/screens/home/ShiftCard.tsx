@@ -11,7 +11,6 @@ import { Card } from '../../components/cards/Card';
 import { IconText } from '../../components/text/IconText';
 import { Text, type TextColor } from '../../components/text/Text';
 import { useIsApproved } from '../../hooks/auth/useIsApproved';
-import { useProfile } from '../../hooks/auth/useProfile';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useCurrentDay } from '../../hooks/home/useCurrentDay';
 import { useDayNote } from '../../hooks/home/useDayNote';
@@ -44,13 +43,12 @@ export function ShiftCard() {
   const { formatTime } = useFormat();
   const { formatDayLabel } = useLeaveFormat();
   const { fontScale } = useWindowDimensions();
-  const { company } = useProfile();
   const isApproved = useIsApproved();
   const day = useCurrentDay();
   const note = useDayNote(day);
   const { summary, phase, shift } = day;
   const isNightShift =
-    shift && toLocalDate(shift.endMs, company.timezone) > summary.date;
+    shift && toLocalDate(shift.endMs, summary.plan.timezone) > summary.date;
 
   return (
     <Card style={styles.card}>

@@ -37,11 +37,15 @@ export function createChangeStream({
   /** Undefined unless the current connection has caught up. */
   let lastMessageAt: number | undefined;
 
+  function requireCatchUp(): void {
+    lastMessageAt = undefined;
+    delay.discardChanges();
+  }
+
   function closeConnection(): void {
     currentConnection?.abort();
     currentConnection = undefined;
-    lastMessageAt = undefined;
-    delay.discardChanges();
+    requireCatchUp();
   }
 
   async function handleMessage(
@@ -79,16 +83,22 @@ export function createChangeStream({
         .catch(() => connection.abort());
     }
 
-    await Promise.allSettled([
-      tokens.runAuthorized(accessToken =>
-        readSocket({
-          serverUrl: device.serverUrl,
-          accessToken,
-          signal,
-          onMessage: enqueueMessage,
-        }),
-      ),
-    ]);
+    // A token refresh opens a second socket, which has its own gap to catch up on.
+    function openSocket(accessToken: string): Promise<void> {
+      messageQueue = messageQueue.then(() => {
+        if (!signal.aborted) {
+          requireCatchUp();
+        }
+      });
+      return readSocket({
+        serverUrl: device.serverUrl,
+        accessToken,
+        signal,
+        onMessage: enqueueMessage,
+      });
+    }
+
+    await Promise.allSettled([tokens.runAuthorized(openSocket)]);
     if (currentConnection === connection) {
       closeConnection();
       backoff.scheduleRetry();

@@ -129,11 +129,12 @@ export function addCompanyCommands(program: Command, runtime: Runtime): void {
     .command('company')
     .description('companies and their settings');
 
-  addFieldOptions(
-    group.command('create'),
-    CREATE_OPTIONS,
-    Object.keys(CREATE_OPTIONS),
-  )
+  addFieldOptions(group.command('create'), CREATE_OPTIONS, [
+    'name',
+    'timezone',
+    'currency',
+    'attendance_mode',
+  ])
     .description('create a company, and print its first admin key')
     .addHelpText(
       'after',

@@ -73,7 +73,7 @@ const SIGN_IN_STEPS: Record<string, Step> = {
     await phone.controls.setState({ unlock: 'failed', network: 'offline' });
     await phone.page.evaluate(
       key => localStorage.removeItem(key),
-      `${getStorePrefix('state')}profile`,
+      `${getStorePrefix('state')}offline`,
     );
     await phone.page.evaluate(() => window.appControls.clearQueryCache());
     await phone.restartApp();
