@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { cp, readFile, readdir } from 'node:fs/promises';
 import { after, before, describe, it, type TestContext } from 'node:test';
+import type { Change } from '@muster/domain/changes/schemas';
 import type { DayPlan } from '@muster/domain/schedule/schemas';
 import pg from 'pg';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/database';
+import { CHANGE_LIFETIME_MS } from '../src/features/cleanup/service';
 import {
   FIXTURES_DIRECTORY,
   fetchComparableBody,
@@ -50,6 +52,18 @@ function omitAddedFields(actual: unknown, expected: unknown): unknown {
   );
 }
 
+/** The feed's cursor now jumps ahead in a restored database, and old changes are pruned. */
+function omitFeedHistory(body: unknown, storedAt: string): unknown {
+  const cutoffMs = Date.parse(storedAt) - CHANGE_LIFETIME_MS;
+  const isPruned = (item: Change) => Date.parse(item.changed_at) < cutoffMs;
+  return JSON.parse(JSON.stringify(body), (name, value) => {
+    if (name === 'items') {
+      return value.filter((item: Change) => !isPruned(item));
+    }
+    return name === 'change_cursor' ? undefined : value;
+  });
+}
+
 for (const version of await readdir(FIXTURES_DIRECTORY)) {
   const paths = getFixturePaths(version);
   const manifest: FixtureManifest = JSON.parse(
@@ -69,6 +83,7 @@ for (const version of await readdir(FIXTURES_DIRECTORY)) {
           SECRET_KEY: manifest.secretKey,
         },
       });
+      await server.context.backgroundTasks.waitForTasks();
       await cp(paths.media, server.environment.MEDIA_DIR, { recursive: true });
       const { body } = await server
         .createClient(adminKey)
@@ -85,8 +100,9 @@ for (const version of await readdir(FIXTURES_DIRECTORY)) {
       await dropDatabase(server.environment.DATABASE_URL);
     });
 
-    for (const [url, expectedBody] of Object.entries(manifest.responses)) {
+    for (const [url, storedBody] of Object.entries(manifest.responses)) {
       it(`answers ${url} as it did`, async () => {
+        const expectedBody = omitFeedHistory(storedBody, manifest.storedAt);
         const token = url.startsWith('/admin/')
           ? adminKey
           : employee.accessToken;
