@@ -64,7 +64,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
   const outbox = createOutbox(base, outboxStore);
   const auth = createAuth({ ...base, outbox }, persistor, transport, tokens);
   const lock = createLock(device, store, auth);
-  const stream = createChangeStream({ ...base, tokens });
+  const stream = createChangeStream(base, tokens);
   const readMarks = createReadMarks(base);
   const drafts = createDraftStore(base);
   const services = { ...base, auth, lock, outbox, stream, readMarks, drafts };

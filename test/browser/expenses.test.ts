@@ -123,6 +123,7 @@ test('signing out removes an unsent claim from the phone', async () => {
 
   await phone.getButton(/^Profile/).click();
   await phone.getButton('Sign out').click();
+  await phone.getButton('Sign out anyway').click();
   await phone.getField('Work e-mail').waitFor();
 
   const storage = await phone.page.context().storageState();

@@ -137,6 +137,7 @@ test('signing out removes the typed account from the phone', async () => {
   assert.match(await readStorage(phone), /001234567890/);
 
   await phone.getButton('Sign out').click();
+  await phone.getButton('Sign out anyway').click();
   await phone.getField('Work e-mail').waitFor();
 
   assert.doesNotMatch(await readStorage(phone), /001234567890/);

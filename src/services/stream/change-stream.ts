@@ -1,34 +1,21 @@
 import type { StreamMessage } from '@muster/domain/changes/stream-protocol';
-import type { Device } from '../../device/device';
-import type { KeyValueStore } from '../../device/storage';
-import { watchStore, type Store } from '../../redux/store';
+import { watchStore } from '../../redux/store';
 import { runWhileSignedIn } from '../auth/run-while-signed-in';
 import type { TokenManager } from '../auth/token-manager';
 import { createBackoffTimer } from '../events/backoff-timer';
 import { combineSubscriptions, onForeground } from '../events/subscriptions';
-import type { HttpClient } from '../http/http-client';
+import type { BaseServices } from '../types';
 import { createChangeDelay } from './change-delay';
 import { createChangeFeed } from './change-feed';
 import { HEARTBEAT_TIMEOUT_MS, readSocket } from './stream-socket';
 
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
-interface Dependencies {
-  device: Device;
-  store: Store;
-  stateStore: KeyValueStore;
-  http: HttpClient;
-  tokens: TokenManager;
-}
-
 /** Keeps one socket open during a session, and catches up after each gap. */
-export function createChangeStream({
-  device,
-  store,
-  stateStore,
-  http,
-  tokens,
-}: Dependencies) {
+export function createChangeStream(
+  { device, store, stateStore, http }: BaseServices,
+  tokens: TokenManager,
+) {
   const feed = createChangeFeed(http, stateStore);
   const delay = createChangeDelay(feed.deliverChange);
   const backoff = createBackoffTimer(openConnection, MAX_RECONNECT_DELAY_MS);

@@ -9,6 +9,7 @@ import { insertSession } from '../../../server/src/features/auth/session-queries
 import { requireSuccess } from '../../../server/test/support/test-client';
 import type { TestServer } from '../../../server/test/support/test-server';
 import type { Preferences } from '../../../src/redux/preferences-slice';
+import { OFFLINE_FORMAT_VERSION } from '../../../src/services/offline/offline-format';
 
 export interface PhoneSetup {
   /** Starts signed in and past the primer, with every permission granted. */
@@ -24,6 +25,8 @@ export interface PhoneSetup {
 }
 
 const STATE_PREFIX = getStorePrefix('state');
+
+export const OFFLINE_STORE_KEY = `${STATE_PREFIX}offline`;
 
 /** redux-persist stores each field of a slice as its own JSON text. */
 function toPersistedSlice(slice: object): Record<string, string> {
@@ -43,7 +46,10 @@ async function createSessionValues(server: TestServer, employeeId: string) {
   const client = server.createClient(tokenPair.access_token);
   return {
     [getSecretKey('tokens')]: tokenPair,
-    [`${STATE_PREFIX}profile`]: await requireSuccess(client.get('/me')),
+    [OFFLINE_STORE_KEY]: {
+      version: OFFLINE_FORMAT_VERSION,
+      profile: await requireSuccess(client.get('/me')),
+    },
     [`${STATE_PREFIX}persist:auth`]: toPersistedSlice({
       employeeId,
       hasUnlocked: true,

@@ -3,6 +3,7 @@ import {
   buildPunchRecord,
   sendPunchBatch,
 } from '../../../../server/test/support/punches';
+import { OFFLINE_STORE_KEY } from '../../support/phone-storage';
 import {
   EMPTY,
   ERROR,
@@ -39,6 +40,16 @@ const takeSelfie: Step = async ({ getButton }) => {
   await getButton('punch:actions.retake').first().waitFor();
 };
 
+/** Leaves the phone as it is after a sign-in during which Home has not loaded. */
+const removeStoredAttendance: Step = async ({ phone, waitForText }) => {
+  await phone.page.evaluate(key => {
+    const { version, profile } = JSON.parse(String(localStorage.getItem(key)));
+    localStorage.setItem(key, JSON.stringify({ version, profile }));
+  }, OFFLINE_STORE_KEY);
+  await phone.restartApp();
+  await waitForText('home:unknown.title');
+};
+
 /** Another phone's earlier "out" makes the queued one unpaired. */
 const refuseQueuedPunch: Step = async driver => {
   const { server, phone, user, waitForText } = driver;
@@ -55,7 +66,13 @@ export const PUNCH_SCENARIOS = {
     { ...FILLED, steps: { offline: goOffline } },
     EMPTY,
     LOADING,
-    ERROR,
+    {
+      ...ERROR,
+      steps: {
+        unknownState: removeStoredAttendance,
+        punchChoice: pressButton('navigation:punchAction.unknown'),
+      },
+    },
     { name: 'tracking', user: 'field' },
     { name: 'arrivalOffer', permissions: { backgroundLocation: 'denied' } },
     { name: 'nightShift', user: 'night' },
