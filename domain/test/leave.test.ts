@@ -17,7 +17,12 @@ import {
 } from './support/leave';
 
 const MONDAY = '2027-03-08';
-const REPUBLIC_DAY = { date: '2027-01-26', name: 'Republic Day', site_ids: [] };
+const REPUBLIC_DAY = {
+  id: randomUUID(),
+  date: '2027-01-26',
+  name: 'Republic Day',
+  site_ids: [],
+};
 
 interface Scenario extends Partial<ScheduleSources> {
   allowsHourly?: boolean;
