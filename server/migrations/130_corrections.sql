@@ -21,6 +21,8 @@ ALTER TABLE regularizations
   ADD replaces_punch_id uuid REFERENCES punches,
   -- The admin who made the correction; null for the employee's own request.
   ADD created_by text,
+  -- Sending it punched the employee out, which no decision on it may undo.
+  ADD ended_duty boolean NOT NULL DEFAULT false,
   -- [{status, decided_by, decided_at, reviewer_note}], oldest first.
   ADD decisions jsonb NOT NULL DEFAULT '[]',
   ALTER proposed_time DROP NOT NULL,

@@ -321,6 +321,24 @@ describe('changing a decision', () => {
     assert.deepEqual(await fetchMonday(), approvedDay);
   });
 
+  it('does not punch back in someone whose removal of a mistaken "in" is rejected', async () => {
+    const { employee, punches, sendRequest } = await createFixture([
+      'in 02-10 09:00',
+    ]);
+    const [request] = await sendRequest([
+      {
+        date: '2027-02-10',
+        replaces_punch_id: punches[0].id,
+        proposed_time: null,
+      },
+    ]);
+    await requireSuccess(decideRequest(request, 'rejected'));
+    assert.equal(
+      (await fetchDay(employee, '2027-02-10')).status,
+      'missing_punch',
+    );
+  });
+
   it('keeps every decision with its note', async () => {
     const { sendRequest } = await createFixture();
     const [request] = await sendRequest(FULL_DAY.map(buildAddition));

@@ -243,3 +243,28 @@ it('gives a punch of version 1.0.0 a site only where its position proves one', a
     },
   );
 });
+
+it('decides as one a batch of regularizations that version 1.0.0 stored', async context => {
+  const { server, adminKey } = await startUpgradedServer(
+    context,
+    `INSERT INTO regularizations (id, company_id, employee_id, date, reason, created_at, punch_type, proposed_time)
+    SELECT gen_random_uuid(), company_id, employee_id, '2027-01-12', 'No phone', '2027-01-13', request.*
+    FROM (SELECT company_id, employee_id FROM punches LIMIT 1) AS owner, (VALUES
+      ('in', timestamptz '2027-01-12 09:00+05:30'),
+      ('out', '2027-01-12 17:00+05:30')
+    ) AS request`,
+  );
+  const admin = server.createClient(adminKey);
+  const listBatch = async () =>
+    (await admin.get('/admin/regularizations?to=2027-01-12')).body.items;
+
+  const [first] = await listBatch();
+  await admin.patch(`/admin/regularizations/${first.id}`, {
+    status: 'approved',
+  });
+
+  assert.deepEqual(
+    (await listBatch()).map((item: { status: string }) => item.status),
+    ['approved', 'approved'],
+  );
+});

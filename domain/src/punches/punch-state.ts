@@ -1,14 +1,13 @@
-import { subtractIntervals, type Interval } from '../schedule/interval';
-import { MAX_BREAK_MS } from '../schedule/work-date';
-import {
-  isAddedByAdmin,
-  listEvents,
-  listReportedTimes,
-  type PunchHistory,
-} from './history';
+import type { ProposedPunch } from '../regularizations/schemas';
+import type { PunchHistory } from './history';
 import { pairPunches } from './pairing';
+import {
+  keepReportedDuty,
+  removeDepartures,
+  type DutyInterval,
+} from './reported-duty';
 import type { PunchType } from './schemas';
-import { isOpenAt, type WorkInterval } from './work-interval';
+import { isOpenAt } from './work-interval';
 
 export interface PunchState {
   nextType: PunchType;
@@ -18,49 +17,6 @@ export interface PunchState {
   onDutySinceMs: number | null;
   /** The time of the latest "in", if it is flagged as a missing punch. */
   overdueInMs: number | null;
-}
-
-export interface DutyInterval extends Interval {
-  date: string;
-}
-
-/** The parts of `intervals` in which, by their own reports, the employee was at work while employed. */
-function keepReportedDuty(
-  intervals: WorkInterval[],
-  history: PunchHistory,
-): DutyInterval[] {
-  const ownEvents = listEvents(history).filter(event => !isAddedByAdmin(event));
-  const inTimes = listReportedTimes('in', ownEvents, history.discarded_punches);
-  const outTimes = listReportedTimes(
-    'out',
-    ownEvents,
-    history.discarded_punches,
-  );
-  const getNextInMs = (fromMs: number) =>
-    inTimes.find(inMs => inMs >= fromMs) ?? Infinity;
-  const absences = outTimes.map(startMs => ({
-    startMs,
-    endMs: getNextInMs(startMs),
-  }));
-  // An admin's "in" may correct the employee's own to a later time.
-  const unreported = intervals
-    .filter(interval => isAddedByAdmin(interval.in))
-    .map(({ in: { atMs } }) => ({
-      startMs: atMs,
-      endMs: getNextInMs(atMs - MAX_BREAK_MS),
-    }));
-
-  const isEmployed = ({ date }: WorkInterval) =>
-    history.plans.find(plan => plan.date === date)?.is_employed ?? true;
-
-  return intervals
-    .filter(isEmployed)
-    .flatMap(({ date, in: first, out, overdueAtMs }) =>
-      subtractIntervals(
-        { startMs: first.atMs, endMs: out?.atMs ?? overdueAtMs },
-        [...absences, ...unreported],
-      ).map(part => ({ date, ...part })),
-    );
 }
 
 export function getPunchState(
@@ -93,4 +49,25 @@ export function getPunchState(
  */
 export function listDutyIntervals(history: PunchHistory): DutyInterval[] {
   return keepReportedDuty(pairPunches(history).intervals, history);
+}
+
+/** When a stored point is shown. Who punched in no longer matters once it is stored. */
+export function listTrailIntervals(history: PunchHistory): DutyInterval[] {
+  return removeDepartures(pairPunches(history).intervals, history);
+}
+
+/** Whether asking for `proposals` takes the employee from punched in to punched out. */
+export function endsOpenInterval(
+  proposals: ProposedPunch[],
+  history: PunchHistory,
+  nowMs: number,
+): boolean {
+  const proposedHistory = {
+    ...history,
+    pending_regularizations: [...history.pending_regularizations, ...proposals],
+  };
+  return (
+    getPunchState(history, nowMs).nextType === 'out' &&
+    getPunchState(proposedHistory, nowMs).nextType === 'in'
+  );
 }

@@ -39,11 +39,13 @@ function selectDiscardedPunches(bounds: SqlBounds): Sql {
   return sql`
     SELECT type, ${formatInstantColumn('taken_at')}, ${formatInstantColumn('reported_at')}
     FROM (
-      SELECT punch_type AS type, proposed_time AS taken_at, created_at AS reported_at
-      FROM regularizations
+      SELECT type, taken_at, created_at AS reported_at
+      FROM regularizations, LATERAL (
+        VALUES (punch_type, proposed_time), ('out', CASE WHEN ended_duty THEN created_at END)
+      ) AS report (type, taken_at)
       WHERE ${filterRegularizations(bounds)}
         AND created_by IS NULL AND status IN ('rejected', 'withdrawn')
-        AND proposed_time IS NOT NULL
+        AND taken_at IS NOT NULL
       UNION ALL
       SELECT type, taken_at, created_at
       FROM regularizations

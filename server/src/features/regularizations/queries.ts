@@ -84,6 +84,7 @@ export async function insertRegularizations(
   { db, actor, now }: Write,
   employeeId: string,
   items: (ProposedPunch & { reason: string })[],
+  { endsDuty = false } = {},
 ): Promise<void> {
   for (const item of items) {
     await executeStatement(
@@ -91,12 +92,12 @@ export async function insertRegularizations(
       sql`
         INSERT INTO regularizations (
           id, request_id, company_id, employee_id, date, punch_type, proposed_time,
-          replaces_punch_id, reason, created_by, created_at
+          replaces_punch_id, reason, ended_duty, created_by, created_at
         )
         VALUES (
           ${item.id}, ${items[0]?.id}, ${actor.companyId}, ${employeeId}, ${item.date},
           ${item.punch_type}, ${item.proposed_time && new Date(item.proposed_time)},
-          ${item.replaces_punch_id}, ${item.reason}, ${getAdminName(actor)}, ${now}
+          ${item.replaces_punch_id}, ${item.reason}, ${endsDuty}, ${getAdminName(actor)}, ${now}
         )`,
     );
   }

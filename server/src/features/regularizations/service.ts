@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getRangeBounds } from '@muster/domain/attendance/input-bounds';
 import type { PunchHistory } from '@muster/domain/punches/history';
+import { endsOpenInterval } from '@muster/domain/punches/punch-state';
 import { checkRegularizationFit } from '@muster/domain/regularizations/fit';
 import { checkReversal } from '@muster/domain/regularizations/reversal';
 import type {
@@ -85,10 +86,11 @@ export async function createRegularizations(
       const proposals = identifiedItems.map(item =>
         resolveDefaults(item, history),
       );
-      assertNoViolation(
-        checkRegularizationFit(proposals, history, write.now.getTime()),
-      );
-      await insertRegularizations(write, employeeId, proposals);
+      const nowMs = write.now.getTime();
+      assertNoViolation(checkRegularizationFit(proposals, history, nowMs));
+      await insertRegularizations(write, employeeId, proposals, {
+        endsDuty: endsOpenInterval(proposals, history, nowMs),
+      });
       for (const id of ids) {
         write.publishChange({ entity: 'regularization', id, employeeId });
       }

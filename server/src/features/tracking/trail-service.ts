@@ -1,7 +1,7 @@
 import type { Page } from '@muster/domain/api/pagination';
 import { getIntervalBounds } from '@muster/domain/attendance/input-bounds';
 import { MAX_INTERVAL_MS } from '@muster/domain/punches/work-interval';
-import { listDutyIntervals } from '@muster/domain/punches/punch-state';
+import { listTrailIntervals } from '@muster/domain/punches/punch-state';
 import { containsInstant } from '@muster/domain/schedule/interval';
 import type { PointListQuery } from '@muster/domain/tracking/admin-endpoints';
 import type { LocationPoint } from '@muster/domain/tracking/schemas';
@@ -27,7 +27,7 @@ async function removeOffDutyPoints(
   });
   const histories = await loadHistoriesByEmployee(db, [...employeeIds], bounds);
   const dutyByEmployee = new Map(
-    [...histories].map(([id, history]) => [id, listDutyIntervals(history)]),
+    [...histories].map(([id, history]) => [id, listTrailIntervals(history)]),
   );
   return points.filter(({ employee_id, recorded_at }) =>
     dutyByEmployee
