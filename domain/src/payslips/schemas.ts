@@ -68,7 +68,7 @@ const payTotalsSchema = z.object({
 
 export type PayTotals = z.infer<typeof payTotalsSchema>;
 
-export const payslipSchema = z
+const payslipSchema = z
   .object({
     id: idSchema,
     ...newPayslipSchema.shape,

@@ -19,6 +19,11 @@ export const PAY_SCENARIOS = {
       steps: { offline: goOffline },
     },
     {
+      name: 'matchesTimesheet',
+      user: 'field',
+      getParams: selectRecord('/payslips'),
+    },
+    {
       name: 'revised',
       async getParams({ user }) {
         const { body } = await user.admin.get(
