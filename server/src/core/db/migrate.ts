@@ -13,7 +13,7 @@ export async function migrateDatabase({
   const pool = createPool(
     { ...settings, DATABASE_TIMEOUT_SECONDS: 0 },
     logger,
-    1,
+    { max: 1 },
   );
   const client = await pool.connect();
   try {

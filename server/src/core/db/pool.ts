@@ -33,7 +33,7 @@ function createTypeParsers(): pg.CustomTypesConfig {
 export function createPool(
   settings: Settings,
   logger: Logger,
-  connectionCount: number,
+  size: Pick<pg.PoolConfig, 'min' | 'max'>,
 ): pg.Pool {
   // After a failover or a dropped route, a connection stays open but silent.
   // `query_timeout` frees its pool slot; these two release its locks.
@@ -52,7 +52,7 @@ export function createPool(
 
   const pool = new pg.Pool({
     connectionString: settings.DATABASE_URL,
-    max: connectionCount,
+    ...size,
     connectionTimeoutMillis: Math.min(
       timeoutMs || Infinity,
       MAX_CONNECTION_TIMEOUT_MS,
@@ -73,5 +73,9 @@ export function createPool(
 /** Divides DATABASE_POOL_SIZE between the punch path and all other work. */
 export function getPoolSizes({ DATABASE_POOL_SIZE }: Settings) {
   const punch = Math.max(1, Math.floor(DATABASE_POOL_SIZE / 3));
-  return { punch, general: DATABASE_POOL_SIZE - punch };
+  return {
+    // These stay open, because a new connection first has to plan its statements.
+    punch: { min: punch, max: punch },
+    general: { max: DATABASE_POOL_SIZE - punch },
+  };
 }

@@ -21,7 +21,7 @@ import {
 
 /** A phone that stays offline for longer uploads its selfie again. */
 const UNATTACHED_UPLOAD_LIFETIME_MS = 7 * DAY_MS;
-export const CHANGE_LIFETIME_MS = 90 * DAY_MS;
+const CHANGE_LIFETIME_MS = 90 * DAY_MS;
 
 /** Each iteration processes one batch, and yields the number of rows that it deleted. */
 type CleanupJob = AsyncGenerator<number>;
