@@ -59,7 +59,8 @@ export const leaveTypeSchema = leaveTypeFieldsSchema
     company_id: idSchema,
     /** The policies before the current one, oldest first. */
     earlier_policies: z.array(
-      accrualPolicySchema.extend({ last_date: dateSchema }),
+      // The day before `effective_on` can precede the range of `dateSchema`.
+      accrualPolicySchema.extend({ last_date: z.iso.date() }),
     ),
   })
   .meta({ id: 'LeaveType' });
