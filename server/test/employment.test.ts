@@ -94,6 +94,19 @@ describe('someone who left on 30 June and is back on 1 February', () => {
     assert.deepEqual(await fetchAttendance('2026-06-01', '2026-06-30'), june);
   });
 
+  it("has the same row in June's export as before", async () => {
+    const fetchExport = async () =>
+      String(
+        await requireSuccess(
+          company.admin.get('/admin/exports/attendance?month=2026-06'),
+        ),
+      );
+    const expected = await fetchExport();
+    await rehire();
+    assert.match(expected, /2026-01-01,2026-06-30/);
+    assert.equal(await fetchExport(), expected);
+  });
+
   it('is not listed for a month in between', async () => {
     await rehire();
     assert.equal(await fetchAttendance('2026-09-01', '2026-09-30'), undefined);

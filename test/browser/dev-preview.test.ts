@@ -79,6 +79,32 @@ test('a test login signs in with the code that the panel shows', async () => {
   assert.deepEqual(problems, []);
 });
 
+test('the desk adds a guard without e-mail, who signs in with its activation code', async () => {
+  await waitUntilReady();
+  const page = await browser.newPage();
+  const problems = collectConsoleProblems(page, `http://127.0.0.1:${PORT}`);
+  const app = page.frameLocator('iframe');
+  await page.goto(previewUrl);
+
+  await page.getByRole('tab', { name: /desk$/ }).click();
+  await page.getByRole('tab', { name: 'Employees' }).click();
+  await page.getByLabel('Code', { exact: true }).fill('G1');
+  await page.getByLabel('Name', { exact: true }).fill('Test Guard');
+  await page.getByRole('button', { name: 'Add employee' }).click();
+  await page.getByRole('tab', { name: 'Sign-ins' }).click();
+  await page
+    .getByRole('combobox', { name: 'Employee' })
+    .selectOption('Test Guard');
+  await page.getByRole('button', { name: 'Issue code' }).click();
+  const code = await page.getByText(/^\w{4}-\w{4}-\w{4}$/).innerText();
+  await app.getByRole('button', { name: 'I have an activation code' }).click();
+  await app.getByRole('textbox', { name: 'Activation code' }).fill(code);
+  await app.getByRole('button', { name: 'Sign in', exact: true }).click();
+
+  await app.getByText('Before your first punch').waitFor();
+  assert.deepEqual(problems, []);
+});
+
 test('the panel reboots the phone, and runs the periodic task of a closed app', async () => {
   await waitUntilReady();
   const page = await browser.newPage();

@@ -19,6 +19,16 @@ export function isEmployedOn(employment: Employment, date: string): boolean {
   return findEmploymentPeriod(employment, date) !== undefined;
 }
 
+/** The dates of the last period that began by `date`, or else of the first. */
+export function getPeriodAsOf(employment: Employment, date: string) {
+  const periods = [...employment.earlier_periods, employment];
+  const { joined_on, left_on } =
+    periods.filter(period => period.joined_on <= date).pop() ??
+    periods[0] ??
+    employment;
+  return { joined_on, left_on };
+}
+
 export function hasLeft(leftOn: string | null, today: string): boolean {
   return leftOn !== null && leftOn < today;
 }

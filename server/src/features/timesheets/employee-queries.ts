@@ -1,3 +1,7 @@
+import {
+  getPeriodAsOf,
+  type Employment,
+} from '@muster/domain/employees/employment';
 import type { Employee } from '@muster/domain/employees/schemas';
 import type { TimesheetListQuery } from '@muster/domain/timesheets/admin-endpoints';
 import sql, { type Sql } from 'sql-template-tag';
@@ -63,13 +67,22 @@ export function listCandidates(scope: PeriodScope) {
   );
 }
 
-export function listEmployeeRows(db: Database, ids: string[]) {
-  return queryRows<EmployeeRow>(
+/** Each has the employment dates that applied on `date`, whatever came later. */
+export async function listEmployeeRows(
+  db: Database,
+  ids: string[],
+  date: string,
+): Promise<EmployeeRow[]> {
+  const rows = await queryRows<EmployeeRow & Employment>(
     db,
     sql`
-      SELECT id, code, full_name, email, joined_on, left_on
+      SELECT id, code, full_name, email, joined_on, left_on, earlier_periods
       FROM employees
       WHERE id = ANY (${ids})
       ORDER BY ${EXPORT_ORDER}`,
   );
+  return rows.map(({ earlier_periods, ...row }) => ({
+    ...row,
+    ...getPeriodAsOf({ ...row, earlier_periods }, date),
+  }));
 }

@@ -21,7 +21,7 @@ export async function computeTimesheetRows(
 ) {
   const { db, period, nowMs } = scope;
   const { rules } = scope.calendar;
-  const employees = await listEmployeeRows(db, employeeIds);
+  const employees = await listEmployeeRows(db, employeeIds, period.to);
   const employeeDays = await loadEmployeeDays(scope, employeeIds, period);
   const allPendingLeave = await listPendingLeave(db, employeeIds, period);
   const adjustmentsByEmployee = await loadAdjustments(scope, employeeIds);

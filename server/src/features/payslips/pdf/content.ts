@@ -1,5 +1,6 @@
 import type { DateRange } from '@muster/domain/api/fields';
 import type { Company } from '@muster/domain/company/schemas';
+import { getDisplayName } from '@muster/domain/employees/display-name';
 import type { Employee } from '@muster/domain/employees/schemas';
 import { formatMoney } from '@muster/domain/money/format';
 import type {
@@ -117,7 +118,7 @@ export function buildContent(source: PayslipSource) {
   ];
   return {
     companyName: company.name,
-    employeeName: employee.full_name ?? employee.email,
+    employeeName: getDisplayName(employee),
     title: `Payslip for ${formatMonth(payslip.month)}`,
     details: listDetails(source),
     tables,
