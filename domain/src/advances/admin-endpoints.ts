@@ -1,7 +1,6 @@
-import type { z } from 'zod';
 import { defineAdminEndpoint, toAdminEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
-import { adminListQuerySchema, createPageSchema } from '../api/pagination';
+import { createPageSchema, createStatusQuerySchema } from '../api/pagination';
 import { advanceEndpoints } from './endpoints';
 import {
   advanceDecisionSchema,
@@ -9,18 +8,12 @@ import {
   advanceStatusSchema,
 } from './schemas';
 
-const listQuerySchema = adminListQuerySchema.extend({
-  status: advanceStatusSchema.optional(),
-});
-
-export type AdvanceListQuery = z.output<typeof listQuerySchema>;
-
 export const advanceAdminEndpoints = {
   listAdvances: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/advances',
     summary: 'List salary advances, newest first',
-    query: listQuerySchema,
+    query: createStatusQuerySchema(advanceStatusSchema),
     response: createPageSchema(advanceForReviewSchema),
   }),
   getAdvance: toAdminEndpoint({

@@ -21,12 +21,20 @@ export const datedListQuerySchema = pageQuerySchema.extend({
   to: dateSchema.optional(),
 });
 
-/** The filters that admin lists share; extend it with a list's `status`. */
+/** The filters that admin lists share. */
 export const adminListQuerySchema = datedListQuerySchema.extend({
   employee_id: idSchema.optional(),
 });
 
 export type AdminListQuery = z.output<typeof adminListQuerySchema>;
+
+export function createStatusQuerySchema<Status extends z.ZodEnum>(
+  status: Status,
+) {
+  return adminListQuerySchema.extend({ status: status.optional() });
+}
+
+export type StatusListQuery = AdminListQuery & { status?: string };
 
 export interface Page<Item> {
   items: Item[];

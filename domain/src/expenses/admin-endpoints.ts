@@ -1,7 +1,6 @@
-import type { z } from 'zod';
 import { defineAdminEndpoint, toAdminEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
-import { adminListQuerySchema, createPageSchema } from '../api/pagination';
+import { createPageSchema, createStatusQuerySchema } from '../api/pagination';
 import { expenseEndpoints } from './endpoints';
 import {
   claimDecisionSchema,
@@ -9,18 +8,12 @@ import {
   claimForReviewSchema,
 } from './schemas';
 
-const listQuerySchema = adminListQuerySchema.extend({
-  status: claimStatusSchema.optional(),
-});
-
-export type ClaimListQuery = z.output<typeof listQuerySchema>;
-
 export const expenseAdminEndpoints = {
   listClaims: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/expense-claims',
     summary: 'List expense claims other than drafts, last submitted first',
-    query: listQuerySchema,
+    query: createStatusQuerySchema(claimStatusSchema),
     response: createPageSchema(claimForReviewSchema),
   }),
   getClaim: toAdminEndpoint({

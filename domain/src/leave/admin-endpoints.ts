@@ -4,6 +4,7 @@ import { idParamsSchema, idSchema, yearQuerySchema } from '../api/fields';
 import {
   adminListQuerySchema,
   createPageSchema,
+  createStatusQuerySchema,
   pageQuerySchema,
 } from '../api/pagination';
 import {
@@ -33,12 +34,6 @@ const balanceListQuerySchema = adminListQuerySchema.extend({
 });
 
 export type LeaveBalanceListQuery = z.output<typeof balanceListQuerySchema>;
-
-const requestListQuerySchema = adminListQuerySchema.extend({
-  status: leaveStatusSchema.optional(),
-});
-
-export type LeaveRequestListQuery = z.output<typeof requestListQuerySchema>;
 
 export const leaveAdminEndpoints = {
   listTypes: defineAdminEndpoint({
@@ -102,7 +97,7 @@ export const leaveAdminEndpoints = {
     method: 'GET',
     path: '/admin/leave-requests',
     summary: 'List leave requests, latest start date first',
-    query: requestListQuerySchema,
+    query: createStatusQuerySchema(leaveStatusSchema),
     response: createPageSchema(leaveRequestSchema),
   }),
   getRequest: toAdminEndpoint({
@@ -125,7 +120,7 @@ export const leaveAdminEndpoints = {
     method: 'GET',
     path: '/admin/leave-cancellations',
     summary: 'List cancellations of leave, newest first',
-    query: requestListQuerySchema,
+    query: createStatusQuerySchema(leaveStatusSchema),
     response: createPageSchema(leaveCancellationSchema),
   }),
   decideCancellation: defineAdminEndpoint({

@@ -15,7 +15,7 @@ export const bankCodeSchema = createTextSchema(20, 0).overwrite(text =>
 );
 
 /** The stored details that a form starts from, with `bank_account` masked. */
-export const storedDetailsSchema = employeeSchema.pick({
+const storedDetailsSchema = employeeSchema.pick({
   full_name: true,
   phone: true,
   date_of_birth: true,

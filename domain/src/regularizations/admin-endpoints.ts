@@ -1,7 +1,6 @@
-import type { z } from 'zod';
 import { defineAdminEndpoint, toAdminEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
-import { adminListQuerySchema, createPageSchema } from '../api/pagination';
+import { createPageSchema, createStatusQuerySchema } from '../api/pagination';
 import { regularizationEndpoints } from './endpoints';
 import {
   regularizationDecisionSchema,
@@ -9,18 +8,12 @@ import {
   regularizationStatusSchema,
 } from './schemas';
 
-const listQuerySchema = adminListQuerySchema.extend({
-  status: regularizationStatusSchema.optional(),
-});
-
-export type RegularizationListQuery = z.output<typeof listQuerySchema>;
-
 export const regularizationAdminEndpoints = {
   listRegularizations: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/regularizations',
     summary: 'List regularizations, newest first',
-    query: listQuerySchema,
+    query: createStatusQuerySchema(regularizationStatusSchema),
     response: createPageSchema(regularizationSchema),
   }),
   getRegularization: toAdminEndpoint({

@@ -1,6 +1,5 @@
-import type { z } from 'zod';
 import { defineAdminEndpoint, toAdminEndpoint } from '../api/endpoint';
-import { adminListQuerySchema, createPageSchema } from '../api/pagination';
+import { createPageSchema, createStatusQuerySchema } from '../api/pagination';
 import { newAdminMessageSchema } from '../messages/schemas';
 import { taskEndpoints } from './endpoints';
 import {
@@ -10,18 +9,12 @@ import {
   taskStatusSchema,
 } from './schemas';
 
-const listQuerySchema = adminListQuerySchema.extend({
-  status: taskStatusSchema.optional(),
-});
-
-export type TaskListQuery = z.output<typeof listQuerySchema>;
-
 export const taskAdminEndpoints = {
   listTasks: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/tasks',
     summary: 'List tasks, newest first; from and to filter by due date',
-    query: listQuerySchema,
+    query: createStatusQuerySchema(taskStatusSchema),
     response: createPageSchema(taskSchema),
   }),
   createTask: defineAdminEndpoint({

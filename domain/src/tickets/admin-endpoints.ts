@@ -1,7 +1,6 @@
-import type { z } from 'zod';
 import { defineAdminEndpoint, toAdminEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
-import { adminListQuerySchema, createPageSchema } from '../api/pagination';
+import { createPageSchema, createStatusQuerySchema } from '../api/pagination';
 import { newAdminMessageSchema } from '../messages/schemas';
 import { ticketEndpoints } from './endpoints';
 import {
@@ -10,18 +9,12 @@ import {
   ticketStatusSchema,
 } from './schemas';
 
-const listQuerySchema = adminListQuerySchema.extend({
-  status: ticketStatusSchema.optional(),
-});
-
-export type TicketListQuery = z.output<typeof listQuerySchema>;
-
 export const ticketAdminEndpoints = {
   listTickets: defineAdminEndpoint({
     method: 'GET',
     path: '/admin/tickets',
     summary: 'List tickets, newest first; from and to filter by creation date',
-    query: listQuerySchema,
+    query: createStatusQuerySchema(ticketStatusSchema),
     response: createPageSchema(ticketSchema),
   }),
   getTicket: toAdminEndpoint(ticketEndpoints.getTicket),

@@ -9,9 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ConfirmDialog } from '../feedback/ConfirmDialog';
 
-/** A screen's guards all receive an action, but iOS presents only one modal. */
-const interceptedActions = new WeakSet<NavigationAction>();
-
 interface DiscardGuardProps<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;
 }
@@ -34,11 +31,8 @@ export function DiscardGuard<Input extends FieldValues, Output>({
   const hasUnsavedInput = isDirty && !isSubmitSuccessful;
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
-    if (!interceptedActions.has(data.action)) {
-      interceptedActions.add(data.action);
-      Keyboard.dismiss();
-      setPendingAction(data.action);
-    }
+    Keyboard.dismiss();
+    setPendingAction(data.action);
   });
 
   const resumeNavigation = useCallback(() => {

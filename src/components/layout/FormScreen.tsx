@@ -30,7 +30,7 @@ interface FormScreenProps<
   /** A question that must be confirmed before a valid form is submitted. */
   confirmation?: Confirmation;
   /** A `TextButton` below the submit button. */
-  secondaryAction?: ReactNode;
+  renderSecondaryAction?(submitForm: () => void): ReactNode;
   children: ReactNode;
 }
 
@@ -40,7 +40,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   submitLabel,
   isSubmitDisabled = false,
   confirmation,
-  secondaryAction,
+  renderSecondaryAction,
   children,
   ...headerOptions
 }: FormScreenProps<Input, Output>) {
@@ -98,7 +98,7 @@ export function FormScreen<Input extends FieldValues, Output>({
               onCancel={() => setIsConfirming(false)}
             />
           )}
-          {secondaryAction}
+          {renderSecondaryAction?.(submitForm)}
           <DiscardGuard control={control} />
         </>
       }

@@ -12,7 +12,6 @@ import { useIsOnline } from '../app/useIsOnline';
 import { useServices } from '../app/useServices';
 import { useToast } from '../feedback/useToast';
 import { useCloseScreen } from '../forms/useCloseScreen';
-import { useFormSubmit } from '../forms/useFormSubmit';
 import { useSaveToast } from '../forms/useSaveToast';
 import { useClaimDraft } from './useClaimDraft';
 
@@ -26,7 +25,7 @@ export function useClaimForm(claim: ExpenseClaim | undefined) {
   const showToast = useToast();
   const { id, form, isRestored, keepDraft } = useClaimDraft(claim);
   const { control, setValue } = form;
-  const { submitCount, isDirty } = useFormState({ control });
+  const { submitCount, isDirty, isSubmitting } = useFormState({ control });
   const [status, receipts] = useWatch({
     control,
     name: ['status', 'receipts'],
@@ -49,11 +48,7 @@ export function useClaimForm(claim: ExpenseClaim | undefined) {
     }
   }
 
-  const { submitForm, isSubmitting } = useFormSubmit(form, async values =>
-    closeScreen(await saveClaim(values)),
-  );
-
-  function saveDraft() {
+  function saveDraft(submitForm: () => void) {
     setValue('status', 'draft');
     submitForm();
   }

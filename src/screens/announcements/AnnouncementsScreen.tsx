@@ -1,24 +1,30 @@
+import { announcementEndpoints } from '@muster/domain/announcements/endpoints';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/buttons/IconButton';
 import { ListScreen } from '../../components/layout/ListScreen';
-import { useAnnouncements } from '../../hooks/announcements/useAnnouncements';
+import { useApiMutation } from '../../hooks/api/useApiMutation';
+import { usePagedQuery } from '../../hooks/api/usePagedQuery';
 import { useToast } from '../../hooks/feedback/useToast';
 import { useErrorMessage } from '../../hooks/format/useErrorMessage';
 import { AnnouncementCard } from './AnnouncementCard';
+
+const { listAnnouncements, markAllRead } = announcementEndpoints;
 
 export function AnnouncementsScreen() {
   const { t } = useTranslation('announcements');
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  const { query, hasUnread, isMarkingAllRead, markAllRead } =
-    useAnnouncements();
+  const query = usePagedQuery(listAnnouncements, { query: {} });
+  const { mutateAsync, isPending } = useApiMutation(
+    markAllRead,
+    t('markedAllRead'),
+  );
 
-  function markAllReadWithFeedback() {
-    markAllRead().then(
-      () => showToast(t('markedAllRead')),
-      error => showToast(getErrorMessage(error), 'bad'),
+  function markListRead() {
+    mutateAsync({ params: { id: query.data?.[0]?.id ?? '' } }).catch(error =>
+      showToast(getErrorMessage(error), 'bad'),
     );
   }
 
@@ -26,12 +32,12 @@ export function AnnouncementsScreen() {
     <ListScreen
       title={t('title')}
       headerAction={
-        hasUnread && (
+        query.data?.some(announcement => !announcement.read) && (
           <IconButton
             icon={CheckCheck}
             label={t('markAllRead')}
-            isDisabled={isMarkingAllRead}
-            onPress={markAllReadWithFeedback}
+            isDisabled={isPending}
+            onPress={markListRead}
           />
         )
       }

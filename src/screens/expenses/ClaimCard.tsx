@@ -10,7 +10,7 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/cards/ListCard';
 import { Text } from '../../components/text/Text';
-import { useExpenseCategoryLabel } from '../../hooks/expenses/useExpenseCategoryLabel';
+import { useCategoryLabel } from '../../hooks/format/useCategoryLabel';
 import { useFormat } from '../../hooks/format/useFormat';
 import { CLAIM_TONES } from './claim-tones';
 
@@ -30,7 +30,7 @@ interface ClaimCardProps {
 export function ClaimCard({ claim, onPress }: ClaimCardProps) {
   const { t } = useTranslation('expenses');
   const { formatShortDate } = useFormat();
-  const getCategoryLabel = useExpenseCategoryLabel();
+  const getCategoryLabel = useCategoryLabel('expenses');
   const { category, description, status } = claim;
 
   return (

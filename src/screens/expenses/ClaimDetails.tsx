@@ -20,7 +20,7 @@ import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { HeadlineAmount } from '../../components/text/HeadlineAmount';
 import { Text } from '../../components/text/Text';
-import { useExpenseCategoryLabel } from '../../hooks/expenses/useExpenseCategoryLabel';
+import { useCategoryLabel } from '../../hooks/format/useCategoryLabel';
 import { useFormat } from '../../hooks/format/useFormat';
 import { spacing } from '../../themes/metrics';
 import { scaleSize } from '../../themes/scale';
@@ -33,7 +33,7 @@ interface ClaimDetailsProps {
 export function ClaimDetails({ claim }: ClaimDetailsProps) {
   const { t } = useTranslation('expenses');
   const { formatDate, formatDateTime } = useFormat();
-  const getCategoryLabel = useExpenseCategoryLabel();
+  const getCategoryLabel = useCategoryLabel('expenses');
   const { amount, currency } = claim;
   const partialAmount = findPartialAmount(claim);
 

@@ -15,7 +15,7 @@ import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { useToday } from '../../hooks/app/useToday';
 import { useProfile } from '../../hooks/auth/useProfile';
 import { useClaimForm } from '../../hooks/expenses/useClaimForm';
-import { useExpenseCategoryLabel } from '../../hooks/expenses/useExpenseCategoryLabel';
+import { useCategoryLabel } from '../../hooks/format/useCategoryLabel';
 import { spacing } from '../../themes/metrics';
 import { DiscardDraftButton } from './DiscardDraftButton';
 import { ReceiptsField } from './ReceiptsField';
@@ -41,18 +41,9 @@ export function ClaimForm({ draft }: ClaimFormProps) {
   const { company } = useProfile();
   const today = useToday();
   const isOnline = useIsOnline();
-  const getCategoryLabel = useExpenseCategoryLabel();
-  const {
-    form,
-    isSubmitting,
-    isSavingDraft,
-    isRestored,
-    canFinishLater,
-    saveClaim,
-    saveDraft,
-    finishLater,
-    closeWithoutAsking,
-  } = useClaimForm(draft);
+  const getCategoryLabel = useCategoryLabel('expenses');
+  const claimForm = useClaimForm(draft);
+  const { form, isSubmitting, isSavingDraft } = claimForm;
   const { control } = form;
   const currency = useWatch({ control, name: 'currency' });
 
@@ -64,30 +55,30 @@ export function ClaimForm({ draft }: ClaimFormProps) {
           <DiscardDraftButton
             id={draft.id}
             isDisabled={isSubmitting}
-            onDiscarded={closeWithoutAsking}
+            onDiscarded={claimForm.closeWithoutAsking}
           />
         )
       }
       form={form}
-      onSubmit={saveClaim}
+      onSubmit={claimForm.saveClaim}
       submitLabel={isSavingDraft ? t('form.savingDraft') : t('form.submit')}
-      secondaryAction={
-        canFinishLater ? (
+      renderSecondaryAction={submitForm =>
+        claimForm.canFinishLater ? (
           <TextButton
             label={t('unsent.finishLater')}
             isDisabled={isSubmitting}
-            onPress={finishLater}
+            onPress={claimForm.finishLater}
           />
         ) : (
           <TextButton
             label={t('form.saveDraft')}
             isDisabled={isSubmitting || !isOnline}
-            onPress={saveDraft}
+            onPress={() => claimForm.saveDraft(submitForm)}
           />
         )
       }
     >
-      {isRestored && <Notice message={t('unsent.restored')} />}
+      {claimForm.isRestored && <Notice message={t('unsent.restored')} />}
       <ReceiptsField control={control} isDisabled={isSubmitting} />
       <View style={styles.moneyRow}>
         <View style={styles.amount}>

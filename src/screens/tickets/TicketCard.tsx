@@ -6,7 +6,7 @@ import { CountBadge } from '../../components/cards/CountBadge';
 import { ListCard } from '../../components/cards/ListCard';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/format/useFormat';
-import { useTicketCategoryLabel } from '../../hooks/tickets/useTicketCategoryLabel';
+import { useCategoryLabel } from '../../hooks/format/useCategoryLabel';
 import { spacing } from '../../themes/metrics';
 import { toPreviewText } from '../../utils/preview-text';
 import { TICKET_TONES } from './ticket-tones';
@@ -19,7 +19,7 @@ export function TicketCard({ ticket }: TicketCardProps) {
   const { t } = useTranslation('tickets');
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
-  const getCategoryLabel = useTicketCategoryLabel();
+  const getCategoryLabel = useCategoryLabel('tickets');
   const { id, status, unread_count: unreadCount } = ticket;
 
   return (

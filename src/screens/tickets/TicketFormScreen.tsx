@@ -13,7 +13,7 @@ import { useIsApproved } from '../../hooks/auth/useIsApproved';
 import { useProfile } from '../../hooks/auth/useProfile';
 import { useZodForm } from '../../hooks/forms/useZodForm';
 import { useCreateTicket } from '../../hooks/tickets/useCreateTicket';
-import { useTicketCategoryLabel } from '../../hooks/tickets/useTicketCategoryLabel';
+import { useCategoryLabel } from '../../hooks/format/useCategoryLabel';
 import type { ScreenProps, ScreenRoute } from '../../types/navigation';
 
 export function TicketFormScreen({ route }: ScreenProps<'TicketForm'>) {
@@ -22,7 +22,7 @@ export function TicketFormScreen({ route }: ScreenProps<'TicketForm'>) {
   const { drafts } = useServices();
   const isApproved = useIsApproved();
   const categories = useProfile().company.ticket_categories;
-  const getCategoryLabel = useTicketCategoryLabel();
+  const getCategoryLabel = useCategoryLabel('tickets');
   const { createRecord } = useCreateTicket();
   const form = useZodForm(newTicketSchema, {
     subject,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusBadge } from '../../components/cards/StatusBadge';
 import { Text } from '../../components/text/Text';
-import { useTicketCategoryLabel } from '../../hooks/tickets/useTicketCategoryLabel';
+import { useCategoryLabel } from '../../hooks/format/useCategoryLabel';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { spacing } from '../../themes/metrics';
 import { TICKET_TONES } from './ticket-tones';
@@ -15,7 +15,7 @@ interface TicketHeadingProps {
 export function TicketHeading({ ticket }: TicketHeadingProps) {
   const { t } = useTranslation('tickets');
   const styles = useStyles();
-  const getCategoryLabel = useTicketCategoryLabel();
+  const getCategoryLabel = useCategoryLabel('tickets');
   const { subject, category, status } = ticket;
 
   return (

@@ -5,7 +5,6 @@ interface ApiErrorOptions {
   message: string;
   status?: number;
   fields?: Record<string, string>;
-  details?: unknown;
   requestId?: string;
   retryAfterMs?: number;
 }
@@ -19,7 +18,6 @@ export class ApiError extends Error {
   readonly code: string;
   readonly status: number | undefined;
   readonly fields: Record<string, string> | undefined;
-  readonly details: unknown;
   readonly requestId: string | undefined;
   /** From the `Retry-After` header; 0 without one. */
   readonly retryAfterMs: number;
@@ -30,7 +28,6 @@ export class ApiError extends Error {
     this.code = options.code;
     this.status = options.status;
     this.fields = options.fields;
-    this.details = options.details;
     this.requestId = options.requestId;
     this.retryAfterMs = options.retryAfterMs ?? 0;
   }

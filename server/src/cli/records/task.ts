@@ -1,9 +1,7 @@
 import { type TaskStatus } from '@muster/domain/tasks/schemas';
 import { collectPages } from '../../core/db/iterate-pages';
-import {
-  createAdminComment,
-  getCommentPage,
-} from '../../features/tasks/activity-service';
+import { commentTable } from '../../features/tasks/activity-queries';
+import { createAdminComment } from '../../features/tasks/activity-service';
 import { getTaskDetail } from '../../features/tasks/service';
 import { taskSource } from '../../features/inbox/sources/task';
 import type { RecordKind } from './record-kind';
@@ -14,7 +12,7 @@ export const taskKind: RecordKind<TaskStatus> = {
   async getDetail({ context, actor }, id) {
     const task = await getTaskDetail(context.db, actor, id);
     const comments = await collectPages(page =>
-      getCommentPage(context.db, actor, id, page),
+      commentTable.getPage(context.db, actor, id, page),
     );
     return {
       record: task,

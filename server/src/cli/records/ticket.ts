@@ -5,10 +5,8 @@ import {
 import { collectPages } from '../../core/db/iterate-pages';
 import { requireRecord } from '../../core/errors';
 import { parseInput } from '../../core/parse-input';
-import {
-  createAdminReply,
-  getMessagePage,
-} from '../../features/tickets/message-service';
+import { messageTable } from '../../features/tickets/message-queries';
+import { createAdminReply } from '../../features/tickets/message-service';
 import { findTicket } from '../../features/tickets/queries';
 import { decideTicket } from '../../features/tickets/service';
 import { ticketSource } from '../../features/inbox/sources/ticket';
@@ -24,7 +22,7 @@ export const ticketKind: RecordKind<TicketStatus> = {
       'ticket',
     );
     const messages = await collectPages(page =>
-      getMessagePage(context.db, actor, id, page),
+      messageTable.getPage(context.db, actor, id, page),
     );
     return {
       record: ticket,

@@ -1,4 +1,3 @@
-import type { AdvanceListQuery } from '@muster/domain/advances/admin-endpoints';
 import type { Repayment } from '@muster/domain/advances/repayment';
 import type {
   Advance,
@@ -6,7 +5,7 @@ import type {
   AdvanceEligibility,
 } from '@muster/domain/advances/schemas';
 import { ADVANCE_TIMESTAMP_FIELDS } from '@muster/domain/advances/status';
-import type { PageQuery } from '@muster/domain/api/pagination';
+import type { PageQuery, StatusListQuery } from '@muster/domain/api/pagination';
 import type { ReviewerNotes } from '@muster/domain/api/reviewer-notes';
 import type { Employee } from '@muster/domain/employees/schemas';
 import sql, { raw, type Sql } from 'sql-template-tag';
@@ -53,7 +52,7 @@ const ADVANCE_COLUMNS = sql`
 export function listAdvanceRows(
   db: Database,
   actor: Actor,
-  query: AdvanceListQuery,
+  query: StatusListQuery,
 ) {
   return queryPage<AdvanceRow>(db, query, {
     select: ADVANCE_COLUMNS,

@@ -1,11 +1,10 @@
-import type { AdvanceListQuery } from '@muster/domain/advances/admin-endpoints';
 import type {
   Advance,
   AdvanceDecision,
   AdvanceForReview,
 } from '@muster/domain/advances/schemas';
 import { ADVANCE_TRANSITIONS } from '@muster/domain/advances/status';
-import type { Page } from '@muster/domain/api/pagination';
+import type { Page, StatusListQuery } from '@muster/domain/api/pagination';
 import type { Actor, AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
@@ -30,7 +29,7 @@ function addOtherAdvances(
 export async function listAdvancesForReview(
   context: Context,
   actor: AdminActor,
-  query: AdvanceListQuery,
+  query: StatusListQuery,
 ): Promise<Page<AdvanceForReview>> {
   const page = await listAdvances(context, actor, query);
   const openAdvances = await listOpenAdvances(

@@ -1,4 +1,3 @@
-import type { AdvanceListQuery } from '@muster/domain/advances/admin-endpoints';
 import {
   ALREADY_PENDING_VIOLATION,
   checkAdvanceAmount,
@@ -13,7 +12,7 @@ import type {
   AdvanceEligibility,
   NewAdvance,
 } from '@muster/domain/advances/schemas';
-import type { Page } from '@muster/domain/api/pagination';
+import type { Page, StatusListQuery } from '@muster/domain/api/pagination';
 import { normalizeAmount } from '@muster/domain/money/arithmetic';
 import type { Actor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
@@ -42,7 +41,7 @@ function addRepayment({ payslip_months, ...advance }: AdvanceRow): Advance {
 export async function listAdvances(
   { db }: Context,
   actor: Actor,
-  query: AdvanceListQuery,
+  query: StatusListQuery,
 ): Promise<Page<Advance>> {
   const page = await listAdvanceRows(db, actor, query);
   return { ...page, items: page.items.map(addRepayment) };

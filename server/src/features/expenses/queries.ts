@@ -1,4 +1,4 @@
-import type { ClaimListQuery } from '@muster/domain/expenses/admin-endpoints';
+import type { StatusListQuery } from '@muster/domain/api/pagination';
 import type {
   ClaimDecision,
   ClaimForReview,
@@ -39,7 +39,7 @@ function filterVisibleClaims(actor: Actor): Sql {
     : filterByActor(actor);
 }
 
-export function listClaims(db: Database, actor: Actor, query: ClaimListQuery) {
+export function listClaims(db: Database, actor: Actor, query: StatusListQuery) {
   return queryPage<ExpenseClaim>(db, query, {
     select: CLAIM_COLUMNS,
     from: sql`expense_claims`,

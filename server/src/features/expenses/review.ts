@@ -1,5 +1,4 @@
-import type { Page } from '@muster/domain/api/pagination';
-import type { ClaimListQuery } from '@muster/domain/expenses/admin-endpoints';
+import type { Page, StatusListQuery } from '@muster/domain/api/pagination';
 import {
   checkApprovedAmount,
   resolveApprovedAmount,
@@ -44,7 +43,7 @@ async function addDuplicateReceipts(
 export async function listClaimsForReview(
   db: Database,
   actor: AdminActor,
-  query: ClaimListQuery,
+  query: StatusListQuery,
 ): Promise<Page<ClaimForReview>> {
   const page = await listClaims(db, actor, query);
   const duplicatesById = await loadDuplicateReceipts(db, page.items);

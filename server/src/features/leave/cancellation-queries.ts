@@ -1,5 +1,5 @@
 import type { ReviewerNotes } from '@muster/domain/api/reviewer-notes';
-import type { LeaveRequestListQuery } from '@muster/domain/leave/admin-endpoints';
+import type { StatusListQuery } from '@muster/domain/api/pagination';
 import type {
   LeaveCancellation,
   LeaveStatus,
@@ -66,7 +66,7 @@ export function getCreationFields({ actor, now }: Write) {
 export function listLeaveCancellations(
   db: Database,
   companyId: string,
-  query: LeaveRequestListQuery,
+  query: StatusListQuery,
 ) {
   return queryPage<LeaveCancellation>(db, query, {
     select: CANCELLATION_COLUMNS,

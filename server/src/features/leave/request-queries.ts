@@ -1,5 +1,5 @@
 import type { DateRange } from '@muster/domain/api/fields';
-import type { LeaveRequestListQuery } from '@muster/domain/leave/admin-endpoints';
+import type { StatusListQuery } from '@muster/domain/api/pagination';
 import type { LeaveCount } from '@muster/domain/leave/count';
 import type { LeaveRequest, LeaveStatus } from '@muster/domain/leave/schemas';
 import type { LeaveTerms } from '@muster/domain/leave/terms';
@@ -57,7 +57,7 @@ const REQUEST_COLUMNS = sql`
 export function listLeaveRequests(
   db: Database,
   companyId: string,
-  query: LeaveRequestListQuery,
+  query: StatusListQuery,
 ) {
   return queryPage<LeaveRequest>(db, query, {
     select: REQUEST_COLUMNS,

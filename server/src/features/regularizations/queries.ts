@@ -1,5 +1,5 @@
 import type { ReviewerNotes } from '@muster/domain/api/reviewer-notes';
-import type { RegularizationListQuery } from '@muster/domain/regularizations/admin-endpoints';
+import type { StatusListQuery } from '@muster/domain/api/pagination';
 import type {
   ProposedPunch,
   Regularization,
@@ -37,7 +37,7 @@ function getAdminName(actor: Actor): string | null {
 export function listRegularizations(
   db: Database,
   actor: Actor,
-  query: RegularizationListQuery,
+  query: StatusListQuery,
   { onePerRequest = false } = {},
 ) {
   return queryPage<Regularization>(db, query, {

@@ -1,46 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import type { PageQuery } from '@muster/domain/api/pagination';
 import type { NewMessage } from '@muster/domain/messages/schemas';
 import type {
   NewTimeLog,
   TaskComment,
   TimeLog,
 } from '@muster/domain/tasks/schemas';
-import type { Actor, AdminActor, EmployeeActor } from '../../core/auth/actors';
+import type { AdminActor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
-import type { Database } from '../../core/db/query';
 import { createRecordOnce } from '../../core/writes/create-once';
 import { runWrite } from '../../core/writes/run-write';
-import {
-  findComment,
-  findTimeLog,
-  insertComment,
-  insertTimeLog,
-  listComments,
-  listTimeLogs,
-} from './activity-queries';
-import { getLockedTask, getTask, saveTask } from './queries';
+import { commentTable, timeLogTable } from './activity-queries';
+import { getLockedTask, saveTask } from './queries';
 import { recordTaskChange } from './service';
-
-export async function getTimeLogPage(
-  db: Database,
-  actor: Actor,
-  taskId: string,
-  query: PageQuery,
-) {
-  await getTask(db, actor, taskId);
-  return listTimeLogs(db, taskId, query);
-}
-
-export async function getCommentPage(
-  db: Database,
-  actor: Actor,
-  taskId: string,
-  query: PageQuery,
-) {
-  await getTask(db, actor, taskId);
-  return listComments(db, taskId, query);
-}
 
 export function createTimeLog(
   context: Context,
@@ -50,7 +21,7 @@ export function createTimeLog(
 ): Promise<TimeLog> {
   return createRecordOnce(context, actor, {
     id: clientId,
-    findRecord: (db, id) => findTimeLog(db, actor, taskId, id),
+    findRecord: (db, id) => timeLogTable.findRow(db, actor, taskId, id),
     async createRecord(write, id) {
       const task = await getLockedTask(write, taskId);
       await saveTask(write.db, {
@@ -58,7 +29,7 @@ export function createTimeLog(
         logged_minutes: task.logged_minutes + minutes,
       });
       recordTaskChange(write, task, 'log_time');
-      return insertTimeLog(write.db, {
+      return timeLogTable.insertRow(write.db, {
         id,
         task_id: taskId,
         minutes,
@@ -77,11 +48,11 @@ export function createEmployeeComment(
 ): Promise<TaskComment> {
   return createRecordOnce(context, actor, {
     id: clientId,
-    findRecord: (db, id) => findComment(db, actor, taskId, id),
+    findRecord: (db, id) => commentTable.findRow(db, actor, taskId, id),
     async createRecord(write, id) {
       const task = await getLockedTask(write, taskId);
       recordTaskChange(write, task, 'comment');
-      return insertComment(write.db, {
+      return commentTable.insertRow(write.db, {
         id,
         task_id: taskId,
         author_role: 'employee',
@@ -109,7 +80,7 @@ export function createAdminComment(
       recordId: taskId,
       event: 'commented',
     });
-    return insertComment(write.db, {
+    return commentTable.insertRow(write.db, {
       id: randomUUID(),
       task_id: taskId,
       author_role: 'admin',

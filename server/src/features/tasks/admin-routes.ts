@@ -1,10 +1,7 @@
 import { taskAdminEndpoints } from '@muster/domain/tasks/admin-endpoints';
 import { defineRoute } from '../../core/http/route';
-import {
-  createAdminComment,
-  getCommentPage,
-  getTimeLogPage,
-} from './activity-service';
+import { commentTable, timeLogTable } from './activity-queries';
+import { createAdminComment } from './activity-service';
 import { listTasks } from './queries';
 import { createTask, getTaskDetail, updateTask } from './service';
 
@@ -26,12 +23,12 @@ export const taskAdminRoutes = [
   defineRoute(
     taskAdminEndpoints.listTimeLogs,
     ({ context, actor, params, query }) =>
-      getTimeLogPage(context.db, actor, params.id, query),
+      timeLogTable.getPage(context.db, actor, params.id, query),
   ),
   defineRoute(
     taskAdminEndpoints.listComments,
     ({ context, actor, params, query }) =>
-      getCommentPage(context.db, actor, params.id, query),
+      commentTable.getPage(context.db, actor, params.id, query),
   ),
   defineRoute(
     taskAdminEndpoints.createComment,

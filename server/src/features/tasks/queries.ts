@@ -1,4 +1,4 @@
-import type { TaskListQuery } from '@muster/domain/tasks/admin-endpoints';
+import type { StatusListQuery } from '@muster/domain/api/pagination';
 import type { NewTask, Task, TaskState } from '@muster/domain/tasks/schemas';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Actor } from '../../core/auth/actors';
@@ -14,7 +14,7 @@ const TASK_COLUMNS = sql`
   id, employee_id, title, description, due_date, status, progress_pct,
   logged_minutes, unread, created_at`;
 
-export function listTasks(db: Database, actor: Actor, query: TaskListQuery) {
+export function listTasks(db: Database, actor: Actor, query: StatusListQuery) {
   return queryPage<Task>(db, query, {
     select: TASK_COLUMNS,
     from: sql`tasks`,

@@ -1,11 +1,7 @@
 import { taskEndpoints } from '@muster/domain/tasks/endpoints';
 import { defineRoute } from '../../core/http/route';
-import {
-  createEmployeeComment,
-  createTimeLog,
-  getCommentPage,
-  getTimeLogPage,
-} from './activity-service';
+import { commentTable, timeLogTable } from './activity-queries';
+import { createEmployeeComment, createTimeLog } from './activity-service';
 import { listTasks } from './queries';
 import { getTaskDetail, markTaskRead, updateTask } from './service';
 
@@ -23,13 +19,13 @@ export const taskRoutes = [
     markTaskRead(context, actor, params.id),
   ),
   defineRoute(taskEndpoints.listTimeLogs, ({ context, actor, params, query }) =>
-    getTimeLogPage(context.db, actor, params.id, query),
+    timeLogTable.getPage(context.db, actor, params.id, query),
   ),
   defineRoute(taskEndpoints.createTimeLog, ({ context, actor, params, body }) =>
     createTimeLog(context, actor, params.id, body),
   ),
   defineRoute(taskEndpoints.listComments, ({ context, actor, params, query }) =>
-    getCommentPage(context.db, actor, params.id, query),
+    commentTable.getPage(context.db, actor, params.id, query),
   ),
   defineRoute(taskEndpoints.createComment, ({ context, actor, params, body }) =>
     createEmployeeComment(context, actor, params.id, body),

@@ -11,13 +11,12 @@ import {
 } from '@muster/domain/tasks/task-state';
 import type { Actor, AdminActor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
-import { FIRST_PAGE } from '../../core/db/first-page';
 import type { Database } from '../../core/db/query';
 import { findEmployeeRow } from '../employees/queries';
 import { assertNoViolation, requireRecord } from '../../core/errors';
 import { applyPatch } from '../../core/writes/apply-patch';
 import { runWrite, type Write } from '../../core/writes/run-write';
-import { listComments, listTimeLogs } from './activity-queries';
+import { commentTable, timeLogTable } from './activity-queries';
 import { getLockedTask, getTask, insertTask, saveTask } from './queries';
 
 export function recordTaskChange(
@@ -35,8 +34,8 @@ export async function getTaskDetail(
   id: string,
 ): Promise<TaskDetail> {
   const task = await getTask(db, actor, id);
-  const timeLogs = await listTimeLogs(db, id, FIRST_PAGE);
-  const comments = await listComments(db, id, FIRST_PAGE);
+  const timeLogs = await timeLogTable.listRows(db, id);
+  const comments = await commentTable.listRows(db, id);
   return {
     ...task,
     time_logs: timeLogs.items.toReversed(),

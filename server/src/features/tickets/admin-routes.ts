@@ -1,6 +1,7 @@
 import { ticketAdminEndpoints } from '@muster/domain/tickets/admin-endpoints';
 import { defineRoute } from '../../core/http/route';
-import { createAdminReply, getMessagePage } from './message-service';
+import { messageTable } from './message-queries';
+import { createAdminReply } from './message-service';
 import { listTickets } from './queries';
 import { decideTicket, getTicketDetail } from './service';
 
@@ -19,7 +20,7 @@ export const ticketAdminRoutes = [
   defineRoute(
     ticketAdminEndpoints.listMessages,
     ({ context, actor, params, query }) =>
-      getMessagePage(context.db, actor, params.id, query),
+      messageTable.getPage(context.db, actor, params.id, query),
   ),
   defineRoute(
     ticketAdminEndpoints.createMessage,

@@ -1,27 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import type { PageQuery } from '@muster/domain/api/pagination';
 import type { NewMessage } from '@muster/domain/messages/schemas';
 import type { Ticket, TicketMessage } from '@muster/domain/tickets/schemas';
 import { getStatusAfterReply } from '@muster/domain/tickets/status';
-import type { Actor, AdminActor, EmployeeActor } from '../../core/auth/actors';
+import type { AdminActor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
-import type { Database } from '../../core/db/query';
-import { requireRecord } from '../../core/errors';
 import { createRecordOnce } from '../../core/writes/create-once';
 import { runWrite, type Write } from '../../core/writes/run-write';
-import { findMessage, insertMessage, listMessages } from './message-queries';
-import { findTicket, saveTicket } from './queries';
+import { messageTable } from './message-queries';
+import { saveTicket } from './queries';
 import { requireWritableTicket } from './service';
-
-export async function getMessagePage(
-  db: Database,
-  actor: Actor,
-  ticketId: string,
-  query: PageQuery,
-) {
-  requireRecord(await findTicket(db, actor, ticketId), 'ticket');
-  return listMessages(db, ticketId, query);
-}
 
 /** Stores the reply, and saves `ticket` with the status that follows it. */
 async function appendReply(
@@ -29,7 +16,7 @@ async function appendReply(
   ticket: Ticket,
   reply: Required<NewMessage>,
 ): Promise<TicketMessage> {
-  const message = await insertMessage(write.db, {
+  const message = await messageTable.insertRow(write.db, {
     ...reply,
     ticket_id: ticket.id,
     author_role: write.actor.kind,
@@ -58,7 +45,7 @@ export function createEmployeeReply(
 ): Promise<TicketMessage> {
   return createRecordOnce(context, actor, {
     id: clientId,
-    findRecord: (db, id) => findMessage(db, actor, ticketId, id),
+    findRecord: (db, id) => messageTable.findRow(db, actor, ticketId, id),
     async createRecord(write, id) {
       const ticket = await requireWritableTicket(write, ticketId);
       return appendReply(write, ticket, { id, body });

@@ -1,4 +1,4 @@
-import type { TicketListQuery } from '@muster/domain/tickets/admin-endpoints';
+import type { StatusListQuery } from '@muster/domain/api/pagination';
 import type { Ticket } from '@muster/domain/tickets/schemas';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Actor, EmployeeActor } from '../../core/auth/actors';
@@ -27,7 +27,7 @@ const TICKET_COLUMNS = sql`
 export function listTickets(
   db: Database,
   actor: Actor,
-  query: TicketListQuery,
+  query: StatusListQuery,
 ) {
   return queryPage<Ticket>(db, query, {
     select: TICKET_COLUMNS,

@@ -1,6 +1,7 @@
 import { ticketEndpoints } from '@muster/domain/tickets/endpoints';
 import { defineRoute } from '../../core/http/route';
-import { createEmployeeReply, getMessagePage } from './message-service';
+import { messageTable } from './message-queries';
+import { createEmployeeReply } from './message-service';
 import { listTickets } from './queries';
 import { createTicket, getTicketDetail, markTicketRead } from './service';
 
@@ -20,7 +21,7 @@ export const ticketRoutes = [
   defineRoute(
     ticketEndpoints.listMessages,
     ({ context, actor, params, query }) =>
-      getMessagePage(context.db, actor, params.id, query),
+      messageTable.getPage(context.db, actor, params.id, query),
   ),
   defineRoute(
     ticketEndpoints.createMessage,

@@ -10,7 +10,6 @@ import { isTicketReadOnly } from '@muster/domain/tickets/status';
 import type { Actor, AdminActor, EmployeeActor } from '../../core/auth/actors';
 import { getCompany } from '../company/queries';
 import type { Context } from '../../core/context';
-import { FIRST_PAGE } from '../../core/db/first-page';
 import type { Database } from '../../core/db/query';
 import {
   createConflictError,
@@ -19,7 +18,7 @@ import {
 } from '../../core/errors';
 import { createRecordOnce } from '../../core/writes/create-once';
 import { runWrite, type Write } from '../../core/writes/run-write';
-import { insertMessage, listMessages } from './message-queries';
+import { messageTable } from './message-queries';
 import { findTicket, insertTicket, lockTicket, saveTicket } from './queries';
 
 /** Locks the ticket. Throws a 409 when it is closed. */
@@ -56,7 +55,7 @@ async function findTicketDetail(
   if (!ticket) {
     return undefined;
   }
-  const messages = await listMessages(db, id, FIRST_PAGE);
+  const messages = await messageTable.listRows(db, id);
   return {
     ...ticket,
     messages: messages.items.toReversed(),
@@ -80,7 +79,7 @@ export function createTicket(
       const { db, now } = write;
       const category = await requireCategory(write, newTicket.category);
       await insertTicket(db, actor, { ...newTicket, id, category }, now);
-      await insertMessage(db, {
+      await messageTable.insertRow(db, {
         id: randomUUID(),
         ticket_id: id,
         author_role: 'employee',
@@ -129,7 +128,7 @@ export function decideTicket(
     // The next change of status replaces `reviewer_note`, so the thread keeps it.
     const addsMessage = note !== null && !isRepeat;
     if (addsMessage) {
-      await insertMessage(write.db, {
+      await messageTable.insertRow(write.db, {
         id: randomUUID(),
         ticket_id: id,
         author_role: 'admin',
