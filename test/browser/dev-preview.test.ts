@@ -86,12 +86,12 @@ test('the desk adds a guard without e-mail, who signs in with its activation cod
   const app = page.frameLocator('iframe');
   await page.goto(previewUrl);
 
-  await page.getByRole('tab', { name: /desk$/ }).click();
-  await page.getByRole('tab', { name: 'Employees' }).click();
+  await page.getByRole('button', { name: /desk$/ }).click();
+  await page.getByRole('button', { name: 'Employees' }).click();
   await page.getByLabel('Code', { exact: true }).fill('G1');
   await page.getByLabel('Name', { exact: true }).fill('Test Guard');
   await page.getByRole('button', { name: 'Add employee' }).click();
-  await page.getByRole('tab', { name: 'Sign-ins' }).click();
+  await page.getByRole('button', { name: 'Sign-ins' }).click();
   await page
     .getByRole('combobox', { name: 'Employee' })
     .selectOption('Test Guard');
