@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
-import { request } from 'node:http';
+import { ServerResponse, request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, describe, it, type TestContext } from 'node:test';
@@ -343,6 +343,37 @@ describe('GET /media/{path}', () => {
       `/admin/media/${await employee.uploadPhoto('selfie')}`,
     );
     assert.equal(response.headers.get('content-type'), 'image/jpeg');
+  });
+
+  it('cuts off a reader that stalls', async t => {
+    const { path } = await requireSuccess(
+      uploadReceipt(Buffer.concat([SAMPLE_PDF], MAX_MEDIA_BYTES)),
+    );
+    const { setTimeout } = ServerResponse.prototype;
+    t.mock.method(
+      ServerResponse.prototype,
+      'setTimeout',
+      function (
+        this: ServerResponse,
+        _timeoutMs: number,
+        onTimeout: () => void,
+      ) {
+        return setTimeout.call(this, 100, onTimeout);
+      },
+    );
+
+    const headers = { authorization: `Bearer ${employee.getAccessToken()}` };
+    const download = request(
+      `${server.url}/media/${path}`,
+      { headers },
+      response => response.pause(),
+    ).end();
+    t.after(() => download.destroy());
+
+    const logLine = await waitUntil(() =>
+      server.logLines.find(line => /media\/:path.*aborted/.test(line)),
+    );
+    assert.equal(JSON.parse(logLine).status, 200);
   });
 
   it('answers 404 to a colleague', async () => {
