@@ -62,6 +62,8 @@ const leaver = await company.addEmployee({
 });
 const otherCompany = await server.createCompany();
 const otherCompanyEmployee = await otherCompany.addEmployee({ is_field: true });
+// `otherCompany` comes to store the owner's ids, in its employee's refused copies.
+const { admin: otherAdmin } = await server.createCompany();
 
 interface NonOwner {
   client: TestClient;
@@ -71,7 +73,7 @@ interface NonOwner {
 
 function listNonOwners({ endpoint, employee }: SampleRequest): NonOwner[] {
   return isAdminRoute(endpoint)
-    ? [{ client: otherCompany.admin, forbiddenId: company.id }]
+    ? [{ client: otherAdmin, forbiddenId: company.id }]
     : [
         { client: otherCompanyEmployee, forbiddenId: company.id },
         { client: colleague, forbiddenId: employee.id },
