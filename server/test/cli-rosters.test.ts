@@ -192,6 +192,12 @@ describe('site options', () => {
     );
   });
 
+  it('open an announcement to everyone when the name is empty', async () => {
+    await runCommands('announce --title Drill --body Noon --site Depot');
+    await cli.readText('announcement', 'set', 'drill', '--site', '');
+    assert.match(await cli.readText('announcement', 'list'), /Drill │ all/);
+  });
+
   it('limit an announcement', async () => {
     const { site_ids } = await cli.readJson(
       ...'announce --title Drill --body Noon --site Depot'.split(' '),

@@ -142,6 +142,7 @@
 .desk-form {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(180px, 1fr));
+  align-items: start;
   gap: 12px;
 
   label {

@@ -17,7 +17,7 @@ export function listAssignedSiteIds({
   site_id,
   other_site_ids,
 }: Assignment): string[] {
-  return site_id ? [site_id, ...other_site_ids] : other_site_ids;
+  return site_id ? [...new Set([site_id, ...other_site_ids])] : other_site_ids;
 }
 
 export function isSameAssignment(left: Assignment, right: Assignment): boolean {

@@ -24,7 +24,7 @@ export function PatternForms({ employeeId }: { employeeId: string }) {
         fields={{
           pattern: {
             label: 'Pattern',
-            options: { ...patternNames, '': 'None' },
+            options: { '': 'None', ...patternNames },
             isOptional: true,
           },
           starts_on: { label: 'From', type: 'date' },
