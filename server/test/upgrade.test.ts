@@ -57,6 +57,15 @@ function omitFeedCursors(body: unknown): unknown {
   );
 }
 
+/** A ticket's note is now the newest message of its thread. */
+function previewTicketNotes(body: unknown): unknown {
+  return JSON.parse(JSON.stringify(body), (_name, value) =>
+    value?.last_message_preview && value.reviewer_note
+      ? { ...value, last_message_preview: value.reviewer_note }
+      : value,
+  );
+}
+
 for (const version of await readdir(FIXTURES_DIRECTORY)) {
   const paths = getFixturePaths(version);
   const manifest: FixtureManifest = JSON.parse(
@@ -94,7 +103,7 @@ for (const version of await readdir(FIXTURES_DIRECTORY)) {
 
     for (const [url, storedBody] of Object.entries(manifest.responses)) {
       it(`answers ${url} as it did`, async () => {
-        const expectedBody = omitFeedCursors(storedBody);
+        const expectedBody = previewTicketNotes(omitFeedCursors(storedBody));
         const token = url.startsWith('/admin/')
           ? adminKey
           : employee.accessToken;

@@ -54,7 +54,7 @@ export function openScreen(name: keyof RootStackParamList, params?: object) {
 }
 
 export function listOpenScreens(): string[] {
-  return navigationRef.getRootState().routes.map(route => route.name);
+  return navigationRef.getRootState()?.routes.map(route => route.name) ?? [];
 }
 
 export async function enterText(label: string | RegExp, text: string) {
