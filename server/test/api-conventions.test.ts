@@ -49,6 +49,7 @@ const CONDITIONAL_FIELDS = [
   'bank_account',
   'email',
   'receipt_paths',
+  'punch_type',
 ];
 
 const server = await startTestServer();

@@ -4,6 +4,7 @@ import type {
   LeaveBalanceInput,
 } from '@muster/domain/leave/balance-schemas';
 import sql, { type Sql } from 'sql-template-tag';
+import { filterByEmployment } from '../../core/db/employee-filters';
 import { filterByDates, filterByValue } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
 import { queryRows, toJsonParameter, type Database } from '../../core/db/query';
@@ -32,7 +33,7 @@ function selectDerivedBalances(year: number): Sql {
       )
       AND (
         (accrual <> 'none' OR carry_forward_max_hours > 0 OR earlier_policies <> '[]')
-          AND (left_on IS NULL OR left_on >= ${range.from})
+          AND ${filterByEmployment(range)}
         OR EXISTS (
           SELECT FROM leave_adjustments WHERE ${isOwn} AND ${filterByDates('date', range)}
         )

@@ -59,6 +59,7 @@ function toTimesheet(
   };
 }
 
+/** In the order of `employeeIds`. */
 async function loadTimesheets(
   scope: PeriodScope,
   employeeIds: string[],
@@ -69,7 +70,9 @@ async function loadTimesheets(
     scope.period.month,
     employeeIds,
   );
-  return rows.map(row => toTimesheet(scope, row, confirmations));
+  return employeeIds
+    .flatMap(id => rows.filter(row => row.employee_id === id))
+    .map(row => toTimesheet(scope, row, confirmations));
 }
 
 async function loadTimesheet(scope: PeriodScope, employeeId: string) {
