@@ -10,7 +10,7 @@ import {
 import {
   listSessions,
   revokeSession,
-} from '../../features/auth/session-service';
+} from '../../features/auth/session-lifecycle';
 import {
   addFieldOptions,
   parseFieldOptions,

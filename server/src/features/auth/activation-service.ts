@@ -22,7 +22,7 @@ import {
   redeemActivationCode,
   replaceActivationCode,
 } from './activation-queries';
-import { openSession } from './session-service';
+import { openSession } from './session-lifecycle';
 
 function generateActivationCode(): string {
   return Array.from({ length: ACTIVATION_CODE_LENGTH }, () =>

@@ -2,7 +2,7 @@ import { sessionAdminEndpoints as endpoints } from '@muster/domain/sessions/admi
 import { defineRoute } from '../../core/http/route';
 import { runWrite } from '../../core/writes/run-write';
 import { issueActivationCode } from './activation-service';
-import { listSessions, revokeSession } from './session-service';
+import { listSessions, revokeSession } from './session-lifecycle';
 
 export const authAdminRoutes = [
   defineRoute(

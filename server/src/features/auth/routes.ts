@@ -8,7 +8,7 @@ import {
   listSessions,
   refreshSession,
   revokeSession,
-} from './session-service';
+} from './session-lifecycle';
 
 export const authRoutes = [
   defineRoute(authEndpoints.requestCode, ({ context, body }) =>

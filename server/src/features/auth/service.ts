@@ -21,7 +21,7 @@ import {
   replaceSignInCode,
 } from './code-queries';
 import { deleteEmployeeSessions } from './session-queries';
-import { openSession } from './session-service';
+import { openSession } from './session-lifecycle';
 
 const CODE_LIFETIME_MINUTES = 10;
 

@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@muster/domain/api/pagination';
 import { DAY_MS } from '@muster/domain/time/calendar';
-import { SESSION_IDLE_LIMIT_MS } from '../auth/session-service';
+import { SESSION_IDLE_LIMIT_MS } from '../auth/session-lifecycle';
 import type { Context } from '../../core/context';
 import { iteratePages } from '../../core/db/iterate-pages';
 import type { Database } from '../../core/db/query';
