@@ -23,6 +23,8 @@ export interface Notifications {
     triggerAt: number,
   ): Promise<void>;
   listScheduledIds(): Promise<string[]>;
+  /** Excludes the tracker's notice. */
+  listDisplayedIds(): Promise<string[]>;
   cancelNotification(id: string): Promise<void>;
   cancelAllNotifications(): Promise<void>;
   /** Also delivers, once, a press that happened before any subscription. */

@@ -154,6 +154,18 @@ describe('timed reminders', () => {
     await waitUntil(() => displayed.size === 0);
   });
 
+  test('one that became obsolete while the app was closed is dismissed', async t => {
+    const { phone } = await startSignedInPhone(t);
+    const { displayed } = phone.device.notifications;
+    await addSitePunch(phone, 'in');
+    const { id } = await waitForNextReminder(phone, '02-08 17:00');
+    await phone.restartApp(() => {
+      setTime(phone, '02-09 08:00');
+      assert.ok(displayed.has(id));
+    });
+    await waitUntil(() => !displayed.has(id));
+  });
+
   test("they name the shift's site", async t => {
     const { phone } = await startSignedInPhone(t);
     const { body } = await waitForNextReminder(phone, '02-08 08:50');

@@ -34,6 +34,10 @@ export class MemoryNotifications implements Notifications {
     return [...this.scheduled.keys()];
   }
 
+  async listDisplayedIds() {
+    return [...this.displayed.keys()];
+  }
+
   async cancelNotification(id: string) {
     this.displayed.delete(id);
     this.scheduled.delete(id);

@@ -47,6 +47,8 @@ export function createNotifications(
     },
     listScheduledIds: async () =>
       store.getState().scheduledNotifications.map(item => item.id),
+    listDisplayedIds: async () =>
+      store.getState().notifications.map(item => item.id),
     cancelNotification: async id => removeNotification(id),
     async cancelAllNotifications() {
       store.setState({ notifications: [], scheduledNotifications: [] });

@@ -56,11 +56,18 @@ async function chooseAlarmType(): Promise<AlarmType> {
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 }
 
+async function listDisplayedIds(): Promise<string[]> {
+  return (await notifee.getDisplayedNotifications())
+    .flatMap(({ id }) => id ?? [])
+    .filter(id => id !== TRACKING_NOTICE_ID);
+}
+
 export function createNotifications(
   onPress: Notifications['onPress'],
 ): Notifications {
   return {
     onPress,
+    listDisplayedIds,
 
     async showNotification(notification) {
       await notifee.displayNotification(
@@ -90,10 +97,8 @@ export function createNotifications(
 
     async cancelAllNotifications() {
       await notifee.cancelTriggerNotifications();
-      for (const { id } of await notifee.getDisplayedNotifications()) {
-        if (id !== undefined && id !== TRACKING_NOTICE_ID) {
-          await notifee.cancelDisplayedNotification(id);
-        }
+      for (const id of await listDisplayedIds()) {
+        await notifee.cancelDisplayedNotification(id);
       }
     },
   };

@@ -69,9 +69,9 @@ export function createTimedReminders(services: Services) {
       entries.map(entry => [entry.notification.id, entry]),
     );
     const scheduledIds = await notifications.listScheduledIds();
+    const displayedIds = await notifications.listDisplayedIds();
 
-    // The applied entries include displayed reminders, which a punch dismisses.
-    for (const id of new Set([...scheduledIds, ...appliedEntries.keys()])) {
+    for (const id of [...scheduledIds, ...displayedIds]) {
       if (id.startsWith(REMINDER_ID_PREFIX) && !entriesById.has(id)) {
         await notifications.cancelNotification(id);
       }
