@@ -14,6 +14,7 @@ import { useServicesLoader } from './src/hooks/app/useServicesLoader';
 import { ProfileContext } from './src/hooks/auth/useProfile';
 import { createI18n } from './src/i18n/create-i18n';
 import { pickLanguage } from './src/i18n/languages';
+import { navigationRef } from './src/navigation/navigation-ref';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { LockGate } from './src/screens/auth/LockGate';
 import { StartupFailureScreen } from './src/screens/auth/StartupFailureScreen';
@@ -57,7 +58,7 @@ function LoadedApp({ services }: { services: Services }) {
               <ProfileContext value={profile}>
                 <ErrorBoundary>
                   <LockGate>
-                    <ToastProvider>
+                    <ToastProvider navigationRef={navigationRef}>
                       <RootNavigator />
                     </ToastProvider>
                   </LockGate>

@@ -128,6 +128,15 @@ describe('submitting', () => {
     assertError(response, 422, 'claim_in_future');
   });
 
+  it('accepts a date 90 days before joining', async () => {
+    assert.equal((await addClaim({ date: '2025-10-03' })).status, 'submitted');
+  });
+
+  it('refuses a date 91 days before joining', async () => {
+    const response = await postClaim({ date: '2025-10-02' });
+    assertError(response, 422, 'claim_before_joining');
+  });
+
   it('refuses a category that the company does not have', async () => {
     const response = await postClaim({ category: 'gifts' });
     assertError(response, 422, 'unknown_expense_category');

@@ -402,3 +402,29 @@ describe('GET /media/{path}', () => {
     );
   });
 });
+
+describe('a PDF receipt', () => {
+  for (const [name, prefix, paddingBytes] of [
+    ['a blank line before its header', '\r\n', 0],
+    ['a byte order mark', '\uFEFF', 0],
+    ['a blank line and a megabyte of padding', '\n', 1024 * 1024],
+  ] as const) {
+    it(`with ${name} is stored from its header`, async () => {
+      const pdf = Buffer.concat([SAMPLE_PDF, Buffer.alloc(paddingBytes)]);
+      const stored = await storeAndDownload(
+        Buffer.concat([Buffer.from(prefix), pdf]),
+      );
+      assert.ok(stored.equals(pdf));
+    });
+  }
+
+  for (const [name, file] of [
+    ['after its header', SAMPLE_PDF.subarray(0, 9)],
+    ['to 200 bytes', SAMPLE_PDF.subarray(0, 200)],
+    ['after an earlier end marker', `${SAMPLE_PDF}\n4 0 obj <</Type`],
+  ] as const) {
+    it(`that is cut ${name} is refused`, async () => {
+      assertError(await uploadReceipt(file), 415, 'unsupported_media_type');
+    });
+  }
+});

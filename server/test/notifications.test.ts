@@ -113,3 +113,27 @@ describe('GET /notifications', () => {
     assert.deepEqual([newer.read, older.read], [false, true]);
   });
 });
+
+describe('POST /notifications/read', () => {
+  async function addNotifiedJoiner() {
+    const { joiner } = await addJoinerWithDevice();
+    await reviewProfile(joiner, 'rejected');
+    await reviewProfile(joiner, 'approved');
+    const [{ id }] = await listNotifications(joiner);
+    return { joiner, body: { ids: [id] } };
+  }
+
+  it('leaves older notifications unread', async () => {
+    const { joiner, body } = await addNotifiedJoiner();
+    await requireSuccess(joiner.post('/notifications/read', body));
+    const [newer, older] = await listNotifications(joiner);
+    assert.deepEqual([newer.read, older.read], [true, false]);
+  });
+
+  it('ignores the notification of another employee', async () => {
+    const { joiner, body } = await addNotifiedJoiner();
+    const colleague = await company.addEmployee();
+    await requireSuccess(colleague.post('/notifications/read', body));
+    assert.equal((await listNotifications(joiner))[0].read, false);
+  });
+});

@@ -64,6 +64,8 @@ for (const [field, typed, expected] of [
   ['phone', '९८७६५ ४३२१०', '9876543210'],
   ['bank_account', '0012 3456 7890', '001234567890'],
   ['bank_code', ' test 0001234', 'TEST0001234'],
+  ['bank_code', '12-34-56', '123456'],
+  ['bank_code', 'testinbb', 'TESTINBB'],
   ['bank_code', '', null],
   ['date_of_birth', '2013-02-08', '2013-02-08'],
   ['date_of_birth', '1926-02-09', '1926-02-09'],
@@ -80,6 +82,8 @@ for (const [field, value, status, code] of [
   ['phone', '12', 400, 'invalid_request'],
   ['bank_account', '••••9012', 400, 'invalid_request'],
   ['bank_account', undefined, 422, 'bank_account_required'],
+  ['bank_code', '@@ not a code!!', 400, 'invalid_request'],
+  ['bank_code', 'none', 400, 'invalid_request'],
   ['date_of_birth', '1995-02-30', 400, 'invalid_request'],
   ['date_of_birth', '2013-02-09', 422, 'implausible_birth_date'],
   ['date_of_birth', '1926-02-08', 422, 'implausible_birth_date'],
@@ -92,6 +96,17 @@ for (const [field, value, status, code] of [
     assert.deepEqual(Object.keys(response.body.error.fields), [field]);
   });
 }
+
+test('an admin cannot set a malformed bank_code either', async () => {
+  const { employee } = await addJoiner();
+  const response = await company.admin.patch(
+    `/admin/employees/${employee.id}`,
+    {
+      bank_code: '@@ not a code!!',
+    },
+  );
+  assertError(response, 400, 'invalid_request');
+});
 
 test('another employee’s ID photo is refused', async () => {
   const joiner = await addJoiner();

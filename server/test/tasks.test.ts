@@ -349,3 +349,56 @@ describe('access', () => {
     );
   });
 });
+
+describe('reopening a task', () => {
+  async function finishTask() {
+    const { employee, path } = await createEmployeeWithTask({
+      progress_pct: 35,
+    });
+    const patchTask = (patch: TaskPatch) =>
+      requireSuccess(employee.patch(path, patch));
+    await patchTask({ status: 'done' });
+    return patchTask;
+  }
+
+  it('restores its progress, also after a repeated done', async () => {
+    const patchTask = await finishTask();
+    await patchTask({ status: 'done', progress_pct: 100 });
+    assert.equal((await patchTask({ status: 'in_progress' })).progress_pct, 35);
+  });
+
+  it('takes the progress that is sent with it', async () => {
+    const patchTask = await finishTask();
+    const task = await patchTask({ status: 'todo', progress_pct: 0 });
+    assert.equal(task.progress_pct, 0);
+  });
+});
+
+describe('an admin’s change to a done task that was read', () => {
+  const cases: [TaskPatch, Notification['event'][]][] = [
+    [{ status: 'todo' }, ['reopened']],
+    [{ title: 'Count the pallets' }, ['revised']],
+    [{ description: 'Both floors' }, ['revised']],
+    [{ due_date: '2027-03-01' }, ['revised']],
+    [{ title: 'Count the stock', status: 'done' }, []],
+  ];
+  for (const [patch, expectedEvents] of cases) {
+    it(`notifies [${expectedEvents}] for ${JSON.stringify(patch)}`, async () => {
+      const { employee, path } = await createEmployeeWithTask({
+        status: 'done',
+      });
+      await requireSuccess(employee.post(`${path}/read`));
+
+      const task = await requireSuccess(
+        company.admin.patch(`/admin${path}`, patch),
+      );
+
+      const { items } = await requireSuccess(employee.get('/notifications'));
+      assert.deepEqual(
+        items.map(({ event }: Notification) => event),
+        [...expectedEvents, 'assigned'],
+      );
+      assert.equal(task.unread, expectedEvents.length > 0);
+    });
+  }
+});

@@ -34,6 +34,11 @@ function translateTooBig({ t }: I18n, issue: z.core.$ZodIssueTooBig) {
   }
 }
 
+/** `.int()` also checks JavaScript's own range, which is no limit to tell a user. */
+export function isSafeIntegerIssue(issue: z.core.$ZodIssue): boolean {
+  return 'origin' in issue && issue.origin === 'int';
+}
+
 /** `issue` must come from a parse with `reportInput: true`. */
 export function translateIssue(i18n: I18n, issue: z.core.$ZodIssue): string {
   const fallback = i18n.t('validation.invalid');
@@ -42,6 +47,9 @@ export function translateIssue(i18n: I18n, issue: z.core.$ZodIssue): string {
   }
   if (isBlank(issue.input)) {
     return i18n.t('validation.required');
+  }
+  if (isSafeIntegerIssue(issue)) {
+    return fallback;
   }
   switch (issue.code) {
     case 'too_small':

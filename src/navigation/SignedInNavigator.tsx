@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useIsLeaver } from '../hooks/auth/useIsLeaver';
+import { findNotifiedEntity } from '../hooks/notifications/notification-routes';
 import { useNotificationNavigation } from '../hooks/notifications/useNotificationNavigation';
 import { AdvanceDetailScreen } from '../screens/advances/AdvanceDetailScreen';
 import { AdvanceFormScreen } from '../screens/advances/AdvanceFormScreen';
@@ -42,19 +43,24 @@ import { PendingUploadsScreen } from '../screens/uploads/PendingUploadsScreen';
 import type { RootStackParamList } from '../types/navigation';
 import { LeaverRoot } from './LeaverRoot';
 import { navigationRef } from './navigation-ref';
+import { RecordReadMark } from './RecordReadMark';
 import { ScreenCoverProvider } from './ScreenCoverProvider';
 import { STACK_SCREEN_OPTIONS, Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 import { useStartRoute } from './useStartRoute';
 
-const renderScreenLayout = ({
+function renderScreenLayout({
   route,
   children,
-}: PropsWithChildren<{ route: { name: keyof RootStackParamList } }>) => (
-  <ScreenCoverProvider>
-    <LeaverGate routeName={route.name}>{children}</LeaverGate>
-  </ScreenCoverProvider>
-);
+}: PropsWithChildren<{ route: { name: keyof RootStackParamList } }>) {
+  const entity = findNotifiedEntity(route.name);
+  return (
+    <ScreenCoverProvider>
+      <LeaverGate routeName={route.name}>{children}</LeaverGate>
+      {entity && <RecordReadMark entity={entity} />}
+    </ScreenCoverProvider>
+  );
+}
 
 export function SignedInNavigator() {
   const isLeaver = useIsLeaver();

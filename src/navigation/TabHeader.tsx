@@ -1,3 +1,4 @@
+import { toLocalDate } from '@muster/domain/time/zone';
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { IconButton } from '../components/buttons/IconButton';
 import { Touchable } from '../components/buttons/Touchable';
 import { Avatar } from '../components/cards/Avatar';
 import { Text } from '../components/text/Text';
+import { useTimeZone } from '../hooks/app/useTimeZone';
 import { useToday } from '../hooks/app/useToday';
 import { useProfile } from '../hooks/auth/useProfile';
 import { useFormat } from '../hooks/format/useFormat';
@@ -26,10 +28,17 @@ export function TabHeader() {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const profile = useProfile();
-  const { formatDate, formatTime } = useFormat();
+  const { formatDate, formatDateTime, formatTime } = useFormat();
+  const timeZone = useTimeZone();
   const today = useToday();
   const { openSinceMs } = usePunchState();
   const unreadCount = useHome().data?.unread.notifications;
+
+  function formatPunchTime(atMs: number): string {
+    const isToday = toLocalDate(atMs, timeZone) === today;
+    return isToday ? formatTime(atMs) : formatDateTime(atMs);
+  }
+
   return (
     <View style={[styles.header, { marginTop: insets.top }]}>
       <Touchable
@@ -46,7 +55,7 @@ export function TabHeader() {
         <Text {...COMPACT_TEXT}>{formatDate(today)}</Text>
         {openSinceMs !== null && (
           <Text variant="caption" color="muted" {...COMPACT_TEXT}>
-            {t('header.inSince', { time: formatTime(openSinceMs) })}
+            {t('header.inSince', { time: formatPunchTime(openSinceMs) })}
           </Text>
         )}
       </View>

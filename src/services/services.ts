@@ -67,7 +67,16 @@ async function startRuntime(device: Device): Promise<Runtime> {
   const stream = createChangeStream(base, tokens);
   const readMarks = createReadMarks(base);
   const drafts = createDraftStore(base);
-  const services = { ...base, auth, lock, outbox, stream, readMarks, drafts };
+  const services: Services = {
+    ...base,
+    auth,
+    lock,
+    outbox,
+    stream,
+    readMarks,
+    drafts,
+    visibleThreadIds: new Set(),
+  };
   upgradeDrafts(services);
 
   const backgroundSync = createBackgroundSync(services);

@@ -36,4 +36,6 @@ export interface Services extends BaseServices {
   stream: ChangeStream;
   readMarks: ReadMarks;
   drafts: DraftStore;
+  /** The task or ticket on screen, for which no notification is raised. */
+  visibleThreadIds: Set<string>;
 }

@@ -267,3 +267,14 @@ describe('a stored punch that is unreadable', () => {
     expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
   });
 });
+
+test.each([
+  ['02-08 23:00', 'In 22:00'],
+  ['02-09 01:00', 'In yesterday 22:00'],
+])('at %s the header says "%s"', async (now, expectedText) => {
+  await renderHome({
+    now,
+    scenario: { punches: [buildPunch('in', '02-08 22:00')] },
+  });
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

@@ -1,8 +1,12 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { setTimeout as delay } from 'node:timers/promises';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { buildPunch } from '../../domain/test/support/attendance';
+import { NAVIGATION_GRACE_MS } from '../../src/components/feedback/ToastProvider';
 import type { ViewfinderProps } from '../../src/device/camera';
+import { RESOURCES } from '../../src/i18n/resources';
 import { navigationRef } from '../../src/navigation/navigation-ref';
+import { PunchFooter } from '../../src/screens/punch/PunchFooter';
 import {
   MAX_FIX_AGE_MS,
   MAX_SELFIE_AGE_MS,
@@ -111,6 +115,18 @@ describe('a blocked punch', () => {
       expect(screen.queryByText(CONFIRM)).toBeNull();
     },
   );
+
+  test('pins its advice above the button, where the camera cannot hide it', async () => {
+    await openPunchScreen({ mode: 'selfie' }, ({ camera }) => {
+      camera.faceCount = 0;
+    });
+    await pressButton('Take selfie');
+    await screen.findByText('Regularize instead');
+    const footer = within(screen.UNSAFE_getByType(PunchFooter));
+    expect(
+      footer.getByText(RESOURCES.en.punch.selfie.captions.no_face),
+    ).toBeOnTheScreen();
+  });
 
   test('cannot be confirmed at an accuracy of 101 m', async () => {
     await openPunchScreen({}, ({ position }) => {
@@ -263,5 +279,28 @@ describe('punching out late', () => {
       name: 'Regularize',
       params: { date: '2027-02-08', punchType: 'out', time: '17:00' },
     });
+  });
+});
+
+describe('after an offline punch', () => {
+  const TOAST = RESOURCES.en.punch.saved.offline;
+
+  test('the toast is shown on Home, and not on the next screen', async () => {
+    await confirmPunchIn(await openPunchScreen({}));
+    await act(() => delay(NAVIGATION_GRACE_MS));
+    expect(screen.getByText(TOAST)).toBeOnTheScreen();
+
+    act(() => navigationRef.navigate('PendingUploads'));
+
+    expect(screen.queryByText(TOAST)).toBeNull();
+  });
+
+  test('Upload now says that there is no connection', async () => {
+    await confirmPunchIn(await openPunchScreen({}));
+    await pressButton('1 to upload');
+
+    await pressButton('Upload now');
+
+    expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
   });
 });

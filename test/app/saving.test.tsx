@@ -56,6 +56,30 @@ describe('a task', () => {
     });
   });
 
+  test('takes a progress between the steps', async () => {
+    const { app, path } = await openTask();
+    await pressButton('Progress, 0%');
+    await enterText('Percent done', '37');
+
+    await pressButton('Save');
+
+    await screen.findByText('37%');
+    await app.waitUntilIdle();
+    expect(await app.employee.get(path)).toMatchObject({ progress_pct: 37 });
+  });
+
+  test('returns to its progress after a mistaken Done', async () => {
+    const { app } = await openTask();
+    await pressButton('Increase Progress');
+    await chooseOption('Done');
+    await screen.findByText('100%');
+
+    await chooseOption('In progress');
+
+    await app.waitUntilIdle();
+    expect(await screen.findByText('10%')).toBeOnTheScreen();
+  });
+
   test('is listed offline under a filter that was not opened before', async () => {
     const app = await startApp(server);
     await addTask(app, 'Count the stock');

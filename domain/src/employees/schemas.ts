@@ -50,6 +50,21 @@ export const bankAccountSchema = z
     }),
   );
 
+/** Of the codes in use, only SWIFT's, of 8 or 11 characters, can lack a digit. */
+export function isBankCode(text: string): boolean {
+  const code = compactNumber(text);
+  return (
+    /^[A-Z\d]{3,20}$/i.test(code) &&
+    (/\d/.test(code) || [8, 11].includes(code.length))
+  );
+}
+
+export const BANK_CODE_ISSUE = describeIssue({
+  code: 'invalid_bank_code',
+  message:
+    'Expected an IFSC, SWIFT or sort code of 3 to 20 letters and digits.',
+});
+
 const earlierPeriodsSchema = z.array(
   z.object({ joined_on: dateSchema, left_on: dateSchema }),
 );
@@ -94,7 +109,7 @@ export const employeePatchSchema = z.object({
   date_of_birth: dateSchema.nullish(),
   address: createTextSchema(500).nullish(),
   bank_account: bankAccountSchema.nullish(),
-  bank_code: createTextSchema(20).nullish(),
+  bank_code: createTextSchema(20).refine(isBankCode, BANK_CODE_ISSUE).nullish(),
   site_id: idSchema.nullish(),
   other_site_ids: siteIdsSchema.optional(),
   rostered_only: z.boolean().optional(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Violation } from '../api/errors';
+import type { Employment } from '../employees/employment';
 import { attachmentSchema } from '../media/attachment';
 import { checkClaimAmount, checkClaimDate, checkReceiptCount } from './limits';
 import { claimInputSchema } from './schemas';
@@ -24,7 +25,7 @@ function reportViolation(
  * The claim as the form holds it: a receipt can still be a file on the phone. The
  * two halves are validated apart, so that one attempt reports the issues of both.
  */
-export function createClaimFormSchema(today: string) {
+export function createClaimFormSchema(today: string, employment: Employment) {
   const expenseSchema = claimInputSchema
     .pick({ category: true, amount: true, currency: true, description: true })
     .superRefine((values, context) =>
@@ -35,7 +36,11 @@ export function createClaimFormSchema(today: string) {
     .extend({ receipts: z.array(attachmentSchema) })
     .superRefine((values, context) => {
       const { status, receipts } = values;
-      reportViolation(context, 'date', checkClaimDate(values, today));
+      reportViolation(
+        context,
+        'date',
+        checkClaimDate(values, today, employment),
+      );
       reportViolation(
         context,
         'receipts',

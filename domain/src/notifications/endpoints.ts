@@ -1,5 +1,6 @@
+import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
-import { idParamsSchema } from '../api/fields';
+import { idParamsSchema, idSchema } from '../api/fields';
 import { createPageSchema, pageQuerySchema } from '../api/pagination';
 import {
   deviceTokenSchema,
@@ -26,6 +27,15 @@ export const notificationEndpoints = {
     admitsLeavers: true,
     changes: ['notification'],
     params: idParamsSchema,
+  }),
+  markSelectedRead: defineEndpoint({
+    method: 'POST',
+    path: '/notifications/read',
+    summary: 'Mark only the given notifications as read',
+    access: 'employee',
+    admitsLeavers: true,
+    changes: ['notification'],
+    body: z.object({ ids: z.array(idSchema).min(1).max(100) }),
   }),
   registerDeviceToken: defineEndpoint({
     method: 'PUT',

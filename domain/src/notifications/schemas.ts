@@ -38,6 +38,7 @@ export const notificationSchema = z
       'recounted',
       'reimbursed',
       'rejected',
+      'reopened',
       'repaid',
       'replied',
       'resolved',

@@ -1,18 +1,20 @@
 import { z } from 'zod';
 import { createTextSchema, dateSchema } from '../api/fields';
 import {
+  BANK_CODE_ISSUE,
   bankAccountSchema,
   employeeSchema,
   fullNameSchema,
+  isBankCode,
   phoneSchema,
 } from '../employees/schemas';
 import { mediaPathSchema } from '../media/schemas';
 import { compactNumber } from '../text/compact-number';
 
 /** IFSC, SWIFT or sort code; empty for none. */
-export const bankCodeSchema = createTextSchema(20, 0).overwrite(text =>
-  compactNumber(text).toUpperCase(),
-);
+export const bankCodeSchema = createTextSchema(20, 0)
+  .overwrite(text => compactNumber(text).toUpperCase())
+  .refine(code => code === '' || isBankCode(code), BANK_CODE_ISSUE);
 
 /** The stored details that a form starts from, with `bank_account` masked. */
 const storedDetailsSchema = employeeSchema.pick({

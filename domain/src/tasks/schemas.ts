@@ -19,7 +19,7 @@ export const taskStatusSchema = z.enum([
 
 export type TaskStatus = z.infer<typeof taskStatusSchema>;
 
-const taskStateSchema = z.object({
+export const taskStateSchema = z.object({
   status: taskStatusSchema,
   progress_pct: z.number().int().min(0).max(COMPLETE_PROGRESS_PCT),
 });
@@ -35,9 +35,11 @@ export const taskSchema = taskStateSchema
     title: z.string(),
     description: z.string(),
     due_date: dateSchema.nullable(),
+    /** What reopening a done task restores. */
+    progress_before_done_pct: z.number().int().nullable(),
     /** The sum of all of the task's time logs. */
     logged_minutes: z.number().int(),
-    /** The employee has not opened the task since it was assigned or an admin commented. */
+    /** The employee has not opened the task since an admin assigned, reopened, rewrote or commented on it. */
     unread: z.boolean(),
     created_at: instantSchema,
   })

@@ -1,22 +1,32 @@
 import type { Violation } from '../api/errors';
 import { COMPLETE_PROGRESS_PCT, type Task, type TaskState } from './schemas';
 
-export const INITIAL_TASK_STATE: TaskState = {
+type StoredTaskState = Pick<Task, keyof TaskState | 'progress_before_done_pct'>;
+
+export const INITIAL_TASK_STATE: StoredTaskState = {
   status: 'todo',
   progress_pct: 0,
+  progress_before_done_pct: null,
 };
 
-/** A done task is at 100%. Progress never changes the status. */
+/**
+ * A done task is at 100%, and returns to its earlier progress when it is
+ * reopened. Progress never changes the status.
+ */
 export function applyTaskStatePatch(
-  current: TaskState,
+  current: StoredTaskState,
   patch: Partial<TaskState>,
-): TaskState {
-  const { status = current.status, progress_pct = current.progress_pct } =
-    patch;
-  return {
-    status,
-    progress_pct: status === 'done' ? COMPLETE_PROGRESS_PCT : progress_pct,
-  };
+): StoredTaskState {
+  const earlierPct = current.progress_before_done_pct ?? current.progress_pct;
+  const { status = current.status, progress_pct = earlierPct } = patch;
+  if (status === 'done') {
+    return {
+      status,
+      progress_pct: COMPLETE_PROGRESS_PCT,
+      progress_before_done_pct: earlierPct,
+    };
+  }
+  return { status, progress_pct, progress_before_done_pct: null };
 }
 
 export function findTaskStateViolation(

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../../themes/create-themed-styles';
 import { radii, spacing } from '../../themes/metrics';
+import { LinkedText } from '../text/LinkedText';
 import { Text } from '../text/Text';
 
 interface MessageBubbleProps {
@@ -13,13 +14,11 @@ interface MessageBubbleProps {
 export function MessageBubble({ body, caption, isOwn }: MessageBubbleProps) {
   const styles = useStyles();
   return (
-    <View accessible style={isOwn ? styles.ownMessage : styles.otherMessage}>
+    <View style={isOwn ? styles.ownMessage : styles.otherMessage}>
       <View
         style={[styles.bubble, isOwn ? styles.ownBubble : styles.otherBubble]}
       >
-        <Text selectable color={isOwn ? 'onAccent' : 'text'}>
-          {body}
-        </Text>
+        <LinkedText text={body} color={isOwn ? 'onAccent' : undefined} />
       </View>
       <Text variant="caption" color="muted">
         {caption}

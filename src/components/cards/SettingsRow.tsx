@@ -59,6 +59,6 @@ export function SettingsRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingVertical: spacing.xs },
   value: { maxWidth: '40%' },
 });

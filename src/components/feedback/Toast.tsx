@@ -1,50 +1,53 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useScreenReaderAlert } from '../../hooks/feedback/useScreenReaderAlert';
+import { createContext, useContext } from 'react';
+import { View } from 'react-native';
 import type { ToastTone } from '../../hooks/feedback/useToast';
 import { createThemedStyles } from '../../themes/create-themed-styles';
-import { radii, sizes, spacing, TAB_BAR_CLEARANCE } from '../../themes/metrics';
+import { radii, sizes, spacing } from '../../themes/metrics';
 import { IconText } from '../text/IconText';
+import { IsCoveredContext } from './IsCoveredContext';
 
-export interface ToastProps {
+export interface ToastContent {
   message: string;
   tone: ToastTone;
 }
 
-/** Shown above the keyboard, and above the tab bar or a pinned button. */
-export function Toast({ message, tone }: ToastProps) {
+export const CurrentToastContext = createContext<ToastContent | null>(null);
+
+interface ToastProps {
+  /** How much of the parent's bottom the home bar and the tab bar cover. */
+  bottomInset: number;
+}
+
+/** The current toast, at the bottom of a screen's body and so above its footer. */
+export function Toast({ bottomInset }: ToastProps) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  useScreenReaderAlert(message);
+  const toast = useContext(CurrentToastContext);
+  const isCovered = useContext(IsCoveredContext);
+  if (!toast || isCovered) {
+    return null;
+  }
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[StyleSheet.absoluteFill, styles.container]}
-    >
-      <View
-        role="status"
-        style={[
-          styles.toast,
-          { marginBottom: bottom + TAB_BAR_CLEARANCE + spacing.sm },
-        ]}
-      >
+    <View style={[styles.container, { bottom: bottomInset + spacing.sm }]}>
+      <View role="status" style={styles.toast}>
         <IconText
-          icon={tone === 'good' ? CircleCheck : CircleAlert}
-          iconColor={tone}
-          text={message}
+          icon={toast.tone === 'good' ? CircleCheck : CircleAlert}
+          iconColor={toast.tone}
+          text={toast.message}
         />
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
     alignItems: 'center',
-    justifyContent: 'flex-end',
     paddingHorizontal: spacing.gutter,
     pointerEvents: 'none',
   },

@@ -16,7 +16,7 @@ export function OptionRow({ option, isSelected, onPress }: OptionRowProps) {
       role="radio"
       aria-checked={isSelected}
       label={option.label}
-      description={option.detail}
+      description={option.description ?? option.detail}
       accessory={isSelected ? <Icon icon={Check} color="good" /> : null}
       isDisabled={option.isDisabled}
       onPress={onPress}

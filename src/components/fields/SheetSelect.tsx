@@ -3,13 +3,31 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../feedback/BottomSheet';
 import { Text } from '../text/Text';
-import type { SelectProps } from './field-props';
+import type { Option, SelectProps } from './field-props';
 import { OptionList } from './OptionList';
 import { PickerButton } from './PickerButton';
 import { TextBox } from './TextBox';
 
 interface SheetSelectProps extends SelectProps {
   isSearchable: boolean;
+}
+
+/** Without letter case and Latin accents, so that "dolar" finds "Dólar". */
+function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+function matchesSearch(option: Option, searchText: string): boolean {
+  const { label, description, keywords } = option;
+  const optionText = normalizeSearchText(
+    [label, description, keywords].join(' '),
+  );
+  return normalizeSearchText(searchText)
+    .split(' ')
+    .every(word => optionText.includes(word));
 }
 
 export function SheetSelect({
@@ -24,9 +42,8 @@ export function SheetSelect({
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const searchTerm = searchText.trim().toLowerCase();
   const matchingOptions = options.filter(option =>
-    option.label.toLowerCase().includes(searchTerm),
+    matchesSearch(option, searchText),
   );
 
   function openSheet() {

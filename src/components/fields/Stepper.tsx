@@ -1,11 +1,14 @@
 import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useChangeAnnouncement } from '../../hooks/feedback/useChangeAnnouncement';
-import { spacing } from '../../themes/metrics';
+import { sizes, spacing } from '../../themes/metrics';
 import { clampNumber } from '../../utils/clamp';
 import { IconButton } from '../buttons/IconButton';
+import { Touchable } from '../buttons/Touchable';
+import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 import { useInputStyles } from './useInputStyles';
 
@@ -18,6 +21,8 @@ export interface StepperProps {
   /** Adds the unit, as in "3 months". */
   formatValue?(value: number): string;
   onChange(value: number): void;
+  /** Makes the value a button, for entering one between the steps. */
+  onValuePress?(): void;
 }
 
 export function Stepper({
@@ -28,10 +33,17 @@ export function Stepper({
   step = 1,
   formatValue = String,
   onChange,
+  onValuePress,
 }: StepperProps) {
   const { t } = useTranslation();
   const inputStyles = useInputStyles();
   useChangeAnnouncement(formatValue(value));
+  const valueText = (
+    <Text variant="input" weight="medium" align="center" style={styles.text}>
+      {formatValue(value)}
+    </Text>
+  );
+
   return (
     <View style={[inputStyles.box, inputStyles.row, styles.stepper]}>
       <IconButton
@@ -40,9 +52,18 @@ export function Stepper({
         isDisabled={value <= min}
         onPress={() => onChange(clampNumber(value - step, min, max))}
       />
-      <Text variant="input" weight="medium" align="center" style={styles.value}>
-        {formatValue(value)}
-      </Text>
+      {onValuePress ? (
+        <Touchable
+          aria-label={`${label}, ${formatValue(value)}`}
+          onPress={onValuePress}
+          style={styles.value}
+        >
+          {valueText}
+          <Icon icon={Pencil} color="muted" size={sizes.iconSmall} />
+        </Touchable>
+      ) : (
+        <View style={styles.value}>{valueText}</View>
+      )}
       <IconButton
         icon={Plus}
         label={t('fields.increase', { label })}
@@ -55,5 +76,12 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { paddingHorizontal: spacing.xs },
-  value: { flex: 1 },
+  value: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  text: { flexShrink: 1 },
 });

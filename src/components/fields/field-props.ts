@@ -14,6 +14,10 @@ export interface Option<Value extends string = string> {
   label: string;
   /** Secondary text in a dropdown, such as a remaining balance. */
   detail?: string;
+  /** Secondary text in the open list only. */
+  description?: string;
+  /** Text that a search matches, though it is not shown. */
+  keywords?: string;
   isDisabled?: boolean;
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { createThemedStyles } from '../../themes/create-themed-styles';
+import { Toast } from '../feedback/Toast';
 import { ScreenHeader } from './ScreenHeader';
 import { useScreenLayout } from './useScreenLayout';
 
@@ -42,7 +43,10 @@ export function Screen({
         <ScreenHeader title={title} action={headerAction} />
       )}
       {banner}
-      <View style={styles.body}>{children}</View>
+      <View style={styles.body}>
+        {children}
+        <Toast bottomInset={layout.contentInset} />
+      </View>
       {footer ? <View style={layout.footerStyle}>{footer}</View> : null}
     </KeyboardAvoidingView>
   );

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../themes/metrics';
@@ -16,11 +16,16 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, action }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [canGoBack, setCanGoBack] = useState(navigation.canGoBack);
+  // `canGoBack` answers for the top screen, so it is wrong while this one is covered.
+  useFocusEffect(
+    useCallback(() => setCanGoBack(navigation.canGoBack()), [navigation]),
+  );
 
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        {navigation.canGoBack() && (
+        {canGoBack && (
           <IconButton
             icon={ArrowLeft}
             label={t('actions.back')}

@@ -15,6 +15,7 @@ export function useScreenLayout(hasFooter: boolean) {
 
   return {
     isInsideTabs,
+    contentInset,
     // The footer's bottom inset is empty, so the keyboard may cover it.
     keyboardOffset: screenTop - footerInset,
     pageStyle: {

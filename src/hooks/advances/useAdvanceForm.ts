@@ -2,7 +2,7 @@ import { advanceEndpoints } from '@muster/domain/advances/endpoints';
 import { createCappedAdvanceSchema } from '@muster/domain/advances/limits';
 import type { AdvanceCap, NewAdvance } from '@muster/domain/advances/schemas';
 import { splitIntoInstalments } from '@muster/domain/money/arithmetic';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScreenRoute } from '../../types/navigation';
@@ -11,7 +11,10 @@ import { useZodForm } from '../forms/useZodForm';
 
 const DEFAULT_REPAYMENT_MONTHS = 3;
 
-export function useAdvanceForm(cap: AdvanceCap) {
+export function useAdvanceForm(
+  cap: AdvanceCap,
+  pendingAdvanceId: string | null,
+) {
   const { t } = useTranslation('advances');
   const { clientId, createRecord } = useCreate(advanceEndpoints.createAdvance);
   const [advanceId] = useState(clientId);
@@ -25,6 +28,13 @@ export function useAdvanceForm(cap: AdvanceCap) {
     control: form.control,
     name: ['amount', 'months'],
   });
+
+  // A refusal because of a pending advance ends with that advance's decision.
+  useEffect(() => {
+    if (pendingAdvanceId === null) {
+      form.clearErrors('root');
+    }
+  }, [form, pendingAdvanceId]);
 
   async function requestAdvance(body: NewAdvance): Promise<ScreenRoute> {
     await createRecord({ body }, t('form.sent'));

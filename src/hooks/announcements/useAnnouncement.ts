@@ -1,4 +1,5 @@
 import { announcementEndpoints } from '@muster/domain/announcements/endpoints';
+import { clearAnnouncements } from '../../services/notifications/clear-notifications';
 import { useListedRecord } from '../api/useListedRecord';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useReadMark } from '../api/useReadMark';
@@ -9,7 +10,7 @@ const { getAnnouncement, listAnnouncements } = announcementEndpoints;
 
 /** Reads an announcement, and marks it as read. */
 export function useAnnouncement(id: string) {
-  const { readMarks } = useServices();
+  const services = useServices();
   const { data: home, dataUpdatedAt } = useHome();
   const latest = home?.latest_announcement;
   const query = useListedRecord(
@@ -18,8 +19,9 @@ export function useAnnouncement(id: string) {
     usePagedQuery(listAnnouncements, { query: {} }, { enabled: false }),
     { data: latest ? [latest] : [], dataUpdatedAt },
   );
-  useReadMark(query.data?.read === false ? id : undefined, () =>
-    readMarks.addMark({ entity: 'announcement', id }),
-  );
+  useReadMark(query.data?.read === false ? id : undefined, () => {
+    clearAnnouncements(services, [id]);
+    services.readMarks.addMark({ entity: 'announcement', id });
+  });
   return query;
 }

@@ -16,7 +16,8 @@ export function useClaimDraft(claim: ExpenseClaim | undefined) {
   const navigation = useNavigation();
   const routeKey = useRoute().key;
   const today = useToday();
-  const { currency, expense_categories: categories } = useProfile().company;
+  const profile = useProfile();
+  const { currency, expense_categories: categories } = profile.company;
   const isKept = useRef(false);
   const [id] = useState(
     () =>
@@ -25,7 +26,10 @@ export function useClaimDraft(claim: ExpenseClaim | undefined) {
         ?.id ??
       createUuid(),
   );
-  const schema = useMemo(() => createClaimFormSchema(today), [today]);
+  const schema = useMemo(
+    () => createClaimFormSchema(today, profile),
+    [today, profile],
+  );
   const savedValues = useMemo(
     () => ({
       status: 'submitted' as const,

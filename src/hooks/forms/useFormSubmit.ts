@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import {
   get,
   useFormState,
@@ -26,10 +27,21 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   form: ZodForm<Input, Output>,
   onSubmit: (values: Output) => Promise<unknown>,
 ): FormSubmission {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const showHiddenFailure = useHiddenFailureToast();
   const getErrorMessage = useErrorMessage();
   const { errors, isSubmitting } = useFormState({ control: form.control });
+  const { clearErrors, watch } = form;
+
+  // A refusal describes the values that were sent, in the language of that time.
+  useEffect(() => {
+    clearErrors('root');
+    return watch((_values, { type }) => {
+      if (type === 'change') {
+        clearErrors('root');
+      }
+    }).unsubscribe;
+  }, [clearErrors, watch, i18n.language]);
 
   async function submitValues(values: Output) {
     try {

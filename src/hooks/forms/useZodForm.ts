@@ -1,16 +1,18 @@
 import { toNestErrors } from '@hookform/resolvers';
 import type { i18n as I18n } from 'i18next';
+import { useEffect } from 'react';
 import {
   useForm,
   type DefaultValues,
   type FieldError,
+  type FieldPath,
   type FieldValues,
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { translateIssue } from '../../i18n/translate-issue';
+import { isSafeIntegerIssue, translateIssue } from '../../i18n/translate-issue';
 
 /**
  * Error key of an issue without a path. It cannot be `root`, which
@@ -35,7 +37,13 @@ function createResolver<Input extends FieldValues, Output>(
       return { values: result.data, errors: {} };
     }
     const errorsByPath: Record<string, FieldError> = {};
-    for (const issue of result.error.issues) {
+    const { issues } = result.error;
+    // A field shows its first issue, and its own limit says more than the type's.
+    const orderedIssues = [
+      ...issues.filter(issue => !isSafeIntegerIssue(issue)),
+      ...issues.filter(isSafeIntegerIssue),
+    ];
+    for (const issue of orderedIssues) {
       errorsByPath[issue.path.join('.') || FORM_ISSUE_KEY] ??= {
         type: issue.code,
         message: translateIssue(i18n, issue),
@@ -45,11 +53,28 @@ function createResolver<Input extends FieldValues, Output>(
   };
 }
 
+/** Validates again only the fields that show an error. */
+export function revalidateFields<Input extends FieldValues, Output>(
+  form: ZodForm<Input, Output>,
+): void {
+  const names = Object.keys(form.getValues()) as FieldPath<Input>[];
+  const invalidNames = names.filter(name => form.getFieldState(name).invalid);
+  if (invalidNames.length > 0) {
+    void form.trigger(invalidNames);
+  }
+}
+
 /** A form that `schema` validates on submit, and on every change after that. */
 export function useZodForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
 ): ZodForm<Input, Output> {
   const { i18n } = useTranslation();
-  return useForm({ defaultValues, resolver: createResolver(schema, i18n) });
+  const form = useForm({
+    defaultValues,
+    resolver: createResolver(schema, i18n),
+  });
+  // An error holds its message in the language of its time.
+  useEffect(() => revalidateFields(form), [form, i18n.language]);
+  return form;
 }

@@ -1,4 +1,7 @@
-import type { Notification } from '@muster/domain/notifications/schemas';
+import {
+  notificationSchema,
+  type Notification,
+} from '@muster/domain/notifications/schemas';
 import type { PressData } from '../../services/notifications/notification-data';
 import type { RootStackParamList } from '../../types/navigation';
 
@@ -7,15 +10,31 @@ interface Route {
   params?: { month: string } | { id: string };
 }
 
-const DETAIL_SCREENS = {
-  advance: 'AdvanceDetail',
-  expense_claim: 'ExpenseDetail',
-  leave_request: 'LeaveDetail',
-  leave_type: 'LeaveStatement',
-  payslip: 'PayslipDetail',
-  task: 'TaskDetail',
-  ticket: 'TicketThread',
-} as const;
+/** With `takesId`, the screen shows one record; otherwise it shows them all. */
+const SCREENS_BY_ENTITY: Record<
+  Notification['entity'],
+  { name: Route['name']; takesId?: true }
+> = {
+  advance: { name: 'AdvanceDetail', takesId: true },
+  employee: { name: 'PersonalDetails' },
+  expense_claim: { name: 'ExpenseDetail', takesId: true },
+  leave_request: { name: 'LeaveDetail', takesId: true },
+  leave_type: { name: 'LeaveStatement', takesId: true },
+  payslip: { name: 'PayslipDetail', takesId: true },
+  plan_change: { name: 'Roster' },
+  regularization: { name: 'Regularizations' },
+  session: { name: 'Sessions' },
+  task: { name: 'TaskDetail', takesId: true },
+  ticket: { name: 'TicketThread', takesId: true },
+  timesheet: { name: 'Timesheet' },
+};
+
+/** The entity whose notifications open the screen `routeName`. */
+export function findNotifiedEntity(routeName: string) {
+  return notificationSchema.shape.entity.options.find(
+    entity => SCREENS_BY_ENTITY[entity].name === routeName,
+  );
+}
 
 export function getRecordRoute({
   entity,
@@ -26,20 +45,8 @@ export function getRecordRoute({
   if (event === 'retracted') {
     return { name: 'Notifications' };
   }
-  switch (entity) {
-    case 'employee':
-      return { name: 'PersonalDetails' };
-    case 'plan_change':
-      return { name: 'Roster' };
-    case 'regularization':
-      return { name: 'Regularizations' };
-    case 'session':
-      return { name: 'Sessions' };
-    case 'timesheet':
-      return { name: 'Timesheet' };
-    default:
-      return { name: DETAIL_SCREENS[entity], params: { id: record_id } };
-  }
+  const { name, takesId } = SCREENS_BY_ENTITY[entity];
+  return takesId ? { name, params: { id: record_id } } : { name };
 }
 
 export function getPressRoute(data: PressData): Route {

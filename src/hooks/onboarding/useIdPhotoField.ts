@@ -1,20 +1,52 @@
+import type { Attachment } from '@muster/domain/media/attachment';
 import {
   ACCEPTED_MIME_TYPES,
   MAX_MEDIA_BYTES,
 } from '@muster/domain/media/schemas';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PickedFile } from '../../device/pickers';
-import { importAttachment } from '../../services/media/attachments';
-import { useDevice } from '../app/useDevice';
+import { hasStatus } from '../../services/http/api-error';
+import {
+  buildUploadQuery,
+  importAttachment,
+} from '../../services/media/attachments';
+import { useServices } from '../app/useServices';
+import { useHiddenFailureToast } from '../forms/useSaveToast';
 import { useFilePicker } from '../media/useFilePicker';
 import { useOnboardingFormContext } from './useOnboardingForm';
 
 export function useIdPhotoField() {
-  const { t } = useTranslation('onboarding');
-  const { files } = useDevice();
-  const { control, setError } = useOnboardingFormContext();
+  const { t } = useTranslation(['onboarding', 'common']);
+  const services = useServices();
+  const { files } = services.device;
+  const showHiddenFailure = useHiddenFailureToast();
+  const { control, getValues } = useOnboardingFormContext();
   const { field, fieldState } = useController({ control, name: 'idPhoto' });
+  const [rejectionMessage, setRejectionMessage] = useState<string>();
+
+  /** Drops `photo` if the server refuses it. After any other failure, Send uploads it. */
+  async function uploadPhoto(photo: Attachment): Promise<void> {
+    try {
+      await services.queryClient.fetchQuery(
+        buildUploadQuery(services, 'id_doc', photo),
+      );
+    } catch (error) {
+      const isCurrent = getValues('idPhoto')?.path === photo.path;
+      if (isCurrent && hasStatus(error, 413, 415)) {
+        field.onChange(null);
+        setRejectionMessage(
+          t(
+            hasStatus(error, 413)
+              ? 'common:errors.image_too_large'
+              : 'identity.damaged',
+          ),
+        );
+        showHiddenFailure(error);
+      }
+    }
+  }
 
   async function setPhoto([file]: PickedFile[]): Promise<void> {
     if (!file) {
@@ -23,10 +55,11 @@ export function useIdPhotoField() {
     const isAccepted =
       ACCEPTED_MIME_TYPES.id_doc.includes(file.mime) &&
       file.sizeBytes <= MAX_MEDIA_BYTES;
+    setRejectionMessage(isAccepted ? undefined : t('identity.unsupported'));
     if (isAccepted) {
-      field.onChange(await importAttachment(files, file));
-    } else {
-      setError('idPhoto', { message: t('identity.unsupported') });
+      const photo = await importAttachment(files, file);
+      field.onChange(photo);
+      void uploadPhoto(photo);
     }
     await files.deleteTemporaryFile(file.uri);
   }
@@ -38,6 +71,6 @@ export function useIdPhotoField() {
     picker,
     errorMessage: picker.hasFailed
       ? t('identity.pickerFailed')
-      : fieldState.error?.message,
+      : (rejectionMessage ?? fieldState.error?.message),
   };
 }

@@ -10,13 +10,8 @@ import { toOnboardingInput } from '../../services/onboarding/onboarding-draft';
 import { useToday } from '../app/useToday';
 import { useProfile } from '../auth/useProfile';
 import { useDraftForm } from '../drafts/useDraftForm';
-import {
-  findFirstInvalidStep,
-  INPUT_STEPS,
-  type Step,
-} from './onboarding-steps';
-
-const FIELD_NAMES = Object.values(INPUT_STEPS).flatMap(step => step.fields);
+import { revalidateFields } from '../forms/useZodForm';
+import { findFirstInvalidStep, type Step } from './onboarding-steps';
 
 /** The one form that all steps share. Each change is stored as the draft. */
 export function useOnboardingForm() {
@@ -47,9 +42,7 @@ export function useOnboardingForm() {
     () =>
       form.watch((_values, { type }) => {
         if (type === 'change') {
-          void form.trigger(
-            FIELD_NAMES.filter(name => form.getFieldState(name).invalid),
-          );
+          revalidateFields(form);
         }
       }).unsubscribe,
     [form],

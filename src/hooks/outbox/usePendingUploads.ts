@@ -35,7 +35,6 @@ export function usePendingUploads() {
     needsAttention: unreadableCount > 0 || punches.some(isRefused),
     isUploading,
     errorCode,
-    retryUpload: outbox.flush,
     dismissUnreadablePunches: outbox.removeUnreadablePunches,
     dismissRefusedPunch: (id: string) =>
       outbox.removeAnsweredPunches(punch => punch.record.id === id),

@@ -22,7 +22,7 @@ export function useTaskState(task: Task) {
   });
 
   return {
-    state: pendingPatches.reduce<TaskState>(applyTaskStatePatch, task),
+    state: pendingPatches.reduce(applyTaskStatePatch, task),
     updateState: (body: TaskPatch) =>
       sendWrite(services, updateTask, { params, body }),
   };

@@ -1,11 +1,12 @@
 import { ticketEndpoints } from '@muster/domain/tickets/endpoints';
+import type { Ticket } from '@muster/domain/tickets/schemas';
 import { combineEmbeddedList } from '../api/embedded-list';
 import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useReadMark } from '../api/useReadMark';
 
-/** Reads a ticket with its messages, and marks its replies as read. */
+/** Reads a ticket with its messages. */
 export function useTicketThread(id: string) {
   const params = { id };
   const ticketQuery = useApiQuery(ticketEndpoints.getTicket, { params });
@@ -14,10 +15,6 @@ export function useTicketThread(id: string) {
     ticketEndpoints.listMessages,
     { params, query: {} },
     { enabled: Boolean(ticket?.messages_next_cursor) },
-  );
-  const { mutate: markRead } = useApiMutation(ticketEndpoints.markRead);
-  useReadMark(ticket?.unread_count ? id : undefined, () =>
-    markRead({ params }),
   );
 
   return {
@@ -28,4 +25,16 @@ export function useTicketThread(id: string) {
       messagePages,
     ),
   };
+}
+
+/** Marks the ticket's replies as read while the newest one is in view. */
+export function useTicketReadMark(
+  ticket: Ticket,
+  isNewestInView: boolean,
+): void {
+  const { mutate: markRead } = useApiMutation(ticketEndpoints.markRead);
+  const isSeen = isNewestInView && ticket.unread_count > 0;
+  useReadMark(isSeen ? ticket.id : undefined, id =>
+    markRead({ params: { id } }),
+  );
 }

@@ -32,7 +32,10 @@ export function AdvanceForm({
   const { t } = useTranslation('advances');
   const { formatMonth } = useFormat();
   const navigation = useNavigation();
-  const { form, advanceId, instalments, requestAdvance } = useAdvanceForm(cap);
+  const { form, advanceId, instalments, requestAdvance } = useAdvanceForm(
+    cap,
+    pendingAdvanceId,
+  );
 
   return (
     <FormScreen title={t('request')} form={form} onSubmit={requestAdvance}>

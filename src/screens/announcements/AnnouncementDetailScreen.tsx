@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from '../../components/cards/Divider';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { IconText } from '../../components/text/IconText';
+import { LinkedText } from '../../components/text/LinkedText';
 import { Text } from '../../components/text/Text';
 import { useAnnouncement } from '../../hooks/announcements/useAnnouncement';
 import { useProfile } from '../../hooks/auth/useProfile';
@@ -35,9 +36,7 @@ export function AnnouncementDetailScreen({
             })}
           />
           <Divider />
-          <Text selectable variant="input">
-            {announcement.body}
-          </Text>
+          <LinkedText variant="input" text={announcement.body} />
         </>
       )}
     </DetailScreen>

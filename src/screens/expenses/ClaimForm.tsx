@@ -1,5 +1,4 @@
 import type { ExpenseClaim } from '@muster/domain/expenses/schemas';
-import { CURRENCY_CODES } from '@muster/domain/money/currency';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,32 +7,20 @@ import { Notice } from '../../components/feedback/Notice';
 import { AmountField } from '../../components/fields/AmountField';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { DropdownField } from '../../components/fields/DropdownField';
-import type { Option } from '../../components/fields/field-props';
 import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { useToday } from '../../hooks/app/useToday';
 import { useProfile } from '../../hooks/auth/useProfile';
 import { useClaimForm } from '../../hooks/expenses/useClaimForm';
+import { useCurrencyOptions } from '../../hooks/expenses/useCurrencyOptions';
 import { useCategoryLabel } from '../../hooks/format/useCategoryLabel';
 import { spacing } from '../../themes/metrics';
 import { DiscardDraftButton } from './DiscardDraftButton';
 import { ReceiptsField } from './ReceiptsField';
 
-/** Listed after the company's currency and before the alphabetical rest. */
-const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP'];
-
 interface ClaimFormProps {
   draft?: ExpenseClaim;
-}
-
-function listCurrencyOptions(companyCurrency: string): Option[] {
-  const codes = new Set([
-    companyCurrency,
-    ...COMMON_CURRENCIES,
-    ...CURRENCY_CODES,
-  ]);
-  return [...codes].map(code => ({ value: code, label: code }));
 }
 
 export function ClaimForm({ draft }: ClaimFormProps) {
@@ -42,6 +29,7 @@ export function ClaimForm({ draft }: ClaimFormProps) {
   const today = useToday();
   const isOnline = useIsOnline();
   const getCategoryLabel = useCategoryLabel('expenses');
+  const currencyOptions = useCurrencyOptions();
   const claimForm = useClaimForm(draft);
   const { form, isSubmitting, isSavingDraft } = claimForm;
   const { control } = form;
@@ -94,7 +82,7 @@ export function ClaimForm({ draft }: ClaimFormProps) {
             control={control}
             name="currency"
             label={t('form.currency')}
-            options={listCurrencyOptions(company.currency)}
+            options={currencyOptions}
           />
         </View>
       </View>

@@ -43,6 +43,7 @@ const TONES_BY_EVENT: Record<Notification['event'], Tone> = {
   recounted: 'neutral',
   reimbursed: 'good',
   rejected: 'bad',
+  reopened: 'waiting',
   repaid: 'good',
   replied: 'neutral',
   resolved: 'good',

@@ -3,11 +3,8 @@ import { TextButton } from '../../components/buttons/TextButton';
 import { FormError } from '../../components/feedback/FormError';
 import { Notice } from '../../components/feedback/Notice';
 import type { PunchFlow } from '../../hooks/punch/usePunchFlow';
-import {
-  LOCATION_CHECK_STATES,
-  SELFIE_CHECK_STATES,
-  isBlocking,
-} from './check-states';
+import { findBlockingCheck } from './check-states';
+import { ChecksCard } from './ChecksCard';
 import { NextStepButton } from './NextStepButton';
 
 interface PunchFooterProps {
@@ -15,18 +12,18 @@ interface PunchFooterProps {
   onRegularize(): void;
 }
 
-/** The button is last, so that a message appearing above it never moves it. */
+/**
+ * Pins whatever blocks the punch, since the camera can fill a small screen. The
+ * button is last, so that a message appearing above it never moves it.
+ */
 export function PunchFooter({ flow, onRegularize }: PunchFooterProps) {
   const { t } = useTranslation('punch');
-  const selfieState = SELFIE_CHECK_STATES[flow.selfieCheck.status];
-  const locationState = LOCATION_CHECK_STATES[flow.locationCheck.status];
-  const isBlocked =
-    flow.hasSaveFailed ||
-    (flow.needsSelfie && isBlocking(selfieState)) ||
-    (flow.needsLocation && isBlocking(locationState));
+  const blockingCheck = findBlockingCheck(flow);
+  const isBlocked = flow.hasSaveFailed || blockingCheck !== null;
 
   return (
     <>
+      {blockingCheck && <ChecksCard flow={flow} checkNames={[blockingCheck]} />}
       {flow.isObsolete && (
         <Notice tone="waiting" message={t(`obsolete.${flow.type}`)} />
       )}

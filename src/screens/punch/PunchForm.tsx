@@ -2,7 +2,6 @@ import type { PunchType } from '@muster/domain/punches/schemas';
 import { toLocalTime } from '@muster/domain/time/zone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../components/cards/Card';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { useNow } from '../../hooks/app/useNow';
@@ -15,12 +14,12 @@ import { createThemedStyles } from '../../themes/create-themed-styles';
 import { spacing } from '../../themes/metrics';
 import { scaleSize } from '../../themes/scale';
 import type { ScreenProps } from '../../types/navigation';
+import { findBlockingCheck, type CheckName } from './check-states';
+import { ChecksCard } from './ChecksCard';
 import { LateOutDialog } from './LateOutDialog';
-import { LocationRow } from './LocationRow';
 import { PunchClock } from './PunchClock';
 import { PunchFooter } from './PunchFooter';
 import { SelfiePreview } from './SelfiePreview';
-import { SelfieRow } from './SelfieRow';
 import { SiteDiagram } from './SiteDiagram';
 
 interface PunchFormProps extends Pick<ScreenProps<'Punch'>, 'navigation'> {
@@ -49,6 +48,9 @@ export function PunchForm({
     isPaused: prompt !== null,
     onSaved: returnToHome,
   });
+  const checkNames: CheckName[] = flow.needsSelfie
+    ? ['selfie', 'location']
+    : ['location'];
 
   function returnToHome(): void {
     showToast(t(isOnline ? `saved.${flow.type}` : 'saved.offline'));
@@ -87,14 +89,10 @@ export function PunchForm({
         )}
       </View>
       <PunchClock mode={flow.mode} />
-      <Card style={styles.checks}>
-        {flow.needsSelfie && <SelfieRow status={flow.selfieCheck.status} />}
-        <LocationRow
-          check={flow.locationCheck}
-          siteMatch={flow.siteMatch}
-          isRequired={flow.needsLocation}
-        />
-      </Card>
+      <ChecksCard
+        flow={flow}
+        checkNames={checkNames.filter(name => name !== findBlockingCheck(flow))}
+      />
       {prompt && (
         <LateOutDialog
           prompt={prompt}
@@ -122,5 +120,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   // A shorter viewfinder would crop the face.
   viewfinder: { minHeight: scaleSize(250) },
-  checks: { gap: spacing.md },
 }));

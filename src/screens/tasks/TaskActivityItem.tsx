@@ -4,7 +4,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/cards/ListCard';
-import { Text } from '../../components/text/Text';
+import { LinkedText } from '../../components/text/LinkedText';
 import { useFormat } from '../../hooks/format/useFormat';
 
 export type TaskActivity = TaskComment | TimeLog;
@@ -29,7 +29,7 @@ export function TaskActivityItem({ item }: TaskActivityItemProps) {
         title={t(`author.${item.author_role}`)}
         caption={formatDateTime(item.created_at)}
       >
-        <Text selectable>{item.body}</Text>
+        <LinkedText text={item.body} />
       </ListCard>
     );
   }

@@ -1,5 +1,6 @@
 import type { Task } from '@muster/domain/tasks/schemas';
 import { StyleSheet, View } from 'react-native';
+import { LinkedText } from '../../components/text/LinkedText';
 import { Text } from '../../components/text/Text';
 import { useIsApproved } from '../../hooks/auth/useIsApproved';
 import { spacing } from '../../themes/metrics';
@@ -20,7 +21,7 @@ export function TaskOverview({ task }: TaskOverviewProps) {
           {task.title}
         </Text>
         <TaskDueDate task={task} variant="body" />
-        {task.description ? <Text selectable>{task.description}</Text> : null}
+        {task.description ? <LinkedText text={task.description} /> : null}
       </View>
       <TaskStateEditor task={task} isReadOnly={isReadOnly} />
       <TaskTimeCard task={task} isReadOnly={isReadOnly} />

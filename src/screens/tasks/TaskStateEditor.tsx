@@ -4,15 +4,18 @@ import {
   type Task,
   type TaskState,
 } from '@muster/domain/tasks/schemas';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '../../components/charts/ProgressBar';
+import { BottomSheet } from '../../components/feedback/BottomSheet';
 import { Field } from '../../components/fields/Field';
 import { OptionPill } from '../../components/fields/OptionPill';
 import { Stepper } from '../../components/fields/Stepper';
 import { useToast } from '../../hooks/feedback/useToast';
 import { useErrorMessage } from '../../hooks/format/useErrorMessage';
 import { useTaskState } from '../../hooks/tasks/useTaskState';
+import { ProgressForm } from './ProgressForm';
 import { TASK_TONES } from './task-tones';
 
 const PROGRESS_STEP_PCT = 10;
@@ -27,6 +30,7 @@ export function TaskStateEditor({ task, isReadOnly }: TaskStateEditorProps) {
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const { state, updateState } = useTaskState(task);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isProgressFixed = isReadOnly || state.status === 'done';
 
   // A toast also reports a failure that arrives after the screen has closed.
@@ -69,6 +73,9 @@ export function TaskStateEditor({ task, isReadOnly }: TaskStateEditorProps) {
           step={PROGRESS_STEP_PCT}
           formatValue={value => t('percent', { value })}
           onChange={value => saveState({ progress_pct: value })}
+          onValuePress={
+            isProgressFixed ? undefined : () => setIsSheetOpen(true)
+          }
         />
         <ProgressBar
           label={t('progress')}
@@ -77,6 +84,19 @@ export function TaskStateEditor({ task, isReadOnly }: TaskStateEditorProps) {
           tone={TASK_TONES[state.status]}
         />
       </Field>
+      <BottomSheet
+        isVisible={isSheetOpen}
+        title={t('progress')}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <ProgressForm
+          progressPct={state.progress_pct}
+          onChange={value => {
+            setIsSheetOpen(false);
+            saveState({ progress_pct: value });
+          }}
+        />
+      </BottomSheet>
     </>
   );
 }

@@ -16,7 +16,7 @@ import { useCreate } from '../../hooks/api/useCreate';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useZodForm } from '../../hooks/forms/useZodForm';
-import { timeLogFormSchema } from '../../hooks/tasks/time-log-form';
+import { timeLogFormSchema } from '../../hooks/tasks/form-schemas';
 
 const PRESET_MINUTES = [15, 30, 60, 120, 240];
 

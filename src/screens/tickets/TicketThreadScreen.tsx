@@ -14,7 +14,6 @@ import type { ScreenProps } from '../../types/navigation';
 import { ClosedTicketFooter } from './ClosedTicketFooter';
 import { MessageList } from './MessageList';
 import { TicketHeading } from './TicketHeading';
-import { TicketStatusNotice } from './TicketStatusNotice';
 
 export function TicketThreadScreen({ route }: ScreenProps<'TicketThread'>) {
   const { t } = useTranslation('tickets');
@@ -50,11 +49,7 @@ export function TicketThreadScreen({ route }: ScreenProps<'TicketThread'>) {
     >
       <View style={styles.column}>
         <TicketHeading ticket={ticket} />
-        <MessageList
-          query={messagesQuery}
-          notice={<TicketStatusNotice ticket={ticket} />}
-          listRef={listRef}
-        />
+        <MessageList ticket={ticket} query={messagesQuery} listRef={listRef} />
       </View>
     </Screen>
   );

@@ -17,6 +17,7 @@ import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { useUnsentDrafts } from '../../hooks/drafts/useUnsentDrafts';
 import { useFormat } from '../../hooks/format/useFormat';
 import { usePendingUploads } from '../../hooks/outbox/usePendingUploads';
+import { useUploadNow } from '../../hooks/outbox/useUploadNow';
 import { translateErrorCode } from '../../i18n/translate-error';
 import { spacing } from '../../themes/metrics';
 import { DraftCard } from './DraftCard';
@@ -27,6 +28,7 @@ export function PendingUploadsScreen() {
   const { formatDateTime } = useFormat();
   const isOnline = useIsOnline();
   const drafts = useUnsentDrafts();
+  const uploadNow = useUploadNow();
   const uploads = usePendingUploads();
   const {
     queuedPunches,
@@ -110,7 +112,7 @@ export function PendingUploadsScreen() {
           <Button
             label={t('retry')}
             isBusy={uploads.isUploading}
-            onPress={uploads.retryUpload}
+            onPress={uploadNow}
           />
         )
       }

@@ -6,6 +6,13 @@ import type { Update } from './show-update';
 
 const NEWEST_PAGE = { query: { limit: 20 } };
 
+export function buildRecentNotificationsQuery({ queries }: Services) {
+  return queries.buildOptions(
+    notificationEndpoints.listNotifications,
+    NEWEST_PAGE,
+  );
+}
+
 /** A server list whose new records are shown as local notifications. */
 export interface UpdateSource {
   storageKey: string;
@@ -18,13 +25,21 @@ export interface UpdateSource {
 export const NOTIFICATION_SOURCE: UpdateSource = {
   storageKey: 'notification-deliveries',
   summaryType: 'notification_summary',
-  async fetchUnread({ http, i18n }) {
-    const { items } = await http.request(
+  async fetchUnread(services) {
+    const { http, i18n, queryClient, visibleThreadIds } = services;
+    // Not `fetchQuery`, which would share a request that predates the notification.
+    const page = await http.request(
       notificationEndpoints.listNotifications,
       NEWEST_PAGE,
     );
-    return items
-      .filter(notification => !notification.read)
+    queryClient.setQueryData(
+      buildRecentNotificationsQuery(services).queryKey,
+      page,
+    );
+    return page.items
+      .filter(
+        ({ read, record_id }) => !read && !visibleThreadIds.has(record_id),
+      )
       .map(({ id, entity, record_id, event }) => ({
         id,
         title: i18n.t(`notifications:titles.${entity}`, { context: event }),

@@ -77,3 +77,12 @@ export async function addLeaveRequest(app: RunningApp): Promise<string> {
   });
   return id;
 }
+
+export async function addPayslip({ admin, employeeId }: RunningApp) {
+  await admin.put('/admin/payslips', {
+    employee_id: employeeId,
+    month: '2027-01',
+    currency: 'INR',
+    lines: [{ kind: 'earning', label: 'Basic', amount: '50000' }],
+  });
+}

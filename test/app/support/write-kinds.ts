@@ -4,6 +4,7 @@ import {
   addDraftClaim,
   addLeaveRequest,
   addLeaveType,
+  addPayslip,
   addTask,
   addTicket,
   rejectOnboarding,
@@ -76,13 +77,8 @@ export const FORM_KINDS: Record<
       resultScreen: ['Regularizations', {}],
     };
   },
-  async 'an advance'({ admin, employeeId }) {
-    await admin.put('/admin/payslips', {
-      employee_id: employeeId,
-      month: '2027-01',
-      currency: 'INR',
-      lines: [{ kind: 'earning', label: 'Basic', amount: '50000' }],
-    });
+  async 'an advance'(app) {
+    await addPayslip(app);
     await openScreen('AdvanceForm');
     await enterText('Amount', '1000');
     return {

@@ -91,12 +91,21 @@ export async function seedUsers({ server, seedDemoCompany }: Harness) {
   return {
     office: async () => getDemoUser('office'),
     field: async () => getDemoUser('field'),
+    fieldOnIphone: async () => getDemoUser('field'),
     night: async () => getDemoUser('night'),
     reliever: async () => getDemoUser('reliever'),
     withoutRoster: () => addUser(emptyCompany, { rostered_only: true }),
     leaver: async () => getDemoUser('leaver'),
     shortOfLeave: () => addUserShortOfLeave(server),
     withoutRecords: () => addUser(emptyCompany),
+    async absentLastMonth() {
+      return addUser(
+        await server.createCompany({ attendance_starts_on: '2027-01-28' }),
+      );
+    },
+    async withSelfieMode() {
+      return addUser(await server.createCompany({ attendance_mode: 'selfie' }));
+    },
     beingDeactivated: () => addUser(emptyCompany),
     async withoutEmail() {
       const user = await addUser(emptyCompany, {

@@ -9,7 +9,12 @@ import { normalizeAmount } from '@muster/domain/money/arithmetic';
 import type { EmployeeActor } from '../../core/auth/actors';
 import { getCompany } from '../company/queries';
 import type { Database } from '../../core/db/query';
-import { assertNoViolation, createRuleError } from '../../core/errors';
+import {
+  assertNoViolation,
+  createRuleError,
+  requireRecord,
+} from '../../core/errors';
+import { findEmployeeRow } from '../employees/queries';
 import { lockOwnMedia } from '../media/queries';
 import type { Write } from '../../core/writes/run-write';
 
@@ -40,7 +45,11 @@ export async function validateClaim(
   input: ClaimInput,
 ): Promise<ClaimInput> {
   assertNoViolation(checkClaimAmount(input));
-  assertNoViolation(checkClaimDate(input, today));
+  const employee = requireRecord(
+    await findEmployeeRow(db, actor.companyId, actor.employeeId),
+    'employee',
+  );
+  assertNoViolation(checkClaimDate(input, today, employee));
   assertNoViolation(
     checkReceiptCount(input.status, input.receipt_paths.length),
   );

@@ -7,6 +7,7 @@ import { fileTypeFromBuffer, fileTypeFromFile } from 'file-type';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { ServiceError } from '../../core/errors';
 import type { UploadedFile } from '../../core/http/uploaded-file';
+import { hasPdfHeader } from './pdf-markers';
 
 /** Above a 108-megapixel camera. Cameras write baseline JPEG, which decodes in strips. */
 const MAX_BASELINE_JPEG_PIXELS = 110_000_000;
@@ -61,16 +62,21 @@ function assertDecodable(image: Metadata): void {
   }
 }
 
+async function detectMimeType(file: UploadedFile): Promise<string> {
+  const type = await (Buffer.isBuffer(file)
+    ? fileTypeFromBuffer(file)
+    : fileTypeFromFile(file.path));
+  // file-type expects a PDF's header at the first byte.
+  return type?.mime ?? ((await hasPdfHeader(file)) ? PDF_MIME_TYPE : 'unknown');
+}
+
 /** Judges a file by its header alone, and throws a 413 or a 415. */
 export async function inspectUpload(
   file: UploadedFile,
   kind: MediaKind,
 ): Promise<InspectedUpload> {
   const acceptedTypes = ACCEPTED_MIME_TYPES[kind];
-  const type = await (Buffer.isBuffer(file)
-    ? fileTypeFromBuffer(file)
-    : fileTypeFromFile(file.path));
-  const mime = type?.mime ?? 'unknown';
+  const mime = await detectMimeType(file);
   if (!acceptedTypes.includes(mime)) {
     throw new ServiceError(
       415,

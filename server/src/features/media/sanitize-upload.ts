@@ -5,6 +5,7 @@ import {
   throwUnreadableImage,
   type InspectedUpload,
 } from './inspect-upload';
+import { sanitizePdf } from './pdf-markers';
 import { stripJpegMetadata } from './strip-jpeg-metadata';
 
 const MAX_EDGE_PIXELS: Record<MediaKind, number> = {
@@ -52,7 +53,7 @@ function convertToUprightJpeg({
 /** Returns the content to store. A photo keeps no metadata, such as GPS tags. */
 export async function sanitizeUpload(upload: InspectedUpload): Promise<Buffer> {
   if (!upload.image) {
-    return readUploadedFile(upload.file);
+    return sanitizePdf(await readUploadedFile(upload.file));
   }
   const strippedSelfie = isPreparedSelfie(upload)
     ? stripJpegMetadata(await readUploadedFile(upload.file))

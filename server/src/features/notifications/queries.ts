@@ -11,6 +11,7 @@ import {
   executeStatement,
   queryOptionalRow,
   queryRow,
+  queryRows,
   type Database,
 } from '../../core/db/query';
 import { selectUnreadCount } from '../../core/db/unread-count';
@@ -82,6 +83,18 @@ export function markReadUpTo(
       UPDATE notifications
       SET read = true
       WHERE employee_id = ${employeeId} AND position <= ${position} AND NOT read`,
+  );
+}
+
+/** Returns those of `ids` that were the employee's own and unread. */
+export function markIdsRead(db: Database, employeeId: string, ids: string[]) {
+  return queryRows<{ id: string }>(
+    db,
+    sql`
+      UPDATE notifications
+      SET read = true
+      WHERE employee_id = ${employeeId} AND id = ANY(${ids}) AND NOT read
+      RETURNING id`,
   );
 }
 

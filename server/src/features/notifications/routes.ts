@@ -5,7 +5,10 @@ import {
   listNotifications,
   upsertDeviceToken,
 } from './queries';
-import { markNotificationsRead } from './service';
+import {
+  markNotificationsRead,
+  markSelectedNotificationsRead,
+} from './service';
 
 export const notificationRoutes = [
   defineRoute(
@@ -15,6 +18,11 @@ export const notificationRoutes = [
   ),
   defineRoute(notificationEndpoints.markRead, ({ context, actor, params }) =>
     markNotificationsRead(context, actor, params.id),
+  ),
+  defineRoute(
+    notificationEndpoints.markSelectedRead,
+    ({ context, actor, body }) =>
+      markSelectedNotificationsRead(context, actor, body.ids),
   ),
   defineRoute(
     notificationEndpoints.registerDeviceToken,

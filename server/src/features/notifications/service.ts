@@ -2,7 +2,7 @@ import type { EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { requireRecord } from '../../core/errors';
 import { runWrite } from '../../core/writes/run-write';
-import { findNotificationPosition, markReadUpTo } from './queries';
+import { findNotificationPosition, markIdsRead, markReadUpTo } from './queries';
 
 export function markNotificationsRead(
   context: Context,
@@ -17,5 +17,18 @@ export function markNotificationsRead(
     );
     await markReadUpTo(write.db, employeeId, newest.position);
     write.publishChange({ entity: 'notification', id: newestId, employeeId });
+  });
+}
+
+export function markSelectedNotificationsRead(
+  context: Context,
+  actor: EmployeeActor,
+  ids: string[],
+): Promise<void> {
+  const { employeeId } = actor;
+  return runWrite(context, actor, async write => {
+    for (const { id } of await markIdsRead(write.db, employeeId, ids)) {
+      write.publishChange({ entity: 'notification', id, employeeId });
+    }
   });
 }

@@ -11,7 +11,7 @@ import { createRecordOnce } from '../../core/writes/create-once';
 import { runWrite } from '../../core/writes/run-write';
 import { commentTable, timeLogTable } from './activity-queries';
 import { getLockedTask, saveTask } from './queries';
-import { recordTaskChange } from './service';
+import { notifyAssignee, recordTaskChange } from './service';
 
 export function createTimeLog(
   context: Context,
@@ -74,12 +74,7 @@ export function createAdminComment(
     const task = await getLockedTask(write, taskId);
     await saveTask(write.db, { ...task, unread: true });
     recordTaskChange(write, task, 'comment', { body });
-    write.notifyEmployee({
-      employeeId: task.employee_id,
-      entity: 'task',
-      recordId: taskId,
-      event: 'commented',
-    });
+    notifyAssignee(write, task, 'commented');
     return commentTable.insertRow(write.db, {
       id: randomUUID(),
       task_id: taskId,

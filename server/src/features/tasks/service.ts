@@ -1,3 +1,5 @@
+import { hasValues } from '@muster/domain/api/changed-values';
+import type { Notification } from '@muster/domain/notifications/schemas';
 import type {
   NewTask,
   Task,
@@ -26,6 +28,14 @@ export function recordTaskChange(
   details?: object,
 ): void {
   write.recordChange({ entity: 'task', id, employeeId, action, details });
+}
+
+export function notifyAssignee(
+  write: Write,
+  { id: recordId, employee_id: employeeId }: Task,
+  event: Notification['event'],
+): void {
+  write.notifyEmployee({ employeeId, entity: 'task', recordId, event });
 }
 
 export async function getTaskDetail(
@@ -62,14 +72,20 @@ export function createTask(
       write.now,
     );
     recordTaskChange(write, task, 'create', newTask);
-    write.notifyEmployee({
-      employeeId: task.employee_id,
-      entity: 'task',
-      recordId: task.id,
-      event: 'assigned',
-    });
+    notifyAssignee(write, task, 'assigned');
     return task;
   });
+}
+
+/** Undefined for a change that the employee need not be told of. */
+function findUpdateEvent(previous: Task, updated: Task) {
+  if (previous.status === 'done' && updated.status !== 'done') {
+    return 'reopened';
+  }
+  const { title, description, due_date } = updated;
+  return hasValues(previous, { title, description, due_date })
+    ? undefined
+    : 'revised';
 }
 
 export function updateTask(
@@ -81,11 +97,16 @@ export function updateTask(
   return runWrite(context, actor, async write => {
     const task = await getLockedTask(write, id);
     assertNoViolation(findTaskStateViolation(task, patch));
-    await saveTask(write.db, {
+    const updated = {
       ...applyPatch(task, patch),
       ...applyTaskStatePatch(task, patch),
-    });
+    };
+    const event = actor.kind === 'admin' && findUpdateEvent(task, updated);
+    await saveTask(write.db, event ? { ...updated, unread: true } : updated);
     recordTaskChange(write, task, 'update', patch);
+    if (event) {
+      notifyAssignee(write, task, event);
+    }
     return getTaskDetail(write.db, actor, id);
   });
 }

@@ -152,6 +152,11 @@ export const EMPLOYEE_SAMPLES: SampleBuilders = {
     },
   }),
   'POST /tickets/:id/messages': buildMessageRequest,
+  async 'POST /notifications/read'(_scenario, sendSample) {
+    await sendSample('POST /admin/tasks');
+    const { items } = await sendSample('GET /notifications');
+    return { body: { ids: [items[0].id] } };
+  },
   'PUT /device-tokens': () => ({
     body: { token: `push-${randomUUID()}`, platform: 'android' },
   }),

@@ -3,6 +3,7 @@ export { default as announcements } from './announcements.json';
 export { default as attendance } from './attendance.json';
 export { default as auth } from './auth.json';
 export { default as common } from './common.json';
+export { default as currencies } from './currencies.json';
 export { default as expenses } from './expenses.json';
 export { default as home } from './home.json';
 export { default as leave } from './leave.json';

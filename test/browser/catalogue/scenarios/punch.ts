@@ -4,6 +4,7 @@ import {
   sendPunchBatch,
 } from '../../../../server/test/support/punches';
 import { OFFLINE_STORE_KEY } from '../../support/phone-storage';
+import type { Driver } from '../driver';
 import {
   EMPTY,
   ERROR,
@@ -61,6 +62,33 @@ const refuseQueuedPunch: Step = async driver => {
   await waitForText('uploads:sections.refused');
 };
 
+/** The punch arrives, and its selfie stays on the phone. */
+const punchWithoutMediaStorage: Step = async driver => {
+  const { phone, server, getButton, translate, waitForText } = driver;
+  await phone.page.route(`${server.url}/media`, route =>
+    route.fulfill({
+      status: 503,
+      headers: { 'access-control-allow-origin': '*' },
+      json: {
+        error: { code: 'storage_unavailable', message: 'The disk is full.' },
+      },
+    }),
+  );
+  await getButton('common:actions.back').click();
+  await getButton('navigation:punchAction.in').click();
+  await takeSelfie(driver);
+  await getButton('punch:actions.confirm.in').click();
+  await phone.getButton(translate('uploads:pill.queued', { count: 1 })).click();
+  await waitForText('uploads:selfies.message');
+};
+
+/** For a `phoneState` that the app reads only when it starts. */
+async function restartApp({ phone, getButton }: Driver) {
+  await phone.restartApp();
+  await getButton('navigation:header.profile').waitFor();
+  return {};
+}
+
 export const PUNCH_SCENARIOS = {
   Home: [
     { ...FILLED, steps: { offline: goOffline } },
@@ -79,6 +107,13 @@ export const PUNCH_SCENARIOS = {
     { name: 'changedRoster', user: 'reliever' },
     { name: 'unpublished', user: 'withoutRoster' },
     { name: 'stillPunchedIn', user: 'pastShiftEnd' },
+    { name: 'inSinceYesterday', user: 'inSinceYesterday' },
+    {
+      name: 'timesheetPrompt',
+      user: 'absentLastMonth',
+      waitForContent: ({ getButton }) =>
+        getButton('timesheets:prompt.action').waitFor(),
+    },
   ],
   Punch: [
     {
@@ -141,8 +176,17 @@ export const PUNCH_SCENARIOS = {
             .getButton(translate('uploads:pill.queued', { count: 1 }))
             .click();
         },
+        async uploadOffline({ getButton, waitForText }) {
+          await getButton('uploads:retry').click();
+          await waitForText('uploads:stillQueued.offline');
+        },
         refused: refuseQueuedPunch,
       },
+    },
+    {
+      name: 'waitingSelfie',
+      user: 'withSelfieMode',
+      waitForContent: punchWithoutMediaStorage,
     },
   ],
   TrackingStatus: [
@@ -152,6 +196,16 @@ export const PUNCH_SCENARIOS = {
       user: 'field',
       phoneState: { isBatteryRestricted: true },
       permissions: { backgroundLocation: 'denied' },
+    },
+    {
+      name: 'iosLimited',
+      user: 'fieldOnIphone',
+      phoneState: { platform: 'ios' },
+      permissions: { backgroundLocation: 'denied' },
+      getParams: restartApp,
+      steps: {
+        iosDisclosureSheet: pressButton('tracking:actions.allowAlways'),
+      },
     },
     {
       name: 'notificationsBlocked',

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../app/useServices';
+import { useToast } from '../feedback/useToast';
+
+/** An attempt can fail too quickly to be seen, so what it leaves is reported. */
+export function useUploadNow() {
+  const { t } = useTranslation('uploads');
+  const { device, outbox } = useServices();
+  const showToast = useToast();
+
+  return async function uploadNow(): Promise<void> {
+    await outbox.flush();
+    if (outbox.hasQueuedRecords()) {
+      const network = device.network.isOnline() ? 'online' : 'offline';
+      showToast(t(`stillQueued.${network}`), 'bad');
+    }
+  };
+}
