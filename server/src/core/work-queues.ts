@@ -77,7 +77,7 @@ export function createWorkQueues(stopSignal: AbortSignal) {
     /** Selfies as the app sends them. */
     selfies: createQueue({ concurrency: 16, ...employeeLimits }),
     documents: createQueue({ concurrency: 2, ...employeeLimits }),
-    largePhotos: createQueue({ concurrency: 1, ...employeeLimits }),
+    largeFiles: createQueue({ concurrency: 1, ...employeeLimits }),
   };
 }
 

@@ -16,6 +16,7 @@ import type { Actor } from '../auth/actors';
 import type { Context } from '../context';
 import { runTransaction, type TransactionOptions } from '../db/transaction';
 import { pushNotifications } from '../push/push';
+import { yieldToRequests } from '../yield-to-requests';
 
 /** An open transaction, with the logs that are committed together with it. */
 export interface Write {
@@ -132,7 +133,10 @@ export function runLongWrite<Result>(
 ): Promise<Result> {
   async function lockAndWork(write: Write): Promise<Result> {
     await lockCompanyRecords(write, 'exclusive');
-    return work(write);
+    return work({
+      ...write,
+      flushLogs: () => write.flushLogs().then(() => yieldToRequests(context)),
+    });
   }
   return context.queues.longWrites.runTask(actor.companyId, () =>
     attemptWrite(context, actor, lockAndWork, { isDryRun }),

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { dateRangeSchema, type DateRange } from '@muster/domain/api/fields';
 import type { Page } from '@muster/domain/api/pagination';
 import type {
@@ -67,7 +68,12 @@ export async function getAttendance(
   range: DateRange,
 ): Promise<Attendance & { inputs: AttendanceInputs }> {
   const inputs = await loadAttendanceInputs(db, actor, range);
-  return { ...computeAttendance(inputs, clock.now()), inputs };
+  // The days repeat the punches. Adjacent, more of them fall within gzip's 32 KB window.
+  const { punches, ...otherInputs } = inputs;
+  return {
+    inputs: { ...otherInputs, punches },
+    ...computeAttendance(inputs, clock.now()),
+  };
 }
 
 async function computeAttendancePage(
@@ -89,15 +95,17 @@ async function computeAttendancePage(
     query,
   );
   const nowMs = clock.now();
-  return {
-    items: rows.map(row => ({
+  const items: EmployeeAttendance[] = [];
+  for (const row of rows) {
+    items.push({
       employee_id: row.employee_id,
       code: row.code,
       full_name: row.full_name,
       ...computeAttendance(toAttendanceInputs(row, query), nowMs),
-    })),
-    next_cursor: employees.next_cursor,
-  };
+    });
+    await yieldToEventLoop();
+  }
+  return { items, next_cursor: employees.next_cursor };
 }
 
 function resolveRange(query: AttendanceListQuery, today: string): DateRange {

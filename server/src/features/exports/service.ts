@@ -7,6 +7,8 @@ import { getMonthRange } from '@muster/domain/time/calendar';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { runLongRead } from '../../core/db/long-read';
+import type { Database } from '../../core/db/query';
+import { yieldToRequests } from '../../core/yield-to-requests';
 import { createAdvanceSheet, createClaimSheet } from './approval-sheets';
 import { createAttendanceSheet } from './attendance-sheet';
 import { encodeCsv } from './encode-csv';
@@ -15,7 +17,6 @@ import { createInstalmentSheet } from './instalment-sheet';
 import { createLeaveBalanceSheet } from './leave-balance-sheet';
 import { createSiteDutySheet } from './site-duty-sheet';
 import { createTimesheetSheet } from './timesheet-sheet';
-import type { SheetSource } from './sheet';
 
 /** Holds a month of 10,000 people, so that a slow reader delays no other export. */
 const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
@@ -38,12 +39,13 @@ interface ExportRequest extends ExportQuery {
 }
 
 async function* generateContent(
-  source: SheetSource,
+  context: Context,
+  db: Database,
   actor: AdminActor,
   { kind, month, format, onProgress }: ExportRequest,
 ) {
   const { columns, rowBatches } = await SHEET_FACTORIES[kind](
-    source,
+    { db, clock: context.clock },
     actor,
     getMonthRange(month),
   );
@@ -54,6 +56,7 @@ async function* generateContent(
       rowCount += rows.length;
       onProgress?.(rowCount);
       yield rows;
+      await yieldToRequests(context);
     }
   }
 
@@ -74,10 +77,7 @@ export async function createExport(
     readableHighWaterMark: MAX_BUFFERED_BYTES,
   });
   runLongRead(context, actor.companyId, db =>
-    pipeline(
-      generateContent({ db, clock: context.clock }, actor, request),
-      content,
-    ),
+    pipeline(generateContent(context, db, actor, request), content),
   ).catch(error => content.destroy(error));
   await once(content, 'readable');
 

@@ -1,4 +1,5 @@
-import { randomUUID, subtle } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Media, MediaKind } from '@muster/domain/media/schemas';
 import type { Actor, EmployeeActor } from '../../core/auth/actors';
 import { assertApproved, assertNotLeaver } from '../../core/auth/authenticate';
@@ -27,15 +28,27 @@ const MIN_QUOTA_BYTES = 100 * 1024;
 const QUOTA_RETRY_AFTER_SECONDS = 3600;
 /** Above the 2,048 × 2,048 pixels to which the app reduces a photo. */
 const LARGE_PHOTO_PIXELS = 5_000_000;
+const LARGE_FILE_BYTES = 3 * MEGABYTE;
 
 function selectQueue({ queues }: Context, upload: InspectedUpload) {
   if (isPreparedSelfie(upload)) {
     return queues.selfies;
   }
   const { width = 0, height = 0 } = upload.image ?? {};
-  return width * height > LARGE_PHOTO_PIXELS
-    ? queues.largePhotos
+  return width * height > LARGE_PHOTO_PIXELS ||
+    upload.file.length > LARGE_FILE_BYTES
+    ? queues.largeFiles
     : queues.documents;
+}
+
+/** In slices, because hashing 10 MB at once would delay punches. */
+async function computeDigest(content: Buffer): Promise<Buffer> {
+  const hash = createHash('sha256');
+  for (let offset = 0; offset < content.length; offset += MEGABYTE) {
+    hash.update(content.subarray(offset, offset + MEGABYTE));
+    await yieldToEventLoop();
+  }
+  return hash.digest();
 }
 
 async function saveUpload(
@@ -58,10 +71,7 @@ async function saveUpload(
       ...media,
       kind,
       employeeId,
-      digest:
-        kind === 'receipt'
-          ? Buffer.from(await subtle.digest('SHA-256', content))
-          : null,
+      digest: kind === 'receipt' ? await computeDigest(content) : null,
       quotaBytes: Math.max(content.length, MIN_QUOTA_BYTES),
       createdAt: new Date(clock.now()),
     },

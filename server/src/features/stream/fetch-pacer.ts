@@ -1,8 +1,8 @@
 import type { Change } from '@muster/domain/changes/schemas';
 import type { WebSocket } from 'ws';
 
-/** 200 phones a second, which is about a third of what one process can answer. */
-const MS_PER_PHONE = 5;
+/** 100 phones a second, which leaves most of the process for other work. */
+const MS_PER_PHONE = 10;
 /** So many phones fetch at once, and a small company never waits. */
 export const PHONES_PER_GROUP = 32;
 
