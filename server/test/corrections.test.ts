@@ -492,3 +492,14 @@ describe('a request that rewrites any mess of punches', () => {
     await fc.assert(property, { seed: 20270208, numRuns: 12 });
   });
 });
+
+it('counts the rest of a day while the removal of a stray "in" is pending', async () => {
+  const { employee, punches, sendRequest } = await createFixture([
+    ...FULL_DAY,
+    'in 02-08 17:01',
+  ]);
+  await sendRequest([
+    { replaces_punch_id: punches[2]?.id, proposed_time: null },
+  ]);
+  assert.equal((await fetchDay(employee, MONDAY)).worked_minutes, 480);
+});

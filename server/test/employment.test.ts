@@ -7,6 +7,7 @@ import { listAudienceDevices } from '../src/core/push/queries';
 import { createCompany } from '../src/features/company/service';
 import { assertError } from './support/assert-error';
 import { submitTestAdvance, submitTestClaim } from './support/money-requests';
+import { publishTestPayslip } from './support/payslips';
 import { buildPunchRecord, fetchDay, sendPunchBatch } from './support/punches';
 import { createTestCli } from './support/test-cli';
 import { requireSuccess, type TestClient } from './support/test-client';
@@ -307,6 +308,41 @@ describe('setting a last day', () => {
       ],
     );
   });
+
+  async function listOpenAmounts() {
+    const { open_items } = await patchEmployee({ left_on: '2027-12-31' });
+    return open_items.map((item: OpenItem) => item.amount);
+  }
+
+  it('lists the approved part of a claim', async () => {
+    const { id } = await submitTestClaim(employee);
+    await company.admin.patch(`/admin/expense-claims/${id}`, {
+      status: 'approved',
+      approved_amount: '1000.00',
+    });
+    assert.deepEqual(await listOpenAmounts(), ['1000.00']);
+  });
+
+  for (const [name, months, expectedAmounts] of [
+    ['lists what is outstanding on an advance', ['2027-03'], ['6666.67']],
+    [
+      'omits an advance that is recovered',
+      ['2027-03', '2027-04', '2027-05'],
+      [],
+    ],
+  ] as const) {
+    it(name, async () => {
+      const { id } = await submitTestAdvance(company, employee);
+      for (const status of ['approved', 'disbursed']) {
+        await company.admin.patch(`/admin/advances/${id}`, { status });
+      }
+      server.clock.setTime('2027-06-01T12:00:00+05:30');
+      for (const month of months) {
+        await publishTestPayslip(company, employee, { month });
+      }
+      assert.deepEqual(await listOpenAmounts(), expectedAmounts);
+    });
+  }
 
   it('prints what is open on the command line', async () => {
     await submitTestClaim(employee);

@@ -96,6 +96,60 @@ test('hourly leave is refunded when the shift moves away from it', async () => {
   assert.equal((await leave.getBalance()).used, 0);
 });
 
+/** Books 09:00–13:00, then `half` and one other hour of a late shift, which returns to 09:00–17:00. */
+async function createCollidingLeave(half: 'first' | 'second') {
+  const leave = await createLeaveFixture(server);
+  const shift = { date: MONDAY, kind: 'work' } as const;
+  await leave.addApprovedRequest(MONDAY, {
+    unit: 'hourly',
+    start_time: '09:00',
+    hours: 4,
+  });
+  await putShift(leave, { ...shift, start_time: '14:00', end_time: '18:00' });
+  const halfDay = await leave.addApprovedRequest(MONDAY, {
+    unit: 'half',
+    half,
+  });
+  await leave.addApprovedRequest(MONDAY, {
+    unit: 'hourly',
+    start_time: half === 'first' ? '16:00' : '14:00',
+    hours: 1,
+  });
+  await putShift(leave, { ...shift, start_time: '09:00', end_time: '17:00' });
+  return { ...leave, halfDay };
+}
+
+test('a change of roster never charges a date more than 8 hours', async () => {
+  const leave = await createCollidingLeave('second');
+  assert.equal((await leave.getBalance()).used, 8);
+});
+
+test('hourly leave costs nothing while a half day covers it', async () => {
+  const leave = await createCollidingLeave('first');
+  assert.equal((await leave.getBalance()).used, 5);
+});
+
+test('covered hourly leave is charged again when the half day is rejected', async () => {
+  const leave = await createCollidingLeave('first');
+  await requireSuccess(leave.sendDecision(leave.halfDay.id, 'rejected'));
+  assert.equal((await leave.getBalance()).used, 5);
+});
+
+test('covered hourly leave is charged again when the half day is cancelled', async () => {
+  const leave = await createCollidingLeave('first');
+  await requireSuccess(
+    leave.admin.post(
+      `/admin/leave-requests/${leave.halfDay.id}/cancellations`,
+      {
+        start_date: MONDAY,
+        end_date: MONDAY,
+        reason: 'Not needed',
+      },
+    ),
+  );
+  assert.equal((await leave.getBalance()).used, 5);
+});
+
 test('leave after a new last day of employment counts 0 hours', async () => {
   const leave = await createLeaveFixture(server);
   await leave.addApprovedRequest('2027-02-15', { end_date: '2027-02-19' });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
 import { assertError } from './support/assert-error';
+import { fetchDay } from './support/punches';
 import { createTestCli } from './support/test-cli';
 import { requireSuccess } from './support/test-client';
 import { startTestServer } from './support/test-server';
@@ -57,6 +58,25 @@ describe('closing', () => {
     ]);
   });
 
+  it('is refused for the work days of a pending cancellation', async () => {
+    const { id } = await fixture.addApprovedRequest('2027-02-04', {
+      end_date: '2027-02-08',
+    });
+    await fixture.employee.post(`/leave-requests/${id}/cancellations`, {
+      start_date: '2027-02-05',
+      end_date: '2027-02-06',
+      reason: 'Back early',
+    });
+    const { body } = await fixture.sendClosing('2027-02');
+    assert.deepEqual(body.error.details.exceptions, [
+      {
+        employee_id: fixture.employee.id,
+        date: '2027-02-05',
+        kind: 'pending_cancellation',
+      },
+    ]);
+  });
+
   it('stores nothing when it is refused', async () => {
     await fixture.addPunch('in', '02-01 09:00');
     await fixture.sendClosing('2027-02');
@@ -97,6 +117,30 @@ describe('closing', () => {
     server.clock.setTime('2027-05-01T06:00:00+05:30');
     await fixture.addPunch('out', '05-01 06:00');
     assert.deepEqual(await listAdjustments('2027-05'), [['2027-04-30', 1, 0]]);
+  });
+});
+
+describe('leave on a date whose roster never came', () => {
+  beforeEach(() =>
+    fixture.admin.patch(`/admin/employees/${fixture.employee.id}`, {
+      rostered_only: true,
+    }),
+  );
+
+  it('is an exception while it is pending', async () => {
+    await fixture.addPendingRequest('2027-04-05');
+    server.clock.setTime('2027-05-01T12:00:00+05:30');
+    assert.deepEqual((await fixture.getTimesheet('2027-04')).exceptions, [
+      { date: '2027-04-05', kind: 'pending_leave' },
+    ]);
+  });
+
+  it('is refunded by the closing if the day was worked', async () => {
+    await fixture.addApprovedRequest('2027-04-05', { end_date: '2027-04-06' });
+    server.clock.setTime('2027-05-01T12:00:00+05:30');
+    await fixture.addWork(['04-05']);
+    await fixture.closePeriod('2027-04');
+    assert.equal((await fixture.getBalance()).used, 8);
   });
 });
 
@@ -150,6 +194,28 @@ describe('a correction of a closed February', () => {
     await fixture.admin.patch('/admin/company', { overtime_after_min: 120 });
     await fixture.regularizeDay('02-08', '18:00');
     assert.deepEqual(await listAdjustments('2027-03'), [ADJUSTMENT]);
+  });
+
+  it('refunds, when March closes, leave that it shows was worked', async () => {
+    await fixture.addApprovedRequest('2027-02-08', { end_date: '2027-02-09' });
+    await fixture.regularizeDay('02-08', '17:00');
+    await fixture.closePeriod('2027-03');
+    assert.equal((await fixture.getBalance()).used, 8);
+  });
+
+  it('is an exception in March while it is pending and alters the pay', async () => {
+    await fixture.addWork(['02-08']);
+    await fixture.addPunch('in', '02-08 17:01');
+    const { punches } = await fetchDay(fixture.employee, '2027-02-08');
+    await fixture.employee.post('/regularizations', {
+      date: '2027-02-08',
+      replaces_punch_id: punches[2]?.id,
+      proposed_time: null,
+      reason: 'Tapped twice',
+    });
+    assert.deepEqual((await fixture.getTimesheet('2027-03')).exceptions, [
+      { date: '2027-02-08', kind: 'pending_regularization' },
+    ]);
   });
 
   it('reaches the export of someone who has since left', async () => {

@@ -3,6 +3,7 @@ import { after, beforeEach, describe, it } from 'node:test';
 import type { TimesheetDay } from '@muster/domain/timesheets/schemas';
 import Papa from 'papaparse';
 import { assertError } from './support/assert-error';
+import { submitTestAdvance, submitTestClaim } from './support/money-requests';
 import { startTestServer } from './support/test-server';
 import {
   createTimesheetFixture,
@@ -83,6 +84,23 @@ describe('a period that starts on the 26th', () => {
       ['P', undefined, '27.5', '3.5'],
     );
   });
+
+  for (const [kind, submitRequest] of Object.entries({
+    'expense-claims': () => submitTestClaim(fixture.employee),
+    advances: () => submitTestAdvance(fixture.company, fixture.employee),
+  })) {
+    it(`leaves ${kind} approved after its end to the next export`, async () => {
+      server.clock.setTime('2027-02-27T12:00:00+05:30');
+      const { id } = await submitRequest();
+      await fixture.admin.patch(`/admin/${kind}/${id}`, { status: 'approved' });
+      const isExported = async (month: string) =>
+        (await fixture.downloadExport(kind, month)).includes(id);
+      assert.deepEqual(
+        [await isExported('2027-02'), await isExported('2027-03')],
+        [false, true],
+      );
+    });
+  }
 
   it('tells unpaid leave from paid in the muster roll', async () => {
     await fixture.addApprovedRequest('2027-02-01');
@@ -207,6 +225,13 @@ it('refuses a half day that needs more work than a full one', async () => {
 
 it('tells the staff of a change to the pay rules', async () => {
   await fixture.admin.patch('/admin/company', { full_day_pct: 90 });
+  assert.deepEqual(await fixture.listNotifications(), ['timesheet revised']);
+});
+
+it('tells the staff of a new attendance_starts_on', async () => {
+  await fixture.admin.patch('/admin/company', {
+    attendance_starts_on: '2027-02-15',
+  });
   assert.deepEqual(await fixture.listNotifications(), ['timesheet revised']);
 });
 

@@ -208,6 +208,40 @@ it('dates the charges of leave that version 1.0.0 stored as yearly totals', asyn
   assert.equal(hourly.start_time_date, '2028-02-02');
 });
 
+it('refunds leave that version 1.0.0 charged after the last day', async context => {
+  const { server, employee } = await startUpgradedServer(
+    context,
+    `UPDATE employees SET left_on = '2027-12-30';
+    INSERT INTO leave_requests (
+      company_id, employee_id, leave_type_id, reason, status, created_at,
+      unit, start_date, end_date, hours
+    )
+    SELECT company_id, employee_id, leave_type_id, 'Trip', 'pending', now(),
+      'full', '2027-12-30', '2028-01-03', 24
+    FROM leave_balances
+    WHERE year = 2027;
+    INSERT INTO leave_charges
+    SELECT id, charge.* FROM leave_requests, (VALUES (2027, 16), (2028, 8)) AS charge
+    WHERE reason = 'Trip'`,
+  );
+
+  const client = server.createClient(employee.accessToken);
+  const [{ hours, charges, counted_dates }] = (
+    await client.get('/leave-requests')
+  ).body.items;
+  assert.deepEqual(
+    { hours, charges, counted_dates },
+    {
+      hours: 8,
+      charges: [
+        { year: 2027, hours: 8 },
+        { year: 2028, hours: 0 },
+      ],
+      counted_dates: ['2027-12-30'],
+    },
+  );
+});
+
 it('gives a punch of version 1.0.0 a site only where its position proves one', async context => {
   const { server } = await startUpgradedServer(
     context,

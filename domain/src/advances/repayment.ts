@@ -7,7 +7,7 @@ export type Repayment = Pick<
   'instalments' | 'schedule' | 'outstanding'
 >;
 
-type AdvanceTerms = Pick<
+export type AdvanceTerms = Pick<
   Advance,
   'amount' | 'currency' | 'months' | 'status' | 'disbursed_on'
 >;

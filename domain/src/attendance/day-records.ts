@@ -68,6 +68,13 @@ function isFullyPaired(records: PairedRecords): boolean {
   );
 }
 
+function hasInterval({ intervals }: PairedRecords, interval: WorkInterval) {
+  return intervals.some(
+    other =>
+      other.in.id === interval.in.id && other.out?.id === interval.out?.id,
+  );
+}
+
 /**
  * A fully paired date keeps its figures until a request is approved. On any
  * other, the request stands in for its punches, and what it changes counts 0.
@@ -90,7 +97,10 @@ function applyProposals(
     return proposed;
   }
   return {
-    intervals: proposed.intervals.map(part => ({ ...part, isPending: true })),
+    intervals: proposed.intervals.map(interval => ({
+      ...interval,
+      isPending: !hasInterval(recorded, interval),
+    })),
     punches: proposed.punches,
     unpairedPunches: [...proposed.unpairedPunches, ...replacedPunches].sort(
       (a, b) => Date.parse(a.taken_at) - Date.parse(b.taken_at),

@@ -18,7 +18,7 @@ export const openItemSchema = z
     status: z.string(),
     /** The date that a leave request, regularization or claim concerns. */
     date: dateSchema.nullable(),
-    /** A claim's or an advance's whole amount. */
+    /** What is asked for or, once approved or paid out, what is still owed. */
     amount: z.string().nullable(),
     currency: z.string().nullable(),
   })
@@ -29,9 +29,11 @@ export type OpenItem = z.infer<typeof openItemSchema>;
 /** Such as "approved claim of ₹1,250.50 for 2027-02-05". */
 export function describeOpenItem(item: OpenItem): string {
   const { status, kind, amount, currency, date } = item;
+  const money = amount && currency && formatMoney(amount, currency);
   return [
     `${status} ${kind}`.replace(/_/g, ' '),
-    amount && currency && `of ${formatMoney(amount, currency)}`,
+    money &&
+      (status === 'disbursed' ? `with ${money} outstanding` : `of ${money}`),
     date && `for ${date}`,
   ]
     .filter(Boolean)

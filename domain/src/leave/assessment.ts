@@ -15,6 +15,7 @@ import {
   countLeave,
   getDailyHours,
   isChargedOn,
+  listChargedLeave,
   type LeaveCount,
 } from './count';
 import type { LeaveEntry, LeaveLedger } from './ledger-schemas';
@@ -129,7 +130,10 @@ function checkOtherLeave(
   }
   const getHoursOn = (plan: DayPlan) =>
     sumBy(
-      [leave, ...otherLeave].filter(request => isChargedOn(request, plan)),
+      [
+        ...listChargedLeave([leave], plan),
+        ...listChargedLeave(otherLeave, plan),
+      ],
       getDailyHours,
     );
   if (plans.some(plan => getHoursOn(plan) > FULL_DAY_HOURS)) {

@@ -1,3 +1,5 @@
+import { sumBy } from '../collections/sum-by';
+import { subtractIntervals } from '../schedule/interval';
 import {
   getLeaveInterval,
   listLeaveOn,
@@ -32,17 +34,56 @@ export function getDailyHours(leave: LeavePeriod): number {
   }
 }
 
-export function isChargedOn(leave: LeavePeriod, plan: DayPlan): boolean {
-  if (!plan.is_employed || listLeaveOn([leave], plan).length === 0) {
+/** `chargedLeave` already costs hours on that date. */
+export function isChargedOn(
+  leave: LeavePeriod,
+  plan: DayPlan,
+  chargedLeave: LeavePeriod[] = [],
+): boolean {
+  if (
+    listLeaveOn([leave], plan).length === 0 ||
+    sumBy([...chargedLeave, leave], getDailyHours) > FULL_DAY_HOURS
+  ) {
     return false;
   }
   const shift =
     leave.unit === 'hourly' && getShiftInterval(plan, plan.timezone);
-  // A change of roster can move the shift away from the requested hours.
-  return (
-    !shift ||
-    doIntervalsOverlap(getLeaveInterval(leave, plan, plan.timezone), shift)
+  if (!shift) {
+    return true;
+  }
+  // A change of roster can move the shift away from the requested hours, or a half day over them.
+  const interval = getLeaveInterval(leave, plan, plan.timezone);
+  const chargedIntervals = chargedLeave.flatMap(
+    other => getLeaveInterval(other, plan, plan.timezone) ?? [],
   );
+  return subtractIntervals(shift, chargedIntervals).some(part =>
+    doIntervalsOverlap(interval, part),
+  );
+}
+
+/** Approved before pending, half days before hours, then the longer, then the earlier. */
+function comparePrecedence(left: LeavePeriod, right: LeavePeriod): number {
+  const getStart = (leave: LeavePeriod) => leave.half ?? leave.start_time ?? '';
+  return (
+    Number(left.status === 'pending') - Number(right.status === 'pending') ||
+    Number(left.unit === 'hourly') - Number(right.unit === 'hourly') ||
+    getDailyHours(right) - getDailyHours(left) ||
+    getStart(left).localeCompare(getStart(right))
+  );
+}
+
+/** Those of one employee's `requests` that cost hours on `plan`: together at most a day. */
+export function listChargedLeave(
+  requests: LeavePeriod[],
+  plan: DayPlan,
+): LeavePeriod[] {
+  const chargedLeave: LeavePeriod[] = [];
+  for (const leave of listLeaveOn(requests, plan).sort(comparePrecedence)) {
+    if (isChargedOn(leave, plan, chargedLeave)) {
+      chargedLeave.push(leave);
+    }
+  }
+  return chargedLeave;
 }
 
 /** One charge for each calendar year of `leave`, even when it is 0 hours. */
@@ -68,10 +109,16 @@ function getStartTimeDate(leave: LeavePeriod, plan: DayPlan): string {
 }
 
 /** `plans` holds exactly the dates from `start_date` to `end_date`. */
-export function countLeave(leave: LeavePeriod, plans: DayPlan[]): LeaveCount {
+export function countLeave(
+  leave: LeavePeriod,
+  plans: DayPlan[],
+  otherLeave: LeavePeriod[] = [],
+): LeaveCount {
   const wholeLeave = { ...leave, cancelled_dates: [] };
   const countedDates = plans
-    .filter(plan => isChargedOn(wholeLeave, plan))
+    .filter(plan =>
+      listChargedLeave([wholeLeave, ...otherLeave], plan).includes(wholeLeave),
+    )
     .map(plan => plan.date);
   const [firstPlan] = plans;
   return {

@@ -12,6 +12,7 @@ export interface LeavePeriod extends Pick<
   half?: ScheduledLeave['half'];
   start_time?: string | null;
   hours?: number | null;
+  status?: string;
   applied_on?: string;
   cancelled_dates?: string[];
 }

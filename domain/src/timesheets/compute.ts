@@ -1,10 +1,7 @@
-import type { DateRange } from '../api/fields';
 import type { DaySummary } from '../attendance/schemas';
-import { FULL_DAY_HOURS } from '../leave/count';
 import { getShiftInterval } from '../schedule/shift-interval';
-import { containsDate } from '../time/date-range';
 import { toLocalDate } from '../time/zone';
-import { computeDayPay, getLeaveDays, getShiftMinutes } from './day-pay';
+import { computeDayPay, getDutyMinutes, getLeaveDays } from './day-pay';
 import {
   hasAnyFigure,
   subtractFigures,
@@ -21,8 +18,9 @@ import type {
 
 const MAX_MINUTES_OVER_DUTY = 4 * 60;
 
-/** A leave request or a cancellation that awaits its decision. */
-export interface PendingLeave extends DateRange {
+/** A date whose hours a pending leave request would charge, or a cancellation refund. */
+export interface PendingLeave {
+  date: string;
   kind: 'pending_leave' | 'pending_cancellation';
 }
 
@@ -65,8 +63,7 @@ function listExceptions(
   } else if (day.status === 'missing_punch') {
     kinds.add('missing_punch');
   }
-  const dutyMinutes = getShiftMinutes(plan) || FULL_DAY_HOURS * 60;
-  if (day.worked_minutes > dutyMinutes + MAX_MINUTES_OVER_DUTY) {
+  if (day.worked_minutes > getDutyMinutes(plan) + MAX_MINUTES_OVER_DUTY) {
     kinds.add('long_day');
   }
   // A night shift can still be running when its period has ended.
@@ -77,10 +74,8 @@ function listExceptions(
   ) {
     kinds.add('unfinished_day');
   }
-  const takesLeave =
-    plan.is_employed && plan.kind !== 'week_off' && plan.kind !== 'holiday';
   for (const request of pendingLeave) {
-    if (takesLeave && containsDate(request, date)) {
+    if (request.date === date) {
       kinds.add(request.kind);
     }
   }

@@ -7,9 +7,14 @@ import { getShiftInterval } from '../schedule/shift-interval';
 import { sumFigures, type Figures } from './figures';
 import type { PayRules } from './pay-rules';
 
-export function getShiftMinutes(plan: DayPlan): number {
+function getShiftMinutes(plan: DayPlan): number {
   const shift = getShiftInterval(plan, plan.timezone);
   return shift ? countMinutesBetween(shift.startMs, shift.endMs) : 0;
+}
+
+/** A date without a shift is measured against a usual day. */
+export function getDutyMinutes(plan: DayPlan): number {
+  return getShiftMinutes(plan) || FULL_DAY_HOURS * 60;
 }
 
 function reachesShare(
@@ -26,11 +31,10 @@ export function isWorkedInFull(
   rules: Pick<PayRules, 'full_day_pct'>,
 ): boolean {
   return (
-    day.plan.kind === 'work' &&
-    day.worked_minutes > 0 &&
+    (day.plan.kind === 'work' || day.plan.kind === 'unpublished') &&
     reachesShare(
       day.worked_minutes,
-      getShiftMinutes(day.plan),
+      getDutyMinutes(day.plan),
       rules.full_day_pct,
     )
   );

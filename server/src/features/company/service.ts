@@ -153,6 +153,7 @@ export function updateCompany(
       await appendEarlierMode(write.db, previous, write.now);
     }
     if (
+      company.attendance_starts_on !== previous.attendance_starts_on ||
       !isDeepStrictEqual(
         payRulesSchema.parse(company),
         payRulesSchema.parse(previous),

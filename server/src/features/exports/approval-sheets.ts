@@ -1,9 +1,13 @@
 import { MAX_REPAYMENT_MONTHS } from '@muster/domain/advances/schemas';
 import type { DateRange } from '@muster/domain/api/fields';
 import { splitIntoInstalments } from '@muster/domain/money/arithmetic';
+import { getMonth } from '@muster/domain/time/calendar';
 import { toLocalDate } from '@muster/domain/time/zone';
+import { getPayPeriod } from '@muster/domain/timesheets/periods';
 import type { AdminActor } from '../../core/auth/actors';
 import { iteratePages } from '../../core/db/iterate-pages';
+import type { Database } from '../../core/db/query';
+import { getPayCalendar } from '../timesheets/period-queries';
 import {
   listApprovedAdvances,
   listApprovedClaims,
@@ -39,11 +43,24 @@ function toOptionalDate(
   return instant && toLocalDate(Date.parse(instant), timeZone);
 }
 
-export function createClaimSheet(
+/** Payroll takes its files when the period ends, and would miss the rest of a calendar month. */
+async function loadPeriodRange(
+  db: Database,
+  { companyId }: AdminActor,
+  monthRange: DateRange,
+): Promise<DateRange> {
+  return getPayPeriod(
+    await getPayCalendar(db, companyId),
+    getMonth(monthRange.to),
+  );
+}
+
+export async function createClaimSheet(
   { db }: SheetSource,
   actor: AdminActor,
-  range: DateRange,
-): Sheet {
+  monthRange: DateRange,
+): Promise<Sheet> {
+  const range = await loadPeriodRange(db, actor, monthRange);
   const columns: Column<ApprovedClaim>[] = [
     ...EMPLOYEE_COLUMNS,
     defineColumn('Date', 'date', claim => claim.date),
@@ -70,11 +87,12 @@ export function createClaimSheet(
   );
 }
 
-export function createAdvanceSheet(
+export async function createAdvanceSheet(
   { db }: SheetSource,
   actor: AdminActor,
-  range: DateRange,
-): Sheet {
+  monthRange: DateRange,
+): Promise<Sheet> {
+  const range = await loadPeriodRange(db, actor, monthRange);
   const columns: Column<ApprovedAdvance>[] = [
     ...EMPLOYEE_COLUMNS,
     defineColumn('Reason', 'text', advance => advance.reason, 40),

@@ -16,6 +16,7 @@ import {
   updateCancellationStatus,
   type NewCancellationRow,
 } from './cancellation-queries';
+import { recountSharedDate } from './recount';
 import { listRequestsByIds, updateRequestCounts } from './request-queries';
 
 /** Takes out of the inbox the cancellations that have nothing left to cancel. */
@@ -53,6 +54,7 @@ export async function applyCancellations(
       period => listKeptDates(request, period).length === 0,
     );
     await settleCancellations(write, fulfilled, 'approved');
+    await recountSharedDate(write, request);
     const subject = {
       entity: 'leave_request',
       employeeId: request.employee_id,

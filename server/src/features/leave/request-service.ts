@@ -29,6 +29,7 @@ import { getRosterSources, type EmployeeScope } from '../plans/queries';
 import { settleCancellations } from './cancelled-dates';
 import { getLeaveLedger } from './ledger-queries';
 import { requireType } from './ledger-service';
+import { recountSharedDate } from './recount';
 import {
   findLeaveRequest,
   insertLeaveRequest,
@@ -128,6 +129,7 @@ const LEAVE_KIND: RequestKind<LeaveRequest> = {
       'withdrawn',
     );
     await updateRequestStatus(write.db, request.id, decision, write.now);
+    await recountSharedDate(write, request);
   },
 };
 

@@ -4,9 +4,9 @@ import {
   computeAdjustments,
   computeTimesheet,
 } from '@muster/domain/timesheets/compute';
-import type { Adjustment } from '@muster/domain/timesheets/schemas';
+import type { TimesheetException } from '@muster/domain/timesheets/schemas';
 import { listChangedRanges } from './changed-date-queries';
-import { loadEmployeeDays } from './employee-days';
+import { listWorkedLeaveDates, loadEmployeeDays } from './employee-days';
 import type { ClosedPeriod } from './period-queries';
 import { listStoredEntries } from './queries';
 import type { PeriodScope } from './scope';
@@ -50,39 +50,40 @@ async function recomputeRanges(
     const storedEntries = storedRows
       .filter(row => row.employee_id === employeeId)
       .flatMap(row => row.entries);
+    const adjustments = computeAdjustments(month, fresh.days, storedEntries);
+    // Such an adjustment would be paid, and then undone by the decision.
+    const isProvisional = ({ date, kind }: TimesheetException) =>
+      kind === 'pending_regularization' &&
+      adjustments.some(adjustment => adjustment.date === date);
     return {
       employeeId,
-      adjustments: computeAdjustments(month, fresh.days, storedEntries),
+      adjustments,
+      exceptions: fresh.exceptions.filter(isProvisional),
+      workedLeaveDates: listWorkedLeaveDates(employeeId, days, rules),
     };
   });
 }
 
-/** What has changed in the closed periods since the latest closing, by employee id. */
-export async function loadAdjustments(
+/** What has changed since the latest closing: an item for each closed period and employee. */
+export async function loadLateChanges(
   scope: PeriodScope,
   employeeIds: string[],
-): Promise<Map<string, Adjustment[]>> {
-  const adjustmentsByEmployee = new Map<string, Adjustment[]>(
-    employeeIds.map(id => [id, []]),
-  );
+) {
   const { adjustable } = scope;
   if (!adjustable) {
-    return adjustmentsByEmployee;
+    return [];
   }
 
   const changedRanges = [
     ...(await listChangedRanges(scope.db, employeeIds, adjustable.all)),
     ...employeeIds.map(employee_id => ({ employee_id, ...adjustable.recent })),
   ];
+  const lateChanges = [];
   for (const closedPeriod of scope.calendar.closedPeriods) {
     const ranges = clipRanges(changedRanges, closedPeriod);
-    const results =
-      ranges.length > 0
-        ? await recomputeRanges(scope, closedPeriod, ranges)
-        : [];
-    for (const { employeeId, adjustments } of results) {
-      adjustmentsByEmployee.get(employeeId)?.push(...adjustments);
+    if (ranges.length > 0) {
+      lateChanges.push(...(await recomputeRanges(scope, closedPeriod, ranges)));
     }
   }
-  return adjustmentsByEmployee;
+  return lateChanges;
 }

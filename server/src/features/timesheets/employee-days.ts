@@ -1,8 +1,12 @@
 import type { DateRange } from '@muster/domain/api/fields';
 import { computeAttendance } from '@muster/domain/attendance/compute';
+import type { DaySummary } from '@muster/domain/attendance/schemas';
 import { getAssignmentOn } from '@muster/domain/sites/assignments';
+import { isWorkedLeaveDay } from '@muster/domain/timesheets/day-pay';
+import type { PayRules } from '@muster/domain/timesheets/pay-rules';
 import { listAttendanceRows } from '../attendance/queries';
 import { toAttendanceInputs } from '../attendance/service';
+import type { LeaveDate } from '../leave/cancelled-dates';
 import type { PeriodScope } from './scope';
 
 /** Each employee's days in `range`, and their home site at its end. */
@@ -25,4 +29,17 @@ export async function loadEmployeeDays(
       days: computeAttendance(toAttendanceInputs(row, range), nowMs).days,
     };
   });
+}
+
+/** The leave that the next closing cancels. */
+export function listWorkedLeaveDates(
+  employeeId: string,
+  days: DaySummary[],
+  rules: PayRules,
+): LeaveDate[] {
+  return days
+    .filter(day => isWorkedLeaveDay(day, rules))
+    .flatMap(({ date, leave }) =>
+      leave.map(({ id }) => ({ employeeId, requestId: id, date })),
+    );
 }

@@ -1,8 +1,8 @@
 import { buildMusterRollEntry } from '@muster/domain/exports/muster-roll';
 import { computeTimesheet } from '@muster/domain/timesheets/compute';
 import { requireRecord } from '../../core/errors';
-import { loadAdjustments } from './adjustments';
-import { loadEmployeeDays } from './employee-days';
+import { loadLateChanges } from './adjustments';
+import { listWorkedLeaveDates, loadEmployeeDays } from './employee-days';
 import { listCandidates, listEmployeeRows } from './employee-queries';
 import {
   listClosedTimesheets,
@@ -24,15 +24,18 @@ export async function computeTimesheetRows(
   const employees = await listEmployeeRows(db, employeeIds, period.to);
   const employeeDays = await loadEmployeeDays(scope, employeeIds, period);
   const allPendingLeave = await listPendingLeave(db, employeeIds, period);
-  const adjustmentsByEmployee = await loadAdjustments(scope, employeeIds);
+  const allLateChanges = await loadLateChanges(scope, employeeIds);
 
-  return employees.flatMap(employee => {
+  const rows = employees.flatMap((employee): TimesheetRow | [] => {
     const { id } = employee;
     const { days, siteName } = requireRecord(
       employeeDays.find(({ employeeId }) => employeeId === id),
       'employee',
     );
-    const adjustments = adjustmentsByEmployee.get(id) ?? [];
+    const lateChanges = allLateChanges.filter(
+      ({ employeeId }) => employeeId === id,
+    );
+    const adjustments = lateChanges.flatMap(change => change.adjustments);
     if (
       adjustments.length === 0 &&
       !days.some(day => day.is_employed || day.punches.length > 0)
@@ -42,15 +45,23 @@ export async function computeTimesheetRows(
     const pendingLeave = allPendingLeave.filter(
       request => request.employee_id === id,
     );
-    const row: TimesheetRow = {
-      ...computeTimesheet({ days, rules, pendingLeave }, nowMs),
+    const timesheet = computeTimesheet({ days, rules, pendingLeave }, nowMs);
+    return {
+      ...timesheet,
       employee_id: id,
       employee: { ...employee, site_name: siteName },
       adjustments,
+      exceptions: [...lateChanges, timesheet].flatMap(part => part.exceptions),
       roll: buildMusterRollEntry(days, rules),
     };
-    return [{ row, days }];
   });
+  const workedLeaveDates = [
+    ...allLateChanges.flatMap(change => change.workedLeaveDates),
+    ...employeeDays.flatMap(({ employeeId, days }) =>
+      listWorkedLeaveDates(employeeId, days, rules),
+    ),
+  ];
+  return { rows, workedLeaveDates };
 }
 
 /** A closed period's stored rows, or an open period's as of now. */
@@ -61,8 +72,7 @@ export async function loadTimesheetRows(
   if (scope.period.status === 'closed') {
     return listClosedTimesheets(scope.db, scope.period.month, employeeIds);
   }
-  const results = await computeTimesheetRows(scope, employeeIds);
-  return results.map(result => result.row);
+  return (await computeTimesheetRows(scope, employeeIds)).rows;
 }
 
 export function* splitIntoBatches(employees: { id: string }[]) {

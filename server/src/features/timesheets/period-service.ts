@@ -1,8 +1,5 @@
-import type { DaySummary } from '@muster/domain/attendance/schemas';
 import { addMonths } from '@muster/domain/time/calendar';
 import { toLocalDate } from '@muster/domain/time/zone';
-import { isWorkedLeaveDay } from '@muster/domain/timesheets/day-pay';
-import type { PayRules } from '@muster/domain/timesheets/pay-rules';
 import { getPayPeriodOn } from '@muster/domain/timesheets/periods';
 import type {
   PeriodState,
@@ -69,44 +66,27 @@ function assertNextToClose({ calendar, period }: PeriodScope): void {
   }
 }
 
-function listWorkedLeaveDates(
-  employeeId: string,
-  days: DaySummary[],
-  rules: PayRules,
-): LeaveDate[] {
-  return days
-    .filter(day => isWorkedLeaveDay(day, rules))
-    .flatMap(({ date, leave }) =>
-      leave.map(({ id }) => ({ employeeId, requestId: id, date })),
-    );
-}
-
 async function storeTimesheets(
   write: Write,
   scope: PeriodScope,
   { onProgress }: ClosingOptions,
 ): Promise<EmployeeException[]> {
-  const { companyId, rules } = scope.calendar;
+  const { companyId } = scope.calendar;
   const candidates = await listCandidates(scope);
   const exceptions: EmployeeException[] = [];
   const workedLeaveDates: LeaveDate[] = [];
   let closedCount = 0;
 
   for (const employeeIds of splitIntoBatches(candidates)) {
-    const results = await computeTimesheetRows(scope, employeeIds);
-    await insertTimesheets(
-      write.db,
-      companyId,
-      scope.period.month,
-      results.map(result => result.row),
-    );
-    for (const { row, days } of results) {
+    const batch = await computeTimesheetRows(scope, employeeIds);
+    await insertTimesheets(write.db, companyId, scope.period.month, batch.rows);
+    for (const row of batch.rows) {
       const { employee_id } = row;
       exceptions.push(
         ...row.exceptions.map(exception => ({ employee_id, ...exception })),
       );
-      workedLeaveDates.push(...listWorkedLeaveDates(employee_id, days, rules));
     }
+    workedLeaveDates.push(...batch.workedLeaveDates);
     await write.flushLogs();
     closedCount += employeeIds.length;
     onProgress?.(closedCount, candidates.length);

@@ -87,14 +87,19 @@ export function listPendingLeave(
   return queryRows<PendingLeave & { employee_id: string }>(
     db,
     sql`
-      SELECT employee_id, kind, start_date AS "from", end_date AS "to"
-      FROM (
-        SELECT 'pending_leave' AS kind, employee_id, status, start_date, end_date FROM leave_requests
-        UNION ALL
-        SELECT 'pending_cancellation', employee_id, status, start_date, end_date FROM leave_cancellations
-      ) AS requests
+      SELECT
+        employee_id, date,
+        CASE status WHEN 'pending' THEN 'pending_leave' ELSE 'pending_cancellation' END AS kind
+      FROM leave_requests AS request, unnest(counted_dates) AS date
       WHERE employee_id = ANY (${employeeIds})
-        AND status = 'pending' AND end_date >= ${from} AND start_date <= ${to}`,
+        AND end_date >= ${from} AND date BETWEEN ${from} AND ${to}
+        AND (
+          status = 'pending' OR EXISTS (
+            SELECT FROM leave_cancellations
+            WHERE leave_request_id = request.id
+              AND status = 'pending' AND date BETWEEN start_date AND end_date
+          )
+        )`,
   );
 }
 
