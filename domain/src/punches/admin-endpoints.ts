@@ -24,7 +24,7 @@ export type PunchListQuery = z.output<typeof punchListQuerySchema>;
 
 const punchIdsSchema = z.array(idSchema).min(1);
 
-export const punchAdminEndpoints = {
+export const punchCorrectionEndpoints = {
   createPunch: defineAdminEndpoint({
     method: 'POST',
     path: '/admin/punches',
@@ -51,6 +51,9 @@ export const punchAdminEndpoints = {
     response: z.object({ items: z.array(adminPunchSchema) }),
     status: 201,
   }),
+};
+
+export const punchReviewEndpoints = {
   reviewPunches: defineAdminEndpoint({
     method: 'POST',
     path: '/admin/punches/review',

@@ -2,18 +2,14 @@ import {
   adminListQuerySchema,
   type AdminListQuery,
 } from '@muster/domain/api/pagination';
-import type { Command } from 'commander';
-import {
-  addFieldOptions,
-  parseFieldOptions,
-  type FieldOptions,
-} from './field-options';
-import { resolveEmployee } from './resolve-names';
+import type { AdminCommand, FieldOptions } from './admin-command';
+import { resolveEmployeeFilter } from './resolve-names';
 import type { CompanySession } from './runtime';
 
-const DATE_OPTIONS: FieldOptions = {
+export const FILTER_OPTIONS: FieldOptions = {
   from: ['--from <date>', 'first date, as YYYY-MM-DD'],
   to: ['--to <date>', 'last date'],
+  employee: ['--employee <employee>', 'code or e-mail address'],
 };
 
 export const LIMIT_OPTIONS: FieldOptions = {
@@ -23,27 +19,12 @@ export const LIMIT_OPTIONS: FieldOptions = {
 export const TRUNCATION_MESSAGE =
   'There are more. Raise --limit, or narrow the dates.';
 
-export function addListFilters(command: Command): Command {
-  return addFieldOptions(command, DATE_OPTIONS).option(
-    '--employee <employee>',
-    'code or e-mail address',
-  );
-}
-
 export async function readListFilters(
   session: CompanySession,
-  command: Command,
+  command: AdminCommand,
 ): Promise<AdminListQuery> {
   const { employee } = command.opts<{ employee?: string }>();
-  return parseFieldOptions(
-    command,
-    { ...DATE_OPTIONS, ...LIMIT_OPTIONS },
-    adminListQuerySchema,
-    {
-      employee_id:
-        employee === undefined
-          ? undefined
-          : (await resolveEmployee(session, employee)).id,
-    },
-  );
+  return command.parseFields(adminListQuerySchema, {
+    employee_id: await resolveEmployeeFilter(session, employee),
+  });
 }

@@ -84,6 +84,16 @@ export async function resolveEmployee(
   return employee;
 }
 
+/** The `employee_id` of a list's query, which is everyone's without `reference`. */
+export async function resolveEmployeeFilter(
+  session: CompanySession,
+  reference: string | undefined,
+): Promise<string | undefined> {
+  return reference === undefined
+    ? undefined
+    : (await resolveEmployee(session, reference)).id;
+}
+
 /** The two ids that name one employee's leave of one type. */
 export async function resolveLeaveAccount(
   session: CompanySession,

@@ -1,4 +1,5 @@
-import { Command, CommanderError } from 'commander';
+import { CommanderError } from 'commander';
+import { AdminCommand } from './admin-command';
 import { getErrorMessage } from './command-error';
 import { addAnnouncementCommands } from './commands/announcement';
 import { addAttendanceCommands } from './commands/attendance';
@@ -21,7 +22,6 @@ import { addPatternCommands } from './commands/pattern';
 import { addShiftCommands } from './commands/shift';
 import { addSiteCommands } from './commands/site';
 import { addTaskCommands } from './commands/task';
-import { formatExamples } from './format';
 import { createRuntime, type Host } from './runtime';
 import { sanitizeText } from './terminal-text';
 
@@ -49,8 +49,8 @@ const COMMAND_GROUPS = [
   addAuditCommands,
 ];
 
-function createProgram({ stdout, stderr }: Host): Command {
-  return new Command('admin')
+function createProgram({ stdout, stderr }: Host): AdminCommand {
+  return new AdminCommand('admin')
     .description(
       "Muster's command line. It reads the same settings as the server.",
     )
@@ -62,10 +62,7 @@ function createProgram({ stdout, stderr }: Host): Command {
       writeErr: text => stderr.write(sanitizeText(text)),
     })
     .exitOverride()
-    .addHelpText(
-      'after',
-      formatExamples('company create --help', 'inbox', 'approve 3f2a9c1e'),
-    );
+    .addExamples('company create --help', 'inbox', 'approve 3f2a9c1e');
 }
 
 /** Runs one command, and returns its exit code. */

@@ -1,4 +1,7 @@
-import { punchAdminEndpoints } from '@muster/domain/punches/admin-endpoints';
+import {
+  punchCorrectionEndpoints,
+  punchReviewEndpoints,
+} from '@muster/domain/punches/admin-endpoints';
 import { getPunchStatus } from '@muster/domain/punches/review-status';
 import {
   punchTypeSchema,
@@ -17,8 +20,8 @@ import type { RecordRowProps } from './parts/RecordRow';
 import { useAdminQuery } from './useAdminQuery';
 import { useEmployeeNames } from './useEmployeeNames';
 
-const { acceptPunches, createPunch, listPunches, reviewPunches, voidPunch } =
-  punchAdminEndpoints;
+const { acceptPunches, createPunch, voidPunch } = punchCorrectionEndpoints;
+const { listPunches, reviewPunches } = punchReviewEndpoints;
 
 const PAGE_SIZE = 12;
 

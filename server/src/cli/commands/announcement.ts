@@ -2,7 +2,6 @@ import {
   announcementPatchSchema,
   newAnnouncementSchema,
 } from '@muster/domain/announcements/schemas';
-import type { Command } from 'commander';
 import { collectPages } from '../../core/db/iterate-pages';
 import { formatInstant } from '../../core/format-instant';
 import { listCompanyAnnouncements } from '../../features/announcements/queries';
@@ -10,13 +9,8 @@ import {
   createAnnouncement,
   updateAnnouncement,
 } from '../../features/announcements/service';
-import {
-  addFieldOptions,
-  assertHasOptions,
-  parseFieldOptions,
-  type FieldOptions,
-} from '../field-options';
-import { formatExamples, formatShortId, formatTable } from '../format';
+import type { AdminCommand, FieldOptions } from '../admin-command';
+import { formatShortId, formatTable } from '../format';
 import { listAllSites } from '../resolve-names';
 import type { CompanySession, Runtime } from '../runtime';
 import { selectByName } from '../select-by-name';
@@ -46,7 +40,7 @@ async function resolveAnnouncement(session: CompanySession, reference: string) {
   );
 }
 
-function addCorrectionCommands(program: Command, runtime: Runtime): void {
+function addCorrectionCommands(program: AdminCommand, runtime: Runtime): void {
   const group = program
     .command('announcement')
     .description('published and scheduled announcements');
@@ -72,61 +66,42 @@ function addCorrectionCommands(program: Command, runtime: Runtime): void {
       );
     });
 
-  addFieldOptions(group.command('set <announcement>'), ANNOUNCEMENT_OPTIONS)
+  group
+    .command('set <announcement>')
     .description('correct an announcement, named by its title or id')
+    .addFields(ANNOUNCEMENT_OPTIONS)
     .addOption(
       createSiteListOption('--site', 'only to this site, or "" for all'),
     )
-    .action(
-      async (
-        reference: string,
-        options: { site?: string[] },
-        command: Command,
-      ) => {
-        assertHasOptions(command);
-        const session = await runtime.openCompany();
-        const { id } = await resolveAnnouncement(session, reference);
-        const patch = parseFieldOptions(
-          command,
-          ANNOUNCEMENT_OPTIONS,
-          announcementPatchSchema,
-          {
-            site_ids: await resolveSiteIds(session, options.site),
-          },
-        );
-        const announcement = await updateAnnouncement(
-          session.context,
-          session.actor,
-          id,
-          patch,
-        );
-        runtime.printResult(announcement, `Corrected "${announcement.title}".`);
-      },
-    );
+    .action(async function (reference: string, options: { site?: string[] }) {
+      this.assertHasOptions();
+      const session = await runtime.openCompany();
+      const { id } = await resolveAnnouncement(session, reference);
+      const patch = this.parseFields(announcementPatchSchema, {
+        site_ids: await resolveSiteIds(session, options.site),
+      });
+      const announcement = await updateAnnouncement(
+        session.context,
+        session.actor,
+        id,
+        patch,
+      );
+      runtime.printResult(announcement, `Corrected "${announcement.title}".`);
+    });
 }
 
 export function addAnnouncementCommands(
-  program: Command,
+  program: AdminCommand,
   runtime: Runtime,
 ): void {
-  addFieldOptions(program.command('announce'), ANNOUNCEMENT_OPTIONS, [
-    'title',
-    'body',
-  ])
+  program
+    .command('announce')
     .description('publish an announcement to every employee, or to some sites')
+    .addFields(ANNOUNCEMENT_OPTIONS, ['title', 'body'])
     .addOption(createSiteListOption('--site', "only to this site's staff"))
-    .addHelpText(
-      'after',
-      formatExamples(
-        'announce --title "Office closed" --body "$(cat notice.txt)"',
-      ),
-    )
-    .action(async (options: { site?: string[] }, command: Command) => {
-      const fields = parseFieldOptions(
-        command,
-        ANNOUNCEMENT_OPTIONS,
-        newAnnouncementSchema,
-      );
+    .addExamples('announce --title "Office closed" --body "$(cat notice.txt)"')
+    .action(async function (options: { site?: string[] }) {
+      const fields = this.parseFields(newAnnouncementSchema);
       const session = await runtime.openCompany();
       const announcement = await createAnnouncement(
         session.context,

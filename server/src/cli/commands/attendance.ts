@@ -1,17 +1,12 @@
 import { dateSchema } from '@muster/domain/api/fields';
 import type { DaySummary } from '@muster/domain/attendance/schemas';
 import { toLocalDate, toLocalTime } from '@muster/domain/time/zone';
-import type { Command } from 'commander';
 import { z } from 'zod';
 import { requireRecord } from '../../core/errors';
 import { listAbsentees } from '../../features/attendance/absentee-service';
 import { listAttendance } from '../../features/attendance/service';
-import {
-  addFieldOptions,
-  parseFieldOptions,
-  type FieldOptions,
-} from '../field-options';
-import { formatExamples, formatShortId, formatTable } from '../format';
+import type { AdminCommand, FieldOptions } from '../admin-command';
+import { formatShortId, formatTable } from '../format';
 import { describePlan, listDayPunches } from '../records/day-fields';
 import { loadEmployeeLabels, resolveEmployee } from '../resolve-names';
 import type { Runtime } from '../runtime';
@@ -46,19 +41,18 @@ function toDayRow(day: DaySummary) {
 }
 
 export function addAttendanceCommands(
-  program: Command,
+  program: AdminCommand,
   runtime: Runtime,
 ): void {
   const group = program.command('attendance').description("employees' days");
 
-  addFieldOptions(group.command('show <employee>'), RANGE_OPTIONS)
+  group
+    .command('show <employee>')
     .description("show one person's days in minutes, with each punch's id")
-    .addHelpText(
-      'after',
-      formatExamples('attendance show E001 --from 2027-02-01'),
-    )
-    .action(async (name: string, _options: unknown, command: Command) => {
-      const range = parseFieldOptions(command, RANGE_OPTIONS, datesSchema);
+    .addFields(RANGE_OPTIONS)
+    .addExamples('attendance show E001 --from 2027-02-01')
+    .action(async function (name: string) {
+      const range = this.parseFields(datesSchema);
       const session = await runtime.openCompany();
       const { id } = await resolveEmployee(session, name);
       const { items } = await listAttendance(session.context, session.actor, {
@@ -73,15 +67,17 @@ export function addAttendanceCommands(
       );
     });
 
-  addFieldOptions(group.command('absent'), DATE_OPTIONS)
+  group
+    .command('absent')
     .description(
       'list those whose shift has started and who have not punched in',
     )
-    .action(async (_options: unknown, command: Command) => {
+    .addFields(DATE_OPTIONS)
+    .action(async function () {
       const session = await runtime.openCompany();
       const { context, actor } = session;
       const { date = toLocalDate(context.clock.now(), actor.timeZone) } =
-        parseFieldOptions(command, DATE_OPTIONS, datesSchema);
+        this.parseFields(datesSchema);
       const absentees = await listAbsentees(context, actor, date);
       const labels = await loadEmployeeLabels(session, absentees);
       const rows = absentees.flatMap(({ employee_id, days }) =>

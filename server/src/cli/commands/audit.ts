@@ -1,31 +1,33 @@
-import type { Command } from 'commander';
 import { listAuditEntries } from '../../features/audit/queries';
-import { addFieldOptions } from '../field-options';
+import type { AdminCommand } from '../admin-command';
 import { formatInstant } from '../../core/format-instant';
-import { formatExamples, formatShortId, formatTable } from '../format';
+import { formatShortId, formatTable } from '../format';
 import {
   LIMIT_OPTIONS,
   TRUNCATION_MESSAGE,
-  addListFilters,
+  FILTER_OPTIONS,
   readListFilters,
 } from '../list-filters';
 import { loadEmployeeLabels } from '../resolve-names';
 import type { Runtime } from '../runtime';
 
-export function addAuditCommands(program: Command, runtime: Runtime): void {
-  addFieldOptions(addListFilters(program.command('audit')), LIMIT_OPTIONS)
+export function addAuditCommands(
+  program: AdminCommand,
+  runtime: Runtime,
+): void {
+  program
+    .command('audit')
     .description('list what admins changed, newest first')
-    .addHelpText(
-      'after',
-      formatExamples('audit --employee E001 --from 2027-02-01'),
-    )
-    .action(async (_options, command: Command) => {
+    .addFields(FILTER_OPTIONS)
+    .addFields(LIMIT_OPTIONS)
+    .addExamples('audit --employee E001 --from 2027-02-01')
+    .action(async function () {
       const session = await runtime.openCompany();
       const { context, actor } = session;
       const page = await listAuditEntries(
         context.db,
         actor,
-        await readListFilters(session, command),
+        await readListFilters(session, this),
       );
       const labels = await loadEmployeeLabels(session, page.items);
       const rows = page.items.map(entry => ({

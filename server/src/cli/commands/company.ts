@@ -3,24 +3,11 @@ import {
   newCompanySchema,
   type Company,
 } from '@muster/domain/company/schemas';
-import type { Command } from 'commander';
 import { getCompany, listCompanies } from '../../features/company/queries';
 import { createCompany, updateCompany } from '../../features/company/service';
-import {
-  addFieldOptions,
-  assertHasOptions,
-  parseFieldOptions,
-  parseList,
-  parseNumber,
-  parseTimeOfDay,
-  type FieldOptions,
-} from '../field-options';
-import {
-  formatExamples,
-  formatFields,
-  formatShortId,
-  formatTable,
-} from '../format';
+import type { AdminCommand, FieldOptions } from '../admin-command';
+import { parseList, parseNumber, parseTimeOfDay } from '../option-parsers';
+import { formatFields, formatShortId, formatTable } from '../format';
 import { assertCompanyNameUnused } from '../resolve-company';
 import type { Runtime } from '../runtime';
 
@@ -124,30 +111,28 @@ function formatCompany(company: Company): string {
   });
 }
 
-export function addCompanyCommands(program: Command, runtime: Runtime): void {
+export function addCompanyCommands(
+  program: AdminCommand,
+  runtime: Runtime,
+): void {
   const group = program
     .command('company')
     .description('companies and their settings');
 
-  addFieldOptions(group.command('create'), CREATE_OPTIONS, [
-    'name',
-    'timezone',
-    'currency',
-    'attendance_mode',
-  ])
+  group
+    .command('create')
     .description('create a company, and print its first admin key')
-    .addHelpText(
-      'after',
-      formatExamples(
-        'company create --name "Example Ltd" --timezone Asia/Kolkata --currency INR --mode selfie_location',
-      ),
+    .addFields(CREATE_OPTIONS, [
+      'name',
+      'timezone',
+      'currency',
+      'attendance_mode',
+    ])
+    .addExamples(
+      'company create --name "Example Ltd" --timezone Asia/Kolkata --currency INR --mode selfie_location',
     )
-    .action(async (_options, command: Command) => {
-      const fields = parseFieldOptions(
-        command,
-        CREATE_OPTIONS,
-        newCompanySchema,
-      );
+    .action(async function () {
+      const fields = this.parseFields(newCompanySchema);
       const context = await runtime.openContext();
       await assertCompanyNameUnused(context.db, fields.name);
       const company = await createCompany(
@@ -188,19 +173,18 @@ export function addCompanyCommands(program: Command, runtime: Runtime): void {
       runtime.printResult(company, formatCompany(company));
     });
 
-  addFieldOptions(group.command('set'), SET_OPTIONS)
+  group
+    .command('set')
     .description(
       'change settings; mode, grace, shift and week-offs apply from today',
     )
-    .addHelpText(
-      'after',
-      formatExamples(
-        'company set --shift-start 09:30 --shift-end 18:00 --week-offs sun --grace 15',
-      ),
+    .addFields(SET_OPTIONS)
+    .addExamples(
+      'company set --shift-start 09:30 --shift-end 18:00 --week-offs sun --grace 15',
     )
-    .action(async (_options, command: Command) => {
-      assertHasOptions(command);
-      const patch = parseFieldOptions(command, SET_OPTIONS, companyPatchSchema);
+    .action(async function () {
+      this.assertHasOptions();
+      const patch = this.parseFields(companyPatchSchema);
       const { context, actor } = await runtime.openCompany();
       const company = await updateCompany(context, actor, patch);
       runtime.printResult(company, formatCompany(company));

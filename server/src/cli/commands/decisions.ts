@@ -1,8 +1,8 @@
 import { newAdminMessageSchema } from '@muster/domain/messages/schemas';
-import type { Command } from 'commander';
 import { parseInput } from '../../core/parse-input';
+import type { AdminCommand } from '../admin-command';
 import { CommandError, getErrorMessage } from '../command-error';
-import { formatExamples, formatShortId } from '../format';
+import { formatShortId } from '../format';
 import { claimKind } from '../records/claim';
 import { RECORD_KINDS } from '../records/kinds';
 import type { Decision } from '../records/record-kind';
@@ -83,16 +83,16 @@ async function decideRecords(
   }
 }
 
-export function addDecisionCommands(program: Command, runtime: Runtime): void {
+export function addDecisionCommands(
+  program: AdminCommand,
+  runtime: Runtime,
+): void {
   for (const [name, status, description] of DECISION_COMMANDS) {
     const command = program
       .command(`${name} <ids...>`)
       .description(description)
       .option('--note <text>', 'a note that the employee sees')
-      .addHelpText(
-        'after',
-        formatExamples(`${name} 3f2a9c1e 77b0d2aa --note "As discussed"`),
-      )
+      .addExamples(`${name} 3f2a9c1e 77b0d2aa --note "As discussed"`)
       .action((idPrefixes: string[], { note, amount }: DecisionOptions) =>
         decideRecords(runtime, idPrefixes, {
           status,
@@ -108,10 +108,7 @@ export function addDecisionCommands(program: Command, runtime: Runtime): void {
   program
     .command('reply <id> <message>')
     .description('reply to a ticket, or comment on a task')
-    .addHelpText(
-      'after',
-      formatExamples('reply 3f2a9c1e "The payslip is corrected."'),
-    )
+    .addExamples('reply 3f2a9c1e "The payslip is corrected."')
     .action(async (idPrefix: string, text: string) => {
       const { body } = parseInput(newAdminMessageSchema, { body: text });
       const session = await runtime.openCompany();

@@ -1,6 +1,5 @@
 import { activationCodeTermsSchema } from '@muster/domain/sessions/admin-endpoints';
 import type { Session } from '@muster/domain/sessions/schemas';
-import type { Command } from 'commander';
 import { collectPages } from '../../core/db/iterate-pages';
 import { formatInstant } from '../../core/format-instant';
 import {
@@ -11,13 +10,9 @@ import {
   listSessions,
   revokeSession,
 } from '../../features/auth/session-lifecycle';
-import {
-  addFieldOptions,
-  parseFieldOptions,
-  parseNumber,
-  type FieldOptions,
-} from '../field-options';
-import { formatExamples, formatShortId, formatTable } from '../format';
+import type { AdminCommand, FieldOptions } from '../admin-command';
+import { parseNumber } from '../option-parsers';
+import { formatShortId, formatTable } from '../format';
 import {
   loadEmployeeLabels,
   resolveEmployee,
@@ -42,50 +37,36 @@ async function listPhones(session: CompanySession, reference: string) {
   );
 }
 
-export function addAccessCommands(group: Command, runtime: Runtime): void {
-  addFieldOptions(
-    group.command('activation-code [employees...]'),
-    TERMS_OPTIONS,
-  )
+export function addAccessCommands(group: AdminCommand, runtime: Runtime): void {
+  group
+    .command('activation-code [employees...]')
     .description('issue codes that sign in without e-mail; each is shown once')
+    .addFields(TERMS_OPTIONS)
     .option(
       '--new',
       'everyone who has no e-mail address, valid code or sign-in',
     )
-    .addHelpText(
-      'after',
-      formatExamples(
-        'employee activation-code G017',
-        'employee activation-code --new --valid-days 30',
-      ),
+    .addExamples(
+      'employee activation-code G017',
+      'employee activation-code --new --valid-days 30',
     )
-    .action(
-      async (
-        references: string[],
-        options: { new?: boolean },
-        command: Command,
-      ) => {
-        const terms = parseFieldOptions(
-          command,
-          TERMS_OPTIONS,
-          activationCodeTermsSchema,
-        );
-        const session = await runtime.openCompany();
-        const { context, actor } = session;
-        const ids = await resolveEmployeeIds(session, references, options, () =>
-          listEmployeesToActivate(context, actor),
-        );
-        const codes = await issueActivationCodes(context, actor, ids, terms);
-        const labels = await loadEmployeeLabels(session, codes);
-        const rows = codes.map(code => ({
-          Employee: labels.get(code.employee_id),
-          'Activation code': code.code,
-          Uses: code.max_uses,
-          Expires: formatInstant(code.expires_at, actor.zoneHistory),
-        }));
-        runtime.printResult(codes, formatTable(rows, 'Nobody needs a code.'));
-      },
-    );
+    .action(async function (references: string[], options: { new?: boolean }) {
+      const terms = this.parseFields(activationCodeTermsSchema);
+      const session = await runtime.openCompany();
+      const { context, actor } = session;
+      const ids = await resolveEmployeeIds(session, references, options, () =>
+        listEmployeesToActivate(context, actor),
+      );
+      const codes = await issueActivationCodes(context, actor, ids, terms);
+      const labels = await loadEmployeeLabels(session, codes);
+      const rows = codes.map(code => ({
+        Employee: labels.get(code.employee_id),
+        'Activation code': code.code,
+        Uses: code.max_uses,
+        Expires: formatInstant(code.expires_at, actor.zoneHistory),
+      }));
+      runtime.printResult(codes, formatTable(rows, 'Nobody needs a code.'));
+    });
 
   group
     .command('sessions <employee>')

@@ -1,6 +1,5 @@
-import type { Command } from 'commander';
+import type { AdminCommand } from '../admin-command';
 import { CommandError } from '../command-error';
-import { formatExamples } from '../format';
 import { collectPages } from '../../core/db/iterate-pages';
 import { listInvitations } from '../../features/invitations/queries';
 import {
@@ -26,7 +25,7 @@ function listUninvited({ context, actor }: CompanySession) {
   );
 }
 
-export function addInviteCommand(group: Command, runtime: Runtime): void {
+export function addInviteCommand(group: AdminCommand, runtime: Runtime): void {
   group
     .command('invite [employees...]')
     .description('mail employees how to sign in')
@@ -35,12 +34,9 @@ export function addInviteCommand(group: Command, runtime: Runtime): void {
       '--message <text>',
       'a paragraph to add, such as where to get the app',
     )
-    .addHelpText(
-      'after',
-      formatExamples(
-        'employee invite E001 E002',
-        'employee invite --new --message "Get the app at https://example.com/muster"',
-      ),
+    .addExamples(
+      'employee invite E001 E002',
+      'employee invite --new --message "Get the app at https://example.com/muster"',
     )
     .action(
       async (

@@ -5,22 +5,15 @@ import {
   type Employee,
   type EmployeePatch,
 } from '@muster/domain/employees/schemas';
-import type { Command } from 'commander';
 import { collectPages } from '../../core/db/iterate-pages';
 import {
   createEmployee,
   listEmployees,
   updateEmployee,
 } from '../../features/employees/service';
-import {
-  addFieldOptions,
-  assertHasOptions,
-  parseBoolean,
-  parseFieldOptions,
-  parseList,
-  type FieldOptions,
-} from '../field-options';
-import { formatExamples, formatTable } from '../format';
+import type { AdminCommand, FieldOptions } from '../admin-command';
+import { parseBoolean, parseList } from '../option-parsers';
+import { formatTable } from '../format';
 import { sendInvitations } from '../../features/invitations/service';
 import { profileKind } from '../records/profile';
 import {
@@ -106,7 +99,10 @@ async function formatEmployees(
   return formatTable(rows, 'No employees.');
 }
 
-export function addEmployeeCommands(program: Command, runtime: Runtime): void {
+export function addEmployeeCommands(
+  program: AdminCommand,
+  runtime: Runtime,
+): void {
   const group = program
     .command('employee')
     .description('employees, named by code or e-mail address');
@@ -131,106 +127,75 @@ export function addEmployeeCommands(program: Command, runtime: Runtime): void {
     );
   }
 
-  addFieldOptions(group.command('add'), EMPLOYEE_OPTIONS)
+  group
+    .command('add')
     .description('add an employee')
+    .addFields(EMPLOYEE_OPTIONS)
     .option('--site <name>', 'home site')
     .addOption(
       createSiteListOption('--other-site', 'another site at which they work'),
     )
     .option('--invite', 'send an invitation mail')
-    .addHelpText(
-      'after',
-      formatExamples(
-        'employee add --email ADDRESS --site "Head Office" --invite',
-        'employee add --email ADDRESS --name "Example Employee" --code E001 --status approved',
-        'employee add --code G017 --name "Example Guard" --status approved',
-      ),
+    .addExamples(
+      'employee add --email ADDRESS --site "Head Office" --invite',
+      'employee add --email ADDRESS --name "Example Employee" --code E001 --status approved',
+      'employee add --code G017 --name "Example Guard" --status approved',
     )
-    .action(
-      async (
-        options: EmployeeSiteOptions & { invite?: boolean },
-        command: Command,
-      ) => {
-        const session = await runtime.openCompany();
-        const siteFields = await resolveEmployeeSites(session, options);
-        const fields = parseFieldOptions(
-          command,
-          EMPLOYEE_OPTIONS,
-          newEmployeeSchema,
-          siteFields,
+    .action(async function (
+      options: EmployeeSiteOptions & { invite?: boolean },
+    ) {
+      const session = await runtime.openCompany();
+      const siteFields = await resolveEmployeeSites(session, options);
+      const fields = this.parseFields(newEmployeeSchema, siteFields);
+      const employee = await createEmployee(
+        session.context,
+        session.actor,
+        fields,
+      );
+      runtime.printResult(employee, await formatEmployees(session, [employee]));
+      if (options.invite) {
+        assertInvitationsSent(
+          await sendInvitations(session.context, session.actor, [employee.id]),
         );
-        const employee = await createEmployee(
-          session.context,
-          session.actor,
-          fields,
-        );
-        runtime.printResult(
-          employee,
-          await formatEmployees(session, [employee]),
-        );
-        if (options.invite) {
-          assertInvitationsSent(
-            await sendInvitations(session.context, session.actor, [
-              employee.id,
-            ]),
-          );
-          runtime.printMessage(`Invited ${employee.email}.`);
-        }
-      },
-    );
+        runtime.printMessage(`Invited ${employee.email}.`);
+      }
+    });
 
-  addFieldOptions(group.command('set <employee>'), EMPLOYEE_OPTIONS)
+  group
+    .command('set <employee>')
     .description('change an employee; an empty value clears a field')
+    .addFields(EMPLOYEE_OPTIONS)
     .option('--site <name>', 'home site')
     .addOption(
       createSiteListOption('--other-site', 'another site at which they work'),
     )
-    .addHelpText(
-      'after',
-      formatExamples('employee set E001 --field yes --site ""'),
-    )
-    .action(
-      async (
-        reference: string,
-        options: EmployeeSiteOptions,
-        command: Command,
-      ) => {
-        assertHasOptions(command);
-        const session = await runtime.openCompany();
-        const { id } = await resolveEmployee(session, reference);
-        const siteFields = await resolveEmployeeSites(session, options);
-        await saveEmployee(
-          session,
-          id,
-          parseFieldOptions(
-            command,
-            EMPLOYEE_OPTIONS,
-            employeePatchSchema,
-            siteFields,
-          ),
-        );
-      },
-    );
+    .addExamples('employee set E001 --field yes --site ""')
+    .action(async function (reference: string, options: EmployeeSiteOptions) {
+      this.assertHasOptions();
+      const session = await runtime.openCompany();
+      const { id } = await resolveEmployee(session, reference);
+      const siteFields = await resolveEmployeeSites(session, options);
+      await saveEmployee(
+        session,
+        id,
+        this.parseFields(employeePatchSchema, siteFields),
+      );
+    });
 
   function addActiveFlagCommand(
     name: string,
     fieldOptions: FieldOptions,
     active: boolean,
-  ): Command {
-    return addFieldOptions(
-      group.command(`${name} <employee>`),
-      fieldOptions,
-    ).action(async (reference: string, _options, command: Command) => {
-      const patch = parseFieldOptions(
-        command,
-        fieldOptions,
-        employeePatchSchema,
-        { active },
-      );
-      const session = await runtime.openCompany();
-      const employee = await resolveEmployee(session, reference);
-      await saveEmployee(session, employee.id, patch);
-    });
+  ): AdminCommand {
+    return group
+      .command(`${name} <employee>`)
+      .addFields(fieldOptions)
+      .action(async function (reference: string) {
+        const patch = this.parseFields(employeePatchSchema, { active });
+        const session = await runtime.openCompany();
+        const employee = await resolveEmployee(session, reference);
+        await saveEmployee(session, employee.id, patch);
+      });
   }
 
   addActiveFlagCommand('deactivate', LEAVER_OPTIONS, false).description(

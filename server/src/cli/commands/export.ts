@@ -3,14 +3,10 @@ import {
   exportQuerySchema,
   type ExportKind,
 } from '@muster/domain/exports/schemas';
-import { Argument, type Command } from 'commander';
+import { Argument } from 'commander';
 import { createExport } from '../../features/exports/service';
-import {
-  addFieldOptions,
-  parseFieldOptions,
-  type FieldOptions,
-} from '../field-options';
-import { formatExamples, formatFields } from '../format';
+import type { AdminCommand, FieldOptions } from '../admin-command';
+import { formatFields } from '../format';
 import { getSpreadsheetFormat, writeOutputFile } from '../output-file';
 import type { Runtime } from '../runtime';
 
@@ -18,43 +14,40 @@ const EXPORT_OPTIONS: FieldOptions = {
   month: ['--month <YYYY-MM>', 'the month worked, or the month of approval'],
 };
 
-export function addExportCommands(program: Command, runtime: Runtime): void {
-  addFieldOptions(program.command('export'), EXPORT_OPTIONS, ['month'])
+export function addExportCommands(
+  program: AdminCommand,
+  runtime: Runtime,
+): void {
+  program
+    .command('export')
     .description("export a month's muster roll, claims or advances for payroll")
+    .addFields(EXPORT_OPTIONS, ['month'])
     .addArgument(
       new Argument('<kind>', 'what to export').choices(
         exportKindSchema.options,
       ),
     )
     .argument('<file>', 'the .csv or .xlsx file to write')
-    .addHelpText(
-      'after',
-      formatExamples('export attendance february.xlsx --month 2027-02'),
-    )
-    .action(
-      async (kind: ExportKind, file: string, _options, command: Command) => {
-        const path = runtime.resolvePath(file);
-        const query = parseFieldOptions(
-          command,
-          EXPORT_OPTIONS,
-          exportQuerySchema,
-          { format: getSpreadsheetFormat(path) },
-        );
-        const { context, actor } = await runtime.openCompany();
-        let rowCount = 0;
-        const { content } = await createExport(context, actor, {
-          ...query,
-          kind,
-          onProgress(exportedCount) {
-            rowCount = exportedCount;
-            runtime.printProgress(`Exported ${rowCount} rows…`);
-          },
-        });
-        await writeOutputFile(path, content);
-        runtime.printResult(
-          { path, row_count: rowCount },
-          formatFields({ File: path, Rows: rowCount }),
-        );
-      },
-    );
+    .addExamples('export attendance february.xlsx --month 2027-02')
+    .action(async function (kind: ExportKind, file: string) {
+      const path = runtime.resolvePath(file);
+      const query = this.parseFields(exportQuerySchema, {
+        format: getSpreadsheetFormat(path),
+      });
+      const { context, actor } = await runtime.openCompany();
+      let rowCount = 0;
+      const { content } = await createExport(context, actor, {
+        ...query,
+        kind,
+        onProgress(exportedCount) {
+          rowCount = exportedCount;
+          runtime.printProgress(`Exported ${rowCount} rows…`);
+        },
+      });
+      await writeOutputFile(path, content);
+      runtime.printResult(
+        { path, row_count: rowCount },
+        formatFields({ File: path, Rows: rowCount }),
+      );
+    });
 }

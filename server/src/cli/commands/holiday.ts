@@ -3,7 +3,6 @@ import {
   newHolidaySchema,
   type Holiday,
 } from '@muster/domain/schedule/schemas';
-import type { Command } from 'commander';
 import { collectPages } from '../../core/db/iterate-pages';
 import { parseInput } from '../../core/parse-input';
 import { listHolidays } from '../../features/schedule/holiday-queries';
@@ -12,9 +11,9 @@ import {
   deleteHoliday,
   updateHoliday,
 } from '../../features/schedule/holiday-service';
+import type { AdminCommand } from '../admin-command';
 import { CommandError } from '../command-error';
-import { assertHasOptions } from '../field-options';
-import { formatExamples, formatShortId, formatTable } from '../format';
+import { formatShortId, formatTable } from '../format';
 import { listAllSites } from '../resolve-names';
 import type { CompanySession, Runtime } from '../runtime';
 import { formatCandidates, selectByName } from '../select-by-name';
@@ -73,17 +72,17 @@ async function formatHolidays(
   return formatTable(rows, 'No holidays.');
 }
 
-export function addHolidayCommands(program: Command, runtime: Runtime): void {
+export function addHolidayCommands(
+  program: AdminCommand,
+  runtime: Runtime,
+): void {
   const group = program
     .command('holiday')
     .description('holidays of the company, or of some sites')
-    .addHelpText(
-      'after',
-      formatExamples(
-        'holiday add 2027-01-26 "Republic Day"',
-        'holiday add 2027-06-24 "Town Fair" --site Depot',
-        'holiday remove 2027-01-26',
-      ),
+    .addExamples(
+      'holiday add 2027-01-26 "Republic Day"',
+      'holiday add 2027-06-24 "Town Fair" --site Depot',
+      'holiday remove 2027-01-26',
     );
 
   group
@@ -115,29 +114,26 @@ export function addHolidayCommands(program: Command, runtime: Runtime): void {
     .addOption(
       createSiteListOption('--site', 'only at this site, or "" for all'),
     )
-    .action(
-      async (
-        date: string,
-        reference: string | undefined,
-        { name, site }: HolidayOptions,
-        command: Command,
-      ) => {
-        assertHasOptions(command);
-        const session = await runtime.openCompany();
-        const { id } = await resolveHoliday(session, date, reference);
-        const patch = parseInput(holidayPatchSchema, {
-          name,
-          site_ids: await resolveSiteIds(session, site),
-        });
-        const holiday = await updateHoliday(
-          session.context,
-          session.actor,
-          id,
-          patch,
-        );
-        runtime.printResult(holiday, await formatHolidays(session, [holiday]));
-      },
-    );
+    .action(async function (
+      date: string,
+      reference: string | undefined,
+      { name, site }: HolidayOptions,
+    ) {
+      this.assertHasOptions();
+      const session = await runtime.openCompany();
+      const { id } = await resolveHoliday(session, date, reference);
+      const patch = parseInput(holidayPatchSchema, {
+        name,
+        site_ids: await resolveSiteIds(session, site),
+      });
+      const holiday = await updateHoliday(
+        session.context,
+        session.actor,
+        id,
+        patch,
+      );
+      runtime.printResult(holiday, await formatHolidays(session, [holiday]));
+    });
 
   group
     .command('remove <date> [holiday]')

@@ -3,16 +3,16 @@ import type {
   InboxItem,
   InboxQuery,
 } from '@muster/domain/inbox/admin-endpoints';
-import { Option, type Command } from 'commander';
+import { Option } from 'commander';
 import { collectPages } from '../../core/db/iterate-pages';
 import { listInbox } from '../../features/inbox/service';
-import { addFieldOptions } from '../field-options';
+import type { AdminCommand } from '../admin-command';
 import { formatInstant } from '../../core/format-instant';
-import { formatExamples, formatShortId, formatTable } from '../format';
+import { formatShortId, formatTable } from '../format';
 import {
   LIMIT_OPTIONS,
   TRUNCATION_MESSAGE,
-  addListFilters,
+  FILTER_OPTIONS,
   readListFilters,
 } from '../list-filters';
 import { RECORD_KINDS } from '../records/kinds';
@@ -47,24 +47,23 @@ async function printRecords(
   runtime.printResult(items, formatTable(rows, emptyMessage));
 }
 
-export function addInboxCommands(program: Command, runtime: Runtime): void {
-  addListFilters(program.command('inbox'))
+export function addInboxCommands(
+  program: AdminCommand,
+  runtime: Runtime,
+): void {
+  program
+    .command('inbox')
     .description('list everything that waits for an admin')
+    .addFields(FILTER_OPTIONS)
     .addOption(
       new Option('--kind <kind>', 'only this kind').choices(
         RECORD_KINDS.map(kind => kind.name),
       ),
     )
-    .addHelpText(
-      'after',
-      formatExamples(
-        'inbox --kind leave',
-        'inbox --kind punch --from 2027-02-01',
-      ),
-    )
-    .action(async ({ kind }: Pick<InboxQuery, 'kind'>, command: Command) => {
+    .addExamples('inbox --kind leave', 'inbox --kind punch --from 2027-02-01')
+    .action(async function ({ kind }: Pick<InboxQuery, 'kind'>) {
       const session = await runtime.openCompany();
-      const filters = await readListFilters(session, command);
+      const filters = await readListFilters(session, this);
       const items = await collectPages(page =>
         listInbox(session.context, session.actor, {
           ...filters,
@@ -80,24 +79,24 @@ export function addInboxCommands(program: Command, runtime: Runtime): void {
   const listGroup = program
     .command('list')
     .description('list the records of one kind, decided ones included')
-    .addHelpText(
-      'after',
-      formatExamples(
-        'list advance --status disbursed',
-        'list leave --employee E001',
-      ),
+    .addExamples(
+      'list advance --status disbursed',
+      'list leave --employee E001',
     );
   for (const kind of RECORD_KINDS) {
-    addFieldOptions(addListFilters(listGroup.command(kind.name)), LIMIT_OPTIONS)
+    listGroup
+      .command(kind.name)
       .description(`by status: ${kind.statuses.join(', ')}`)
+      .addFields(FILTER_OPTIONS)
+      .addFields(LIMIT_OPTIONS)
       .addOption(
         new Option('--status <status>', 'only this status').choices(
           kind.statuses,
         ),
       )
-      .action(async ({ status }: { status?: string }, command: Command) => {
+      .action(async function ({ status }: { status?: string }) {
         const session = await runtime.openCompany();
-        const filters = await readListFilters(session, command);
+        const filters = await readListFilters(session, this);
         const page = await kind.listPage(session.context, session.actor, {
           ...filters,
           status,
@@ -117,7 +116,7 @@ export function addInboxCommands(program: Command, runtime: Runtime): void {
     .command('show <id>')
     .description('show a record with what is needed to decide on it')
     .option(...SAVE_FILES_OPTION)
-    .addHelpText('after', formatExamples('show 3f2a9c1e --save-files review'))
+    .addExamples('show 3f2a9c1e --save-files review')
     .action(async (idPrefix: string, options: ShowOptions) => {
       const session = await runtime.openCompany();
       await printRecord(

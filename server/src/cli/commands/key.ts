@@ -1,43 +1,26 @@
-import { createTextSchema } from '@muster/domain/api/fields';
-import type { Command } from 'commander';
-import { z } from 'zod';
 import { listAdminKeys } from '../../features/admin-keys/queries';
 import {
-  issueAdminKey,
   revokeAdminKey,
+  createAdminKey,
 } from '../../features/admin-keys/service';
-import { parseInput } from '../../core/parse-input';
-import { runWrite } from '../../core/writes/run-write';
 import { formatInstant } from '../../core/format-instant';
-import {
-  formatExamples,
-  formatFields,
-  formatShortId,
-  formatTable,
-} from '../format';
+import type { AdminCommand } from '../admin-command';
+import { formatFields, formatShortId, formatTable } from '../format';
 import type { Runtime } from '../runtime';
 import { selectByName } from '../select-by-name';
 
-const newKeySchema = z.object({ name: createTextSchema(100) });
-
-export function addKeyCommands(program: Command, runtime: Runtime): void {
+export function addKeyCommands(program: AdminCommand, runtime: Runtime): void {
   const group = program
     .command('key')
     .description('admin keys, for dashboards and scripts')
-    .addHelpText(
-      'after',
-      formatExamples('key create payroll', 'key revoke payroll'),
-    );
+    .addExamples('key create payroll', 'key revoke payroll');
 
   group
     .command('create <name>')
     .description('create a key; the audit log shows its name')
     .action(async (name: string) => {
-      const fields = parseInput(newKeySchema, { name });
       const { context, actor } = await runtime.openCompany();
-      const key = await runWrite(context, actor, write =>
-        issueAdminKey(write, fields.name),
-      );
+      const key = await createAdminKey(context, actor, name);
       runtime.printResult(
         key,
         formatFields({

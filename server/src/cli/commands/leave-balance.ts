@@ -4,7 +4,6 @@ import {
   type AdminLeaveBalance,
 } from '@muster/domain/leave/balance-schemas';
 import type { LeaveEntry } from '@muster/domain/leave/ledger-schemas';
-import type { Command } from 'commander';
 import { collectPages } from '../../core/db/iterate-pages';
 import { createLeaveAdjustment } from '../../features/leave/adjustment-service';
 import { putLeaveBalance } from '../../features/leave/balance-service';
@@ -12,13 +11,9 @@ import {
   listCompanyBalances,
   listLeaveEntries,
 } from '../../features/leave/ledger-service';
-import {
-  addFieldOptions,
-  parseFieldOptions,
-  parseNumber,
-  type FieldOptions,
-} from '../field-options';
-import { formatExamples, formatTable } from '../format';
+import type { AdminCommand, FieldOptions } from '../admin-command';
+import { parseNumber } from '../option-parsers';
+import { formatTable } from '../format';
 import { resolveEmployee, resolveLeaveAccount } from '../resolve-names';
 import type { Runtime } from '../runtime';
 
@@ -69,24 +64,17 @@ function formatEntries(entries: LeaveEntry[]): string {
   return formatTable(rows, 'No entries.');
 }
 
-function addWriteCommands(group: Command, runtime: Runtime): void {
-  addFieldOptions(
-    group.command('set <employee> <leave-type>'),
-    BALANCE_OPTIONS,
-    ['year', 'entitled_hours'],
-  )
+function addWriteCommands(group: AdminCommand, runtime: Runtime): void {
+  group
+    .command('set <employee> <leave-type>')
     .description(
       "set a year's entitlement, in place of its accrual and carry-forward",
     )
-    .addHelpText(
-      'after',
-      formatExamples('leave-balance set E001 Casual --year 2027 --hours 96'),
-    )
-    .action(async (employee: string, type: string, _options, command) => {
+    .addFields(BALANCE_OPTIONS, ['year', 'entitled_hours'])
+    .addExamples('leave-balance set E001 Casual --year 2027 --hours 96')
+    .action(async function (employee: string, type: string) {
       const session = await runtime.openCompany();
-      const input = parseFieldOptions(
-        command,
-        BALANCE_OPTIONS,
+      const input = this.parseFields(
         leaveAdminEndpoints.putBalance.body,
         await resolveLeaveAccount(session, employee, type),
       );
@@ -95,23 +83,16 @@ function addWriteCommands(group: Command, runtime: Runtime): void {
       runtime.printResult(balance, formatBalances([balance]));
     });
 
-  addFieldOptions(
-    group.command('adjust <employee> <leave-type>'),
-    ADJUSTMENT_OPTIONS,
-    Object.keys(ADJUSTMENT_OPTIONS),
-  )
+  group
+    .command('adjust <employee> <leave-type>')
     .description('add or take hours, as for compensatory time or encashment')
-    .addHelpText(
-      'after',
-      formatExamples(
-        'leave-balance adjust E001 Earned --date 2027-02-07 --hours 8 --reason "Worked on Sunday"',
-      ),
+    .addFields(ADJUSTMENT_OPTIONS, Object.keys(ADJUSTMENT_OPTIONS))
+    .addExamples(
+      'leave-balance adjust E001 Earned --date 2027-02-07 --hours 8 --reason "Worked on Sunday"',
     )
-    .action(async (employee: string, type: string, _options, command) => {
+    .action(async function (employee: string, type: string) {
       const session = await runtime.openCompany();
-      const input = parseFieldOptions(
-        command,
-        ADJUSTMENT_OPTIONS,
+      const input = this.parseFields(
         newLeaveAdjustmentSchema,
         await resolveLeaveAccount(session, employee, type),
       );
@@ -124,17 +105,16 @@ function addWriteCommands(group: Command, runtime: Runtime): void {
     });
 }
 
-function addReadCommands(group: Command, runtime: Runtime): void {
-  addFieldOptions(group.command('list <employee>'), YEAR_OPTIONS)
+function addReadCommands(group: AdminCommand, runtime: Runtime): void {
+  group
+    .command('list <employee>')
     .description("list this year's balances, and those set for other years")
-    .action(async (employee: string, _options, command) => {
+    .addFields(YEAR_OPTIONS)
+    .action(async function (employee: string) {
       const session = await runtime.openCompany();
-      const query = parseFieldOptions(
-        command,
-        YEAR_OPTIONS,
-        leaveAdminEndpoints.listBalances.query,
-        { employee_id: (await resolveEmployee(session, employee)).id },
-      );
+      const query = this.parseFields(leaveAdminEndpoints.listBalances.query, {
+        employee_id: (await resolveEmployee(session, employee)).id,
+      });
       const balances = await collectPages(page =>
         listCompanyBalances(session.context, session.actor, {
           ...query,
@@ -144,16 +124,13 @@ function addReadCommands(group: Command, runtime: Runtime): void {
       runtime.printResult(balances, formatBalances(balances));
     });
 
-  addFieldOptions(
-    group.command('statement <employee> <leave-type>'),
-    YEAR_OPTIONS,
-  )
+  group
+    .command('statement <employee> <leave-type>')
     .description('list the credits and charges that add up to a balance')
-    .action(async (employee: string, type: string, _options, command) => {
+    .addFields(YEAR_OPTIONS)
+    .action(async function (employee: string, type: string) {
       const session = await runtime.openCompany();
-      const query = parseFieldOptions(
-        command,
-        YEAR_OPTIONS,
+      const query = this.parseFields(
         leaveAdminEndpoints.listEntries.query,
         await resolveLeaveAccount(session, employee, type),
       );
@@ -169,7 +146,7 @@ function addReadCommands(group: Command, runtime: Runtime): void {
 }
 
 export function addLeaveBalanceCommands(
-  program: Command,
+  program: AdminCommand,
   runtime: Runtime,
 ): void {
   const group = program

@@ -3,20 +3,13 @@ import {
   newLeaveTypeSchema,
   type LeaveType,
 } from '@muster/domain/leave/type-schemas';
-import type { Command } from 'commander';
 import {
   createLeaveType,
   updateLeaveType,
 } from '../../features/leave/type-service';
-import {
-  addFieldOptions,
-  assertHasOptions,
-  parseBoolean,
-  parseFieldOptions,
-  parseNumber,
-  type FieldOptions,
-} from '../field-options';
-import { formatExamples, formatTable } from '../format';
+import type { AdminCommand, FieldOptions } from '../admin-command';
+import { parseBoolean, parseNumber } from '../option-parsers';
+import { formatTable } from '../format';
 import { listAllLeaveTypes, resolveLeaveType } from '../resolve-names';
 import type { Runtime } from '../runtime';
 
@@ -69,40 +62,36 @@ function formatLeaveTypes(leaveTypes: LeaveType[]): string {
   return formatTable(rows, 'No leave types.');
 }
 
-export function addLeaveTypeCommands(program: Command, runtime: Runtime): void {
+export function addLeaveTypeCommands(
+  program: AdminCommand,
+  runtime: Runtime,
+): void {
   const group = program.command('leave-type').description('leave types');
 
-  addFieldOptions(group.command('add'), TYPE_OPTIONS, ['name'])
+  group
+    .command('add')
     .description('add a leave type')
-    .addHelpText(
-      'after',
-      formatExamples(
-        'leave-type add --name Casual --hourly yes --accrual yearly --hours-per-year 64',
-        'leave-type add --name Earned --accrual monthly --hours-per-year 144 --carry-forward 48',
-        'leave-type add --name Unpaid --paid no --limited no',
-      ),
+    .addFields(TYPE_OPTIONS, ['name'])
+    .addExamples(
+      'leave-type add --name Casual --hourly yes --accrual yearly --hours-per-year 64',
+      'leave-type add --name Earned --accrual monthly --hours-per-year 144 --carry-forward 48',
+      'leave-type add --name Unpaid --paid no --limited no',
     )
-    .action(async (_options, command: Command) => {
-      const fields = parseFieldOptions(
-        command,
-        TYPE_OPTIONS,
-        newLeaveTypeSchema,
-      );
+    .action(async function () {
+      const fields = this.parseFields(newLeaveTypeSchema);
       const { context, actor } = await runtime.openCompany();
       const leaveType = await createLeaveType(context, actor, fields);
       runtime.printResult(leaveType, formatLeaveTypes([leaveType]));
     });
 
-  addFieldOptions(group.command('set <leave-type>'), PATCH_OPTIONS)
+  group
+    .command('set <leave-type>')
     .description('change a leave type')
-    .addHelpText('after', formatExamples('leave-type set Casual --hourly no'))
-    .action(async (name: string, _options, command: Command) => {
-      assertHasOptions(command);
-      const patch = parseFieldOptions(
-        command,
-        PATCH_OPTIONS,
-        leaveTypePatchSchema,
-      );
+    .addFields(PATCH_OPTIONS)
+    .addExamples('leave-type set Casual --hourly no')
+    .action(async function (name: string) {
+      this.assertHasOptions();
+      const patch = this.parseFields(leaveTypePatchSchema);
       const session = await runtime.openCompany();
       const { id } = await resolveLeaveType(session, name);
       const leaveType = await updateLeaveType(

@@ -2,7 +2,6 @@ import {
   adminLeaveRequestSchema,
   newLeaveCancellationSchema,
 } from '@muster/domain/leave/schemas';
-import type { Command } from 'commander';
 import { describeLeave } from '../../features/inbox/sources/leave';
 import { describeCancellation } from '../../features/inbox/sources/leave-cancellation';
 import { createLeaveCancellation } from '../../features/leave/cancellation-service';
@@ -10,15 +9,10 @@ import {
   createLeaveRequest,
   getLeaveRequest,
 } from '../../features/leave/request-service';
+import type { AdminCommand, FieldOptions } from '../admin-command';
 import { CommandError } from '../command-error';
-import {
-  addFieldOptions,
-  parseFieldOptions,
-  parseNumber,
-  parseTimeOfDay,
-  type FieldOptions,
-} from '../field-options';
-import { formatExamples, formatShortId } from '../format';
+import { parseNumber, parseTimeOfDay } from '../option-parsers';
+import { formatShortId } from '../format';
 import { leaveKind } from '../records/leave';
 import { resolveRecord } from '../records/resolve-record';
 import { resolveLeaveAccount } from '../resolve-names';
@@ -50,33 +44,26 @@ function getUnit({ half, at, hours }: Record<string, unknown>): string {
   return 'half';
 }
 
-export function addLeaveCommands(program: Command, runtime: Runtime): void {
+export function addLeaveCommands(
+  program: AdminCommand,
+  runtime: Runtime,
+): void {
   const group = program.command('leave').description('enter or cancel leave');
 
-  addFieldOptions(
-    group.command('add <employee> <leave-type>'),
-    REQUEST_OPTIONS,
-    ['start_date', 'reason'],
-  )
+  group
+    .command('add <employee> <leave-type>')
     .description('enter leave for an employee, approved at once')
-    .addHelpText(
-      'after',
-      formatExamples(
-        'leave add E001 Sick --from 2027-02-08 --to 2027-02-09 --reason "Phoned in"',
-      ),
+    .addFields(REQUEST_OPTIONS, ['start_date', 'reason'])
+    .addExamples(
+      'leave add E001 Sick --from 2027-02-08 --to 2027-02-09 --reason "Phoned in"',
     )
-    .action(async (employee: string, type: string, options, command) => {
+    .action(async function (employee: string, type: string, options) {
       const session = await runtime.openCompany();
-      const input = parseFieldOptions(
-        command,
-        REQUEST_OPTIONS,
-        adminLeaveRequestSchema,
-        {
-          ...(await resolveLeaveAccount(session, employee, type)),
-          unit: getUnit(options),
-          end_date: options.from,
-        },
-      );
+      const input = this.parseFields(adminLeaveRequestSchema, {
+        ...(await resolveLeaveAccount(session, employee, type)),
+        unit: getUnit(options),
+        end_date: options.from,
+      });
       const actor = { ...session.actor, employeeId: input.employee_id };
       const request = await createLeaveRequest(session.context, actor, input);
       runtime.printResult(
@@ -85,17 +72,14 @@ export function addLeaveCommands(program: Command, runtime: Runtime): void {
       );
     });
 
-  addFieldOptions(group.command('cancel <id>'), CANCELLATION_OPTIONS, [
-    'reason',
-  ])
+  group
+    .command('cancel <id>')
     .description('cancel all or some dates of approved leave')
-    .addHelpText(
-      'after',
-      formatExamples(
-        'leave cancel 3f2a9c1e --from 2027-03-11 --reason "Back early"',
-      ),
+    .addFields(CANCELLATION_OPTIONS, ['reason'])
+    .addExamples(
+      'leave cancel 3f2a9c1e --from 2027-03-11 --reason "Back early"',
     )
-    .action(async (idPrefix: string, _options, command) => {
+    .action(async function (idPrefix: string) {
       const session = await runtime.openCompany();
       const { context, actor } = session;
       const { id } = await resolveRecord(session, idPrefix, [leaveKind]);
@@ -104,12 +88,10 @@ export function addLeaveCommands(program: Command, runtime: Runtime): void {
         actor,
         id,
       );
-      const input = parseFieldOptions(
-        command,
-        CANCELLATION_OPTIONS,
-        newLeaveCancellationSchema,
-        { start_date, end_date },
-      );
+      const input = this.parseFields(newLeaveCancellationSchema, {
+        start_date,
+        end_date,
+      });
       const cancellation = await createLeaveCancellation(
         context,
         actor,

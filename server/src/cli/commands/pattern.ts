@@ -3,7 +3,6 @@ import {
   patternStartSchema,
   type ShiftPattern,
 } from '@muster/domain/schedule/pattern-schemas';
-import type { Command } from 'commander';
 import { z } from 'zod';
 import { collectPages } from '../../core/db/iterate-pages';
 import { parseInput } from '../../core/parse-input';
@@ -16,13 +15,9 @@ import {
   deletePattern,
   listEmployeePatterns,
 } from '../../features/schedule/pattern-service';
+import type { AdminCommand, FieldOptions } from '../admin-command';
 import { CommandError } from '../command-error';
-import {
-  addFieldOptions,
-  parseFieldOptions,
-  type FieldOptions,
-} from '../field-options';
-import { formatExamples, formatTable } from '../format';
+import { formatTable } from '../format';
 import { listAllSites, resolveEmployee, resolveSite } from '../resolve-names';
 import type { CompanySession, Runtime } from '../runtime';
 import { selectByName } from '../select-by-name';
@@ -99,40 +94,36 @@ async function resolveCrew(
   return [...employeeIds];
 }
 
-function addCrewOptions(command: Command): Command {
-  return addFieldOptions(command, START_OPTIONS, ['starts_on']).option(
-    '--site <name>',
-    'everyone whose home site this is',
-  );
+function addCrewOptions(command: AdminCommand): AdminCommand {
+  return command
+    .addFields(START_OPTIONS, ['starts_on'])
+    .option('--site <name>', 'everyone whose home site this is');
 }
 
-export function addPatternCommands(program: Command, runtime: Runtime): void {
+export function addPatternCommands(
+  program: AdminCommand,
+  runtime: Runtime,
+): void {
   const group = program
     .command('pattern')
     .description('cycles of shifts that repeat')
-    .addHelpText(
-      'after',
-      formatExamples(
-        'pattern add Rotation M M N N off off --shifts M=06:00-14:00,N=22:00-06:00',
-        'pattern add Relief 3x08:00-20:00@Depot "3x08:00-20:00@Head Office" off',
-        'pattern assign Rotation E001 E002 --from 2027-02-08',
-      ),
+    .addExamples(
+      'pattern add Rotation M M N N off off --shifts M=06:00-14:00,N=22:00-06:00',
+      'pattern add Relief 3x08:00-20:00@Depot "3x08:00-20:00@Head Office" off',
+      'pattern assign Rotation E001 E002 --from 2027-02-08',
     );
 
   async function saveCrewPattern(
     patternName: string | null,
     references: string[],
-    command: Command,
+    command: AdminCommand,
   ) {
     const session = await runtime.openCompany();
     const pattern =
       patternName === null ? null : await resolvePattern(session, patternName);
-    const start = parseFieldOptions(
-      command,
-      START_OPTIONS,
-      patternStartSchema,
-      { pattern_id: pattern?.id ?? null },
-    );
+    const start = command.parseFields(patternStartSchema, {
+      pattern_id: pattern?.id ?? null,
+    });
     const employeeIds = await resolveCrew(
       session,
       references,
@@ -149,54 +140,49 @@ export function addPatternCommands(program: Command, runtime: Runtime): void {
     );
   }
 
-  addFieldOptions(group.command('add <name>'), LEGEND_OPTIONS)
+  group
+    .command('add <name>')
     .description('add a cycle of 1 to 84 days')
+    .addFields(LEGEND_OPTIONS)
     .argument(
       '<days...>',
       'times, a name, work or off; "6x" before a day repeats it, and "@Site" after it names its site',
     )
     .option('--works-on-holidays', 'a holiday is no day off')
-    .action(
-      async (
-        name: string,
-        dayTexts: string[],
-        options: { worksOnHolidays?: boolean },
-        command: Command,
-      ) => {
-        const { shifts } = parseFieldOptions(
-          command,
-          LEGEND_OPTIONS,
-          legendSchema,
-        );
-        const session = await runtime.openCompany();
-        const sites = await listAllSites(session);
-        const fields = parseInput(newShiftPatternSchema, {
-          name,
-          days: dayTexts
-            .flatMap(expandRepeat)
-            .map(text => parseShiftText(text, sites, shifts)),
-          works_on_holidays: options.worksOnHolidays,
-        });
-        const pattern = await createPattern(
-          session.context,
-          session.actor,
-          fields,
-        );
-        runtime.printResult(pattern, await formatPatterns(session, [pattern]));
-      },
-    );
+    .action(async function (
+      name: string,
+      dayTexts: string[],
+      options: { worksOnHolidays?: boolean },
+    ) {
+      const { shifts } = this.parseFields(legendSchema);
+      const session = await runtime.openCompany();
+      const sites = await listAllSites(session);
+      const fields = parseInput(newShiftPatternSchema, {
+        name,
+        days: dayTexts
+          .flatMap(expandRepeat)
+          .map(text => parseShiftText(text, sites, shifts)),
+        works_on_holidays: options.worksOnHolidays,
+      });
+      const pattern = await createPattern(
+        session.context,
+        session.actor,
+        fields,
+      );
+      runtime.printResult(pattern, await formatPatterns(session, [pattern]));
+    });
 
   addCrewOptions(group.command('assign <pattern> [employees...]'))
     .description("start a pattern; the date is its cycle's first day")
-    .action((name: string, references: string[], _options, command: Command) =>
-      saveCrewPattern(name, references, command),
-    );
+    .action(function (name: string, references: string[]) {
+      return saveCrewPattern(name, references, this);
+    });
 
   addCrewOptions(group.command('end [employees...]'))
     .description('follow no pattern from a date on')
-    .action((references: string[], _options, command: Command) =>
-      saveCrewPattern(null, references, command),
-    );
+    .action(function (references: string[]) {
+      return saveCrewPattern(null, references, this);
+    });
 
   group
     .command('history <employee>')

@@ -5,7 +5,6 @@ import {
 } from '@muster/domain/timesheets/schemas';
 import { timesheetAdminEndpoints } from '@muster/domain/timesheets/admin-endpoints';
 import { sumFigures } from '@muster/domain/timesheets/figures';
-import type { Command } from 'commander';
 import { collectPages } from '../../core/db/iterate-pages';
 import { ServiceError } from '../../core/errors';
 import { parseInput } from '../../core/parse-input';
@@ -15,9 +14,10 @@ import {
   reopenPayPeriod,
 } from '../../features/timesheets/period-service';
 import { listTimesheets } from '../../features/timesheets/service';
+import type { AdminCommand } from '../admin-command';
 import { CommandError } from '../command-error';
-import { formatExamples, formatTable } from '../format';
-import { loadEmployeeLabels, resolveEmployee } from '../resolve-names';
+import { formatTable } from '../format';
+import { loadEmployeeLabels, resolveEmployeeFilter } from '../resolve-names';
 import type { Runtime } from '../runtime';
 
 function parseMonth(month: string): string {
@@ -61,7 +61,7 @@ async function loadTimesheets(
   employee?: string,
 ) {
   const session = await runtime.openCompany();
-  const employee_id = employee && (await resolveEmployee(session, employee)).id;
+  const employee_id = await resolveEmployeeFilter(session, employee);
   let readCount = 0;
   const timesheets = await collectPages(async query => {
     const page = await listTimesheets(session.context, session.actor, {
@@ -76,14 +76,14 @@ async function loadTimesheets(
   return { timesheets, labels: await loadEmployeeLabels(session, timesheets) };
 }
 
-export function addPayPeriodCommands(program: Command, runtime: Runtime): void {
+export function addPayPeriodCommands(
+  program: AdminCommand,
+  runtime: Runtime,
+): void {
   const group = program
     .command('period')
     .description('pay periods, each named after the month in which it ends')
-    .addHelpText(
-      'after',
-      formatExamples('period exceptions 2027-02', 'period close 2027-02'),
-    );
+    .addExamples('period exceptions 2027-02', 'period close 2027-02');
 
   group
     .command('list')

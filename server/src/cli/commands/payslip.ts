@@ -2,7 +2,6 @@ import { monthSchema } from '@muster/domain/api/fields';
 import { formatMoney } from '@muster/domain/money/format';
 import { retractionSchema } from '@muster/domain/payslips/admin-endpoints';
 import type { CheckedPayslip } from '@muster/domain/payslips/schemas';
-import type { Command } from 'commander';
 import { collectPages } from '../../core/db/iterate-pages';
 import { parseInput } from '../../core/parse-input';
 import { retractPayslip } from '../../features/payslips/publish';
@@ -11,10 +10,11 @@ import {
   listCheckedPayslips,
 } from '../../features/payslips/service';
 import { describeMismatches } from '../../features/payslips/timesheet-checks';
+import type { AdminCommand } from '../admin-command';
 import { CommandError } from '../command-error';
-import { formatExamples, formatFields, formatTable } from '../format';
+import { formatFields, formatTable } from '../format';
 import { writeOutputFile } from '../output-file';
-import { loadEmployeeLabels, resolveEmployee } from '../resolve-names';
+import { loadEmployeeLabels, resolveEmployeeFilter } from '../resolve-names';
 import type { CompanySession, Runtime } from '../runtime';
 
 /** Everyone's, unless `employee` names someone. */
@@ -25,10 +25,7 @@ async function listMonthPayslips(
 ) {
   const filters = {
     month: parseInput(monthSchema, month),
-    employee_id:
-      employee === undefined
-        ? undefined
-        : (await resolveEmployee(session, employee)).id,
+    employee_id: await resolveEmployeeFilter(session, employee),
   };
   const { context, actor } = session;
   return collectPages(page =>
@@ -59,17 +56,17 @@ async function formatPayslips(
   return formatTable(rows, 'No payslips.');
 }
 
-export function addPayslipCommands(program: Command, runtime: Runtime): void {
+export function addPayslipCommands(
+  program: AdminCommand,
+  runtime: Runtime,
+): void {
   const group = program
     .command('payslip')
     .description('published payslips; "import payslips" publishes them')
-    .addHelpText(
-      'after',
-      formatExamples(
-        'payslip list 2027-02',
-        'payslip pdf 2027-02 E-007 february.pdf',
-        'payslip retract 2027-02 E-007 --reason "Wrong employee"',
-      ),
+    .addExamples(
+      'payslip list 2027-02',
+      'payslip pdf 2027-02 E-007 february.pdf',
+      'payslip retract 2027-02 E-007 --reason "Wrong employee"',
     );
 
   group

@@ -5,21 +5,16 @@ import {
   type AdminPunch,
   type PunchFlag,
 } from '@muster/domain/punches/schemas';
-import { Option, type Command } from 'commander';
+import { Option } from 'commander';
 import { collectPages } from '../../core/db/iterate-pages';
 import {
   listPunchesForReview,
   reviewPunches,
 } from '../../features/punches/review-service';
 import { acceptRefusedPunches } from '../../features/regularizations/correction-service';
+import type { AdminCommand, FieldOptions } from '../admin-command';
 import { CommandError } from '../command-error';
-import {
-  addFieldOptions,
-  parseFieldOptions,
-  type FieldOptions,
-} from '../field-options';
-import { formatExamples } from '../format';
-import { addListFilters, readListFilters } from '../list-filters';
+import { FILTER_OPTIONS, readListFilters } from '../list-filters';
 import { resolvePunch } from '../records/punch';
 import type { CompanySession, Runtime } from '../runtime';
 
@@ -38,7 +33,7 @@ interface Selector {
 /** The punches that the command names by id, or else those that `selector` matches. */
 async function selectPunchIds(
   session: CompanySession,
-  command: Command,
+  command: AdminCommand,
   { option, isGiven, status, matches }: Selector,
 ): Promise<string[]> {
   const hasIds = command.args.length > 0;
@@ -63,82 +58,67 @@ async function selectPunchIds(
   return waiting.filter(matches).map(punch => punch.id);
 }
 
-export function addPunchReviewCommands(group: Command, runtime: Runtime): void {
-  addListFilters(group.command('review [ids...]'))
+export function addPunchReviewCommands(
+  group: AdminCommand,
+  runtime: Runtime,
+): void {
+  group
+    .command('review [ids...]')
     .description(
       'mark flagged or refused punches as reviewed, which clears them from the inbox',
     )
+    .addFields(FILTER_OPTIONS)
     .addOption(
       new Option(
         '--flag <flag>',
         'all waiting punches that have only this flag',
       ).choices(punchFlagSchema.options),
     )
-    .addHelpText(
-      'after',
-      formatExamples(
-        'punch review 3f2a9c1e 77b0d2aa',
-        'punch review --flag offline',
-      ),
+    .addExamples(
+      'punch review 3f2a9c1e 77b0d2aa',
+      'punch review --flag offline',
     )
-    .action(
-      async (
-        _ids: string[],
-        { flag }: { flag?: PunchFlag },
-        command: Command,
-      ) => {
-        const session = await runtime.openCompany();
-        const ids = await selectPunchIds(session, command, {
-          option: '--flag',
-          isGiven: flag !== undefined,
-          status: 'flagged',
-          matches: punch => punch.flags.every(other => other === flag),
-        });
-        const result = await reviewPunches(session.context, session.actor, ids);
-        runtime.printResult(
-          result,
-          `Punches marked as reviewed: ${result.reviewed_count}.`,
-        );
-      },
-    );
+    .action(async function (_ids: string[], { flag }: { flag?: PunchFlag }) {
+      const session = await runtime.openCompany();
+      const ids = await selectPunchIds(session, this, {
+        option: '--flag',
+        isGiven: flag !== undefined,
+        status: 'flagged',
+        matches: punch => punch.flags.every(other => other === flag),
+      });
+      const result = await reviewPunches(session.context, session.actor, ids);
+      runtime.printResult(
+        result,
+        `Punches marked as reviewed: ${result.reviewed_count}.`,
+      );
+    });
 
-  addFieldOptions(
-    addListFilters(group.command('accept [ids...]')),
-    REASON_OPTIONS,
-    ['reason'],
-  )
+  group
+    .command('accept [ids...]')
     .description('add refused punches after all, at their own times')
+    .addFields(FILTER_OPTIONS)
+    .addFields(REASON_OPTIONS, ['reason'])
     .option('--late', 'all waiting punches that arrived after max_offline_days')
-    .addHelpText(
-      'after',
-      formatExamples(
-        'punch accept --late --employee E001 --reason "No network on site"',
-      ),
+    .addExamples(
+      'punch accept --late --employee E001 --reason "No network on site"',
     )
-    .action(
-      async (
-        _ids: string[],
-        { late = false }: { late?: boolean },
-        command: Command,
-      ) => {
-        const { reason } = parseFieldOptions(
-          command,
-          REASON_OPTIONS,
-          correctionReasonSchema,
-        );
-        const session = await runtime.openCompany();
-        const ids = await selectPunchIds(session, command, {
-          option: '--late',
-          isGiven: late,
-          status: 'refused',
-          matches: punch => punch.rejection_code === 'punch_too_old',
-        });
-        const { items } = await acceptRefusedPunches(
-          session.context,
-          session.actor,
-          { ids, reason },
-        );
-        runtime.printResult(items, `Punches added: ${items.length}.`);
-      },
-    );
+    .action(async function (
+      _ids: string[],
+      { late = false }: { late?: boolean },
+    ) {
+      const { reason } = this.parseFields(correctionReasonSchema);
+      const session = await runtime.openCompany();
+      const ids = await selectPunchIds(session, this, {
+        option: '--late',
+        isGiven: late,
+        status: 'refused',
+        matches: punch => punch.rejection_code === 'punch_too_old',
+      });
+      const { items } = await acceptRefusedPunches(
+        session.context,
+        session.actor,
+        { ids, reason },
+      );
+      runtime.printResult(items, `Punches added: ${items.length}.`);
+    });
 }

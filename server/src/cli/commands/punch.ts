@@ -7,18 +7,13 @@ import {
 } from '@muster/domain/punches/schemas';
 import { toIsoInstant } from '@muster/domain/time/calendar';
 import { toEpochMs } from '@muster/domain/time/zone';
-import { Option, type Command } from 'commander';
+import { Option } from 'commander';
 import {
   createPunch,
   voidPunch,
 } from '../../features/regularizations/correction-service';
+import type { AdminCommand, FieldOptions } from '../admin-command';
 import { CommandError } from '../command-error';
-import {
-  addFieldOptions,
-  parseFieldOptions,
-  type FieldOptions,
-} from '../field-options';
-import { formatExamples } from '../format';
 import { describePunch } from '../../features/inbox/sources/punch';
 import { resolvePunch } from '../records/punch';
 import { resolveEmployee } from '../resolve-names';
@@ -91,13 +86,18 @@ async function resolvePunchFields(
   return { employee_id: employeeId, taken_at: takenAt, type: original?.type };
 }
 
-export function addPunchCommands(program: Command, runtime: Runtime): void {
+export function addPunchCommands(
+  program: AdminCommand,
+  runtime: Runtime,
+): void {
   const group = program
     .command('punch')
     .description('corrections of attendance');
 
-  addFieldOptions(group.command('add'), PUNCH_OPTIONS, ['reason'])
+  group
+    .command('add')
     .description('add a missing punch, or one in place of a refused punch')
+    .addFields(PUNCH_OPTIONS, ['reason'])
     .addOption(
       new Option(
         '--refused <id>',
@@ -106,22 +106,14 @@ export function addPunchCommands(program: Command, runtime: Runtime): void {
     )
     .option('--employee <employee>', 'code or e-mail address')
     .option(...AT_OPTION)
-    .addHelpText(
-      'after',
-      formatExamples(
-        'punch add --refused 3f2a9c1e --reason "No GPS in the basement"',
-        'punch add --employee E001 --type out --at "2027-02-08 17:30" --reason "Flat battery"',
-      ),
+    .addExamples(
+      'punch add --refused 3f2a9c1e --reason "No GPS in the basement"',
+      'punch add --employee E001 --type out --at "2027-02-08 17:30" --reason "Flat battery"',
     )
-    .action(async (options: PunchOptions, command: Command) => {
+    .action(async function (options: PunchOptions) {
       const session = await runtime.openCompany();
       const resolvedFields = await resolvePunchFields(session, options);
-      const fields = parseFieldOptions(
-        command,
-        PUNCH_OPTIONS,
-        newAdminPunchSchema,
-        resolvedFields,
-      );
+      const fields = this.parseFields(newAdminPunchSchema, resolvedFields);
       const punch = await createPunch(session.context, session.actor, fields);
       runtime.printResult(
         punch,
@@ -129,51 +121,38 @@ export function addPunchCommands(program: Command, runtime: Runtime): void {
       );
     });
 
-  addFieldOptions(group.command('replace <id>'), PUNCH_OPTIONS, ['reason'])
+  group
+    .command('replace <id>')
     .description('void a punch, and add one with another time or type')
+    .addFields(PUNCH_OPTIONS, ['reason'])
     .option(...AT_OPTION)
-    .addHelpText(
-      'after',
-      formatExamples(
-        'punch replace 3f2a9c1e --at "2027-02-08 17:00" --reason "Tapped Out by mistake"',
-      ),
+    .addExamples(
+      'punch replace 3f2a9c1e --at "2027-02-08 17:00" --reason "Tapped Out by mistake"',
     )
-    .action(
-      async (idPrefix: string, { at }: PunchOptions, command: Command) => {
-        const session = await runtime.openCompany();
-        const { zoneHistory } = session.actor;
-        const original = await resolvePunch(session, idPrefix);
-        const fields = parseFieldOptions(
-          command,
-          PUNCH_OPTIONS,
-          newAdminPunchSchema,
-          {
-            employee_id: original.employee_id,
-            replaces_punch_id: original.id,
-            type: original.type,
-            taken_at: at ? parseLocalInstant(at, session) : original.taken_at,
-          },
-        );
-        const punch = await createPunch(session.context, session.actor, fields);
-        runtime.printResult(
-          punch,
-          `Replaced the punch ${describePunch(original, zoneHistory)} with ${describePunch(punch, zoneHistory)}.`,
-        );
-      },
-    );
-
-  addFieldOptions(group.command('void <id>'), REASON_OPTIONS, ['reason'])
-    .description('void a punch; it is kept, and no longer counts')
-    .addHelpText(
-      'after',
-      formatExamples('punch void 3f2a9c1e --reason "Punched for a colleague"'),
-    )
-    .action(async (idPrefix: string, _options: unknown, command: Command) => {
-      const details = parseFieldOptions(
-        command,
-        REASON_OPTIONS,
-        correctionReasonSchema,
+    .action(async function (idPrefix: string, { at }: PunchOptions) {
+      const session = await runtime.openCompany();
+      const { zoneHistory } = session.actor;
+      const original = await resolvePunch(session, idPrefix);
+      const fields = this.parseFields(newAdminPunchSchema, {
+        employee_id: original.employee_id,
+        replaces_punch_id: original.id,
+        type: original.type,
+        taken_at: at ? parseLocalInstant(at, session) : original.taken_at,
+      });
+      const punch = await createPunch(session.context, session.actor, fields);
+      runtime.printResult(
+        punch,
+        `Replaced the punch ${describePunch(original, zoneHistory)} with ${describePunch(punch, zoneHistory)}.`,
       );
+    });
+
+  group
+    .command('void <id>')
+    .description('void a punch; it is kept, and no longer counts')
+    .addFields(REASON_OPTIONS, ['reason'])
+    .addExamples('punch void 3f2a9c1e --reason "Punched for a colleague"')
+    .action(async function (idPrefix: string) {
+      const details = this.parseFields(correctionReasonSchema);
       const session = await runtime.openCompany();
       const { id } = await resolvePunch(session, idPrefix);
       const punch = await voidPunch(

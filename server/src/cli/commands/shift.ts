@@ -7,7 +7,6 @@ import {
 import { getLastNotifiedDate } from '@muster/domain/schedule/plan-changes';
 import { getWeekday } from '@muster/domain/time/calendar';
 import { toLocalDate } from '@muster/domain/time/zone';
-import type { Command } from 'commander';
 import { z } from 'zod';
 import { parseInput } from '../../core/parse-input';
 import {
@@ -15,7 +14,8 @@ import {
   rosterEmployee,
 } from '../../features/schedule/roster-service';
 import { deleteShift } from '../../features/schedule/shift-service';
-import { formatExamples, formatTable } from '../format';
+import type { AdminCommand } from '../admin-command';
+import { formatTable } from '../format';
 import { listAllSites, resolveEmployee } from '../resolve-names';
 import type { CompanySession, Runtime } from '../runtime';
 import { parseShiftText } from '../shift-text';
@@ -24,17 +24,17 @@ function parseDate(date: string): string {
   return parseInput(z.object({ date: dateSchema }), { date }).date;
 }
 
-export function addShiftCommands(program: Command, runtime: Runtime): void {
+export function addShiftCommands(
+  program: AdminCommand,
+  runtime: Runtime,
+): void {
   const group = program
     .command('shift')
     .description("single dates of an employee's roster")
-    .addHelpText(
-      'after',
-      formatExamples(
-        'shift set E001 2027-02-09 22:00-06:00 --site Depot',
-        'shift set E001 2027-02-13 off --to 2027-02-14',
-        'shift list E001',
-      ),
+    .addExamples(
+      'shift set E001 2027-02-09 22:00-06:00 --site Depot',
+      'shift set E001 2027-02-13 off --to 2027-02-14',
+      'shift list E001',
     );
 
   async function printRoster(

@@ -1,14 +1,8 @@
 import { newSiteSchema, type Site } from '@muster/domain/sites/schemas';
-import type { Command } from 'commander';
 import { createSite, updateSite } from '../../features/sites/service';
-import {
-  addFieldOptions,
-  assertHasOptions,
-  parseFieldOptions,
-  parseNumber,
-  type FieldOptions,
-} from '../field-options';
-import { formatExamples, formatTable } from '../format';
+import type { AdminCommand, FieldOptions } from '../admin-command';
+import { parseNumber } from '../option-parsers';
+import { formatTable } from '../format';
 import { listAllSites, resolveSite } from '../resolve-names';
 import type { Runtime } from '../runtime';
 
@@ -29,34 +23,31 @@ function formatSites(sites: Site[]): string {
   return formatTable(rows, 'No sites.');
 }
 
-export function addSiteCommands(program: Command, runtime: Runtime): void {
+export function addSiteCommands(program: AdminCommand, runtime: Runtime): void {
   const group = program.command('site').description('work sites');
 
-  addFieldOptions(group.command('add'), SITE_OPTIONS, Object.keys(SITE_OPTIONS))
+  group
+    .command('add')
     .description('add a site')
-    .addHelpText(
-      'after',
-      formatExamples(
-        'site add --name "Head Office" --lat 12.9716 --lng 77.5946 --radius 200',
-      ),
+    .addFields(SITE_OPTIONS, Object.keys(SITE_OPTIONS))
+    .addExamples(
+      'site add --name "Head Office" --lat 12.9716 --lng 77.5946 --radius 200',
     )
-    .action(async (_options, command: Command) => {
-      const fields = parseFieldOptions(command, SITE_OPTIONS, newSiteSchema);
+    .action(async function () {
+      const fields = this.parseFields(newSiteSchema);
       const { context, actor } = await runtime.openCompany();
       const site = await createSite(context, actor, fields);
       runtime.printResult(site, formatSites([site]));
     });
 
-  addFieldOptions(group.command('set <site>'), SITE_OPTIONS)
+  group
+    .command('set <site>')
     .description('change a site')
-    .addHelpText('after', formatExamples('site set "Head Office" --radius 300'))
-    .action(async (name: string, _options, command: Command) => {
-      assertHasOptions(command);
-      const patch = parseFieldOptions(
-        command,
-        SITE_OPTIONS,
-        newSiteSchema.partial(),
-      );
+    .addFields(SITE_OPTIONS)
+    .addExamples('site set "Head Office" --radius 300')
+    .action(async function (name: string) {
+      this.assertHasOptions();
+      const patch = this.parseFields(newSiteSchema.partial());
       const session = await runtime.openCompany();
       const { id } = await resolveSite(session, name);
       const site = await updateSite(session.context, session.actor, id, patch);

@@ -1,12 +1,7 @@
 import { newTaskSchema } from '@muster/domain/tasks/schemas';
-import type { Command } from 'commander';
 import { createTask } from '../../features/tasks/service';
-import {
-  addFieldOptions,
-  parseFieldOptions,
-  type FieldOptions,
-} from '../field-options';
-import { formatExamples, formatShortId } from '../format';
+import type { AdminCommand, FieldOptions } from '../admin-command';
+import { formatShortId } from '../format';
 import { formatEmployeeLabel, resolveEmployee } from '../resolve-names';
 import type { Runtime } from '../runtime';
 
@@ -16,17 +11,16 @@ const TASK_OPTIONS: FieldOptions = {
   due_date: ['--due <date>', 'due date, as YYYY-MM-DD'],
 };
 
-export function addTaskCommands(program: Command, runtime: Runtime): void {
-  addFieldOptions(program.command('assign <employee>'), TASK_OPTIONS, ['title'])
+export function addTaskCommands(program: AdminCommand, runtime: Runtime): void {
+  program
+    .command('assign <employee>')
     .description('assign a task')
-    .addHelpText(
-      'after',
-      formatExamples('assign E001 --title "Stock count" --due 2027-02-12'),
-    )
-    .action(async (reference: string, _options, command: Command) => {
+    .addFields(TASK_OPTIONS, ['title'])
+    .addExamples('assign E001 --title "Stock count" --due 2027-02-12')
+    .action(async function (reference: string) {
       const session = await runtime.openCompany();
       const employee = await resolveEmployee(session, reference);
-      const fields = parseFieldOptions(command, TASK_OPTIONS, newTaskSchema, {
+      const fields = this.parseFields(newTaskSchema, {
         employee_id: employee.id,
       });
       const task = await createTask(session.context, session.actor, fields);

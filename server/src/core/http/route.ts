@@ -34,8 +34,8 @@ type ParsedInput<E extends Endpoint> = {
   [Part in RequestPart & keyof E]: z.output<E[Part]>;
 } & (E extends { upload: object } ? { file: UploadedFile } : unknown);
 
-type Handler<E extends Endpoint, Caller> = (
-  request: { context: Context } & Caller & ParsedInput<E>,
+type Handler<E extends Endpoint> = (
+  request: { context: Context } & CallerByAccess[E['access']] & ParsedInput<E>,
 ) => Promise<
   E extends { download: object } ? FileResponse : EndpointResponse<E>
 >;
@@ -65,13 +65,24 @@ async function identifyActor(
 /** The handler runs only for a caller and an input that `endpoint` admits. */
 export function defineRoute<E extends Endpoint>(
   endpoint: E,
-  handleRequest: Handler<E, CallerByAccess[E['access']]>,
+  handleRequest: Handler<E>,
 ): Route {
   return {
     endpoint,
     identifyCaller: (context, token) => identifyActor(context, token, endpoint),
     handleRequest,
   };
+}
+
+/** Each of `endpoints` needs a handler. Paths are matched in the order of `handlers`. */
+export function defineRoutes<
+  Endpoints extends Record<keyof Endpoints, Endpoint>,
+>(
+  endpoints: Endpoints,
+  handlers: { [Name in keyof Endpoints]: Handler<Endpoints[Name]> },
+): Route[] {
+  const names = Object.keys(handlers) as (keyof Endpoints)[];
+  return names.map(name => defineRoute(endpoints[name], handlers[name]));
 }
 
 /**

@@ -1,4 +1,7 @@
+import { createTextSchema } from '@muster/domain/api/fields';
+import { z } from 'zod';
 import type { AdminActor } from '../../core/auth/actors';
+import { parseInput } from '../../core/parse-input';
 import { REVOCATION_ENTITY } from '../../core/writes/log-queries';
 import type { Context } from '../../core/context';
 import { requireRecord } from '../../core/errors';
@@ -8,6 +11,8 @@ import {
   hashAdminKey,
 } from '../../core/auth/admin-key-format';
 import { insertAdminKey, markAdminKeyRevoked, type AdminKey } from './queries';
+
+const newKeySchema = z.object({ name: createTextSchema(100) });
 
 /** `admin_key` is the secret. Only its hash is stored, so it is shown once. */
 export async function issueAdminKey(
@@ -28,6 +33,15 @@ export async function issueAdminKey(
     details: { name },
   });
   return { ...key, admin_key: secret };
+}
+
+export function createAdminKey(
+  context: Context,
+  actor: AdminActor,
+  name: string,
+) {
+  const fields = parseInput(newKeySchema, { name });
+  return runWrite(context, actor, write => issueAdminKey(write, fields.name));
 }
 
 export function revokeAdminKey(

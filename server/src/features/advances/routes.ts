@@ -1,5 +1,5 @@
 import { advanceEndpoints } from '@muster/domain/advances/endpoints';
-import { defineRoute } from '../../core/http/route';
+import { defineRoutes } from '../../core/http/route';
 import {
   createAdvance,
   getAdvance,
@@ -7,18 +7,13 @@ import {
   listAdvances,
 } from './service';
 
-export const advanceRoutes = [
-  defineRoute(advanceEndpoints.listAdvances, ({ context, actor, query }) =>
+export const advanceRoutes = defineRoutes(advanceEndpoints, {
+  listAdvances: ({ context, actor, query }) =>
     listAdvances(context, actor, query),
-  ),
   // Precedes getAdvance, whose `:id` would match "eligibility".
-  defineRoute(advanceEndpoints.getEligibility, ({ context, actor }) =>
-    getEligibility(context.db, actor),
-  ),
-  defineRoute(advanceEndpoints.getAdvance, ({ context, actor, params }) =>
+  getEligibility: ({ context, actor }) => getEligibility(context.db, actor),
+  getAdvance: ({ context, actor, params }) =>
     getAdvance(context.db, actor, params.id),
-  ),
-  defineRoute(advanceEndpoints.createAdvance, ({ context, actor, body }) =>
+  createAdvance: ({ context, actor, body }) =>
     createAdvance(context, actor, body),
-  ),
-];
+});

@@ -1,5 +1,5 @@
 import { announcementAdminEndpoints } from '@muster/domain/announcements/admin-endpoints';
-import { defineRoute } from '../../core/http/route';
+import { defineRoutes } from '../../core/http/route';
 import { listCompanyAnnouncements } from './queries';
 import {
   createAnnouncement,
@@ -7,24 +7,16 @@ import {
   updateAnnouncement,
 } from './service';
 
-export const announcementAdminRoutes = [
-  defineRoute(
-    announcementAdminEndpoints.listAnnouncements,
-    ({ context, actor, query }) =>
+export const announcementAdminRoutes = defineRoutes(
+  announcementAdminEndpoints,
+  {
+    listAnnouncements: ({ context, actor, query }) =>
       listCompanyAnnouncements(context.db, actor, query),
-  ),
-  defineRoute(
-    announcementAdminEndpoints.createAnnouncement,
-    ({ context, actor, body }) => createAnnouncement(context, actor, body),
-  ),
-  defineRoute(
-    announcementAdminEndpoints.getAnnouncement,
-    ({ context, actor, params }) =>
+    createAnnouncement: ({ context, actor, body }) =>
+      createAnnouncement(context, actor, body),
+    getAnnouncement: ({ context, actor, params }) =>
       getCompanyAnnouncement(context.db, actor.companyId, params.id),
-  ),
-  defineRoute(
-    announcementAdminEndpoints.updateAnnouncement,
-    ({ context, actor, params, body }) =>
+    updateAnnouncement: ({ context, actor, params, body }) =>
       updateAnnouncement(context, actor, params.id, body),
-  ),
-];
+  },
+);

@@ -1,5 +1,5 @@
 import { announcementEndpoints } from '@muster/domain/announcements/endpoints';
-import { defineRoute } from '../../core/http/route';
+import { defineRoutes } from '../../core/http/route';
 import { listAnnouncements } from './feed-queries';
 import {
   getAnnouncement,
@@ -7,21 +7,13 @@ import {
   markAnnouncementsReadUpTo,
 } from './service';
 
-export const announcementRoutes = [
-  defineRoute(
-    announcementEndpoints.listAnnouncements,
-    ({ context, actor, query }) =>
-      listAnnouncements(context.db, actor.employeeId, query),
-  ),
-  defineRoute(
-    announcementEndpoints.getAnnouncement,
-    ({ context, actor, params }) =>
-      getAnnouncement(context.db, actor.employeeId, params.id),
-  ),
-  defineRoute(announcementEndpoints.markRead, ({ context, actor, params }) =>
+export const announcementRoutes = defineRoutes(announcementEndpoints, {
+  listAnnouncements: ({ context, actor, query }) =>
+    listAnnouncements(context.db, actor.employeeId, query),
+  getAnnouncement: ({ context, actor, params }) =>
+    getAnnouncement(context.db, actor.employeeId, params.id),
+  markRead: ({ context, actor, params }) =>
     markAnnouncementRead(context, actor, params.id),
-  ),
-  defineRoute(announcementEndpoints.markAllRead, ({ context, actor, params }) =>
+  markAllRead: ({ context, actor, params }) =>
     markAnnouncementsReadUpTo(context, actor, params.id),
-  ),
-];
+});

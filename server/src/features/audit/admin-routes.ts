@@ -1,9 +1,8 @@
 import { auditAdminEndpoints } from '@muster/domain/audit/admin-endpoints';
-import { defineRoute } from '../../core/http/route';
+import { defineRoutes } from '../../core/http/route';
 import { listAuditEntries } from './queries';
 
-export const auditAdminRoutes = [
-  defineRoute(auditAdminEndpoints.listEntries, ({ context, actor, query }) =>
+export const auditAdminRoutes = defineRoutes(auditAdminEndpoints, {
+  listEntries: ({ context, actor, query }) =>
     listAuditEntries(context.db, actor, query),
-  ),
-];
+});

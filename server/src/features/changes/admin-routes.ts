@@ -1,9 +1,8 @@
 import { changeAdminEndpoints } from '@muster/domain/changes/admin-endpoints';
-import { defineRoute } from '../../core/http/route';
+import { defineRoutes } from '../../core/http/route';
 import { listChanges } from './service';
 
-export const changeAdminRoutes = [
-  defineRoute(changeAdminEndpoints.listChanges, ({ context, actor, query }) =>
+export const changeAdminRoutes = defineRoutes(changeAdminEndpoints, {
+  listChanges: ({ context, actor, query }) =>
     listChanges(context, actor, query),
-  ),
-];
+});

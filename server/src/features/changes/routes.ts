@@ -1,9 +1,8 @@
 import { changeEndpoints } from '@muster/domain/changes/endpoints';
-import { defineRoute } from '../../core/http/route';
+import { defineRoutes } from '../../core/http/route';
 import { listChanges } from './service';
 
-export const changeRoutes = [
-  defineRoute(changeEndpoints.listChanges, ({ context, actor, query }) =>
+export const changeRoutes = defineRoutes(changeEndpoints, {
+  listChanges: ({ context, actor, query }) =>
     listChanges(context, actor, query),
-  ),
-];
+});

@@ -1,9 +1,7 @@
 import { profileEndpoints } from '@muster/domain/employees/endpoints';
-import { defineRoute } from '../../core/http/route';
+import { defineRoutes } from '../../core/http/route';
 import { getProfile } from './service';
 
-export const employeeRoutes = [
-  defineRoute(profileEndpoints.getProfile, ({ context, actor }) =>
-    getProfile(context, actor),
-  ),
-];
+export const employeeRoutes = defineRoutes(profileEndpoints, {
+  getProfile: ({ context, actor }) => getProfile(context, actor),
+});

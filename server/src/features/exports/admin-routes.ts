@@ -1,11 +1,8 @@
 import { exportAdminEndpoints } from '@muster/domain/exports/admin-endpoints';
-import { defineRoute } from '../../core/http/route';
+import { defineRoutes } from '../../core/http/route';
 import { createExport } from './service';
 
-export const exportAdminRoutes = [
-  defineRoute(
-    exportAdminEndpoints.downloadExport,
-    ({ context, actor, params, query }) =>
-      createExport(context, actor, { ...query, kind: params.kind }),
-  ),
-];
+export const exportAdminRoutes = defineRoutes(exportAdminEndpoints, {
+  downloadExport: ({ context, actor, params, query }) =>
+    createExport(context, actor, { ...query, kind: params.kind }),
+});

@@ -1,7 +1,7 @@
 import { healthEndpoints } from '@muster/domain/health/endpoints';
-import { defineRoute } from '../../core/http/route';
+import { defineRoutes } from '../../core/http/route';
 import { checkHealth } from './service';
 
-export const healthRoutes = [
-  defineRoute(healthEndpoints.getHealth, ({ context }) => checkHealth(context)),
-];
+export const healthRoutes = defineRoutes(healthEndpoints, {
+  getHealth: ({ context }) => checkHealth(context),
+});

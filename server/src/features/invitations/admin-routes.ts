@@ -1,13 +1,11 @@
-import { invitationAdminEndpoints as endpoints } from '@muster/domain/invitations/admin-endpoints';
-import { defineRoute } from '../../core/http/route';
+import { invitationAdminEndpoints } from '@muster/domain/invitations/admin-endpoints';
+import { defineRoutes } from '../../core/http/route';
 import { listInvitations } from './queries';
 import { sendInvitations } from './service';
 
-export const invitationAdminRoutes = [
-  defineRoute(endpoints.listInvitations, ({ context, actor, query }) =>
+export const invitationAdminRoutes = defineRoutes(invitationAdminEndpoints, {
+  listInvitations: ({ context, actor, query }) =>
     listInvitations(context, actor, query),
-  ),
-  defineRoute(endpoints.sendInvitations, ({ context, actor, body }) =>
+  sendInvitations: ({ context, actor, body }) =>
     sendInvitations(context, actor, body.employee_ids, body),
-  ),
-];
+});

@@ -1,12 +1,10 @@
 import { mediaEndpoints } from '@muster/domain/media/endpoints';
-import { defineRoute } from '../../core/http/route';
+import { defineRoutes } from '../../core/http/route';
 import { readMedia, storeMedia } from './service';
 
-export const mediaRoutes = [
-  defineRoute(mediaEndpoints.uploadMedia, ({ context, actor, body, file }) =>
+export const mediaRoutes = defineRoutes(mediaEndpoints, {
+  uploadMedia: ({ context, actor, body, file }) =>
     storeMedia(context, actor, body.kind, file),
-  ),
-  defineRoute(mediaEndpoints.downloadMedia, ({ context, actor, params }) =>
+  downloadMedia: ({ context, actor, params }) =>
     readMedia(context, actor, params.path),
-  ),
-];
+});

@@ -1,5 +1,5 @@
 import { notificationEndpoints } from '@muster/domain/notifications/endpoints';
-import { defineRoute } from '../../core/http/route';
+import { defineRoutes } from '../../core/http/route';
 import {
   deleteDeviceToken,
   listNotifications,
@@ -10,28 +10,15 @@ import {
   markSelectedNotificationsRead,
 } from './service';
 
-export const notificationRoutes = [
-  defineRoute(
-    notificationEndpoints.listNotifications,
-    ({ context, actor, query }) =>
-      listNotifications(context.db, actor.employeeId, query),
-  ),
-  defineRoute(notificationEndpoints.markRead, ({ context, actor, params }) =>
+export const notificationRoutes = defineRoutes(notificationEndpoints, {
+  listNotifications: ({ context, actor, query }) =>
+    listNotifications(context.db, actor.employeeId, query),
+  markRead: ({ context, actor, params }) =>
     markNotificationsRead(context, actor, params.id),
-  ),
-  defineRoute(
-    notificationEndpoints.markSelectedRead,
-    ({ context, actor, body }) =>
-      markSelectedNotificationsRead(context, actor, body.ids),
-  ),
-  defineRoute(
-    notificationEndpoints.registerDeviceToken,
-    ({ context, actor, body }) =>
-      upsertDeviceToken(context.db, actor, body, new Date(context.clock.now())),
-  ),
-  defineRoute(
-    notificationEndpoints.deleteDeviceToken,
-    ({ context, actor, body }) =>
-      deleteDeviceToken(context.db, actor.employeeId, body.token),
-  ),
-];
+  markSelectedRead: ({ context, actor, body }) =>
+    markSelectedNotificationsRead(context, actor, body.ids),
+  registerDeviceToken: ({ context, actor, body }) =>
+    upsertDeviceToken(context.db, actor, body, new Date(context.clock.now())),
+  deleteDeviceToken: ({ context, actor, body }) =>
+    deleteDeviceToken(context.db, actor.employeeId, body.token),
+});

@@ -1,10 +1,8 @@
 import { onboardingEndpoints } from '@muster/domain/onboarding/endpoints';
-import { defineRoute } from '../../core/http/route';
+import { defineRoutes } from '../../core/http/route';
 import { submitOnboarding } from './service';
 
-export const onboardingRoutes = [
-  defineRoute(
-    onboardingEndpoints.submitOnboarding,
-    ({ context, actor, body }) => submitOnboarding(context, actor, body),
-  ),
-];
+export const onboardingRoutes = defineRoutes(onboardingEndpoints, {
+  submitOnboarding: ({ context, actor, body }) =>
+    submitOnboarding(context, actor, body),
+});

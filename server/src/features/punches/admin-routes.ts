@@ -1,12 +1,10 @@
-import { punchAdminEndpoints } from '@muster/domain/punches/admin-endpoints';
-import { defineRoute } from '../../core/http/route';
+import { punchReviewEndpoints } from '@muster/domain/punches/admin-endpoints';
+import { defineRoutes } from '../../core/http/route';
 import { listPunches, reviewPunches } from './review-service';
 
-export const punchAdminRoutes = [
-  defineRoute(punchAdminEndpoints.listPunches, ({ context, actor, query }) =>
+export const punchAdminRoutes = defineRoutes(punchReviewEndpoints, {
+  listPunches: ({ context, actor, query }) =>
     listPunches(context, actor, query),
-  ),
-  defineRoute(punchAdminEndpoints.reviewPunches, ({ context, actor, body }) =>
+  reviewPunches: ({ context, actor, body }) =>
     reviewPunches(context, actor, body.ids),
-  ),
-];
+});

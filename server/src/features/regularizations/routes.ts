@@ -1,5 +1,5 @@
-import { regularizationEndpoints as endpoints } from '@muster/domain/regularizations/endpoints';
-import { defineRoute } from '../../core/http/route';
+import { regularizationEndpoints } from '@muster/domain/regularizations/endpoints';
+import { defineRoutes } from '../../core/http/route';
 import { listRegularizations } from './queries';
 import {
   createRegularization,
@@ -8,20 +8,15 @@ import {
   withdrawRegularization,
 } from './service';
 
-export const regularizationRoutes = [
-  defineRoute(endpoints.listRegularizations, ({ context, actor, query }) =>
+export const regularizationRoutes = defineRoutes(regularizationEndpoints, {
+  listRegularizations: ({ context, actor, query }) =>
     listRegularizations(context.db, actor, query),
-  ),
-  defineRoute(endpoints.getRegularization, ({ context, actor, params }) =>
+  getRegularization: ({ context, actor, params }) =>
     getRegularization(context.db, actor, params.id),
-  ),
-  defineRoute(endpoints.createRegularization, ({ context, actor, body }) =>
+  createRegularization: ({ context, actor, body }) =>
     createRegularization(context, actor, body),
-  ),
-  defineRoute(endpoints.createRegularizations, ({ context, actor, body }) =>
+  createRegularizations: ({ context, actor, body }) =>
     createRegularizations(context, actor, body.regularizations),
-  ),
-  defineRoute(endpoints.withdrawRegularization, ({ context, actor, params }) =>
+  withdrawRegularization: ({ context, actor, params }) =>
     withdrawRegularization(context, actor, params.id),
-  ),
-];
+});
