@@ -105,6 +105,25 @@ test('the desk adds a guard without e-mail, who signs in with its activation cod
   assert.deepEqual(problems, []);
 });
 
+test('the desk voids a punch, and reverses that correction', async () => {
+  await waitUntilReady();
+  const page = await browser.newPage();
+  const findRecord = (hasText: string) =>
+    page.getByRole('article').filter({ hasText }).first();
+  await page.goto(previewUrl);
+  await page.getByRole('button', { name: /desk$/ }).click();
+
+  await findRecord('Punch out').getByLabel('Reason').fill('Left earlier');
+  await findRecord('Punch out').getByRole('button', { name: 'Void' }).click();
+  await findRecord('voided').waitFor();
+  await page.getByRole('button', { name: 'Regularizations' }).click();
+  await findRecord('Left earlier')
+    .getByRole('button', { name: 'Reverse' })
+    .click();
+
+  await findRecord('Left earlier').getByText('rejected').waitFor();
+});
+
 test('the panel reboots the phone, and runs the periodic task of a closed app', async () => {
   await waitUntilReady();
   const page = await browser.newPage();

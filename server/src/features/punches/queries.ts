@@ -124,7 +124,7 @@ export function upsertRefusedPunches(
 export function clearRejectionCodes(db: Database, punchIds: string[]) {
   return executeStatement(
     db,
-    sql`UPDATE punches SET rejection_code = NULL WHERE id = ANY (${punchIds})`,
+    sql`UPDATE punches SET rejection_code = NULL WHERE id = ANY (${punchIds}) AND rejection_code IS NOT NULL`,
   );
 }
 

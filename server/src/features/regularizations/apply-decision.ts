@@ -1,9 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { listPairedEvents, pairPunches } from '@muster/domain/punches/pairing';
 import type { Regularization } from '@muster/domain/regularizations/schemas';
 import type { Write } from '../../core/writes/run-write';
 import { buildPunchRow } from '../punches/punch-row';
-import { insertPunches, updateVoidedAt } from '../punches/queries';
-import { saveDecision, type RequestDecision } from './queries';
+import {
+  clearRejectionCodes,
+  insertPunches,
+  updateVoidedAt,
+} from '../punches/queries';
+import {
+  loadRequestHistory,
+  saveDecision,
+  type RequestDecision,
+} from './queries';
 
 /** Returns the new punch's id, or null for a regularization that only removes one. */
 async function addProposedPunch(
@@ -27,6 +36,20 @@ async function addProposedPunch(
   return punch.id;
 }
 
+/** Spares every later read of the inbox from pairing the punches that now count. */
+async function clearResolvedRefusals(
+  { db }: Write,
+  employeeId: string,
+  items: Regularization[],
+): Promise<void> {
+  const history = await loadRequestHistory(db, employeeId, items);
+  const events = listPairedEvents(pairPunches(history));
+  await clearRejectionCodes(
+    db,
+    events.filter(event => event.source === 'app').map(event => event.id),
+  );
+}
+
 /**
  * Stores `decision` on every item of a request. Afterwards, the punches that the
  * request adds count only if it is approved, and those that it replaces only if
@@ -34,6 +57,7 @@ async function addProposedPunch(
  */
 export async function applyDecision(
   write: Write,
+  employeeId: string,
   items: Regularization[],
   decision: RequestDecision,
 ): Promise<void> {
@@ -45,7 +69,7 @@ export async function applyDecision(
         write.publishChange({
           entity: 'punch',
           id,
-          employeeId: item.employee_id,
+          employeeId,
         });
       }
     };
@@ -57,5 +81,8 @@ export async function applyDecision(
       item.punch_id ??
       (isApproval ? await addProposedPunch(write, item) : null);
     await saveDecision(write, item.id, decision, punchId);
+  }
+  if (isApproval) {
+    await clearResolvedRefusals(write, employeeId, items);
   }
 }

@@ -53,11 +53,16 @@ async function saveCorrection(
   const { db, actor } = write;
   const id = randomUUID();
   await insertRegularizations(write, employeeId, [{ ...proposal, id, reason }]);
-  await applyDecision(write, await listRequestItems(db, actor, id), {
-    status: 'approved',
-    reviewer_note: null,
-    earlier_notes: [],
-  });
+  await applyDecision(
+    write,
+    employeeId,
+    await listRequestItems(db, actor, id),
+    {
+      status: 'approved',
+      reviewer_note: null,
+      earlier_notes: [],
+    },
+  );
   write.publishChange({ entity: 'regularization', id, employeeId });
   return getRegularization(db, actor, id);
 }

@@ -1,4 +1,6 @@
 import type { ReviewerNotes } from '@muster/domain/api/reviewer-notes';
+import { getRangeBounds } from '@muster/domain/attendance/input-bounds';
+import type { PunchHistory } from '@muster/domain/punches/history';
 import type { StatusListQuery } from '@muster/domain/api/pagination';
 import type {
   ProposedPunch,
@@ -17,6 +19,7 @@ import {
 } from '../../core/db/query';
 import { assignDecision } from '../../core/writes/decide-request';
 import type { Write } from '../../core/writes/run-write';
+import { loadPunchHistory } from '../attendance/history-queries';
 
 export type RequestDecision = Pick<Regularization, 'status'> & ReviewerNotes;
 
@@ -125,4 +128,16 @@ export function saveDecision(
         decisions = decisions || ${JSON.stringify([entry])}::jsonb
       WHERE id = ${id}`,
   );
+}
+
+/** The history around the dates of `items`. */
+export function loadRequestHistory(
+  db: Database,
+  employeeId: string,
+  items: { date: string }[],
+): Promise<PunchHistory> {
+  const dates = items.map(item => item.date);
+  const from = dates.reduce((a, b) => (a < b ? a : b));
+  const to = dates.reduce((a, b) => (a > b ? a : b));
+  return loadPunchHistory(db, employeeId, getRangeBounds({ from, to }));
 }

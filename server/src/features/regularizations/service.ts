@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { getRangeBounds } from '@muster/domain/attendance/input-bounds';
 import type { PunchHistory } from '@muster/domain/punches/history';
 import { endsOpenInterval } from '@muster/domain/punches/punch-state';
 import { checkRegularizationFit } from '@muster/domain/regularizations/fit';
@@ -20,13 +19,13 @@ import {
   type RequestKind,
 } from '../../core/writes/decide-request';
 import type { Write } from '../../core/writes/run-write';
-import { loadPunchHistory } from '../attendance/history-queries';
 import { listStoredPunches } from '../punches/queries';
 import { applyDecision } from './apply-decision';
 import {
   findRegularizations,
   insertRegularizations,
   listRequestItems,
+  loadRequestHistory,
 } from './queries';
 
 export async function getRegularization(
@@ -36,17 +35,6 @@ export async function getRegularization(
 ): Promise<Regularization> {
   const [regularization] = await findRegularizations(db, actor, [id]);
   return requireRecord(regularization, 'regularization');
-}
-
-function loadRequestHistory(
-  db: Database,
-  employeeId: string,
-  items: { date: string }[],
-): Promise<PunchHistory> {
-  const dates = items.map(item => item.date);
-  const from = dates.reduce((a, b) => (a < b ? a : b));
-  const to = dates.reduce((a, b) => (a > b ? a : b));
-  return loadPunchHistory(db, employeeId, getRangeBounds({ from, to }));
 }
 
 function resolveDefaults(
@@ -149,7 +137,7 @@ const REGULARIZATION_KIND: RequestKind<Regularization> = {
     } else if (request.status === 'approved') {
       await assertReversible(write, request, items);
     }
-    await applyDecision(write, items, decision);
+    await applyDecision(write, request.employee_id, items, decision);
     for (const { id, employee_id: employeeId } of items) {
       if (id !== request.id) {
         write.publishChange({ entity: 'regularization', id, employeeId });

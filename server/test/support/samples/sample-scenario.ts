@@ -25,7 +25,10 @@ function createDateSequence(startDate: string, stepDays: number) {
 
 /** A company with a field employee, `owner`, whom the sample requests concern. */
 export async function createSampleScenario(server: TestServer) {
-  const company = await server.createCompany({ week_offs: [] });
+  const company = await server.createCompany({
+    week_offs: [],
+    max_offline_days: 3660,
+  });
   const owner = await company.addEmployee({ ...OWNER_DETAILS, is_field: true });
   const leaveType: { id: string } = await requireSuccess(
     company.admin.post('/admin/leave-types', {
