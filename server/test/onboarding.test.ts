@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import type { OnboardingDetails } from '@muster/domain/onboarding/schemas';
+import { reviewOnboarding } from '../src/features/onboarding/review-service';
 import { assertError } from './support/assert-error';
 import { requireSuccess } from './support/test-client';
 import { startTestServer } from './support/test-server';
@@ -202,4 +203,22 @@ test('a submission made before the admin’s correction is refused', async () =>
   );
 
   assertError(await joiner.submitDetails({ previous }), 409, 'stale_draft');
+});
+
+test('of two concurrent reviews, only one decides', async () => {
+  const { employee, submitDetails } = await addJoiner();
+  await requireSuccess(submitDetails());
+  const results = await Promise.allSettled(
+    (['approved', 'rejected'] as const).map(onboarding_status =>
+      reviewOnboarding(server.context, company.adminActor, employee.id, {
+        onboarding_status,
+      }),
+    ),
+  );
+  assert.deepEqual(
+    results.flatMap(result =>
+      result.status === 'rejected' ? result.reason.code : [],
+    ),
+    ['invalid_transition'],
+  );
 });

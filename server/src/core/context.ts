@@ -1,7 +1,9 @@
 import { EventEmitter, setMaxListeners } from 'node:events';
+import { toLocalDate } from '@muster/domain/time/zone';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { Actor } from './auth/actors';
 import { createRateLimits, type RateLimits } from './auth/rate-limits';
 import { createTokens, type Tokens } from './auth/tokens';
 import {
@@ -48,6 +50,11 @@ export interface Context extends Dependencies {
   abortWork(): void;
   /** `commit` lets this process's change feed skip the wait for its next poll. */
   writeEvents: EventEmitter<{ commit: [] }>;
+}
+
+/** The company's current date. */
+export function getToday({ clock }: { clock: Clock }, actor: Actor): string {
+  return toLocalDate(clock.now(), actor.timeZone);
 }
 
 export function createContext(

@@ -1,7 +1,8 @@
 import { dateSchema } from '@muster/domain/api/fields';
 import type { DaySummary } from '@muster/domain/attendance/schemas';
-import { toLocalDate, toLocalTime } from '@muster/domain/time/zone';
+import { toLocalTime } from '@muster/domain/time/zone';
 import { z } from 'zod';
+import { getToday } from '../../core/context';
 import { requireRecord } from '../../core/errors';
 import { listAbsentees } from '../../features/attendance/absentee-service';
 import { listAttendance } from '../../features/attendance/service';
@@ -76,8 +77,7 @@ export function addAttendanceCommands(
     .action(async function () {
       const session = await runtime.openCompany();
       const { context, actor } = session;
-      const { date = toLocalDate(context.clock.now(), actor.timeZone) } =
-        this.parseFields(datesSchema);
+      const { date = getToday(context, actor) } = this.parseFields(datesSchema);
       const absentees = await listAbsentees(context, actor, date);
       const labels = await loadEmployeeLabels(session, absentees);
       const rows = absentees.flatMap(({ employee_id, days }) =>

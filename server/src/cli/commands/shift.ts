@@ -6,8 +6,8 @@ import {
 } from '@muster/domain/api/fields';
 import { getLastNotifiedDate } from '@muster/domain/schedule/plan-changes';
 import { getWeekday } from '@muster/domain/time/calendar';
-import { toLocalDate } from '@muster/domain/time/zone';
 import { z } from 'zod';
+import { getToday } from '../../core/context';
 import { parseInput } from '../../core/parse-input';
 import {
   listEmployeeRoster,
@@ -106,8 +106,7 @@ export function addShiftCommands(
       const session = await runtime.openCompany();
       const { id } = await resolveEmployee(session, reference);
       const from = parseDate(
-        options.from ??
-          toLocalDate(session.context.clock.now(), session.actor.timeZone),
+        options.from ?? getToday(session.context, session.actor),
       );
       const to = options.to ?? getLastNotifiedDate(from);
       await printRoster(session, id, parseInput(dateRangeSchema, { from, to }));

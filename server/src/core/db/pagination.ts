@@ -44,6 +44,13 @@ function filterAfterCursor(
   return sql`(${raw(orderBy.join())}) ${raw(operator)} (${join(sortValues)})`;
 }
 
+export function mapPage<Item, Result>(
+  page: Page<Item>,
+  mapItem: (item: Item) => Result,
+): Page<Result> {
+  return { ...page, items: page.items.map(mapItem) };
+}
+
 /** Pages a short list that is computed whole. The cursor holds an index. */
 export function slicePage<Item>(
   items: Item[],

@@ -7,6 +7,7 @@ import { ADVANCE_TRANSITIONS } from '@muster/domain/advances/status';
 import type { Page, StatusListQuery } from '@muster/domain/api/pagination';
 import type { Actor, AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
+import { mapPage } from '../../core/db/pagination';
 import type { Database } from '../../core/db/query';
 import {
   decideRequest,
@@ -36,10 +37,7 @@ export async function listAdvancesForReview(
     context.db,
     page.items.map(advance => advance.employee_id),
   );
-  return {
-    ...page,
-    items: page.items.map(advance => addOtherAdvances(advance, openAdvances)),
-  };
+  return mapPage(page, advance => addOtherAdvances(advance, openAdvances));
 }
 
 export async function getAdvanceForReview(

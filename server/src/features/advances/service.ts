@@ -16,6 +16,7 @@ import type { Page, StatusListQuery } from '@muster/domain/api/pagination';
 import { normalizeAmount } from '@muster/domain/money/arithmetic';
 import type { Actor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
+import { mapPage } from '../../core/db/pagination';
 import type { Database } from '../../core/db/query';
 import {
   assertNoViolation,
@@ -43,8 +44,7 @@ export async function listAdvances(
   actor: Actor,
   query: StatusListQuery,
 ): Promise<Page<Advance>> {
-  const page = await listAdvanceRows(db, actor, query);
-  return { ...page, items: page.items.map(addRepayment) };
+  return mapPage(await listAdvanceRows(db, actor, query), addRepayment);
 }
 
 export async function getAdvance(

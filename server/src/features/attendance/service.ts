@@ -17,9 +17,8 @@ import {
   getMonth,
   getMonthRange,
 } from '@muster/domain/time/calendar';
-import { toLocalDate } from '@muster/domain/time/zone';
 import type { AdminActor, EmployeeActor } from '../../core/auth/actors';
-import type { Context } from '../../core/context';
+import { type Context, getToday } from '../../core/context';
 import type { Database } from '../../core/db/query';
 import { parseInput } from '../../core/parse-input';
 import type { EmployeeScope } from '../plans/queries';
@@ -119,7 +118,7 @@ export async function listAttendance(
   actor: AdminActor,
   query: AttendanceListQuery,
 ): Promise<Page<EmployeeAttendance>> {
-  const today = toLocalDate(context.clock.now(), actor.timeZone);
+  const today = getToday(context, actor);
   const page = await computeAttendancePage(context, actor, {
     ...query,
     ...resolveRange(query, today),

@@ -7,12 +7,12 @@ import { resolveEmployeeActor } from '../../core/auth/authenticate';
 import { findEmployeeActor } from '../../core/auth/queries';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
+import { assertEmployeesExist } from '../../core/db/references';
 import { runTransaction } from '../../core/db/transaction';
 import { createUnauthorizedError, requireRecord } from '../../core/errors';
 import { runWrite } from '../../core/writes/run-write';
 import {
   deleteSession,
-  findEmployeeInCompany,
   findSessionOwner,
   findUnusedSession,
   insertSession,
@@ -58,10 +58,7 @@ export async function listSessions(
   query: PageQuery,
 ): Promise<Page<Session>> {
   const { db } = context;
-  requireRecord(
-    await findEmployeeInCompany(db, actor.companyId, employeeId),
-    'employee',
-  );
+  await assertEmployeesExist(db, actor.companyId, [employeeId]);
   return listLiveSessions(db, query, {
     employeeId,
     currentSessionId: actor.kind === 'employee' ? actor.sessionId : null,

@@ -40,17 +40,6 @@ export function findUnusedSession(db: Database, attemptHash: string) {
   );
 }
 
-export function findEmployeeInCompany(
-  db: Database,
-  companyId: string,
-  id: string,
-) {
-  return queryOptionalRow(
-    db,
-    sql`SELECT FROM employees WHERE company_id = ${companyId} AND id = ${id}`,
-  );
-}
-
 export function findSessionOwner(db: Database, actor: Actor, id: string) {
   return queryOptionalRow<{ employee_id: string }>(
     db,

@@ -33,22 +33,12 @@ async function deleteBatch(
   return rows.length;
 }
 
-export function deleteExpiredCodes(db: Database, cutoff: Date) {
-  return deleteBatch(
-    db,
-    'sign_in_codes',
-    'employee_id',
-    sql`expires_at < ${cutoff}`,
-  );
-}
-
-export function deleteExpiredActivationCodes(db: Database, cutoff: Date) {
-  return deleteBatch(
-    db,
-    'activation_codes',
-    'employee_id',
-    sql`expires_at < ${cutoff}`,
-  );
+export function deleteExpiredCodes(
+  db: Database,
+  table: 'sign_in_codes' | 'activation_codes',
+  cutoff: Date,
+) {
+  return deleteBatch(db, table, 'employee_id', sql`expires_at < ${cutoff}`);
 }
 
 export function deleteIdleSessions(db: Database, cutoff: Date) {

@@ -8,7 +8,6 @@ import { runTransaction } from '../../core/db/transaction';
 import { deleteMediaRows } from '../media/queries';
 import {
   BATCH_SIZE,
-  deleteExpiredActivationCodes,
   deleteExpiredCodes,
   deleteIdleSessions,
   deleteOldChanges,
@@ -71,10 +70,10 @@ function listJobs(context: Context): Record<string, CleanupJob> {
   const uploadCutoff = getCutoff(UNATTACHED_UPLOAD_LIFETIME_MS);
   const jobs: Record<string, CleanupJob> = {
     expired_codes: repeatWhileFull(() =>
-      deleteExpiredCodes(pool, getCutoff(0)),
+      deleteExpiredCodes(pool, 'sign_in_codes', getCutoff(0)),
     ),
     expired_activation_codes: repeatWhileFull(() =>
-      deleteExpiredActivationCodes(pool, getCutoff(0)),
+      deleteExpiredCodes(pool, 'activation_codes', getCutoff(0)),
     ),
     idle_sessions: repeatWhileFull(() =>
       deleteIdleSessions(pool, getCutoff(SESSION_IDLE_LIMIT_MS)),

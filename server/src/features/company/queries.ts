@@ -6,11 +6,12 @@ import {
   executeStatement,
   queryRow,
   queryRows,
-  toJsonParameter,
   type Database,
 } from '../../core/db/query';
+import { buildUpsert } from '../../core/db/upsert';
 
-const MUTABLE_COLUMN_NAMES: (keyof Company)[] = [
+const COLUMN_NAMES: (keyof Company)[] = [
+  'id',
   'name',
   'timezone',
   'earlier_timezones',
@@ -26,13 +27,11 @@ const MUTABLE_COLUMN_NAMES: (keyof Company)[] = [
   'ticket_categories',
 ];
 
-const COMPANY_COLUMNS = sql`id, ${raw(MUTABLE_COLUMN_NAMES.join())}`;
-
 /** Selects one `Company` row. Times are formatted so that it can be nested as JSON. */
 export function selectCompany(companyId: string): Sql {
   return sql`
     SELECT
-      ${COMPANY_COLUMNS},
+      ${raw(COLUMN_NAMES.join())},
       attendance_mode, late_grace_min, week_offs,
       ${formatTimeColumn('shift_start')},
       ${formatTimeColumn('shift_end')}
@@ -55,16 +54,9 @@ export function lockCompany(db: Database, companyId: string) {
 }
 
 export function upsertCompany(db: Database, company: Company) {
-  const assignments = MUTABLE_COLUMN_NAMES.map(
-    name => `${name} = excluded.${name}`,
-  );
   return executeStatement(
     db,
-    sql`
-      INSERT INTO companies (${COMPANY_COLUMNS})
-      SELECT ${COMPANY_COLUMNS}
-      FROM json_populate_record(NULL::companies, ${toJsonParameter(company)})
-      ON CONFLICT (id) DO UPDATE SET ${raw(assignments.join())}`,
+    buildUpsert('companies', COLUMN_NAMES, [company]),
   );
 }
 

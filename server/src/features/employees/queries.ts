@@ -2,6 +2,7 @@ import type { EmployeeListQuery } from '@muster/domain/employees/admin-endpoints
 import type { Employee, Profile } from '@muster/domain/employees/schemas';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { EmployeeActor } from '../../core/auth/actors';
+import { buildUpsert } from '../../core/db/upsert';
 import { selectCompany } from '../company/queries';
 import {
   EMPLOYEE_ORDER,
@@ -14,7 +15,6 @@ import {
   executeStatement,
   queryOptionalRow,
   queryRow,
-  toJsonParameter,
   type Database,
 } from '../../core/db/query';
 import { SITE_COLUMNS } from '../sites/queries';
@@ -27,7 +27,10 @@ export interface EmployeeRow extends Omit<
   encrypted_bank_code: string | null;
 }
 
-const MUTABLE_COLUMN_NAMES: (keyof EmployeeRow)[] = [
+const COLUMN_NAMES: (keyof EmployeeRow)[] = [
+  'id',
+  'company_id',
+  'created_at',
   'code',
   'email',
   'full_name',
@@ -50,7 +53,7 @@ const MUTABLE_COLUMN_NAMES: (keyof EmployeeRow)[] = [
   'active',
 ];
 
-const EMPLOYEE_COLUMNS = sql`id, company_id, created_at, ${raw(MUTABLE_COLUMN_NAMES.join())}`;
+const EMPLOYEE_COLUMNS = raw(COLUMN_NAMES.join());
 
 export function listEmployeeRows(
   db: Database,
@@ -84,10 +87,7 @@ export function findEmployeeRow(db: Database, companyId: string, id: string) {
   return queryOptionalRow<EmployeeRow>(db, selectEmployee(companyId, id));
 }
 
-/**
- * Serialises the transactions that check a rule across one employee's records,
- * such as a leave balance. It does not block inserts that reference the employee.
- */
+/** The lock does not block inserts that reference the employee. */
 export function lockEmployee(db: Database, companyId: string, id: string) {
   return queryOptionalRow<EmployeeRow>(
     db,
@@ -112,17 +112,7 @@ export function getProfileRow(db: Database, actor: EmployeeActor) {
 }
 
 export function upsertEmployeeRows(db: Database, rows: EmployeeRow[]) {
-  const assignments = MUTABLE_COLUMN_NAMES.map(
-    name => `${name} = excluded.${name}`,
-  );
-  return executeStatement(
-    db,
-    sql`
-      INSERT INTO employees (${EMPLOYEE_COLUMNS})
-      SELECT ${EMPLOYEE_COLUMNS}
-      FROM json_populate_recordset(NULL::employees, ${toJsonParameter(rows)})
-      ON CONFLICT (id) DO UPDATE SET ${raw(assignments.join())}`,
-  );
+  return executeStatement(db, buildUpsert('employees', COLUMN_NAMES, rows));
 }
 
 export async function findAnyEncryptedBankAccount(db: Database) {

@@ -11,10 +11,11 @@ import type {
 } from '@muster/domain/employees/schemas';
 import type { AdminActor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
+import { mapPage } from '../../core/db/pagination';
 import type { Secrets } from '../../core/secrets';
 import type { Database } from '../../core/db/query';
 import { requireRecord } from '../../core/errors';
-import { runWrite } from '../../core/writes/run-write';
+import { runWrite, type Write } from '../../core/writes/run-write';
 import { lockPlans } from '../plan-changes/change-plans';
 import { decryptEmployee, maskEmployee } from './bank-details';
 import { listOpenItems } from './open-item-queries';
@@ -47,10 +48,7 @@ export async function listEmployees(
   query: EmployeeListQuery,
 ): Promise<Page<Employee>> {
   const page = await listEmployeeRows(db, actor.companyId, query);
-  return {
-    ...page,
-    items: page.items.map(row => maskEmployee(decryptEmployee(secrets, row))),
-  };
+  return mapPage(page, row => maskEmployee(decryptEmployee(secrets, row)));
 }
 
 async function addOpenItems(
@@ -83,9 +81,28 @@ export function createEmployee(
 ): Promise<Employee> {
   return runWrite(context, actor, async write => {
     const next = buildEmployee(write, fields);
-    const [saved] = await saveEmployees(write, [{ next }]);
-    return maskEmployee(saved?.next ?? next);
+    await saveEmployees(write, [{ next }]);
+    return maskEmployee(next);
   });
+}
+
+export async function getLockedEmployee(
+  { context, db, actor }: Write,
+  id: string,
+): Promise<Employee> {
+  const row = await lockEmployee(db, actor.companyId, id);
+  return decryptEmployee(context.secrets, requireRecord(row, 'employee'));
+}
+
+/** `write` has called `lockPlans`, and then read `previous` with `getLockedEmployee`. */
+export async function patchEmployee(
+  write: Write,
+  previous: Employee,
+  patch: EmployeePatch,
+): Promise<EmployeeDetail> {
+  const next = reviseEmployee(write, previous, patch);
+  await saveEmployees(write, [{ previous, next }]);
+  return addOpenItems(write.db, maskEmployee(next));
 }
 
 export function updateEmployee(
@@ -96,13 +113,6 @@ export function updateEmployee(
 ): Promise<EmployeeDetail> {
   return runWrite(context, actor, async write => {
     await lockPlans(write);
-    const row = await lockEmployee(write.db, actor.companyId, id);
-    const previous = decryptEmployee(
-      context.secrets,
-      requireRecord(row, 'employee'),
-    );
-    const next = reviseEmployee(write, previous, patch);
-    const [saved] = await saveEmployees(write, [{ previous, next }]);
-    return addOpenItems(write.db, maskEmployee(saved?.next ?? previous));
+    return patchEmployee(write, await getLockedEmployee(write, id), patch);
   });
 }

@@ -9,8 +9,9 @@ import type {
   ExpenseClaim,
 } from '@muster/domain/expenses/schemas';
 import { CLAIM_TRANSITIONS } from '@muster/domain/expenses/status';
-import type { AdminActor } from '../../core/auth/actors';
+import type { AdminActor, Actor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
+import { mapPage } from '../../core/db/pagination';
 import type { Database } from '../../core/db/query';
 import { assertNoViolation } from '../../core/errors';
 import {
@@ -24,20 +25,15 @@ import {
 } from './queries';
 import { getClaim } from './service';
 
-async function loadDuplicateReceipts(db: Database, claims: ExpenseClaim[]) {
-  const rows = await listDuplicateReceipts(
-    db,
-    claims.map(claim => claim.id),
-  );
-  return new Map(rows.map(row => [row.id, row.duplicate_receipts]));
-}
-
-async function addDuplicateReceipts(
-  db: Database,
-  claim: ExpenseClaim,
-): Promise<ClaimForReview> {
-  const duplicatesById = await loadDuplicateReceipts(db, [claim]);
-  return { ...claim, duplicate_receipts: duplicatesById.get(claim.id) ?? [] };
+/** Returns a function that adds its duplicate receipts to any of `claims`. */
+async function loadDuplicateChecker(db: Database, claims: ExpenseClaim[]) {
+  const ids = claims.map(claim => claim.id);
+  const rows = await listDuplicateReceipts(db, ids);
+  return (claim: ExpenseClaim): ClaimForReview => ({
+    ...claim,
+    duplicate_receipts:
+      rows.find(row => row.id === claim.id)?.duplicate_receipts ?? [],
+  });
 }
 
 export async function listClaimsForReview(
@@ -46,26 +42,23 @@ export async function listClaimsForReview(
   query: StatusListQuery,
 ): Promise<Page<ClaimForReview>> {
   const page = await listClaims(db, actor, query);
-  const duplicatesById = await loadDuplicateReceipts(db, page.items);
-  const items = page.items.map(claim => ({
-    ...claim,
-    duplicate_receipts: duplicatesById.get(claim.id) ?? [],
-  }));
-  return { ...page, items };
+  return mapPage(page, await loadDuplicateChecker(db, page.items));
 }
 
 export async function getClaimForReview(
   db: Database,
-  actor: AdminActor,
+  actor: Actor,
   id: string,
 ): Promise<ClaimForReview> {
-  return addDuplicateReceipts(db, await getClaim(db, actor, id));
+  const claim = await getClaim(db, actor, id);
+  const addDuplicates = await loadDuplicateChecker(db, [claim]);
+  return addDuplicates(claim);
 }
 
-const CLAIM_KIND: RequestKind<ExpenseClaim, ClaimDecision> = {
+const CLAIM_KIND: RequestKind<ClaimForReview, ClaimDecision> = {
   entity: 'expense_claim',
   transitions: CLAIM_TRANSITIONS,
-  getRequest: getClaim,
+  getRequest: getClaimForReview,
   saveDecision({ db, now }, claim, decision) {
     assertNoViolation(checkApprovedAmount(claim, decision));
     const approved_amount = resolveApprovedAmount(claim, decision);
@@ -87,13 +80,12 @@ const CORRECTABLE_CLAIM_KIND: typeof CLAIM_KIND = {
   },
 };
 
-export async function decideClaim(
+export function decideClaim(
   context: Context,
   actor: AdminActor,
   id: string,
   decision: ClaimDecision,
 ): Promise<ClaimForReview> {
   const kind = decision.approved_amount ? CORRECTABLE_CLAIM_KIND : CLAIM_KIND;
-  const claim = await decideRequest(context, actor, kind, id, decision);
-  return addDuplicateReceipts(context.db, claim);
+  return decideRequest(context, actor, kind, id, decision);
 }

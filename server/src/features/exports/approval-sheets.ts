@@ -5,14 +5,12 @@ import { getMonth } from '@muster/domain/time/calendar';
 import { toLocalDate } from '@muster/domain/time/zone';
 import { getPayPeriod } from '@muster/domain/timesheets/periods';
 import type { AdminActor } from '../../core/auth/actors';
-import { iteratePages } from '../../core/db/iterate-pages';
 import type { Database } from '../../core/db/query';
 import { getPayCalendar } from '../timesheets/period-queries';
 import {
-  listApprovedAdvances,
-  listApprovedClaims,
   type ApprovedAdvance,
   type ApprovedClaim,
+  iterateApprovedRecords,
 } from './queries';
 import {
   EMPLOYEE_COLUMNS,
@@ -22,8 +20,6 @@ import {
   type Sheet,
   type SheetSource,
 } from './sheet';
-
-const RECORDS_PER_BATCH = 200;
 
 const INSTALMENT_COLUMNS = Array.from(
   { length: MAX_REPAYMENT_MONTHS },
@@ -80,10 +76,7 @@ export async function createClaimSheet(
   ];
   return createSheet(
     columns,
-    iteratePages(
-      page => listApprovedClaims(db, actor, { ...range, ...page }),
-      RECORDS_PER_BATCH,
-    ),
+    iterateApprovedRecords(db, actor, 'expense_claims', range),
   );
 }
 
@@ -114,9 +107,6 @@ export async function createAdvanceSheet(
   ];
   return createSheet(
     columns,
-    iteratePages(
-      page => listApprovedAdvances(db, actor, { ...range, ...page }),
-      RECORDS_PER_BATCH,
-    ),
+    iterateApprovedRecords(db, actor, 'advances', range),
   );
 }

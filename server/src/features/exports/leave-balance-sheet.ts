@@ -6,6 +6,7 @@ import {
 import { getYear } from '@muster/domain/time/calendar';
 import type { AdminActor } from '../../core/auth/actors';
 import { requireRecord } from '../../core/errors';
+import { splitIntoBatches } from '../../core/split-into-batches';
 import { getLedgersByEmployee } from '../leave/ledger-queries';
 import { listEmployeesInRange } from './queries';
 import {
@@ -55,12 +56,7 @@ export async function createLeaveBalanceSheet(
   const employees = await listEmployeesInRange(db, actor.companyId, month);
 
   async function* computeRows(): AsyncGenerator<BalanceRow[]> {
-    for (
-      let index = 0;
-      index < employees.length;
-      index += EMPLOYEES_PER_BATCH
-    ) {
-      const batch = employees.slice(index, index + EMPLOYEES_PER_BATCH);
+    for (const batch of splitIntoBatches(employees, EMPLOYEES_PER_BATCH)) {
       const ledgers = await getLedgersByEmployee(
         db,
         actor.companyId,

@@ -3,13 +3,14 @@ import type { Advance } from '@muster/domain/advances/schemas';
 import type { DateRange } from '@muster/domain/api/fields';
 import type { PageQuery } from '@muster/domain/api/pagination';
 import type { ExpenseClaim } from '@muster/domain/expenses/schemas';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import type { AdminActor } from '../../core/auth/actors';
 import {
   EXPORT_ORDER,
   filterByEmployment,
 } from '../../core/db/employee-filters';
 import { filterByLocalDates } from '../../core/db/filters';
+import { iteratePages } from '../../core/db/iterate-pages';
 import { queryPage } from '../../core/db/pagination';
 import { queryRows, type Database } from '../../core/db/query';
 import type { ExportedEmployee } from './sheet';
@@ -19,7 +20,7 @@ export type ApprovedClaim = ExportedEmployee &
 
 export type ApprovedAdvance = ExportedEmployee & Omit<Advance, keyof Repayment>;
 
-type ApprovalQuery = DateRange & PageQuery;
+const RECORDS_PER_BATCH = 200;
 
 export function listEmployeesInRange(
   db: Database,
@@ -37,42 +38,23 @@ export function listEmployeesInRange(
 }
 
 /** A record that was rejected after its approval keeps `approved_at`, and is left out. */
-function listApprovedRecords<Row>(
+export function iterateApprovedRecords<Row>(
   db: Database,
   actor: AdminActor,
-  table: Sql,
-  query: ApprovalQuery,
+  table: 'expense_claims' | 'advances',
+  range: DateRange,
 ) {
-  return queryPage<Row>(db, query, {
-    select: sql`record.*, code, full_name, email`,
-    from: sql`${table} AS record JOIN employees ON employees.id = employee_id`,
-    where: [
-      sql`record.company_id = ${actor.companyId}`,
-      sql`status <> 'rejected'`,
-      filterByLocalDates('approved_at', query, actor.timeZone),
-    ],
-    orderBy: ['approved_at', 'record.id'],
-    direction: 'ASC',
-  });
-}
-
-export function listApprovedClaims(
-  db: Database,
-  actor: AdminActor,
-  query: ApprovalQuery,
-) {
-  return listApprovedRecords<ApprovedClaim>(
-    db,
-    actor,
-    sql`expense_claims`,
-    query,
-  );
-}
-
-export function listApprovedAdvances(
-  db: Database,
-  actor: AdminActor,
-  query: ApprovalQuery,
-) {
-  return listApprovedRecords<ApprovedAdvance>(db, actor, sql`advances`, query);
+  const fetchPage = (query: PageQuery) =>
+    queryPage<Row>(db, query, {
+      select: sql`record.*, code, full_name, email`,
+      from: sql`${raw(table)} AS record JOIN employees ON employees.id = employee_id`,
+      where: [
+        sql`record.company_id = ${actor.companyId}`,
+        sql`status <> 'rejected'`,
+        filterByLocalDates('approved_at', range, actor.timeZone),
+      ],
+      orderBy: ['approved_at', 'record.id'],
+      direction: 'ASC',
+    });
+  return iteratePages(fetchPage, RECORDS_PER_BATCH);
 }

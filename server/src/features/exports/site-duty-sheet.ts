@@ -6,6 +6,7 @@ import {
   type SiteDuties,
 } from '@muster/domain/exports/site-duties';
 import type { AdminActor } from '../../core/auth/actors';
+import { splitIntoBatches } from '../../core/split-into-batches';
 import { listAttendanceRows } from '../attendance/queries';
 import { toAttendanceInputs } from '../attendance/service';
 import { listEmployeesInRange } from './queries';
@@ -62,16 +63,8 @@ export async function createSiteDutySheet(
 
   async function* computeRows(): AsyncGenerator<DutyRow[]> {
     const rows: DutyRow[] = [];
-    for (
-      let index = 0;
-      index < employees.length;
-      index += EMPLOYEES_PER_BATCH
-    ) {
-      rows.push(
-        ...(await computeBatch(
-          employees.slice(index, index + EMPLOYEES_PER_BATCH),
-        )),
-      );
+    for (const batch of splitIntoBatches(employees, EMPLOYEES_PER_BATCH)) {
+      rows.push(...(await computeBatch(batch)));
     }
     const rowsBySite = groupBy(rows, row => row.siteName ?? '');
     for (const [, siteRows] of [...rowsBySite].sort(([a], [b]) =>

@@ -1,9 +1,8 @@
 import type { Home, HomeActivity } from '@muster/domain/home/endpoints';
 import { listBalances } from '@muster/domain/leave/balance';
 import { addDays, getYear } from '@muster/domain/time/calendar';
-import { toLocalDate } from '@muster/domain/time/zone';
 import type { EmployeeActor } from '../../core/auth/actors';
-import type { Context } from '../../core/context';
+import { type Context, getToday } from '../../core/context';
 import { toAttendanceInputs } from '../attendance/service';
 import { toProfile } from '../employees/service';
 import { getHomeActivity, getHomeRow } from './queries';
@@ -33,19 +32,19 @@ export async function getActivity(
 }
 
 export async function getHome(
-  { db, clock, secrets }: Context,
+  context: Context,
   actor: EmployeeActor,
 ): Promise<Home> {
-  const today = toLocalDate(clock.now(), actor.timeZone);
+  const today = getToday(context, actor);
   const year = getYear(today);
   const range = {
     from: addDays(today, -PAST_DAY_COUNT),
     to: addDays(today, FUTURE_DAY_COUNT),
   };
   const { attendance, ledger, activity, change_cursor, ...profile } =
-    await getHomeRow(db, actor, range, year);
+    await getHomeRow(context.db, actor, range, year);
   return {
-    profile: toProfile(secrets, profile),
+    profile: toProfile(context.secrets, profile),
     attendance: toAttendanceInputs(attendance, range),
     leave_balances: actor.isLeaver ? [] : listBalances(ledger, year, today),
     ...restrictActivity(actor, activity),

@@ -20,13 +20,6 @@ export interface InboxSource<Status extends string = string> {
   ): Promise<Page<RecordSummary>>;
 }
 
-export function summarizePage<Item>(
-  page: Page<Item>,
-  summarizeItem: (item: Item) => RecordSummary,
-): Page<RecordSummary> {
-  return { ...page, items: page.items.map(summarizeItem) };
-}
-
 export function buildSummary(
   record: Pick<RecordSummary, 'id' | 'employee_id' | 'status'>,
   receivedAt: string | null,

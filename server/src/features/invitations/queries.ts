@@ -2,10 +2,9 @@ import type {
   Invitation,
   InvitationQuery,
 } from '@muster/domain/invitations/admin-endpoints';
-import { toLocalDate } from '@muster/domain/time/zone';
 import sql from 'sql-template-tag';
 import type { AdminActor } from '../../core/auth/actors';
-import type { Context } from '../../core/context';
+import { type Context, getToday } from '../../core/context';
 import { filterCurrentStaff } from '../../core/db/employee-filters';
 import { filterByValue } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
@@ -22,16 +21,16 @@ const STATUS = sql`
   END`;
 
 export function listInvitations(
-  { db, clock }: Context,
-  { companyId, timeZone }: AdminActor,
+  context: Context,
+  actor: AdminActor,
   query: InvitationQuery,
 ) {
-  return queryPage<Invitation>(db, query, {
+  return queryPage<Invitation>(context.db, query, {
     select: sql`id AS employee_id, status`,
     from: sql`employees, LATERAL (SELECT ${STATUS} AS status) AS invitation`,
     where: [
-      sql`company_id = ${companyId} AND email IS NOT NULL`,
-      filterCurrentStaff(toLocalDate(clock.now(), timeZone)),
+      sql`company_id = ${actor.companyId} AND email IS NOT NULL`,
+      filterCurrentStaff(getToday(context, actor)),
       filterByValue('status', query.status),
     ],
     orderBy: ['id'],

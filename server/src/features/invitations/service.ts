@@ -1,15 +1,14 @@
 import { hasLeft } from '@muster/domain/employees/employment';
-import { toLocalDate } from '@muster/domain/time/zone';
 import pLimit from 'p-limit';
 import { getCompany } from '../company/queries';
 import type { Mail } from '../../core/mail/mailer';
 import { runWrite } from '../../core/writes/run-write';
 import type { AdminActor } from '../../core/auth/actors';
-import type { Context } from '../../core/context';
+import { type Context, getToday } from '../../core/context';
 import {
-  ServiceError,
   createNotFoundError,
   createRuleError,
+  createBusyError,
 } from '../../core/errors';
 import {
   listEmployeesByIds,
@@ -84,12 +83,10 @@ export async function sendInvitations(
   if (employees.length < new Set(ids).size) {
     throw createNotFoundError('employee');
   }
-  const today = toLocalDate(context.clock.now(), actor.timeZone);
+  const today = getToday(context, actor);
   const invitees = employees.map(employee => toInvitee(employee, today));
   await context.mailer.verifyConnection().catch((error: Error) => {
-    throw new ServiceError(
-      503,
-      'service_unavailable',
+    throw createBusyError(
       `No invitation was sent: SMTP_URL failed with "${error.message}".`,
     );
   });

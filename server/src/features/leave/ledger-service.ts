@@ -18,10 +18,9 @@ import type {
 import { buildStatement } from '@muster/domain/leave/statement';
 import type { LeaveType } from '@muster/domain/leave/type-schemas';
 import { getYear } from '@muster/domain/time/calendar';
-import { toLocalDate } from '@muster/domain/time/zone';
 import type { Actor, AdminActor, EmployeeActor } from '../../core/auth/actors';
-import type { Context } from '../../core/context';
-import { slicePage } from '../../core/db/pagination';
+import { type Context, getToday } from '../../core/context';
+import { slicePage, mapPage } from '../../core/db/pagination';
 import type { Database } from '../../core/db/query';
 import { requireRecord } from '../../core/errors';
 import { listBalanceKeys } from './balance-queries';
@@ -29,10 +28,6 @@ import { getLeaveLedger, getLedgersByEmployee } from './ledger-queries';
 
 /** A context, or its clock with an open transaction. */
 type Reader = Pick<Context, 'clock'> & { db: Database };
-
-function getToday({ clock }: Reader, actor: Actor): string {
-  return toLocalDate(clock.now(), actor.timeZone);
-}
 
 export function requireType(ledger: LeaveLedger, id: string): LeaveType {
   return requireRecord(
@@ -100,10 +95,9 @@ export async function listCompanyBalances(
     page.items.map(key => key.employee_id),
     Math.min(year, ...page.items.map(key => key.year)),
   );
-  const items = page.items.map(key => {
+  return mapPage(page, key => {
     const ledger = requireRecord(ledgers.get(key.employee_id), 'employee');
     const account = requireAccount(ledger, key.leave_type_id);
     return { ...key, ...computeBalance(account, key.year, today) };
   });
-  return { ...page, items };
 }

@@ -1,27 +1,16 @@
 import type { PageQuery } from '@muster/domain/api/pagination';
-import type { LeaveType } from '@muster/domain/leave/type-schemas';
+import {
+  type LeaveType,
+  leaveTypeSchema,
+} from '@muster/domain/leave/type-schemas';
 import sql from 'sql-template-tag';
 import { queryPage } from '../../core/db/pagination';
-import {
-  queryOptionalRow,
-  queryRow,
-  toJsonParameter,
-  type Database,
-} from '../../core/db/query';
+import { queryOptionalRow, queryRow, type Database } from '../../core/db/query';
+import { buildUpsert } from '../../core/db/upsert';
 
 export const TYPE_COLUMNS = sql`
   id, company_id, name, allow_hourly, paid, limited, accrual, hours_per_year::float8,
   carry_forward_max_hours::float8, accrual_starts_on, earlier_policies`;
-
-const WRITTEN_COLUMNS = sql`
-  company_id, name, allow_hourly, paid, limited, accrual, hours_per_year,
-  carry_forward_max_hours, accrual_starts_on, earlier_policies`;
-
-function selectWrittenValues(type: Omit<LeaveType, 'id'>) {
-  return sql`
-    SELECT ${WRITTEN_COLUMNS}
-    FROM json_populate_record(NULL::leave_types, ${toJsonParameter(type)})`;
-}
 
 export function listLeaveTypes(
   db: Database,
@@ -44,23 +33,10 @@ export function findLeaveType(db: Database, companyId: string, id: string) {
   );
 }
 
-export function insertLeaveType(db: Database, type: Omit<LeaveType, 'id'>) {
+export function upsertLeaveType(db: Database, type: LeaveType) {
+  const columnNames = leaveTypeSchema.keyof().options;
   return queryRow<LeaveType>(
     db,
-    sql`
-      INSERT INTO leave_types (${WRITTEN_COLUMNS})
-      ${selectWrittenValues(type)}
-      RETURNING ${TYPE_COLUMNS}`,
-  );
-}
-
-export function replaceLeaveType(db: Database, type: LeaveType) {
-  return queryRow<LeaveType>(
-    db,
-    sql`
-      UPDATE leave_types
-      SET (${WRITTEN_COLUMNS}) = (${selectWrittenValues(type)})
-      WHERE id = ${type.id}
-      RETURNING ${TYPE_COLUMNS}`,
+    sql`${buildUpsert('leave_types', columnNames, [type])} RETURNING ${TYPE_COLUMNS}`,
   );
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   datePolicyChange,
   getDefaultTypeFields,
@@ -16,11 +17,7 @@ import { applyPatch } from '../../core/writes/apply-patch';
 import { runWrite, type Write } from '../../core/writes/run-write';
 import { lockCompanyRecords } from '../../core/writes/locks';
 import { updateRequestsPaid } from './request-queries';
-import {
-  findLeaveType,
-  insertLeaveType,
-  replaceLeaveType,
-} from './type-queries';
+import { findLeaveType, upsertLeaveType } from './type-queries';
 
 const CONSTRAINT_ERRORS = {
   leave_types_name_key: () =>
@@ -31,29 +28,43 @@ const CONSTRAINT_ERRORS = {
     }),
 };
 
+function saveLeaveType(
+  write: Write,
+  type: LeaveType,
+  action: string,
+  details: object,
+): Promise<LeaveType> {
+  write.recordChange({
+    entity: 'leave_type',
+    id: type.id,
+    employeeId: null,
+    action,
+    details,
+  });
+  return mapConstraintErrors(
+    upsertLeaveType(write.db, type),
+    CONSTRAINT_ERRORS,
+  );
+}
+
 export function createLeaveType(
   context: Context,
   actor: AdminActor,
   newType: NewLeaveType,
 ): Promise<LeaveType> {
-  return runWrite(context, actor, async write => {
-    const defaultType: Omit<LeaveType, 'id'> = {
+  return runWrite(context, actor, write => {
+    const defaults: LeaveType = {
       ...getDefaultTypeFields(write.today),
+      id: randomUUID(),
       company_id: actor.companyId,
       name: newType.name,
     };
-    const leaveType = await mapConstraintErrors(
-      insertLeaveType(write.db, applyPatch(defaultType, newType)),
-      CONSTRAINT_ERRORS,
+    return saveLeaveType(
+      write,
+      applyPatch(defaults, newType),
+      'create',
+      newType,
     );
-    write.recordChange({
-      entity: 'leave_type',
-      id: leaveType.id,
-      employeeId: null,
-      action: 'create',
-      details: newType,
-    });
-    return leaveType;
   });
 }
 
@@ -93,23 +104,14 @@ export function updateLeaveType(
       'leave type',
     );
     const revised = applyPatch(stored, patch);
-    const leaveType = await mapConstraintErrors(
-      replaceLeaveType(db, {
-        ...revised,
-        ...datePolicyChange(stored, revised, patch, today),
-      }),
-      CONSTRAINT_ERRORS,
-    );
+    const dated = {
+      ...revised,
+      ...datePolicyChange(stored, revised, patch, today),
+    };
+    const leaveType = await saveLeaveType(write, dated, 'update', patch);
     if (patch.paid !== undefined) {
       await applyPaidChange(write, leaveType, getEffectiveDate(patch, today));
     }
-    write.recordChange({
-      entity: 'leave_type',
-      id,
-      employeeId: null,
-      action: 'update',
-      details: patch,
-    });
     return leaveType;
   });
 }

@@ -8,15 +8,10 @@ import type { OnboardingDetails } from '@muster/domain/onboarding/schemas';
 import { canSubmitOnboarding } from '@muster/domain/onboarding/status';
 import type { EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
-import { decryptEmployee, maskEmployee } from '../employees/bank-details';
-import { lockEmployee } from '../employees/queries';
+import { maskEmployee } from '../employees/bank-details';
 import { saveEmployees } from '../employees/save-employees';
-import { getProfile } from '../employees/service';
-import {
-  createConflictError,
-  createRuleError,
-  requireRecord,
-} from '../../core/errors';
+import { getProfile, getLockedEmployee } from '../employees/service';
+import { createConflictError, createRuleError } from '../../core/errors';
 import { lockOwnMedia } from '../media/queries';
 import { applyPatch } from '../../core/writes/apply-patch';
 import { runWrite, type Write } from '../../core/writes/run-write';
@@ -58,11 +53,7 @@ export async function submitOnboarding(
   { previous: knownDetails, ...details }: OnboardingDetails,
 ): Promise<Profile> {
   await runWrite(context, actor, async write => {
-    const row = await lockEmployee(write.db, actor.companyId, actor.employeeId);
-    const previous = decryptEmployee(
-      context.secrets,
-      requireRecord(row, 'employee'),
-    );
+    const previous = await getLockedEmployee(write, actor.employeeId);
     const updated = applyPatch(previous, {
       ...details,
       bank_code: details.bank_code || null,

@@ -19,11 +19,11 @@ import {
   sumByCurrency,
 } from '@muster/domain/payslips/year-to-date';
 import { getMonth } from '@muster/domain/time/calendar';
-import { toLocalDate } from '@muster/domain/time/zone';
 import { getPayPeriod } from '@muster/domain/timesheets/periods';
 import type { Actor, AdminActor, EmployeeActor } from '../../core/auth/actors';
+import { mapPage } from '../../core/db/pagination';
 import { getCompany } from '../company/queries';
-import type { Context } from '../../core/context';
+import { type Context, getToday } from '../../core/context';
 import type { Database } from '../../core/db/query';
 import { requireRecord } from '../../core/errors';
 import type { FileResponse } from '../../core/http/route';
@@ -59,7 +59,7 @@ export async function listPayslips(
 ): Promise<Page<ComparedPayslip>> {
   const page = await listEmployeePayslips(db, actor, query);
   const addCheck = await loadTimesheetChecker(db, page.items);
-  return { ...page, items: page.items.map(addCheck).map(addComparison) };
+  return mapPage(page, payslip => addComparison(addCheck(payslip)));
 }
 
 export async function listCheckedPayslips(
@@ -69,7 +69,7 @@ export async function listCheckedPayslips(
 ): Promise<Page<CheckedPayslip>> {
   const page = await listCompanyPayslips(db, actor.companyId, query);
   const addCheck = await loadTimesheetChecker(db, page.items);
-  return { ...page, items: page.items.map(addCheck) };
+  return mapPage(page, addCheck);
 }
 
 export async function getPayslip(
@@ -102,12 +102,12 @@ async function sumFiscalYear(
 }
 
 export async function getYearToDate(
-  { db, clock }: Context,
+  context: Context,
   actor: EmployeeActor,
-  month = getMonth(toLocalDate(clock.now(), actor.timeZone)),
+  month = getMonth(getToday(context, actor)),
 ): Promise<YearToDate> {
-  const company = await getCompany(db, actor.companyId);
-  return sumFiscalYear(db, company, actor.employeeId, month);
+  const company = await getCompany(context.db, actor.companyId);
+  return sumFiscalYear(context.db, company, actor.employeeId, month);
 }
 
 /** Rendered for each request, so a replaced payslip leaves no stale file. */

@@ -3,7 +3,7 @@ import type { PunchBatch } from '@muster/domain/punches/schemas';
 import pg from 'pg';
 import type { AccessClaims } from '../../core/auth/tokens';
 import type { Context } from '../../core/context';
-import { ServiceError, createUnauthorizedError } from '../../core/errors';
+import { createUnauthorizedError, createBusyError } from '../../core/errors';
 import { getLoaders } from './batch-loaders';
 import type { BatchFacts } from './batch-queries';
 import { decideBatch, type BatchDecision } from './decide-batch';
@@ -108,9 +108,7 @@ export async function uploadPunches(
       }
     }
   }
-  throw new ServiceError(
-    503,
-    'service_unavailable',
+  throw createBusyError(
     `The batch conflicted with concurrent uploads ${MAX_ATTEMPTS} times. Retry shortly.`,
   );
 }

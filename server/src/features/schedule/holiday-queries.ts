@@ -1,17 +1,18 @@
 import type { HolidayListQuery } from '@muster/domain/schedule/admin-endpoints';
-import type { Holiday } from '@muster/domain/schedule/schemas';
-import sql from 'sql-template-tag';
+import { type Holiday, holidaySchema } from '@muster/domain/schedule/schemas';
+import sql, { raw } from 'sql-template-tag';
 import { filterByDates, filterByValues } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
 import {
   executeStatement,
   queryOptionalRow,
   queryRows,
-  toJsonParameter,
   type Database,
 } from '../../core/db/query';
+import { buildUpsert } from '../../core/db/upsert';
 
-const HOLIDAY_COLUMNS = sql`id, company_id, date, name, site_ids`;
+const COLUMN_NAMES = holidaySchema.keyof().options;
+const HOLIDAY_COLUMNS = raw(COLUMN_NAMES.join());
 
 export function listHolidays(
   db: Database,
@@ -53,14 +54,7 @@ export function findHoliday(db: Database, companyId: string, id: string) {
 }
 
 export function upsertHolidays(db: Database, holidays: Holiday[]) {
-  return executeStatement(
-    db,
-    sql`
-      INSERT INTO holidays (${HOLIDAY_COLUMNS})
-      SELECT ${HOLIDAY_COLUMNS}
-      FROM json_populate_recordset(NULL::holidays, ${toJsonParameter(holidays)})
-      ON CONFLICT (id) DO UPDATE SET name = excluded.name, site_ids = excluded.site_ids`,
-  );
+  return executeStatement(db, buildUpsert('holidays', COLUMN_NAMES, holidays));
 }
 
 export function deleteHolidayRow(db: Database, id: string) {

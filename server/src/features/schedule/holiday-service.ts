@@ -12,9 +12,8 @@ import type {
   NewHoliday,
 } from '@muster/domain/schedule/schemas';
 import { getYear } from '@muster/domain/time/calendar';
-import { toLocalDate } from '@muster/domain/time/zone';
 import type { AdminActor, EmployeeActor } from '../../core/auth/actors';
-import type { Context } from '../../core/context';
+import { type Context, getToday } from '../../core/context';
 import { requireRecord } from '../../core/errors';
 import { applyPatch } from '../../core/writes/apply-patch';
 import { runWrite, type Write } from '../../core/writes/run-write';
@@ -36,15 +35,15 @@ interface ChangedHoliday extends Holiday {
 
 /** Leaves out the holidays of sites at which the employee is not on their date. */
 export async function listHolidaysOfYear(
-  { db, clock }: Context,
+  context: Context,
   actor: EmployeeActor,
   query: HolidayListQuery,
 ): Promise<Page<Holiday>> {
-  const year = query.year ?? getYear(toLocalDate(clock.now(), actor.timeZone));
+  const year = query.year ?? getYear(getToday(context, actor));
   const range = { from: `${year}-01-01`, to: `${year}-12-31` };
-  const sources = await getRosterSources(db, actor, range);
+  const sources = await getRosterSources(context.db, actor, range);
   const ids = listEmployeeHolidays(sources).map(holiday => holiday.id);
-  return listHolidays(db, actor.companyId, { ...query, year, ids });
+  return listHolidays(context.db, actor.companyId, { ...query, year, ids });
 }
 
 function recordHolidayChange(

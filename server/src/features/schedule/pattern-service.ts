@@ -12,6 +12,7 @@ import type {
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { mapConstraintErrors } from '../../core/db/errors';
+import { assertEmployeesExist } from '../../core/db/references';
 import {
   createConflictError,
   createUnknownReferenceError,
@@ -27,7 +28,6 @@ import {
   listEmployeePatternRows,
   replacePatternsFrom,
 } from './pattern-queries';
-import { assertEmployeesExist } from './shift-service';
 
 /** Only a work day keeps its times and site, as with a shift. */
 function toShiftTerms({

@@ -9,10 +9,11 @@ import { getAssignmentOn } from '@muster/domain/sites/assignments';
 import { listDates } from '@muster/domain/time/calendar';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
+import { assertEmployeesExist } from '../../core/db/references';
 import { runWrite } from '../../core/writes/run-write';
 import { getRosterSources, type EmployeeScope } from '../plans/queries';
 import { listHolidaysOn } from './holiday-queries';
-import { assertEmployeesExist, saveShifts } from './shift-service';
+import { saveShifts } from './shift-service';
 
 /** The cursor is the first date of a page. */
 export async function listRoster(

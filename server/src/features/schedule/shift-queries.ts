@@ -46,21 +46,6 @@ export function listMatchingShifts(db: Database, shifts: NewShift[]) {
   );
 }
 
-export function findUnknownEmployee(
-  db: Database,
-  companyId: string,
-  employeeIds: string[],
-) {
-  return queryOptionalRow<{ id: string }>(
-    db,
-    sql`
-      SELECT unnest(${employeeIds}::uuid[]) AS id
-      EXCEPT
-      SELECT id FROM employees WHERE company_id = ${companyId} AND id = ANY (${employeeIds})
-      LIMIT 1`,
-  );
-}
-
 /**
  * Returns only the rows that changed, by employee and date. Writing in that
  * order also keeps two concurrent calls from deadlocking.

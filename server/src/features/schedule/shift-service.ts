@@ -2,9 +2,8 @@ import { groupBy } from '@muster/domain/collections/group-by';
 import type { NewShift, Shift } from '@muster/domain/schedule/schemas';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
-import type { Database } from '../../core/db/query';
+import { assertEmployeesExist, findUnknownId } from '../../core/db/references';
 import {
-  createNotFoundError,
   createRuleError,
   createUnknownReferenceError,
   requireRecord,
@@ -15,7 +14,6 @@ import { buildShiftScope } from '../plan-changes/scopes';
 import { assertSitesExist } from '../sites/service';
 import {
   deleteShiftRow,
-  findUnknownEmployee,
   listMatchingShifts,
   upsertShifts,
   type ChangedShift,
@@ -36,29 +34,15 @@ function assertDistinctDates(shifts: NewShift[]): void {
   }
 }
 
-export async function assertEmployeesExist(
-  db: Database,
-  companyId: string,
-  employeeIds: string[],
-): Promise<void> {
-  const unknown = await findUnknownEmployee(db, companyId, employeeIds);
-  if (unknown) {
-    throw createNotFoundError('employee');
-  }
-}
-
 async function assertReferencesExist(
   write: Write,
   shifts: NewShift[],
 ): Promise<void> {
-  const employeeIds = [...new Set(shifts.map(shift => shift.employee_id))];
-  const unknown = await findUnknownEmployee(
-    write.db,
-    write.actor.companyId,
-    employeeIds,
-  );
-  if (unknown) {
-    throw createUnknownReferenceError('employee', unknown.id, 'employee_id');
+  const { db, actor } = write;
+  const ids = shifts.map(shift => shift.employee_id);
+  const unknownId = await findUnknownId(db, actor.companyId, 'employees', ids);
+  if (unknownId) {
+    throw createUnknownReferenceError('employee', unknownId, 'employee_id');
   }
   const siteIds = shifts.flatMap(shift => shift.site_id ?? []);
   await assertSitesExist(write, siteIds, 'site_id');

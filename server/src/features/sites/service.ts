@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { reviseSite } from '@muster/domain/sites/areas';
-import type { NewSite, Site } from '@muster/domain/sites/schemas';
+import type { NewSite, Site, WorkSite } from '@muster/domain/sites/schemas';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { mapConstraintErrors } from '../../core/db/errors';
+import { findUnknownId } from '../../core/db/references';
 import {
   createConflictError,
   createUnknownReferenceError,
@@ -10,12 +12,7 @@ import {
 } from '../../core/errors';
 import { applyPatch } from '../../core/writes/apply-patch';
 import { runWrite, type Write } from '../../core/writes/run-write';
-import {
-  findUnknownSite,
-  insertSite,
-  lockSite,
-  updateSiteRow,
-} from './queries';
+import { lockSite, upsertSite } from './queries';
 
 const CONSTRAINT_ERRORS = {
   sites_name_key: () =>
@@ -32,15 +29,29 @@ export async function assertSitesExist(
   siteIds: string[],
   field: string,
 ): Promise<void> {
-  if (siteIds.length === 0) {
-    return;
+  const unknownId = await findUnknownId(db, actor.companyId, 'sites', siteIds);
+  if (unknownId) {
+    throw createUnknownReferenceError('site', unknownId, field);
   }
-  const unknown = await findUnknownSite(db, actor.companyId, [
-    ...new Set(siteIds),
-  ]);
-  if (unknown) {
-    throw createUnknownReferenceError('site', unknown.id, field);
-  }
+}
+
+function saveSite(
+  write: Write,
+  site: WorkSite,
+  action: string,
+  details: object,
+): Promise<Site> {
+  write.recordChange({
+    entity: 'site',
+    id: site.id,
+    employeeId: null,
+    action,
+    details,
+  });
+  return mapConstraintErrors(
+    upsertSite(write.db, write.actor.companyId, site),
+    CONSTRAINT_ERRORS,
+  );
 }
 
 export function createSite(
@@ -48,19 +59,9 @@ export function createSite(
   actor: AdminActor,
   newSite: NewSite,
 ): Promise<Site> {
-  return runWrite(context, actor, async write => {
-    const site = await mapConstraintErrors(
-      insertSite(write.db, actor.companyId, newSite),
-      CONSTRAINT_ERRORS,
-    );
-    write.recordChange({
-      entity: 'site',
-      id: site.id,
-      employeeId: null,
-      action: 'create',
-      details: newSite,
-    });
-    return site;
+  return runWrite(context, actor, write => {
+    const site = { ...newSite, id: randomUUID(), earlier_areas: [] };
+    return saveSite(write, site, 'create', newSite);
   });
 }
 
@@ -80,17 +81,6 @@ export function updateSite(
       applyPatch(previous, patch),
       write.now.getTime(),
     );
-    const site = await mapConstraintErrors(
-      updateSiteRow(write.db, revised),
-      CONSTRAINT_ERRORS,
-    );
-    write.recordChange({
-      entity: 'site',
-      id,
-      employeeId: null,
-      action: 'update',
-      details: patch,
-    });
-    return site;
+    return saveSite(write, revised, 'update', patch);
   });
 }

@@ -7,6 +7,7 @@ import {
 } from '@muster/domain/changes/stream-protocol';
 import type { WebSocket } from 'ws';
 import type { Actor } from '../../core/auth/actors';
+import { splitIntoBatches } from '../../core/split-into-batches';
 import { FetchPacer, PHONES_PER_GROUP } from './fetch-pacer';
 
 /** A client further behind is dropped, and catches up through `GET /changes`. */
@@ -80,8 +81,7 @@ export class Subscriptions {
       sendPayload(socket, encodeMessage(change));
     }
     const phones = [...this.getSockets(audience)];
-    for (let index = 0; index < phones.length; index += PHONES_PER_GROUP) {
-      const group = phones.slice(index, index + PHONES_PER_GROUP);
+    for (const group of splitIntoBatches(phones, PHONES_PER_GROUP)) {
       const delayMs = this.pacer.assignDelay(companyId, change, group);
       const payload = encodeMessage({
         ...change,

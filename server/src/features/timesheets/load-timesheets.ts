@@ -1,6 +1,7 @@
 import { buildMusterRollEntry } from '@muster/domain/exports/muster-roll';
 import { computeTimesheet } from '@muster/domain/timesheets/compute';
 import { requireRecord } from '../../core/errors';
+import { splitIntoBatches } from '../../core/split-into-batches';
 import { loadLateChanges } from './adjustments';
 import { listWorkedLeaveDates, loadEmployeeDays } from './employee-days';
 import { listCandidates, listEmployeeRows } from './employee-queries';
@@ -75,16 +76,13 @@ export async function loadTimesheetRows(
   return (await computeTimesheetRows(scope, employeeIds)).rows;
 }
 
-export function* splitIntoBatches(employees: { id: string }[]) {
-  for (let index = 0; index < employees.length; index += EMPLOYEES_PER_BATCH) {
-    yield employees
-      .slice(index, index + EMPLOYEES_PER_BATCH)
-      .map(employee => employee.id);
-  }
+export function batchEmployeeIds(employees: { id: string }[]) {
+  const ids = employees.map(employee => employee.id);
+  return splitIntoBatches(ids, EMPLOYEES_PER_BATCH);
 }
 
 export async function* iterateTimesheetRows(scope: PeriodScope) {
-  for (const employeeIds of splitIntoBatches(await listCandidates(scope))) {
+  for (const employeeIds of batchEmployeeIds(await listCandidates(scope))) {
     yield await loadTimesheetRows(scope, employeeIds);
   }
 }

@@ -1,18 +1,17 @@
 import { addMonths } from '@muster/domain/time/calendar';
-import { toLocalDate } from '@muster/domain/time/zone';
 import { getPayPeriodOn } from '@muster/domain/timesheets/periods';
 import type {
   PeriodState,
   TimesheetException,
 } from '@muster/domain/timesheets/schemas';
 import type { AdminActor } from '../../core/auth/actors';
-import type { Context } from '../../core/context';
+import { type Context, getToday } from '../../core/context';
 import { ServiceError, createConflictError } from '../../core/errors';
 import { runLongWrite, type Write } from '../../core/writes/run-write';
 import { cancelLeaveDates, type LeaveDate } from '../leave/cancelled-dates';
 import { deleteChanges, listChangeIds } from './changed-date-queries';
 import { listCandidates } from './employee-queries';
-import { computeTimesheetRows, splitIntoBatches } from './load-timesheets';
+import { computeTimesheetRows, batchEmployeeIds } from './load-timesheets';
 import {
   deleteClosedPeriod,
   getPayCalendar,
@@ -33,14 +32,11 @@ interface ClosingOptions {
 
 /** Newest first. Before any closing: the current period and the one before it. */
 export async function listPayPeriods(
-  { db, clock }: Context,
+  context: Context,
   actor: AdminActor,
 ): Promise<{ items: PeriodState[] }> {
-  const calendar = await getPayCalendar(db, actor.companyId);
-  const current = getPayPeriodOn(
-    calendar,
-    toLocalDate(clock.now(), actor.timeZone),
-  );
+  const calendar = await getPayCalendar(context.db, actor.companyId);
+  const current = getPayPeriodOn(calendar, getToday(context, actor));
   const firstMonth =
     calendar.closedPeriods[0]?.month ?? addMonths(current.month, -1);
   const items: PeriodState[] = [];
@@ -77,7 +73,7 @@ async function storeTimesheets(
   const workedLeaveDates: LeaveDate[] = [];
   let closedCount = 0;
 
-  for (const employeeIds of splitIntoBatches(candidates)) {
+  for (const employeeIds of batchEmployeeIds(candidates)) {
     const batch = await computeTimesheetRows(scope, employeeIds);
     await insertTimesheets(write.db, companyId, scope.period.month, batch.rows);
     for (const row of batch.rows) {

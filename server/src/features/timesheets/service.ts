@@ -11,7 +11,7 @@ import { createConflictError } from '../../core/errors';
 import { lockCompanyRecords } from '../../core/writes/locks';
 import { runWrite } from '../../core/writes/run-write';
 import { listCandidatePage } from './employee-queries';
-import { loadTimesheetRows, splitIntoBatches } from './load-timesheets';
+import { loadTimesheetRows, batchEmployeeIds } from './load-timesheets';
 import {
   listConfirmations,
   upsertConfirmation,
@@ -107,7 +107,7 @@ export function listTimesheets(
     );
     const page = await listCandidatePage(scope, { ...query, limit });
     const items: Timesheet[] = [];
-    for (const employeeIds of splitIntoBatches(page.items)) {
+    for (const employeeIds of batchEmployeeIds(page.items)) {
       items.push(...(await loadTimesheets(scope, employeeIds)));
     }
     return { ...page, items };

@@ -4,8 +4,9 @@ import {
   type AdvanceStatus,
 } from '@muster/domain/advances/schemas';
 import { formatMoney } from '@muster/domain/money/format';
+import { mapPage } from '../../../core/db/pagination';
 import { listAdvances } from '../../advances/service';
-import { buildSummary, summarizePage, type InboxSource } from '../source';
+import { buildSummary, type InboxSource } from '../source';
 
 export function describeAdvance({ amount, currency, months }: Advance): string {
   return `${formatMoney(amount, currency)} over ${months} ${months === 1 ? 'month' : 'months'}`;
@@ -19,7 +20,7 @@ export const advanceSource: InboxSource<AdvanceStatus> = {
 
   async listPage(context, actor, query) {
     const page = await listAdvances(context, actor, query);
-    return summarizePage(page, advance =>
+    return mapPage(page, advance =>
       buildSummary(advance, advance.created_at, describeAdvance(advance)),
     );
   },

@@ -5,8 +5,9 @@ import {
   type ClaimStatus,
 } from '@muster/domain/expenses/schemas';
 import { formatMoney } from '@muster/domain/money/format';
+import { mapPage } from '../../../core/db/pagination';
 import { listClaimsForReview } from '../../expenses/review';
-import { buildSummary, summarizePage, type InboxSource } from '../source';
+import { buildSummary, type InboxSource } from '../source';
 
 export function describeClaim(claim: ClaimForReview): string {
   const claimed = formatMoney(claim.amount, claim.currency);
@@ -31,7 +32,7 @@ export const claimSource: InboxSource<ClaimStatus> = {
 
   async listPage(context, actor, query) {
     const page = await listClaimsForReview(context.db, actor, query);
-    return summarizePage(page, claim =>
+    return mapPage(page, claim =>
       buildSummary(claim, claim.submitted_at, describeClaim(claim)),
     );
   },

@@ -3,8 +3,9 @@ import {
   type LeaveCancellation,
   type LeaveStatus,
 } from '@muster/domain/leave/schemas';
+import { mapPage } from '../../../core/db/pagination';
 import { listLeaveCancellations } from '../../leave/cancellation-queries';
-import { buildSummary, summarizePage, type InboxSource } from '../source';
+import { buildSummary, type InboxSource } from '../source';
 import { describeDates } from './leave';
 
 export function describeCancellation({
@@ -23,7 +24,7 @@ export const cancellationSource: InboxSource<LeaveStatus> = {
 
   async listPage({ db }, actor, query) {
     const page = await listLeaveCancellations(db, actor.companyId, query);
-    return summarizePage(page, record =>
+    return mapPage(page, record =>
       buildSummary(record, record.created_at, describeCancellation(record)),
     );
   },

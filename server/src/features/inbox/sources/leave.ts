@@ -3,8 +3,9 @@ import {
   type LeaveRequest,
   type LeaveStatus,
 } from '@muster/domain/leave/schemas';
+import { mapPage } from '../../../core/db/pagination';
 import { listLeaveRequests } from '../../leave/request-queries';
-import { buildSummary, summarizePage, type InboxSource } from '../source';
+import { buildSummary, type InboxSource } from '../source';
 
 export function describeDates(startDate: string, endDate: string): string {
   return startDate === endDate ? startDate : `${startDate} to ${endDate}`;
@@ -41,7 +42,7 @@ export const leaveSource: InboxSource<LeaveStatus> = {
 
   async listPage(context, actor, query) {
     const page = await listLeaveRequests(context.db, actor.companyId, query);
-    return summarizePage(page, request =>
+    return mapPage(page, request =>
       buildSummary(request, request.created_at, describeLeave(request)),
     );
   },

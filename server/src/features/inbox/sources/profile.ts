@@ -2,8 +2,9 @@ import {
   onboardingStatusSchema,
   type OnboardingStatus,
 } from '@muster/domain/employees/schemas';
+import { mapPage } from '../../../core/db/pagination';
 import { listEmployees } from '../../employees/service';
-import { buildSummary, summarizePage, type InboxSource } from '../source';
+import { buildSummary, type InboxSource } from '../source';
 
 export const profileSource: InboxSource<OnboardingStatus> = {
   name: 'profile',
@@ -13,14 +14,12 @@ export const profileSource: InboxSource<OnboardingStatus> = {
 
   async listPage(context, actor, query) {
     const page = await listEmployees(context, actor, query);
-    return summarizePage(
-      page,
-      ({ id, email, code, onboarding_status: status }) =>
-        buildSummary(
-          { id, employee_id: id, status },
-          null,
-          `Onboarding of ${email ?? code}`,
-        ),
+    return mapPage(page, ({ id, email, code, onboarding_status: status }) =>
+      buildSummary(
+        { id, employee_id: id, status },
+        null,
+        `Onboarding of ${email ?? code}`,
+      ),
     );
   },
 };

@@ -4,10 +4,11 @@ import {
   type ReviewStatus,
 } from '@muster/domain/punches/review-status';
 import type { AdminPunch } from '@muster/domain/punches/schemas';
+import { mapPage } from '../../../core/db/pagination';
 import { formatInstant } from '../../../core/format-instant';
 import { getFlagGroups } from '../../punches/field-flag-queries';
 import { listPunchesForReview } from '../../punches/review-service';
-import { buildSummary, summarizePage, type InboxSource } from '../source';
+import { buildSummary, type InboxSource } from '../source';
 
 export type PunchInboxStatus = ReviewStatus | 'reviewed';
 
@@ -43,7 +44,7 @@ export function createPunchSource({
         actor.companyId,
         isGrouped ? page.items : [],
       );
-      return summarizePage(page, punch => {
+      return mapPage(page, punch => {
         const description = describePunch(punch, actor.zoneHistory);
         const punchCount = groups.get(punch.id)?.length ?? 1;
         return buildSummary(

@@ -4,11 +4,12 @@ import {
   regularizationStatusSchema,
   type Regularization,
 } from '@muster/domain/regularizations/schemas';
+import { mapPage } from '../../../core/db/pagination';
 import {
   listRegularizations,
   listRequestItems,
 } from '../../regularizations/queries';
-import { buildSummary, summarizePage, type InboxSource } from '../source';
+import { buildSummary, type InboxSource } from '../source';
 import { describePunch } from './punch';
 
 function describeChange(
@@ -46,7 +47,7 @@ export const regularizationSource: InboxSource<Regularization['status']> = {
     });
     const requestIds = page.items.map(first => first.request_id);
     const items = await listRequestItems(db, actor, ...requestIds);
-    return summarizePage(page, first => {
+    return mapPage(page, first => {
       const request = items.filter(
         item => item.request_id === first.request_id,
       );

@@ -2,8 +2,9 @@ import {
   taskStatusSchema,
   type TaskStatus,
 } from '@muster/domain/tasks/schemas';
+import { mapPage } from '../../../core/db/pagination';
 import { listTasks } from '../../tasks/queries';
-import { buildSummary, summarizePage, type InboxSource } from '../source';
+import { buildSummary, type InboxSource } from '../source';
 
 export const taskSource: InboxSource<TaskStatus> = {
   name: 'task',
@@ -13,7 +14,7 @@ export const taskSource: InboxSource<TaskStatus> = {
 
   async listPage(context, actor, query) {
     const page = await listTasks(context.db, actor, query);
-    return summarizePage(page, task =>
+    return mapPage(page, task =>
       buildSummary(task, task.created_at, task.title),
     );
   },

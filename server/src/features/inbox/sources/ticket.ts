@@ -2,8 +2,9 @@ import {
   ticketStatusSchema,
   type TicketStatus,
 } from '@muster/domain/tickets/schemas';
+import { mapPage } from '../../../core/db/pagination';
 import { listTickets } from '../../tickets/queries';
-import { buildSummary, summarizePage, type InboxSource } from '../source';
+import { buildSummary, type InboxSource } from '../source';
 
 export const ticketSource: InboxSource<TicketStatus> = {
   name: 'ticket',
@@ -13,7 +14,7 @@ export const ticketSource: InboxSource<TicketStatus> = {
 
   async listPage(context, actor, query) {
     const page = await listTickets(context.db, actor, query);
-    return summarizePage(page, ticket =>
+    return mapPage(page, ticket =>
       buildSummary(ticket, ticket.updated_at, ticket.subject),
     );
   },

@@ -2,12 +2,11 @@ import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { MINUTE_MS } from '@muster/domain/time/calendar';
 import { Piscina } from 'piscina';
-import { ServiceError } from '../../../core/errors';
+import { createBusyError } from '../../../core/errors';
 import type { PayslipSource } from './content';
 
 export const MAX_QUEUED_RENDERS = 100;
 const MAX_THREAD_COUNT = 4;
-const RETRY_AFTER_SECONDS = 5;
 
 let sharedPool: Piscina<PayslipSource, Uint8Array> | undefined;
 
@@ -31,13 +30,8 @@ export async function renderPayslipInWorker(
 ): Promise<Buffer> {
   sharedPool ??= createPool();
   if (sharedPool.queueSize >= MAX_QUEUED_RENDERS) {
-    throw new ServiceError(
-      503,
-      'service_unavailable',
+    throw createBusyError(
       'Too many payslips are being rendered. Retry shortly.',
-      {
-        retryAfterSeconds: RETRY_AFTER_SECONDS,
-      },
     );
   }
   return Buffer.from(await sharedPool.run(source));

@@ -1,5 +1,6 @@
 /** Each section is drawn from `top`, and returns the y coordinate below it. */
 
+import { splitIntoBatches } from '../../../core/split-into-batches';
 import type { LabelledValue, PayslipContent } from './content';
 import {
   COLORS,
@@ -58,10 +59,8 @@ export function drawGrid(
   top: number,
 ): number {
   let bottom = top - PADDING;
-  for (let index = 0; index < cells.length; index += GRID_COLUMN_COUNT) {
-    const row = cells
-      .slice(index, index + GRID_COLUMN_COUNT)
-      .map(cell => measureGridCell(document, cell));
+  for (const rowCells of splitIntoBatches(cells, GRID_COLUMN_COUNT)) {
+    const row = rowCells.map(cell => measureGridCell(document, cell));
     const height = Math.max(...row.map(cell => cell.height));
     const rowTop = reserveHeight(document, bottom + PADDING, height);
     for (const [columnIndex, { labelLines, valueLines }] of row.entries()) {
