@@ -423,6 +423,31 @@ describe('a change from Kolkata to Dubai in February', () => {
         ),
       ));
 
+    it('keeps a claim that was approved just after midnight in its month', async () => {
+      server.clock.setTime('2027-02-01T00:30:00+05:30');
+      const { id } = await submitTestClaim(employee);
+      await requireSuccess(
+        company.admin.patch(`/admin/expense-claims/${id}`, {
+          status: 'approved',
+        }),
+      );
+      server.clock.setTime('2027-02-08T12:00:00+05:30');
+      await assertUnchanged(() =>
+        requireSuccess(
+          company.admin.get('/admin/exports/expense-claims?month=2027-02'),
+        ),
+      );
+    });
+
+    it('lists a punch from just after midnight under its date', async () => {
+      await recordWork('01-13 00:30', '01-13 08:00');
+      await assertUnchanged(() =>
+        requireSuccess(
+          company.admin.get('/admin/punches?from=2027-01-13&to=2027-01-13'),
+        ),
+      );
+    });
+
     it("judges tomorrow by Dubai's clock", async () => {
       await changeZone();
       server.clock.setTime('2027-02-09T18:00:00+04:00');

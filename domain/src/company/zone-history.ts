@@ -1,4 +1,5 @@
-import { toLocalDate } from '../time/zone';
+import { addDays } from '../time/calendar';
+import { toLocalDate, toEpochMs } from '../time/zone';
 import type { Company } from './schemas';
 
 export type ZoneHistory = Pick<Company, 'timezone' | 'earlier_timezones'>;
@@ -22,6 +23,14 @@ export function getTimeZoneAt(history: ZoneHistory, epochMs: number): string {
 /** The company's date at an instant. */
 export function getCompanyDate(history: ZoneHistory, epochMs: number): string {
   return toLocalDate(epochMs, getTimeZoneAt(history, epochMs));
+}
+
+/** The first instant of `date`. After a change of zone, that is the later of two midnights. */
+export function getDateStartMs(history: ZoneHistory, date: string): number {
+  const midnights = [addDays(date, -1), date].map(zoneDate =>
+    toEpochMs(date, '00:00', getTimeZoneOn(history, zoneDate)),
+  );
+  return Math.max(...midnights);
 }
 
 /** Makes `timezone` apply after `today`, in place of any change made earlier today. */

@@ -1,6 +1,9 @@
 import type { DateRange } from '@muster/domain/api/fields';
+import {
+  getDateStartMs,
+  type ZoneHistory,
+} from '@muster/domain/company/zone-history';
 import { addDays, toIsoInstant } from '@muster/domain/time/calendar';
-import { toEpochMs } from '@muster/domain/time/zone';
 import sql, { raw, type Sql } from 'sql-template-tag';
 
 // Each filter is TRUE when its value is undefined. `column` is SQL text, so it
@@ -38,14 +41,14 @@ export function filterByDates(
   return sql`${compareColumn(column, '>=', from)} AND ${compareColumn(column, '<=', to)}`;
 }
 
-/** Filters a `timestamptz` column by inclusive dates in `timeZone`. */
+/** Filters a `timestamptz` column by inclusive dates, each in the zone that it had. */
 export function filterByLocalDates(
   column: string,
   { from, to }: Partial<DateRange>,
-  timeZone: string,
+  zoneHistory: ZoneHistory,
 ): Sql {
   const getMidnight = (date: string) =>
-    toIsoInstant(toEpochMs(date, '00:00', timeZone));
+    toIsoInstant(getDateStartMs(zoneHistory, date));
   const start = from && getMidnight(from);
   const end = to && getMidnight(addDays(to, 1));
   return sql`${compareColumn(column, '>=', start)} AND ${compareColumn(column, '<', end)}`;

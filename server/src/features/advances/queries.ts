@@ -61,7 +61,7 @@ export function listAdvanceRows(
       filterByActor(actor),
       filterByValue('employee_id', query.employee_id),
       filterByValue('status', query.status),
-      filterByLocalDates('created_at', query, actor.timeZone),
+      filterByLocalDates('created_at', query, actor.zoneHistory),
     ],
     orderBy: ['created_at', 'id'],
     direction: 'DESC',

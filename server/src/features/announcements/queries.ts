@@ -21,7 +21,7 @@ export const ANNOUNCEMENT_COLUMNS = sql`id, company_id, title, body, site_ids, p
 
 export function listCompanyAnnouncements(
   db: Database,
-  { companyId, timeZone }: AdminActor,
+  { companyId, zoneHistory }: AdminActor,
   query: AdminListQuery,
 ) {
   return queryPage<CompanyAnnouncement>(db, query, {
@@ -29,7 +29,7 @@ export function listCompanyAnnouncements(
     from: sql`announcements`,
     where: [
       sql`company_id = ${companyId}`,
-      filterByLocalDates('published_at', query, timeZone),
+      filterByLocalDates('published_at', query, zoneHistory),
     ],
     orderBy: ['published_at', 'position'],
     direction: 'DESC',

@@ -5,6 +5,7 @@ import type {
 } from '@muster/domain/attendance/admin-endpoints';
 import { getRangeBounds } from '@muster/domain/attendance/input-bounds';
 import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
+import type { ZoneHistory } from '@muster/domain/company/zone-history';
 import type { ScheduleSources } from '@muster/domain/schedule/day-plans';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { AdminActor } from '../../core/auth/actors';
@@ -76,12 +77,15 @@ export function listAttendanceRows(
 }
 
 /** Filters `employees` to those who were employed or punched in `range`, leavers included. */
-export function filterEmployedInRange(range: DateRange, timeZone: string): Sql {
+export function filterEmployedInRange(
+  range: DateRange,
+  zoneHistory: ZoneHistory,
+): Sql {
   return sql`
     ${filterByEmployment(range)}
     OR EXISTS (
       SELECT FROM punches
-      WHERE employee_id = employees.id AND ${filterByLocalDates('taken_at', range, timeZone)}
+      WHERE employee_id = employees.id AND ${filterByLocalDates('taken_at', range, zoneHistory)}
     )`;
 }
 
@@ -90,7 +94,7 @@ export function listAttendanceEmployees(
   actor: AdminActor,
   query: AttendanceListQuery & DateRange,
 ) {
-  const isInRange = filterEmployedInRange(query, actor.timeZone);
+  const isInRange = filterEmployedInRange(query, actor.zoneHistory);
   return queryPage<{ id: string }>(db, query, {
     select: sql`id`,
     from: sql`employees`,

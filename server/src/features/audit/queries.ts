@@ -17,7 +17,7 @@ export function listAuditEntries(
     where: [
       sql`company_id = ${actor.companyId}`,
       filterByValue('employee_id', query.employee_id),
-      filterByLocalDates('created_at', query, actor.timeZone),
+      filterByLocalDates('created_at', query, actor.zoneHistory),
     ],
     orderBy: ['position'],
     direction: 'DESC',

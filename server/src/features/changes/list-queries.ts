@@ -50,7 +50,7 @@ function selectVisibleChanges(
     const matchesFilters = sql`
       ${isInCompany}
       AND ${filterByValue('employee_id', range.employee_id)}
-      AND ${filterByLocalDates('changed_at', range, actor.timeZone)}`;
+      AND ${filterByLocalDates('changed_at', range, actor.zoneHistory)}`;
     return selectChangesWhere(matchesFilters, range);
   }
   const ownChanges = selectChangesWhere(

@@ -1,8 +1,8 @@
 import { MAX_REPAYMENT_MONTHS } from '@muster/domain/advances/schemas';
 import type { DateRange } from '@muster/domain/api/fields';
+import { getCompanyDate } from '@muster/domain/company/zone-history';
 import { splitIntoInstalments } from '@muster/domain/money/arithmetic';
 import { getMonth } from '@muster/domain/time/calendar';
-import { toLocalDate } from '@muster/domain/time/zone';
 import { getPayPeriod } from '@muster/domain/timesheets/periods';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Database } from '../../core/db/query';
@@ -34,9 +34,9 @@ const INSTALMENT_COLUMNS = Array.from(
 
 function toOptionalDate(
   instant: string | null,
-  { timeZone }: AdminActor,
+  { zoneHistory }: AdminActor,
 ): string | null {
-  return instant && toLocalDate(Date.parse(instant), timeZone);
+  return instant && getCompanyDate(zoneHistory, Date.parse(instant));
 }
 
 /** Payroll takes its files when the period ends, and would miss the rest of a calendar month. */

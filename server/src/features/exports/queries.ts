@@ -51,7 +51,7 @@ export function iterateApprovedRecords<Row>(
       where: [
         sql`record.company_id = ${actor.companyId}`,
         sql`status <> 'rejected'`,
-        filterByLocalDates('approved_at', range, actor.timeZone),
+        filterByLocalDates('approved_at', range, actor.zoneHistory),
       ],
       orderBy: ['approved_at', 'record.id'],
       direction: 'ASC',

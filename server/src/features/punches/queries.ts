@@ -69,7 +69,7 @@ export function listPunchRows(
     where: [
       sql`company_id = ${actor.companyId}`,
       filterByValue('employee_id', query.employee_id),
-      filterByLocalDates(timeColumn, query, actor.timeZone),
+      filterByLocalDates(timeColumn, query, actor.zoneHistory),
       query.flag ? sql`${query.flag} = ANY (flags)` : sql`TRUE`,
     ],
     orderBy: [timeColumn, 'id'],

@@ -59,7 +59,7 @@ export function listReviewCandidates(
       query.status ? CANDIDATE_FILTERS[query.status] : sql`TRUE`,
       query.isGrouped ? IS_UNGROUPED_OR_LATEST : sql`TRUE`,
       filterByValue('employee_id', query.employee_id),
-      filterByLocalDates('synced_at', query, actor.timeZone),
+      filterByLocalDates('synced_at', query, actor.zoneHistory),
     ],
     orderBy: ['synced_at', 'id'],
     direction: 'DESC',

@@ -36,7 +36,7 @@ export function listTickets(
       filterByActor(actor),
       filterByValue('employee_id', query.employee_id),
       filterByValue('status', query.status),
-      filterByLocalDates('created_at', query, actor.timeZone),
+      filterByLocalDates('created_at', query, actor.zoneHistory),
     ],
     orderBy: actor.kind === 'admin' ? ['position'] : ['updated_at', 'position'],
     direction: 'DESC',

@@ -25,7 +25,7 @@ function filterCandidates({
   calendar,
   period,
   adjustable,
-  timeZone,
+  zoneHistory,
 }: PeriodScope): Sql {
   const isInCompany = sql`company_id = ${calendar.companyId}`;
   if (period.status === 'closed') {
@@ -37,7 +37,7 @@ function filterCandidates({
   const hasChanges = adjustable
     ? sql`EXISTS (${selectChangedRanges(adjustable.all)})`
     : sql`FALSE`;
-  return sql`${isInCompany} AND (${filterEmployedInRange(range, timeZone)} OR ${hasChanges})`;
+  return sql`${isInCompany} AND (${filterEmployedInRange(range, zoneHistory)} OR ${hasChanges})`;
 }
 
 export function listCandidatePage(

@@ -1,4 +1,5 @@
 import type { DateRange } from '@muster/domain/api/fields';
+import type { ZoneHistory } from '@muster/domain/company/zone-history';
 import { addDays } from '@muster/domain/time/calendar';
 import { getPayPeriod } from '@muster/domain/timesheets/periods';
 import type { PeriodState } from '@muster/domain/timesheets/schemas';
@@ -12,7 +13,7 @@ export interface PeriodScope {
   db: Database;
   calendar: CompanyCalendar;
   period: PeriodState;
-  timeZone: string;
+  zoneHistory: ZoneHistory;
   nowMs: number;
   /**
    * The closed dates, if this is the first open period. The `recent` ones are
@@ -50,5 +51,6 @@ export async function loadPeriodScope(
           recent: { from: addDays(to, -MAX_REACH_DAYS), to },
         }
       : undefined;
-  return { db, calendar, period, timeZone: actor.timeZone, nowMs, adjustable };
+  const { zoneHistory } = actor;
+  return { db, calendar, period, zoneHistory, nowMs, adjustable };
 }

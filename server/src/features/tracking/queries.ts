@@ -112,7 +112,7 @@ export function listStoredPoints(
     where: [
       sql`company_id = ${actor.companyId}`,
       filterByValue('employee_id', query.employee_id),
-      filterByLocalDates('recorded_at', query, actor.timeZone),
+      filterByLocalDates('recorded_at', query, actor.zoneHistory),
     ],
     orderBy: ['recorded_at', 'id'],
     direction: query.order === 'oldest_first' ? 'ASC' : 'DESC',

@@ -1,5 +1,9 @@
 import type { DateRange } from '@muster/domain/api/fields';
 import type { Company } from '@muster/domain/company/schemas';
+import {
+  getCompanyDate,
+  type ZoneHistory,
+} from '@muster/domain/company/zone-history';
 import { getDisplayName } from '@muster/domain/employees/display-name';
 import type { Employee } from '@muster/domain/employees/schemas';
 import { formatMoney } from '@muster/domain/money/format';
@@ -8,11 +12,10 @@ import type {
   Payslip,
   YearToDate,
 } from '@muster/domain/payslips/schemas';
-import { toLocalDate } from '@muster/domain/time/zone';
 import { spellAmount } from './spell-amount';
 
 export interface PayslipSource {
-  company: Pick<Company, 'name' | 'timezone'>;
+  company: Pick<Company, 'name'> & ZoneHistory;
   /** `bank_account` is printed as it is, so it must already be masked. */
   employee: Pick<
     Employee,
@@ -65,10 +68,7 @@ function listDetails({
   payslip,
   period,
 }: PayslipSource): LabelledValue[] {
-  const issuedOn = toLocalDate(
-    Date.parse(payslip.published_at),
-    company.timezone,
-  );
+  const issuedOn = getCompanyDate(company, Date.parse(payslip.published_at));
   const valuesByLabel = {
     Employee: employee.full_name,
     'Employee code': employee.code,
