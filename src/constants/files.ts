@@ -3,3 +3,6 @@ export const CACHE_DIRECTORY = 'cache';
 
 /** Selfies of queued punches. Outlives a sign-out. */
 export const OUTBOX_DIRECTORY = 'outbox';
+
+/** Receipts and photos of drafts. Each is deleted with its draft. */
+export const DRAFT_DIRECTORY = 'drafts';

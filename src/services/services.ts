@@ -77,7 +77,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
     drafts,
     visibleThreadIds: new Set(),
   };
-  upgradeDrafts(services);
+  await upgradeDrafts(services);
 
   const backgroundSync = createBackgroundSync(services);
   const stopFunctions = [
@@ -94,7 +94,6 @@ async function startRuntime(device: Device): Promise<Runtime> {
     stream.onReset(outbox.resendPunches),
     stream.start(),
     readMarks.start(),
-    drafts.start(),
     startLiveRefresh(queries.client, stream),
     startHomeRefresh(services),
     backgroundSync.start(),

@@ -137,6 +137,18 @@ describe('"Finish later"', () => {
     ).toBeOnTheScreen();
   });
 
+  test('leaves neither draft nor file after a confirmed sign-out', async () => {
+    const { files, storage } = app.device;
+    await finishLaterOffline();
+    await openScreen('Profile');
+    await pressButton('Sign out');
+
+    await pressButton('Sign out anyway');
+
+    expect(files.storedFiles.size).toBe(0);
+    expect(storage.stores.state.getItem('drafts')).not.toContain('taxi.jpg');
+  });
+
   test('lists the claim under Pending uploads, from where it is sent', async () => {
     await finishLaterOffline();
     await app.restartApp();

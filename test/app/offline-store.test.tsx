@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@muster/domain/time/calendar';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { loadServices } from '../../src/services/services';
 import { ANY_PATH, startFaultProxy } from '../stand-ins/fault-proxy';
 import { restorePhone } from '../stand-ins/stored-phone';
@@ -53,6 +53,16 @@ describe('a phone that is updated from 1.0 while offline', () => {
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('450');
     expect(screen.getAllByText(/^(taxi|toll)\.jpg$/)).toHaveLength(2);
+  });
+
+  test('keeps a draft’s photo when the session then ends', async () => {
+    const device = await startUpdatedApp('joiner');
+    const { auth, drafts } = await loadServices(device);
+    const draft = drafts.findDraft('onboarding', 'onboarding');
+
+    await act(() => auth.signOut('pin_attempts_exceeded'));
+
+    expect([...device.files.storedFiles.keys()]).toEqual([draft?.edits.idPhoto?.path]);
   });
 
   test('keeps a joiner’s unsent details', async () => {

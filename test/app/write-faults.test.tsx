@@ -1,6 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createRandom, type Random } from '../simulation/random';
+import { ACTION_KINDS } from './support/action-kinds';
 import { pressButton } from './support/buttons';
+import { READ_KINDS } from './support/read-kinds';
 import {
   chooseOption,
   enterText,
@@ -9,19 +12,21 @@ import {
   type RunningApp,
 } from './support/running-app';
 import { setUpServer } from './support/server-process';
-import { ACTION_KINDS, FORM_KINDS, type OpenForm } from './support/write-kinds';
+import { FORM_KINDS, type OpenForm } from './support/write-kinds';
 
 // Drives every kind of write through its real screen and a seeded series of faults.
 
 const SEED = process.env.WRITE_FAULTS_SEED ?? '1';
 const FAILURE_TEXT = /couldn’t reach the server/;
 const EARLIER_ATTEMPT_TEXT = /edits weren’t saved|already been sent/;
-const LOSSES = ['drop_request', 'drop_response'] as const;
+const LOSSES = ['drop_request', 'drop_response', 'late_request'] as const;
 const FAULTS = [...LOSSES, 'delay', 'restart'] as const;
 
 type Fault = (typeof FAULTS)[number] | 'none';
 
 const server = setUpServer();
+// Records each toast, which can close before a busy machine looks at the screen.
+const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
 /** A loss comes first, so that every series has a retry. */
 function drawFaults(random: Random): Fault[] {
@@ -50,6 +55,7 @@ async function sendThroughFault(
   sendWrite: () => Promise<void>,
 ) {
   await app.waitUntilIdle();
+  announce.mockClear();
   if (fault === 'delay' || fault === 'restart') {
     const deliverReply = await app.holdReply(path, sendWrite);
     if (fault === 'restart') {
@@ -73,8 +79,9 @@ async function sendThroughFault(
   await app.waitUntilIdle();
 }
 
-function isShown(text: RegExp): boolean {
-  return screen.queryAllByText(text).length > 0;
+/** Whether the app has shown `text` in a toast or an error since the last attempt began. */
+function wasReported(text: RegExp): boolean {
+  return announce.mock.calls.some(([message]) => text.test(message));
 }
 
 async function enterInput({ fieldLabel, stepLabels }: OpenForm, input: string) {
@@ -91,7 +98,7 @@ async function enterInput({ fieldLabel, stepLabels }: OpenForm, input: string) {
 async function reopenDraft(app: RunningApp): Promise<boolean> {
   await openScreen('PendingUploads');
   await app.waitUntilIdle();
-  const hasDraft = isShown(/^Finish$/);
+  const hasDraft = screen.queryByText('Finish') !== null;
   if (hasDraft) {
     await pressButton('Finish');
   }
@@ -114,11 +121,11 @@ async function sendUntilSettled(
       pressButton(form.submitLabel),
     );
     const isUnsent =
-      fault === 'restart' ? await reopenDraft(app) : isShown(FAILURE_TEXT);
+      fault === 'restart' ? await reopenDraft(app) : wasReported(FAILURE_TEXT);
     if (!isUnsent) {
       return {
         input,
-        isReportedSaved: fault !== 'restart' && !isShown(EARLIER_ATTEMPT_TEXT),
+        isReportedSaved: fault !== 'restart' && !wasReported(EARLIER_ATTEMPT_TEXT),
       };
     }
   }
@@ -136,6 +143,8 @@ test.each(Object.entries(FORM_KINDS))(
       form,
       random,
     );
+
+    await app.proxy.deliverLateRequests();
 
     const response = await app.employee.get(form.readPath ?? form.path);
     // A thread lists its newest message first.
@@ -167,9 +176,33 @@ test.each(Object.entries(ACTION_KINDS))(
       if (await isApplied()) {
         break;
       }
-      expect(isShown(FAILURE_TEXT)).toBe(true);
+      expect(wasReported(FAILURE_TEXT)).toBe(true);
     }
+    await app.proxy.deliverLateRequests();
 
     expect(await isApplied()).toBe(true);
+  },
+);
+
+test.each(Object.entries(READ_KINDS))(
+  'a read mark of %s reaches the server',
+  async (kind, addUnreadRecord) => {
+    const { app, random } = await startSeededApp(kind);
+    const { path, openRecord } = await addUnreadRecord(app);
+    const fetchUnreadCount = async () => (await app.employee.get('/home')).unread[kind];
+    app.proxy.injectFault(path, 'late_request');
+    await openRecord();
+    await waitFor(() => expect(app.proxy.hasLateRequests()).toBe(true));
+    await pressButton('Back');
+    await app.goOffline();
+    if (random.drawBoolean(0.5)) {
+      await app.restartApp();
+    }
+    expect(await fetchUnreadCount()).toBe(1);
+
+    app.proxy.injectFault(path, 'drop_response', 1);
+    await app.goOnline();
+
+    await waitFor(async () => expect(await fetchUnreadCount()).toBe(0));
   },
 );

@@ -6,6 +6,8 @@ import { MINUTE_MS } from '@muster/domain/time/calendar';
 import { QueryObserver } from '@tanstack/query-core';
 import { requireSuccess } from '../../server/test/support/test-client';
 import { waitUntil } from '../../server/test/support/wait-until';
+import { buildQueryKey } from '../../src/services/queries/query-key';
+import { MAX_QUERY_COUNT, MAX_TOTAL_LENGTH } from '../../src/services/queries/query-persistence';
 import {
   startPhoneFixture,
   waitUntilSynchronized,
@@ -201,6 +203,35 @@ describe('query cache', () => {
     phone.device.system.appVersion = '9.0.0';
     await phone.restartApp();
     assert.equal(readCachedHolidays(phone, year), undefined);
+  });
+
+  /** Caches one result of each length, oldest first, in a separate run of the app for each list. */
+  async function listRestoredIndexes(testContext: TestContext, ...runs: number[][]) {
+    const phone = await startTestPhone(testContext, server);
+    const startedAt = Date.now();
+    let index = 0;
+    for (const lengths of runs) {
+      for (const length of lengths) {
+        phone.services.queryClient.setQueryData(buildQueryKey(`/${index}`), 'x'.repeat(length), { updatedAt: startedAt + index });
+        index += 1;
+      }
+      await phone.restartApp();
+    }
+    return [...runs.flat().keys()].filter(key => phone.services.queryClient.getQueryData(buildQueryKey(`/${key}`)));
+  }
+
+  test('the oldest results past the count limit are not restored', async t => {
+    const indexes = await listRestoredIndexes(t, Array(MAX_QUERY_COUNT).fill(1), [1, 1]);
+    assert.deepEqual([indexes[0], indexes.length], [2, MAX_QUERY_COUNT]);
+  });
+
+  test('the oldest results past the size limit are not restored', async t => {
+    const lengths = Array(3).fill(MAX_TOTAL_LENGTH * 0.4);
+    assert.deepEqual(await listRestoredIndexes(t, lengths), [1, 2]);
+  });
+
+  test('a result that exceeds the size limit alone evicts no other', async t => {
+    assert.deepEqual(await listRestoredIndexes(t, [1, MAX_TOTAL_LENGTH]), [0]);
   });
 
   test('a query that failed offline loads on reconnect', async t => {

@@ -3,12 +3,14 @@ import { buffer } from 'node:stream/consumers';
 import { sendToServer, startHttpProxy } from './http-proxy';
 
 /**
- * `drop_response` lets the server commit first. A function runs between the
+ * `drop_response` lets the server commit first. A `late_request` fails, and
+ * reaches the server on `deliverLateRequests`. A function runs between the
  * server's response and its delivery, which it delays until it resolves.
  */
 type Fault =
   | 'drop_request'
   | 'drop_response'
+  | 'late_request'
   | 'captive_portal'
   | (() => Promise<unknown>);
 
@@ -19,6 +21,7 @@ export const ANY_PATH = '*';
 export async function startFaultProxy(serverUrl: string) {
   const faults = new Map<string, { fault: Fault; remainingCount: number }>();
   const forwardedRequests: { path: string; body: Buffer }[] = [];
+  const lateRequests: { request: IncomingMessage; body: Buffer }[] = [];
 
   function takeFault(path: string): Fault | undefined {
     const entry = [faults.get(ANY_PATH), faults.get(path)].find(
@@ -41,7 +44,10 @@ export async function startFaultProxy(serverUrl: string) {
       response.writeHead(200, { 'content-type': 'application/json' }).end('{}');
       return;
     }
-    if (fault === 'drop_request') {
+    if (fault === 'late_request') {
+      lateRequests.push({ request, body });
+    }
+    if (fault === 'drop_request' || fault === 'late_request') {
       response.destroy();
       return;
     }
@@ -70,6 +76,12 @@ export async function startFaultProxy(serverUrl: string) {
     /** Applies `fault` to the next `requestCount` requests for `path`. */
     injectFault(path: string, fault: Fault, requestCount = Infinity): void {
       faults.set(path, { fault, remainingCount: requestCount });
+    },
+    hasLateRequests: () => lateRequests.length > 0,
+    async deliverLateRequests(): Promise<void> {
+      for (const { request, body } of lateRequests.splice(0)) {
+        await sendToServer(serverUrl, request, body);
+      }
     },
     removeFault: (path: string) => faults.delete(path),
   };

@@ -36,7 +36,10 @@ export class MemoryFiles implements Files {
   }
 
   async importFile(sourceUri: string, path: string) {
-    this.storedFiles.set(path, requireContent(this.temporaryFiles, sourceUri));
+    this.storedFiles.set(
+      path,
+      this.storedFiles.get(sourceUri.replace(this.getUri(''), '')) ?? requireContent(this.temporaryFiles, sourceUri),
+    );
   }
 
   async deleteTemporaryFile(uri: string) {

@@ -1,6 +1,8 @@
+import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
 import { createPageSchema, pageQuerySchema } from '../api/pagination';
+import { readPositionSchema } from '../messages/read-position';
 import { newMessageSchema } from '../messages/schemas';
 import {
   newTimeLogSchema,
@@ -48,6 +50,7 @@ export const taskEndpoints = {
     access: 'employee',
     changes: ['task'],
     params: idParamsSchema,
+    query: readPositionSchema.extend({ version: z.coerce.number().optional() }),
     response: taskSchema,
   }),
   listTimeLogs: defineEndpoint({

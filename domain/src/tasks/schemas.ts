@@ -26,7 +26,12 @@ export const taskStateSchema = z.object({
 
 export type TaskState = z.infer<typeof taskStateSchema>;
 
-export const taskStatePatchSchema = taskStateSchema.partial();
+export const taskStatePatchSchema = taskStateSchema.partial().extend({
+  /** The patch is refused with `stale_draft` unless the task has this version. */
+  previous: z.object({ version: z.number().int() }).optional(),
+});
+
+export type TaskStatePatch = z.infer<typeof taskStatePatchSchema>;
 
 export const taskSchema = taskStateSchema
   .extend({
@@ -41,13 +46,15 @@ export const taskSchema = taskStateSchema
     logged_minutes: z.number().int(),
     /** The employee has not opened the task since an admin assigned, reopened, rewrote or commented on it. */
     unread: z.boolean(),
+    /** Increments with every patch. */
+    version: z.number().int(),
     created_at: instantSchema,
   })
   .meta({ id: 'Task' });
 
 export type Task = z.infer<typeof taskSchema>;
 
-export const newTaskSchema = taskStatePatchSchema.extend({
+export const newTaskSchema = taskStateSchema.partial().extend({
   employee_id: idSchema,
   title: createTextSchema(200),
   description: createTextSchema(10_000, 0).optional(),

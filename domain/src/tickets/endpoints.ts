@@ -1,6 +1,7 @@
 import { defineEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
 import { createPageSchema, pageQuerySchema } from '../api/pagination';
+import { readPositionSchema } from '../messages/read-position';
 import { newMessageSchema } from '../messages/schemas';
 import {
   newTicketSchema,
@@ -50,6 +51,7 @@ export const ticketEndpoints = {
     admitsLeavers: true,
     changes: ['ticket'],
     params: idParamsSchema,
+    query: readPositionSchema,
     response: ticketSchema,
   }),
   listMessages: defineEndpoint({

@@ -1,5 +1,5 @@
 import type { EndpointInput } from '@muster/domain/api/endpoint';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import {
   sendCreate,
@@ -17,10 +17,12 @@ export function useCreate<E extends CreateEndpoint>(
 ) {
   const services = useServices();
   const showSaveToast = useSaveToast();
-  const [clientId, setClientId] = useState(() => createUuid());
+  const [clientId] = useState(() => createUuid());
+  // Only a form that stays open for a second record goes past `clientId`.
+  const nextId = useRef(clientId);
 
   async function createRecord(input: EndpointInput<E>, successMessage: string) {
-    const body = { id: clientId, ...input.body };
+    const body = { id: nextId.current, ...input.body };
     const result = await sendCreate(
       services,
       endpoint,
@@ -28,7 +30,7 @@ export function useCreate<E extends CreateEndpoint>(
       matchesBody,
       amendRecord,
     );
-    setClientId(createUuid());
+    nextId.current = createUuid();
     showSaveToast(result.isEarlierAttempt, successMessage);
     return result;
   }

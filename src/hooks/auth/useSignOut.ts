@@ -27,6 +27,7 @@ export function useSignOut() {
 
   async function confirmSignOut(): Promise<void> {
     setStep('signing_out');
+    drafts.removeAllDrafts();
     await auth.signOut();
   }
 

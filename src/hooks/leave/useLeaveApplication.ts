@@ -1,7 +1,6 @@
 import { leaveEndpoints } from '@muster/domain/leave/endpoints';
 import type { NewLeaveRequest } from '@muster/domain/leave/schemas';
 import { areTermsEqual, toLeaveTerms } from '@muster/domain/leave/terms';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenRoute } from '../../types/navigation';
 import { useCreate } from '../api/useCreate';
@@ -17,9 +16,7 @@ export function useLeaveApplication(draft: LeaveDraft) {
       areTermsEqual(request, toLeaveTerms(body)) &&
       request.reason === body.reason,
   );
-  // `clientId` is renewed after a save, while the form is still closing.
-  const [requestId] = useState(clientId);
-  const preview = useLeavePreview(draft.terms, requestId);
+  const preview = useLeavePreview(draft.terms, clientId);
 
   async function sendApplication(
     body: NewLeaveRequest,

@@ -9,7 +9,6 @@ import {
   type LeaveRequest,
   type NewLeaveCancellation,
 } from '@muster/domain/leave/schemas';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreate } from '../api/useCreate';
 import { useZodForm } from '../forms/useZodForm';
@@ -20,7 +19,6 @@ export function useLeaveCancellation(request: LeaveRequest, date?: string) {
   const { clientId, createRecord } = useCreate(
     leaveEndpoints.createCancellation,
   );
-  const [cancellationId] = useState(clientId);
   const defaultPeriod = findCancellablePeriod(request) ?? request;
   const form = useZodForm(newLeaveCancellationSchema, {
     start_date: date ?? defaultPeriod.start_date,
@@ -30,7 +28,7 @@ export function useLeaveCancellation(request: LeaveRequest, date?: string) {
   const period = form.watch();
   // The change stream can deliver this cancellation before, or without, its reply.
   const cancellations = request.cancellations.filter(
-    ({ id }) => id !== cancellationId,
+    ({ id }) => id !== clientId,
   );
 
   async function sendCancellation(body: NewLeaveCancellation) {

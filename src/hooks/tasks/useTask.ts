@@ -1,9 +1,8 @@
 import { taskEndpoints } from '@muster/domain/tasks/endpoints';
 import { combineEmbeddedList } from '../api/embedded-list';
-import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
-import { useReadMark } from '../api/useReadMark';
+import { useThreadReadMark } from '../api/useReadMark';
 import { useTasks } from './useTasks';
 
 /** Reads a task with its comments and time logs, and marks it as read. */
@@ -22,8 +21,7 @@ export function useTask(id: string) {
     { enabled: Boolean(task?.time_logs_next_cursor) },
   );
   const listedTask = useTasks().data?.find(item => item.id === id);
-  const { mutate: markRead } = useApiMutation(taskEndpoints.markRead);
-  useReadMark(task?.unread ? id : undefined, () => markRead({ params }));
+  useThreadReadMark({ entity: 'task', id, version: task?.version }, task?.unread ? task.comments : undefined);
 
   return {
     task,

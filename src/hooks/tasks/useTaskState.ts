@@ -2,10 +2,9 @@ import { taskEndpoints } from '@muster/domain/tasks/endpoints';
 import type { Task, TaskState } from '@muster/domain/tasks/schemas';
 import { applyTaskStatePatch } from '@muster/domain/tasks/task-state';
 import { useMutationState } from '@tanstack/react-query';
-import { buildWriteKey, sendWrite } from '../../services/writes/send-write';
+import { sendTaskPatch } from '../../services/writes/send-task-patch';
+import { buildWriteKey } from '../../services/writes/send-write';
 import { useServices } from '../app/useServices';
-
-const { updateTask } = taskEndpoints;
 
 type TaskPatch = Partial<TaskState>;
 
@@ -15,7 +14,7 @@ export function useTaskState(task: Task) {
   const params = { id: task.id };
   const pendingPatches = useMutationState({
     filters: {
-      mutationKey: buildWriteKey(updateTask, { params }),
+      mutationKey: buildWriteKey(taskEndpoints.updateTask, { params }),
       status: 'pending',
     },
     select: ({ state }) => (state.variables as { body: TaskPatch }).body,
@@ -24,6 +23,6 @@ export function useTaskState(task: Task) {
   return {
     state: pendingPatches.reduce(applyTaskStatePatch, task),
     updateState: (body: TaskPatch) =>
-      sendWrite(services, updateTask, { params, body }),
+      sendTaskPatch(services, task, body),
   };
 }

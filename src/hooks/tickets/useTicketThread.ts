@@ -1,10 +1,9 @@
 import { ticketEndpoints } from '@muster/domain/tickets/endpoints';
-import type { Ticket } from '@muster/domain/tickets/schemas';
+import type { TicketDetail } from '@muster/domain/tickets/schemas';
 import { combineEmbeddedList } from '../api/embedded-list';
-import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
-import { useReadMark } from '../api/useReadMark';
+import { useThreadReadMark } from '../api/useReadMark';
 
 /** Reads a ticket with its messages. */
 export function useTicketThread(id: string) {
@@ -29,12 +28,9 @@ export function useTicketThread(id: string) {
 
 /** Marks the ticket's replies as read while the newest one is in view. */
 export function useTicketReadMark(
-  ticket: Ticket,
+  { id, messages, unread_count }: TicketDetail,
   isNewestInView: boolean,
 ): void {
-  const { mutate: markRead } = useApiMutation(ticketEndpoints.markRead);
-  const isSeen = isNewestInView && ticket.unread_count > 0;
-  useReadMark(isSeen ? ticket.id : undefined, id =>
-    markRead({ params: { id } }),
-  );
+  const isSeen = isNewestInView && unread_count > 0;
+  useThreadReadMark({ entity: 'ticket', id }, isSeen ? messages : undefined);
 }

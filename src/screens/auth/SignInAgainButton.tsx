@@ -1,4 +1,3 @@
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../components/buttons/TextButton';
 import { ConfirmedAction } from '../../components/feedback/ConfirmedAction';
@@ -8,16 +7,14 @@ interface SignInAgainButtonProps {
   label: string;
 }
 
-/** The way back in without the PIN or the phone's lock. Keeps the outbox. */
+/** The way back in without the PIN or the phone's lock. Keeps the outbox and drafts. */
 export function SignInAgainButton({ label }: SignInAgainButtonProps) {
   const { t } = useTranslation('auth');
-  const { auth, drafts } = useServices();
-  const count = useSyncExternalStore(drafts.subscribe, drafts.getDrafts).length;
-  const draftWarning = count > 0 ? t('signOut.warnings.drafts', { count }) : '';
+  const { auth } = useServices();
   return (
     <ConfirmedAction
       title={t('lock.signInAgainTitle')}
-      message={`${t('lock.signInAgainMessage')}\n\n${draftWarning}`.trim()}
+      message={t('lock.signInAgainMessage')}
       confirmLabel={t('signOut.action')}
       onConfirm={() => auth.signOut()}
     >

@@ -75,7 +75,7 @@ export function createAuth(
     await persistor.flush();
   }
 
-  /** Removes everything of the employee from the phone, except the outbox. */
+  /** Removes everything of the employee from the phone, except the outbox and drafts. */
   async function clearSession(
     reason: SignOutReason | null,
     strandedPunches: StrandedPunch[] = [],

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createEmitter } from '../events/emitter';
-import { createSessionValue } from '../storage/session-value';
+import { createEmployeeValue } from '../storage/employee-value';
 import type { BaseServices } from '../types';
 import {
   draftSchema,
@@ -11,9 +11,9 @@ import {
 
 const NO_DRAFTS: Draft[] = [];
 
-/** The signed-in employee's unsent input, with its files. Sign-out deletes it. */
+/** The signed-in employee's unsent input, with its files. It outlives their session. */
 export function createDraftStore(services: BaseServices) {
-  const stored = createSessionValue(services, 'drafts', z.array(draftSchema));
+  const stored = createEmployeeValue(services, 'drafts', z.array(draftSchema));
   const changes = createEmitter();
   const getDrafts = () => stored.read() ?? NO_DRAFTS;
   const listOtherDrafts = (id: string) =>
@@ -43,8 +43,8 @@ export function createDraftStore(services: BaseServices) {
     saveDraft: (draft: Draft) =>
       replaceDrafts([...listOtherDrafts(draft.id), draft]),
     removeDraft: (id: string) => replaceDrafts(listOtherDrafts(id)),
+    removeAllDrafts: () => replaceDrafts(NO_DRAFTS),
     subscribe: changes.subscribe,
-    start: stored.start,
   };
 }
 

@@ -1,14 +1,18 @@
 import {
   attachmentSchema,
   toServerAttachment,
+  type Attachment,
 } from '@muster/domain/media/attachment';
 import { mediaSchema } from '@muster/domain/media/schemas';
 import { onboardingInputSchema } from '@muster/domain/onboarding/form-schema';
 import { z } from 'zod';
+import type { Files } from '../../device/files';
+import { importAttachment } from '../media/attachments';
 import { createSessionValue } from '../storage/session-value';
 import type { Services } from '../types';
 import {
   claimEditsSchema,
+  listAttachments,
   ONBOARDING_DRAFT_ID,
   type Draft,
 } from './draft-format';
@@ -43,11 +47,23 @@ const EARLIER_FORMATS: Record<string, z.ZodType<Draft[]>> = {
     ]),
 };
 
-export function upgradeDrafts(services: Services): void {
+/** Version 1.0 kept it in the cache directory, which ends with the session. */
+async function relocateAttachment(files: Files, attachment: Attachment) {
+  if (attachment.location === 'phone') {
+    const source = { ...attachment, uri: files.getUri(attachment.path) };
+    attachment.path = (await importAttachment(files, source)).path;
+  }
+}
+
+export async function upgradeDrafts(services: Services): Promise<void> {
+  const { files } = services.device;
   for (const [key, schema] of Object.entries(EARLIER_FORMATS)) {
     const stored = createSessionValue(services, key, schema);
-    const results = stored.read()?.map(services.drafts.saveDraft);
-    if (results?.every(isDurable => isDurable)) {
+    const drafts = stored.read() ?? [];
+    await Promise.allSettled(
+      drafts.flatMap(listAttachments).map(file => relocateAttachment(files, file)),
+    );
+    if (drafts.map(services.drafts.saveDraft).every(isDurable => isDurable)) {
       stored.remove();
     }
   }

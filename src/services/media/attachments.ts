@@ -3,7 +3,7 @@ import { mediaEndpoints } from '@muster/domain/media/endpoints';
 import type { Media, MediaKind } from '@muster/domain/media/schemas';
 import type { Query } from '@tanstack/query-core';
 import { v4 as createUuid } from 'uuid';
-import { CACHE_DIRECTORY } from '../../constants/files';
+import { DRAFT_DIRECTORY } from '../../constants/files';
 import type { Files } from '../../device/files';
 import type { PickedFile } from '../../device/pickers';
 import { getErrorCode } from '../../utils/error-code';
@@ -20,10 +20,10 @@ export const buildProgressKey = ({ path }: Attachment) => ['progress', path];
 /** Copies a picker's file, which the system may delete. */
 export async function importAttachment(
   files: Files,
-  { uri, name, mime }: PickedFile,
+  { uri, name, mime }: Omit<PickedFile, 'sizeBytes'>,
 ): Promise<Attachment> {
   // iOS appends ".png" to a local image URI that has no extension.
-  const path = `${CACHE_DIRECTORY}/attachments/${createUuid()}.${mime.split('/')[1]}`;
+  const path = `${DRAFT_DIRECTORY}/${createUuid()}.${mime.split('/')[1]}`;
   await files.importFile(uri, path);
   return { location: 'phone', path, name, mime };
 }

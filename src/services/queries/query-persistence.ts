@@ -10,6 +10,27 @@ import type { Queries } from './queries';
 import { API_KEY_PREFIX } from './query-key';
 
 const MAX_AGE_MS = 60 * DAY_MS;
+// A launch restores every stored query, so these limits bound its time.
+export const MAX_QUERY_COUNT = 200;
+export const MAX_TOTAL_LENGTH = 2_000_000;
+
+/** Returns a function that records the newest entry, and evicts the oldest past the limits. */
+function createEviction(cacheStore: KeyValueStore) {
+  const lengths = new Map<string, number>();
+  return function recordEntry(key: string, text = ''): void {
+    lengths.delete(key);
+    lengths.set(key, text.length);
+    let freeLength = MAX_TOTAL_LENGTH;
+    [...lengths].reverse().forEach(([entryKey, length], index) => {
+      if (index < MAX_QUERY_COUNT && length <= freeLength) {
+        freeLength -= length;
+      } else {
+        lengths.delete(entryKey);
+        cacheStore.removeItem(entryKey);
+      }
+    });
+  };
+}
 
 function convertTime(
   query: PersistedQuery,
@@ -29,6 +50,7 @@ export async function startQueryPersistence(
   appVersion: string,
 ): Promise<Unsubscribe> {
   const keys = cacheStore.getAllKeys();
+  const recordEntry = createEviction(cacheStore);
   const persister = createQueryPersister({
     buster: appVersion,
     maxAge: MAX_AGE_MS,
@@ -37,7 +59,10 @@ export async function startQueryPersistence(
     deserialize: text => convertTime(JSON.parse(text), times.toPhoneTime),
     storage: {
       getItem: key => cacheStore.getItem(key),
-      setItem: (key, value) => cacheStore.setItem(key, value),
+      setItem(key, text) {
+        cacheStore.setItem(key, text);
+        recordEntry(key, text);
+      },
       removeItem: key => cacheStore.removeItem(key),
       entries: () => keys.map(key => [key, cacheStore.getItem(key) ?? '']),
     },
@@ -46,6 +71,12 @@ export async function startQueryPersistence(
     .filter(key => !key.startsWith(PERSISTER_KEY_PREFIX))
     .forEach(key => cacheStore.removeItem(key));
   await persister.restoreQueries(client);
+  client
+    .getQueryCache()
+    .getAll()
+    .sort((left, right) => left.state.dataUpdatedAt - right.state.dataUpdatedAt)
+    .map(({ queryHash }) => `${PERSISTER_KEY_PREFIX}-${queryHash}`)
+    .forEach(key => recordEntry(key, cacheStore.getItem(key)));
   // Restored data has missed every change since it was stored.
   await client.invalidateQueries();
 

@@ -1,8 +1,10 @@
 import { announcementEndpoints } from '@muster/domain/announcements/endpoints';
+import { hasValues } from '@muster/domain/api/changed-values';
 import { notificationEndpoints } from '@muster/domain/notifications/endpoints';
 import { scheduleEndpoints } from '@muster/domain/schedule/endpoints';
+import { taskEndpoints } from '@muster/domain/tasks/endpoints';
+import { ticketEndpoints } from '@muster/domain/tickets/endpoints';
 import { z } from 'zod';
-import { mergeRecords } from '../../utils/merge-records';
 import { createDrainLoop } from '../events/drain-loop';
 import { combineSubscriptions } from '../events/subscriptions';
 import { hasStatus } from '../http/api-error';
@@ -11,19 +13,26 @@ import type { BaseServices } from '../types';
 import { updateCachedRecord } from './cache-reply';
 import { getRecordAddress, sendWrite } from './send-write';
 
-// A task's or ticket's mark cannot wait: it would cover replies that came later.
 const ENDPOINTS = {
   announcement: announcementEndpoints.markRead,
   notification: notificationEndpoints.markRead,
   plan_change: scheduleEndpoints.markChangesSeen,
+  task: taskEndpoints.markRead,
+  ticket: ticketEndpoints.markRead,
 };
 
+/** Each kind of record states that it is read by one of these. */
+const READ_FIELDS = { read: true, unread: false, unread_count: 0 };
+
 const readMarkSchema = z.object({
-  entity: z.enum(['announcement', 'notification', 'plan_change']),
+  entity: z.enum(Object.keys(ENDPOINTS) as (keyof typeof ENDPOINTS)[]),
   id: z.string(),
+  // These keep a thread's mark from covering what the admin adds while it waits.
+  last_read_id: z.string().optional(),
+  version: z.number().optional(),
 });
 
-type ReadMark = z.infer<typeof readMarkSchema>;
+export type ReadMark = z.infer<typeof readMarkSchema>;
 
 /** Keeps each read mark on the phone until the server has it. */
 export function createReadMarks(services: BaseServices) {
@@ -33,12 +42,16 @@ export function createReadMarks(services: BaseServices) {
     z.array(readMarkSchema),
   );
   const listMarks = () => stored.read() ?? [];
+  const listOtherMarks = (mark: ReadMark) =>
+    listMarks().filter(other => !hasValues(other, mark));
 
-  async function sendMark({ entity, id }: ReadMark): Promise<void> {
-    await sendWrite(services, ENDPOINTS[entity], { params: { id } }).catch(
+  async function sendMark(mark: ReadMark): Promise<void> {
+    const { entity, id, ...query } = mark;
+    const input = { params: { id }, query };
+    await sendWrite(services, ENDPOINTS[entity], input).catch(
       error => hasStatus(error, 403, 404) || Promise.reject(error),
     );
-    stored.write(listMarks().filter(mark => mark.id !== id));
+    stored.write(listOtherMarks(mark));
   }
 
   const loop = createDrainLoop(
@@ -52,8 +65,8 @@ export function createReadMarks(services: BaseServices) {
       const address = getRecordAddress(ENDPOINTS[mark.entity], {
         params: mark,
       });
-      updateCachedRecord(services.queries.client, address, { read: true });
-      stored.write(mergeRecords(listMarks(), [mark]));
+      updateCachedRecord(services.queries.client, address, READ_FIELDS);
+      stored.write([...listOtherMarks(mark), mark]);
       void loop.flush();
     },
     start: () => combineSubscriptions([stored.start(), loop.start()]),

@@ -41,13 +41,14 @@ export function sendWrite<E extends WriteEndpoint>(
   { device, http, queries }: BaseServices,
   endpoint: E,
   input: EndpointInput<E>,
+  callServer = () => http.request(endpoint, input),
 ): Promise<EndpointResponse<E>> {
   const address = getRecordAddress(endpoint, input as WriteInput);
 
   async function sendRequest(): Promise<EndpointResponse<E>> {
     assertOnline(device.network);
     try {
-      return await http.request(endpoint, input);
+      return await callServer();
     } catch (error) {
       // 404 is the answer to the retry of a DELETE whose reply was lost.
       if (endpoint.method === 'DELETE' && hasStatus(error, 404)) {

@@ -12,7 +12,7 @@ import type { Write } from '../../core/writes/run-write';
 
 const TASK_COLUMNS = sql`
   id, employee_id, title, description, due_date, status, progress_pct,
-  progress_before_done_pct, logged_minutes, unread, created_at`;
+  progress_before_done_pct, logged_minutes, unread, version, created_at`;
 
 export function listTasks(db: Database, actor: Actor, query: StatusListQuery) {
   return queryPage<Task>(db, query, {
@@ -87,7 +87,8 @@ export function saveTask(db: Database, task: Task) {
         progress_pct = ${task.progress_pct},
         progress_before_done_pct = ${task.progress_before_done_pct},
         logged_minutes = ${task.logged_minutes},
-        unread = ${task.unread}
+        unread = ${task.unread},
+        version = ${task.version}
       WHERE id = ${task.id}
       RETURNING ${TASK_COLUMNS}`,
   );

@@ -11,8 +11,8 @@ export const taskRoutes = defineRoutes(taskEndpoints, {
     getTaskDetail(context.db, actor, params.id),
   updateTask: ({ context, actor, params, body }) =>
     updateTask(context, actor, params.id, body),
-  markRead: ({ context, actor, params }) =>
-    markTaskRead(context, actor, params.id),
+  markRead: ({ context, actor, params, query }) =>
+    markTaskRead(context, actor, params.id, query),
   listTimeLogs: ({ context, actor, params, query }) =>
     timeLogTable.getPage(context.db, actor, params.id, query),
   createTimeLog: ({ context, actor, params, body }) =>

@@ -1,10 +1,12 @@
 import { hasValues } from '@muster/domain/api/changed-values';
+import { countLaterReplies } from '@muster/domain/messages/read-position';
 import type { Notification } from '@muster/domain/notifications/schemas';
 import type {
   NewTask,
   Task,
   TaskDetail,
   TaskPatch,
+  TaskStatePatch,
 } from '@muster/domain/tasks/schemas';
 import {
   INITIAL_TASK_STATE,
@@ -18,6 +20,7 @@ import { findEmployeeRow } from '../employees/queries';
 import { assertNoViolation, requireRecord } from '../../core/errors';
 import { applyPatch } from '../../core/writes/apply-patch';
 import { runWrite, type Write } from '../../core/writes/run-write';
+import { assertCurrentDraft } from '../../core/writes/stale-draft';
 import { commentTable, timeLogTable } from './activity-queries';
 import { getLockedTask, getTask, insertTask, saveTask } from './queries';
 
@@ -92,14 +95,16 @@ export function updateTask(
   context: Context,
   actor: Actor,
   id: string,
-  patch: TaskPatch,
+  { previous, ...patch }: TaskPatch & TaskStatePatch,
 ): Promise<TaskDetail> {
   return runWrite(context, actor, async write => {
     const task = await getLockedTask(write, id);
+    assertCurrentDraft(task, previous);
     assertNoViolation(findTaskStateViolation(task, patch));
     const updated = {
       ...applyPatch(task, patch),
       ...applyTaskStatePatch(task, patch),
+      version: task.version + 1,
     };
     const event = actor.kind === 'admin' && findUpdateEvent(task, updated);
     await saveTask(write.db, event ? { ...updated, unread: true } : updated);
@@ -115,10 +120,13 @@ export function markTaskRead(
   context: Context,
   actor: EmployeeActor,
   id: string,
+  { last_read_id, version }: { last_read_id?: string; version?: number } = {},
 ): Promise<Task> {
   return runWrite(context, actor, async write => {
     const task = await getLockedTask(write, id);
-    if (!task.unread) {
+    const { items } = await commentTable.listRows(write.db, id);
+    const hasLaterReply = countLaterReplies(items, last_read_id) > 0;
+    if (!task.unread || hasLaterReply || !hasValues(task, { version })) {
       return task;
     }
     recordTaskChange(write, task, 'read');

@@ -12,8 +12,8 @@ export const ticketRoutes = defineRoutes(ticketEndpoints, {
     createTicket(context, actor, body),
   getTicket: ({ context, actor, params }) =>
     getTicketDetail(context.db, actor, params.id),
-  markRead: ({ context, actor, params }) =>
-    markTicketRead(context, actor, params.id),
+  markRead: ({ context, actor, params, query }) =>
+    markTicketRead(context, actor, params.id, query.last_read_id),
   listMessages: ({ context, actor, params, query }) =>
     messageTable.getPage(context.db, actor, params.id, query),
   createMessage: ({ context, actor, params, body }) =>

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { findCategory } from '@muster/domain/company/categories';
+import { countLaterReplies } from '@muster/domain/messages/read-position';
 import type {
   NewTicket,
   Ticket,
@@ -150,13 +151,16 @@ export function markTicketRead(
   context: Context,
   actor: EmployeeActor,
   id: string,
+  lastReadId?: string,
 ): Promise<Ticket> {
   return runWrite(context, actor, async ({ db, publishChange }) => {
     const ticket = requireRecord(await lockTicket(db, actor, id), 'ticket');
-    if (ticket.unread_count === 0) {
+    const { items } = await messageTable.listRows(db, id);
+    const unread_count = countLaterReplies(items, lastReadId);
+    if (ticket.unread_count <= unread_count) {
       return ticket;
     }
     publishChange({ entity: 'ticket', id, employeeId: actor.employeeId });
-    return saveTicket(db, { ...ticket, unread_count: 0 });
+    return saveTicket(db, { ...ticket, unread_count });
   });
 }
