@@ -262,6 +262,23 @@ describe('unread tasks', () => {
     assert.equal(await countUnreadTasks(employee), 1);
   });
 
+  it('stays unread for a comment that came after the one that was read', async () => {
+    const { employee, path } = await createEmployeeWithTask();
+    const { id } = await requireSuccess(
+      company.admin.post(`/admin${path}/comments`, { body: 'First' }),
+    );
+    await company.admin.post(`/admin${path}/comments`, { body: 'Second' });
+    await requireSuccess(employee.post(`${path}/read?last_read_id=${id}`));
+    assert.equal(await countUnreadTasks(employee), 1);
+  });
+
+  it('stays unread for a revision that came after the version that was read', async () => {
+    const { employee, task, path } = await createEmployeeWithTask();
+    await company.admin.patch(`/admin${path}`, { title: 'Lock the gate' });
+    await requireSuccess(employee.post(`${path}/read?version=${task.version}`));
+    assert.equal(await countUnreadTasks(employee), 1);
+  });
+
   it('caps the count at 100', async () => {
     const employee = await company.addEmployee();
     await Promise.all(Array.from({ length: 101 }, () => assignTask(employee)));

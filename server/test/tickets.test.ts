@@ -185,6 +185,24 @@ describe('messages', () => {
     assert.deepEqual(items.map(getBody), ['Reply 0', NEW_TICKET.message]);
   });
 
+  it('keeps the replies after the one that was read unread', async () => {
+    const { employee, ticket, path } = await raiseTicket();
+    const { id } = await requireSuccess(replyAsAdmin(ticket));
+    await replyAsAdmin(ticket);
+    await employee.post(`${path}/read?last_read_id=${id}`);
+    assert.equal(await countUnreadReplies(employee), 1);
+  });
+
+  it('ignores a read mark that arrives after a later one', async () => {
+    const { employee, ticket, path } = await raiseTicket();
+    await replyAsAdmin(ticket);
+    await employee.post(`${path}/read`);
+    await requireSuccess(
+      employee.post(`${path}/read?last_read_id=${ticket.id}`),
+    );
+    assert.equal(await countUnreadReplies(employee), 0);
+  });
+
   it('counts concurrent admin replies as unread until the ticket is read', async () => {
     const { employee, ticket, path } = await raiseTicket();
     await Promise.all([replyAsAdmin(ticket), replyAsAdmin(ticket)]);

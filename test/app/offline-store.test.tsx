@@ -62,7 +62,9 @@ describe('a phone that is updated from 1.0 while offline', () => {
 
     await act(() => auth.signOut('pin_attempts_exceeded'));
 
-    expect([...device.files.storedFiles.keys()]).toEqual([draft?.edits.idPhoto?.path]);
+    expect([...device.files.storedFiles.keys()]).toEqual([
+      draft?.edits.idPhoto?.path,
+    ]);
   });
 
   test('keeps a joiner’s unsent details', async () => {

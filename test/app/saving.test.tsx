@@ -218,6 +218,26 @@ test('an announcement that is read offline is marked after a restart and a recon
   );
 });
 
+test('a ticket that is read offline keeps only a later reply unread', async () => {
+  const app = await startApp(server);
+  const id = await addTicket(app);
+  const path = `/tickets/${id}`;
+  await app.admin.post(`/admin${path}/messages`, { body: 'We are checking.' });
+  await openScreen('Tickets');
+  await screen.findByText('We are checking.');
+  await app.waitUntilIdle();
+  await app.goOffline();
+  await openScreen('TicketThread', { id });
+  await pressButton('Back');
+  await app.admin.post(`/admin${path}/messages`, { body: 'It is paid.' });
+
+  await app.goOnline();
+
+  await waitFor(async () =>
+    expect((await app.employee.get(path)).unread_count).toBe(1),
+  );
+});
+
 test('the roster of February opens offline on 1 March', async () => {
   const app = await startApp(server);
   await app.admin.post('/admin/holidays', {

@@ -125,7 +125,8 @@ async function sendUntilSettled(
     if (!isUnsent) {
       return {
         input,
-        isReportedSaved: fault !== 'restart' && !wasReported(EARLIER_ATTEMPT_TEXT),
+        isReportedSaved:
+          fault !== 'restart' && !wasReported(EARLIER_ATTEMPT_TEXT),
       };
     }
   }
@@ -189,7 +190,8 @@ test.each(Object.entries(READ_KINDS))(
   async (kind, addUnreadRecord) => {
     const { app, random } = await startSeededApp(kind);
     const { path, openRecord } = await addUnreadRecord(app);
-    const fetchUnreadCount = async () => (await app.employee.get('/home')).unread[kind];
+    const fetchUnreadCount = async () =>
+      (await app.employee.get('/home')).unread[kind];
     app.proxy.injectFault(path, 'late_request');
     await openRecord();
     await waitFor(() => expect(app.proxy.hasLateRequests()).toBe(true));

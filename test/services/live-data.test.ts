@@ -7,7 +7,10 @@ import { QueryObserver } from '@tanstack/query-core';
 import { requireSuccess } from '../../server/test/support/test-client';
 import { waitUntil } from '../../server/test/support/wait-until';
 import { buildQueryKey } from '../../src/services/queries/query-key';
-import { MAX_QUERY_COUNT, MAX_TOTAL_LENGTH } from '../../src/services/queries/query-persistence';
+import {
+  MAX_QUERY_COUNT,
+  MAX_TOTAL_LENGTH,
+} from '../../src/services/queries/query-persistence';
 import {
   startPhoneFixture,
   waitUntilSynchronized,
@@ -206,22 +209,35 @@ describe('query cache', () => {
   });
 
   /** Caches one result of each length, oldest first, in a separate run of the app for each list. */
-  async function listRestoredIndexes(testContext: TestContext, ...runs: number[][]) {
+  async function listRestoredIndexes(
+    testContext: TestContext,
+    ...runs: number[][]
+  ) {
     const phone = await startTestPhone(testContext, server);
     const startedAt = Date.now();
     let index = 0;
     for (const lengths of runs) {
       for (const length of lengths) {
-        phone.services.queryClient.setQueryData(buildQueryKey(`/${index}`), 'x'.repeat(length), { updatedAt: startedAt + index });
+        phone.services.queryClient.setQueryData(
+          buildQueryKey(`/${index}`),
+          'x'.repeat(length),
+          { updatedAt: startedAt + index },
+        );
         index += 1;
       }
       await phone.restartApp();
     }
-    return [...runs.flat().keys()].filter(key => phone.services.queryClient.getQueryData(buildQueryKey(`/${key}`)));
+    return [...runs.flat().keys()].filter(key =>
+      phone.services.queryClient.getQueryData(buildQueryKey(`/${key}`)),
+    );
   }
 
   test('the oldest results past the count limit are not restored', async t => {
-    const indexes = await listRestoredIndexes(t, Array(MAX_QUERY_COUNT).fill(1), [1, 1]);
+    const indexes = await listRestoredIndexes(
+      t,
+      Array(MAX_QUERY_COUNT).fill(1),
+      [1, 1],
+    );
     assert.deepEqual([indexes[0], indexes.length], [2, MAX_QUERY_COUNT]);
   });
 

@@ -19,13 +19,19 @@ describe('a task’s patch', () => {
     const { phone, employee } = await startSignedInPhone(testContext);
     const { services, proxy } = phone;
     const task: Task = await requireSuccess(
-      company.admin.post('/admin/tasks', { employee_id: employee.id, title: 'Count the stock' }),
+      company.admin.post('/admin/tasks', {
+        employee_id: employee.id,
+        title: 'Count the stock',
+      }),
     );
     const path = `/tasks/${task.id}`;
     await services.queryClient.fetchQuery(
-      services.queries.buildOptions(taskEndpoints.getTask, { params: { id: task.id } }),
+      services.queries.buildOptions(taskEndpoints.getTask, {
+        params: { id: task.id },
+      }),
     );
-    const sendPatch = (body: Partial<TaskState>) => sendTaskPatch(services, task, body);
+    const sendPatch = (body: Partial<TaskState>) =>
+      sendTaskPatch(services, task, body);
     return {
       proxy,
       path,
@@ -39,7 +45,8 @@ describe('a task’s patch', () => {
   }
 
   test('that arrives late leaves the employee’s later one', async t => {
-    const { proxy, sendPatch, sendLatePatch, fetchStatus } = await startPhoneWithTask(t);
+    const { proxy, sendPatch, sendLatePatch, fetchStatus } =
+      await startPhoneWithTask(t);
     await sendLatePatch({ status: 'done' });
     await sendPatch({ status: 'blocked' });
     await sendPatch({ status: 'todo' });
@@ -50,7 +57,8 @@ describe('a task’s patch', () => {
   });
 
   test('that arrives late leaves the admin’s later one', async t => {
-    const { proxy, path, sendLatePatch, fetchStatus } = await startPhoneWithTask(t);
+    const { proxy, path, sendLatePatch, fetchStatus } =
+      await startPhoneWithTask(t);
     await sendLatePatch({ status: 'done' });
     await company.admin.patch(`/admin${path}`, { status: 'blocked' });
 
@@ -60,7 +68,8 @@ describe('a task’s patch', () => {
   });
 
   test('is applied after a late one of which the phone has not heard', async t => {
-    const { proxy, sendPatch, sendLatePatch, fetchStatus } = await startPhoneWithTask(t);
+    const { proxy, sendPatch, sendLatePatch, fetchStatus } =
+      await startPhoneWithTask(t);
     await sendLatePatch({ status: 'blocked' });
     await proxy.deliverLateRequests();
 
@@ -73,7 +82,10 @@ describe('a task’s patch', () => {
     const { proxy, path, sendPatch } = await startPhoneWithTask(t);
     proxy.forwardedRequests.length = 0;
 
-    await Promise.all([sendPatch({ progress_pct: 10 }), sendPatch({ progress_pct: 20 })]);
+    await Promise.all([
+      sendPatch({ progress_pct: 10 }),
+      sendPatch({ progress_pct: 20 }),
+    ]);
 
     assert.equal(proxy.listRequests(path).length, 2);
   });
@@ -88,7 +100,12 @@ describe('a draft', () => {
       mime: 'image/jpeg',
       uri: files.createTemporaryFile(SAMPLE_JPEG),
     });
-    const draft: Draft = { kind: 'claim', id: 'claim-1', isNew: true, edits: { amount: '450', receipts: [receipt] } };
+    const draft: Draft = {
+      kind: 'claim',
+      id: 'claim-1',
+      isNew: true,
+      edits: { amount: '450', receipts: [receipt] },
+    };
     phone.services.drafts.saveDraft(draft);
 
     async function assertDraftReturns() {
@@ -121,10 +138,15 @@ describe('a draft', () => {
   });
 
   test('outlives a session that the server ends', async t => {
-    const { phone, employee, assertDraftReturns } = await startPhoneWithDraft(t);
-    const { refresh_token } = JSON.parse(String(phone.device.keystore.secrets.get('tokens')));
+    const { phone, employee, assertDraftReturns } =
+      await startPhoneWithDraft(t);
+    const { refresh_token } = JSON.parse(
+      String(phone.device.keystore.secrets.get('tokens')),
+    );
     await requireSuccess(employee.post('/auth/sign-out', { refresh_token }));
-    await waitUntil(() => phone.getAuthState().signOutReason === 'session_expired');
+    await waitUntil(
+      () => phone.getAuthState().signOutReason === 'session_expired',
+    );
     await assertDraftReturns();
   });
 

@@ -38,7 +38,8 @@ export class MemoryFiles implements Files {
   async importFile(sourceUri: string, path: string) {
     this.storedFiles.set(
       path,
-      this.storedFiles.get(sourceUri.replace(this.getUri(''), '')) ?? requireContent(this.temporaryFiles, sourceUri),
+      this.storedFiles.get(sourceUri.replace(this.getUri(''), '')) ??
+        requireContent(this.temporaryFiles, sourceUri),
     );
   }
 

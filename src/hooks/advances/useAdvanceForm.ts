@@ -2,7 +2,7 @@ import { advanceEndpoints } from '@muster/domain/advances/endpoints';
 import { createCappedAdvanceSchema } from '@muster/domain/advances/limits';
 import type { AdvanceCap, NewAdvance } from '@muster/domain/advances/schemas';
 import { splitIntoInstalments } from '@muster/domain/money/arithmetic';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScreenRoute } from '../../types/navigation';
@@ -17,7 +17,6 @@ export function useAdvanceForm(
 ) {
   const { t } = useTranslation('advances');
   const { clientId, createRecord } = useCreate(advanceEndpoints.createAdvance);
-  const [advanceId] = useState(clientId);
   const schema = useMemo(() => createCappedAdvanceSchema(cap), [cap]);
   const form = useZodForm(schema, {
     amount: '',
@@ -38,12 +37,12 @@ export function useAdvanceForm(
 
   async function requestAdvance(body: NewAdvance): Promise<ScreenRoute> {
     await createRecord({ body }, t('form.sent'));
-    return { name: 'AdvanceDetail', params: { id: advanceId } };
+    return { name: 'AdvanceDetail', params: { id: clientId } };
   }
 
   return {
     form,
-    advanceId,
+    advanceId: clientId,
     /** Undefined until the amount is valid. */
     instalments: schema.shape.amount.safeParse(amount).success
       ? splitIntoInstalments(amount, months, cap.currency)

@@ -21,7 +21,10 @@ export function useTask(id: string) {
     { enabled: Boolean(task?.time_logs_next_cursor) },
   );
   const listedTask = useTasks().data?.find(item => item.id === id);
-  useThreadReadMark({ entity: 'task', id, version: task?.version }, task?.unread ? task.comments : undefined);
+  useThreadReadMark(
+    { entity: 'task', id, version: task?.version },
+    task?.unread ? task.comments : undefined,
+  );
 
   return {
     task,

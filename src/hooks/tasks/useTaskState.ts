@@ -22,7 +22,6 @@ export function useTaskState(task: Task) {
 
   return {
     state: pendingPatches.reduce(applyTaskStatePatch, task),
-    updateState: (body: TaskPatch) =>
-      sendTaskPatch(services, task, body),
+    updateState: (body: TaskPatch) => sendTaskPatch(services, task, body),
   };
 }

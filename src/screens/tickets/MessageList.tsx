@@ -1,4 +1,7 @@
-import type { Ticket, TicketMessage } from '@muster/domain/tickets/schemas';
+import type {
+  TicketDetail,
+  TicketMessage,
+} from '@muster/domain/tickets/schemas';
 import { useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -16,7 +19,7 @@ import { UnreadRepliesButton } from './UnreadRepliesButton';
 const MAX_FOLLOWING_OFFSET = 48;
 
 interface MessageListProps {
-  ticket: Ticket;
+  ticket: TicketDetail;
   /** Newest first. */
   query: ListQuery<TicketMessage>;
   listRef: RefObject<FlatList<TicketMessage> | null>;

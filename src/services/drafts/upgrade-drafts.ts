@@ -61,7 +61,9 @@ export async function upgradeDrafts(services: Services): Promise<void> {
     const stored = createSessionValue(services, key, schema);
     const drafts = stored.read() ?? [];
     await Promise.allSettled(
-      drafts.flatMap(listAttachments).map(file => relocateAttachment(files, file)),
+      drafts
+        .flatMap(listAttachments)
+        .map(file => relocateAttachment(files, file)),
     );
     if (drafts.map(services.drafts.saveDraft).every(isDurable => isDurable)) {
       stored.remove();

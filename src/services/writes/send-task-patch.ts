@@ -19,13 +19,17 @@ export function sendTaskPatch(
   const params = { id: task.id };
   const { queryKey } = queries.buildOptions(getTask, { params });
   const patchVersion = ({ version }: Task) =>
-    http.request(updateTask, { params, body: { ...body, previous: { version } } });
+    http.request(updateTask, {
+      params,
+      body: { ...body, previous: { version } },
+    });
 
   return sendWrite(services, updateTask, { params, body }, () =>
-    patchVersion(queries.client.getQueryData<Task>(queryKey) ?? task).catch(error =>
-      hasStatus(error, 409)
-        ? http.request(getTask, { params }).then(patchVersion)
-        : Promise.reject(error),
+    patchVersion(queries.client.getQueryData<Task>(queryKey) ?? task).catch(
+      error =>
+        hasStatus(error, 409)
+          ? http.request(getTask, { params }).then(patchVersion)
+          : Promise.reject(error),
     ),
   );
 }

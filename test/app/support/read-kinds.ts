@@ -8,13 +8,19 @@ interface UnreadRecord {
 }
 
 /** Each adds an unread record. The keys are those of `unread` in `/home`. */
-export const READ_KINDS: Record<string, (app: RunningApp) => Promise<UnreadRecord>> = {
+export const READ_KINDS: Record<
+  string,
+  (app: RunningApp) => Promise<UnreadRecord>
+> = {
   async announcements({ admin, employee }) {
     const { items } = await employee.get('/announcements');
     if (items.length > 0) {
       await employee.post(`/announcements/${items[0].id}/read-all`);
     }
-    const { id } = await admin.post('/admin/announcements', { title: 'Canteen', body: 'It opens at noon.' });
+    const { id } = await admin.post('/admin/announcements', {
+      title: 'Canteen',
+      body: 'It opens at noon.',
+    });
     return {
       path: `/announcements/${id}/read`,
       openRecord: () => openScreen('AnnouncementDetail', { id }),
@@ -30,7 +36,9 @@ export const READ_KINDS: Record<string, (app: RunningApp) => Promise<UnreadRecor
   },
   async roster({ admin, employee, employeeId }) {
     await admin.put('/admin/shifts', {
-      shifts: [{ employee_id: employeeId, date: '2027-02-09', kind: 'week_off' }],
+      shifts: [
+        { employee_id: employeeId, date: '2027-02-09', kind: 'week_off' },
+      ],
     });
     const { newest_change_id } = await employee.get('/plan-changes');
     return {
@@ -40,11 +48,19 @@ export const READ_KINDS: Record<string, (app: RunningApp) => Promise<UnreadRecor
   },
   async tasks(app) {
     const id = await addTask(app);
-    return { path: `/tasks/${id}/read`, openRecord: () => openScreen('TaskDetail', { id }) };
+    return {
+      path: `/tasks/${id}/read`,
+      openRecord: () => openScreen('TaskDetail', { id }),
+    };
   },
   async tickets(app) {
     const id = await addTicket(app);
-    await app.admin.post(`/admin/tickets/${id}/messages`, { body: 'We are checking.' });
-    return { path: `/tickets/${id}/read`, openRecord: () => openScreen('TicketThread', { id }) };
+    await app.admin.post(`/admin/tickets/${id}/messages`, {
+      body: 'We are checking.',
+    });
+    return {
+      path: `/tickets/${id}/read`,
+      openRecord: () => openScreen('TicketThread', { id }),
+    };
   },
 };

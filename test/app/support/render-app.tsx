@@ -11,6 +11,11 @@ const runningDevices: Device[] = [];
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// React's development build captures a stack for every element, and reads the
+// time for every component. Jest takes 100 frames, and its mock keeps each call.
+Error.stackTraceLimit = 10;
+performance.now = () => Date.now();
+
 afterEach(async () => {
   cleanup();
   await Promise.all(runningDevices.splice(0).map(stopServices));
