@@ -12,7 +12,7 @@ import {
 } from './reminder-notification';
 
 /** Constant, so that the reminder can be dismissed after a restart. */
-const NOTIFICATION_ID = `${REMINDER_ID_PREFIX}arrival`;
+export const ARRIVAL_REMINDER_ID = `${REMINDER_ID_PREFIX}arrival`;
 
 export interface Arrival {
   /** A push message names no site, and stands for the shift's own. */
@@ -36,7 +36,7 @@ export function createArrivalReminder(services: Services) {
     const dueReminder =
       attendance && findArrivalReminder(attendance.inputs, nowMs);
     if (!dueReminder) {
-      await device.notifications.cancelNotification(NOTIFICATION_ID);
+      await device.notifications.cancelNotification(ARRIVAL_REMINDER_ID);
       return;
     }
     const { inputs, profile } = attendance;
@@ -50,7 +50,7 @@ export function createArrivalReminder(services: Services) {
     if (reminder && lastShownDate.read() !== reminder.shift.date) {
       await device.notifications.showNotification({
         ...buildReminderNotification(i18n, reminder, inputs),
-        id: NOTIFICATION_ID,
+        id: ARRIVAL_REMINDER_ID,
       });
       lastShownDate.write(reminder.shift.date);
     }

@@ -2,6 +2,7 @@ import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
 import { listTimedReminders } from '@muster/domain/reminders/reminders';
 import type { LocalNotification } from '../../device/notifications';
 import type { Services } from '../types';
+import { ARRIVAL_REMINDER_ID } from './arrival-reminder';
 import {
   REMINDER_ID_PREFIX,
   buildReminderNotification,
@@ -14,6 +15,10 @@ interface TimedNotification {
   triggerAt: number;
   /** Android fixes this when it schedules the alarm. */
   isExact: boolean;
+}
+
+function isTimedReminder(id: string): boolean {
+  return id.startsWith(REMINDER_ID_PREFIX) && id !== ARRIVAL_REMINDER_ID;
 }
 
 /** Keeps the system's scheduled notifications equal to the timed reminders. */
@@ -72,7 +77,7 @@ export function createTimedReminders(services: Services) {
     const displayedIds = await notifications.listDisplayedIds();
 
     for (const id of [...scheduledIds, ...displayedIds]) {
-      if (id.startsWith(REMINDER_ID_PREFIX) && !entriesById.has(id)) {
+      if (isTimedReminder(id) && !entriesById.has(id)) {
         await notifications.cancelNotification(id);
       }
     }
