@@ -11,6 +11,7 @@ import { closeContext, createContext } from '../src/core/context';
 import { SERVER_DIRECTORY } from '../src/paths';
 import { readSettings } from '../src/core/settings';
 import { publishTestPayslip, readPdfPages } from './support/payslips';
+import { createImage } from './support/sample-files';
 import { createTestClient, requireSuccess } from './support/test-client';
 import { createTestCompany } from './support/test-company';
 import { openTestSocket } from './support/test-socket';
@@ -142,6 +143,20 @@ describe('the release build', () => {
       await requireSuccess(employee.get(payslip.pdf_path)),
     );
     assert.match(pages.flat().join(' '), /测试.*44,000\.00/);
+  });
+
+  it('converts a large photo with its bundled worker, and refuses a damaged one', async () => {
+    const employee = await company.addEmployee();
+    const photo = await createImage(3000, 2000).jpeg().toBuffer();
+    const responses = await Promise.all(
+      [photo, photo.subarray(0, 2000)].map(file =>
+        employee.upload('/media', file, { kind: 'receipt' }),
+      ),
+    );
+    assert.deepEqual(
+      responses.map(({ status }) => status),
+      [201, 415],
+    );
   });
 
   it('names every missing setting and exits', async () => {

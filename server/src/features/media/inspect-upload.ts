@@ -4,9 +4,10 @@ import {
   type MediaKind,
 } from '@muster/domain/media/schemas';
 import { fileTypeFromBuffer, fileTypeFromFile } from 'file-type';
-import sharp, { type Metadata, type Sharp } from 'sharp';
+import type { Metadata } from 'sharp';
 import { ServiceError } from '../../core/errors';
 import type { UploadedFile } from '../../core/http/uploaded-file';
+import { openImage } from './convert-photo';
 import { hasPdfHeader } from './pdf-markers';
 
 /** Above a 108-megapixel camera. Cameras write baseline JPEG, which decodes in strips. */
@@ -15,21 +16,11 @@ const MAX_BASELINE_JPEG_PIXELS = 110_000_000;
 const MAX_OTHER_PIXELS = 25_000_000;
 const MAX_EDGE_PIXELS = 32_768;
 
-// Each upload is decoded once, so libvips's operation cache would only hold memory.
-sharp.cache(false);
-
 export interface InspectedUpload {
   file: UploadedFile;
   kind: MediaKind;
   /** Undefined for a PDF. */
   image?: Metadata;
-}
-
-export function openImage(file: UploadedFile): Sharp {
-  return sharp(Buffer.isBuffer(file) ? file : file.path, {
-    limitInputPixels: false,
-    failOn: 'error',
-  });
 }
 
 export function throwUnreadableImage(): never {
@@ -87,7 +78,9 @@ export async function inspectUpload(
   if (mime === PDF_MIME_TYPE) {
     return { file, kind };
   }
-  const image = await openImage(file).metadata().catch(throwUnreadableImage);
+  const image = await openImage(Buffer.isBuffer(file) ? file : file.path)
+    .metadata()
+    .catch(throwUnreadableImage);
   assertDecodable(image);
   return { file, kind, image };
 }

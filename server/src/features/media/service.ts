@@ -16,7 +16,11 @@ import {
   findVisibleMedia,
   insertMediaWithinQuota,
 } from './queries';
-import { isPreparedSelfie, sanitizeUpload } from './sanitize-upload';
+import {
+  isLargePhoto,
+  isPreparedSelfie,
+  sanitizeUpload,
+} from './sanitize-upload';
 
 const MEGABYTE = 1024 * 1024;
 export const DAILY_QUOTA_BYTES = {
@@ -26,17 +30,13 @@ export const DAILY_QUOTA_BYTES = {
 /** A file counts as at least this, which also bounds the number of files. */
 const MIN_QUOTA_BYTES = 100 * 1024;
 const QUOTA_RETRY_AFTER_SECONDS = 3600;
-/** Above the 2,048 × 2,048 pixels to which the app reduces a photo. */
-const LARGE_PHOTO_PIXELS = 5_000_000;
 const LARGE_FILE_BYTES = 3 * MEGABYTE;
 
 function selectQueue({ queues }: Context, upload: InspectedUpload) {
   if (isPreparedSelfie(upload)) {
     return queues.selfies;
   }
-  const { width = 0, height = 0 } = upload.image ?? {};
-  return width * height > LARGE_PHOTO_PIXELS ||
-    upload.file.length > LARGE_FILE_BYTES
+  return isLargePhoto(upload) || upload.file.length > LARGE_FILE_BYTES
     ? queues.largeFiles
     : queues.documents;
 }
