@@ -207,7 +207,7 @@ describe('punch order', () => {
     assert.equal((await fetchDay(employee, MONDAY)).worked_minutes, 480);
   });
 
-  it('accepts a resent extra once, when it has come to count', async () => {
+  it('accepts a resent unpaired punch once, when it has come to count', async () => {
     const employee = await company.addEmployee();
     const out = buildOut();
     const results = [];

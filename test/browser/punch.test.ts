@@ -45,7 +45,7 @@ async function completePunch(phone: Phone, type: PunchType): Promise<void> {
   await phone.waitForText(`Punched ${type}`);
 }
 
-/** Newest first, extras included. */
+/** Newest first, unpaired punches included. */
 async function listPunches(
   employee: TestEmployee,
   company: TestCompany = locationCompany,
@@ -76,7 +76,7 @@ async function punchOutOffline() {
   return { employee, phone };
 }
 
-/** Another phone's "out" at 16:00 makes this phone's at 17:00 an extra. */
+/** Another phone's "out" at 16:00 leaves this phone's at 17:00 unpaired. */
 async function openRefusedPunch(): Promise<Phone> {
   const { employee, phone } = await punchOutOffline();
   await sendPunchBatch(employee, server.clock.now(), [

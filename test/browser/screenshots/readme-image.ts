@@ -4,8 +4,8 @@ import { PROJECT_ROOT } from '../../../dev/paths';
 
 export const README_SCREENSHOT_IDS = [
   'dark/Home.filled',
-  'dark/Punch.ready',
-  'dark/Attendance.week',
+  'dark/Regularize.prefilled',
+  'dark/Timesheet.filled',
   'dark/PayslipDetail.filled',
 ];
 
