@@ -10,6 +10,7 @@ import { lockEmployeeRecords, type LockOptions } from './locks';
 import { runWrite, type Write } from './run-write';
 
 interface StoredRequest extends ReviewerNotes {
+  id: string;
   employee_id: string;
   status: string;
 }
@@ -93,12 +94,11 @@ export function decideRequest<
       ...resolveNotes(request, decision),
     });
 
-    const subject = { entity: kind.entity, employeeId };
-    write.recordChange({ ...subject, id, action: 'update', details: decision });
+    write.recordChange(kind.entity, request, 'update', decision);
     if (actor.kind === 'admin' && !kind.hasOwnNotifications) {
       const entity = notificationSchema.shape.entity.parse(kind.entity);
       const event = notificationSchema.shape.event.parse(decision.status);
-      write.notifyEmployee({ entity, employeeId, recordId: id, event });
+      write.notifyEmployee(entity, request, event);
     }
     return getRequest();
   });

@@ -10,7 +10,7 @@ export interface NewAuditEntry {
   employeeId?: string | null;
   /** A verb, such as `create`, `update` or `delete`. */
   action: string;
-  /** The values that were set. Never bank details: they are stored unencrypted. */
+  /** The values that were set. */
   details?: object;
 }
 

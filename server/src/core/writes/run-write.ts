@@ -18,6 +18,13 @@ import { runTransaction, type TransactionOptions } from '../db/transaction';
 import { pushNotifications } from '../push/push';
 import { yieldToRequests } from '../yield-to-requests';
 
+/** What the logs need of a record. */
+interface LoggedRecord {
+  id: string;
+  /** Null for a record of the whole company, whose changes every employee gets. */
+  employee_id: string | null;
+}
+
 /** An open transaction, with the logs that are committed together with it. */
 export interface Write {
   context: Context;
@@ -27,13 +34,30 @@ export interface Write {
   /** The date of `now` in the company's time zone. */
   today: string;
   /** The usual call: `publishChange` and `recordAudit` together. */
-  recordChange(change: NewChange & NewAuditEntry & { entity: Entity }): void;
+  recordChange(
+    entity: Entity,
+    record: LoggedRecord,
+    action: string,
+    details?: object,
+  ): void;
   /** Adds to the change feed only, for a side effect of a recorded change. */
-  publishChange(change: NewChange): void;
-  /** Adds to the audit log only. Has no effect when the actor is an employee. */
-  recordAudit(entry: NewAuditEntry): void;
+  publishChange(entity: NewChange['entity'], record: LoggedRecord): void;
+  /**
+   * Adds to the audit log only, unless the actor is an employee. `details` is
+   * stored unencrypted, so it must hold no bank details.
+   */
+  recordAudit(
+    entity: string,
+    record: LoggedRecord,
+    action: string,
+    details?: object,
+  ): void;
   /** Adds to the employee's notifications, and pushes it after the commit. */
-  notifyEmployee(notification: Omit<NewNotification, 'id'>): void;
+  notifyEmployee(
+    entity: NewNotification['entity'],
+    record: LoggedRecord & { employee_id: string },
+    event: NewNotification['event'],
+  ): void;
   /** Inserts the logs so far, so that a bulk write holds one batch's at a time. */
   flushLogs(): Promise<void>;
 }
@@ -69,30 +93,31 @@ async function attemptWrite<Result>(
   }
 
   async function runAndLog(db: PoolClient): Promise<Result> {
-    const result = await work({
+    const write: Write = {
       context,
       actor,
       db,
       now,
       today: toLocalDate(now.getTime(), actor.timeZone),
-      recordChange(change) {
-        changes.push(change);
-        auditEntries.push(change);
+      recordChange(entity, record, action, details) {
+        write.publishChange(entity, record);
+        write.recordAudit(entity, record, action, details);
       },
-      publishChange: change => changes.push(change),
-      recordAudit: entry => auditEntries.push(entry),
-      flushLogs: () => flushLogs(db),
-      notifyEmployee(notification) {
+      publishChange(entity, { id, employee_id: employeeId }) {
+        changes.push({ entity, id, employeeId });
+      },
+      recordAudit(entity, { id, employee_id: employeeId }, action, details) {
+        auditEntries.push({ entity, id, employeeId, action, details });
+      },
+      notifyEmployee(entity, { id: recordId, employee_id: employeeId }, event) {
         const id = randomUUID();
-        notifications.push({ ...notification, id });
-        changes.push({
-          entity: 'notification',
-          id,
-          employeeId: notification.employeeId,
-        });
+        notifications.push({ id, entity, recordId, employeeId, event });
+        changes.push({ entity: 'notification', id, employeeId });
       },
-    });
+      flushLogs: () => flushLogs(db),
+    };
 
+    const result = await work(write);
     await flushLogs(db);
     return result;
   }

@@ -26,11 +26,8 @@ export async function issueAdminKey(
     keyHash: hashAdminKey(secret),
     createdAt: write.now,
   });
-  write.recordAudit({
-    entity: 'admin_key',
-    id: key.id,
-    action: 'create',
-    details: { name },
+  write.recordAudit('admin_key', { id: key.id, employee_id: null }, 'create', {
+    name,
   });
   return { ...key, admin_key: secret };
 }
@@ -54,8 +51,8 @@ export function revokeAdminKey(
       await markAdminKeyRevoked(write.db, actor.companyId, id, write.now),
       'admin key',
     );
-    write.recordAudit({ entity: 'admin_key', id, action: 'revoke' });
-    write.publishChange({ entity: REVOCATION_ENTITY, id, employeeId: null });
+    write.recordAudit('admin_key', { id, employee_id: null }, 'revoke');
+    write.publishChange(REVOCATION_ENTITY, { id, employee_id: null });
     return key;
   });
 }

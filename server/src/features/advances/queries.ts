@@ -10,8 +10,8 @@ import type { ReviewerNotes } from '@muster/domain/api/reviewer-notes';
 import type { Employee } from '@muster/domain/employees/schemas';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Actor, EmployeeActor } from '../../core/auth/actors';
-import { filterByActor } from '../../core/db/actor-filter';
-import { filterByLocalDates, filterByValue } from '../../core/db/filters';
+import { filterByActor, filterByListQuery } from '../../core/db/actor-filter';
+import { filterByLocalDates } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
 import {
   executeStatement,
@@ -58,9 +58,7 @@ export function listAdvanceRows(
     select: ADVANCE_COLUMNS,
     from: sql`advances`,
     where: [
-      filterByActor(actor),
-      filterByValue('employee_id', query.employee_id),
-      filterByValue('status', query.status),
+      filterByListQuery(actor, query),
       filterByLocalDates('created_at', query, actor.zoneHistory),
     ],
     orderBy: ['created_at', 'id'],

@@ -90,17 +90,14 @@ async function storeAdvance(
 
   const { currency } = cap;
   const amount = normalizeAmount(request.amount, currency);
-  write.publishChange({
-    entity: 'advance',
-    id: request.id,
-    employeeId: actor.employeeId,
-  });
-  return insertAdvance(
+  const advance = await insertAdvance(
     write.db,
     actor,
     { ...request, amount, currency },
     write.now,
   );
+  write.publishChange('advance', advance);
+  return advance;
 }
 
 export async function createAdvance(

@@ -55,7 +55,9 @@ async function publishToAudience(
   announcement: CompanyAnnouncement,
 ): Promise<AnnouncementDelivery> {
   const delivery = await planDelivery(write.db, announcement);
-  listDeliveryChanges(delivery).forEach(write.publishChange);
+  for (const { entity, id, employeeId } of listDeliveryChanges(delivery)) {
+    write.publishChange(entity, { id, employee_id: employeeId });
+  }
   return delivery;
 }
 
@@ -77,12 +79,12 @@ export async function createAnnouncement(
       newAnnouncement,
       publication,
     );
-    write.recordAudit({
-      entity: 'announcement',
-      id: announcement.id,
-      action: 'create',
-      details: newAnnouncement,
-    });
+    write.recordAudit(
+      'announcement',
+      { id: announcement.id, employee_id: null },
+      'create',
+      newAnnouncement,
+    );
     const delivery = publication.isScheduled
       ? null
       : await publishToAudience(write, announcement);
@@ -111,12 +113,12 @@ export function updateAnnouncement(
       await patchAnnouncement(write.db, actor.companyId, id, patch),
       'announcement',
     );
-    write.recordAudit({
-      entity: 'announcement',
-      id,
-      action: 'update',
-      details: patch,
-    });
+    write.recordAudit(
+      'announcement',
+      { id, employee_id: null },
+      'update',
+      patch,
+    );
     if (isScheduled) {
       return announcement;
     }
@@ -139,7 +141,7 @@ export function markAnnouncementRead(
     const announcement = await getAnnouncement(write.db, employeeId, id);
     if (!announcement.read) {
       await insertReadMark(write.db, employeeId, id, write.now);
-      write.publishChange({ entity: 'announcement', id, employeeId });
+      write.publishChange('announcement', { id, employee_id: employeeId });
     }
     return { ...announcement, read: true };
   });
@@ -154,6 +156,6 @@ export function markAnnouncementsReadUpTo(
   return runWrite(context, actor, async write => {
     const { id } = await getAnnouncement(write.db, employeeId, newestId);
     await insertReadMarksUpTo(write.db, employeeId, id, write.now);
-    write.publishChange({ entity: 'announcement', id, employeeId });
+    write.publishChange('announcement', { id, employee_id: employeeId });
   });
 }

@@ -56,13 +56,12 @@ export async function issueActivationCode(
     maxUses: terms.max_uses,
     expiresAt,
   });
-  write.recordAudit({
-    entity: 'employee',
-    id: employeeId,
-    employeeId,
-    action: 'issue_activation_code',
-    details: terms,
-  });
+  write.recordAudit(
+    'employee',
+    { id: employeeId, employee_id: employeeId },
+    'issue_activation_code',
+    terms,
+  );
   return {
     employee_id: employeeId,
     code: formatActivationCode(code),

@@ -78,13 +78,9 @@ async function notifyOtherSessions(
     return;
   }
   await runWrite(context, actor, async write => {
-    write.publishChange({ entity: 'session', id: sessionId, employeeId });
-    write.notifyEmployee({
-      employeeId,
-      entity: 'session',
-      recordId: sessionId,
-      event: 'signed_in',
-    });
+    const session = { id: sessionId, employee_id: employeeId };
+    write.publishChange('session', session);
+    write.notifyEmployee('session', session, 'signed_in');
   });
 }
 
@@ -156,11 +152,11 @@ export function revokeSession(
   id: string,
 ): Promise<void> {
   return runWrite(context, actor, async write => {
-    const { employee_id: employeeId } = requireRecord(
+    const { employee_id } = requireRecord(
       await findSessionOwner(write.db, actor, id),
       'session',
     );
     await deleteSession(write.db, id);
-    write.recordChange({ entity: 'session', id, employeeId, action: 'delete' });
+    write.recordChange('session', { id, employee_id }, 'delete');
   });
 }

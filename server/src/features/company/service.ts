@@ -82,12 +82,12 @@ export function createCompany(
   return runWrite(context, actor, async write => {
     await upsertCompany(write.db, company);
     await replaceLatestPolicy(write.db, id, write.today, company);
-    write.recordAudit({
-      entity: 'company',
-      id,
-      action: 'create',
-      details: newCompany,
-    });
+    write.recordAudit(
+      'company',
+      { id, employee_id: null },
+      'create',
+      newCompany,
+    );
     const { admin_key } = await issueAdminKey(write, FIRST_ADMIN_KEY_NAME);
     return { id, admin_key };
   });
@@ -115,12 +115,11 @@ async function announcePayRules(write: Write): Promise<void> {
     companyId,
     write.today,
   )) {
-    write.notifyEmployee({
-      employeeId: id,
-      entity: 'timesheet',
-      recordId: companyId,
-      event: 'revised',
-    });
+    write.notifyEmployee(
+      'timesheet',
+      { id: companyId, employee_id: id },
+      'revised',
+    );
   }
 }
 
@@ -161,13 +160,7 @@ export function updateCompany(
     ) {
       await announcePayRules(write);
     }
-    write.recordChange({
-      entity: 'company',
-      id,
-      employeeId: null,
-      action: 'update',
-      details: patch,
-    });
+    write.recordChange('company', { id, employee_id: null }, 'update', patch);
     return company;
   });
 }

@@ -99,17 +99,12 @@ function listChangedFields({ previous, next }: EmployeeRevision): string[] {
 function recordRevision(write: Write, revision: EmployeeRevision): void {
   const { previous, next } = revision;
   const { id, onboarding_status, active } = next;
-  write.recordChange({
-    entity: 'employee',
-    id,
-    employeeId: id,
-    action: previous ? 'update' : 'create',
-    // Personal values stay out of the audit log.
-    details: {
-      onboarding_status,
-      active,
-      changed_fields: previous && listChangedFields(revision),
-    },
+  const record = { id, employee_id: id };
+  // Personal values stay out of the audit log.
+  write.recordChange('employee', record, previous ? 'update' : 'create', {
+    onboarding_status,
+    active,
+    changed_fields: previous && listChangedFields(revision),
   });
 
   const hasNewStatus =
@@ -118,12 +113,7 @@ function recordRevision(write: Write, revision: EmployeeRevision): void {
     hasNewStatus &&
     (onboarding_status === 'approved' || onboarding_status === 'rejected')
   ) {
-    write.notifyEmployee({
-      employeeId: id,
-      entity: 'employee',
-      recordId: id,
-      event: onboarding_status,
-    });
+    write.notifyEmployee('employee', record, onboarding_status);
   }
 }
 

@@ -56,12 +56,7 @@ export async function applyEmploymentChanges(
   }
   await recountLeave(write, { from: MIN_DATE, to: MAX_DATE }, listIds(redated));
   for (const id of listIds(redated.filter(({ next }) => next.active))) {
-    write.notifyEmployee({
-      employeeId: id,
-      entity: 'employee',
-      recordId: id,
-      event: 'revised',
-    });
+    write.notifyEmployee('employee', { id, employee_id: id }, 'revised');
   }
 }
 

@@ -58,11 +58,7 @@ async function completeSave(
   // Admins read the change feed, so a claim enters it only once submitted.
   if (input.status === 'submitted') {
     await markClaimSubmitted(write.db, id, write.now);
-    write.publishChange({
-      entity: 'expense_claim',
-      id,
-      employeeId: actor.employeeId,
-    });
+    write.publishChange('expense_claim', { id, employee_id: actor.employeeId });
   }
   return getClaim(write.db, actor, id);
 }

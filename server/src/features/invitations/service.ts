@@ -99,12 +99,7 @@ export async function sendInvitations(
         composeInvitation(company.name, email, message),
       );
       await runWrite(context, actor, async write =>
-        write.recordAudit({
-          entity: 'employee',
-          id,
-          employeeId: id,
-          action: INVITE_ACTION,
-        }),
+        write.recordAudit('employee', { id, employee_id: id }, INVITE_ACTION),
       );
       report.sent.push(email);
     } catch (error) {

@@ -17,30 +17,23 @@ export function createLeaveAdjustment(
   actor: AdminActor,
   input: NewLeaveAdjustment,
 ): Promise<LeaveAdjustment> {
-  const { employee_id: employeeId, leave_type_id: typeId } = input;
-  const scopedActor = { ...actor, employeeId };
+  const { employee_id, leave_type_id: typeId } = input;
+  const scopedActor = { ...actor, employeeId: employee_id };
   return createRecordOnce(context, scopedActor, {
     id: input.id,
     needsCompanyLock: true,
-    findRecord: (db, id) => findAdjustment(db, employeeId, id),
+    findRecord: (db, id) => findAdjustment(db, employee_id, id),
     async createRecord(write, id) {
       const { db, now } = write;
       const ledger = await getLeaveLedger(db, scopedActor, getYear(input.date));
       assertNoViolation(checkAdjustment(requireAccount(ledger, typeId), input));
 
-      write.recordChange({
-        entity: 'leave_balance',
-        id,
-        employeeId,
-        action: 'adjust',
-        details: input,
-      });
-      write.notifyEmployee({
-        entity: 'leave_type',
-        recordId: typeId,
-        employeeId,
-        event: 'revised',
-      });
+      write.recordChange('leave_balance', { id, employee_id }, 'adjust', input);
+      write.notifyEmployee(
+        'leave_type',
+        { id: typeId, employee_id },
+        'revised',
+      );
       return insertAdjustment(db, {
         ...input,
         id,

@@ -47,7 +47,7 @@ export const leaveAdminRoutes = defineRoutes(leaveAdminEndpoints, {
   createCancellation: ({ context, actor, params, body }) =>
     createLeaveCancellation(context, actor, params.id, body),
   listCancellations: ({ context, actor, query }) =>
-    listLeaveCancellations(context.db, actor.companyId, query),
+    listLeaveCancellations(context.db, actor, query),
   decideCancellation: ({ context, actor, params, body }) =>
     changeCancellationStatus(context, actor, params.id, body),
 });

@@ -42,13 +42,8 @@ export async function saveLeaveBalances(
     CONSTRAINT_ERRORS,
   );
   for (const { id, employee_id, is_new, ...details } of savedBalances) {
-    write.recordChange({
-      entity: 'leave_balance',
-      id,
-      employeeId: employee_id,
-      action: is_new ? 'create' : 'update',
-      details,
-    });
+    const action = is_new ? 'create' : 'update';
+    write.recordChange('leave_balance', { id, employee_id }, action, details);
   }
   return savedBalances;
 }

@@ -6,8 +6,8 @@ import type {
 } from '@muster/domain/leave/schemas';
 import sql from 'sql-template-tag';
 import type { Actor } from '../../core/auth/actors';
-import { filterByActor } from '../../core/db/actor-filter';
-import { filterByDates, filterByValue } from '../../core/db/filters';
+import { filterByActor, filterByListQuery } from '../../core/db/actor-filter';
+import { filterByDates } from '../../core/db/filters';
 import { formatInstantColumn } from '../../core/db/json';
 import { queryPage } from '../../core/db/pagination';
 import {
@@ -65,16 +65,14 @@ export function getCreationFields({ actor, now }: Write) {
 
 export function listLeaveCancellations(
   db: Database,
-  companyId: string,
+  actor: Actor,
   query: StatusListQuery,
 ) {
   return queryPage<LeaveCancellation>(db, query, {
     select: CANCELLATION_COLUMNS,
     from: sql`leave_cancellations`,
     where: [
-      sql`company_id = ${companyId}`,
-      filterByValue('employee_id', query.employee_id),
-      filterByValue('status', query.status),
+      filterByListQuery(actor, query),
       filterByDates('end_date', { from: query.from }),
       filterByDates('start_date', { to: query.to }),
     ],

@@ -38,10 +38,9 @@ export async function getLeaveCancellation(
 
 /** A request lists its cancellations, so it changes with each of them. */
 function publishRequestChange(write: Write, cancellation: NewCancellationRow) {
-  write.publishChange({
-    entity: 'leave_request',
+  write.publishChange('leave_request', {
     id: cancellation.leave_request_id,
-    employeeId: cancellation.employee_id,
+    employee_id: cancellation.employee_id,
   });
 }
 
@@ -55,11 +54,7 @@ async function saveCancellation(write: Write, row: NewCancellationRow) {
   }
   assertNoViolation(checkCancellationRequest(request, row));
   await insertCancellations(write, [row]);
-  write.publishChange({
-    entity: 'leave_cancellation',
-    id: row.id,
-    employeeId: row.employee_id,
-  });
+  write.publishChange('leave_cancellation', row);
   publishRequestChange(write, row);
 }
 
@@ -110,12 +105,11 @@ const CANCELLATION_KIND: RequestKind<LeaveCancellation> = {
     }
     publishRequestChange(write, cancellation);
     if (decision.status === 'rejected') {
-      write.notifyEmployee({
-        entity: 'leave_request',
-        employeeId: employee_id,
-        recordId: leave_request_id,
-        event: 'cancellation_rejected',
-      });
+      write.notifyEmployee(
+        'leave_request',
+        { id: leave_request_id, employee_id },
+        'cancellation_rejected',
+      );
     }
   },
 };

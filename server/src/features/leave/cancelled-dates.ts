@@ -25,13 +25,10 @@ export async function settleCancellations(
   cancellations: LeaveCancellation[],
   status: LeaveStatus,
 ): Promise<void> {
-  for (const { id, employee_id, ...notes } of cancellations) {
-    await updateCancellationStatus(write, id, { ...notes, status });
-    write.publishChange({
-      entity: 'leave_cancellation',
-      id,
-      employeeId: employee_id,
-    });
+  for (const cancellation of cancellations) {
+    const decision = { ...cancellation, status };
+    await updateCancellationStatus(write, cancellation.id, decision);
+    write.publishChange('leave_cancellation', cancellation);
   }
 }
 
@@ -55,16 +52,9 @@ export async function applyCancellations(
     );
     await settleCancellations(write, fulfilled, 'approved');
     await recountSharedDate(write, request);
-    const subject = {
-      entity: 'leave_request',
-      employeeId: request.employee_id,
-    } as const;
-    write.publishChange({ ...subject, id: request.id });
-    write.notifyEmployee({
-      ...subject,
-      recordId: request.id,
-      event: isCancelledInFull(request) ? 'cancelled' : 'shortened',
-    });
+    const event = isCancelledInFull(request) ? 'cancelled' : 'shortened';
+    write.publishChange('leave_request', request);
+    write.notifyEmployee('leave_request', request, event);
   }
 }
 
@@ -75,13 +65,12 @@ export async function enterCancellations(
 ): Promise<void> {
   await insertCancellations(write, cancellations);
   for (const { id, employee_id, ...details } of cancellations) {
-    write.recordChange({
-      entity: 'leave_cancellation',
-      id,
-      employeeId: employee_id,
-      action: 'create',
+    write.recordChange(
+      'leave_cancellation',
+      { id, employee_id },
+      'create',
       details,
-    });
+    );
   }
   await applyCancellations(write, cancellations);
 }

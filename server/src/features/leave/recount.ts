@@ -66,21 +66,11 @@ async function recountRequests(
   const storedHours = new Map(requests.map(({ id, hours }) => [id, hours]));
   const recountedRequests = await listRecountedRequests(write, requests);
   await updateRequestCounts(db, recountedRequests);
-  for (const { id, employee_id, hours, charges } of recountedRequests) {
-    write.recordChange({
-      entity: 'leave_request',
-      id,
-      employeeId: employee_id,
-      action: 'recount',
-      details: { hours, charges },
-    });
+  for (const request of recountedRequests) {
+    const { id, hours, charges } = request;
+    write.recordChange('leave_request', request, 'recount', { hours, charges });
     if (hours !== storedHours.get(id)) {
-      write.notifyEmployee({
-        entity: 'leave_request',
-        recordId: id,
-        employeeId: employee_id,
-        event: 'recounted',
-      });
+      write.notifyEmployee('leave_request', request, 'recounted');
     }
   }
 }

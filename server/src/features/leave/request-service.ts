@@ -101,10 +101,9 @@ export function createLeaveRequest(
         paid: type.paid,
       });
 
-      const subject = { entity: 'leave_request', employeeId } as const;
-      write.recordChange({ ...subject, id, action: 'create', details });
+      write.recordChange('leave_request', request, 'create', details);
       if (actor.kind === 'admin') {
-        write.notifyEmployee({ ...subject, recordId: id, event: 'approved' });
+        write.notifyEmployee('leave_request', request, 'approved');
       }
       return getLeaveRequest(write.db, actor, id);
     },

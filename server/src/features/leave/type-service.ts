@@ -34,13 +34,12 @@ function saveLeaveType(
   action: string,
   details: object,
 ): Promise<LeaveType> {
-  write.recordChange({
-    entity: 'leave_type',
-    id: type.id,
-    employeeId: null,
+  write.recordChange(
+    'leave_type',
+    { id: type.id, employee_id: null },
     action,
     details,
-  });
+  );
   return mapConstraintErrors(
     upsertLeaveType(write.db, type),
     CONSTRAINT_ERRORS,
@@ -75,17 +74,9 @@ async function applyPaidChange(
   firstDate: string,
 ) {
   for (const request of await updateRequestsPaid(write.db, type, firstDate)) {
-    const subject = {
-      entity: 'leave_request',
-      employeeId: request.employee_id,
-    } as const;
-    write.publishChange({ ...subject, id: request.id });
+    write.publishChange('leave_request', request);
     if (request.status === 'pending' || request.status === 'approved') {
-      write.notifyEmployee({
-        ...subject,
-        recordId: request.id,
-        event: 'revised',
-      });
+      write.notifyEmployee('leave_request', request, 'revised');
     }
   }
 }

@@ -16,7 +16,10 @@ export function markNotificationsRead(
       'notification',
     );
     await markReadUpTo(write.db, employeeId, newest.position);
-    write.publishChange({ entity: 'notification', id: newestId, employeeId });
+    write.publishChange('notification', {
+      id: newestId,
+      employee_id: employeeId,
+    });
   });
 }
 
@@ -28,7 +31,7 @@ export function markSelectedNotificationsRead(
   const { employeeId } = actor;
   return runWrite(context, actor, async write => {
     for (const { id } of await markIdsRead(write.db, employeeId, ids)) {
-      write.publishChange({ entity: 'notification', id, employeeId });
+      write.publishChange('notification', { id, employee_id: employeeId });
     }
   });
 }

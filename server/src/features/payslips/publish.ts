@@ -65,21 +65,12 @@ export async function publishPayslips(
     { payslips_employee_fkey: () => createNotFoundError('employee') },
   );
 
-  for (const { id, employee_id, month, revision } of changedPayslips) {
+  for (const payslip of changedPayslips) {
+    const { month, revision } = payslip;
     const isNew = revision === 1;
-    write.recordChange({
-      entity: 'payslip',
-      id,
-      employeeId: employee_id,
-      action: isNew ? 'create' : 'update',
-      details: { month, revision },
-    });
-    write.notifyEmployee({
-      entity: 'payslip',
-      recordId: id,
-      employeeId: employee_id,
-      event: isNew ? 'published' : 'revised',
-    });
+    const action = isNew ? 'create' : 'update';
+    write.recordChange('payslip', payslip, action, { month, revision });
+    write.notifyEmployee('payslip', payslip, isNew ? 'published' : 'revised');
   }
   return changedPayslips;
 }
@@ -111,28 +102,11 @@ export function retractPayslip(
       await markRetracted(write.db, actor, id, write.now),
       'payslip',
     );
-    const {
-      employee_id: employeeId,
-      month,
-      revision,
-      currency,
-      net,
-      lines,
-    } = payslip;
-    write.recordChange({
-      entity: 'payslip',
-      id,
-      employeeId,
-      action: 'retract',
-      details: { month, revision, reason, currency, net, lines },
-    });
+    const { month, revision, currency, net, lines } = payslip;
+    const details = { month, revision, reason, currency, net, lines };
+    write.recordChange('payslip', payslip, 'retract', details);
     // The earlier notifications would open a payslip that answers 404.
-    await deleteRecordNotifications(write.db, employeeId, id);
-    write.notifyEmployee({
-      entity: 'payslip',
-      recordId: id,
-      employeeId,
-      event: 'retracted',
-    });
+    await deleteRecordNotifications(write.db, payslip.employee_id, id);
+    write.notifyEmployee('payslip', payslip, 'retracted');
   });
 }

@@ -65,19 +65,14 @@ async function notifyChangedPlans(
       buildPlans(schedules.get(employeeId)),
     );
     if (previousPlans.length > 0) {
-      const id = randomUUID();
-      changes.push({
-        id,
+      const change = {
+        id: randomUUID(),
         employee_id: employeeId,
         previous_plans: previousPlans,
-      });
-      write.publishChange({ entity: 'plan_change', id, employeeId });
-      write.notifyEmployee({
-        employeeId,
-        entity: 'plan_change',
-        recordId: id,
-        event: 'revised',
-      });
+      };
+      changes.push(change);
+      write.publishChange('plan_change', change);
+      write.notifyEmployee('plan_change', change, 'revised');
     }
   }
   if (changes.length > 0) {

@@ -54,6 +54,6 @@ export function markChangesSeen(
       'plan change',
     );
     await markSeenUpTo(write.db, employeeId, position);
-    write.publishChange({ entity: 'plan_change', id, employeeId });
+    write.publishChange('plan_change', { id, employee_id: employeeId });
   });
 }

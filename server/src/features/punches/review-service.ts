@@ -135,8 +135,8 @@ export async function saveReview(
   const unreviewed = punches.filter(punch => punch.reviewed_at === null);
   const ids = unreviewed.map(punch => punch.id);
   await markReviewed(write.db, write.actor.companyId, ids, write.now);
-  for (const { id, employee_id: employeeId } of unreviewed) {
-    write.recordAudit({ entity: 'punch', id, employeeId, action: 'review' });
+  for (const punch of unreviewed) {
+    write.recordAudit('punch', punch, 'review');
   }
   return ids.length;
 }

@@ -66,11 +66,7 @@ export async function applyDecision(
     const setVoided = async (id: string | null, isVoided: boolean) => {
       if (id) {
         await updateVoidedAt(write.db, id, isVoided ? write.now : null);
-        write.publishChange({
-          entity: 'punch',
-          id,
-          employeeId,
-        });
+        write.publishChange('punch', { id, employee_id: employeeId });
       }
     };
     if (isApproval || item.status === 'approved') {

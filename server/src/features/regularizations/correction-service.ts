@@ -63,22 +63,17 @@ async function saveCorrection(
       earlier_notes: [],
     },
   );
-  write.publishChange({ entity: 'regularization', id, employeeId });
+  write.publishChange('regularization', { id, employee_id: employeeId });
   return getRegularization(db, actor, id);
 }
 
 /** Sends each employee one notification, for the last of their `corrections`. */
 function notifyEmployees(write: Write, corrections: Regularization[]): void {
-  const lastIds = new Map(
-    corrections.map(({ employee_id, id }) => [employee_id, id]),
+  const lastByEmployee = new Map(
+    corrections.map(correction => [correction.employee_id, correction]),
   );
-  for (const [employeeId, recordId] of lastIds) {
-    write.notifyEmployee({
-      entity: 'regularization',
-      employeeId,
-      recordId,
-      event: 'revised',
-    });
+  for (const correction of lastByEmployee.values()) {
+    write.notifyEmployee('regularization', correction, 'revised');
   }
 }
 
@@ -97,13 +92,7 @@ async function addPunch(write: Write, fields: NewAdminPunch) {
   );
   const correction = await saveCorrection(write, assessed, fields);
   const punch = await getStoredPunch(write, correction.punch_id);
-  write.recordAudit({
-    entity: 'punch',
-    id: punch.id,
-    employeeId: punch.employee_id,
-    action: 'create',
-    details: fields,
-  });
+  write.recordAudit('punch', punch, 'create', fields);
   return { correction, punch };
 }
 
@@ -173,13 +162,7 @@ export function voidPunch(
     notifyEmployees(write, [
       await saveCorrection(write, correction, { ...punch, ...details }),
     ]);
-    write.recordAudit({
-      entity: 'punch',
-      id,
-      employeeId: punch.employee_id,
-      action: 'void',
-      details,
-    });
+    write.recordAudit('punch', punch, 'void', details);
     return getStoredPunch(write, id);
   });
 }

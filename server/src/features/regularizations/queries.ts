@@ -8,8 +8,8 @@ import type {
 } from '@muster/domain/regularizations/schemas';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Actor } from '../../core/auth/actors';
-import { filterByActor } from '../../core/db/actor-filter';
-import { filterByDates, filterByValue } from '../../core/db/filters';
+import { filterByActor, filterByListQuery } from '../../core/db/actor-filter';
+import { filterByDates } from '../../core/db/filters';
 import { formatInstantColumn, toJsonObject } from '../../core/db/json';
 import { queryPage } from '../../core/db/pagination';
 import {
@@ -47,9 +47,7 @@ export function listRegularizations(
     select: COLUMNS,
     from: sql`regularizations`,
     where: [
-      filterByActor(actor),
-      filterByValue('employee_id', query.employee_id),
-      filterByValue('status', query.status),
+      filterByListQuery(actor, query),
       filterByDates('date', query),
       onePerRequest ? sql`id = request_id` : sql`TRUE`,
     ],

@@ -80,7 +80,7 @@ export async function createRegularizations(
         endsDuty: endsOpenInterval(proposals, history, nowMs),
       });
       for (const id of ids) {
-        write.publishChange({ entity: 'regularization', id, employeeId });
+        write.publishChange('regularization', { id, employee_id: employeeId });
       }
       return findRegularizations(write.db, actor, ids);
     },
@@ -138,10 +138,8 @@ const REGULARIZATION_KIND: RequestKind<Regularization> = {
       await assertReversible(write, request, items);
     }
     await applyDecision(write, request.employee_id, items, decision);
-    for (const { id, employee_id: employeeId } of items) {
-      if (id !== request.id) {
-        write.publishChange({ entity: 'regularization', id, employeeId });
-      }
+    for (const item of items.filter(({ id }) => id !== request.id)) {
+      write.publishChange('regularization', item);
     }
   },
 };

@@ -51,13 +51,8 @@ function recordHolidayChange(
   { id, date, name, site_ids }: Holiday,
   action: string,
 ): void {
-  write.recordChange({
-    entity: 'holiday',
-    id,
-    employeeId: null,
-    action,
-    details: { date, name, site_ids },
-  });
+  const details = { date, name, site_ids };
+  write.recordChange('holiday', { id, employee_id: null }, action, details);
 }
 
 /** Creates or renames `holidays`, which must be distinct, and returns those that changed. */

@@ -64,13 +64,12 @@ export function createPattern(
           }),
       },
     );
-    write.recordChange({
-      entity: 'shift_pattern',
-      id: pattern.id,
-      employeeId: null,
-      action: 'create',
-      details: fields,
-    });
+    write.recordChange(
+      'shift_pattern',
+      { id: pattern.id, employee_id: null },
+      'create',
+      fields,
+    );
     return pattern;
   });
 }
@@ -92,13 +91,12 @@ export function deletePattern(
           }),
       },
     );
-    write.recordChange({
-      entity: 'shift_pattern',
-      id,
-      employeeId: null,
-      action: 'delete',
-      details: requireRecord(pattern, 'pattern'),
-    });
+    write.recordChange(
+      'shift_pattern',
+      { id, employee_id: null },
+      'delete',
+      requireRecord(pattern, 'pattern'),
+    );
   });
 }
 
@@ -136,13 +134,12 @@ export function assignPattern(
       ),
     );
     for (const employeeId of employeeIds) {
-      write.recordChange({
-        entity: 'employee',
-        id: employeeId,
-        employeeId,
-        action: 'assign_pattern',
-        details: start,
-      });
+      write.recordChange(
+        'employee',
+        { id: employeeId, employee_id: employeeId },
+        'assign_pattern',
+        start,
+      );
     }
   });
 }

@@ -55,7 +55,7 @@ function recordShiftChanges(
   action: string,
 ): void {
   const shiftsByEmployee = groupBy(shifts, shift => shift.employee_id);
-  for (const [employeeId, employeeShifts] of shiftsByEmployee) {
+  for (const employeeShifts of shiftsByEmployee.values()) {
     const values = employeeShifts.map(shift => ({
       date: shift.date,
       kind: shift.kind,
@@ -64,13 +64,7 @@ function recordShiftChanges(
       site_id: shift.site_id,
       works_on_holiday: shift.works_on_holiday,
     }));
-    write.recordChange({
-      entity: 'shift',
-      id: employeeShifts[0].id,
-      employeeId,
-      action,
-      details: { shifts: values },
-    });
+    write.recordChange('shift', employeeShifts[0], action, { shifts: values });
   }
 }
 

@@ -41,13 +41,12 @@ function saveSite(
   action: string,
   details: object,
 ): Promise<Site> {
-  write.recordChange({
-    entity: 'site',
-    id: site.id,
-    employeeId: null,
+  write.recordChange(
+    'site',
+    { id: site.id, employee_id: null },
     action,
     details,
-  });
+  );
   return mapConstraintErrors(
     upsertSite(write.db, write.actor.companyId, site),
     CONSTRAINT_ERRORS,

@@ -4,6 +4,7 @@ import type {
   NewTimeLog,
   TaskComment,
   TimeLog,
+  Task,
 } from '@muster/domain/tasks/schemas';
 import type { AdminActor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
@@ -11,7 +12,6 @@ import { createRecordOnce } from '../../core/writes/create-once';
 import { runWrite } from '../../core/writes/run-write';
 import { commentTable, timeLogTable } from './activity-queries';
 import { getLockedTask, saveTask } from './queries';
-import { notifyAssignee, recordTaskChange } from './service';
 
 export function createTimeLog(
   context: Context,
@@ -28,7 +28,7 @@ export function createTimeLog(
         ...task,
         logged_minutes: task.logged_minutes + minutes,
       });
-      recordTaskChange(write, task, 'log_time');
+      write.recordChange('task', task, 'log_time');
       return timeLogTable.insertRow(write.db, {
         id,
         task_id: taskId,
@@ -37,6 +37,23 @@ export function createTimeLog(
         logged_at: write.now.toISOString(),
       });
     },
+  });
+}
+
+function insertComment(
+  write: Write,
+  task: Task,
+  { id, body }: Required<NewMessage>,
+): Promise<TaskComment> {
+  const { db, actor, now } = write;
+  write.recordChange('task', task, 'comment', { body });
+  return commentTable.insertRow(db, {
+    id,
+    task_id: task.id,
+    author_role: actor.kind,
+    author_id: actor.kind === 'employee' ? actor.employeeId : null,
+    body,
+    created_at: now.toISOString(),
   });
 }
 
@@ -51,15 +68,7 @@ export function createEmployeeComment(
     findRecord: (db, id) => commentTable.findRow(db, actor, taskId, id),
     async createRecord(write, id) {
       const task = await getLockedTask(write, taskId);
-      recordTaskChange(write, task, 'comment');
-      return commentTable.insertRow(write.db, {
-        id,
-        task_id: taskId,
-        author_role: 'employee',
-        author_id: actor.employeeId,
-        body,
-        created_at: write.now.toISOString(),
-      });
+      return insertComment(write, task, { id, body });
     },
   });
 }
@@ -73,15 +82,7 @@ export function createAdminComment(
   return runWrite(context, actor, async write => {
     const task = await getLockedTask(write, taskId);
     await saveTask(write.db, { ...task, unread: true });
-    recordTaskChange(write, task, 'comment', { body });
-    notifyAssignee(write, task, 'commented');
-    return commentTable.insertRow(write.db, {
-      id: randomUUID(),
-      task_id: taskId,
-      author_role: 'admin',
-      author_id: null,
-      body,
-      created_at: write.now.toISOString(),
-    });
+    write.notifyEmployee('task', task, 'commented');
+    return insertComment(write, task, { id: randomUUID(), body });
   });
 }

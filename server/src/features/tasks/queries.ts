@@ -2,8 +2,8 @@ import type { StatusListQuery } from '@muster/domain/api/pagination';
 import type { NewTask, Task, TaskState } from '@muster/domain/tasks/schemas';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Actor } from '../../core/auth/actors';
-import { filterByActor } from '../../core/db/actor-filter';
-import { filterByDates, filterByValue } from '../../core/db/filters';
+import { filterByActor, filterByListQuery } from '../../core/db/actor-filter';
+import { filterByDates } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
 import { queryOptionalRow, queryRow, type Database } from '../../core/db/query';
 import { selectUnreadCount } from '../../core/db/unread-count';
@@ -18,12 +18,7 @@ export function listTasks(db: Database, actor: Actor, query: StatusListQuery) {
   return queryPage<Task>(db, query, {
     select: TASK_COLUMNS,
     from: sql`tasks`,
-    where: [
-      filterByActor(actor),
-      filterByValue('employee_id', query.employee_id),
-      filterByValue('status', query.status),
-      filterByDates('due_date', query),
-    ],
+    where: [filterByListQuery(actor, query), filterByDates('due_date', query)],
     ...(actor.kind === 'admin'
       ? { orderBy: ['position'], direction: 'DESC' }
       : { orderBy: ['is_done', 'due_rank', 'position'], direction: 'ASC' }),

@@ -1,6 +1,5 @@
 import { hasValues } from '@muster/domain/api/changed-values';
 import { countLaterReplies } from '@muster/domain/messages/read-position';
-import type { Notification } from '@muster/domain/notifications/schemas';
 import type {
   NewTask,
   Task,
@@ -16,30 +15,13 @@ import {
 import type { Actor, AdminActor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
-import { findEmployeeRow } from '../employees/queries';
-import { assertNoViolation, requireRecord } from '../../core/errors';
+import { assertEmployeesExist } from '../../core/db/references';
+import { assertNoViolation } from '../../core/errors';
 import { applyPatch } from '../../core/writes/apply-patch';
-import { runWrite, type Write } from '../../core/writes/run-write';
+import { runWrite } from '../../core/writes/run-write';
 import { assertCurrentDraft } from '../../core/writes/stale-draft';
 import { commentTable, timeLogTable } from './activity-queries';
 import { getLockedTask, getTask, insertTask, saveTask } from './queries';
-
-export function recordTaskChange(
-  write: Write,
-  { id, employee_id: employeeId }: Task,
-  action: string,
-  details?: object,
-): void {
-  write.recordChange({ entity: 'task', id, employeeId, action, details });
-}
-
-export function notifyAssignee(
-  write: Write,
-  { id: recordId, employee_id: employeeId }: Task,
-  event: Notification['event'],
-): void {
-  write.notifyEmployee({ employeeId, entity: 'task', recordId, event });
-}
 
 export async function getTaskDetail(
   db: Database,
@@ -64,18 +46,17 @@ export function createTask(
   newTask: NewTask,
 ): Promise<Task> {
   return runWrite(context, actor, async write => {
-    requireRecord(
-      await findEmployeeRow(write.db, actor.companyId, newTask.employee_id),
-      'employee',
-    );
+    await assertEmployeesExist(write.db, actor.companyId, [
+      newTask.employee_id,
+    ]);
     const task = await insertTask(
       write.db,
       actor.companyId,
       { ...newTask, ...applyTaskStatePatch(INITIAL_TASK_STATE, newTask) },
       write.now,
     );
-    recordTaskChange(write, task, 'create', newTask);
-    notifyAssignee(write, task, 'assigned');
+    write.recordChange('task', task, 'create', newTask);
+    write.notifyEmployee('task', task, 'assigned');
     return task;
   });
 }
@@ -108,9 +89,9 @@ export function updateTask(
     };
     const event = actor.kind === 'admin' && findUpdateEvent(task, updated);
     await saveTask(write.db, event ? { ...updated, unread: true } : updated);
-    recordTaskChange(write, task, 'update', patch);
+    write.recordChange('task', task, 'update', patch);
     if (event) {
-      notifyAssignee(write, task, event);
+      write.notifyEmployee('task', task, event);
     }
     return getTaskDetail(write.db, actor, id);
   });
@@ -129,7 +110,7 @@ export function markTaskRead(
     if (!task.unread || hasLaterReply || !hasValues(task, { version })) {
       return task;
     }
-    recordTaskChange(write, task, 'read');
+    write.recordChange('task', task, 'read');
     return saveTask(write.db, { ...task, unread: false });
   });
 }

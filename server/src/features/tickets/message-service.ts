@@ -27,13 +27,7 @@ async function appendReply(
     status: getStatusAfterReply(ticket.status, message.author_role),
     updated_at: message.created_at,
   });
-  write.recordChange({
-    entity: 'ticket',
-    id: ticket.id,
-    employeeId: ticket.employee_id,
-    action: 'reply',
-    details: { message_id: message.id },
-  });
+  write.recordChange('ticket', ticket, 'reply', { message_id: message.id });
   return message;
 }
 
@@ -61,12 +55,7 @@ export function createAdminReply(
 ): Promise<TicketMessage> {
   return runWrite(context, actor, async write => {
     const ticket = await requireWritableTicket(write, ticketId);
-    write.notifyEmployee({
-      employeeId: ticket.employee_id,
-      entity: 'ticket',
-      recordId: ticketId,
-      event: 'replied',
-    });
+    write.notifyEmployee('ticket', ticket, 'replied');
     return appendReply(
       write,
       { ...ticket, unread_count: ticket.unread_count + 1 },

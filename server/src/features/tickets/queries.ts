@@ -2,8 +2,8 @@ import type { StatusListQuery } from '@muster/domain/api/pagination';
 import type { Ticket } from '@muster/domain/tickets/schemas';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Actor, EmployeeActor } from '../../core/auth/actors';
-import { filterByActor } from '../../core/db/actor-filter';
-import { filterByLocalDates, filterByValue } from '../../core/db/filters';
+import { filterByActor, filterByListQuery } from '../../core/db/actor-filter';
+import { filterByLocalDates } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
 import {
   executeStatement,
@@ -33,9 +33,7 @@ export function listTickets(
     select: TICKET_COLUMNS,
     from: sql`tickets`,
     where: [
-      filterByActor(actor),
-      filterByValue('employee_id', query.employee_id),
-      filterByValue('status', query.status),
+      filterByListQuery(actor, query),
       filterByLocalDates('created_at', query, actor.zoneHistory),
     ],
     orderBy: actor.kind === 'admin' ? ['position'] : ['updated_at', 'position'],

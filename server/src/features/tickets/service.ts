@@ -87,11 +87,7 @@ export function createTicket(
         body: newTicket.message,
         created_at: now.toISOString(),
       });
-      write.publishChange({
-        entity: 'ticket',
-        id,
-        employeeId: actor.employeeId,
-      });
+      write.publishChange('ticket', { id, employee_id: actor.employeeId });
       return getTicketDetail(db, actor, id);
     },
   });
@@ -106,22 +102,10 @@ export function decideTicket(
   const { status } = decision;
   return runWrite(context, actor, async write => {
     const ticket = await requireWritableTicket(write, id);
-    const employeeId = ticket.employee_id;
-    write.recordChange({
-      entity: 'ticket',
-      id,
-      employeeId,
-      action: 'update',
-      details: decision,
-    });
+    write.recordChange('ticket', ticket, 'update', decision);
     const isFinished = status === 'resolved' || status === 'closed';
     if (isFinished && status !== ticket.status) {
-      write.notifyEmployee({
-        employeeId,
-        entity: 'ticket',
-        recordId: id,
-        event: status,
-      });
+      write.notifyEmployee('ticket', ticket, status);
     }
     const note = decision.reviewer_note || null;
     const updated_at = write.now.toISOString();
@@ -160,7 +144,7 @@ export function markTicketRead(
     if (ticket.unread_count <= unread_count) {
       return ticket;
     }
-    publishChange({ entity: 'ticket', id, employeeId: actor.employeeId });
+    publishChange('ticket', ticket);
     return saveTicket(db, { ...ticket, unread_count });
   });
 }

@@ -96,13 +96,12 @@ function recordPeriodChange(
   action: string,
   details: object,
 ): void {
-  write.recordChange({
-    entity: 'timesheet',
-    id: write.actor.companyId,
-    employeeId: null,
+  write.recordChange(
+    'timesheet',
+    { id: write.actor.companyId, employee_id: null },
     action,
     details,
-  });
+  );
 }
 
 /**

@@ -154,7 +154,10 @@ export function confirmTimesheet(
     }
     const confirmed = { ...timesheet, confirmed_at: write.now.toISOString() };
     await upsertConfirmation(write.db, confirmed);
-    write.publishChange({ entity: 'timesheet', id: employeeId, employeeId });
+    write.publishChange('timesheet', {
+      id: employeeId,
+      employee_id: employeeId,
+    });
     return confirmed;
   });
 }

@@ -23,7 +23,7 @@ export const cancellationSource: InboxSource<LeaveStatus> = {
   waitingStatuses: ['pending'],
 
   async listPage({ db }, actor, query) {
-    const page = await listLeaveCancellations(db, actor.companyId, query);
+    const page = await listLeaveCancellations(db, actor, query);
     return mapPage(page, record =>
       buildSummary(record, record.created_at, describeCancellation(record)),
     );
