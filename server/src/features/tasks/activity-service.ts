@@ -9,7 +9,7 @@ import type {
 import type { AdminActor, EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { createRecordOnce } from '../../core/writes/create-once';
-import { runWrite } from '../../core/writes/run-write';
+import { runWrite, type Write } from '../../core/writes/run-write';
 import { commentTable, timeLogTable } from './activity-queries';
 import { getLockedTask, saveTask } from './queries';
 
