@@ -189,6 +189,17 @@ describe('policies', () => {
     assert.deepEqual({ hours, paid }, { hours: 8, paid: false });
   });
 
+  test('a type that turns unpaid in April still pays new requests for March', async () => {
+    const leave = await createLeaveFixture(server);
+    await leave.admin.patch(`/admin/leave-types/${leave.casualId}`, {
+      paid: false,
+      effective_on: '2027-04-01',
+    });
+    const march = await leave.addPendingRequest('2027-03-31');
+    const april = await leave.addPendingRequest('2027-04-01');
+    assert.deepEqual([march.paid, april.paid], [true, false]);
+  });
+
   test('a type that turns unpaid changes only leave to come, and says so', async () => {
     const leave = await createLeaveFixture(server);
     await leave.addApprovedRequest('2027-02-01');

@@ -11,6 +11,7 @@ export function getDefaultTypeFields(today: string) {
     carry_forward_max_hours: 0,
     accrual_starts_on: `${getYear(today)}-01-01`,
     earlier_policies: [],
+    earlier_pay: [],
   } satisfies Partial<LeaveType>;
 }
 
@@ -19,6 +20,29 @@ export function getAccrualPolicyOn(
   date: string,
 ): AccrualPolicy {
   return type.earlier_policies.find(policy => date <= policy.last_date) ?? type;
+}
+
+/** Whether a new request that starts on `date` is paid. */
+export function isPaidOn(type: LeaveType, date: string): boolean {
+  return (type.earlier_pay.find(pay => date <= pay.last_date) ?? type).paid;
+}
+
+/** Without `effective_on`, a patch of `paid` applies to every new request. */
+export function reviseEarlierPay(
+  stored: LeaveType,
+  { paid, effective_on }: LeaveTypePatch,
+): LeaveType['earlier_pay'] {
+  if (paid === undefined) {
+    return stored.earlier_pay;
+  }
+  if (!effective_on) {
+    return [];
+  }
+  const lastDate = addDays(effective_on, -1);
+  return [
+    ...stored.earlier_pay.filter(pay => pay.last_date < lastDate),
+    { paid: isPaidOn(stored, lastDate), last_date: lastDate },
+  ];
 }
 
 export function getEffectiveDate(patch: LeaveTypePatch, today: string): string {

@@ -62,6 +62,10 @@ export const leaveTypeSchema = leaveTypeFieldsSchema
       // The day before `effective_on` can precede the range of `dateSchema`.
       accrualPolicySchema.extend({ last_date: z.iso.date() }),
     ),
+    /** The values of `paid` before a change with `effective_on`, oldest first. */
+    earlier_pay: z.array(
+      z.object({ paid: z.boolean(), last_date: z.iso.date() }),
+    ),
   })
   .meta({ id: 'LeaveType' });
 

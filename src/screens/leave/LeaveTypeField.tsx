@@ -1,6 +1,7 @@
 import { buildAccount, type LeaveAccount } from '@muster/domain/leave/account';
 import { computeBalance, isBalanceInUse } from '@muster/domain/leave/balance';
 import type { LeaveLedger } from '@muster/domain/leave/ledger-schemas';
+import { isPaidOn } from '@muster/domain/leave/policy';
 import { getSpendableHours } from '@muster/domain/leave/spending';
 import { getYear } from '@muster/domain/time/calendar';
 import { useTranslation } from 'react-i18next';
@@ -61,7 +62,7 @@ export function LeaveTypeField({ draft, ledger }: LeaveTypeFieldProps) {
           detail: describeBalance(account),
         }))}
       />
-      {draft.type?.paid === false && (
+      {draft.type && !isPaidOn(draft.type, date || today) && (
         <Notice tone="waiting" message={t('unpaid.message')} />
       )}
     </>

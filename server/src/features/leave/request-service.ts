@@ -1,5 +1,6 @@
 import { assessLeave } from '@muster/domain/leave/assessment';
 import { listPendingCancellations } from '@muster/domain/leave/cancellation';
+import { isPaidOn } from '@muster/domain/leave/policy';
 import type {
   LeaveRequest,
   LeaveStatus,
@@ -98,7 +99,7 @@ export function createLeaveRequest(
       await insertLeaveRequest(write, {
         ...request,
         ...count,
-        paid: type.paid,
+        paid: isPaidOn(type, request.start_date),
       });
 
       write.recordChange('leave_request', request, 'create', details);

@@ -10,7 +10,7 @@ import { buildUpsert } from '../../core/db/upsert';
 
 export const TYPE_COLUMNS = sql`
   id, company_id, name, allow_hourly, paid, limited, accrual, hours_per_year::float8,
-  carry_forward_max_hours::float8, accrual_starts_on, earlier_policies`;
+  carry_forward_max_hours::float8, accrual_starts_on, earlier_policies, earlier_pay`;
 
 export function listLeaveTypes(
   db: Database,

@@ -3,6 +3,7 @@ import {
   datePolicyChange,
   getDefaultTypeFields,
   getEffectiveDate,
+  reviseEarlierPay,
 } from '@muster/domain/leave/policy';
 import type {
   LeaveType,
@@ -98,6 +99,7 @@ export function updateLeaveType(
     const dated = {
       ...revised,
       ...datePolicyChange(stored, revised, patch, today),
+      earlier_pay: reviseEarlierPay(stored, patch),
     };
     const leaveType = await saveLeaveType(write, dated, 'update', patch);
     if (patch.paid !== undefined) {
