@@ -7,6 +7,7 @@ import { getWeekday, listDates } from '@muster/domain/time/calendar';
 import { toInstant } from '../../domain/test/support/attendance';
 import { assertError } from './support/assert-error';
 import { buildPunchRecord, fetchDay, sendPunchBatch } from './support/punches';
+import { addSite } from './support/sites';
 import { createTestCli } from './support/test-cli';
 import { requireSuccess } from './support/test-client';
 import { startTestServer } from './support/test-server';
@@ -108,6 +109,22 @@ describe('46 punches for December that arrive on 20 January', () => {
     );
     assert.equal(await fetchDecemberMinutes(), 0);
   });
+});
+
+it('keeps the site of a late punch that the admin accepts', async () => {
+  const { company, admin, employee, sendPunches } = await createFixture();
+  const depot = await addSite(company, 'Depot');
+  await admin.patch(`/admin/employees/${employee.id}`, {
+    other_site_ids: [depot.id],
+  });
+  const punch = buildPunchRecord('in', '01-04 09:00', { lat: depot.lat });
+  await sendPunches(punch);
+  await admin.post('/admin/punches/accept', {
+    ids: [punch.id],
+    reason: 'No network',
+  });
+  const { punches } = await fetchDay(employee, '2027-01-04');
+  assert.equal(punches[0]?.site_name, 'Depot');
 });
 
 describe('an uploaded punch', () => {

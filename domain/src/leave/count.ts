@@ -68,7 +68,9 @@ function comparePrecedence(left: LeavePeriod, right: LeavePeriod): number {
     Number(left.status === 'pending') - Number(right.status === 'pending') ||
     Number(left.unit === 'hourly') - Number(right.unit === 'hourly') ||
     getDailyHours(right) - getDailyHours(left) ||
-    getStart(left).localeCompare(getStart(right))
+    (getStart(left) < getStart(right)
+      ? -1
+      : Number(getStart(left) > getStart(right)))
   );
 }
 

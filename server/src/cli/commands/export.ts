@@ -11,7 +11,10 @@ import { getSpreadsheetFormat, writeOutputFile } from '../output-file';
 import type { Runtime } from '../runtime';
 
 const EXPORT_OPTIONS: FieldOptions = {
-  month: ['--month <YYYY-MM>', 'the month worked, or the month of approval'],
+  month: [
+    '--month <YYYY-MM>',
+    'the pay period; for site-duties and leave-balances, the calendar month',
+  ],
 };
 
 export function addExportCommands(
@@ -20,7 +23,7 @@ export function addExportCommands(
 ): void {
   program
     .command('export')
-    .description("export a month's muster roll, claims or advances for payroll")
+    .description("export a month's sheet for payroll or billing")
     .addFields(EXPORT_OPTIONS, ['month'])
     .addArgument(
       new Argument('<kind>', 'what to export').choices(

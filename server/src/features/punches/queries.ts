@@ -140,6 +140,21 @@ export function listStoredPunches(
   );
 }
 
+export function updatePosition(
+  db: Database,
+  id: string,
+  { lat, lng, accuracy_m, inside_site, site_id }: AdminPunch,
+) {
+  return executeStatement(
+    db,
+    sql`
+      UPDATE punches
+      SET (lat, lng, accuracy_m, inside_site, site_id)
+        = (${lat}, ${lng}, ${accuracy_m}, ${inside_site}, ${site_id})
+      WHERE id = ${id}`,
+  );
+}
+
 export function updateVoidedAt(
   db: Database,
   id: string,

@@ -19,7 +19,7 @@ import {
 import { lockEmployeeRecords } from '../../core/writes/locks';
 import { runWrite, type Write } from '../../core/writes/run-write';
 import { loadPunchHistory } from '../attendance/history-queries';
-import { listStoredPunches } from '../punches/queries';
+import { listStoredPunches, updatePosition } from '../punches/queries';
 import { getPunches, saveReview } from '../punches/review-service';
 import { applyDecision } from './apply-decision';
 import { insertRegularizations, listRequestItems } from './queries';
@@ -131,15 +131,21 @@ export function acceptRefusedPunches(
     const refusedPunches = await getPunches(write.db, actor.companyId, ids);
     // Employees are locked in id order, so that two such calls cannot deadlock.
     const newPunches = refusedPunches
-      .map(refused => toNewPunch(refused, reason))
+      .map(refused => ({ refused, ...toNewPunch(refused, reason) }))
       .sort(
         (a, b) =>
           a.employee_id.localeCompare(b.employee_id) ||
           Date.parse(a.taken_at) - Date.parse(b.taken_at),
       );
     const results = [];
-    for (const fields of newPunches) {
-      results.push(await addPunch(write, fields));
+    for (const { refused, ...fields } of newPunches) {
+      const { correction, punch } = await addPunch(write, fields);
+      // The duty is billed to the site of its punches.
+      await updatePosition(write.db, punch.id, refused);
+      results.push({
+        correction,
+        punch: await getStoredPunch(write, punch.id),
+      });
     }
     await saveReview(write, refusedPunches);
     notifyEmployees(
