@@ -63,7 +63,7 @@ async function startRuntime(device: Device): Promise<Runtime> {
   };
   const outbox = createOutbox(base, outboxStore);
   const auth = createAuth({ ...base, outbox }, persistor, transport, tokens);
-  const lock = createLock(device, store, auth);
+  const lock = createLock(base, auth);
   const stream = createChangeStream(base, tokens);
   const readMarks = createReadMarks(base);
   const drafts = createDraftStore(base);

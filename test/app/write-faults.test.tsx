@@ -16,6 +16,13 @@ import { FORM_KINDS, type OpenForm } from './support/write-kinds';
 
 // Drives every kind of write through its real screen and a seeded series of faults.
 
+// Icons are a large part of every screen's tree, and no write depends on them.
+jest.mock('react-native-svg', () => {
+  const names = Object.keys(jest.requireActual('react-native-svg'));
+  const components = names.map(name => [name, () => null]);
+  return { __esModule: true, ...Object.fromEntries(components) };
+});
+
 const SEED = process.env.WRITE_FAULTS_SEED ?? '1';
 const FAILURE_TEXT = /couldn’t reach the server/;
 const EARLIER_ATTEMPT_TEXT = /edits weren’t saved|already been sent/;
@@ -79,6 +86,10 @@ async function sendThroughFault(
   await app.waitUntilIdle();
 }
 
+function isShown(text: RegExp): boolean {
+  return screen.queryAllByText(text).length > 0;
+}
+
 /** Whether the app has shown `text` in a toast or an error since the last attempt began. */
 function wasReported(text: RegExp): boolean {
   return announce.mock.calls.some(([message]) => text.test(message));
@@ -98,7 +109,7 @@ async function enterInput({ fieldLabel, stepLabels }: OpenForm, input: string) {
 async function reopenDraft(app: RunningApp): Promise<boolean> {
   await openScreen('PendingUploads');
   await app.waitUntilIdle();
-  const hasDraft = screen.queryByText('Finish') !== null;
+  const hasDraft = isShown(/^Finish$/);
   if (hasDraft) {
     await pressButton('Finish');
   }
@@ -121,7 +132,7 @@ async function sendUntilSettled(
       pressButton(form.submitLabel),
     );
     const isUnsent =
-      fault === 'restart' ? await reopenDraft(app) : wasReported(FAILURE_TEXT);
+      fault === 'restart' ? await reopenDraft(app) : isShown(FAILURE_TEXT);
     if (!isUnsent) {
       return {
         input,
@@ -189,9 +200,9 @@ test.each(Object.entries(READ_KINDS))(
   'a read mark of %s reaches the server',
   async (kind, addUnreadRecord) => {
     const { app, random } = await startSeededApp(kind);
-    const { path, openRecord } = await addUnreadRecord(app);
+    const { path, countName, openRecord } = await addUnreadRecord(app);
     const fetchUnreadCount = async () =>
-      (await app.employee.get('/home')).unread[kind];
+      (await app.employee.get('/home')).unread[countName];
     app.proxy.injectFault(path, 'late_request');
     await openRecord();
     await waitFor(() => expect(app.proxy.hasLateRequests()).toBe(true));

@@ -5,13 +5,12 @@ import { startPhoneFixture } from './support/phone-fixture';
 
 const PIN = '482913';
 const WRONG_PIN = '000000';
-const PROMPT_LABELS = { title: 'Unlock', cancel: 'Cancel' };
 
 const { startSignedInPhone } = await startPhoneFixture();
 
 test('a restart locks the app', async t => {
   const { phone } = await startSignedInPhone(t);
-  await phone.services.lock.unlockWithDevice(PROMPT_LABELS);
+  await phone.services.lock.unlockWithDevice();
   assert.equal(phone.getAuthState().isLocked, false);
   await phone.restartApp();
   assert.equal(phone.getAuthState().isLocked, true);
@@ -19,14 +18,14 @@ test('a restart locks the app', async t => {
 
 test('the app’s own picker does not lock it', async t => {
   const { phone } = await startSignedInPhone(t);
-  await phone.services.lock.unlockWithDevice(PROMPT_LABELS);
+  await phone.services.lock.unlockWithDevice();
   await phone.services.lock.runWithoutLocking(phone.device.pickers.takePhoto);
   assert.equal(phone.getAuthState().isLocked, false);
 });
 
 test('a picker that stays open for over 5 minutes locks the app', async t => {
   const { phone } = await startSignedInPhone(t);
-  await phone.services.lock.unlockWithDevice(PROMPT_LABELS);
+  await phone.services.lock.unlockWithDevice();
   const selection = phone.services.lock.runWithoutLocking(
     phone.device.pickers.takePhoto,
   );
@@ -44,7 +43,7 @@ test('a restart does not skip the PIN set-up', async t => {
 
 test('removing the screen lock requires a new sign-in', async t => {
   const { phone } = await startSignedInPhone(t);
-  await phone.services.lock.unlockWithDevice(PROMPT_LABELS);
+  await phone.services.lock.unlockWithDevice();
   phone.device.unlock.hasScreenLock = false;
   await phone.restartApp();
   assert.equal(await phone.services.lock.getUnlockMethod(), 'sign_in');
@@ -82,7 +81,7 @@ test('the right PIN restores all five attempts', async t => {
 
 test('a screen lock that is added after a removal does not open the app', async t => {
   const { phone } = await startSignedInPhone(t);
-  await phone.services.lock.unlockWithDevice(PROMPT_LABELS);
+  await phone.services.lock.unlockWithDevice();
   phone.device.unlock.hasScreenLock = false;
   await phone.services.lock.getUnlockMethod();
   phone.device.unlock.hasScreenLock = true;
@@ -94,7 +93,7 @@ test('a screen lock cannot replace a PIN that has not been entered', async t => 
   const { phone } = await startSignedInPhone(t);
   await phone.services.lock.savePinAndUnlock(PIN);
   await phone.restartApp();
-  await phone.services.lock.replacePin(PROMPT_LABELS);
+  await phone.services.lock.replacePin();
   assert.equal(await phone.services.lock.getUnlockMethod(), 'pin');
 });
 

@@ -22,3 +22,8 @@ export const newMessageSchema = newAdminMessageSchema.extend({
 });
 
 export type NewMessage = z.infer<typeof newMessageSchema>;
+
+export const readPositionSchema = z.object({
+  /** The newest reply that was read or, before any, the thread. Omitted, all were read. */
+  last_read_id: idSchema.optional(),
+});

@@ -2,8 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
 import { createPageSchema, pageQuerySchema } from '../api/pagination';
-import { readPositionSchema } from '../messages/read-position';
-import { newMessageSchema } from '../messages/schemas';
+import { newMessageSchema, readPositionSchema } from '../messages/schemas';
 import {
   newTimeLogSchema,
   taskCommentSchema,

@@ -1,8 +1,7 @@
 import { defineEndpoint } from '../api/endpoint';
 import { idParamsSchema } from '../api/fields';
 import { createPageSchema, pageQuerySchema } from '../api/pagination';
-import { readPositionSchema } from '../messages/read-position';
-import { newMessageSchema } from '../messages/schemas';
+import { newMessageSchema, readPositionSchema } from '../messages/schemas';
 import {
   newTicketSchema,
   ticketDetailSchema,

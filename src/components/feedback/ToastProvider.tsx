@@ -1,6 +1,7 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useScreenReaderAlert } from '../../hooks/feedback/useScreenReaderAlert';
+import { AccessibilityInfo } from 'react-native';
 import { ToastContext, type ShowToast } from '../../hooks/feedback/useToast';
 import type { RootStackParamList } from '../../types/navigation';
 import { CurrentToastContext, type ToastContent } from './Toast';

@@ -1,12 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsForeground } from '../app/useIsForeground';
 import { useServices } from '../app/useServices';
 
 /** Opens the phone's unlock prompt once by itself, and again on request. */
 export function useDeviceUnlock() {
-  const { t } = useTranslation(['auth', 'common']);
   const { lock } = useServices();
   const isForeground = useIsForeground();
   const {
@@ -15,13 +13,7 @@ export function useDeviceUnlock() {
     isIdle,
     isPending,
     isError,
-  } = useMutation({
-    mutationFn: () =>
-      lock.unlockWithDevice({
-        title: t('lock.prompt'),
-        cancel: t('common:actions.cancel'),
-      }),
-  });
+  } = useMutation({ mutationFn: lock.unlockWithDevice });
 
   useEffect(() => {
     if (isForeground && isIdle) {

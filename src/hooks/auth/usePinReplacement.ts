@@ -6,7 +6,7 @@ import { useToast } from '../feedback/useToast';
 
 /** Lets the owner of a PIN choose the phone's lock instead. */
 export function usePinReplacement() {
-  const { t } = useTranslation(['auth', 'common']);
+  const { t } = useTranslation('auth');
   const { lock } = useServices();
   const showToast = useToast();
   const isLocked = useStoreSelector(state => state.auth.isLocked);
@@ -16,11 +16,7 @@ export function usePinReplacement() {
     gcTime: 0,
   });
   const { mutate } = useMutation({
-    mutationFn: () =>
-      lock.replacePin({
-        title: t('lock.prompt'),
-        cancel: t('common:actions.cancel'),
-      }),
+    mutationFn: lock.replacePin,
     onSettled(result) {
       if (result === 'unlocked') {
         showToast(t('deviceLock.done'));

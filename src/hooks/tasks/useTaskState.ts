@@ -1,12 +1,10 @@
 import { taskEndpoints } from '@muster/domain/tasks/endpoints';
-import type { Task, TaskState } from '@muster/domain/tasks/schemas';
+import type { Task, TaskStatePatch } from '@muster/domain/tasks/schemas';
 import { applyTaskStatePatch } from '@muster/domain/tasks/task-state';
 import { useMutationState } from '@tanstack/react-query';
 import { sendTaskPatch } from '../../services/writes/send-task-patch';
 import { buildWriteKey } from '../../services/writes/send-write';
 import { useServices } from '../app/useServices';
-
-type TaskPatch = Partial<TaskState>;
 
 /** A task's status and progress, with the patches that are still being sent. */
 export function useTaskState(task: Task) {
@@ -17,11 +15,11 @@ export function useTaskState(task: Task) {
       mutationKey: buildWriteKey(taskEndpoints.updateTask, { params }),
       status: 'pending',
     },
-    select: ({ state }) => (state.variables as { body: TaskPatch }).body,
+    select: ({ state }) => (state.variables as { body: TaskStatePatch }).body,
   });
 
   return {
     state: pendingPatches.reduce(applyTaskStatePatch, task),
-    updateState: (body: TaskPatch) => sendTaskPatch(services, task, body),
+    updateState: (body: TaskStatePatch) => sendTaskPatch(services, task, body),
   };
 }

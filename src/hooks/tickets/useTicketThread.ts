@@ -1,9 +1,7 @@
 import { ticketEndpoints } from '@muster/domain/tickets/endpoints';
-import type { TicketDetail } from '@muster/domain/tickets/schemas';
 import { combineEmbeddedList } from '../api/embedded-list';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
-import { useThreadReadMark } from '../api/useReadMark';
 
 /** Reads a ticket with its messages. */
 export function useTicketThread(id: string) {
@@ -24,13 +22,4 @@ export function useTicketThread(id: string) {
       messagePages,
     ),
   };
-}
-
-/** Marks the ticket's replies as read while the newest one is in view. */
-export function useTicketReadMark(
-  { id, messages, unread_count }: TicketDetail,
-  isNewestInView: boolean,
-): void {
-  const isSeen = isNewestInView && unread_count > 0;
-  useThreadReadMark({ entity: 'ticket', id }, isSeen ? messages : undefined);
 }

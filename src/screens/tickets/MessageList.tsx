@@ -9,8 +9,8 @@ import { MessageBubble } from '../../components/cards/MessageBubble';
 import { NextPageStatus } from '../../components/layout/NextPageStatus';
 import type { ListQuery } from '../../components/layout/screen-query';
 import { useNextPageLoader } from '../../components/layout/useNextPageLoader';
+import { useThreadReadMark } from '../../hooks/api/useReadMark';
 import { useFormat } from '../../hooks/format/useFormat';
-import { useTicketReadMark } from '../../hooks/tickets/useTicketThread';
 import { spacing } from '../../themes/metrics';
 import { TicketStatusNotice } from './TicketStatusNotice';
 import { UnreadRepliesButton } from './UnreadRepliesButton';
@@ -31,7 +31,9 @@ export function MessageList({ ticket, query, listRef }: MessageListProps) {
   const { formatDateTime } = useFormat();
   const requestNextPage = useNextPageLoader(query);
   const [isAtNewest, setIsAtNewest] = useState(true);
-  useTicketReadMark(ticket, isAtNewest);
+  const { id, messages, unread_count } = ticket;
+  const isSeen = isAtNewest && unread_count > 0;
+  useThreadReadMark({ entity: 'ticket', id }, isSeen ? messages : undefined);
 
   return (
     <>

@@ -2,12 +2,11 @@ import { MINUTE_MS } from '@muster/domain/time/calendar';
 import { z } from 'zod';
 import { MAX_PIN_ATTEMPTS } from '../../constants/auth';
 import type { LifecycleState } from '../../device/app-lifecycle';
-import type { Device } from '../../device/device';
 import type { UnlockResult } from '../../device/unlock';
 import { deviceLockLost, locked, unlocked } from '../../redux/auth-slice';
-import type { Store } from '../../redux/store';
 import { throwKeystoreError } from '../http/api-error';
 import { parseStoredJson } from '../storage/stored-value';
+import type { BaseServices } from '../types';
 import type { Auth } from './auth';
 
 /** After this long in a picker or prompt, the phone counts as unattended. */
@@ -21,12 +20,7 @@ const pinRecordSchema = z.object({ pin: z.string(), attemptCount: z.number() });
  */
 export type UnlockMethod = 'device' | 'pin' | 'pin_setup' | 'sign_in';
 
-interface PromptLabels {
-  title: string;
-  cancel: string;
-}
-
-export function createLock(device: Device, store: Store, auth: Auth) {
+export function createLock({ device, i18n, store }: BaseServices, auth: Auth) {
   let openPromptCount = 0;
   let leftForPromptAt: number | undefined;
 
@@ -86,7 +80,9 @@ export function createLock(device: Device, store: Store, auth: Auth) {
     return 'sign_in';
   }
 
-  function promptDeviceLock(labels: PromptLabels): Promise<UnlockResult> {
+  function promptDeviceLock(): Promise<UnlockResult> {
+    const title = i18n.t('auth:lock.prompt');
+    const labels = { title, cancel: i18n.t('common:actions.cancel') };
     return runWithoutLocking(() => device.unlock.requestUnlock(labels));
   }
 
@@ -98,9 +94,9 @@ export function createLock(device: Device, store: Store, auth: Auth) {
   }
 
   /** Deletes the PIN once its owner has also passed the phone's lock. */
-  async function replacePin(labels: PromptLabels): Promise<UnlockResult> {
+  async function replacePin(): Promise<UnlockResult> {
     const result = (await canReplacePin())
-      ? await promptDeviceLock(labels)
+      ? await promptDeviceLock()
       : 'failed';
     if (result === 'unlocked' && (await canReplacePin())) {
       await device.keystore.deleteSecret('pin').catch(throwKeystoreError);
@@ -108,8 +104,8 @@ export function createLock(device: Device, store: Store, auth: Auth) {
     return result;
   }
 
-  async function unlockWithDevice(labels: PromptLabels): Promise<UnlockResult> {
-    const result = await promptDeviceLock(labels);
+  async function unlockWithDevice(): Promise<UnlockResult> {
+    const result = await promptDeviceLock();
     if (result === 'unlocked') {
       store.dispatch(unlocked());
     }

@@ -6,7 +6,6 @@ import {
 import { mediaSchema } from '@muster/domain/media/schemas';
 import { onboardingInputSchema } from '@muster/domain/onboarding/form-schema';
 import { z } from 'zod';
-import type { Files } from '../../device/files';
 import { importAttachment } from '../media/attachments';
 import { createSessionValue } from '../storage/session-value';
 import type { Services } from '../types';
@@ -48,23 +47,19 @@ const EARLIER_FORMATS: Record<string, z.ZodType<Draft[]>> = {
 };
 
 /** Version 1.0 kept it in the cache directory, which ends with the session. */
-async function relocateAttachment(files: Files, attachment: Attachment) {
-  if (attachment.location === 'phone') {
-    const source = { ...attachment, uri: files.getUri(attachment.path) };
-    attachment.path = (await importAttachment(files, source)).path;
+async function relocateFile({ device }: Services, file: Attachment) {
+  if (file.location === 'phone') {
+    const source = { ...file, uri: device.files.getUri(file.path) };
+    file.path = (await importAttachment(device.files, source)).path;
   }
 }
 
 export async function upgradeDrafts(services: Services): Promise<void> {
-  const { files } = services.device;
   for (const [key, schema] of Object.entries(EARLIER_FORMATS)) {
     const stored = createSessionValue(services, key, schema);
     const drafts = stored.read() ?? [];
-    await Promise.allSettled(
-      drafts
-        .flatMap(listAttachments)
-        .map(file => relocateAttachment(files, file)),
-    );
+    const files = drafts.flatMap(listAttachments);
+    await Promise.allSettled(files.map(file => relocateFile(services, file)));
     if (drafts.map(services.drafts.saveDraft).every(isDurable => isDurable)) {
       stored.remove();
     }

@@ -1,9 +1,6 @@
 import type { Page } from '@muster/domain/api/pagination';
-import { notificationEndpoints } from '@muster/domain/notifications/endpoints';
 import type { Notification } from '@muster/domain/notifications/schemas';
-import { noop } from '@tanstack/query-core';
 import type { Services } from '../types';
-import { sendWrite } from '../writes/send-write';
 import {
   ANNOUNCEMENT_SOURCE,
   buildRecentNotificationsQuery,
@@ -15,7 +12,7 @@ export function clearNotifications(
   services: Services,
   isMatch: (notification: Notification) => boolean,
 ): void {
-  const { device, queryClient } = services;
+  const { device, queryClient, readMarks } = services;
   const { queryKey } = buildRecentNotificationsQuery(services);
   const page = queryClient.getQueryData<Page<Notification>>(queryKey);
   const unreadItems = page?.items.filter(({ read }) => !read) ?? [];
@@ -35,10 +32,7 @@ export function clearNotifications(
       NOTIFICATION_SOURCE.summaryType,
     );
   }
-  // After a failure they are refetched as unread, so the next call sends them again.
-  sendWrite(services, notificationEndpoints.markSelectedRead, {
-    body: { ids },
-  }).catch(noop);
+  ids.forEach(id => readMarks.addMark({ entity: 'single_notification', id }));
 }
 
 /** Takes announcements that have been read out of the tray, with their summary. */

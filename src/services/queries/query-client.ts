@@ -1,17 +1,15 @@
 import { MINUTE_MS } from '@muster/domain/time/calendar';
 import { QueryClient } from '@tanstack/query-core';
 import type { Network } from '../../device/network';
-import { ApiError, chooseRetryDelayMs } from '../http/api-error';
+import { getErrorCode } from '../../utils/error-code';
+import { chooseRetryDelayMs, hasStatus } from '../http/api-error';
 
 const STALE_TIME_MS = MINUTE_MS;
 const DEFAULT_RETRY_DELAY_MS = 1000;
 const MUTATION_GC_TIME_MS = 1000;
 
 function isRetryable(error: Error): boolean {
-  return (
-    error instanceof ApiError &&
-    (error.code === 'network_unreachable' || error.status === 503)
-  );
+  return getErrorCode(error) === 'network_unreachable' || hasStatus(error, 503);
 }
 
 export function createQueryClient(network: Network): QueryClient {

@@ -16,6 +16,7 @@ import { getRecordAddress, sendWrite } from './send-write';
 const ENDPOINTS = {
   announcement: announcementEndpoints.markRead,
   notification: notificationEndpoints.markRead,
+  single_notification: notificationEndpoints.markSelectedRead,
   plan_change: scheduleEndpoints.markChangesSeen,
   task: taskEndpoints.markRead,
   ticket: ticketEndpoints.markRead,
@@ -47,8 +48,9 @@ export function createReadMarks(services: BaseServices) {
 
   async function sendMark(mark: ReadMark): Promise<void> {
     const { entity, id, ...query } = mark;
-    const input = { params: { id }, query };
-    await sendWrite(services, ENDPOINTS[entity], input).catch(
+    const endpoint = ENDPOINTS[entity];
+    const body = 'body' in endpoint ? { ids: [id] } : undefined;
+    await sendWrite(services, endpoint, { params: { id }, query, body }).catch(
       error => hasStatus(error, 403, 404) || Promise.reject(error),
     );
     stored.write(listOtherMarks(mark));
@@ -62,9 +64,8 @@ export function createReadMarks(services: BaseServices) {
 
   return {
     addMark(mark: ReadMark): void {
-      const address = getRecordAddress(ENDPOINTS[mark.entity], {
-        params: mark,
-      });
+      const endpoint = ENDPOINTS[mark.entity];
+      const address = getRecordAddress(endpoint, { params: mark });
       updateCachedRecord(services.queries.client, address, READ_FIELDS);
       stored.write([...listOtherMarks(mark), mark]);
       void loop.flush();

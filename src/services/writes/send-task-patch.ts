@@ -1,5 +1,5 @@
 import { taskEndpoints } from '@muster/domain/tasks/endpoints';
-import type { Task, TaskState } from '@muster/domain/tasks/schemas';
+import type { Task, TaskStatePatch } from '@muster/domain/tasks/schemas';
 import { hasStatus } from '../http/api-error';
 import type { BaseServices } from '../types';
 import { sendWrite } from './send-write';
@@ -13,7 +13,7 @@ const { getTask, updateTask } = taskEndpoints;
 export function sendTaskPatch(
   services: BaseServices,
   task: Task,
-  body: Partial<TaskState>,
+  body: TaskStatePatch,
 ) {
   const { http, queries } = services;
   const params = { id: task.id };

@@ -1,5 +1,5 @@
 import { hasValues } from '@muster/domain/api/changed-values';
-import { countLaterReplies } from '@muster/domain/messages/read-position';
+import { countLaterReplies } from '@muster/domain/messages/later-replies';
 import type {
   NewTask,
   Task,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { findCategory } from '@muster/domain/company/categories';
-import { countLaterReplies } from '@muster/domain/messages/read-position';
+import { countLaterReplies } from '@muster/domain/messages/later-replies';
 import type {
   NewTicket,
   Ticket,
