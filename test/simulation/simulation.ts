@@ -2,7 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { sumBy } from '@muster/domain/collections/sum-by';
 import { MINUTE_MS } from '@muster/domain/time/calendar';
 import {
-  getLatestCursor,
+  getCursorRange,
   sequencePendingChanges,
 } from '../../server/src/features/changes/queries';
 import { createTestCompany } from '../../server/test/support/test-company';
@@ -112,7 +112,7 @@ export async function runSimulation({
       await phone.signIn();
     }
     await sequencePendingChanges(context.db);
-    const startCursor = await getLatestCursor(context.db);
+    const startCursor = String((await getCursorRange(context.db)).latest);
 
     participants.forEach(({ phone }) => phone.enableFaults());
     for (let index = 0; index < roundCount; index++) {

@@ -164,5 +164,3 @@ export const leaveDecisionSchema = z.object({
   status: leaveStatusSchema.extract(['approved', 'rejected']),
   reviewer_note: reviewerNoteSchema.nullish(),
 });
-
-export type LeaveDecision = z.infer<typeof leaveDecisionSchema>;

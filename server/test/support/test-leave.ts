@@ -1,6 +1,5 @@
 import type { LeaveBalance } from '@muster/domain/leave/balance-schemas';
 import type {
-  LeaveDecision,
   LeaveRequest,
   NewLeaveRequest,
 } from '@muster/domain/leave/schemas';
@@ -71,7 +70,7 @@ export async function createLeaveFixture(
 
   function sendDecision(
     id: string,
-    status: LeaveDecision['status'],
+    status: 'approved' | 'rejected',
     reviewerNote?: string,
   ) {
     const body = { status, reviewer_note: reviewerNote };

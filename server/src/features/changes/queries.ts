@@ -57,7 +57,3 @@ export function getCursorRange(db: Database) {
     'get_cursor_range',
   );
 }
-
-export async function getLatestCursor(db: Database): Promise<string> {
-  return String((await getCursorRange(db)).latest);
-}
