@@ -335,6 +335,27 @@ describe('imports', () => {
     assert.match(stdout, /row 3, column "Date"/);
   });
 
+  const UNCLEAR_CSV = 'Date,Name,Through\n01/05/2027,Fair,02/05/2027\n';
+
+  test('a terminal is asked each question until it gives a valid answer', async () => {
+    const cli = await createImportFixture(UNCLEAR_CSV);
+    cli.typedLines.push('99', '1', '1');
+    assert.match(
+      await cli.readText('import', 'holidays', 'holidays.csv'),
+      / 2 new/,
+    );
+  });
+
+  test('without a terminal, a question names the option that answers it', async () => {
+    const cli = await createImportFixture(UNCLEAR_CSV);
+    const { stdout } = await cli.runCommand(
+      'import',
+      'holidays',
+      'holidays.csv',
+    );
+    assert.match(stdout, /columns option to "Through=end_date"/);
+  });
+
   test('errors that differ only in their value are abridged', async () => {
     const rows = Array.from(
       { length: 50 },

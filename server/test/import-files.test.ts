@@ -100,7 +100,7 @@ describe('CSV', () => {
     ]);
   });
 
-  test('an unclosed quote in a file of several chunks is an error at its row', async () => {
+  test('an unclosed quote in a long file is an error at its row', async () => {
     const file = `date,name\n2027-01-01,"New Year\n${'a,b\n'.repeat(200_000)}`;
     assertIssues(await company.listErrors('holidays', file), [
       [2, null, /quote/],
@@ -138,7 +138,7 @@ describe('CSV', () => {
     ]);
   });
 
-  test('a file of several chunks and batches loses no row', async () => {
+  test('a file of several batches loses no row', async () => {
     const rows = Array.from(
       { length: 2500 },
       (_item, index) =>
@@ -284,10 +284,10 @@ describe('XLSX', () => {
     assert.deepEqual(report.ignored_columns, ['Name', 'Phone']);
   });
 
-  test('sheets that fit equally well are an error', async () => {
+  test('sheets that fit equally well raise a question', async () => {
     assertIssues(
       await company.listErrors('holidays', await createTwoSheetWorkbook()),
-      [[null, null, /"Sheet1", "Depot" fit equally well/]],
+      [[null, null, /sheet option to "Sheet1" or "Depot"/]],
     );
   });
 
@@ -341,6 +341,7 @@ describe('XLSX', () => {
     );
     assertIssues(await company.listErrors('payslips', workbook), [
       [2, 'amount', /merged/],
+      [3, 'amount', /merged/],
     ]);
   });
 
@@ -359,13 +360,17 @@ describe('XLSX', () => {
     ]);
   });
 
-  test('character references above U+FFFF are read', async () => {
+  test('character references above U+FFFF are refused, not truncated', async () => {
     const workbook = editWorkbookPart(
       await createWorkbook(HOLIDAY_ROWS),
       'xl/sharedStrings.xml',
       xml => xml.replace('Republic Day', '&#129684; &#x20BB7; &#21513;'),
     );
-    assert.deepEqual(await importHolidayNames(workbook), ['🪔 𠮷 吉']);
+    assertError(
+      await company.uploadFile('holidays', workbook),
+      415,
+      'unsupported_media_type',
+    );
   });
 
   test("a formula's long decimals round half-up for each line", async () => {
@@ -390,6 +395,62 @@ describe('XLSX', () => {
   });
 });
 
+describe('iCalendar', () => {
+  const buildCalendar = (...events: string[]) =>
+    [
+      'BEGIN:VCALENDAR',
+      ...events.map(event => `BEGIN:VEVENT|${event}|END:VEVENT`),
+      'END:VCALENDAR',
+    ]
+      .join('|')
+      .replaceAll('|', '\r\n');
+  const FAIR = 'UID:1|SUMMARY:Fair|DTSTART;VALUE=DATE:20270809';
+
+  const cases: [description: string, events: string[], dates: string[]][] = [
+    ['without an end lasts one day', [FAIR], ['2027-08-09']],
+    [
+      'excludes its end date',
+      [`${FAIR}|DTEND;VALUE=DATE:20270811`],
+      ['2027-08-09', '2027-08-10'],
+    ],
+    [
+      'that repeats gives this year and the next',
+      [
+        'SUMMARY:Fair|DTSTART;VALUE=DATE:19700525|RRULE:FREQ=YEARLY;BYMONTH=5;BYDAY=-1MO',
+      ],
+      ['2027-05-31', '2028-05-29'],
+    ],
+    [
+      'that was moved in one year has its new date',
+      [
+        `${FAIR}|RRULE:FREQ=YEARLY`,
+        'UID:1|SUMMARY:Fair|RECURRENCE-ID;VALUE=DATE:20280809|DTSTART;VALUE=DATE:20280811',
+      ],
+      ['2027-08-09', '2028-08-11'],
+    ],
+    [
+      'that was cancelled is left out',
+      [FAIR, 'SUMMARY:Other|DTSTART;VALUE=DATE:20270901|STATUS:CANCELLED'],
+      ['2027-08-09'],
+    ],
+  ];
+  for (const [description, events, dates] of cases) {
+    test(`an event ${description}`, async () => {
+      await company.importFile('holidays', buildCalendar(...events));
+      assert.deepEqual(await company.listStored('holidays', ['date']), dates);
+    });
+  }
+
+  test('an event of a few hours is not taken for a whole day', async () => {
+    const calendar = buildCalendar(
+      'SUMMARY:Party|DTSTART:20271224T140000|DTEND:20271224T180000',
+    );
+    assertIssues(await company.listErrors('holidays', calendar), [
+      [1, 'Event time', /14:00/],
+    ]);
+  });
+});
+
 describe('refused files', () => {
   const createOtherWorkbook = (bookType: 'xls' | 'ods'): Buffer =>
     write(utils.book_new(utils.aoa_to_sheet(HOLIDAY_ROWS)), {
@@ -401,6 +462,7 @@ describe('refused files', () => {
     'an old .xls workbook': () => createOtherWorkbook('xls'),
     'an OpenDocument spreadsheet': () => createOtherWorkbook('ods'),
     'a photo': createJpeg,
+    'a damaged calendar': () => 'BEGIN:VCALENDAR\nBEGIN:VEVENT',
     'a PDF': () => '%PDF-1.7\ndate,name',
     'a ZIP archive of CSV files': () =>
       Buffer.from(zipSync({ 'holidays.csv': readSample('holidays') })),

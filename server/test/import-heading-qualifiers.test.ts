@@ -4,8 +4,8 @@ import { stripFormatHint } from '../src/features/imports/sheet/heading-qualifier
 import { parseLines } from './support/import-sheets';
 
 function listIgnoredColumns(...lines: string[]): string[] {
-  const { log, summary } = parseLines('employees', lines);
-  assert.deepEqual(log.errors, []);
+  const { issues, summary } = parseLines('employees', lines);
+  assert.deepEqual(issues.errors, []);
   return summary.ignored_columns;
 }
 
@@ -28,8 +28,8 @@ for (const hint of [
 test('a column whose bracket changes its meaning is ignored', () => {
   assert.deepEqual(
     listIgnoredColumns(
-      'Code|Name (Nominee)|Email (Manager)|Account No (Old)',
-      '007|Test Nominee|manager@example.com|0012345678',
+      'Email|Name (Nominee)|Email (Manager)|Account No (Old)',
+      'e007@example.com|Test Nominee|manager@example.com|0012345678',
     ),
     ['Name (Nominee)', 'Email (Manager)', 'Account No (Old)'],
   );
@@ -39,7 +39,7 @@ test("the columns under another person's group heading are ignored", () => {
   assert.deepEqual(
     listIgnoredColumns(
       'Employee||Emergency contact||Bank',
-      'Code|First Name|Name|Phone|IFSC',
+      'Code|Full Name|Name|Phone|IFSC',
       '007|Test|Test Contact|9800000999|TEST0000001',
     ),
     ['Name', 'Phone'],

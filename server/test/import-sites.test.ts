@@ -118,7 +118,7 @@ describe("a holiday list's site column", () => {
   });
 
   it('reports a date that stays a holiday of the whole company', () => {
-    const { log } = parseLines(
+    const { issues } = parseLines(
       'holidays',
       ['date|name|site', '2027-02-12|Fair|Depot'],
       {
@@ -126,7 +126,7 @@ describe("a holiday list's site column", () => {
       },
     );
     assert.match(
-      log.notices[0]?.message ?? '',
+      issues.notices[0]?.message ?? '',
       /already a holiday at every site/,
     );
   });

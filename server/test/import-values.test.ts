@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { createAmountParser } from '../src/features/imports/values/amounts';
-import { createDateParser } from '../src/features/imports/values/date-order';
+import {
+  createAmountParser,
+  toAmount,
+} from '../src/features/imports/values/amounts';
+import type { Cell } from '../src/features/imports/sheet/cells';
+import { createDateParser } from '../src/features/imports/values/dates';
 import { createMonthParser } from '../src/features/imports/values/months';
 import { parseShift } from '../src/features/imports/values/shifts';
 import { parseIdentifier } from '../src/features/imports/values/text';
@@ -12,8 +16,11 @@ function parseDate(text: string, ...otherTexts: string[]) {
   return createDateParser([text, ...otherTexts], OPTIONS)(text);
 }
 
-function parseAmount(text: string, ...otherTexts: string[]) {
-  return createAmountParser([text, ...otherTexts], 'INR')(text)?.amount;
+function parseAmount(cell: Cell, ...otherTexts: string[]) {
+  return toAmount(
+    createAmountParser([cell, ...otherTexts], 'INR')(cell),
+    'INR',
+  );
 }
 
 describe('dates', () => {
@@ -96,7 +103,7 @@ describe('months', () => {
   test('two numbers of two digits are refused', () => {
     assert.throws(
       () => createMonthParser(['11/12'], OPTIONS)('11/12'),
-      /not a month/,
+      /not a whole month/,
     );
   });
 });
@@ -145,26 +152,26 @@ describe('amounts', () => {
 
   test("a number cell's binary error does not change the rounding", () => {
     const cell = { value: 1.005 - Number.EPSILON, text: '1.01' };
-    assert.equal(createAmountParser([cell], 'INR')(cell)?.amount, '1.01');
+    assert.equal(parseAmount(cell), '1.01');
   });
 
   for (const text of ['$100.00', '100.00 USD']) {
     test(`a number cell that shows ${text} is refused`, () => {
       const cell = { value: 100, text };
-      assert.throws(() => createAmountParser([cell], 'INR')(cell), /in INR/);
+      assert.throws(() => parseAmount(cell), /in INR/);
     });
   }
 
   for (const text of ['₹100.00', 'INR 100', '100.00 Dr']) {
     test(`a number cell that shows ${text} is 100.00`, () => {
       const cell = { value: 100, text };
-      assert.equal(createAmountParser([cell], 'INR')(cell)?.amount, '100.00');
+      assert.equal(parseAmount(cell), '100.00');
     });
   }
 
   test('a currency with three decimals keeps them', () => {
     assert.equal(
-      createAmountParser(['350.125'], 'KWD')('350.125')?.amount,
+      toAmount(createAmountParser(['350.125'], 'KWD')('350.125'), 'KWD'),
       '350.125',
     );
   });

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, beforeEach, test } from 'node:test';
+import { after, beforeEach, describe, test } from 'node:test';
 import { importSpreadsheet } from '../src/features/imports/service';
 import { assertError } from './support/assert-error';
 import { readSample } from './support/spreadsheets';
@@ -180,6 +180,82 @@ test('a malformed definition of shifts is refused', async () => {
     400,
     'invalid_request',
   );
+});
+
+describe('an answer about a column', () => {
+  const ANSWER = '?columns=Hired=joined_on';
+  const buildFile = (code: string) => `code,Hired\n${code},2022-03-21`;
+  async function assertAsked(importer: ImportCompany): Promise<void> {
+    assertIssues(await importer.listErrors('employees', buildFile('N2')), [
+      [1, 'Hired', /"Hired=joined_on"/],
+    ]);
+  }
+
+  test('is remembered for the next file', async () => {
+    await company.importFile('employees', buildFile('N1'), ANSWER);
+    await company.importFile('employees', buildFile('N2'));
+    const employees = await company.listStored('employees', [
+      'code',
+      'joined_on',
+    ]);
+    assert.equal(employees.at(-1), 'N2 | 2022-03-21');
+  });
+
+  test('is not remembered from a dry run', async () => {
+    await company.importFile(
+      'employees',
+      buildFile('N1'),
+      `${ANSWER}&dry_run=true`,
+    );
+    await assertAsked(company);
+  });
+
+  test('does not apply to another company', async () => {
+    await company.importFile('employees', buildFile('N1'), ANSWER);
+    await assertAsked(await createImportCompany(server));
+  });
+
+  test('is withdrawn by "auto"', async () => {
+    await company.importFile('employees', buildFile('N1'), ANSWER);
+    await company.importFile(
+      'employees',
+      'code,Hired\nN1,',
+      '?columns=Hired=auto',
+    );
+    await assertAsked(company);
+  });
+
+  test('is refused when it is malformed', async () => {
+    assertError(
+      await company.uploadFile('employees', buildFile('N1'), '?columns=Hired'),
+      400,
+      'invalid_request',
+    );
+  });
+});
+
+test('a conflict in a later batch undoes the earlier batches', async () => {
+  const { email } = await (await server.createCompany()).addEmployee();
+  const emails = Array.from(
+    { length: 1000 },
+    (_item, index) => `batch${index}@example.com`,
+  );
+  await company.listErrors('employees', ['email', ...emails, email].join('\n'));
+
+  assert.deepEqual(await company.listStored('employees', ['code']), [
+    '007',
+    '012',
+  ]);
+});
+
+test('a blank entitlement keeps the stored one', async () => {
+  await company.importFile('leave-balances', readSample('leave-balances'));
+  const report = await company.importFile(
+    'leave-balances',
+    'employee,year,type,entitled_days,used_days\n007,2027,Casual,,1.5',
+  );
+
+  assert.equal(report.unchanged, 1);
 });
 
 test('a roster without time columns keeps the stored times', async () => {

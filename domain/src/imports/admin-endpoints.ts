@@ -3,18 +3,15 @@ import { defineAdminEndpoint } from '../api/endpoint';
 import { spreadsheetFormatSchema } from '../exports/schemas';
 import { MAX_IMPORT_BYTES } from './limits';
 import {
-  dateOrderSchema,
-  existingModeSchema,
   importKindSchema,
   importReportSchema,
+  readOptionsSchema,
 } from './schemas';
 
 export const SPREADSHEET_MIME_TYPES = {
   csv: 'text/csv',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
-
-const MAX_LEGEND_LENGTH = 4000;
 
 const kindParamsSchema = z.object({ kind: importKindSchema });
 
@@ -23,15 +20,12 @@ export const importAdminEndpoints = {
     method: 'POST',
     path: '/admin/imports/:kind',
     summary:
-      'Import a CSV or XLSX file; with errors, a 422 holds the report in its details',
+      'Import a CSV, XLSX or ICS file; with errors, a 422 holds the report in its details',
     params: kindParamsSchema,
     // Strict, so that a misspelt `dry_run` cannot store anything.
     query: z.strictObject({
       dry_run: z.stringbool().default(false),
-      date_order: dateOrderSchema.optional(),
-      existing: existingModeSchema.optional(),
-      sheet: z.string().optional(),
-      shifts: z.string().max(MAX_LEGEND_LENGTH).optional(),
+      ...readOptionsSchema.shape,
     }),
     upload: { maxBytes: MAX_IMPORT_BYTES },
     response: importReportSchema,

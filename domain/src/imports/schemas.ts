@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+const MAX_OPTION_LENGTH = 4000;
+
 export const importKindSchema = z.enum([
   'employees',
   'roster',
@@ -10,14 +12,25 @@ export const importKindSchema = z.enum([
 
 export type ImportKind = z.infer<typeof importKindSchema>;
 
-export const dateOrderSchema = z.enum(['dmy', 'mdy']);
+/** What the operator says about a file, where the file itself is ambiguous. */
+export const readOptionsSchema = z.object({
+  blank: z.enum(['keep', 'week_off']).optional(),
+  columns: z.string().max(MAX_OPTION_LENGTH).optional(),
+  date_order: z.enum(['dmy', 'mdy']).optional(),
+  existing: z.enum(['replace', 'add']).optional(),
+  sheet: z.string().optional(),
+  shifts: z.string().max(MAX_OPTION_LENGTH).optional(),
+});
 
-export type DateOrder = z.infer<typeof dateOrderSchema>;
+export type ReadOptions = z.infer<typeof readOptionsSchema>;
 
-/** What an import does to a published payslip that it would change. */
-export const existingModeSchema = z.enum(['replace', 'add']);
+const importQuestionSchema = z.object({
+  option: readOptionsSchema.keyof(),
+  /** The values of `option` that answer the question. */
+  choices: z.array(z.string()),
+});
 
-export type ExistingMode = z.infer<typeof existingModeSchema>;
+export type ImportQuestion = z.infer<typeof importQuestionSchema>;
 
 const importIssueSchema = z.object({
   /** As a spreadsheet numbers it. Null for an issue of the whole file. */
@@ -25,6 +38,9 @@ const importIssueSchema = z.object({
   /** The heading as the file spells it. Null for an issue of a whole row. */
   column: z.string().nullable(),
   message: z.string(),
+  /** A notice's further rows, to which the same message applies. */
+  other_rows: z.array(z.number().int()).optional(),
+  question: importQuestionSchema.optional(),
 });
 
 export type ImportIssue = z.infer<typeof importIssueSchema>;

@@ -8,8 +8,14 @@ const MAX_SIMILAR_COUNT = 20;
 
 const QUOTED_VALUE = /".*"/;
 
-function formatIssue({ row, column, message }: ImportIssue): string {
-  const location = [row && `row ${row}`, column && `column "${column}"`]
+function formatIssue({
+  row,
+  other_rows,
+  column,
+  message,
+}: ImportIssue): string {
+  const rows = other_rows ? `${row} and ${other_rows.length} more` : row;
+  const location = [rows && `row ${rows}`, column && `column "${column}"`]
     .filter(Boolean)
     .join(', ');
   return location ? `${location}: ${message}` : message;

@@ -19,6 +19,8 @@ export interface Host extends OutputStreams {
   environment: NodeJS.ProcessEnv;
   workingDirectory: string;
   clock?: Clock;
+  /** Asks the operator. Undefined unless the command runs at a terminal. */
+  readLine?(prompt: string): Promise<string>;
 }
 
 /** The first two arguments of every admin service. */
@@ -27,7 +29,7 @@ export interface CompanySession {
   actor: AdminActor;
 }
 
-export interface Runtime extends Output {
+export interface Runtime extends Output, Pick<Host, 'readLine'> {
   /** The actor that the audit log shows. */
   operatorName: string;
   resolvePath(path: string): string;
@@ -57,6 +59,7 @@ export function createRuntime(
   return {
     ...createOutput(host, () => getGlobalOptions().json ?? false),
     operatorName,
+    readLine: host.readLine,
     openContext,
     resolvePath: path => resolve(host.workingDirectory, path),
 

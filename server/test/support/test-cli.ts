@@ -14,6 +14,9 @@ export async function createTestCli(
     join(server.environment.MEDIA_DIR, 'operator-'),
   );
   const companyArgs = company ? ['--company', company.id] : [];
+  /** What the operator will type. While it is empty, there is no terminal. */
+  const typedLines: string[] = [];
+  const readLine = async () => typedLines.shift() ?? '';
 
   async function runCommand(...args: string[]) {
     const output = { stdout: '', stderr: '' };
@@ -21,6 +24,7 @@ export async function createTestCli(
       environment: { ...server.environment, USER: 'operator', ...environment },
       workingDirectory,
       clock: server.clock,
+      readLine: typedLines.length > 0 ? readLine : undefined,
       stdout: { write: text => (output.stdout += text) },
       stderr: { write: text => (output.stderr += text) },
     });
@@ -36,6 +40,7 @@ export async function createTestCli(
 
   return {
     workingDirectory,
+    typedLines,
     runCommand,
     readText,
     readJson: async (...args: string[]) =>

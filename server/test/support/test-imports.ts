@@ -56,6 +56,7 @@ export async function createImportCompany(server: TestServer) {
 
   return {
     ...company,
+    depot,
     leaveType,
     uploadFile,
     listStored,
@@ -72,7 +73,11 @@ export async function createImportCompany(server: TestServer) {
   };
 }
 
-function formatLine({ kind, label, amount }: Record<string, string>): string {
+export function formatLine({
+  kind,
+  label,
+  amount,
+}: Record<string, string>): string {
   return `${label} ${kind === 'earning' ? '+' : '-'}${amount}`;
 }
 

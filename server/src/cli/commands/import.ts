@@ -2,45 +2,28 @@ import { createReadStream, existsSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { MAX_IMPORT_BYTES } from '@muster/domain/imports/limits';
 import {
-  dateOrderSchema,
-  existingModeSchema,
   importKindSchema,
   importReportSchema,
-  type DateOrder,
-  type ExistingMode,
+  readOptionsSchema,
   type ImportKind,
   type ImportReport,
+  type ReadOptions,
 } from '@muster/domain/imports/schemas';
-import { namedShiftsSchema } from '../../features/imports/values/named-shifts';
-import type { NamedShifts } from '../../features/imports/values/shifts';
-import {
-  Argument,
-  InvalidArgumentError,
-  Option,
-  type Command,
-} from 'commander';
+import { Argument, Option, type Command } from 'commander';
 import { ServiceError } from '../../core/errors';
 import { CommandError, getErrorMessage } from '../command-error';
 import { formatExamples, formatFields } from '../format';
+import { askFirstQuestion } from '../import-questions';
 import { formatImportReport } from '../import-report';
 import { getSpreadsheetFormat, writeOutputFile } from '../output-file';
 import type { Runtime } from '../runtime';
 
-interface ImportOptions {
+interface ImportOptions extends Omit<ReadOptions, 'date_order'> {
   dryRun?: boolean;
-  dateOrder?: DateOrder;
-  existing?: ExistingMode;
-  sheet?: string;
-  shifts?: NamedShifts;
+  dateOrder?: ReadOptions['date_order'];
 }
 
-function parseShiftsOption(text: string): NamedShifts {
-  const { data, error } = namedShiftsSchema.safeParse(text);
-  if (error) {
-    throw new InvalidArgumentError(error.issues[0]?.message ?? '');
-  }
-  return data;
-}
+const { shape } = readOptionsSchema;
 
 /** Reads at most one byte past the limit, which is enough for the import to refuse the file. */
 function readImportFile(path: string): Promise<Buffer> {
@@ -71,29 +54,38 @@ export function addImportCommands(program: Command, runtime: Runtime): void {
     .command('import')
     .description('import a spreadsheet, entirely or not at all')
     .addArgument(kindArgument)
-    .argument('<file>', 'a CSV or XLSX file')
+    .argument('<file>', 'a CSV or XLSX file, or an ICS file of holidays')
     .option('--dry-run', 'check the file, and save nothing')
     .addOption(
       new Option('--date-order <order>', 'how to read 03/04/2027').choices(
-        dateOrderSchema.options,
+        shape.date_order.unwrap().options,
       ),
     )
     .addOption(
       new Option(
         '--existing <mode>',
         'what to do to a published payslip that differs',
-      ).choices(existingModeSchema.options),
+      ).choices(shape.existing.unwrap().options),
+    )
+    .addOption(
+      new Option(
+        '--blank <meaning>',
+        "what a roster grid's blank cell means",
+      ).choices(shape.blank.unwrap().options),
+    )
+    .option(
+      '--columns <answers>',
+      'what columns hold, as Heading=field or Heading=ignore; remembered',
+      (answers: string, earlier?: string) =>
+        earlier ? `${earlier},${answers}` : answers,
     )
     .option('--sheet <name>', "which of a workbook's sheets to read")
-    .option(
-      '--shifts <definitions>',
-      "what a roster's shift names mean",
-      parseShiftsOption,
-    )
+    .option('--shifts <definitions>', "what a roster's shift names mean")
     .addHelpText(
       'after',
       formatExamples(
         'import employees staff.xlsx --dry-run',
+        'import employees staff.xlsx --columns "Hired=joined_on, Review=ignore"',
         'import payslips bonus.xlsx --existing add',
         'import roster february.csv --date-order dmy',
         'import roster march.xlsx --shifts "G=09:00-18:00, N=22:00-06:00, R=WO"',
@@ -103,28 +95,31 @@ export function addImportCommands(program: Command, runtime: Runtime): void {
       async (
         kind: ImportKind,
         fileName: string,
-        { dryRun, dateOrder, existing, sheet, shifts }: ImportOptions,
+        { dryRun, dateOrder, ...otherOptions }: ImportOptions,
       ) => {
         const file = await readImportFile(runtime.resolvePath(fileName));
         const { context, actor } = await runtime.openCompany();
         const { importSpreadsheet } =
           await import('../../features/imports/service');
         runtime.printMessage(`Reading ${fileName}…`);
-        const report = await importSpreadsheet(context, actor, {
-          kind,
-          file,
-          readOptions: {
-            dateOrder,
-            existing,
-            sheetName: sheet,
-            namedShifts: shifts,
-          },
-          isDryRun: dryRun,
-          onProgress: (count, totalCount) =>
-            runtime.printProgress(
-              `Processed ${count} of ${totalCount} records…`,
-            ),
-        }).catch(extractReport);
+        let report: ImportReport;
+        let readOptions: ReadOptions | undefined = {
+          ...otherOptions,
+          date_order: dateOrder,
+        };
+        do {
+          report = await importSpreadsheet(context, actor, {
+            kind,
+            file,
+            readOptions,
+            isDryRun: dryRun,
+            onProgress: (count, totalCount) =>
+              runtime.printProgress(
+                `Processed ${count} of ${totalCount} records…`,
+              ),
+          }).catch(extractReport);
+          readOptions = await askFirstQuestion(runtime, report, readOptions);
+        } while (readOptions);
         runtime.printResult(report, formatImportReport(report));
         if (report.error_count > 0) {
           throw new CommandError(

@@ -1,164 +1,109 @@
-import type { LeaveBalanceInput } from '@muster/domain/leave/balance-schemas';
-import type { NewHoliday, NewShift } from '@muster/domain/schedule/schemas';
-import type {
-  ImportContext,
-  ImportDefinition,
-  SheetForm,
-} from './kinds/definition';
-import { employeeImport, type ImportedEmployee } from './kinds/employees';
-import { holidayImport } from './kinds/holidays';
-import { leaveBalanceImport } from './kinds/leave-balances';
-import type { ImportedPayslip } from './kinds/payslip-rows';
-import { payslipImport } from './kinds/payslips';
-import { rosterImport } from './kinds/roster';
-import { checkUnreadColumns } from './kinds/unread-columns';
-import { MAX_ISSUE_COUNT } from '@muster/domain/imports/limits';
-import type { ImportKind, ImportReport } from '@muster/domain/imports/schemas';
-import { selectHeader } from './select-header';
-import { getColumnName, getText, quoteCell, type Sheet } from './sheet/cells';
-import { checkRequiredColumns } from './sheet/field-columns';
+import type { ImportKind } from '@muster/domain/imports/schemas';
+import type { ImportContext } from './import-context';
+import { readEmployees } from './kinds/employees';
+import { HEADINGS } from './kinds/headings';
+import { readHolidays } from './kinds/holidays';
+import { readLeaveBalances } from './kinds/leave-balances';
+import { readPayslips } from './kinds/payslips';
+import { readRoster } from './kinds/roster';
+import { findDateText } from './kinds/roster-grid';
 import {
-  addError,
-  addNotice,
-  createIssueLog,
-  type IssueLog,
-} from './sheet/issue-log';
-import { Table, TooManyErrorsError } from './sheet/table';
+  createAnswerLookup,
+  listLastingAnswers,
+  reportAnswers,
+} from './sheet/answers';
+import type { Sheet } from './sheet/cells';
+import { findHeader, type Column } from './sheet/header';
+import { IssueLog, StopReadingError } from './sheet/issue-log';
+import { createSynonymLookup } from './sheet/synonyms';
+import { Table } from './sheet/table';
 
-export interface RecordByKind {
-  employees: ImportedEmployee;
-  roster: NewShift;
-  holidays: NewHoliday;
-  'leave-balances': LeaveBalanceInput;
-  payslips: ImportedPayslip;
-}
-
-export interface ParsedImport<Kind extends ImportKind> {
-  /** Complete only if `log` has no errors. */
-  records: RecordByKind[Kind][];
-  log: IssueLog;
-  summary: Pick<
-    ImportReport,
-    'sheet' | 'row_count' | 'ignored_columns' | 'ignored_sheets'
-  >;
-}
-
-const DEFINITIONS: {
-  [Kind in ImportKind]: ImportDefinition<string, RecordByKind[Kind]>;
-} = {
-  employees: employeeImport,
-  roster: rosterImport,
-  holidays: holidayImport,
-  'leave-balances': leaveBalanceImport,
-  payslips: payslipImport,
+const READERS = {
+  employees: readEmployees,
+  roster: readRoster,
+  holidays: readHolidays,
+  'leave-balances': readLeaveBalances,
+  payslips: readPayslips,
 };
 
-const SAMPLE_ROW_COUNT = 2 * MAX_ISSUE_COUNT;
-const MIN_SAMPLED_ROW_COUNT = 5 * SAMPLE_ROW_COUNT;
+export type RecordByKind = {
+  [Kind in ImportKind]: ReturnType<(typeof READERS)[Kind]>[number];
+};
 
-function checkQuotes({ misquotedRowNumber }: Sheet, log: IssueLog): void {
-  if (misquotedRowNumber) {
-    addError(
-      log,
-      { row: { number: misquotedRowNumber } },
-      'A quote (") is not closed properly, so the file cannot be read from this row on.',
-    );
-  }
+type Readers = {
+  [Kind in ImportKind]: (table: Table, sheets: Sheet[]) => RecordByKind[Kind][];
+};
+
+function countFields(columns: Column[]): number {
+  return new Set(columns.flatMap(column => column.field ?? [])).size;
 }
 
-/** Any single-byte encoding decodes as Windows-1252, so only a reader can tell. */
-function reportAssumedEncoding(
-  { assumedEncoding, rows }: Sheet,
-  log: IssueLog,
-): void {
-  if (!assumedEncoding) {
-    return;
-  }
-  for (const row of rows) {
-    const sample = row.cells.find(cell => /\P{ASCII}/u.test(getText(cell)));
-    if (sample) {
-      addNotice(
-        log,
-        { row },
-        `The file is not UTF-8, so it was read as ${assumedEncoding}. If ${quoteCell(sample)} looks wrong, save it as "CSV UTF-8" and import it again.`,
-      );
-      return;
-    }
-  }
+/** Without dates, "Code, From, To" heads a legend and not a roster. */
+function countRosterFields(columns: Column[]): number {
+  const hasDates = columns.some(
+    item => item.field === 'date' || findDateText(item),
+  );
+  return hasDates ? countFields(columns) : 0;
 }
 
-function readRecords<Item>(
-  form: SheetForm<string, Item>,
-  table: Table<string>,
-  context: ImportContext,
-): Item[] {
-  try {
-    return form.readRecords(table, context);
-  } catch (error) {
-    if (!(error instanceof TooManyErrorsError)) {
-      throw error;
-    }
-    addNotice(
-      table.log,
-      {},
-      'There are too many errors, so the rest of the file was not checked.',
-    );
-    return [];
-  }
-}
-
-function parseAllRows<Kind extends ImportKind>(
-  kind: Kind,
+/** Logs an error, and returns undefined, unless exactly one sheet fits best. */
+function selectTable(
+  kind: ImportKind,
   sheets: Sheet[],
   context: ImportContext,
-): ParsedImport<Kind> {
-  const definition = DEFINITIONS[kind];
-  const log = createIssueLog();
-  for (const sheet of sheets) {
-    checkQuotes(sheet, log);
-    reportAssumedEncoding(sheet, log);
-  }
-  const header = selectHeader(
-    sheets,
-    { kind, headings: definition.headings, sheetName: context.sheetName },
-    log,
+  log: IssueLog,
+): Table | undefined {
+  const sheetName = context.sheet?.trim().toLowerCase();
+  const candidates = sheets.filter(({ name, isHidden }) =>
+    sheetName ? name?.trim().toLowerCase() === sheetName : !isHidden,
   );
-  const summary = {
-    sheet: header?.sheet.name ?? null,
-    row_count: 0,
-    ignored_columns: [],
-    ignored_sheets: sheets
-      .filter(sheet => sheet !== header?.sheet)
-      .flatMap(sheet => sheet.name ?? []),
+  const lookup = {
+    findField: createSynonymLookup<string>(HEADINGS[kind]),
+    findAnswer: createAnswerLookup(context),
+    countFields: kind === 'roster' ? countRosterFields : countFields,
   };
-  const emptyResult = { records: [], log, summary };
-  if (!header) {
-    return emptyResult;
-  }
+  const headers = candidates.flatMap(sheet => findHeader(sheet, lookup) ?? []);
+  const maxFieldCount = Math.max(...headers.map(header => header.fieldCount));
+  const best = headers.filter(header => header.fieldCount === maxFieldCount);
 
-  const table = new Table(header, log);
-  const form = definition.selectForm(table);
-  if (!checkRequiredColumns(header, form.requiredFields, log)) {
-    return emptyResult;
+  if (best.length > 1) {
+    const choices = best.flatMap(header => header.sheet.name ?? []);
+    log.addError('Several sheets fit.', {}, { option: 'sheet', choices });
+  } else if (best[0]) {
+    return new Table(best[0], context, log);
+  } else if (sheetName && candidates.length === 0) {
+    const names = sheets.flatMap(({ name }) => (name ? `"${name}"` : []));
+    log.addError(
+      `There is no sheet named "${context.sheet}". The file has ${names.join(', ') || 'no sheets'}.`,
+    );
+  } else {
+    const fields = Object.keys(HEADINGS[kind]).join(', ');
+    log.addError(`The file is empty. Its columns can be: ${fields}.`);
   }
-  if (table.rows.length === 0 && log.error_count === 0) {
-    addError(log, { row: header.row }, 'There are no rows under the headings.');
-    return emptyResult;
+  return undefined;
+}
+
+function readTable<Kind extends ImportKind>(
+  kind: Kind,
+  table: Table,
+  sheets: Sheet[],
+): RecordByKind[Kind][] {
+  const readers: Readers = READERS;
+  try {
+    const records = readers[kind](table, sheets);
+    if (table.rows.length === 0 && table.log.errorCount === 0) {
+      table.addHeaderError(null, 'There are no rows under the headings.');
+    }
+    // Only the employees' store can add to the errors of a file that has some.
+    return table.log.errorCount === 0 || kind === 'employees' ? records : [];
+  } catch (error) {
+    if (error instanceof StopReadingError) {
+      return [];
+    }
+    throw error;
+  } finally {
+    reportAnswers(table);
   }
-  const records = readRecords(form, table, context);
-  // An error can end the reading early, and leave any column unread.
-  if (log.error_count === 0) {
-    checkUnreadColumns(kind, table);
-  }
-  return {
-    records,
-    log,
-    summary: {
-      ...summary,
-      row_count: table.rows.length,
-      ignored_columns: table.listUnreadColumns().map(getColumnName),
-    },
-  };
 }
 
 /** Reads the records of `kind` from the sheet whose headings fit it best. */
@@ -166,18 +111,20 @@ export function parseSheets<Kind extends ImportKind>(
   kind: Kind,
   sheets: Sheet[],
   context: ImportContext,
-): ParsedImport<Kind> {
-  // Inferring date order and notation scans whole columns, which is slow when
-  // every value differs. A long file of junk is refused by its first rows.
-  if (sheets.some(sheet => sheet.rows.length > MIN_SAMPLED_ROW_COUNT)) {
-    const samples = sheets.map(sheet => ({
-      ...sheet,
-      rows: sheet.rows.slice(0, SAMPLE_ROW_COUNT),
-    }));
-    const sampleResult = parseAllRows(kind, samples, context);
-    if (sampleResult.log.error_count >= MAX_ISSUE_COUNT) {
-      return sampleResult;
-    }
-  }
-  return parseAllRows(kind, sheets, context);
+  log = new IssueLog(),
+) {
+  const table = selectTable(kind, sheets, context, log);
+  const otherSheets = sheets.filter(sheet => sheet !== table?.header.sheet);
+  return {
+    records: table ? readTable(kind, table, sheets) : [],
+    issues: log.issues,
+    columns: table?.columns ?? {},
+    answers: table ? listLastingAnswers(table) : [],
+    summary: {
+      sheet: table?.header.sheet.name ?? null,
+      row_count: table?.rows.length ?? 0,
+      ignored_columns: table?.listUnreadColumns().map(({ name }) => name) ?? [],
+      ignored_sheets: otherSheets.flatMap(sheet => sheet.name ?? []),
+    },
+  };
 }

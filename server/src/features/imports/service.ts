@@ -1,27 +1,34 @@
-import type { ReadOptions } from './kinds/definition';
-import { MAX_IMPORT_BYTES, MEGABYTE } from '@muster/domain/imports/limits';
-import type { ImportKind, ImportReport } from '@muster/domain/imports/schemas';
-import { sortByRow } from './sheet/issue-log';
+import { MAX_IMPORT_BYTES } from '@muster/domain/imports/limits';
+import type {
+  ImportIssue,
+  ImportKind,
+  ImportReport,
+  ReadOptions,
+} from '@muster/domain/imports/schemas';
 import { toLocalDate } from '@muster/domain/time/zone';
 import pLimit from 'p-limit';
+import { z } from 'zod';
 import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { ServiceError } from '../../core/errors';
-import {
-  readUploadedFile,
-  type UploadedFile,
-} from '../../core/http/uploaded-file';
+import { readUploadedFile } from '../../core/http/uploaded-file';
+import type { UploadedFile } from '../../core/http/uploaded-file';
+import { parseInput } from '../../core/parse-input';
 import { runLongWrite, type Write } from '../../core/writes/run-write';
 import { deserializeBatch } from './file/batches';
-import { createTooLargeError } from './file/file-errors';
+import { assertWithinLimit } from './file/file-errors';
 import type { ParsedFile } from './file/parse-file';
-import { parseFileInChildProcess } from './file/parser-process';
-import { getCompanyData } from './queries';
+import { parseInChildProcess } from './file/parser-pool';
+import type { RecordByKind } from './parse-sheets';
+import { getCompanyData, upsertAnswer } from './queries';
+import { answersSchema } from './sheet/answers';
+import { IssueLog } from './sheet/issue-log';
 import { RECORD_STORES } from './stores';
+import { namedShiftsSchema } from './values/named-shifts';
 
-export interface ImportRequest {
+interface ImportRequest {
   kind: ImportKind;
-  /** CSV or XLSX, as judged by its bytes. */
+  /** CSV, XLSX or iCalendar, as judged by its bytes. */
   file: UploadedFile;
   isDryRun?: boolean;
   readOptions?: ReadOptions;
@@ -29,27 +36,16 @@ export interface ImportRequest {
   onProgress?(savedCount: number, recordCount: number): void;
 }
 
-type RecordCounts = Pick<ImportReport, 'created' | 'updated' | 'unchanged'>;
-
-const ZERO_COUNTS: RecordCounts = { created: 0, updated: 0, unchanged: 0 };
+const listOptionsSchema = z.object({
+  columns: answersSchema.optional(),
+  shifts: namedShiftsSchema.optional(),
+});
 
 /** All the contexts of a process share one parser. */
 const runExclusively = pLimit(1);
 
-function buildReport(
-  { kind, isDryRun = false }: ImportRequest,
-  { summary, log }: ParsedFile,
-  counts: RecordCounts,
-): ImportReport {
-  return {
-    kind,
-    dry_run: isDryRun,
-    ...counts,
-    ...summary,
-    ...log,
-    errors: sortByRow(log.errors),
-    notices: sortByRow(log.notices),
-  };
+function compareRows(left: ImportIssue, right: ImportIssue): number {
+  return (left.row ?? 0) - (right.row ?? 0);
 }
 
 function createImportError(report: ImportReport): ServiceError {
@@ -57,74 +53,41 @@ function createImportError(report: ImportReport): ServiceError {
   const introduction =
     error_count === 1 ? '1 error' : `${error_count} errors. The first`;
   const location = errors[0]?.row ? `, in row ${errors[0].row}` : '';
-  return new ServiceError(
-    422,
-    'import_invalid',
-    `Nothing was imported: the file has ${introduction}${location}: ${errors[0]?.message}`,
-    { details: report },
-  );
+  const message = `Nothing was imported: the file has ${introduction}${location}: ${errors[0]?.message}`;
+  const details = { ...report, created: 0, updated: 0, unchanged: 0 };
+  return new ServiceError(422, 'import_invalid', message, { details });
 }
 
-async function storeRecords<Kind extends ImportKind>(
+/** Throws if the file or any batch has an error, which rolls the write back. */
+async function storeFile<Kind extends ImportKind>(
   write: Write,
-  { kind, readOptions = {}, onProgress }: ImportRequest & { kind: Kind },
-  { batches, recordCount, log }: ParsedFile,
-): Promise<RecordCounts> {
-  const store: (typeof RECORD_STORES)[Kind] = RECORD_STORES[kind];
+  { kind, isDryRun, readOptions, onProgress }: ImportRequest & { kind: Kind },
+  { batches, recordCount, issues, summary, columns, answers }: ParsedFile,
+): Promise<ImportReport> {
+  const log = new IssueLog(issues);
+  const storeContext = { log, columns, existing: readOptions?.existing };
+  const counts = { created: 0, updated: 0, unchanged: 0 };
+  let savedCount = 0;
+  onProgress?.(savedCount, recordCount);
   for (const batch of batches) {
-    await store.checkRecords?.(
-      write,
-      deserializeBatch<Kind>(batch),
-      log,
-      readOptions,
-    );
-  }
-  if (log.error_count > 0) {
-    return ZERO_COUNTS;
-  }
-
-  const counts = { ...ZERO_COUNTS };
-  onProgress?.(0, recordCount);
-  for (const batch of batches) {
-    const records = deserializeBatch<Kind>(batch);
-    const changes = await store.saveRecords(write, records, log, readOptions);
+    const records = deserializeBatch<RecordByKind[Kind]>(batch);
+    const changes = await RECORD_STORES[kind](write, records, storeContext);
     await write.flushLogs();
     const createdCount = changes.filter(change => change.is_new).length;
     counts.created += createdCount;
     counts.updated += changes.length - createdCount;
     counts.unchanged += records.length - changes.length;
-    onProgress?.(
-      counts.created + counts.updated + counts.unchanged,
-      recordCount,
-    );
+    savedCount += records.length;
+    onProgress?.(savedCount, recordCount);
   }
-  return counts;
-}
+  for (const answer of answers) {
+    await upsertAnswer(write.db, write.actor.companyId, { kind, ...answer });
+  }
 
-async function runImport(
-  context: Context,
-  actor: AdminActor,
-  request: ImportRequest,
-): Promise<ImportReport> {
-  const { kind, file, readOptions, isDryRun } = request;
-  const companyData = await getCompanyData(context.db, actor.companyId);
-  const today = toLocalDate(context.clock.now(), actor.timeZone);
-  // Parsing precedes the transaction, whose idle timeout it could outlast. If
-  // the company's data changes meanwhile, the tables' constraints still hold.
-  const parsedFile = await parseFileInChildProcess(
-    await readUploadedFile(file),
-    {
-      kind,
-      context: { ...companyData, ...readOptions, today },
-    },
-  );
-  const counts = await runLongWrite(
-    context,
-    actor,
-    write => storeRecords(write, request, parsedFile),
-    { isDryRun },
-  );
-  const report = buildReport(request, parsedFile, counts);
+  issues.errors.sort(compareRows);
+  issues.notices.sort(compareRows);
+  const dry_run = isDryRun ?? false;
+  const report = { kind, dry_run, ...counts, ...summary, ...issues };
   if (report.error_count > 0) {
     throw createImportError(report);
   }
@@ -140,12 +103,26 @@ export async function importSpreadsheet(
   actor: AdminActor,
   request: ImportRequest,
 ): Promise<ImportReport> {
-  if (request.file.length > MAX_IMPORT_BYTES) {
-    throw createTooLargeError(
-      `The file is over ${MAX_IMPORT_BYTES / MEGABYTE} MB.`,
-    );
+  const { kind, file, isDryRun, readOptions = {} } = request;
+  assertWithinLimit(file.length, MAX_IMPORT_BYTES, 'bytes');
+  const { columns, shifts } = parseInput(listOptionsSchema, readOptions);
+
+  async function runImport(): Promise<ImportReport> {
+    const companyData = await getCompanyData(context.db, actor.companyId, kind);
+    const today = toLocalDate(context.clock.now(), actor.timeZone);
+    // Parsing precedes the transaction, whose idle timeout it could outlast. If
+    // the company's data changes meanwhile, the tables' constraints still hold.
+    const parsedFile = await parseInChildProcess({
+      kind,
+      file: await readUploadedFile(file),
+      context: { ...companyData, ...readOptions, columns, shifts, today },
+    });
+    const storeRecords = (write: Write) =>
+      storeFile(write, request, parsedFile);
+    return runLongWrite(context, actor, storeRecords, { isDryRun });
   }
+
   return context.queues.imports.runTask(actor.companyId, () =>
-    runExclusively(runImport, context, actor, request),
+    runExclusively(runImport),
   );
 }

@@ -1,40 +1,32 @@
+import { describeOpenItem } from '@muster/domain/employees/open-items';
 import type { Employee, NewEmployee } from '@muster/domain/employees/schemas';
-import type { ImportedEmployee } from './kinds/employees';
-import { addError, addNotice, type IssueLog } from './sheet/issue-log';
-import { hasLostLeadingZeros } from './values/text';
+import type { Write } from '../../core/writes/run-write';
 import { decryptEmployee } from '../employees/bank-details';
+import { listOpenItems } from '../employees/open-item-queries';
 import {
   buildEmployee,
   reviseEmployee,
   saveEmployees,
   type EmployeeRevision,
 } from '../employees/save-employees';
-import { describeOpenItem } from '@muster/domain/employees/open-items';
-import { listOpenItems } from '../employees/open-item-queries';
-import type { Write } from '../../core/writes/run-write';
+import type { StoreContext } from './import-context';
+import type { ImportedEmployee } from './kinds/employees';
 import { listActiveEmailOwners, lockEmployeeRows } from './queries';
+import { hasLostLeadingZeros } from './values/text';
 
-const IDENTIFIER_FIELDS = ['phone', 'bank_account', 'bank_code'] as const;
-
-export async function checkEmailOwners(
+async function checkEmailOwners(
   { db }: Write,
   employees: ImportedEmployee[],
-  log: IssueLog,
+  { log, columns }: StoreContext,
 ): Promise<void> {
-  const activeEmployees = employees.filter(employee => employee.isActive);
-  const owners = await listActiveEmailOwners(
-    db,
-    activeEmployees.flatMap(({ fields }) => fields.email ?? []),
-  );
+  const emails = employees.flatMap(({ fields }) => fields.email ?? []);
+  const owners = await listActiveEmailOwners(db, emails);
   const ownerIdsByEmail = new Map(owners.map(({ email, id }) => [email, id]));
-  for (const { id, fields, row, columns } of activeEmployees) {
+  for (const { id, fields, isActive, row } of employees) {
     const ownerId = fields.email && ownerIdsByEmail.get(fields.email);
-    if (ownerId && ownerId !== id) {
-      addError(
-        log,
-        { row, column: columns.email },
-        'Another active employee has this e-mail address.',
-      );
+    if (isActive && ownerId && ownerId !== id) {
+      const address = { row, column: columns.email?.name ?? null };
+      log.addError('Another active employee has this e-mail address.', address);
     }
   }
 }
@@ -42,19 +34,17 @@ export async function checkEmailOwners(
 /** Opening and saving a CSV file in a spreadsheet must not damage stored numbers. */
 function keepLeadingZeros(
   previous: Employee,
-  { fields, row, columns }: ImportedEmployee,
-  log: IssueLog,
+  { fields, row }: ImportedEmployee,
+  { log, columns }: StoreContext,
 ): NewEmployee {
   const keptFields = { ...fields };
-  for (const field of IDENTIFIER_FIELDS) {
-    const imported = fields[field];
-    const stored = previous[field];
+  for (const field of ['phone', 'bank_account', 'bank_code'] as const) {
+    const [imported, stored] = [fields[field], previous[field]];
     if (imported && stored && hasLostLeadingZeros(imported, stored)) {
       keptFields[field] = stored;
-      addNotice(
-        log,
-        { row, column: columns[field] },
+      log.addNotice(
         'The stored number was kept: this is the same one without its leading zeros or plus sign.',
+        { row, column: columns[field]?.name },
       );
     }
   }
@@ -69,46 +59,34 @@ function isDeparture({ previous, next }: EmployeeRevision): boolean {
   );
 }
 
-async function reportOpenItems(
-  { db }: Write,
-  employees: ImportedEmployee[],
-  revisions: EmployeeRevision[],
-  log: IssueLog,
-): Promise<void> {
-  const leaverIds = revisions.filter(isDeparture).map(({ next }) => next.id);
-  const rowsById = new Map(employees.map(({ id, row }) => [id, row]));
-  for (const item of await listOpenItems(db, leaverIds)) {
-    addNotice(
-      log,
-      { row: rowsById.get(item.employee_id) },
-      `Still open: ${describeOpenItem(item)}.`,
-    );
-  }
-}
-
-/** Returns the revisions that changed something. */
+/** Also runs for a file with errors, to list the conflicting addresses beside them. */
 export async function storeEmployees(
   write: Write,
   employees: ImportedEmployee[],
-  log: IssueLog,
-): Promise<EmployeeRevision[]> {
-  const rows = await lockEmployeeRows(
-    write.db,
-    write.actor.companyId,
-    employees.flatMap(employee => employee.id ?? []),
-  );
+  context: StoreContext,
+) {
+  await checkEmailOwners(write, employees, context);
+  if (context.log.errorCount > 0) {
+    return [];
+  }
+  const ids = employees.flatMap(employee => employee.id ?? []);
+  const rows = await lockEmployeeRows(write.db, write.actor.companyId, ids);
   const rowsById = new Map(rows.map(row => [row.id, row]));
-
   const revisions = employees.map(employee => {
     const row = employee.id && rowsById.get(employee.id);
     if (!row) {
       return { next: buildEmployee(write, employee.fields) };
     }
     const previous = decryptEmployee(write.context.secrets, row);
-    const fields = keepLeadingZeros(previous, employee, log);
+    const fields = keepLeadingZeros(previous, employee, context);
     return { previous, next: reviseEmployee(write, previous, fields) };
   });
-  const changed = await saveEmployees(write, revisions);
-  await reportOpenItems(write, employees, changed, log);
-  return changed;
+  const changes = await saveEmployees(write, revisions);
+
+  const leaverIds = changes.filter(isDeparture).map(({ next }) => next.id);
+  for (const item of await listOpenItems(write.db, leaverIds)) {
+    const row = employees.find(({ id }) => id === item.employee_id)?.row;
+    context.log.addNotice(`Still open: ${describeOpenItem(item)}.`, { row });
+  }
+  return changes.map(({ previous }) => ({ is_new: !previous }));
 }

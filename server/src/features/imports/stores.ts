@@ -1,32 +1,21 @@
-import type { RecordByKind } from './parse-sheets';
 import type { ImportKind } from '@muster/domain/imports/schemas';
-import type { IssueLog } from './sheet/issue-log';
 import type { NewShift } from '@muster/domain/schedule/schemas';
 import { saveLeaveBalances } from '../leave/balance-service';
 import { saveHolidays } from '../schedule/holiday-service';
 import { listMatchingShifts } from '../schedule/shift-queries';
 import { saveShifts } from '../schedule/shift-service';
 import type { Write } from '../../core/writes/run-write';
-import type { ReadOptions } from './kinds/definition';
-import { checkEmailOwners, storeEmployees } from './store-employees';
-import { checkPayslips, storePayslips } from './store-payslips';
+import type { StoreContext } from './import-context';
+import type { RecordByKind } from './parse-sheets';
+import { storeEmployees } from './store-employees';
+import { storePayslips } from './store-payslips';
 
-interface RecordStore<Item> {
-  /** Logs the conflicts that the company's own data could not show. */
-  checkRecords?(
-    write: Write,
-    records: Item[],
-    log: IssueLog,
-    options: ReadOptions,
-  ): Promise<void>;
-  /** Returns one entry for each record that it created or changed. */
-  saveRecords(
-    write: Write,
-    records: Item[],
-    log: IssueLog,
-    options: ReadOptions,
-  ): Promise<{ is_new: boolean }[]>;
-}
+/** Returns one entry for each record that it created or changed. */
+type RecordStore<Item> = (
+  write: Write,
+  records: Item[],
+  context: StoreContext,
+) => Promise<{ is_new: boolean }[]>;
 
 /** Work keeps the stored times and the stored site, where the file gives none. */
 async function keepStoredTerms(
@@ -68,18 +57,10 @@ async function keepStoredTerms(
 export const RECORD_STORES: {
   [Kind in ImportKind]: RecordStore<RecordByKind[Kind]>;
 } = {
-  employees: {
-    checkRecords: checkEmailOwners,
-    async saveRecords(write, employees, log) {
-      const revisions = await storeEmployees(write, employees, log);
-      return revisions.map(({ previous }) => ({ is_new: !previous }));
-    },
-  },
-  roster: {
-    saveRecords: async (write, shifts) =>
-      saveShifts(write, await keepStoredTerms(write, shifts)),
-  },
-  holidays: { saveRecords: saveHolidays },
-  'leave-balances': { saveRecords: saveLeaveBalances },
-  payslips: { checkRecords: checkPayslips, saveRecords: storePayslips },
+  employees: storeEmployees,
+  roster: async (write, shifts) =>
+    saveShifts(write, await keepStoredTerms(write, shifts)),
+  holidays: saveHolidays,
+  'leave-balances': saveLeaveBalances,
+  payslips: storePayslips,
 };

@@ -4,4 +4,4 @@ import { register } from 'tsx/esm/api';
 
 register();
 
-await import('./parse-file.ts');
+export const { parseFile } = await import('./parse-file.ts');

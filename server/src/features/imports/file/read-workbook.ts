@@ -1,88 +1,51 @@
-import { read, type CellObject, type Range, type WorkBook } from '@e965/xlsx';
-import { MEGABYTE } from '@muster/domain/imports/limits';
-import type { MergedRange, Sheet } from '../sheet/cells';
-import { fillMergedRows } from '../sheet/merged-cells';
-import { ServiceError } from '../../../core/errors';
+import { read, type CellObject, type Range } from '@e965/xlsx';
+import type { Sheet, SheetRow } from '../sheet/cells';
 import { createUnreadableError } from './file-errors';
+import { inspectWorkbook } from './inspect-workbook';
 import { createRowCollector } from './rows';
 import { createCellConverter } from './workbook-cells';
-import { splitWorkbook } from './workbook-pages';
 
-const MIN_PAGE_BYTES = 2 * MEGABYTE;
-
-// exceljs can stream a workbook, but then loses merged cells and formula errors,
-// and corrupts a multi-byte character that spans two chunks.
-async function* parsePages(
-  file: Buffer,
-  minPageBytes: number,
-): AsyncGenerator<WorkBook> {
-  try {
-    for await (const page of splitWorkbook(file, minPageBytes)) {
-      yield read(page, {
-        dense: true,
-        cellNF: true,
-        cellText: false,
-        cellHTML: false,
-        // Keeps the formulas that have no result, which would otherwise look blank.
-        sheetStubs: true,
-      });
+function applyMerges(rows: SheetRow[], merges: Range[]): void {
+  const rowsByIndex: SheetRow[] = [];
+  rows.forEach(row => (rowsByIndex[row.number - 1] = row));
+  for (const { s: start, e: end } of merges) {
+    const cell = rowsByIndex[start.r]?.cells[start.c] ?? '';
+    const coveredRows = rowsByIndex.slice(start.r, end.r + 1).filter(Boolean);
+    const rowCount = coveredRows.length;
+    const range = { firstIndex: start.c, lastIndex: end.c, rowCount };
+    for (const row of coveredRows) {
+      row.cells[start.c] = cell;
+      row.mergedRanges = [...(row.mergedRanges ?? []), range];
     }
-  } catch (error) {
-    throw error instanceof ServiceError
-      ? error
-      : createUnreadableError(
-          'The file is a damaged workbook, or another kind of ZIP archive.',
-        );
   }
 }
 
-function toMergedRange({ s: start, e: end }: Range): MergedRange {
-  return {
-    firstRowNumber: start.r + 1,
-    lastRowNumber: end.r + 1,
-    firstColumnIndex: start.c,
-    lastColumnIndex: end.c,
-  };
-}
-
-/** Returns one builder for each sheet, which collects its rows from the pages. */
-function createSheetBuilders({ SheetNames, Workbook }: WorkBook) {
+export async function readWorkbook(file: Buffer): Promise<Sheet[]> {
+  await inspectWorkbook(file);
+  const { SheetNames, Sheets, Workbook } = read(file, {
+    dense: true,
+    cellNF: true,
+    cellText: false,
+    cellHTML: false,
+    // Keeps the formulas that have no result, which would otherwise look blank.
+    sheetStubs: true,
+  });
   const convertCell = createCellConverter(Workbook);
 
   return SheetNames.map((name, sheetIndex) => {
-    const { rows, appendRow } = createRowCollector();
-    const isHidden = Boolean(Workbook?.Sheets?.[sheetIndex]?.Hidden);
-    const sheet: Sheet = { name, isHidden, rows };
-
-    function appendPage({ Sheets }: WorkBook): void {
-      const worksheet = Sheets[name];
-      if (!worksheet) {
-        throw createUnreadableError(
-          `The workbook's sheet "${name}" is damaged.`,
-        );
-      }
-      const grid: CellObject[][] = worksheet['!data'] ?? [];
-      grid.forEach((cells, rowIndex) =>
-        appendRow(rowIndex + 1, Array.from(cells, convertCell)),
-      );
-      if (worksheet['!merges']) {
-        sheet.mergedRanges = worksheet['!merges'].map(toMergedRange);
-        fillMergedRows(rows, sheet.mergedRanges);
-      }
+    const worksheet = Sheets[name];
+    if (!worksheet) {
+      throw createUnreadableError(`The workbook's sheet "${name}" is damaged.`);
     }
-
-    return { sheet, appendPage };
+    const { rows, appendRow } = createRowCollector();
+    const grid: CellObject[][] = worksheet['!data'] ?? [];
+    grid.forEach((cells, rowIndex) => {
+      appendRow(rowIndex + 1, Array.from(cells, convertCell));
+      // Releases SheetJS's cells, which are several times the size of ours.
+      grid[rowIndex] = [];
+    });
+    applyMerges(rows, worksheet['!merges'] ?? []);
+    const isHidden = Boolean(Workbook?.Sheets?.[sheetIndex]?.Hidden);
+    return { name, isHidden, rows };
   });
-}
-
-export async function readWorkbook(
-  file: Buffer,
-  minPageBytes = MIN_PAGE_BYTES,
-): Promise<Sheet[]> {
-  let builders: ReturnType<typeof createSheetBuilders> | undefined;
-  for await (const page of parsePages(file, minPageBytes)) {
-    builders ??= createSheetBuilders(page);
-    builders.forEach(builder => builder.appendPage(page));
-  }
-  return builders?.map(builder => builder.sheet) ?? [];
 }

@@ -1,6 +1,6 @@
 import { SSF, utils, type CellObject, type WBProps } from '@e965/xlsx';
 import { UNCALCULATED_FORMULA, type Cell } from '../sheet/cells';
-import { createTextNormalizer } from './rows';
+import { normalizeText } from './rows';
 
 const SECONDS_PER_DAY = 86_400;
 
@@ -61,7 +61,6 @@ export function createCellConverter(settings: WorkbookSettings = {}) {
   const hasPlaceholderResults = ['1', 'true'].includes(
     settings.CalcPr?.fullCalcOnLoad ?? '',
   );
-  const normalizeText = createTextNormalizer();
   // A roster repeats a few dates and times up to a million times.
   const datesByKey = new Map<string, string>();
 

@@ -3,38 +3,32 @@ import {
   newEmployeeSchema,
   type EmployeePatch,
 } from '@muster/domain/employees/schemas';
-import {
-  getCell,
-  getText,
-  isBlank,
-  type Column,
-  type Row,
-} from '../sheet/cells';
+import { getText } from '../sheet/cells';
+import type { Row } from '../sheet/row';
 import type { Table } from '../sheet/table';
 import {
   createChoiceParser,
   createNameParser,
   createYesNoParser,
 } from '../values/choices';
-import { createDateParser } from '../values/date-order';
-import {
-  createIdentifierParser,
-  createTextParser,
-  validateValue,
-} from '../values/text';
-import type { ImportContext } from './definition';
+import { createDateParser } from '../values/dates';
+import { createIdentifierParser, createTextParser } from '../values/text';
 import type { EmployeeField } from './headings';
+
+export const LEAVER_STATUSES = `inactive, left, resigned, terminated, retired,
+  relieved, exited, separated, absconded, dismissed, former, inactivo, baja`;
 
 const { shape } = newEmployeeSchema;
 
+const parseName = createTextParser(fullNameSchema);
 const parseAddress = createTextParser(shape.address);
 const parsePhone = createIdentifierParser(shape.phone);
 const parseBankAccount = createIdentifierParser(shape.bank_account);
 const parseBankCode = createIdentifierParser(shape.bank_code);
 const parseIsField = createYesNoParser({ yes: 'field', no: 'office' });
 const parseActive = createYesNoParser({
-  yes: 'active, confirmed, permanent, probation, on probation, activo',
-  no: 'inactive, left, resigned, terminated, inactivo',
+  yes: 'active, working, confirmed, permanent, probation, on probation, activo',
+  no: LEAVER_STATUSES,
 });
 const parseOnboarding = createChoiceParser({
   draft: 'new, not started',
@@ -43,58 +37,46 @@ const parseOnboarding = createChoiceParser({
   rejected: 'declined',
 });
 
-/** Beside "Surname" and without "First name", "Name" holds the given name. */
+/** Beside "Surname", a bare "Name" is the given name, or yields to "First name". */
 function listNameColumns({ columns }: Table<EmployeeField>) {
-  const { full_name, first_name, middle_name, last_name, second_last_name } =
-    columns;
-  const isComplete =
-    full_name && (first_name || !/^name$/i.test(full_name.heading));
-  return isComplete
+  const { full_name, first_name, middle_name, last_name } = columns;
+  const isBare = /^name$/i.test(full_name?.heading ?? '');
+  const givenNames = [first_name ?? full_name, middle_name];
+  return full_name && (!isBare || (first_name && !last_name))
     ? [full_name]
-    : [first_name ?? full_name, middle_name, last_name, second_last_name];
+    : [...givenNames, last_name, columns.second_last_name];
 }
 
 /** Returns a function that reads a row's fields, other than its code and e-mail address. */
-export function createEmployeeFieldReader(
-  table: Table<EmployeeField>,
-  context: ImportContext,
-): (row: Row) => EmployeePatch {
-  const { columns } = table;
+export function createEmployeeFieldReader(table: Table<EmployeeField>) {
   const nameColumns = listNameColumns(table);
-  const createColumnDateParser = (column?: Column) =>
-    createDateParser(table.listCells(column), context);
-  const parseJoinedOn = createColumnDateParser(columns.joined_on);
-  const parseLeftOn = createColumnDateParser(columns.left_on);
-  const parseBirthDate = createColumnDateParser(columns.date_of_birth);
-  const parseSite = createNameParser('site', context.sites);
+  const createFieldDateParser = (field: EmployeeField) =>
+    createDateParser(table.listValues(field), table.context);
+  const parseJoinedOn = createFieldDateParser('joined_on');
+  const parseLeftOn = createFieldDateParser('left_on');
+  const parseBirthDate = createFieldDateParser('date_of_birth');
+  const parseSite = createNameParser('site', table.context.sites);
 
   function readFullName(row: Row): string | undefined {
-    const parts = nameColumns.flatMap(
-      column => table.readCell(row, column, getText) ?? [],
-    );
-    if (parts.length === 0) {
-      return undefined;
-    }
-    const firstColumn = nameColumns.find(
-      column => !isBlank(getCell(row, column)),
-    );
-    return table.readCell(row, firstColumn, () =>
-      validateValue(fullNameSchema, parts.join(' ')),
+    const parts = nameColumns.flatMap(key => row.readCell(key, getText) ?? []);
+    const firstColumn = nameColumns.find(key => row.hasValue(key));
+    return (
+      parts[0] && row.readCell(firstColumn, () => parseName(parts.join(' ')))
     );
   }
 
-  return row => ({
+  return (row: Row<EmployeeField>): EmployeePatch => ({
     full_name: readFullName(row),
-    phone: table.readCell(row, columns.phone, parsePhone),
-    site_id: table.readCell(row, columns.site, parseSite),
-    is_field: table.readCell(row, columns.is_field, parseIsField),
-    joined_on: table.readCell(row, columns.joined_on, parseJoinedOn),
-    left_on: table.readCell(row, columns.left_on, parseLeftOn),
-    date_of_birth: table.readCell(row, columns.date_of_birth, parseBirthDate),
-    address: table.readCell(row, columns.address, parseAddress),
-    bank_account: table.readCell(row, columns.bank_account, parseBankAccount),
-    bank_code: table.readCell(row, columns.bank_code, parseBankCode),
-    onboarding_status: table.readCell(row, columns.onboarding, parseOnboarding),
-    active: table.readCell(row, columns.active, parseActive),
+    phone: row.readCell('phone', parsePhone),
+    site_id: row.readCell('site', parseSite),
+    is_field: row.readCell('is_field', parseIsField),
+    joined_on: row.readCell('joined_on', parseJoinedOn),
+    left_on: row.readCell('left_on', parseLeftOn),
+    date_of_birth: row.readCell('date_of_birth', parseBirthDate),
+    address: row.readCell('address', parseAddress),
+    bank_account: row.readCell('bank_account', parseBankAccount),
+    bank_code: row.readCell('bank_code', parseBankCode),
+    onboarding_status: row.readCell('onboarding', parseOnboarding),
+    active: row.readCell('active', parseActive),
   });
 }

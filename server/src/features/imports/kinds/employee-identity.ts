@@ -1,57 +1,33 @@
 import { emailSchema } from '@muster/domain/api/fields';
 import { newEmployeeSchema } from '@muster/domain/employees/schemas';
-import {
-  CellError,
-  getCell,
-  getText,
-  isBlank,
-  type Cell,
-  type Row,
-} from '../sheet/cells';
-import { addError, addNotice } from '../sheet/issue-log';
-import type { Table } from '../sheet/table';
+import { CellError, getText, type Cell } from '../sheet/cells';
+import type { Row } from '../sheet/row';
 import {
   hasLostLeadingZeros,
   parseIdentifier,
   validateValue,
 } from '../values/text';
-import type { StoredEmployee } from './definition';
-import type { EmployeeIndex } from './employee-index';
+import { LOST_ZEROS_NOTICE, type EmployeeIndex } from './employee-index';
 import type { EmployeeField } from './headings';
 
-const { shape } = newEmployeeSchema;
+type Code = ReturnType<typeof parseCode>;
 
-/** A code or an e-mail address, with the stored employee who has it. */
-interface Identifier {
-  value: string;
-  owner?: StoredEmployee;
-}
-
-interface Identity {
-  /** Undefined for a new employee. */
-  stored?: StoredEmployee;
-  code?: string;
-  email: string | null;
-}
-
-function parseCode(cell: Cell, index: EmployeeIndex): Identifier {
+function parseCode(cell: Cell, index: EmployeeIndex) {
   const value = parseIdentifier(cell);
-  validateValue(shape.code, value);
-  return { value, owner: index.findByCode(value) };
+  validateValue(newEmployeeSchema.shape.code, value);
+  const owner = index.findByCode(value);
+  const hasLostZeros = hasLostLeadingZeros(value, owner?.code ?? '');
+  return { value, owner, hasLostZeros };
 }
 
-function parseEmail(
-  cell: Cell,
-  index: EmployeeIndex,
-  code?: Identifier,
-): Identifier {
+function parseEmail(cell: Cell, index: EmployeeIndex, code?: Code) {
   const value = validateValue(emailSchema, getText(cell));
   if (code?.owner?.email === value) {
     return { value, owner: code.owner };
   }
-  if (code?.owner?.code && hasLostLeadingZeros(code.value, code.owner.code)) {
+  if (code?.hasLostZeros) {
     throw new CellError(
-      `The code ${code.value} looks like ${code.owner.code} without its leading zeros, but that employee has another address. Write the exact code, or choose a distinct one.`,
+      `The code ${code.value} looks like ${code.owner?.code} without its leading zeros, but that employee has another address. Write the exact code, or choose a distinct one.`,
     );
   }
   const owner = index.findByEmail(value);
@@ -63,77 +39,40 @@ function parseEmail(
   return { value, owner: isReassigned ? undefined : owner };
 }
 
-function reportChanges(
-  { log, columns }: Table<EmployeeField>,
-  row: Row,
-  stored: StoredEmployee,
-  { code, email }: { code?: Identifier; email?: Identifier },
-): void {
-  if (code && stored.code && hasLostLeadingZeros(code.value, stored.code)) {
-    addNotice(
-      log,
-      { row, column: columns.code },
-      `${code.value} was read as the code ${stored.code}.`,
-    );
-  }
-  if (code && stored.code && !code.owner) {
-    addNotice(
-      log,
-      { row, column: columns.code },
-      `The code changes from ${stored.code} to ${code.value}.`,
-    );
-  }
-  if (email && stored.email && email.value !== stored.email) {
-    addNotice(
-      log,
-      { row, column: columns.email },
-      `The address changes from ${stored.email}, which signs the employee out.`,
-    );
-  }
-}
-
 /** Matches a row to a stored employee by code, or else by e-mail address. */
-export function readIdentity(
-  table: Table<EmployeeField>,
-  row: Row,
-  index: EmployeeIndex,
-): Identity | undefined {
-  const { columns, log } = table;
-  const code = table.readCell(row, columns.code, cell =>
-    parseCode(cell, index),
-  );
-  const email = table.readCell(row, columns.email, cell =>
-    parseEmail(cell, index, code),
-  );
+export function readIdentity(row: Row<EmployeeField>, index: EmployeeIndex) {
+  const code = row.readCell('code', cell => parseCode(cell, index));
+  const email = row.readCell('email', cell => parseEmail(cell, index, code));
   const stored = code?.owner ?? email?.owner;
-
   const key = stored?.id ?? code?.value.toLowerCase();
+  if (!row.hasValue('code') && !row.hasValue('email')) {
+    row.addError('email', 'A new employee needs an e-mail address or a code.');
+  }
   if (
-    key &&
-    !table.checkUnique(row, columns.code ?? columns.email, 'employee', key)
+    key ? !row.checkUnique(code ? 'code' : 'email', 'employee', key) : !email
   ) {
     return undefined;
   }
-  if (stored) {
-    reportChanges(table, row, stored, { code, email });
-    const newCode = code?.owner ? undefined : code?.value;
-    return { stored, code: newCode, email: email?.value ?? stored.email };
+
+  const newCode = code?.owner ? undefined : code?.value;
+  if (code?.hasLostZeros) {
+    row.addNotice('code', LOST_ZEROS_NOTICE);
   }
-  if (!isBlank(getCell(row, columns.email))) {
-    return email && { code: code?.value, email: email.value };
+  if (newCode && stored?.code) {
+    row.addNotice('code', `The code ${stored.code} changes to ${newCode}.`);
   }
-  if (code) {
-    addNotice(
-      log,
-      { row, column: columns.code },
-      `${code.value} is a new employee without an e-mail address, who signs in with an activation code.`,
-    );
-  } else if (isBlank(getCell(row, columns.code))) {
-    addError(
-      log,
-      { row, column: columns.email ?? columns.code },
-      'A new employee needs an e-mail address or a code.',
+  if (email && stored?.email && email.value !== stored.email) {
+    row.addNotice(
+      'email',
+      `The address changes from ${stored.email}, which signs the employee out.`,
     );
   }
-  return code && { code: code.value, email: null };
+  if (!stored && !row.hasValue('email')) {
+    row.addNotice(
+      'code',
+      'This is a new employee without an e-mail address, who signs in with an activation code.',
+    );
+  }
+  const address = email?.value ?? stored?.email ?? null;
+  return { stored, code: newCode, email: address };
 }

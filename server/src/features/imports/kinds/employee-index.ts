@@ -1,9 +1,13 @@
 import { groupBy } from '@muster/domain/collections/group-by';
+import type { StoredEmployee } from '../import-context';
 import { CellError } from '../sheet/cells';
+import { toComparisonKey } from '../sheet/synonyms';
 import { stripLeadingZeros } from '../values/text';
-import type { StoredEmployee } from './definition';
 
 export type EmployeeIndex = ReturnType<typeof createEmployeeIndex>;
+
+export const LOST_ZEROS_NOTICE =
+  'The code lost its leading zeros, and was matched to the one that it fits.';
 
 function getOnlyMatch(reference: string, matches: StoredEmployee[] = []) {
   if (matches.length > 1) {
@@ -12,32 +16,33 @@ function getOnlyMatch(reference: string, matches: StoredEmployee[] = []) {
       `"${reference}" matches several employees (${codes}). Write the exact code.`,
     );
   }
-  return matches[0];
+  return matches.at(0);
 }
 
 /** Each lookup throws a `CellError` when several employees match. */
 export function createEmployeeIndex(employees: StoredEmployee[]) {
   const byCode = groupBy(employees, ({ code }) => code && code.toLowerCase());
-  const byStrippedCode = groupBy(
-    employees,
-    ({ code }) => code && stripLeadingZeros(code),
+  const byShortCode = groupBy(employees, ({ code }) =>
+    code ? stripLeadingZeros(code) : null,
   );
   const byEmail = groupBy(employees, ({ email }) => email);
+  const byName = groupBy(employees, ({ full_name }) =>
+    full_name ? toComparisonKey(full_name) : null,
+  );
 
   return {
     /** Finds "007" by "7" as well, unless another employee's code is "7". */
-    findByCode(code: string): StoredEmployee | undefined {
-      return getOnlyMatch(
-        code,
-        byCode.get(code.toLowerCase()) ?? byStrippedCode.get(code),
-      );
+    findByCode(code: string) {
+      const matches = byCode.get(code.toLowerCase()) ?? byShortCode.get(code);
+      return getOnlyMatch(code, matches);
     },
     /** A former employee's address can have passed to an active one. */
-    findByEmail(email: string): StoredEmployee | undefined {
+    findByEmail(email: string) {
       const matches = byEmail.get(email.toLowerCase());
-      return (
-        matches?.find(match => match.active) ?? getOnlyMatch(email, matches)
-      );
+      return matches?.find(item => item.active) ?? getOnlyMatch(email, matches);
+    },
+    findByName(name: string) {
+      return getOnlyMatch(name, byName.get(toComparisonKey(name)));
     },
   };
 }

@@ -1,79 +1,72 @@
-import {
-  CellError,
-  getCell,
-  isBlank,
-  quoteCell,
-  type Cell,
-  type Column,
-  type Row,
-} from '../sheet/cells';
-import { addError, addNotice } from '../sheet/issue-log';
+import type { StoredEmployee } from '../import-context';
+import { CellError, getText, quoteCell, tryParse } from '../sheet/cells';
+import type { Cell } from '../sheet/cells';
+import { askForField } from '../sheet/questions';
+import type { Row } from '../sheet/row';
 import type { Table } from '../sheet/table';
 import { hasLostLeadingZeros, parseIdentifier } from '../values/text';
-import type { StoredEmployee } from './definition';
-import { createEmployeeIndex } from './employee-index';
-import type { ReferenceField } from './headings';
+import { LOST_ZEROS_NOTICE, createEmployeeIndex } from './employee-index';
 
-/** Beside a column of codes or addresses, "Employee" holds names. */
-export function listReferenceColumns({
-  columns,
-}: Table<ReferenceField>): Column[] {
-  const { code, email, employee } = columns;
-  return (code || email ? [code, email] : [employee]).filter(
-    column => column !== undefined,
-  );
+/** Without a known heading, the one column whose values name employees is taken. */
+function selectColumns(table: Table, isEmployee: (cell: Cell) => boolean) {
+  const { code, email, employee } = table.columns;
+  // Beside a column of codes or addresses, "Employee" holds names.
+  const namedColumns = code || email ? [code, email] : [employee];
+  if (namedColumns.some(Boolean)) {
+    return namedColumns.filter(column => column !== undefined);
+  }
+  const candidates = table
+    .listUnassignedColumns()
+    .filter(column => table.listValues(column).some(isEmployee));
+  const [first, second] = candidates;
+  // Serial numbers look like codes.
+  const isNumeric = table.listValues(first).every(text => /^\d+$/.test(text));
+  if (!first || second || isNumeric) {
+    askForField(table, 'employee', first && candidates);
+  }
+  table.log.addNotice(`The employees were found by "${first.name}".`);
+  return candidates;
 }
 
-/** Returns a function that reads the id of the employee whom a row names. */
-export function createEmployeeIdReader(
-  table: Table<ReferenceField>,
-  employees: StoredEmployee[],
-): (row: Row) => string | undefined {
-  const index = createEmployeeIndex(employees);
-  const columns = listReferenceColumns(table);
-  let areLostZerosReported = false;
+/** Reads the employee whom a row names by code, e-mail address or full name. */
+export function createEmployeeReader(table: Table) {
+  const index = createEmployeeIndex(table.context.employees);
+  const findEmployee = (text: string) =>
+    index.findByCode(text) ?? index.findByEmail(text) ?? index.findByName(text);
+  // A text that is damaged or fits several employees counts, to be reported later.
+  const isEmployee = (cell: Cell) =>
+    !tryParse(() => !findEmployee(parseIdentifier(cell)));
+  const columns = selectColumns(table, isEmployee);
+  const [column] = columns;
+  table.markAsRead(columns);
 
-  function resolveReference(row: Row, column: Column, cell: Cell): string {
-    const reference = parseIdentifier(cell);
-    const employee =
-      index.findByCode(reference) ?? index.findByEmail(reference);
+  function parseEmployee(cell: Cell): StoredEmployee {
+    const employee = findEmployee(parseIdentifier(cell));
     if (!employee) {
       throw new CellError(
-        `No employee has the code or e-mail address ${quoteCell(cell)}.`,
+        `No employee has the code, e-mail address or name ${quoteCell(cell)}.`,
       );
     }
-    const { id, code } = employee;
-    if (code && hasLostLeadingZeros(reference, code) && !areLostZerosReported) {
-      areLostZerosReported = true;
-      addNotice(
-        table.log,
-        { row, column },
-        `${reference} was read as the code ${code}, like any other code that lost its leading zeros.`,
-      );
-    }
-    return id;
+    return employee;
   }
 
-  return row => {
-    const [firstId, secondId] = columns.map(column =>
-      table.readCell(row, column, cell => resolveReference(row, column, cell)),
+  function readEmployee(row: Row): StoredEmployee | undefined {
+    const [first, second] = columns.map(key =>
+      row.readCell(key, parseEmployee),
     );
-    const address = { row, column: columns[0] };
-    if (columns.every(column => isBlank(getCell(row, column)))) {
-      addError(
-        table.log,
-        address,
-        "The employee's code or e-mail address is required.",
-      );
+    if (!columns.some(key => row.hasValue(key))) {
+      row.addError(column, "The employee's code or e-mail is required.");
     }
-    if (firstId && secondId && firstId !== secondId) {
-      addError(
-        table.log,
-        address,
-        'The code and the e-mail address belong to different employees.',
-      );
-      return undefined;
+    if (first && second && first !== second) {
+      row.addError(column, 'The code and e-mail name different employees.');
     }
-    return firstId ?? secondId;
-  };
+    if (hasLostLeadingZeros(getText(row.getCell(column)), first?.code ?? '')) {
+      row.addNotice(column, LOST_ZEROS_NOTICE);
+    }
+    return first ?? second;
+  }
+
+  const hasEmployee = (row: Row) =>
+    columns.some(key => isEmployee(row.getCell(key)));
+  return { employeeColumn: column, readEmployee, hasEmployee };
 }

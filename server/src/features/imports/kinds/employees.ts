@@ -1,21 +1,20 @@
-import type { Employment } from '@muster/domain/employees/employment';
 import {
   buildEmployment,
   checkEmployment,
   reviseEmployment,
 } from '@muster/domain/employees/revise-employment';
-import type {
-  EmployeePatch,
-  NewEmployee,
-} from '@muster/domain/employees/schemas';
-import { getCell, isBlank, type Row } from '../sheet/cells';
-import { addError, addNotice } from '../sheet/issue-log';
+import type { NewEmployee } from '@muster/domain/employees/schemas';
+import type { StoredEmployee } from '../import-context';
+import { askAboutUnreadColumns, requireFields } from '../sheet/questions';
+import type { Row } from '../sheet/row';
+import { createSynonymLookup } from '../sheet/synonyms';
 import type { Table } from '../sheet/table';
-import type { ImportContext, ImportDefinition } from './definition';
-import { createEmployeeFieldReader } from './employee-fields';
+import { containsDate } from '../values/dates';
+import { createSiteRule } from '../values/sites';
+import { LEAVER_STATUSES, createEmployeeFieldReader } from './employee-fields';
 import { readIdentity } from './employee-identity';
 import { createEmployeeIndex } from './employee-index';
-import { EMPLOYEE_HEADINGS, type EmployeeField } from './headings';
+import type { EmployeeField } from './headings';
 
 export interface ImportedEmployee {
   /** Undefined for a new employee. */
@@ -24,82 +23,98 @@ export interface ImportedEmployee {
   fields: NewEmployee;
   /** Whether the employee is active after the import. */
   isActive: boolean;
-  /** These two locate the issues that only the database can show. */
-  row: Pick<Row, 'number'>;
-  columns: Table<EmployeeField>['columns'];
+  row: number;
 }
 
+const findLeaverStatus = createSynonymLookup({ left: LEAVER_STATUSES });
+
+/** Reports each date that the row implies. Returns whether the employee will be active. */
 function checkEmploymentDates(
-  { columns, log }: Table<EmployeeField>,
-  row: Row,
-  fields: EmployeePatch,
-  employment: Employment,
-): void {
+  row: Row<EmployeeField>,
+  fields: NewEmployee,
+  stored: StoredEmployee | undefined,
+  today: string,
+): boolean {
+  const previous = stored ?? buildEmployment(today);
+  const next = reviseEmployment(previous, fields, today);
+  const violation = checkEmployment(next);
   const hasUnreadableDate = (['joined_on', 'left_on'] as const).some(
-    field => !fields[field] && !isBlank(getCell(row, columns[field])),
+    field => !fields[field] && row.hasValue(field),
   );
-  const violation = checkEmployment(employment);
   if (violation && !hasUnreadableDate) {
-    addError(
-      log,
-      { row, column: fields.left_on ? columns.left_on : columns.joined_on },
-      violation.message,
+    row.addError(fields.left_on ? 'left_on' : 'joined_on', violation.message);
+  }
+  if (!stored && !row.hasValue('joined_on')) {
+    row.addNotice('joined_on', `No joining date is given, so it is ${today}.`);
+  }
+  if (next.left_on && !previous.left_on && !row.hasValue('left_on')) {
+    row.addNotice('active', `No last day is given, so it is ${next.left_on}.`);
+  }
+  if (next.earlier_periods !== previous.earlier_periods) {
+    row.addNotice(
+      'joined_on',
+      `The employee left on ${previous.left_on}, and is rehired from ${next.joined_on}.`,
     );
   }
+  return next.active;
 }
 
-function readEmployees(
-  table: Table<EmployeeField>,
-  context: ImportContext,
-): ImportedEmployee[] {
-  const { columns } = table;
-  const index = createEmployeeIndex(context.employees);
-  const readFields = createEmployeeFieldReader(table, context);
+function checkUnreadColumns(table: Table<EmployeeField>): void {
+  const { first_name, full_name } = table.columns;
+  askAboutUnreadColumns(table, [
+    {
+      description: 'dates',
+      isMatch: containsDate,
+      fields: ['joined_on', 'left_on', 'date_of_birth'],
+    },
+    {
+      description: 'the status of people who have left',
+      isMatch: text => text.split(' ').some(findLeaverStatus),
+      fields: ['active'],
+      rows: table.rows.filter(row => !row.hasValue('left_on')),
+    },
+    {
+      description: 'e-mail addresses',
+      isMatch: text => /^\S+@\S+$/.test(text),
+      fields: ['email'],
+    },
+    {
+      description: 'what may be the rest of the name',
+      isMatch: (_text, { heading }) => /name|apellido/i.test(heading),
+      fields: first_name && !full_name ? ['last_name'] : [],
+    },
+    createSiteRule(table.context.sites),
+  ]);
+}
 
-  return table.rows.flatMap(row => {
-    const identity = readIdentity(table, row, index);
-    const fields = readFields(row);
+export function readEmployees(table: Table<EmployeeField>): ImportedEmployee[] {
+  requireFields(table, table.columns.email ? 'email' : 'code');
+  const { employees, today } = table.context;
+  const index = createEmployeeIndex(employees);
+  const readFields = createEmployeeFieldReader(table);
+  const hasJoiningDates = table.listValues('joined_on').length > 0;
+
+  const records = table.rows.flatMap(row => {
+    const identity = readIdentity(row, index);
+    const patch = readFields(row);
     if (!identity) {
       return [];
     }
     const { stored, code, email } = identity;
+    if (!stored && hasJoiningDates && !row.hasValue('joined_on')) {
+      row.addError('joined_on', 'A new employee needs a joining date.');
+      return [];
+    }
     // A leaver is still active, so a repeated "yes" must not rehire them.
-    if (fields.active === stored?.active) {
-      fields.active = undefined;
-    }
-    const employment = reviseEmployment(
-      stored ?? buildEmployment(context.today),
-      fields,
-      context.today,
-    );
-    checkEmploymentDates(table, row, fields, employment);
-    if (stored && employment.earlier_periods !== stored.earlier_periods) {
-      addNotice(
-        table.log,
-        { row },
-        `The employee left on ${stored.left_on}, and is rehired from ${employment.joined_on}.`,
-      );
-    }
-    const isActive = employment.active;
+    const active = patch.active === stored?.active ? undefined : patch.active;
+    const fields = { ...patch, code, email, active };
+    const isActive = checkEmploymentDates(row, fields, stored, today);
     // A former employee may share an address, provided that a code tells them apart.
     if (email && (isActive || !(code ?? stored?.code))) {
-      table.checkUnique(row, columns.email, 'e-mail address', email);
+      row.checkUnique('email', 'e-mail address', email);
     }
-    return {
-      id: stored?.id,
-      fields: { ...fields, code, email },
-      isActive,
-      row: { number: row.number },
-      columns,
-    };
+    return { id: stored?.id, fields, isActive, row: row.source.number };
   });
+  checkUnreadColumns(table);
+  return records;
 }
-
-export const employeeImport: ImportDefinition<EmployeeField, ImportedEmployee> =
-  {
-    headings: EMPLOYEE_HEADINGS,
-    selectForm: () => ({
-      requiredFields: [['email', 'code']],
-      readRecords: readEmployees,
-    }),
-  };

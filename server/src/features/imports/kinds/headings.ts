@@ -13,14 +13,10 @@ const REFERENCE_HEADINGS = {
   ...IDENTITY_HEADINGS,
 };
 
-export type ReferenceField = keyof typeof REFERENCE_HEADINGS;
-
-export const REFERENCE_FIELDS: ReferenceField[] = ['employee', 'code', 'email'];
-
 const SITE_HEADINGS =
   'site name, work site, location, work location, branch, office, centro';
 
-export const EMPLOYEE_HEADINGS = {
+const EMPLOYEE_HEADINGS = {
   ...IDENTITY_HEADINGS,
   full_name: `name, employee name, employee full name, emp name, staff name,
     name of employee, name of the employee, nombre completo`,
@@ -49,7 +45,7 @@ export const EMPLOYEE_HEADINGS = {
 
 export type EmployeeField = keyof typeof EMPLOYEE_HEADINGS;
 
-export const ROSTER_HEADINGS = {
+const ROSTER_HEADINGS = {
   ...REFERENCE_HEADINGS,
   date: 'shift date, roster date, duty date, work date, fecha',
   start: 'start time, shift start, from, in, in time, time in, inicio, entrada',
@@ -61,32 +57,30 @@ export const ROSTER_HEADINGS = {
 
 export type RosterField = keyof typeof ROSTER_HEADINGS;
 
-export const HOLIDAY_HEADINGS = {
-  date: 'holiday date, date of holiday, date & day, day & date, fecha, दिनांक, तारीख, তারিখ',
+const HOLIDAY_HEADINGS = {
+  date: 'holiday date, date of holiday, date & day, day & date, from, from date, start, start date, fecha, दिनांक, तारीख, তারিখ',
   name: `holiday, holidays, holiday name, name of holiday, name of the holiday,
     occasion, festival, occasion/festival, description, holiday description,
     nombre, festivo, festividad, अवकाश, ছুটির দিন`,
   site: `${SITE_HEADINGS}, sites, locations, branches, offices, centros,
     applicable to, applies to`,
+  end_date: 'end, to, to date, until, till, last day',
+  day_count: 'no of days, number of days',
+  observed_date: 'observed on, date observed',
 };
 
 export type HolidayField = keyof typeof HOLIDAY_HEADINGS;
 
 export const LEAVE_QUANTITY_HEADINGS = {
-  entitled_days:
-    'days entitled, entitlement days, allotted days, allocated days',
-  entitled_hours:
-    'hours entitled, entitled hrs, entitlement hours, allotted hours, allocated hours',
-  entitled: 'entitlement, allotted, allocated',
-  used_days: 'days used, taken days, days taken, availed days, days availed',
-  used_hours:
-    'hours used, used hrs, taken hours, hours taken, availed hours, prior used hours',
-  used: 'taken, availed',
+  entitled: 'entitlement, allotted, allocated, quota, credited',
+  carried: `carried forward, carry forward, carried over, carry over, c/f,
+    brought forward, b/f, opening, opening balance`,
+  used: 'taken, availed, prior used',
+  remaining: 'balance, closing, closing balance, available, unused',
 };
 
-export const LEAVE_BALANCE_HEADINGS = {
+const LEAVE_BALANCE_HEADINGS = {
   ...REFERENCE_HEADINGS,
-  ...LEAVE_QUANTITY_HEADINGS,
   year: 'leave year, calendar year, año',
   type: 'leave type, leave, leave name, type of leave, tipo',
 };
@@ -104,10 +98,11 @@ export const PAY_TOTAL_HEADINGS = {
     líquido a percibir`,
 };
 
-export const PAYSLIP_HEADINGS = {
+const PAYSLIP_HEADINGS = {
   ...REFERENCE_HEADINGS,
   ...PAY_TOTAL_HEADINGS,
   month: 'pay month, salary month, payroll month, period, pay period, mes',
+  year: 'pay year, año',
   currency: 'currency code, moneda',
   kind: 'type, line type, component type, earning/deduction, tipo',
   label:
@@ -121,6 +116,14 @@ export const PAYSLIP_HEADINGS = {
 
 export type PayslipField = keyof typeof PAYSLIP_HEADINGS;
 
+export const HEADINGS = {
+  employees: EMPLOYEE_HEADINGS,
+  roster: ROSTER_HEADINGS,
+  holidays: HOLIDAY_HEADINGS,
+  'leave-balances': LEAVE_BALANCE_HEADINGS,
+  payslips: PAYSLIP_HEADINGS,
+};
+
 /** Columns that a payslip shows under their own headings. */
 export const PAYSLIP_DETAIL_HEADINGS = {
   designation: 'desig, job title, position, puesto, categoría',
@@ -133,3 +136,11 @@ export const PAYSLIP_DETAIL_HEADINGS = {
   esi_number: 'esi no, esic no, esic number, esi ip no',
   pan: 'pan no, pan number, tax id',
 };
+
+/** Headings of numbers that measure nothing, such as serial and account numbers. */
+export const IDENTIFIER_HEADING =
+  /(\b|_)(no|number|id|code|date|year|name)\W*$|^(#|s\W*[lr]?\W*(no?)?\W*|date of .*|month|grade|phone|mobile|doj|dob|uan|aadhaa?r|iban|bank( account| a\/c)?)$/i;
+
+/** Headings of a register's numbers that are not paid to the employee. */
+export const NON_PAY_HEADING =
+  /(\b|_)(days?|hours|hrs|rate)\W*$|^((no\.? of |total )?(days|hours)[ _].*|present|absent|ctc|total)$|employer/i;

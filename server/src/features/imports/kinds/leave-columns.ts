@@ -1,48 +1,85 @@
-import { groupBy } from '@muster/domain/collections/group-by';
-import { assignColumns } from '../sheet/field-columns';
-import { createSynonymLookup } from '../sheet/synonyms';
+import type { Column } from '../sheet/header';
+import { askAboutColumn } from '../sheet/questions';
+import { createSynonymLookup, toComparisonKey } from '../sheet/synonyms';
 import type { Table } from '../sheet/table';
-import { createNameParser, type NamedRecord } from '../values/choices';
-import { LEAVE_QUANTITY_HEADINGS, type LeaveBalanceField } from './headings';
+import type { NamedRecord } from '../values/choices';
+import { IDENTIFIER_HEADING, LEAVE_QUANTITY_HEADINGS } from './headings';
 
-const MAX_QUANTITY_WORD_COUNT = 3;
-const TOTAL_HEADING = /^total\b/i;
+const UNIT = /(?<![a-z])(?:in |no\.? of )?(day|hour|hr)s?(?![a-z])/gi;
 
-const findQuantityField = createSynonymLookup(LEAVE_QUANTITY_HEADINGS);
+const isQuantityText = (text: string) => /^\W?\p{N}\P{L}*[a-z]*$/iu.test(text);
+const findQuantity = createSynonymLookup(LEAVE_QUANTITY_HEADINGS);
 
-/** Splits "Sick used days" into the name "Sick" and the field `used_days`. */
-function splitHeading(heading: string) {
-  const words = heading.split(/[ _]/);
-  for (let wordCount = MAX_QUANTITY_WORD_COUNT; wordCount > 0; wordCount--) {
-    const field = findQuantityField(words.slice(-wordCount).join(' '));
-    if (field) {
-      return { typeName: words.slice(0, -wordCount).join(' '), field };
-    }
-  }
-  return {};
+export type QuantityColumn = ReturnType<typeof parseHeading> & {
+  column: Column;
+};
+
+/** Finds a leave type, a quantity and a unit in a text such as "Sick leave taken (days)". */
+function parseHeading(text: string, leaveTypes: NamedRecord[]) {
+  const toKey = (name: string) => toComparisonKey(name.replace(UNIT, ''));
+  const key = toKey(text);
+  const [type] = leaveTypes
+    .map(item => ({ ...item, key: toKey(item.name).replace(/\Bleave$/, '') }))
+    .filter(item => key.includes(item.key))
+    .sort((left, right) => right.key.length - left.key.length);
+  const rest = key.replace(type?.key ?? '', '').replace(/leaves?/, '');
+  const unitWord = [...text.matchAll(UNIT)].at(-1)?.[1];
+  const unit = unitWord && (/day/i.test(unitWord) ? 'days' : 'hours');
+  return { type, quantity: findQuantity(rest), unit };
 }
 
-/** Returns the quantity columns of each leave type that the headings name. */
-export function groupColumnsByType(
-  table: Table<LeaveBalanceField>,
-  leaveTypes: NamedRecord[],
-) {
-  const { headerRow: row, log } = table;
-  const parseLeaveType = createNameParser('leave type', leaveTypes);
-  const typeColumns = table.allColumns.flatMap(column => {
-    const { typeName, field } = splitHeading(column.heading);
-    if (!typeName || TOTAL_HEADING.test(typeName)) {
-      return [];
-    }
-    const typeId = table.readCell(row, column, () => parseLeaveType(typeName));
-    return { typeId, field, column };
+/** The answers that supply what a heading leaves open. */
+function listCompletions(
+  { type, quantity, unit }: QuantityColumn,
+  typeNames: string[],
+): string[] {
+  const names = type ? [type.name] : typeNames;
+  const quantities = quantity
+    ? [quantity]
+    : Object.keys(LEAVE_QUANTITY_HEADINGS);
+  const fields = (unit ? [unit] : ['days', 'hours']).flatMap(unitName =>
+    quantities.map(name => `${name}_${unitName}`),
+  );
+  return names.flatMap(name =>
+    fields.map(field => `${name.replace(/[,=]/g, '')} ${field}`.trim()),
+  );
+}
+
+/**
+ * Returns the columns whose quantity and unit are known and, without a `type`
+ * column, their leave type. Asks about every other column of numbers.
+ */
+export function listQuantityColumns(table: Table): QuantityColumn[] {
+  const isGrid = !table.columns.type;
+  const types = isGrid ? table.context.leaveTypes : [];
+  const typeNames = isGrid ? types.map(type => type.name) : [''];
+  const candidates = table.listUnassignedColumns().map(column => {
+    const { answer, heading, group } = column;
+    const own = parseHeading(answer ?? heading, types);
+    const { type, quantity, unit } = parseHeading(group, types);
+    return {
+      column,
+      type: own.type ?? parseHeading(heading, types).type ?? type,
+      quantity: own.quantity ?? (own.type && quantity),
+      unit: own.unit ?? unit,
+    };
   });
 
-  return [...groupBy(typeColumns, ({ typeId }) => typeId)].map(
-    ([typeId, matches]) => ({
-      /** Undefined for the headings that name an unknown type. */
-      typeId,
-      columns: typeId ? assignColumns({ row, matches }, log) : {},
-    }),
-  );
+  return candidates.flatMap(candidate => {
+    const { column, type, quantity } = candidate;
+    // A unit that a leave type's other columns agree on applies to this one too.
+    const units = candidates
+      .filter(other => other.quantity && other.type?.id === type?.id)
+      .flatMap(other => other.unit ?? []);
+    const unit = candidate.unit ?? (new Set(units).size === 1 && units[0]);
+    if (quantity && unit && (type || !isGrid)) {
+      return { ...candidate, unit };
+    }
+    const hasNumbers = table.listValues(column).some(isQuantityText);
+    if (hasNumbers && !IDENTIFIER_HEADING.test(column.heading)) {
+      const answers = listCompletions(candidate, typeNames);
+      askAboutColumn(table, column, 'numbers of unclear kind or unit', answers);
+    }
+    return [];
+  });
 }

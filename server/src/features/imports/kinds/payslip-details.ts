@@ -1,56 +1,42 @@
-import {
-  payslipContentSchema,
-  type PayslipContent,
-} from '@muster/domain/payslips/schemas';
-import type { Column, Row } from '../sheet/cells';
+import { payslipContentSchema } from '@muster/domain/payslips/schemas';
+import type { Cell } from '../sheet/cells';
+import type { Row } from '../sheet/row';
 import { createSynonymLookup } from '../sheet/synonyms';
 import type { Table } from '../sheet/table';
-import { findDurationHours } from '../values/durations';
-import { createNumberParser } from '../values/numbers';
+import { createNumberParser, findDurationHours } from '../values/numbers';
 import { createIdentifierParser, validateValue } from '../values/text';
 import { PAYSLIP_DETAIL_HEADINGS, type PayslipField } from './headings';
 
-export type FiguresAndDetails = Omit<PayslipContent, 'currency' | 'lines'>;
-
 const { shape } = payslipContentSchema;
 
-const parseDetailValue = createIdentifierParser(
-  shape.details.element.shape.value,
-);
-
+const parseDetail = createIdentifierParser(shape.details.element.shape.value);
 const findDetailName = createSynonymLookup(PAYSLIP_DETAIL_HEADINGS);
 
-/** Only known headings count, because other text, such as remarks, may be HR's alone. */
-export function listDetailColumns(table: Table<PayslipField>): Column[] {
-  return table.allColumns.filter(column => findDetailName(column.heading));
-}
-
-export function createFiguresAndDetailsReader(
-  table: Table<PayslipField>,
-): (row: Row) => FiguresAndDetails {
-  const { paid_days, overtime_hours } = table.columns;
-  const detailColumns = listDetailColumns(table);
-  const parseNumber = createNumberParser(
-    [...table.listCells(paid_days), ...table.listCells(overtime_hours)],
+/** Returns a function that reads what a payslip shows beside its lines. */
+export function createDetailReader(table: Table<PayslipField>) {
+  // Only known headings count, because other text, such as remarks, may be HR's alone.
+  const detailColumns = table
+    .listUnassignedColumns()
+    .filter(({ answer, heading }) => findDetailName(answer ?? heading));
+  table.markAsRead(detailColumns);
+  const cells = table.listCells('paid_days', 'overtime_hours');
+  const parseNumber = createNumberParser(cells, {
     // Nobody is paid for thousands of days, so "27,125" has three decimals.
-    { resolveAmbiguity: text => text.replace(',', '.') },
-  );
+    readAmbiguousText: text => text.replace(',', '.'),
+  });
+  const parseDays = (cell: Cell) =>
+    validateValue(shape.paid_days, Number(parseNumber(cell)));
+  const parseHours = (cell: Cell) => {
+    const hours = findDurationHours(cell) ?? Number(parseNumber(cell));
+    return validateValue(shape.overtime_hours, hours);
+  };
 
-  return row => ({
-    paid_days:
-      table.readCell(row, paid_days, cell =>
-        validateValue(shape.paid_days, Number(parseNumber(cell))),
-      ) ?? null,
-    overtime_hours:
-      table.readCell(row, overtime_hours, cell =>
-        validateValue(
-          shape.overtime_hours,
-          findDurationHours(cell) ?? Number(parseNumber(cell)),
-        ),
-      ) ?? null,
+  return (row: Row<PayslipField>) => ({
+    paid_days: row.readCell('paid_days', parseDays) ?? null,
+    overtime_hours: row.readCell('overtime_hours', parseHours) ?? null,
     details: detailColumns.flatMap(column => {
-      const value = table.readCell(row, column, parseDetailValue);
-      return value ? { label: column.heading, value } : [];
+      const value = row.readCell(column, parseDetail);
+      return value ? { label: column.name, value } : [];
     }),
   });
 }

@@ -1,181 +1,93 @@
-import { compareAmounts } from '@muster/domain/money/arithmetic';
-import type { LineKind, PayslipLine } from '@muster/domain/payslips/schemas';
-import { computeTotals } from '@muster/domain/payslips/totals';
-import type { Column, Row } from '../sheet/cells';
-import { addError, addNotice } from '../sheet/issue-log';
-import type { CellParser, Table } from '../sheet/table';
-import { roundExactValue, type ImportedAmount } from '../values/amounts';
-import type { ImportContext } from './definition';
-import { listReferenceColumns } from './employee-reference';
+import { fromMinorUnits } from '@muster/domain/money/arithmetic';
+import type { PayslipLine } from '@muster/domain/payslips/schemas';
+import { StopReadingError } from '../sheet/issue-log';
+import type { Row } from '../sheet/row';
+import type { Table } from '../sheet/table';
+import { MAJOR_UNIT, toAmount, toMinorUnits } from '../values/amounts';
 import type { PayslipField } from './headings';
-import {
-  createPayslipRowReader,
-  parseLabel,
-  type ImportedPayslip,
-} from './payslip-rows';
-import { classifyRegisterColumns } from './register-columns';
+import { classifyRegisterColumns, type AmountColumn } from './register-columns';
 
-const LINE_KINDS: LineKind[] = ['earning', 'deduction'];
+/** What a column adds to one row's net pay, as an exact value. */
+type Entry = AmountColumn & { value: bigint };
 
-type RegisterLine = PayslipLine & ImportedAmount;
-
-interface RegisterRow {
-  table: Table<PayslipField>;
-  lineColumns: Record<LineKind, Column[]>;
-  row: Row;
-  currency: string;
-  parseAmount: CellParser<ImportedAmount>;
+/** `units` are the minor units that the line adds to net pay. A zero makes no line. */
+function buildLines(
+  label: string,
+  units: bigint,
+  currency: string,
+): PayslipLine[] {
+  const kind = units > 0n ? 'earning' : 'deduction';
+  const amount = fromMinorUnits(units > 0n ? units : -units, currency);
+  return units === 0n ? [] : [{ kind, label, amount }];
 }
 
-/** A register has every column for everyone, so a zero is no line. */
-function readLines({
-  table,
-  lineColumns,
-  row,
-  parseAmount,
-}: RegisterRow): RegisterLine[] {
-  return LINE_KINDS.flatMap(kind =>
-    lineColumns[kind].flatMap(column => {
-      const value = table.readCell(row, column, parseAmount);
-      return value && compareAmounts(value.amount, '0') > 0
-        ? { kind, label: column.heading, ...value }
-        : [];
-    }),
-  );
+/** The minor units by which `total` exceeds the sum of `entries`. */
+function getExcess(total: bigint, entries: Entry[], currency: string): bigint {
+  const round = (value: bigint) => toMinorUnits(value, currency);
+  const exactSum = entries.reduce((sum, { value }) => sum + value, 0n);
+  const roundedSum = entries.reduce((sum, { value }) => sum + round(value), 0n);
+  // A formula sums the lines before they are rounded.
+  return round(total) === round(exactSum) ? 0n : round(total) - roundedSum;
 }
 
-function listExpectedTotals(
-  { table, lineColumns, currency }: RegisterRow,
-  lines: RegisterLine[],
-) {
-  const totals = computeTotals({ currency, lines });
-  const sumExactValues = (kind: LineKind) =>
-    lines
-      .filter(line => line.kind === kind)
-      .reduce((sum, line) => sum + line.exactValue, 0n);
-  const describeColumns = (kind: LineKind) =>
-    `${kind}s (${lineColumns[kind].map(column => column.heading).join(', ') || 'none'})`;
-
-  return [
-    {
-      column: table.columns.gross,
-      description: describeColumns('earning'),
-      amount: totals.gross,
-      exactValue: sumExactValues('earning'),
-    },
-    {
-      column: table.columns.total_deductions,
-      description: describeColumns('deduction'),
-      amount: totals.deductions,
-      exactValue: sumExactValues('deduction'),
-    },
-    {
-      column: table.columns.net,
-      description: `earnings less the ${describeColumns('deduction')}`,
-      amount: totals.net,
-      exactValue: sumExactValues('earning') - sumExactValues('deduction'),
-    },
-  ];
-}
-
-/** Returns undefined when a line or a total has an error. */
-function readCheckedLines(registerRow: RegisterRow): PayslipLine[] | undefined {
-  const { table, row, currency, parseAmount } = registerRow;
-  const initialErrorCount = table.log.error_count;
-  const isRowValid = () => table.log.error_count === initialErrorCount;
-  const lines = readLines(registerRow);
-
-  for (const { column, description, amount, exactValue } of listExpectedTotals(
-    registerRow,
-    lines,
-  )) {
-    const isRequired = column === table.columns.gross && lines.length > 0;
-    const stated = isRequired
-      ? table.readRequiredCell(row, column, parseAmount)?.amount
-      : table.readCell(row, column, parseAmount)?.amount;
-    // A formula sums the lines before they are rounded.
-    const acceptedAmounts = [amount, roundExactValue(exactValue, currency)];
-    if (stated && isRowValid() && !acceptedAmounts.includes(stated)) {
-      addError(
-        table.log,
-        { row, column },
-        `The ${description} make ${amount}, not ${stated}.`,
-      );
-    }
+/** Returns a function that reads a row with one column for each line, and checks its totals. */
+export function createRegisterReader(table: Table<PayslipField>) {
+  const { columns, getAmountParser } = classifyRegisterColumns(table);
+  // While a column is in question, the totals would fail in every row.
+  if (table.log.errorCount > 0) {
+    throw new StopReadingError();
   }
-  return isRowValid()
-    ? lines.map(({ kind, label, amount }) => ({ kind, label, amount }))
-    : undefined;
-}
 
-/** Reads one row for each payslip, with one column for each line. */
-export function readPayslipRegister(
-  table: Table<PayslipField>,
-  context: ImportContext,
-): ImportedPayslip[] {
-  const { columns, log } = table;
-  const [employeeColumn] = listReferenceColumns(table);
-  const lineColumns = classifyRegisterColumns(table);
-  if (
-    lineColumns.deduction.length > 0 &&
-    !columns.total_deductions &&
-    !columns.net
-  ) {
-    // Otherwise a net pay under an unknown heading would be deducted.
-    addError(
-      log,
-      { row: table.headerRow },
-      'A column named "Net Pay" or "Total Deductions" is required, to check the deductions after Gross.',
-    );
-    return [];
-  }
-  const labelColumns = Object.values(lineColumns).flat();
-  labelColumns.forEach(column =>
-    table.readCell(table.headerRow, column, parseLabel),
-  );
-  const readPayslipRow = createPayslipRowReader(table, context, [
-    ...labelColumns,
-    columns.gross,
-    columns.total_deductions,
-    columns.net,
-  ]);
-
-  return table.rows.flatMap(row => {
-    const { employee_id, month, currency, figuresAndDetails, parseAmount } =
-      readPayslipRow(row);
-    const lines = readCheckedLines({
-      table,
-      lineColumns,
-      row,
-      currency,
-      parseAmount,
+  return (row: Row<PayslipField>, currency: string): PayslipLine[] => {
+    const initialErrorCount = table.log.errorCount;
+    const parseAmount = getAmountParser(row);
+    const entries = columns.map((item): Entry => {
+      const value = row.readCell(item.column, parseAmount) ?? 0n;
+      // Only an adjustment outside the totals can be negative.
+      if (item.isInTotal) {
+        row.readCell(item.column, () => toAmount(value, currency));
+      }
+      return { ...item, value: item.kind === 'earning' ? value : -value };
     });
-    if (!employee_id || !month) {
-      return [];
-    }
-    table.checkUnique(
-      row,
-      employeeColumn,
-      'employee and month',
-      employee_id + month,
+    const lines = entries.flatMap(({ column, value }) =>
+      buildLines(
+        column.heading || column.name,
+        toMinorUnits(value, currency),
+        currency,
+      ),
     );
-    if (lines?.length === 0) {
-      addNotice(
-        log,
-        { row },
-        'The row has no amounts, so it makes no payslip.',
+    if (lines.length === 0) {
+      row.addNotice(undefined, 'A row without amounts makes no payslip.');
+    } else if (table.columns.gross && !row.hasValue('gross')) {
+      row.addError('gross', 'A value is required.');
+    }
+
+    for (const [field, kind, sign] of [
+      ['gross', 'earning', 1n],
+      ['total_deductions', 'deduction', -1n],
+      ['net', 'line', 1n],
+    ] as const) {
+      const total = row.readCell(field, parseAmount);
+      if (total === undefined || table.log.errorCount > initialErrorCount) {
+        continue;
+      }
+      const addends = entries.filter(
+        entry => field === 'net' || (entry.isInTotal && entry.kind === kind),
       );
+      const excess = sign * getExcess(sign * total, addends, currency);
+      const stated = toMinorUnits(total, currency);
+      const unit = toMinorUnits(MAJOR_UNIT, currency);
+      const isRounded = stated % unit === 0n && excess > -unit && excess < unit;
+      if (field === 'net' && isRounded) {
+        lines.push(...buildLines('Round off', excess, currency));
+      } else if (excess !== 0n) {
+        const names = addends.map(entry => entry.column.name).join(', ');
+        row.addError(
+          field,
+          `The ${kind}s (${names || 'none'}) make ${fromMinorUnits(stated - excess, currency)}, not ${fromMinorUnits(stated, currency)}. If a column is misread, set it to earning, deduction or ignore in the columns option.`,
+        );
+      }
     }
-    if (!lines?.length) {
-      return [];
-    }
-    return {
-      employee_id,
-      month,
-      currency,
-      lines,
-      ...figuresAndDetails,
-      row: { number: row.number },
-    };
-  });
+    return lines;
+  };
 }

@@ -1,159 +1,78 @@
-import type { NewShift } from '@muster/domain/schedule/schemas';
 import { MAX_ROW_COUNT } from '@muster/domain/imports/limits';
-import { getText, type Column, type Row } from '../sheet/cells';
-import { addError } from '../sheet/issue-log';
-import { fillMergedColumns } from '../sheet/merged-cells';
+import { CellError, findMergedRange, tryParse } from '../sheet/cells';
+import type { Column } from '../sheet/header';
+import { StopReadingError } from '../sheet/issue-log';
+import type { Row } from '../sheet/row';
 import type { Table } from '../sheet/table';
-import { isWeekdayName } from '../values/calendar-names';
-import { createDateParser } from '../values/date-order';
-import { resemblesDate, splitDateText } from '../values/dates';
-import { findTitleMonth } from '../values/months';
-import { createShiftParsers } from '../values/shifts';
-import type { ImportContext, SheetForm } from './definition';
+import { isWeekdayHeading } from '../values/calendar-names';
 import {
-  createEmployeeIdReader,
-  listReferenceColumns,
-} from './employee-reference';
-import { REFERENCE_FIELDS, type RosterField } from './headings';
-import { createHolidayWorkMarker } from './holiday-work';
-import { createSiteReader } from './roster-site';
+  createDateParser,
+  resemblesDate,
+  splitDateText,
+} from '../values/dates';
+import { findTitlePeriod } from '../values/months';
+import type { ShiftParsers } from '../values/shifts';
 
-const WEEKDAY_INITIALS = /^(mo?|t[uh]?|we?|fr?|s[au]?)$/i;
-
-export function listDateColumns(table: Table<RosterField>): Column[] {
-  return table.allColumns.filter(column => resemblesDate(column.heading));
+/** The date, whole or partial, that heads a column. It may stand above a weekday. */
+export function findDateText({ answer, heading, group }: Column) {
+  const text = answer ?? (isWeekdayHeading(heading) ? group : heading);
+  return resemblesDate(text) ? text : undefined;
 }
 
-/** Returns undefined for a heading that says more than a day of the month. */
-function findDayNumber({ heading }: Column): number | undefined {
-  const tokens = splitDateText(heading);
-  return tokens.length === 1 ? Number(tokens[0]) : undefined;
-}
-
-/** In a pay cycle's "26, 27, …, 1, 2", the title names only one of two months. */
-function checkDayOrder(
-  { headerRow, log }: Table<RosterField>,
-  columns: Column[],
-): void {
-  let previousDay = 0;
-  for (const column of columns) {
-    const day = findDayNumber(column) ?? previousDay;
-    if (day < previousDay) {
-      addError(
-        log,
-        { row: headerRow, column },
-        'The days run into another month. Write each heading as a date, like 2027-01-26.',
-      );
-    }
-    previousDay = day;
-  }
-}
-
-/** A heading is a date, or a day of the month that the title names. */
-function readColumnDates(
-  table: Table<RosterField>,
-  dateColumns: Column[],
-  context: ImportContext,
-) {
-  const { headerRow, log } = table;
-  const titleMonth = findTitleMonth(table.titleRows);
-  const getDateText = (column: Column) => {
-    const day = findDayNumber(column);
-    return titleMonth && day ? `${titleMonth}-${day}` : column.heading;
-  };
-  // A reused sheet keeps empty columns for the days that a short month lacks.
-  const columns = dateColumns.filter(column =>
-    table.listCells(column).some(Boolean),
-  );
-  table.markAsRead(dateColumns);
-  checkDayOrder(table, columns);
-  const parseDate = createDateParser(dateColumns.map(getDateText), context);
-  const seenDates = new Set<string | undefined>();
-
-  return columns.map(column => {
-    const date = table.readCell(headerRow, column, () =>
-      parseDate(getDateText(column)),
-    );
-    if (date && seenDates.has(date)) {
-      addError(
-        log,
-        { row: headerRow, column },
-        `An earlier column also has the date ${date}.`,
-      );
-    }
-    seenDates.add(date);
-    return { column, date };
+/** A day number lies in the month that the heading above it, or else the title, names. */
+function readColumnDates(table: Table, columns: Column[]) {
+  const { title, context } = table;
+  const headings = columns.map(column => {
+    const text = findDateText(column) ?? '';
+    const [day, ...rest] = splitDateText(text);
+    const month = findTitlePeriod([column.group]).month ?? title.month;
+    const fullText = month && rest.length === 0 ? `${month}-${day}` : text;
+    return { column, fullText, isPartial: rest.length < 2 };
   });
-}
+  const texts = headings.map(heading => heading.fullText);
+  const parseDate = createDateParser(texts, context, title.year);
+  const columnsByDate = new Map<string, Column>();
 
-/** The "Mon, Tue, …" tier under the dates. Merged headings extend into it. */
-function isWeekdayRow(row: Row, headerRow: Row): boolean {
-  return row.cells.every(
-    (cell, index) =>
-      !cell ||
-      cell === headerRow.cells[index] ||
-      isWeekdayName(getText(cell)) ||
-      WEEKDAY_INITIALS.test(getText(cell)),
-  );
-}
-
-function readShifts(
-  table: Table<RosterField>,
-  context: ImportContext,
-): NewShift[] {
-  const dateColumns = listDateColumns(table);
-  fillMergedColumns(
-    table.rows,
-    table.mergedRanges,
-    dateColumns.map(column => column.index),
-  );
-  const columnDates = readColumnDates(table, dateColumns, context);
-  const rows = table.rows.filter(row => !isWeekdayRow(row, table.headerRow));
-  if (rows.length * columnDates.length > MAX_ROW_COUNT) {
-    addError(
-      table.log,
-      {},
-      `The grid has over ${MAX_ROW_COUNT} cells. Split it into several files.`,
-    );
-    return [];
-  }
-  const [employeeColumn] = listReferenceColumns(table);
-  const readEmployeeId = createEmployeeIdReader(table, context.employees);
-  const { parsePlan } = createShiftParsers(context.namedShifts);
-  const readSite = createSiteReader(table, context.sites);
-  const markHolidayWork = createHolidayWorkMarker(context, table.log);
-
-  return rows.flatMap(row => {
-    const employee_id = readEmployeeId(row);
-    const site = readSite(row);
-    if (employee_id) {
-      table.checkUnique(
-        row,
-        employeeColumn,
-        'employee',
-        employee_id,
-        site.site_id ?? '',
-      );
-    }
-    return columnDates.flatMap(({ column, date }) => {
-      const plan = table.readCell(row, column, parsePlan);
-      if (!employee_id || !date || !plan) {
-        return [];
+  for (const { column, fullText, isPartial } of headings) {
+    const addDate = () => {
+      const date = parseDate(fullText);
+      if (columnsByDate.has(date)) {
+        throw new CellError(`An earlier column also has the date ${date}.`);
       }
-      // A reliever has a row for each site, and a date belongs in only one.
-      if (table.columns.site) {
-        table.checkUnique(row, column, 'employee and date', employee_id);
+      if (isPartial && [...columnsByDate.keys()].some(other => other > date)) {
+        throw new CellError(
+          'The days run into another month. Write each heading as a date, like 2027-01-26.',
+        );
       }
-      return markHolidayWork(
-        { employee_id, date, ...plan, ...site },
-        { row, column },
-      );
+      columnsByDate.set(date, column);
+    };
+    tryParse(addDate, ({ message, question }) => {
+      // A reused sheet keeps empty columns for the days that a short month lacks.
+      if (table.listValues(column).length > 0) {
+        const address = { row: table.header.row.number, column: column.name };
+        table.log.addError(message, address, question);
+      }
     });
-  });
+  }
+  return [...columnsByDate];
 }
 
-/** One row for each employee and site, and one column for each date. */
-export const rosterGridForm: SheetForm<RosterField, NewShift> = {
-  requiredFields: [REFERENCE_FIELDS],
-  readRecords: readShifts,
-};
+/** Returns a function that reads a row with one cell for each date. */
+export function createGridReader(table: Table, { parsePlan }: ShiftParsers) {
+  const { columns } = table.header;
+  const dateColumns = columns.filter(findDateText);
+  table.markAsRead(dateColumns);
+  const dates = readColumnDates(table, dateColumns);
+  if (table.rows.length * dates.length > MAX_ROW_COUNT) {
+    table.log.addError(`The grid has over ${MAX_ROW_COUNT} cells. Split it.`);
+    throw new StopReadingError();
+  }
+
+  return (row: Row) =>
+    dates.map(([date, column]) => {
+      const range = findMergedRange(row.source, column.index);
+      const source = range ? columns[range.firstIndex] : column;
+      const plan = row.readCell(source, parsePlan);
+      return { column, date, plan, isBlank: !row.hasValue(source) };
+    });
+}

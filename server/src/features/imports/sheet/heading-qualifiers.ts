@@ -1,5 +1,4 @@
 import { currencySchema } from '@muster/domain/money/currency';
-import { getText, type Row, type Sheet } from './cells';
 
 const TRAILING_BRACKET = /\(([^()]*)\)$/;
 
@@ -15,7 +14,8 @@ const FORMAT_HINTS = [
   /^[A-Z]( ?[-+=] ?[A-Z])*$/,
 ];
 
-const OTHER_PERSON_GROUP =
+/** The columns under such a heading do not describe the employee. */
+export const OTHER_PERSON_GROUP =
   /^(emergency|nominee|next of kin|guardian|spouse|father|mother|dependent|reference|(reporting )?(manager|supervisor))('?s)?( (contacts?|details|info|information))*$/i;
 
 function isFormatHint(hint: string): boolean {
@@ -30,23 +30,4 @@ export function stripFormatHint(heading: string): string {
   return heading.replace(TRAILING_BRACKET, (bracket, hint: string) =>
     isFormatHint(hint.trim()) ? '' : bracket,
   );
-}
-
-/** True for a column under a group heading such as "Emergency contact". */
-export function isAboutOtherPerson(
-  { mergedRanges }: Sheet,
-  groupRow: Row | undefined,
-  columnIndex: number,
-): boolean {
-  const texts = groupRow?.cells.slice(0, columnIndex + 1).map(getText) ?? [];
-  const groupIndex = texts.map(Boolean).lastIndexOf(true);
-  if (!OTHER_PERSON_GROUP.test(texts[groupIndex] ?? '')) {
-    return false;
-  }
-  // Unless it is merged, a group heading extends to the next one.
-  const range = mergedRanges?.find(
-    ({ firstRowNumber, firstColumnIndex }) =>
-      firstRowNumber === groupRow?.number && firstColumnIndex === groupIndex,
-  );
-  return !range || columnIndex <= range.lastColumnIndex;
 }

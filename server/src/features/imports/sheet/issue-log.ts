@@ -1,53 +1,74 @@
 import { MAX_ISSUE_COUNT } from '@muster/domain/imports/limits';
-import type { ImportIssue, ImportReport } from '@muster/domain/imports/schemas';
-import { getColumnName, type Column, type Row } from './cells';
+import type {
+  ImportIssue,
+  ImportQuestion,
+} from '@muster/domain/imports/schemas';
 
-export type IssueLog = Pick<
-  ImportReport,
-  'errors' | 'error_count' | 'notices' | 'notice_count'
->;
+const MAX_QUOTED_CHOICE_COUNT = 8;
 
-export interface CellAddress {
-  row?: Pick<Row, 'number'>;
-  column?: Column;
-}
+const WHOLE_FILE = { row: null, column: null };
 
-export function createIssueLog(): IssueLog {
-  return { errors: [], error_count: 0, notices: [], notice_count: 0 };
-}
+export type Address = Partial<Pick<ImportIssue, 'row' | 'column'>>;
 
-function appendIssue(
-  issues: ImportIssue[],
-  { row, column }: CellAddress,
-  message: string,
-): void {
-  if (issues.length < MAX_ISSUE_COUNT) {
-    issues.push({
-      row: row?.number ?? null,
-      column: column ? getColumnName(column) : null,
-      message,
-    });
+/** Ends the reading of a file whose log already says why. */
+export class StopReadingError extends Error {}
+
+/** Always quotes the last choice, which for a column is to ignore it. */
+function describeChoices({ option, choices }: ImportQuestion): string {
+  const quotedChoices = choices.map(choice => `"${choice}"`);
+  const excessCount = choices.length - MAX_QUOTED_CHOICE_COUNT - 1;
+  if (excessCount > 0) {
+    quotedChoices.splice(MAX_QUOTED_CHOICE_COUNT, excessCount, 'the like');
   }
+  return `Set the ${option} option to ${quotedChoices.join(' or ')}.`;
 }
 
-export function addError(
-  log: IssueLog,
-  address: CellAddress,
-  message: string,
-): void {
-  log.error_count++;
-  appendIssue(log.errors, address, message);
-}
+export class IssueLog {
+  private readonly noticesByKey = new Map<string, ImportIssue>();
+  private readonly askedQuestions = new Set<string>();
 
-export function addNotice(
-  log: IssueLog,
-  address: CellAddress,
-  message: string,
-): void {
-  log.notice_count++;
-  appendIssue(log.notices, address, message);
-}
+  /** `issues` is plain data, so that another process can continue the log. */
+  constructor(
+    readonly issues = {
+      errors: [] as ImportIssue[],
+      error_count: 0,
+      notices: [] as ImportIssue[],
+      notice_count: 0,
+    },
+  ) {}
 
-export function sortByRow(issues: ImportIssue[]): ImportIssue[] {
-  return [...issues].sort((left, right) => (left.row ?? 0) - (right.row ?? 0));
+  get errorCount(): number {
+    return this.issues.error_count;
+  }
+
+  /** A question is logged once, because one answer resolves every occurrence. */
+  addError(reason: string, address?: Address, question?: ImportQuestion): void {
+    const issue: ImportIssue = { ...WHOLE_FILE, ...address, message: reason };
+    if (question) {
+      const advice = describeChoices(question);
+      if (this.askedQuestions.has(advice)) {
+        return;
+      }
+      this.askedQuestions.add(advice);
+      issue.message = `${reason} ${advice}`;
+      issue.question = question;
+    }
+    if (++this.issues.error_count <= MAX_ISSUE_COUNT) {
+      this.issues.errors.push(issue);
+    }
+  }
+
+  /** The rows of one column that share a message share one notice. */
+  addNotice(message: string, address: Address = {}): void {
+    const key = `${address.column} ${message}`;
+    const earlierNotice = this.noticesByKey.get(key);
+    if (earlierNotice && address.row) {
+      earlierNotice.other_rows ??= [];
+      earlierNotice.other_rows.push(address.row);
+    } else if (++this.issues.notice_count <= MAX_ISSUE_COUNT) {
+      const notice = { ...WHOLE_FILE, ...address, message };
+      this.noticesByKey.set(key, notice);
+      this.issues.notices.push(notice);
+    }
+  }
 }

@@ -1,7 +1,13 @@
-import { toComparisonKey } from './cells';
-
 /** Each name's other spellings, separated by commas. */
 export type Synonyms<Name extends string> = Record<Name, string>;
+
+/** Drops case, spacing, punctuation and Latin accents: "E-mail " is "email". */
+export function toComparisonKey(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '');
+}
 
 /** Returns a function that finds the name that a text spells. */
 export function createSynonymLookup<Name extends string>(

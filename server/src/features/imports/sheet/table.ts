@@ -1,177 +1,93 @@
-import { MAX_ISSUE_COUNT } from '@muster/domain/imports/limits';
-import {
-  CellError,
-  UNCALCULATED_FORMULA,
-  getCell,
-  getText,
-  isBlank,
-  type Cell,
-  type Column,
-  type MergedRange,
-  type Row,
-} from './cells';
-import { assignColumns } from './field-columns';
-import type { Header } from './header';
-import { addError, addNotice, type IssueLog } from './issue-log';
-import { isFootnoteRow, isRepeatedHeader, isTotalRow } from './skipped-rows';
+import { groupBy } from '@muster/domain/collections/group-by';
+import type { ImportContext } from '../import-context';
+import { findTitlePeriod } from '../values/months';
+import { getText, isBlank, listTexts, type Cell } from './cells';
+import { listDataRows } from './data-rows';
+import type { Column, Header } from './header';
+import type { IssueLog } from './issue-log';
+import { Row, type ColumnKey } from './row';
+import { toComparisonKey } from './synonyms';
 
-const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?]|#{2,})$/;
-
-/** Throws a `CellError` for a cell that it cannot read. */
-export type CellParser<Value> = (cell: Cell) => Value | undefined;
-
-/** Ends the reading of a table whose log has `MAX_ISSUE_COUNT` errors. */
-export class TooManyErrorsError extends Error {}
-
-function assertNoFormulaError(cell: Cell): void {
-  if (cell === UNCALCULATED_FORMULA) {
-    throw new CellError(
-      'The formula has no saved result. Open the workbook in a spreadsheet program, recalculate it and save it again.',
-    );
-  }
-  if (typeof cell === 'string' && FORMULA_ERROR.test(cell)) {
-    throw new CellError(`The cell shows the spreadsheet error ${cell}.`);
-  }
+/** An answer wins over the field's own name, which wins over a synonym. */
+function listBestColumns(field: string, columns: Column[]): Column[] {
+  const answeredColumns = columns.filter(column => column.answer);
+  const exactColumns = columns.filter(
+    column => toComparisonKey(column.heading) === toComparisonKey(field),
+  );
+  return [answeredColumns, exactColumns].find(list => list[0]) ?? columns;
 }
 
-function selectDataRows(header: Header<string>, log: IssueLog): Row[] {
-  const { sheet, row: headerRow } = header;
-  const isDelimitedText = sheet.name === null;
-  return sheet.rows.filter(row => {
-    if (row.number < headerRow.number || isRepeatedHeader(row, headerRow)) {
-      return false;
-    }
-    if (isTotalRow(row, header)) {
-      addNotice(log, { row }, 'This row of totals was skipped.');
-      return false;
-    }
-    if (isFootnoteRow(row)) {
-      addNotice(log, { row }, 'This footnote was skipped.');
-      return false;
-    }
-    if (
-      isDelimitedText &&
-      row.cells.slice(headerRow.cells.length).some(Boolean)
-    ) {
-      addError(
-        log,
-        { row },
-        'The row has more values than there are headings. Put quotes around any value that contains the separator.',
-      );
-      return false;
-    }
-    return true;
-  });
-}
-
-/** The data rows under a header. A cell that cannot be read becomes an error in `log`. */
-export class Table<Field extends string> {
-  readonly headerRow: Row;
-  readonly titleRows: Row[];
-  readonly rows: Row[];
-  readonly mergedRanges: MergedRange[];
-  readonly columns: Partial<Record<Field, Column>>;
-  readonly allColumns: Column[];
-  private readonly readColumnIndexes = new Set<number>();
-  private readonly rowNumbersByScope = new Map<string, Map<string, number>>();
+/** The data rows under a header, with a record of which columns were read. */
+export class Table<Field extends string = string> {
+  readonly columns: Partial<Record<Field, Column>> = {};
+  readonly readColumns = new Set<Column>();
+  readonly rowNumbersByKey = new Map<string, number>();
+  /** The month and the year that the rows above the header name. */
+  readonly title: ReturnType<typeof findTitlePeriod>;
+  readonly rows: Row<Field>[];
 
   constructor(
-    header: Header<Field>,
+    readonly header: Header,
+    readonly context: ImportContext,
     readonly log: IssueLog,
   ) {
-    const { sheet, row: headerRow } = header;
-    this.headerRow = headerRow;
-    this.titleRows = sheet.rows.slice(0, sheet.rows.indexOf(headerRow));
-    this.rows = selectDataRows(header, log);
-    this.mergedRanges = sheet.mergedRanges ?? [];
-    this.columns = assignColumns(header, log);
-    const columnCount = this.rows.reduce(
-      (count, row) => Math.max(count, row.cells.length),
-      headerRow.cells.length,
-    );
-    this.allColumns = Array.from({ length: columnCount }, (_item, index) => ({
-      index,
-      heading: getText(headerRow.cells[index] ?? ''),
-    }));
-  }
-
-  /** Returns undefined for a blank cell, a missing column or an error. */
-  readCell<Value>(
-    row: Row,
-    column: Column | undefined,
-    parseCell: CellParser<Value>,
-  ): Value | undefined {
-    if (this.log.error_count >= MAX_ISSUE_COUNT) {
-      throw new TooManyErrorsError();
-    }
-    if (!column) {
-      return undefined;
-    }
-    this.readColumnIndexes.add(column.index);
-    const cell = getCell(row, column);
-    try {
-      assertNoFormulaError(cell);
-      return isBlank(cell) ? undefined : parseCell(cell);
-    } catch (error) {
-      if (!(error instanceof CellError)) {
-        throw error;
+    const { sheet, row, columns } = header;
+    const titleRows = sheet.rows.slice(0, sheet.rows.indexOf(row));
+    this.title = findTitlePeriod(titleRows.flatMap(listTexts));
+    this.rows = listDataRows(header, log).map(item => new Row(this, item));
+    for (const [field, matches] of groupBy(columns, column => column.field)) {
+      if (field) {
+        this.assignField(field as Field, listBestColumns(field, matches));
       }
-      addError(this.log, { row, column }, error.message);
-      return undefined;
     }
   }
 
-  readRequiredCell<Value>(
-    row: Row,
-    column: Column | undefined,
-    parseCell: CellParser<Value>,
-  ): Value | undefined {
-    if (isBlank(getCell(row, column))) {
-      addError(this.log, { row, column }, 'A value is required.');
+  private assignField(field: Field, columns: Column[]): void {
+    const [first, second] = columns;
+    this.columns[field] = first;
+    if (first && second) {
+      const choices = columns.map(({ name }) => `${name}=${field}`);
+      const reason = `"${first.name}" and "${second.name}" both mean ${field}.`;
+      this.addHeaderError(second, reason, choices);
+      this.markAsRead(columns);
     }
-    return this.readCell(row, column, parseCell);
   }
 
-  /** For columns whose blank cells are examined without `readCell`. */
-  markAsRead(columns: (Column | undefined)[]): void {
-    columns.forEach(
-      column => column && this.readColumnIndexes.add(column.index),
+  /** With `choices`, which are values of the `columns` option, the error is a question. */
+  addHeaderError(column: Column | null, reason: string, choices?: string[]) {
+    this.log.addError(
+      reason,
+      { row: this.header.row.number, column: column?.name ?? null },
+      choices?.length ? { option: 'columns', choices } : undefined,
     );
   }
 
-  listCells(column: Column | undefined): Cell[] {
-    return column ? this.rows.map(row => getCell(row, column)) : [];
+  listCells(...keys: ColumnKey<Field>[]): Cell[] {
+    return keys.flatMap(key => this.rows.map(row => row.getCell(key)));
   }
 
-  /** Logs an error, and returns false, when `key` has occurred before in `scope`. */
-  checkUnique(
-    row: Row,
-    column: Column | undefined,
-    keyName: string,
-    key: string,
-    scope = '',
-  ): boolean {
-    const columnScope = `${column?.index} ${scope}`;
-    const rowNumbersByKey =
-      this.rowNumbersByScope.get(columnScope) ?? new Map<string, number>();
-    this.rowNumbersByScope.set(columnScope, rowNumbersByKey);
-    const firstRowNumber = rowNumbersByKey.get(key);
-    if (firstRowNumber === undefined) {
-      rowNumbersByKey.set(key, row.number);
-      return true;
-    }
-    addError(
-      this.log,
-      { row, column },
-      `Repeats the ${keyName} of row ${firstRowNumber}.`,
-    );
-    return false;
+  /** The column's distinct texts, without blanks. */
+  listValues(key: ColumnKey<Field>, rows = this.rows): string[] {
+    const texts = new Set(rows.map(row => getText(row.getCell(key))));
+    return [...texts].filter(text => !isBlank(text));
   }
 
-  /** The columns that hold something and that `readCell` never read. */
+  markAsRead(columns: Column[]): void {
+    columns.forEach(column => this.readColumns.add(column));
+  }
+
+  /** The columns that hold something and have not been read. */
   listUnreadColumns(): Column[] {
-    return this.allColumns
-      .filter(column => !this.readColumnIndexes.has(column.index))
-      .filter(column => column.heading || this.listCells(column).some(Boolean));
+    return this.header.columns
+      .filter(column => !this.readColumns.has(column))
+      .filter(column => this.rows.some(row => row.getCell(column)));
+  }
+
+  /** The unread columns that neither hold a field nor are to be ignored. */
+  listUnassignedColumns(): Column[] {
+    const taken = [...Object.values(this.columns), ...this.readColumns];
+    return this.header.columns.filter(
+      column => column.answer !== 'ignore' && !taken.includes(column),
+    );
   }
 }

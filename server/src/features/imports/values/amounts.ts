@@ -4,36 +4,38 @@ import { getDecimalCount } from '@muster/domain/money/currency';
 import { formatMoney } from '@muster/domain/money/format';
 import { parseTypedAmount } from '@muster/domain/money/typed-amount';
 import { CellError, getText, quoteCell, type Cell } from '../sheet/cells';
-import type { CellParser } from '../sheet/table';
 import { createNumberParser } from './numbers';
 import { validateValue } from './text';
 
 const EXACT_DECIMAL_COUNT = 9;
 
+/** One rupee, dollar or the like as an exact value, which keeps a formula's long decimals. */
+export const MAJOR_UNIT = BigInt(10 ** EXACT_DECIMAL_COUNT);
+
 const CURRENCY_MARK = /[\p{L}\p{Sc}?]+[./]?/gu;
 /** Narrower, because a number format can add other letters, such as "Dr". */
 const FORMATTED_CURRENCY = /\p{Sc}|[A-Z]{3}/u;
 
-export interface ImportedAmount {
-  /** Rounded half-up to the currency's minor unit. */
-  amount: string;
-  /** Before rounding, scaled by 10 to the power of `EXACT_DECIMAL_COUNT`. */
-  exactValue: bigint;
-}
-
 function toExactValue(decimal: string): bigint {
   const [integer, fraction = ''] = decimal.split('.');
-  return BigInt(
-    integer +
-      fraction.padEnd(EXACT_DECIMAL_COUNT, '0').slice(0, EXACT_DECIMAL_COUNT),
-  );
+  const decimals = fraction.padEnd(EXACT_DECIMAL_COUNT, '0');
+  return BigInt(integer + decimals.slice(0, EXACT_DECIMAL_COUNT));
 }
 
-export function roundExactValue(exactValue: bigint, currency: string): string {
-  const minorUnit = BigInt(
-    10 ** (EXACT_DECIMAL_COUNT - getDecimalCount(currency)),
-  );
-  return fromMinorUnits((exactValue + minorUnit / 2n) / minorUnit, currency);
+/** Rounds half away from zero. */
+export function toMinorUnits(exactValue: bigint, currency: string): bigint {
+  const minorUnit = MAJOR_UNIT / BigInt(10 ** getDecimalCount(currency));
+  const half = exactValue < 0n ? -minorUnit / 2n : minorUnit / 2n;
+  return (exactValue + half) / minorUnit;
+}
+
+/** Throws a `CellError` unless the result can be a payslip's line. */
+export function toAmount(exactValue: bigint, currency: string): string {
+  const amount = fromMinorUnits(toMinorUnits(exactValue, currency), currency);
+  if (amount.startsWith('-')) {
+    throw new CellError(`${amount} is negative. Only 0 or more is accepted.`);
+  }
+  return validateValue(amountSchema, amount);
 }
 
 function toMarkKey(mark: string): string {
@@ -56,11 +58,8 @@ function listCurrencyMarks(currency: string): string[] {
   ].map(toMarkKey);
 }
 
-/** Returns the parser for `cells`, which share one currency and one notation. */
-export function createAmountParser(
-  cells: Cell[],
-  currency: string,
-): CellParser<ImportedAmount> {
+/** Returns the parser to exact values for `cells`, which share one currency and notation. */
+export function createAmountParser(cells: Cell[], currency: string) {
   const marks = listCurrencyMarks(currency);
   const groupsWithComma = formatMoney('1000', currency).includes('1,000');
   const stripUnit = (text: string) =>
@@ -74,11 +73,11 @@ export function createAmountParser(
       .replace(/^-$/, '0');
   const parseNumber = createNumberParser(cells, {
     stripUnit,
-    resolveAmbiguity: text =>
+    readAmbiguousText: text =>
       parseTypedAmount(text, groupsWithComma ? '.' : ',', currency),
   });
 
-  return cell => {
+  return (cell: Cell): bigint => {
     const foreignMark =
       typeof cell === 'string' ? CURRENCY_MARK : FORMATTED_CURRENCY;
     if (stripUnit(getText(cell)).match(foreignMark)) {
@@ -86,8 +85,6 @@ export function createAmountParser(
         `${quoteCell(cell)} is not an amount in ${currency}.`,
       );
     }
-    const exactValue = toExactValue(parseNumber(cell));
-    const amount = roundExactValue(exactValue, currency);
-    return { amount: validateValue(amountSchema, amount), exactValue };
+    return toExactValue(parseNumber(cell));
   };
 }

@@ -1,4 +1,4 @@
-import { toComparisonKey } from '../sheet/cells';
+import { toComparisonKey } from '../sheet/synonyms';
 
 // en-GB adds "Sept".
 const LOCALES = ['en-US', 'en-GB', 'es', 'hi', 'bn'];
@@ -38,4 +38,9 @@ export function findMonthNumber(word: string): number | undefined {
 
 export function isWeekdayName(word: string): boolean {
   return WEEKDAY_KEYS.has(toComparisonKey(word));
+}
+
+/** Also true for initials, such as "M" and "Th". */
+export function isWeekdayHeading(text: string): boolean {
+  return isWeekdayName(text) || /^(mo?|t[uh]?|we?|fr?|s[au]?)$/i.test(text);
 }

@@ -1,12 +1,7 @@
-import {
-  CellError,
-  getText,
-  quoteCell,
-  toComparisonKey,
-  type Cell,
-} from '../sheet/cells';
-import { createSynonymLookup, type Synonyms } from '../sheet/synonyms';
-import type { CellParser } from '../sheet/table';
+import { groupBy } from '@muster/domain/collections/group-by';
+import { CellError, getText, quoteCell, type Cell } from '../sheet/cells';
+import { createSynonymLookup, toComparisonKey } from '../sheet/synonyms';
+import type { Synonyms } from '../sheet/synonyms';
 
 const MAX_LISTED_NAMES = 20;
 
@@ -17,7 +12,7 @@ export interface NamedRecord {
 
 export function createChoiceParser<Choice extends string>(
   choices: Synonyms<Choice>,
-): CellParser<Choice> {
+): (cell: Cell) => Choice {
   const findChoice = createSynonymLookup(choices);
   return cell => {
     const choice = findChoice(getText(cell));
@@ -41,30 +36,27 @@ export function createYesNoParser({ yes, no }: Synonyms<'yes' | 'no'>) {
   return (cell: Cell) => parseChoice(cell) === 'yes';
 }
 
-/** Returns a parser from a record's name to its id. */
-export function createNameParser(
-  recordName: string,
-  records: NamedRecord[],
-): CellParser<string> {
-  const idsByName = new Map(
-    records.map(({ id, name }) => [name.toLowerCase(), id]),
-  );
-  // A key that two names share identifies neither.
-  const idsByKey = new Map<string, string | undefined>();
-  for (const { id, name } of records) {
-    const key = toComparisonKey(name);
-    idsByKey.set(key, idsByKey.has(key) ? undefined : id);
-  }
+/** Returns a function that finds the id of the record with a name. */
+export function createNameLookup(records: NamedRecord[]) {
+  const byName = groupBy(records, ({ name }) => name.toLowerCase());
+  const byKey = groupBy(records, ({ name }) => toComparisonKey(name));
+  return (name: string): string | undefined => {
+    const matches =
+      byName.get(name.toLowerCase()) ?? byKey.get(toComparisonKey(name));
+    return matches?.length === 1 ? matches[0]?.id : undefined;
+  };
+}
+
+export function createNameParser(recordName: string, records: NamedRecord[]) {
+  const findId = createNameLookup(records);
   const names = records.map(record => record.name);
   const hint =
     names.length > 0 && names.length <= MAX_LISTED_NAMES
       ? `Add it first, or use one of: ${names.join(', ')}.`
       : 'Add it first.';
 
-  return cell => {
-    const name = getText(cell);
-    const id =
-      idsByName.get(name.toLowerCase()) ?? idsByKey.get(toComparisonKey(name));
+  return (cell: Cell): string => {
+    const id = findId(getText(cell));
     if (!id) {
       throw new CellError(
         `There is no ${recordName} named ${quoteCell(cell)}. ${hint}`,

@@ -1,8 +1,6 @@
 import { z } from 'zod';
-import { CellError, isBlank } from '../sheet/cells';
+import { CellError, isBlank, tryParse } from '../sheet/cells';
 import { parseShift, type NamedShifts } from './shifts';
-
-const MAX_LENGTH = 4000;
 
 function parseNamedShifts(text: string): NamedShifts {
   const namedShifts: NamedShifts = new Map();
@@ -16,9 +14,7 @@ function parseNamedShifts(text: string): NamedShifts {
       );
     }
     if (isBlank(name)) {
-      throw new CellError(
-        `"${name}" cannot name a shift, because it marks a blank cell.`,
-      );
+      throw new CellError(`"${name}" marks a blank cell, not a shift.`);
     }
     if (namedShifts.has(name.toLowerCase())) {
       throw new CellError(`The shift "${name}" is defined twice.`);
@@ -29,17 +25,7 @@ function parseNamedShifts(text: string): NamedShifts {
 }
 
 /** Reads a roster's legend, such as "G=09:00-18:00, Night=10 PM-6 AM, R=WO". */
-export const namedShiftsSchema = z
-  .string()
-  .max(MAX_LENGTH)
-  .transform((text, context) => {
-    try {
-      return parseNamedShifts(text.normalize());
-    } catch (error) {
-      if (!(error instanceof CellError)) {
-        throw error;
-      }
-      context.addIssue(error.message);
-      return z.NEVER;
-    }
-  });
+export const namedShiftsSchema = z.string().transform((text, context) => {
+  const addIssue = (error: CellError) => context.addIssue(error.message);
+  return tryParse(() => parseNamedShifts(text.normalize()), addIssue);
+});

@@ -1,104 +1,93 @@
+import { yearQuerySchema } from '@muster/domain/api/fields';
 import {
   readCommaNotation,
   readPointNotation,
 } from '@muster/domain/money/typed-amount';
 import { normalizeDigits } from '@muster/domain/text/digits';
-import { CellError, quoteCell, type Cell } from '../sheet/cells';
+import { CellError, getText, quoteCell, type Cell } from '../sheet/cells';
+import { createNotationParser, type Readings } from './notation';
 
 /** The digits that a spreadsheet keeps. Any beyond them are binary noise. */
 const SPREADSHEET_PRECISION = 15;
+
+const NEGATIVE_NUMBER = /^[-−](.+)|^\((.+)\)$|^(.+)-$/;
+
+const CLOCK_DURATION = /^(\d+):([0-5]\d)(?::00)?$/;
+const WORDED_DURATION =
+  /^(\d+) ?(?:h|hrs?|hours?)(?: ?([0-5]?\d) ?(?:m|mins?)?)?$/i;
 
 const plainFormat = new Intl.NumberFormat('en-US', {
   useGrouping: false,
   maximumFractionDigits: 9,
 });
 
-const NOTATION_EXAMPLES = { point: '1,234.50', comma: '1.234,50' };
-
-type Notation = keyof typeof NOTATION_EXAMPLES;
-
 interface NumberOptions {
   /** Removes what may surround the digits, such as a currency symbol. */
   stripUnit?(text: string): string;
   /** Reads a text such as "1,250" when no other number settles the notation. */
-  resolveAmbiguity?(text: string): string | undefined;
+  readAmbiguousText?(text: string): string | undefined;
 }
 
-function readNumberText(text: string): Record<Notation, string | undefined> {
+function readNumberText(text: string): Readings {
+  const sign = NEGATIVE_NUMBER.test(text) ? '-' : '';
   const digits = normalizeDigits(text.normalize('NFKC'))
-    .replace(/['’]/g, ' ')
-    .replace(/^\+/, '')
+    .replace(NEGATIVE_NUMBER, '$1$2$3')
+    .replace(/['’]|^\+/g, ' ')
     .trim();
-  return { point: readPointNotation(digits), comma: readCommaNotation(digits) };
+  const point = readPointNotation(digits);
+  const comma = readCommaNotation(digits);
+  return { point: point && sign + point, comma: comma && sign + comma };
 }
 
-/** The notation of most numbers that are valid in one notation only. */
-function inferNotation(texts: string[]): Notation | undefined {
-  const counts = { point: 0, comma: 0 };
-  for (const text of texts) {
-    const { point, comma } = readNumberText(text);
-    if (Boolean(point) !== Boolean(comma)) {
-      counts[point ? 'point' : 'comma']++;
-    }
-  }
-  if (counts.point + counts.comma === 0) {
-    return undefined;
-  }
-  return counts.point >= counts.comma ? 'point' : 'comma';
-}
-
-function createNegativeError(cell: Cell): CellError {
-  return new CellError(
-    `${quoteCell(cell)} is negative. Only 0 or more is accepted.`,
-  );
-}
-
-function parseNumberCell(cell: Exclude<Cell, string>): string {
-  const decimal = plainFormat.format(
-    Number(Math.abs(cell.value).toPrecision(SPREADSHEET_PRECISION)),
-  );
-  if (cell.value < 0 && decimal !== '0') {
-    throw createNegativeError(cell);
-  }
-  if (cell.text.endsWith('%')) {
-    throw new CellError(`${quoteCell(cell)} is a percentage, not a number.`);
-  }
-  return decimal;
-}
-
-/** Returns a parser to a decimal string for `cells`, which share one notation. */
+/** Returns a parser to a signed decimal string for `cells`, which share one notation. */
 export function createNumberParser(
   cells: Cell[],
-  { stripUnit = text => text, resolveAmbiguity }: NumberOptions = {},
+  { stripUnit = text => text, readAmbiguousText }: NumberOptions = {},
 ): (cell: Cell) => string {
-  const notation = inferNotation(
-    cells.filter(cell => typeof cell === 'string').map(stripUnit),
-  );
+  const texts = cells.filter(cell => typeof cell === 'string');
+  const parseText = createNotationParser([...new Set(texts)].map(stripUnit), {
+    descriptions: {
+      point: 'numbers, which are written like 1,234.50',
+      comma: 'numbers, which are written like 1.234,50',
+    },
+    readText: readNumberText,
+    resolveAmbiguity(text, reason) {
+      const decimal = readAmbiguousText?.(text);
+      if (!decimal) {
+        throw new CellError(
+          `${reason} Remove the thousands separator, or add a 0 to the decimals.`,
+        );
+      }
+      return decimal;
+    },
+  });
 
   return cell => {
-    if (typeof cell !== 'string') {
-      return parseNumberCell(cell);
-    }
-    const text = stripUnit(cell);
-    if (/^[-−(] ?\d|\d-$/.test(text)) {
-      throw createNegativeError(cell);
-    }
-    const readings = readNumberText(text);
-    const { point, comma } = readings;
-    if (!point && !comma) {
+    const decimal =
+      typeof cell === 'string'
+        ? parseText(stripUnit(cell))
+        : plainFormat.format(+cell.value.toPrecision(SPREADSHEET_PRECISION));
+    if (!decimal || getText(cell).endsWith('%')) {
       throw new CellError(`${quoteCell(cell)} is not a number.`);
-    }
-    if (point && point === comma) {
-      return point;
-    }
-    const decimal = notation ? readings[notation] : resolveAmbiguity?.(text);
-    if (!decimal) {
-      throw new CellError(
-        notation
-          ? `${quoteCell(cell)} does not match the file's other numbers, which are written like ${NOTATION_EXAMPLES[notation]}.`
-          : `${quoteCell(cell)} could be ${point} or ${comma}. Remove the thousands separator, or add a 0 to the decimals.`,
-      );
     }
     return decimal;
   };
+}
+
+/** Reads "6:40" or "6h 40m" as 6.67. Two decimals identify every minute. */
+export function findDurationHours(cell: Cell): number | undefined {
+  const text = normalizeDigits(getText(cell));
+  const [, hours, minutes = 0] =
+    CLOCK_DURATION.exec(text) ?? WORDED_DURATION.exec(text) ?? [];
+  const duration = Number(hours) + Number(minutes) / 60;
+  return hours ? Number(duration.toFixed(2)) : undefined;
+}
+
+export function parseYear(cell: Cell): number {
+  const value = typeof cell === 'string' ? normalizeDigits(cell) : cell.value;
+  const year = yearQuerySchema.safeParse(value).data;
+  if (!year) {
+    throw new CellError(`${quoteCell(cell)} is not a year such as 2027.`);
+  }
+  return year;
 }

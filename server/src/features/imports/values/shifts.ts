@@ -1,11 +1,11 @@
 import type { NewShift } from '@muster/domain/schedule/schemas';
 import { CellError, getText, quoteCell, type Cell } from '../sheet/cells';
 import { createSynonymLookup } from '../sheet/synonyms';
-import { parseTime, toShiftTimes } from './times';
+import { createTimeParser, toShiftTimes } from './times';
 
 const RANGE_SEPARATOR = / ?(?:[-–—−~]|to) ?| a (?=\d)/i;
 
-const lookUpDayKind = createSynonymLookup({
+export const findDayKind = createSynonymLookup({
   work: 'working, work day, working day, duty, on duty, trabajo',
   week_off:
     'wo, off, weekly off, day off, off day, rest, rest day, descanso, libre',
@@ -17,13 +17,9 @@ export type ShiftPlan = Pick<NewShift, 'kind' | 'start_time' | 'end_time'>;
 /** A company's own names for shifts, in lower case. */
 export type NamedShifts = Map<string, ShiftPlan>;
 
-export function findDayKind(cell: Cell): ShiftPlan['kind'] | undefined {
-  return lookUpDayKind(getText(cell));
-}
-
 /** Reads a kind of day, such as "WO", or times, such as "9:00 AM - 6:00 PM". */
 export function parseShift(cell: Cell): ShiftPlan {
-  const kind = findDayKind(cell);
+  const kind = findDayKind(getText(cell));
   if (kind) {
     return { kind };
   }
@@ -33,8 +29,12 @@ export function parseShift(cell: Cell): ShiftPlan {
       `${quoteCell(cell)} is not a shift. Write times like 09:00-18:00, or one of: work, week_off (WO), holiday (H). To use a name, define it in the shifts option, like G=09:00-18:00.`,
     );
   }
-  return { kind: 'work', ...toShiftTimes(parseTime(start), parseTime(end)) };
+  const startTime = createTimeParser([start], [end])(start);
+  const endTime = createTimeParser([end], [start])(end);
+  return { kind: 'work', ...toShiftTimes(startTime, endTime) };
 }
+
+export type ShiftParsers = ReturnType<typeof createShiftParsers>;
 
 /** A name in `namedShifts` wins over a built-in one, such as "H". */
 export function createShiftParsers(namedShifts: NamedShifts | undefined) {
@@ -42,6 +42,7 @@ export function createShiftParsers(namedShifts: NamedShifts | undefined) {
     namedShifts?.get(getText(cell).toLowerCase());
   return {
     parsePlan: (cell: Cell) => findNamedShift(cell) ?? parseShift(cell),
-    findKind: (cell: Cell) => findNamedShift(cell)?.kind ?? findDayKind(cell),
+    findKind: (cell: Cell) =>
+      findNamedShift(cell)?.kind ?? findDayKind(getText(cell)),
   };
 }

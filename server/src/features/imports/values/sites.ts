@@ -1,7 +1,11 @@
-import { CellError, getText } from '../sheet/cells';
+import { CellError, getText, type Cell } from '../sheet/cells';
+import type { ValueRule } from '../sheet/questions';
 import { createSynonymLookup } from '../sheet/synonyms';
-import type { CellParser } from '../sheet/table';
-import { createNameParser, type NamedRecord } from './choices';
+import {
+  createNameLookup,
+  createNameParser,
+  type NamedRecord,
+} from './choices';
 
 const LIST_SEPARATORS = [';', ',', '/'];
 
@@ -10,9 +14,7 @@ const findEverySite = createSynonymLookup({
 });
 
 /** Reads "Depot, Mall" as their ids in order, and "All" as an empty list. */
-export function createSiteListParser(
-  sites: NamedRecord[],
-): CellParser<string[]> {
+export function createSiteListParser(sites: NamedRecord[]) {
   const parseSite = createNameParser('site', sites);
   const siteNames = new Set(sites.map(site => site.name.toLowerCase()));
 
@@ -26,7 +28,7 @@ export function createSiteListParser(
       : [text];
   }
 
-  return cell => {
+  return (cell: Cell): string[] => {
     const text = getText(cell);
     if (!siteNames.has(text.toLowerCase()) && findEverySite(text)) {
       return [];
@@ -35,6 +37,16 @@ export function createSiteListParser(
     if (names.length === 0) {
       throw new CellError('Write the names of sites, or "All".');
     }
-    return [...new Set(names.flatMap(name => parseSite(name) ?? []))].sort();
+    return [...new Set(names.map(parseSite))].sort();
+  };
+}
+
+export function createSiteRule(sites: NamedRecord[]): ValueRule<'site'> {
+  const findSite = createNameLookup(sites);
+  const connectives = /[;,/&+()]|\b(?:and|only|except)\b/i;
+  return {
+    description: 'the names of sites',
+    isMatch: text => [text, ...text.split(connectives)].some(findSite),
+    fields: ['site'],
   };
 }

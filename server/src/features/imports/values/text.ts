@@ -1,6 +1,5 @@
 import type { z } from 'zod';
 import { CellError, getText, type Cell } from '../sheet/cells';
-import type { CellParser } from '../sheet/table';
 
 /** A spreadsheet keeps 15 significant digits, and replaces the rest with zeros. */
 const SMALLEST_ROUNDED_NUMBER = 1e15;
@@ -8,10 +7,7 @@ const SMALLEST_ROUNDED_NUMBER = 1e15;
 /** "1.23457E+14" or "1E+14", but not a code such as "12E4". */
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+e\+?|e\+)\d+$/i;
 
-export function validateValue<Value>(
-  schema: z.ZodType<Value>,
-  value: unknown,
-): Value {
+export function validateValue<Value>(schema: z.ZodType<Value>, value: unknown) {
   const result = schema.safeParse(value);
   if (!result.success) {
     throw new CellError(result.error.issues[0]?.message);
@@ -19,10 +15,8 @@ export function validateValue<Value>(
   return result.data;
 }
 
-export function createTextParser<Value>(
-  schema: z.ZodType<Value>,
-): CellParser<Value> {
-  return cell => validateValue(schema, getText(cell));
+export function createTextParser<Value>(schema: z.ZodType<Value>) {
+  return (cell: Cell) => validateValue(schema, getText(cell));
 }
 
 /** Reads a code, a phone number or an account number as the cell shows it. */
@@ -40,10 +34,8 @@ export function parseIdentifier(cell: Cell): string {
   return text;
 }
 
-export function createIdentifierParser<Value>(
-  schema: z.ZodType<Value>,
-): CellParser<Value> {
-  return cell => validateValue(schema, parseIdentifier(cell));
+export function createIdentifierParser<Value>(schema: z.ZodType<Value>) {
+  return (cell: Cell) => validateValue(schema, parseIdentifier(cell));
 }
 
 /** What is left of an identifier that a spreadsheet took for a number. */

@@ -13,25 +13,19 @@ const TIME_PATTERN =
 /** 9.50 is a time of day, and also nine and a half hours. */
 const DECIMAL_HOURS = /^[1-9]\d?\.(25|50)$/;
 
-/** Up to 400,000 shifts share these strings. */
-const TIMES_OF_DAY = Array.from(
-  { length: MINUTES_PER_DAY },
-  (_item, minuteOfDay) => toTimeOfDay(minuteOfDay),
-);
+/** These are no usual fractions of an hour, so the point separates minutes. */
+const DOTTED_MINUTES = /^\d\d?\.(15|30|45)$/;
 
-export interface ClockTime {
+/** In such a column, a spreadsheet shortens 0015 to 15. */
+const COMPACT_TIME = /^\d{3,4}$/;
+
+interface ClockTime {
   minuteOfDay: number;
   /** `unknown` is an hour from 1 to 12 with neither AM, PM nor a leading zero. */
   clock: '12-hour' | '24-hour' | 'unknown';
 }
 
-export function parseTime(cell: Cell): ClockTime {
-  const text = normalizeDigits(getText(cell));
-  if (DECIMAL_HOURS.test(text)) {
-    throw new CellError(
-      `${quoteCell(cell)} could end in minutes or in a fraction of an hour. Write it with a colon, like 09:30.`,
-    );
-  }
+function parseTime(text: string): ClockTime {
   const [, hourText, minuteText, meridiem] = TIME_PATTERN.exec(text) ?? [];
   const hour = Number(hourText);
   const minute = Number(minuteText ?? 0);
@@ -40,9 +34,7 @@ export function parseTime(cell: Cell): ClockTime {
     hour * 60 + minute > MINUTES_PER_DAY ||
     (meridiem && hour > 12)
   ) {
-    throw new CellError(
-      `${quoteCell(cell)} is not a time. Write it like 18:00 or 6:00 PM.`,
-    );
+    throw new CellError(`${quoteCell(text)} is not a time such as 18:00.`);
   }
   if (meridiem) {
     const hourOfDay = (hour % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0);
@@ -52,6 +44,40 @@ export function parseTime(cell: Cell): ClockTime {
     minuteOfDay: (hour * 60 + minute) % MINUTES_PER_DAY,
     clock: hour > 12 || hourText.startsWith('0') ? '24-hour' : 'unknown',
   };
+}
+
+/** `texts` share one notation. `pairedTexts` are the other ends of the same shifts. */
+export function createTimeParser(texts: string[], pairedTexts: string[]) {
+  const allTexts = [...texts, ...pairedTexts].map(normalizeDigits);
+  const isCompact = texts.some(text =>
+    COMPACT_TIME.test(normalizeDigits(text)),
+  );
+  const couldBeCompact = allTexts.some(text => COMPACT_TIME.test(text));
+  const hasDottedMinutes = allTexts.some(text => DOTTED_MINUTES.test(text));
+
+  return (cell: Cell): ClockTime => {
+    const text = normalizeDigits(getText(cell));
+    const hasLostZeros = couldBeCompact && /^\d\d?$/.test(text);
+    const couldBeHour = Number(text) >= 1 && Number(text) <= 24;
+    if (hasLostZeros && couldBeHour && !isCompact) {
+      throw new CellError(
+        `${quoteCell(cell)} could be an hour, or minutes after midnight. Write it with a colon, like 09:30.`,
+      );
+    }
+    if (DECIMAL_HOURS.test(text) && !hasDottedMinutes) {
+      throw new CellError(
+        `${quoteCell(cell)} could end in minutes or in a fraction of an hour. Write it with a colon, like 09:30.`,
+      );
+    }
+    return parseTime(hasLostZeros ? text.padStart(4, '0') : text);
+  };
+}
+
+/** True if `text` holds a time of day, or a range such as "9-17". */
+export function containsTime(text: string): boolean {
+  return /\d:[0-5]\d|\d ?[ap]\.?m\b|^[\d.]{1,5} ?(-|–|to) ?[\d.]{1,5}$/i.test(
+    normalizeDigits(text),
+  );
 }
 
 /** True for "9:00-6:00", "2-10" and "2-10 PM", which each have two readings. */
@@ -81,7 +107,7 @@ export function toShiftTimes(start: ClockTime, end: ClockTime) {
     );
   }
   return {
-    start_time: TIMES_OF_DAY[start.minuteOfDay],
-    end_time: TIMES_OF_DAY[end.minuteOfDay],
+    start_time: toTimeOfDay(start.minuteOfDay),
+    end_time: toTimeOfDay(end.minuteOfDay),
   };
 }
