@@ -38,6 +38,7 @@ test('a zero makes a balance, and a blank cell makes none', () => {
 const balanceCases: [headings: string, values: string, hours: number[]][] = [
   ['Entitled days|Carried forward|Used', '12|3|1', [120, 8]],
   ['Opening|Credited (days)|Availed|Closing', '3|12|1|14', [120, 8]],
+  ['Unit|Entitled|Used', 'Hours|12|1', [12, 1]],
   ['Entitled days|Balance', '12|10.5', [96, 12]],
   ['Used hours|Remaining hours', '8|36', [44, 8]],
 ];

@@ -264,12 +264,29 @@ describe('roster', () => {
     );
   });
 
+  test("In and Out columns under a date give that date's shift", () => {
+    assert.deepEqual(
+      readRecords('roster', 'Code|12 Feb 2027||13 Feb 2027', '|In|Out|In|Out', '007|09:00|17:00|OFF'),
+      readRecords('roster', 'Code|12 Feb 2027|13 Feb 2027', '007|09:00-17:00|WO'),
+    );
+  });
+
+  test('a missing column is sought among those with fitting values', () => {
+    assert.match(readErrors('roster', 'code|date|Team|Opens|Closes', '007|2027-02-12|Red|09:00|17:00'), /option to "Opens=start" or "Closes=start"\.$/);
+  });
+
   test('a short time that its own column does not explain is an error', () => {
     assert.match(
       readErrors('roster', 'code|date|start|end', '007|2027-02-12|1600|15'),
-      /^2, end: .*minutes after midnight/,
+      /^2, end: .*hours or minutes/,
     );
   });
+
+  for (const times of ['900|18', '10|1800']) {
+    test(`${times} among times such as 930 is not taken for minutes`, () => {
+      assert.match(readErrors('roster', 'code|date|start|end', `007|2027-02-12|${times}`, '007|2027-02-13|930|1730'), /^2, end: /);
+    });
+  }
 
   test('9.50 has minutes in a column that writes 9.30', () => {
     const [shift] = readRecords(
@@ -453,8 +470,14 @@ describe('payslips', () => {
 });
 
 describe('printed sheets', () => {
+  test("a section's caption does not become an employee", () => {
+    assert.match(readErrors('employees', 'Code|Name', 'Stores', 'N1|Test One'), /^2, Code: .*caption/);
+  });
+
   for (const footnote of [
     'Note: WO = weekly off',
+    '* On probation',
+    '=====|=====',
     'Prepared by HR|Approved by',
   ]) {
     test(`the footnote "${footnote}" is skipped`, () => {

@@ -179,7 +179,7 @@ describe('amounts', () => {
 
 describe('shifts', () => {
   test('a time that could be decimal hours is refused', () => {
-    assert.throws(() => parseShift('9.50-17.50'), /fraction of an hour/);
+    assert.throws(() => parseShift('9.50-17.50'), /hours or minutes/);
   });
 
   for (const text of [

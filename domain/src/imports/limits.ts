@@ -1,4 +1,4 @@
-export const MEGABYTE = 1024 * 1024;
+const MEGABYTE = 1024 * 1024;
 
 // A month's roster for 10,000 employees has 310,000 rows. It takes about 20 MB
 // as CSV, and unpacks to 70-160 MB as XLSX, depending on its columns.

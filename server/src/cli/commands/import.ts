@@ -9,10 +9,11 @@ import {
   type ImportReport,
   type ReadOptions,
 } from '@muster/domain/imports/schemas';
-import { Argument, Option, type Command } from 'commander';
+import { Argument, Option } from 'commander';
 import { ServiceError } from '../../core/errors';
+import type { AdminCommand } from '../admin-command';
 import { CommandError, getErrorMessage } from '../command-error';
-import { formatExamples, formatFields } from '../format';
+import { formatFields } from '../format';
 import { askFirstQuestion } from '../import-questions';
 import { formatImportReport } from '../import-report';
 import { getSpreadsheetFormat, writeOutputFile } from '../output-file';
@@ -45,7 +46,7 @@ function extractReport(error: unknown): ImportReport {
 }
 
 // The import modules are loaded on demand: their libraries would slow every command's start.
-export function addImportCommands(program: Command, runtime: Runtime): void {
+export function addImportCommands(program: AdminCommand, runtime: Runtime): void {
   const kindArgument = new Argument('<kind>', 'what the file holds').choices(
     importKindSchema.options,
   );
@@ -81,15 +82,12 @@ export function addImportCommands(program: Command, runtime: Runtime): void {
     )
     .option('--sheet <name>', "which of a workbook's sheets to read")
     .option('--shifts <definitions>', "what a roster's shift names mean")
-    .addHelpText(
-      'after',
-      formatExamples(
+    .addExamples(
         'import employees staff.xlsx --dry-run',
         'import employees staff.xlsx --columns "Hired=joined_on, Review=ignore"',
         'import payslips bonus.xlsx --existing add',
         'import roster february.csv --date-order dmy',
         'import roster march.xlsx --shifts "G=09:00-18:00, N=22:00-06:00, R=WO"',
-      ),
     )
     .action(
       async (
@@ -134,7 +132,7 @@ export function addImportCommands(program: Command, runtime: Runtime): void {
     .description("write an import's headings, with example rows")
     .addArgument(kindArgument)
     .argument('<file>', 'the .csv or .xlsx file to write')
-    .addHelpText('after', formatExamples('template employees staff.xlsx'))
+    .addExamples('template employees staff.xlsx')
     .action(async (kind: ImportKind, fileName: string) => {
       const path = runtime.resolvePath(fileName);
       // The same arguments as `import`, so a slip must not replace a filled-in sheet.

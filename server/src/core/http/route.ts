@@ -63,7 +63,7 @@ async function identifyActor(
 }
 
 /** The handler runs only for a caller and an input that `endpoint` admits. */
-export function defineRoute<E extends Endpoint>(
+function defineRoute<E extends Endpoint>(
   endpoint: E,
   handleRequest: Handler<E>,
 ): Route {

@@ -5,11 +5,10 @@ import type {
   ImportReport,
   ReadOptions,
 } from '@muster/domain/imports/schemas';
-import { toLocalDate } from '@muster/domain/time/zone';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { AdminActor } from '../../core/auth/actors';
-import type { Context } from '../../core/context';
+import { getToday, type Context } from '../../core/context';
 import { ServiceError } from '../../core/errors';
 import { readUploadedFile } from '../../core/http/uploaded-file';
 import type { UploadedFile } from '../../core/http/uploaded-file';
@@ -109,7 +108,7 @@ export async function importSpreadsheet(
 
   async function runImport(): Promise<ImportReport> {
     const companyData = await getCompanyData(context.db, actor.companyId, kind);
-    const today = toLocalDate(context.clock.now(), actor.timeZone);
+    const today = getToday(context, actor);
     // Parsing precedes the transaction, whose idle timeout it could outlast. If
     // the company's data changes meanwhile, the tables' constraints still hold.
     const parsedFile = await parseInChildProcess({

@@ -27,9 +27,6 @@ async function keepStoredTerms(
       shift.kind === 'work' &&
       (!shift.start_time || shift.site_id === undefined),
   );
-  if (partialShifts.length === 0) {
-    return shifts;
-  }
   const getKey = (shift: NewShift) => shift.employee_id + shift.date;
   const storedShifts = await listMatchingShifts(db, partialShifts);
   const storedByKey = new Map(

@@ -4,50 +4,33 @@ import { normalizeText } from './rows';
 
 const SECONDS_PER_DAY = 86_400;
 
-/** SheetJS leaves its number formatter untyped. */
-const formatter: {
-  is_date(format: string): boolean;
-  format(
-    format: string,
-    value: number,
-    options?: { date1904: boolean },
-  ): string;
-} = SSF;
-
 /** SheetJS's types leave out the calculation settings. */
 type WorkbookSettings = WBProps & { CalcPr?: { fullCalcOnLoad?: string } };
 
 /** Works on the serial number, so the server's time zone plays no part. */
-function formatDateSerial(
-  serial: number,
-  format: string,
-  date1904: boolean,
-): string {
+function formatSerial(serial: number, format: string, date1904: boolean) {
   const roundedSerial = Math.round(serial * SECONDS_PER_DAY) / SECONDS_PER_DAY;
   const formatCodes = format.replace(/\[\$.*?\]|".*?"/g, '');
   if (roundedSerial >= 1 && /\[h+\]/i.test(formatCodes)) {
     // A duration, such as a month's overtime, does not wrap at 24 hours.
-    return formatter.format('[h]:mm', roundedSerial);
+    return SSF.format('[h]:mm', roundedSerial);
   }
   const isTimeOfDay = /h/i.test(formatCodes) && !/[dy]/i.test(formatCodes);
-  return formatter.format(
-    isTimeOfDay || serial < 1 ? 'hh:mm' : 'yyyy-mm-dd',
-    roundedSerial,
-    { date1904 },
-  );
+  const isoFormat = isTimeOfDay || serial < 1 ? 'hh:mm' : 'yyyy-mm-dd';
+  return SSF.format(isoFormat, roundedSerial, { date1904 });
 }
 
 function convertNumber(value: number, format: string, date1904: boolean): Cell {
-  if (formatter.is_date(format)) {
+  if (SSF.is_date(format)) {
     // A serial number outside the calendar formats as an empty string.
-    return formatDateSerial(value, format, date1904) || String(value);
+    return formatSerial(value, format, date1904) || String(value);
   }
   // "General" abbreviates a number of 12 digits or more, though the cell holds them all.
   if (format === 'General' || format === '@') {
     return { value, text: String(value) };
   }
   try {
-    return { value, text: formatter.format(format, value).trim() };
+    return { value, text: SSF.format(format, value).trim() };
   } catch {
     // The formatter refuses a few valid formats, the lakh grouping among them.
     return { value, text: String(value) };

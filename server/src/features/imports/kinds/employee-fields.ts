@@ -27,7 +27,8 @@ const parseBankAccount = createIdentifierParser(shape.bank_account);
 const parseBankCode = createIdentifierParser(shape.bank_code);
 const parseIsField = createYesNoParser({ yes: 'field', no: 'office' });
 const parseActive = createYesNoParser({
-  yes: 'active, working, confirmed, permanent, probation, on probation, activo',
+  yes: `active, working, employed, confirmed, permanent, probation,
+    on probation, on leave, full time, part time, contract, activo`,
   no: LEAVER_STATUSES,
 });
 const parseOnboarding = createChoiceParser({

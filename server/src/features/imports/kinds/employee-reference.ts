@@ -15,14 +15,12 @@ function selectColumns(table: Table, isEmployee: (cell: Cell) => boolean) {
   if (namedColumns.some(Boolean)) {
     return namedColumns.filter(column => column !== undefined);
   }
-  const candidates = table
-    .listUnassignedColumns()
-    .filter(column => table.listValues(column).some(isEmployee));
+  const candidates = table.listColumnsWith(isEmployee);
   const [first, second] = candidates;
   // Serial numbers look like codes.
   const isNumeric = table.listValues(first).every(text => /^\d+$/.test(text));
   if (!first || second || isNumeric) {
-    askForField(table, 'employee', first && candidates);
+    askForField(table, 'employee', isEmployee);
   }
   table.log.addNotice(`The employees were found by "${first.name}".`);
   return candidates;

@@ -59,8 +59,9 @@ function checkEmploymentDates(
   return next.active;
 }
 
-function checkUnreadColumns(table: Table<EmployeeField>): void {
+function checkUnreadColumns(table: Table<EmployeeField>, addsStaff: boolean) {
   const { first_name, full_name } = table.columns;
+  const lacksName = !full_name && (first_name || addsStaff);
   askAboutUnreadColumns(table, [
     {
       description: 'dates',
@@ -79,9 +80,9 @@ function checkUnreadColumns(table: Table<EmployeeField>): void {
       fields: ['email'],
     },
     {
-      description: 'what may be the rest of the name',
+      description: "what may be the employees' names",
       isMatch: (_text, { heading }) => /name|apellido/i.test(heading),
-      fields: first_name && !full_name ? ['last_name'] : [],
+      fields: lacksName ? [first_name ? 'last_name' : 'full_name'] : [],
     },
     createSiteRule(table.context.sites),
   ]);
@@ -101,7 +102,10 @@ export function readEmployees(table: Table<EmployeeField>): ImportedEmployee[] {
       return [];
     }
     const { stored, code, email } = identity;
-    if (!stored && hasJoiningDates && !row.hasValue('joined_on')) {
+    const isAlone = row.source.cells.filter(Boolean).length === 1;
+    if (!stored && !email && isAlone && table.header.fieldCount > 1) {
+      row.addError('code', 'This may be a caption. Remove it, or add a name.');
+    } else if (!stored && hasJoiningDates && !row.hasValue('joined_on')) {
       row.addError('joined_on', 'A new employee needs a joining date.');
       return [];
     }
@@ -115,6 +119,7 @@ export function readEmployees(table: Table<EmployeeField>): ImportedEmployee[] {
     }
     return { id: stored?.id, fields, isActive, row: row.source.number };
   });
-  checkUnreadColumns(table);
+  const addsStaff = records.some(record => !record.id);
+  checkUnreadColumns(table, addsStaff);
   return records;
 }

@@ -83,6 +83,7 @@ const LEAVE_BALANCE_HEADINGS = {
   ...REFERENCE_HEADINGS,
   year: 'leave year, calendar year, año',
   type: 'leave type, leave, leave name, type of leave, tipo',
+  unit: 'units, unidad',
 };
 
 export type LeaveBalanceField = keyof typeof LEAVE_BALANCE_HEADINGS;
@@ -139,7 +140,7 @@ export const PAYSLIP_DETAIL_HEADINGS = {
 
 /** Headings of numbers that measure nothing, such as serial and account numbers. */
 export const IDENTIFIER_HEADING =
-  /(\b|_)(no|number|id|code|date|year|name)\W*$|^(#|s\W*[lr]?\W*(no?)?\W*|date of .*|month|grade|phone|mobile|doj|dob|uan|aadhaa?r|iban|bank( account| a\/c)?)$/i;
+  /(\b|_)(no|number|id|code|date|year|name)\W*$|^(#|s\W*[lr]?\W*(no?)?\W*|date of .*|month|grade|doj|dob|iban|bank( account| a\/c)?)$/i;
 
 /** Headings of a register's numbers that are not paid to the employee. */
 export const NON_PAY_HEADING =

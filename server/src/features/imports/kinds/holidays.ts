@@ -1,6 +1,10 @@
 import { newHolidaySchema } from '@muster/domain/schedule/schemas';
 import type { NewHoliday } from '@muster/domain/schedule/schemas';
-import { addDays, listDates } from '@muster/domain/time/calendar';
+import {
+  addDays,
+  countDaysBetween,
+  listDates,
+} from '@muster/domain/time/calendar';
 import { CellError, getText, quoteCell, type Cell } from '../sheet/cells';
 import { askAboutUnreadColumns, requireFields } from '../sheet/questions';
 import type { Row } from '../sheet/row';
@@ -12,6 +16,7 @@ import { containsTime } from '../values/times';
 import { IDENTIFIER_HEADING, type HolidayField } from './headings';
 
 const MAX_DAY_COUNT = 99;
+const DATE_FIELDS: HolidayField[] = ['date', 'end_date', 'observed_date'];
 
 const PARTIAL_HOLIDAY =
   /\b(half.?day|(first|second|1st|2nd) half|optional|restricted|floating|floater|medio día)\b|^(half|rh|am|pm|morning|afternoon)$|^(observance|0[.,]5|½)/i;
@@ -34,41 +39,31 @@ function parseDayCount(cell: Cell): number {
 
 /** Returns a function that reads the dates that a row gives off. */
 function createDateListReader(table: Table<HolidayField>) {
-  const texts = table
-    .listCells('date', 'end_date', 'observed_date')
-    .map(getText);
+  const texts = DATE_FIELDS.flatMap(field => table.listValues(field));
   const parseDate = createDateParser(texts, table.context, table.title.year);
 
   return (row: Row<HolidayField>): string[] => {
     const date = row.requireCell('date', parseDate);
     const first = row.readCell('observed_date', parseDate) ?? date;
     const dayCount = row.readCell('day_count', parseDayCount) ?? 1;
-    const last = row.readCell('end_date', parseDate);
-    if (
-      first &&
-      last &&
-      (last < first || last >= addDays(first, MAX_DAY_COUNT))
-    ) {
+    const end = row.readCell('end_date', parseDate);
+    const length = first && end ? countDaysBetween(first, end) + 1 : dayCount;
+    if (length < 1 || length > MAX_DAY_COUNT) {
       row.addError('end_date', `A holiday lasts 1 to ${MAX_DAY_COUNT} days.`);
       return [];
     }
-    return first ? listDates(first, last ?? addDays(first, dayCount - 1)) : [];
+    return first ? listDates(first, addDays(first, length - 1)) : [];
   };
 }
 
 function checkUnreadColumns(table: Table<HolidayField>): void {
+  const siteRule = createSiteRule(table.context.sites);
   askAboutUnreadColumns(table, [
-    {
-      description: 'dates',
-      isMatch: containsDate,
-      fields: ['end_date', 'observed_date'],
-    },
+    { description: 'dates', isMatch: containsDate, fields: DATE_FIELDS },
     {
       description:
         'limits that a holiday cannot have, so remove those rows unless they are whole days off for everyone',
       isMatch: text => PARTIAL_HOLIDAY.test(text) || containsTime(text),
-      fields: [],
-      isPermanent: true,
     },
     {
       description: 'what may be numbers of days',
@@ -77,13 +72,10 @@ function checkUnreadColumns(table: Table<HolidayField>): void {
         !IDENTIFIER_HEADING.test(heading),
       fields: table.columns.end_date ? [] : ['day_count'],
     },
-    createSiteRule(table.context.sites),
+    siteRule,
     {
       description: 'marks for one site, which belong in a column named sites',
-      isMatch: (_text, column) =>
-        createSiteRule(table.context.sites).isMatch(column.heading, column),
-      fields: [],
-      isPermanent: true,
+      isMatch: (_text, column) => siteRule.isMatch(column.heading, column),
     },
   ]);
 }

@@ -3,7 +3,7 @@ import { balanceHoursSchema } from '@muster/domain/leave/balance-schemas';
 import type { LeaveBalanceInput } from '@muster/domain/leave/balance-schemas';
 import { FULL_DAY_HOURS } from '@muster/domain/leave/count';
 import { roundHours } from '@muster/domain/leave/hours';
-import type { CellParser } from '../sheet/cells';
+import { getText, type CellParser } from '../sheet/cells';
 import { askForField, requireFields } from '../sheet/questions';
 import type { Row } from '../sheet/row';
 import type { Table } from '../sheet/table';
@@ -12,7 +12,8 @@ import { createNumberParser, parseYear } from '../values/numbers';
 import { validateValue } from '../values/text';
 import { createEmployeeReader } from './employee-reference';
 import type { LeaveBalanceField } from './headings';
-import { listQuantityColumns, type QuantityColumn } from './leave-columns';
+import { listQuantityColumns, parseUnit } from './leave-columns';
+import type { QuantityColumn } from './leave-columns';
 
 /** Reads one balance, in which entitled + carried - used = remaining. */
 function readBalance(
@@ -23,7 +24,8 @@ function readBalance(
   const hoursByQuantity: Record<string, number | undefined> = {};
   for (const { column, quantity = '', unit } of columns) {
     const hours = row.readCell(column, cell => {
-      const factor = unit === 'days' ? FULL_DAY_HOURS : 1;
+      const isDays = (unit ?? row.requireCell('unit', parseUnit)) === 'days';
+      const factor = isDays ? FULL_DAY_HOURS : 1;
       const value = roundHours(Number(parseNumber(cell)) * factor);
       return validateValue(balanceHoursSchema, value);
     });
@@ -59,18 +61,18 @@ export function readLeaveBalances(table: Table<LeaveBalanceField>) {
     requireFields(table, 'year');
   }
   const findType = createNameLookup(leaveTypes);
-  const typeColumns = table
-    .listUnassignedColumns()
-    .filter(column => table.listValues(column).some(findType));
-  const quantityColumns = listQuantityColumns(table);
-  if (quantityColumns.length === 0 && !table.columns.type && typeColumns[0]) {
-    askForField(table, 'type', typeColumns);
+  const hasTypeNames = table
+    .listColumnsWith(findType)
+    .some(column => table.listCells(column).map(getText).every(findType));
+  if (hasTypeNames && !table.columns.type) {
+    askForField(table, 'type', findType);
   }
+  const quantityColumns = listQuantityColumns(table);
   if (table.log.errorCount > 0) {
     return [];
   }
   if (quantityColumns.length === 0) {
-    askForField(table, 'entitled_days', []);
+    askForField(table, 'entitled_days');
   }
   const columnsByType = [...groupBy(quantityColumns, item => item.type?.id)];
   const cells = table.listCells(...quantityColumns.map(item => item.column));

@@ -2,13 +2,16 @@ import type { Column } from '../sheet/header';
 import { askAboutColumn } from '../sheet/questions';
 import { createSynonymLookup, toComparisonKey } from '../sheet/synonyms';
 import type { Table } from '../sheet/table';
-import type { NamedRecord } from '../values/choices';
+import { createChoiceParser, type NamedRecord } from '../values/choices';
+import { QUANTITY_TEXT } from '../values/numbers';
 import { IDENTIFIER_HEADING, LEAVE_QUANTITY_HEADINGS } from './headings';
 
 const UNIT = /(?<![a-z])(?:in |no\.? of )?(day|hour|hr)s?(?![a-z])/gi;
 
-const isQuantityText = (text: string) => /^\W?\p{N}\P{L}*[a-z]*$/iu.test(text);
+const isQuantityText = (text: string) => QUANTITY_TEXT.test(text);
 const findQuantity = createSynonymLookup(LEAVE_QUANTITY_HEADINGS);
+
+export const parseUnit = createChoiceParser({ days: 'day', hours: 'hour, hr' });
 
 export type QuantityColumn = ReturnType<typeof parseHeading> & {
   column: Column;
@@ -24,7 +27,7 @@ function parseHeading(text: string, leaveTypes: NamedRecord[]) {
     .sort((left, right) => right.key.length - left.key.length);
   const rest = key.replace(type?.key ?? '', '').replace(/leaves?/, '');
   const unitWord = [...text.matchAll(UNIT)].at(-1)?.[1];
-  const unit = unitWord && (/day/i.test(unitWord) ? 'days' : 'hours');
+  const unit = unitWord && parseUnit(unitWord);
   return { type, quantity: findQuantity(rest), unit };
 }
 
@@ -71,8 +74,9 @@ export function listQuantityColumns(table: Table): QuantityColumn[] {
     const units = candidates
       .filter(other => other.quantity && other.type?.id === type?.id)
       .flatMap(other => other.unit ?? []);
-    const unit = candidate.unit ?? (new Set(units).size === 1 && units[0]);
-    if (quantity && unit && (type || !isGrid)) {
+    const isShared = !table.columns.unit && new Set(units).size === 1;
+    const unit = candidate.unit ?? (isShared ? units[0] : undefined);
+    if (quantity && (unit || table.columns.unit) && (type || !isGrid)) {
       return { ...candidate, unit };
     }
     const hasNumbers = table.listValues(column).some(isQuantityText);

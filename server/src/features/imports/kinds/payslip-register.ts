@@ -1,6 +1,7 @@
 import { fromMinorUnits } from '@muster/domain/money/arithmetic';
 import type { PayslipLine } from '@muster/domain/payslips/schemas';
 import { StopReadingError } from '../sheet/issue-log';
+import { requireFields } from '../sheet/questions';
 import type { Row } from '../sheet/row';
 import type { Table } from '../sheet/table';
 import { MAJOR_UNIT, toAmount, toMinorUnits } from '../values/amounts';
@@ -33,6 +34,9 @@ function getExcess(total: bigint, entries: Entry[], currency: string): bigint {
 /** Returns a function that reads a row with one column for each line, and checks its totals. */
 export function createRegisterReader(table: Table<PayslipField>) {
   const { columns, getAmountParser } = classifyRegisterColumns(table);
+  if (columns.length === 0 && table.log.errorCount === 0) {
+    requireFields(table, 'gross');
+  }
   // While a column is in question, the totals would fail in every row.
   if (table.log.errorCount > 0) {
     throw new StopReadingError();
@@ -49,13 +53,10 @@ export function createRegisterReader(table: Table<PayslipField>) {
       }
       return { ...item, value: item.kind === 'earning' ? value : -value };
     });
-    const lines = entries.flatMap(({ column, value }) =>
-      buildLines(
-        column.heading || column.name,
-        toMinorUnits(value, currency),
-        currency,
-      ),
-    );
+    const lines = entries.flatMap(({ column, value }) => {
+      const units = toMinorUnits(value, currency);
+      return buildLines(column.heading || column.name, units, currency);
+    });
     if (lines.length === 0) {
       row.addNotice(undefined, 'A row without amounts makes no payslip.');
     } else if (table.columns.gross && !row.hasValue('gross')) {

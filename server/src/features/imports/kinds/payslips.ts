@@ -6,6 +6,7 @@ import { askAboutUnreadColumns, requireFields } from '../sheet/questions';
 import type { Row } from '../sheet/row';
 import type { Table } from '../sheet/table';
 import { findMonthNumber } from '../values/calendar-names';
+import { containsDate } from '../values/dates';
 import { createMonthParser, findMonth } from '../values/months';
 import { parseYear } from '../values/numbers';
 import { createTextParser } from '../values/text';
@@ -34,12 +35,12 @@ function createMonthReader(table: Table<PayslipField>) {
     return () => title.month;
   }
   requireFields(table, 'month');
-  const parseMonth = createMonthParser(table.listValues('month'), context);
   const lacksYear = (cell: Cell) => /^(\d\d?|\D+)$/.test(getText(cell));
   const texts = table.listValues('month');
   if (!title.year && texts[0] && texts.every(lacksYear)) {
     requireFields(table, 'year');
   }
+  const parseMonth = createMonthParser(texts, context);
   const readYear = (row: Row) => row.readCell('year', parseYear) ?? title.year;
 
   return (row: Row) =>
@@ -80,9 +81,7 @@ function checkUnreadColumns(table: Table<PayslipField>, isList: boolean): void {
       description: 'months',
       isMatch: (text, { heading }) =>
         !IDENTIFIER_HEADING.test(heading) &&
-        (findMonthNumber(text) ??
-          findMonth(text.slice(0, 7), today) ??
-          findMonth(text, today)),
+        (findMonthNumber(text) ?? findMonth(text, today) ?? containsDate(text)),
       fields: ['month'],
     },
     {
@@ -94,8 +93,7 @@ function checkUnreadColumns(table: Table<PayslipField>, isList: boolean): void {
     {
       description: 'further amounts, although a row has only one',
       isMatch: couldBePay,
-      fields: [],
-      isPermanent: isList,
+      rows: isList ? table.rows : [],
     },
   ]);
 }

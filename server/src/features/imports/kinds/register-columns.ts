@@ -4,6 +4,7 @@ import type { Column } from '../sheet/header';
 import { askAboutColumn } from '../sheet/questions';
 import type { Table } from '../sheet/table';
 import { MAJOR_UNIT } from '../values/amounts';
+import { QUANTITY_TEXT } from '../values/numbers';
 import { findAddends, subtractColumns } from './column-sums';
 import { IDENTIFIER_HEADING, NON_PAY_HEADING } from './headings';
 import { createAmountParsers, parseLineKind } from './payslip-lines';
@@ -13,10 +14,7 @@ const TOLERANCE = 0.05;
 const MAX_DAY_COUNT = 31;
 
 const TOTAL_FIELDS = ['gross', 'total_deductions', 'net'];
-
-/** A number with at most a currency mark beside it, or a formula's error. */
-const AMOUNT_TEXT =
-  /^#|^(?!\p{L}\d)[^\p{N} ]{0,3} ?[-(]?\p{N}[\p{N}.,'’ ]*\P{N}{0,4}$/u;
+const ANSWERS = ['earning', 'deduction', ...TOTAL_FIELDS, 'paid_days'];
 
 export interface AmountColumn {
   column: Column;
@@ -31,7 +29,7 @@ export interface AmountColumn {
 /** False under a heading such as "Account No" or "Days Present". */
 export function couldBePay(text: string, { heading }: Column): boolean {
   const headings = [IDENTIFIER_HEADING, NON_PAY_HEADING];
-  return AMOUNT_TEXT.test(text) && !headings.some(item => item.test(heading));
+  return QUANTITY_TEXT.test(text) && !headings.some(item => item.test(heading));
 }
 
 function listAmountColumns(table: Table) {
@@ -41,12 +39,11 @@ function listAmountColumns(table: Table) {
     const { answer, group, heading, index } = column;
     // Loss of pay counts days before Gross, and is a deduction after it.
     const isDays = /^(lop|lwp)$/i.test(heading) && index < (gross?.index ?? 0);
-    const isPay = table
-      .listValues(column)
-      .some(text => couldBePay(text, column));
+    const texts = isDays ? [] : table.listValues(column);
+    const isPay = texts.some(text => couldBePay(text, column));
     // Where a group ends can be unclear, so it counts only if net pay checks it.
     const kind = findKind(answer ?? (net && index < net.index ? group : ''));
-    return findKind(answer) || (isPay && !isDays) ? { column, kind } : [];
+    return findKind(answer) || isPay ? { column, kind } : [];
   });
 }
 
@@ -131,10 +128,7 @@ export function classifyRegisterColumns(table: Table) {
   const isNetExplained =
     net && listExcesses().every(excess => Math.abs(excess) < netTolerance);
   const harmlessLimit = isNetExplained ? MAX_DAY_COUNT + 1 : Number.EPSILON;
-  const fields = [...TOTAL_FIELDS, 'paid_days'].filter(
-    key => !table.columns[key],
-  );
-  const answers = ['earning', 'deduction', ...fields];
+  const answers = ANSWERS.filter(answer => !table.columns[answer]);
   for (const item of columns) {
     if (!item.kind && !isBelow(item, harmlessLimit)) {
       const description = 'amounts that no total clearly accounts for';

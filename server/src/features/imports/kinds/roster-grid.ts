@@ -1,5 +1,5 @@
 import { MAX_ROW_COUNT } from '@muster/domain/imports/limits';
-import { CellError, findMergedRange, tryParse } from '../sheet/cells';
+import { CellError, findMergedRange, getText, tryParse } from '../sheet/cells';
 import type { Column } from '../sheet/header';
 import { StopReadingError } from '../sheet/issue-log';
 import type { Row } from '../sheet/row';
@@ -13,9 +13,11 @@ import {
 import { findTitlePeriod } from '../values/months';
 import type { ShiftParsers } from '../values/shifts';
 
-/** The date, whole or partial, that heads a column. It may stand above a weekday. */
-export function findDateText({ answer, heading, group }: Column) {
-  const text = answer ?? (isWeekdayHeading(heading) ? group : heading);
+/** The date, whole or partial, that heads a column. It may stand above a weekday or "In". */
+export function findDateText(column: Column) {
+  const { answer, heading, group, field, isPerDate } = column;
+  const isBelow = isWeekdayHeading(heading) || (isPerDate && field === 'start');
+  const text = isBelow && answer !== 'ignore' ? group : (answer ?? heading);
   return resemblesDate(text) ? text : undefined;
 }
 
@@ -72,7 +74,12 @@ export function createGridReader(table: Table, { parsePlan }: ShiftParsers) {
     dates.map(([date, column]) => {
       const range = findMergedRange(row.source, column.index);
       const source = range ? columns[range.firstIndex] : column;
-      const plan = row.readCell(source, parsePlan);
-      return { column, date, plan, isBlank: !row.hasValue(source) };
+      const next = columns[column.index + 1];
+      const isPaired = next?.isPerDate && next.field === 'end';
+      const cells = isPaired ? [source, next] : [source];
+      const texts = cells.flatMap(key => row.readCell(key, getText) ?? []);
+      const text = [...new Set(texts)].join('-');
+      const plan = text ? row.requireCell(source, () => parsePlan(text)) : null;
+      return { column, date, plan, isBlank: !text };
     });
 }

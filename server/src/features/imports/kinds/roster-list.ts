@@ -3,7 +3,7 @@ import type { Row } from '../sheet/row';
 import type { Table } from '../sheet/table';
 import { createDateParser } from '../values/dates';
 import type { ShiftParsers, ShiftPlan } from '../values/shifts';
-import { createTimeParser, toShiftTimes } from '../values/times';
+import { containsTime, createTimeParser, toShiftTimes } from '../values/times';
 import type { RosterField } from './headings';
 
 /** Returns a function that reads a row with one date. */
@@ -13,8 +13,11 @@ export function createListReader(
 ) {
   const { columns, context, title } = table;
   const { start, end, shift, kind } = columns;
-  const planFields =
-    start || end ? ['start', 'end'] : [kind ? 'kind' : 'shift'];
+  const hasTimeColumns =
+    start || end || (!shift && table.listColumnsWith(containsTime)[1]);
+  const planFields = hasTimeColumns
+    ? ['start', 'end']
+    : [kind ? 'kind' : 'shift'];
   requireFields(table, 'date', ...planFields);
   const dates = table.listValues('date');
   const parseDate = createDateParser(dates, context, title.year);

@@ -19,6 +19,8 @@ import { createListReader } from './roster-list';
 /** As in "1600". Other minutes would be an identifier's more often than a shift's. */
 const COMPACT_QUARTER_HOUR = /^([01]\d|2[0-3])(00|15|30|45)$/;
 
+const PLAN_FIELDS: RosterField[] = ['start', 'end', 'shift', 'kind'];
+
 type BlankDay = Pick<NewShift, 'employee_id' | 'date'> & { address: Address };
 
 /** Returns the week-offs that a grid's blank cells stand for, if they do. */
@@ -99,8 +101,7 @@ export function readRoster(table: Table<RosterField>, sheets: Sheet[]) {
     {
       description: 'further dates, although a shift has only one',
       isMatch: containsDate,
-      fields: [],
-      isPermanent: !isGrid,
+      rows: isGrid ? [] : table.rows,
     },
     {
       description: 'further times or shifts',
@@ -108,8 +109,7 @@ export function readRoster(table: Table<RosterField>, sheets: Sheet[]) {
         containsTime(text) ||
         COMPACT_QUARTER_HOUR.test(text) ||
         parsers.findKind(text),
-      fields: isGrid ? [] : ['start', 'end', 'shift', 'kind'],
-      isPermanent: true,
+      fields: isGrid || table.columns.start ? undefined : PLAN_FIELDS,
     },
     createSiteRule(sites),
   ]);

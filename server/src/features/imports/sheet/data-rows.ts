@@ -9,7 +9,7 @@ const TOTAL_LABEL =
 const TOTAL_VALUE = /^([^\d\s]{0,4}\s?-?\d[\d.,' ]*\D{0,10}|[-–—]?)$/;
 
 const FOOTNOTE =
-  /^((notes?|legend) ?:|(prepared|checked|verified|approved) by\b|authori[sz]ed signatory)/i;
+  /^((notes?|legend) ?:|(prepared|checked|verified|approved) by\b|authori[sz]ed signatory|\*|[^\p{L}\p{N}]+$)/iu;
 
 /** Fields in which "Total" cannot be a real value. */
 const KEY_FIELDS = ['employee', 'code', 'email', 'date'];

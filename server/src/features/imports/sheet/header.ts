@@ -1,4 +1,5 @@
 import { isWeekdayHeading } from '../values/calendar-names';
+import { resemblesDate } from '../values/dates';
 import { findMergedRange, listTexts, type Sheet, type SheetRow } from './cells';
 import { OTHER_PERSON_GROUP, stripFormatHint } from './heading-qualifiers';
 
@@ -21,6 +22,8 @@ export interface Column {
   /** What the operator said that the column holds. It replaces the heading. */
   answer?: string;
   field?: string;
+  /** The heading recurs under each date, as "In" and "Out" do in a rota. */
+  isPerDate: boolean;
 }
 
 interface HeadingLookup {
@@ -82,7 +85,8 @@ function buildColumns(
       ? []
       : [fullHeading, `${heading} ${group}`, heading, stripFormatHint(heading)];
     const field = (answer ? [answer] : spellings).map(findField).find(Boolean);
-    return { index, heading, group, name, answer, field };
+    const isPerDate = isRepeated && resemblesDate(group);
+    return { index, heading, group, name, answer, field, isPerDate };
   });
 }
 

@@ -1,8 +1,16 @@
+import { containsDate } from '../values/dates';
+import { containsTime } from '../values/times';
 import { quoteCell } from './cells';
 import type { Column } from './header';
 import { StopReadingError } from './issue-log';
 import type { Row } from './row';
 import type { Table } from './table';
+
+const VALUE_TESTS: Record<string, (text: string) => boolean> = {
+  date: containsDate,
+  start: containsTime,
+  end: containsTime,
+};
 
 const SAMPLE_VALUE_COUNT = 3;
 const MAX_CANDIDATE_COUNT = 8;
@@ -11,10 +19,8 @@ const MAX_CANDIDATE_COUNT = 8;
 export interface ValueRule<Field extends string> {
   description: string;
   isMatch(text: string, column: Column): unknown;
-  /** The fields that such values could supply. The rule lapses once all have a column. */
-  fields: Field[];
-  /** Such values could also change what other columns say, so the rule never lapses. */
-  isPermanent?: boolean;
+  /** The fields that such values could supply. With them, the rule lapses once all have a column. */
+  fields?: Field[];
   /** The rows to examine, if not all. */
   rows?: Row<Field>[];
 }
@@ -44,9 +50,9 @@ export function askAboutUnreadColumns<Field extends string>(
   table: Table<Field>,
   rules: ValueRule<NoInfer<Field>>[],
 ): void {
-  for (const { description, isMatch, fields, isPermanent, rows } of rules) {
-    const missingFields = fields.filter(field => !table.columns[field]);
-    if (missingFields.length === 0 && !isPermanent) {
+  for (const { description, isMatch, fields, rows } of rules) {
+    const missingFields = fields?.filter(field => !table.columns[field]) ?? [];
+    if (fields && missingFields.length === 0) {
       continue;
     }
     for (const column of table.listUnreadColumns()) {
@@ -60,13 +66,15 @@ export function askAboutUnreadColumns<Field extends string>(
   }
 }
 
-/** Ends the reading with the question of which of `columns` holds `field`. */
+/** Ends the reading with the question of which column holds `field`. */
 export function askForField(
   table: Table,
   field: string,
-  columns = table.listUnassignedColumns().slice(0, MAX_CANDIDATE_COUNT),
+  isMatch: (text: string) => unknown = VALUE_TESTS[field] ?? Boolean,
 ): never {
-  const candidates = columns.filter(column => table.listValues(column)[0]);
+  const matches = table.listColumnsWith(isMatch);
+  const columns = matches[0] ? matches : table.listColumnsWith(Boolean);
+  const candidates = columns.slice(0, MAX_CANDIDATE_COUNT);
   const samples = candidates.map(
     item => ` "${item.name}" holds ${quoteSamples(table.listValues(item))}.`,
   );

@@ -6,6 +6,7 @@ export function toComparisonKey(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
+    .replace('#', 'no')
     .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '');
 }
 

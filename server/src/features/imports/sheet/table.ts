@@ -36,7 +36,7 @@ export class Table<Field extends string = string> {
     this.title = findTitlePeriod(titleRows.flatMap(listTexts));
     this.rows = listDataRows(header, log).map(item => new Row(this, item));
     for (const [field, matches] of groupBy(columns, column => column.field)) {
-      if (field) {
+      if (field && !matches[0]?.isPerDate) {
         this.assignField(field as Field, listBestColumns(field, matches));
       }
     }
@@ -89,5 +89,11 @@ export class Table<Field extends string = string> {
     return this.header.columns.filter(
       column => column.answer !== 'ignore' && !taken.includes(column),
     );
+  }
+
+  /** The unassigned columns that have a matching value. */
+  listColumnsWith(isMatch: (text: string) => unknown): Column[] {
+    const columns = this.listUnassignedColumns();
+    return columns.filter(column => this.listValues(column).some(isMatch));
   }
 }

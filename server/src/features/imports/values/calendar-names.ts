@@ -3,33 +3,23 @@ import { toComparisonKey } from '../sheet/synonyms';
 // en-GB adds "Sept".
 const LOCALES = ['en-US', 'en-GB', 'es', 'hi', 'bn'];
 
-function listNameKeys(part: 'month' | 'weekday', epochMs: number): string[] {
-  return LOCALES.flatMap(locale =>
-    ['long', 'short'].map(length =>
-      toComparisonKey(
-        new Date(epochMs).toLocaleDateString(locale, {
-          [part]: length,
-          timeZone: 'UTC',
-        }),
-      ),
-    ),
-  );
+/** Maps each name of `dates` to the position of its date, from 1. */
+function indexNames(part: 'month' | 'weekday', dates: Date[]) {
+  const numbersByKey = new Map<string, number>();
+  for (const locale of LOCALES) {
+    for (const length of ['long', 'short']) {
+      const { format } = new Intl.DateTimeFormat(locale, { [part]: length });
+      const keys = dates.map(format).map(toComparisonKey);
+      keys.forEach((key, index) => numbersByKey.set(key, index + 1));
+    }
+  }
+  return numbersByKey;
 }
 
-const MONTH_NUMBERS = new Map(
-  Array.from({ length: 12 }, (_item, index) =>
-    listNameKeys('month', Date.UTC(2000, index)).map(
-      key => [key, index + 1] as const,
-    ),
-  ).flat(),
-);
-
-const WEEKDAY_KEYS = new Set([
-  ...Array.from({ length: 7 }, (_item, index) =>
-    listNameKeys('weekday', Date.UTC(2000, 0, index + 1)),
-  ).flat(),
-  ...['tues', 'weds', 'thur', 'thurs'],
-]);
+const MONTHS = [...Array(12).keys()].map(month => new Date(2000, month, 15));
+const WEEK = [...Array(7).keys()].map(day => new Date(2000, 0, day + 1));
+const MONTH_NUMBERS = indexNames('month', MONTHS);
+const WEEKDAY_NUMBERS = indexNames('weekday', WEEK);
 
 /** 1 for January. */
 export function findMonthNumber(word: string): number | undefined {
@@ -37,7 +27,8 @@ export function findMonthNumber(word: string): number | undefined {
 }
 
 export function isWeekdayName(word: string): boolean {
-  return WEEKDAY_KEYS.has(toComparisonKey(word));
+  const key = toComparisonKey(word);
+  return WEEKDAY_NUMBERS.has(key) || /^(tues|weds|thurs?)$/.test(key);
 }
 
 /** Also true for initials, such as "M" and "Th". */

@@ -6,10 +6,11 @@ import {
   createDateParser,
   expandYear,
   splitDateText,
+  type DateOptions,
 } from './dates';
-import type { DateOptions } from './dates';
 
-const FOUR_DIGIT_YEAR = /^(19|20)\d\d$/;
+/** An earlier year in a title dates a law or the company. */
+const TITLE_YEAR = /^20[2-9]\d$/;
 
 /** As in "Dec'26". Without the apostrophe, 26 could be a day. */
 const ELIDED_YEAR = /['’](\d\d)\b/g;
@@ -25,27 +26,22 @@ const FISCAL_YEAR = /\b\d{4} ?[-–/] ?(\d\d){1,2}\b/g;
 export function findMonth(text: string, today: string): string | undefined {
   const tokens = splitDateText(text.replace(/^(\d{4})(\d\d)$/, '$1-$2'));
   const [first = '', second = ''] = tokens;
-  const [year, month] = FOUR_DIGIT_YEAR.test(first)
-    ? [first, second]
-    : // In "11/12", either number could be the year.
-      [findMonthNumber(first) ? expandYear(second, today) : second, first];
-  const firstDate = tokens.length === 2 && buildDate(year, month, '1');
-  return firstDate ? getMonth(firstDate) : undefined;
+  // In "11/12", either number could be the year.
+  const lastYear = findMonthNumber(first) ? expandYear(second, today) : second;
+  const date = buildDate(first, second, '1') ?? buildDate(lastYear, first, '1');
+  return date && tokens.length === 2 ? getMonth(date) : undefined;
 }
 
 /** Reads what `findMonth` does, or the month's first or last date. */
 export function createMonthParser(texts: string[], options: DateOptions) {
   const parseDate = createDateParser(texts, options);
   return (cell: Cell): string => {
-    const date = splitDateText(getText(cell)).length === 3 && parseDate(cell);
-    const month = date
-      ? getMonth(date)
-      : findMonth(getText(cell), options.today);
+    const text = getText(cell);
+    const date = splitDateText(text).length === 3 && parseDate(text);
+    const month = date ? getMonth(date) : findMonth(text, options.today);
+    const { from, to } = month ? getMonthRange(month) : {};
     // A spreadsheet saves a typed "Dec-26" as 26 December of the current year.
-    if (
-      !month ||
-      (date && !Object.values(getMonthRange(month)).includes(date))
-    ) {
+    if (!month || (date && date !== from && date !== to)) {
       throw new CellError(
         `${quoteCell(cell)} is not a whole month. Write it like 2026-12 or Dec 2026.`,
       );
@@ -73,7 +69,7 @@ export function findTitlePeriod(texts: string[]) {
     .map(text => text.replace(ELIDED_YEAR, ' 20$1'))
     .map(text => text.replace(FISCAL_YEAR, '').replace(DOCUMENT_DATE, ''))
     .map(splitDateText);
-  const years = tokenLists.flat().filter(token => FOUR_DIGIT_YEAR.test(token));
+  const years = tokenLists.flat().filter(token => TITLE_YEAR.test(token));
   const getOnlyValue = (values: string[]) =>
     new Set(values).size === 1 ? values[0] : undefined;
   const month = getOnlyValue(tokenLists.flatMap(listNamedMonths));

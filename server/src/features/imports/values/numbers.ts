@@ -12,6 +12,10 @@ const SPREADSHEET_PRECISION = 15;
 
 const NEGATIVE_NUMBER = /^[-−](.+)|^\((.+)\)$|^(.+)-$/;
 
+/** A number with at most a unit beside it, or a formula's error. Not a phone or ID number. */
+export const QUANTITY_TEXT =
+  /^#|^(?!\p{L}\d|\+\d\d? |\+?\d{10}|\d{4,} \d)[^\p{N} ]{0,3} ?[-(]?\p{N}[\p{N}.,'’ ]*\P{N}{0,5}$/u;
+
 const CLOCK_DURATION = /^(\d+):([0-5]\d)(?::00)?$/;
 const WORDED_DURATION =
   /^(\d+) ?(?:h|hrs?|hours?)(?: ?([0-5]?\d) ?(?:m|mins?)?)?$/i;

@@ -17,23 +17,21 @@ const DECIMAL_HOURS = /^[1-9]\d?\.(25|50)$/;
 const DOTTED_MINUTES = /^\d\d?\.(15|30|45)$/;
 
 /** In such a column, a spreadsheet shortens 0015 to 15. */
-const COMPACT_TIME = /^\d{3,4}$/;
+const COMPACT_TIME = /^\p{N}{3,4}$/u;
 
 interface ClockTime {
   minuteOfDay: number;
   /** `unknown` is an hour from 1 to 12 with neither AM, PM nor a leading zero. */
   clock: '12-hour' | '24-hour' | 'unknown';
+  hasLostZeros?: boolean;
 }
 
 function parseTime(text: string): ClockTime {
   const [, hourText, minuteText, meridiem] = TIME_PATTERN.exec(text) ?? [];
   const hour = Number(hourText);
   const minute = Number(minuteText ?? 0);
-  if (
-    !hourText ||
-    hour * 60 + minute > MINUTES_PER_DAY ||
-    (meridiem && hour > 12)
-  ) {
+  const isValid = meridiem ? hour <= 12 : hour * 60 + minute <= MINUTES_PER_DAY;
+  if (!hourText || !isValid) {
     throw new CellError(`${quoteCell(text)} is not a time such as 18:00.`);
   }
   if (meridiem) {
@@ -48,28 +46,25 @@ function parseTime(text: string): ClockTime {
 
 /** `texts` share one notation. `pairedTexts` are the other ends of the same shifts. */
 export function createTimeParser(texts: string[], pairedTexts: string[]) {
-  const allTexts = [...texts, ...pairedTexts].map(normalizeDigits);
-  const isCompact = texts.some(text =>
-    COMPACT_TIME.test(normalizeDigits(text)),
-  );
-  const couldBeCompact = allTexts.some(text => COMPACT_TIME.test(text));
+  const isCompact = (text: string) => COMPACT_TIME.test(text);
+  const allTexts = [...texts, ...pairedTexts];
+  const isColumnCompact = texts.some(isCompact);
+  const couldBeCompact = allTexts.some(isCompact);
   const hasDottedMinutes = allTexts.some(text => DOTTED_MINUTES.test(text));
 
   return (cell: Cell): ClockTime => {
     const text = normalizeDigits(getText(cell));
     const hasLostZeros = couldBeCompact && /^\d\d?$/.test(text);
     const couldBeHour = Number(text) >= 1 && Number(text) <= 24;
-    if (hasLostZeros && couldBeHour && !isCompact) {
+    const isMinutes = isColumnCompact && /[05]$/.test(text);
+    const isFraction = DECIMAL_HOURS.test(text) && !hasDottedMinutes;
+    if (isFraction || (hasLostZeros && couldBeHour && !isMinutes)) {
       throw new CellError(
-        `${quoteCell(cell)} could be an hour, or minutes after midnight. Write it with a colon, like 09:30.`,
+        `${quoteCell(cell)} could count hours or minutes. Write it with a colon, like 09:30.`,
       );
     }
-    if (DECIMAL_HOURS.test(text) && !hasDottedMinutes) {
-      throw new CellError(
-        `${quoteCell(cell)} could end in minutes or in a fraction of an hour. Write it with a colon, like 09:30.`,
-      );
-    }
-    return parseTime(hasLostZeros ? text.padStart(4, '0') : text);
+    const fullText = hasLostZeros ? text.padStart(4, '0') : text;
+    return { ...parseTime(fullText), hasLostZeros };
   };
 }
 
@@ -93,11 +88,10 @@ function isMeridiemMissing(start: ClockTime, end: ClockTime): boolean {
   const startHour = Math.floor(start.minuteOfDay / 60);
   const duration =
     (end.minuteOfDay - start.minuteOfDay + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  return (
-    isOvernight &&
-    startHour <= 12 &&
-    (end.clock === 'unknown' || duration > MAX_PLAUSIBLE_SHIFT_MINUTES)
-  );
+  const isTooLong = duration > MAX_PLAUSIBLE_SHIFT_MINUTES;
+  return isOvernight
+    ? startHour <= 12 && (end.clock === 'unknown' || isTooLong)
+    : isTooLong && start.hasLostZeros === true;
 }
 
 export function toShiftTimes(start: ClockTime, end: ClockTime) {
