@@ -275,8 +275,8 @@ describe('XLSX', () => {
     const workbook = await createWorkbook(
       [
         [null, 'Nominee'],
-        ['Email', 'Name', 'Phone', 'Address'],
-        ['e1@example.com', 'Test Nominee', '9800000999', 'Test Street'],
+        ['Email', 'Name', 'Phone', 'Full name'],
+        ['e1@example.com', 'Test Nominee', '9800000999', 'Test Employee'],
       ],
       sheet => sheet.mergeCells('B1:C1'),
     );

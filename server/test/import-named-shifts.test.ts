@@ -41,7 +41,7 @@ test("a row's own times win over its shift's", () => {
 });
 
 test('a defined name wins over a built-in one', () => {
-  const { records } = parseRoster('H=09:00-13:00', GRID_HEADER, '007|H');
+  const { records } = parseRoster('H=09:00-13:00', GRID_HEADER, '007|H|WO|WO');
   assert.equal(records[0]?.kind, 'work');
 });
 

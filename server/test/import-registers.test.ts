@@ -97,9 +97,18 @@ test('a negative amount within Gross is an error', () => {
   );
 });
 
-for (const [value, gross, expected] of [['50', '950', 'Basic +900.00, Mobile +50.00'], ['9800000001', '900', 'Basic +900.00']]) {
+for (const [value, gross, expected] of [
+  ['50', '950', 'Basic +900.00, Mobile +50.00'],
+  ['9800000001', '900', 'Basic +900.00'],
+]) {
   test(`a Mobile column of ${value} is judged by its values`, () => {
-    assert.equal(readLines('', buildRegister('Basic|Mobile|Gross', `900|${value}|${gross}`)), expected);
+    assert.equal(
+      readLines(
+        '',
+        buildRegister('Basic|Mobile|Gross', `900|${value}|${gross}`),
+      ),
+      expected,
+    );
   });
 }
 

@@ -86,7 +86,13 @@ describe('headings', () => {
 describe('employment dates', () => {
   test('a blank among joining dates is an error for a new employee', () => {
     assert.equal(
-      readErrors('employees', 'code|joined_on', 'N1|2022-03-21', 'N2|', '007|'),
+      readErrors(
+        'employees',
+        'code|joined_on|name',
+        'N1|2022-03-21',
+        'N2||Test Two',
+        '007|',
+      ),
       '3, joined_on: A new employee needs a joining date.',
     );
   });
@@ -266,13 +272,29 @@ describe('roster', () => {
 
   test("In and Out columns under a date give that date's shift", () => {
     assert.deepEqual(
-      readRecords('roster', 'Code|12 Feb 2027||13 Feb 2027', '|In|Out|In|Out', '007|09:00|17:00|OFF'),
-      readRecords('roster', 'Code|12 Feb 2027|13 Feb 2027', '007|09:00-17:00|WO'),
+      readRecords(
+        'roster',
+        'Code|12 Feb 2027||13 Feb 2027',
+        '|In|Out|In|Out',
+        '007|09:00|17:00|OFF',
+      ),
+      readRecords(
+        'roster',
+        'Code|12 Feb 2027|13 Feb 2027',
+        '007|09:00-17:00|WO',
+      ),
     );
   });
 
   test('a missing column is sought among those with fitting values', () => {
-    assert.match(readErrors('roster', 'code|date|Team|Opens|Closes', '007|2027-02-12|Red|09:00|17:00'), /option to "Opens=start" or "Closes=start"\.$/);
+    assert.match(
+      readErrors(
+        'roster',
+        'code|date|Team|Opens|Closes',
+        '007|2027-02-12|Red|09:00|17:00',
+      ),
+      /option to "Opens=start" or "Closes=start"\.$/,
+    );
   });
 
   test('a short time that its own column does not explain is an error', () => {
@@ -284,7 +306,15 @@ describe('roster', () => {
 
   for (const times of ['900|18', '10|1800']) {
     test(`${times} among times such as 930 is not taken for minutes`, () => {
-      assert.match(readErrors('roster', 'code|date|start|end', `007|2027-02-12|${times}`, '007|2027-02-13|930|1730'), /^2, end: /);
+      assert.match(
+        readErrors(
+          'roster',
+          'code|date|start|end',
+          `007|2027-02-12|${times}`,
+          '007|2027-02-13|930|1730',
+        ),
+        /^2, end: /,
+      );
     });
   }
 
@@ -471,7 +501,10 @@ describe('payslips', () => {
 
 describe('printed sheets', () => {
   test("a section's caption does not become an employee", () => {
-    assert.match(readErrors('employees', 'Code|Name', 'Stores', 'N1|Test One'), /^2, Code: .*caption/);
+    assert.match(
+      readErrors('employees', 'Code|Name', 'Stores', 'N1|Test One'),
+      /^2, Code: .*caption/,
+    );
   });
 
   for (const footnote of [

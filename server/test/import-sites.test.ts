@@ -13,6 +13,35 @@ const DEPOT_HOLIDAY = {
   site_ids: ['id-depot'],
 };
 
+describe('a staff list', () => {
+  it("gives a reliever's other sites", () => {
+    const { records } = parseLines(
+      'employees',
+      ['code|Other sites', '007|Mall, Depot'],
+      { sites: SITES },
+    );
+    assert.deepEqual(records[0].fields.other_site_ids, ['id-depot', 'id-mall']);
+  });
+
+  it('gives every site for "All"', () => {
+    const [{ fields }] = readRecords(
+      'employees',
+      'code|other_sites',
+      '007|All',
+    );
+    assert.deepEqual(fields.other_site_ids, ['id-depot']);
+  });
+
+  it('marks those who work only when rostered', () => {
+    const [{ fields }] = readRecords(
+      'employees',
+      'code|rostered_only',
+      '007|Y',
+    );
+    assert.equal(fields.rostered_only, true);
+  });
+});
+
 describe("a roster's site column", () => {
   it('names the site of each row, and is blank for the home site', () => {
     const shifts = readRecords(

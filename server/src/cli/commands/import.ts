@@ -46,7 +46,10 @@ function extractReport(error: unknown): ImportReport {
 }
 
 // The import modules are loaded on demand: their libraries would slow every command's start.
-export function addImportCommands(program: AdminCommand, runtime: Runtime): void {
+export function addImportCommands(
+  program: AdminCommand,
+  runtime: Runtime,
+): void {
   const kindArgument = new Argument('<kind>', 'what the file holds').choices(
     importKindSchema.options,
   );
@@ -83,11 +86,11 @@ export function addImportCommands(program: AdminCommand, runtime: Runtime): void
     .option('--sheet <name>', "which of a workbook's sheets to read")
     .option('--shifts <definitions>', "what a roster's shift names mean")
     .addExamples(
-        'import employees staff.xlsx --dry-run',
-        'import employees staff.xlsx --columns "Hired=joined_on, Review=ignore"',
-        'import payslips bonus.xlsx --existing add',
-        'import roster february.csv --date-order dmy',
-        'import roster march.xlsx --shifts "G=09:00-18:00, N=22:00-06:00, R=WO"',
+      'import employees staff.xlsx --dry-run',
+      'import employees staff.xlsx --columns "Hired=joined_on, Review=ignore"',
+      'import payslips bonus.xlsx --existing add',
+      'import roster february.csv --date-order dmy',
+      'import roster march.xlsx --shifts "G=09:00-18:00, N=22:00-06:00, R=WO"',
     )
     .action(
       async (

@@ -12,7 +12,12 @@ import {
   createYesNoParser,
 } from '../values/choices';
 import { createDateParser } from '../values/dates';
-import { createIdentifierParser, createTextParser } from '../values/text';
+import { createSiteListParser } from '../values/sites';
+import {
+  createIdentifierParser,
+  createTextParser,
+  validateValue,
+} from '../values/text';
 import type { EmployeeField } from './headings';
 
 export const LEAVER_STATUSES = `inactive, left, resigned, terminated, retired,
@@ -26,6 +31,7 @@ const parsePhone = createIdentifierParser(shape.phone);
 const parseBankAccount = createIdentifierParser(shape.bank_account);
 const parseBankCode = createIdentifierParser(shape.bank_code);
 const parseIsField = createYesNoParser({ yes: 'field', no: 'office' });
+const parseRosteredOnly = createYesNoParser({ yes: 'rostered', no: 'fixed' });
 const parseActive = createYesNoParser({
   yes: `active, working, employed, confirmed, permanent, probation,
     on probation, on leave, full time, part time, contract, activo`,
@@ -56,7 +62,10 @@ export function createEmployeeFieldReader(table: Table<EmployeeField>) {
   const parseJoinedOn = createFieldDateParser('joined_on');
   const parseLeftOn = createFieldDateParser('left_on');
   const parseBirthDate = createFieldDateParser('date_of_birth');
-  const parseSite = createNameParser('site', table.context.sites);
+  const { sites } = table.context;
+  const parseSite = createNameParser('site', sites);
+  const siteIds = sites.map(site => site.id).sort();
+  const parseSites = createSiteListParser(sites, siteIds);
 
   function readFullName(row: Row): string | undefined {
     const parts = nameColumns.flatMap(key => row.readCell(key, getText) ?? []);
@@ -70,6 +79,10 @@ export function createEmployeeFieldReader(table: Table<EmployeeField>) {
     full_name: readFullName(row),
     phone: row.readCell('phone', parsePhone),
     site_id: row.readCell('site', parseSite),
+    other_site_ids: row.readCell('other_sites', cell =>
+      validateValue(shape.other_site_ids, parseSites(cell)),
+    ),
+    rostered_only: row.readCell('rostered_only', parseRosteredOnly),
     is_field: row.readCell('is_field', parseIsField),
     joined_on: row.readCell('joined_on', parseJoinedOn),
     left_on: row.readCell('left_on', parseLeftOn),

@@ -28,6 +28,8 @@ const EMPLOYEE_HEADINGS = {
   phone: `phone no, phone number, mobile, mobile no, mobile number, mobile phone,
     contact no, contact number, telephone, cell phone, teléfono, móvil`,
   site: SITE_HEADINGS,
+  other_sites: 'additional sites, other locations',
+  rostered_only: 'roster only',
   is_field: 'field, field staff, field employee, field worker, is field staff',
   joined_on: `date of joining, joining date, join date, date joined, joined, doj,
     hire date, date of hire, start date, fecha de alta, fecha de ingreso`,

@@ -84,7 +84,7 @@ export function readHolidays(table: Table<HolidayField>): NewHoliday[] {
   requireFields(table, 'date', 'name');
   const { context, title } = table;
   const readDates = createDateListReader(table);
-  const parseSites = createSiteListParser(context.sites);
+  const parseSites = createSiteListParser(context.sites, []);
   const companyHolidays = context.holidays.filter(item => !item.site_ids[0]);
   const companyDates = new Set(companyHolidays.map(holiday => holiday.date));
 

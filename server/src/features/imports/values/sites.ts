@@ -13,8 +13,8 @@ const findEverySite = createSynonymLookup({
   all: 'all sites, all locations, all branches, all offices, everyone, national, todos, todas',
 });
 
-/** Reads "Depot, Mall" as their ids in order, and "All" as an empty list. */
-export function createSiteListParser(sites: NamedRecord[]) {
+/** Reads "Depot, Mall" as their ids in order, and "All" as `allIds`. */
+export function createSiteListParser(sites: NamedRecord[], allIds: string[]) {
   const parseSite = createNameParser('site', sites);
   const siteNames = new Set(sites.map(site => site.name.toLowerCase()));
 
@@ -31,7 +31,7 @@ export function createSiteListParser(sites: NamedRecord[]) {
   return (cell: Cell): string[] => {
     const text = getText(cell);
     if (!siteNames.has(text.toLowerCase()) && findEverySite(text)) {
-      return [];
+      return allIds;
     }
     const names = splitNames(text).filter(Boolean);
     if (names.length === 0) {
