@@ -1,6 +1,5 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { useScreenReaderAlert } from '../../hooks/feedback/useScreenReaderAlert';
 import { AccessibilityInfo } from 'react-native';
 import { ToastContext, type ShowToast } from '../../hooks/feedback/useToast';
 import type { RootStackParamList } from '../../types/navigation';
@@ -22,12 +21,12 @@ export function ToastProvider({ navigationRef, children }: ToastProviderProps) {
     (message, tone = 'good') => setToast({ message, tone }),
     [],
   );
-  useScreenReaderAlert(toast?.message);
 
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
+    AccessibilityInfo.announceForAccessibility(toast.message);
     const hideToast = () => setToast(null);
     const hideTimer = setTimeout(hideToast, TOAST_DURATION_MS);
     const graceTimer = setTimeout(
