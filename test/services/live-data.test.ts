@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, test, type TestContext } from 'node:test';
 import type { Change } from '@muster/domain/changes/schemas';
+import { payslipEndpoints } from '@muster/domain/payslips/endpoints';
 import { scheduleEndpoints } from '@muster/domain/schedule/endpoints';
 import { MINUTE_MS } from '@muster/domain/time/calendar';
 import { QueryObserver } from '@tanstack/query-core';
+import { publishTestPayslip } from '../../server/test/support/payslips';
 import { requireSuccess } from '../../server/test/support/test-client';
 import { waitUntil } from '../../server/test/support/wait-until';
 import { buildQueryKey } from '../../src/services/queries/query-key';
@@ -176,6 +178,25 @@ describe('query cache', () => {
     phone.goOffline();
     await phone.restartApp();
     assert.equal(readCachedHolidays(phone, year)?.items.length, 1);
+  });
+
+  test('a record that the server no longer has is not restored', async t => {
+    const { phone, employee } = await startSignedInPhone(t);
+    const { queries, queryClient } = phone.services;
+    const { id } = await publishTestPayslip(company, employee);
+    const options = queries.buildOptions(payslipEndpoints.getPayslip, {
+      params: { id },
+    });
+    await queryClient.fetchQuery(options);
+    await requireSuccess(company.admin.delete(`/admin/payslips/${id}`));
+    await queryClient.prefetchQuery({ ...options, staleTime: 0 });
+
+    await phone.restartApp();
+
+    assert.equal(
+      phone.services.queryClient.getQueryData(options.queryKey),
+      undefined,
+    );
   });
 
   test('restored data is stale', async t => {

@@ -211,6 +211,22 @@ test('nothing from before the sign-in is shown', async testContext => {
   await fixture.assertShownTitles([TASK_TITLE]);
 });
 
+test('a sign-in is shown although the phone that signed in has read it', async testContext => {
+  const { phone, employee, ...fixture } =
+    await createSignedInFixture(testContext);
+  phone.goOffline();
+  const otherPhone = await startTestPhone(testContext, server);
+  await otherPhone.signIn(employee.email);
+  const { items } = await requireSuccess(employee.get('/notifications'));
+  await requireSuccess(
+    employee.post('/notifications/read', { ids: [items[0].id] }),
+  );
+
+  phone.goOnline();
+
+  await fixture.assertShownTitles(['New sign-in to your account']);
+});
+
 test('three weeks offline end in one summary', async testContext => {
   const { phone, ...fixture } = await createSignedInFixture(testContext);
   phone.goOffline();

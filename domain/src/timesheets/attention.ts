@@ -1,4 +1,5 @@
 import { addDays } from '../time/calendar';
+import { containsDate } from '../time/date-range';
 import type { Timesheet, TimesheetDay } from './schemas';
 
 const REVIEW_LEAD_DAYS = 3;
@@ -9,6 +10,7 @@ type Remedy =
   | 'fix_or_take_leave'
   | 'pending_regularization'
   | 'pending_leave'
+  | 'pending_upload'
   | 'unpaid_leave';
 
 export interface CostlyDay extends TimesheetDay {
@@ -34,11 +36,22 @@ function findRemedy(day: TimesheetDay, { exceptions }: Timesheet): Remedy {
     : 'unpaid_leave';
 }
 
-/** A missing punch is listed even on a paid day, since it loses that interval's time. */
-export function listCostlyDays(timesheet: Timesheet): CostlyDay[] {
+/**
+ * A missing punch is listed even on a paid day, since it loses that interval's time.
+ * `queuedDates` are the work dates of punches that the server has yet to receive.
+ */
+export function listCostlyDays(
+  timesheet: Timesheet,
+  queuedDates: string[],
+): CostlyDay[] {
   return timesheet.days
     .filter(day => day.unpaid_days > 0 || day.status === 'missing_punch')
-    .map(day => ({ ...day, remedy: findRemedy(day, timesheet) }));
+    .map(day => ({
+      ...day,
+      remedy: queuedDates.includes(day.date)
+        ? 'pending_upload'
+        : findRemedy(day, timesheet),
+    }));
 }
 
 export function needsAttention({ remedy }: CostlyDay): boolean {
@@ -46,10 +59,21 @@ export function needsAttention({ remedy }: CostlyDay): boolean {
 }
 
 /** The days that the employee can still mend before the period closes. */
-export function countDaysToMend(timesheet: Timesheet): number {
+export function countDaysToMend(
+  timesheet: Timesheet,
+  queuedDates: string[],
+): number {
   return timesheet.status === 'open'
-    ? listCostlyDays(timesheet).filter(needsAttention).length
+    ? listCostlyDays(timesheet, queuedDates).filter(needsAttention).length
     : 0;
+}
+
+/** The first date that the figures leave out for a reason that needs no correction. */
+export function findUncountedDay(timesheet: Timesheet, queuedDates: string[]) {
+  const date = queuedDates.find(queued => containsDate(timesheet, queued));
+  return date
+    ? { date, kind: 'pending_upload' as const }
+    : timesheet.exceptions.find(({ kind }) => kind === 'unfinished_day');
 }
 
 /** The date from which the app asks the employee to look at those days. */

@@ -13,8 +13,14 @@ import { useServices } from '../app/useServices';
 
 function describeContent(regularizations: NewRegularization[]): string {
   return regularizations
-    .map(({ date, punch_type, proposed_time, reason }) =>
-      [date, punch_type, Date.parse(proposed_time ?? ''), reason].join(),
+    .map(({ date, punch_type, proposed_time, replaces_punch_id, reason }) =>
+      [
+        date,
+        punch_type,
+        Date.parse(proposed_time ?? ''),
+        replaces_punch_id,
+        reason,
+      ].join(),
     )
     .sort()
     .join();

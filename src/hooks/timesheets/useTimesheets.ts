@@ -4,10 +4,10 @@ import {
 } from '@muster/domain/timesheets/attention';
 import { timesheetEndpoints } from '@muster/domain/timesheets/endpoints';
 import { listRecentMonths } from '@muster/domain/timesheets/periods';
-import type { Timesheet } from '@muster/domain/timesheets/schemas';
 import { useApiQuery } from '../api/useApiQuery';
 import { useToday } from '../app/useToday';
 import { useProfile } from '../auth/useProfile';
+import { useQueuedDates } from '../outbox/useQueuedDates';
 
 export function useTimesheet(month: string, options?: { enabled: boolean }) {
   return useApiQuery(
@@ -28,15 +28,20 @@ export function useRecentMonths() {
 }
 
 /** Reads the cache alone, which `startTimesheetRefresh` keeps fresh. */
-export function useTimesheetToReview(): Timesheet | undefined {
+export function useTimesheetToReview() {
+  const queuedDates = useQueuedDates();
   const today = useToday();
   const [previousMonth, currentMonth] = useRecentMonths();
   const previous = useTimesheet(previousMonth, { enabled: false });
   const current = useTimesheet(currentMonth, { enabled: false });
-  return [previous.data, current.data].find(
-    timesheet =>
-      timesheet &&
-      today >= getReviewStart(timesheet) &&
-      countDaysToMend(timesheet) > 0,
-  );
+  return [previous.data, current.data]
+    .flatMap(timesheet =>
+      timesheet && today >= getReviewStart(timesheet)
+        ? {
+            month: timesheet.month,
+            dayCount: countDaysToMend(timesheet, queuedDates),
+          }
+        : [],
+    )
+    .find(({ dayCount }) => dayCount > 0);
 }

@@ -14,6 +14,7 @@ import {
   getElapsedMinutes,
 } from '../../hooks/attendance/day-outcome';
 import { useDayFormat } from '../../hooks/attendance/useDayFormat';
+import { useIsLeaver } from '../../hooks/auth/useIsLeaver';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat';
 import { spacing } from '../../themes/metrics';
@@ -29,6 +30,7 @@ export function DayOverview({ day }: DayOverviewProps) {
   const { formatDuration, formatShortDuration } = useFormat();
   const { formatOutcome, formatPlan } = useDayFormat();
   const { formatDayLabel } = useLeaveFormat();
+  const context = useIsLeaver() ? 'leaver' : undefined;
   const outcome = getDayOutcome(day);
   const { tone } = OUTCOME_STYLES[outcome];
   const hasNotice =
@@ -67,7 +69,9 @@ export function DayOverview({ day }: DayOverviewProps) {
           />
         ))}
       </Card>
-      {hasNotice && <Notice tone={tone} message={t(`notices.${outcome}`)} />}
+      {hasNotice && (
+        <Notice tone={tone} message={t(`notices.${outcome}`, { context })} />
+      )}
     </>
   );
 }

@@ -3,45 +3,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Screen } from '../../components/layout/Screen';
-import { useIsLeaver } from '../../hooks/auth/useIsLeaver';
+import { useCanOpenRoute } from '../../hooks/auth/useCanOpenRoute';
 import type { RootStackParamList } from '../../types/navigation';
 
-type RouteName = keyof RootStackParamList;
-
-/** The screens whose endpoints declare `admitsLeavers`. */
-const LEAVER_ROUTES: RouteName[] = [
-  'AdvanceDetail',
-  'Advances',
-  'AttendanceHistory',
-  'DayDetail',
-  'ExpenseDetail',
-  'Expenses',
-  'MediaViewer',
-  'Notifications',
-  'Timesheet',
-  'PayslipDetail',
-  'PayslipPdf',
-  'Payslips',
-  'PendingUploads',
-  'PersonalDetails',
-  'Profile',
-  'Regularizations',
-  'Sessions',
-  'Tabs',
-  'TicketForm',
-  'TicketThread',
-  'Tickets',
-];
-
 interface LeaverGateProps {
-  routeName: RouteName;
+  routeName: keyof RootStackParamList;
   children: ReactNode;
 }
 
 /** An old notification can still lead to a screen that a leaver may not use. */
 export function LeaverGate({ routeName, children }: LeaverGateProps) {
   const { t } = useTranslation('auth');
-  if (!useIsLeaver() || LEAVER_ROUTES.includes(routeName)) {
+  if (useCanOpenRoute(routeName)) {
     return children;
   }
   return (

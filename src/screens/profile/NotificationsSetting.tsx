@@ -4,6 +4,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { SwitchRow } from '../../components/fields/SwitchRow';
 import { usePermission } from '../../hooks/app/usePermission';
 import { usePreferences } from '../../hooks/app/usePreferences';
+import { useIsLeaver } from '../../hooks/auth/useIsLeaver';
 
 export function NotificationsSetting() {
   const { t } = useTranslation(['profile', 'common']);
@@ -11,8 +12,9 @@ export function NotificationsSetting() {
   const { status, requestPermission, openSettings } =
     usePermission('notifications');
   const exactAlarms = usePermission('exactAlarms');
+  const isLeaver = useIsLeaver();
   const hasLateReminders =
-    status === 'granted' && exactAlarms.status === 'denied';
+    !isLeaver && status === 'granted' && exactAlarms.status === 'denied';
   const lacksPermission = status === 'denied' || status === 'blocked';
 
   function setEnabled(areNotificationsEnabled: boolean) {

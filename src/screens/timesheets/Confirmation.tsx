@@ -1,3 +1,4 @@
+import { findUncountedDay } from '@muster/domain/timesheets/attention';
 import { timesheetEndpoints } from '@muster/domain/timesheets/endpoints';
 import type { Timesheet } from '@muster/domain/timesheets/schemas';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +9,15 @@ import { useApiMutation } from '../../hooks/api/useApiMutation';
 import { useToday } from '../../hooks/app/useToday';
 import { useErrorMessage } from '../../hooks/format/useErrorMessage';
 import { useFormat } from '../../hooks/format/useFormat';
+import { useQueuedDates } from '../../hooks/outbox/useQueuedDates';
 
 export function Confirmation({ timesheet }: { timesheet: Timesheet }) {
   const { month, to, figures_digest, confirmed_at } = timesheet;
   const { t } = useTranslation('timesheets', { keyPrefix: 'confirmation' });
   const today = useToday();
-  const { formatDateTime, formatShortDate } = useFormat();
+  const { formatDate, formatDateTime, formatShortDate } = useFormat();
   const getErrorMessage = useErrorMessage();
+  const uncountedDay = findUncountedDay(timesheet, useQueuedDates());
   const confirmation = useApiMutation(timesheetEndpoints.confirmTimesheet);
 
   if (confirmed_at) {
@@ -28,6 +31,14 @@ export function Confirmation({ timesheet }: { timesheet: Timesheet }) {
     return (
       <Text variant="caption" color="muted" align="center">
         {t('notYet', { date: formatShortDate(to) })}
+      </Text>
+    );
+  }
+  // The confirmation would lapse as soon as that day is counted.
+  if (uncountedDay && timesheet.status === 'open') {
+    return (
+      <Text variant="caption" color="muted" align="center">
+        {t('notCounted', { date: formatDate(uncountedDay.date) })}
       </Text>
     );
   }

@@ -16,6 +16,7 @@ import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { useCanRequest } from '../../hooks/auth/useCanRequest';
+import { useQueuedDates } from '../../hooks/outbox/useQueuedDates';
 import { useTimesheetFormat } from '../../hooks/timesheets/useTimesheetFormat';
 import { TimesheetRow } from './TimesheetRow';
 
@@ -33,9 +34,7 @@ function CostlyDayRow({ day, isOpen }: CostlyDayRowProps) {
   const canMend = useCanRequest() && isOpen && needsAttention(day);
   const screen =
     canMend && remedy === 'regularize' ? 'Regularize' : 'DayDetail';
-  const isPending =
-    isOpen &&
-    (remedy === 'pending_leave' || remedy === 'pending_regularization');
+  const isPending = isOpen && !needsAttention(day) && remedy !== 'unpaid_leave';
   const settledTone = remedy === 'unpaid_leave' ? 'muted' : 'bad';
 
   return (
@@ -53,14 +52,14 @@ function CostlyDayRow({ day, isOpen }: CostlyDayRowProps) {
           {t(`remedies.${remedy}`)}
         </Text>
       )}
-      {!isOpen && <Icon icon={ChevronRight} color="muted" />}
+      {!isPending && !canMend && <Icon icon={ChevronRight} color="muted" />}
     </TimesheetRow>
   );
 }
 
 export function CostlyDays({ timesheet }: { timesheet: Timesheet }) {
   const { t } = useTranslation('timesheets');
-  const days = listCostlyDays(timesheet);
+  const days = listCostlyDays(timesheet, useQueuedDates());
   if (days.length === 0) {
     return timesheet.totals.paid_days > 0 ? (
       <Notice tone="good" message={t('noCostlyDay')} />

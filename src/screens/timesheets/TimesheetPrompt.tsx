@@ -1,4 +1,3 @@
-import { countDaysToMend } from '@muster/domain/timesheets/attention';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
@@ -9,16 +8,16 @@ export function TimesheetPrompt() {
   const { t } = useTranslation('timesheets', { keyPrefix: 'prompt' });
   const navigation = useNavigation();
   const { formatMonth } = useFormat();
-  const timesheet = useTimesheetToReview();
-  if (!timesheet) {
+  const review = useTimesheetToReview();
+  if (!review) {
     return null;
   }
 
-  const { month } = timesheet;
+  const { month, dayCount } = review;
   return (
     <Notice
       tone="waiting"
-      title={t('title', { count: countDaysToMend(timesheet) })}
+      title={t('title', { count: dayCount })}
       message={t('message', { month: formatMonth(month) })}
       action={{
         label: t('action'),

@@ -13,8 +13,10 @@ import {
 import type { ScreenProps } from '../../types/navigation';
 import { Adjustments } from './Adjustments';
 import { Confirmation } from './Confirmation';
+import { ConfirmationOffer } from './ConfirmationOffer';
 import { CostlyDays } from './CostlyDays';
 import { TimesheetSummary } from './TimesheetSummary';
+import { UncountedDayNotice } from './UncountedDayNotice';
 
 export function TimesheetScreen({
   navigation,
@@ -24,7 +26,7 @@ export function TimesheetScreen({
   const { formatMonth } = useFormat();
   const { company } = useProfile();
   const canConfirm = useCanRequest();
-  const [, currentMonth] = useRecentMonths();
+  const [previousMonth, currentMonth] = useRecentMonths();
   const month = route.params?.month ?? currentMonth;
   const query = useTimesheet(month);
   const moveBy = (monthCount: number) =>
@@ -57,7 +59,14 @@ export function TimesheetScreen({
     >
       {timesheet => (
         <>
+          {canConfirm && month === currentMonth && (
+            <ConfirmationOffer
+              month={previousMonth}
+              onOpen={() => moveBy(-1)}
+            />
+          )}
           <TimesheetSummary timesheet={timesheet} />
+          <UncountedDayNotice timesheet={timesheet} />
           <CostlyDays timesheet={timesheet} />
           <Adjustments adjustments={timesheet.adjustments} />
           {timesheet.status === 'open' && (

@@ -6,7 +6,9 @@ import { TextButton } from '../../components/buttons/TextButton';
 import { CardActions } from '../../components/cards/CardActions';
 import { ListCard } from '../../components/cards/ListCard';
 import { ConfirmedAction } from '../../components/feedback/ConfirmedAction';
+import { Text } from '../../components/text/Text';
 import { useServices } from '../../hooks/app/useServices';
+import { useCanOpenRoute } from '../../hooks/auth/useCanOpenRoute';
 import type { Draft } from '../../services/drafts/draft-format';
 import type { ScreenRoute } from '../../types/navigation';
 import { toPreviewText } from '../../utils/preview-text';
@@ -44,6 +46,7 @@ export function DraftCard({ draft }: DraftCardProps) {
   const navigation = useNavigation();
   const { drafts } = useServices();
   const { name, params } = getDraftRoute(draft);
+  const canFinish = useCanOpenRoute(name);
 
   return (
     <ListCard
@@ -52,6 +55,7 @@ export function DraftCard({ draft }: DraftCardProps) {
       title={t(`drafts.${'thread' in draft ? draft.thread : draft.kind}`)}
       subtitle={getPreviewText(draft)}
     >
+      {!canFinish && <Text color="muted">{t('drafts.unavailable')}</Text>}
       <CardActions>
         <ConfirmedAction
           title={t('common:form.discardTitle')}
@@ -67,14 +71,16 @@ export function DraftCard({ draft }: DraftCardProps) {
             />
           )}
         </ConfirmedAction>
-        <TextButton
-          label={t('drafts.open')}
-          onPress={() =>
-            navigation.dispatch(
-              CommonActions.navigate(name, params, { pop: true }),
-            )
-          }
-        />
+        {canFinish && (
+          <TextButton
+            label={t('drafts.open')}
+            onPress={() =>
+              navigation.dispatch(
+                CommonActions.navigate(name, params, { pop: true }),
+              )
+            }
+          />
+        )}
       </CardActions>
     </ListCard>
   );

@@ -36,10 +36,10 @@ export const NOTIFICATION_SOURCE: UpdateSource = {
       buildRecentNotificationsQuery(services).queryKey,
       page,
     );
+    // The phone that signed in must not be able to silence that warning by reading it.
     return page.items
-      .filter(
-        ({ read, record_id }) => !read && !visibleThreadIds.has(record_id),
-      )
+      .filter(({ read, entity }) => !read || entity === 'session')
+      .filter(({ record_id }) => !visibleThreadIds.has(record_id))
       .map(({ id, entity, record_id, event }) => ({
         id,
         title: i18n.t(`notifications:titles.${entity}`, { context: event }),

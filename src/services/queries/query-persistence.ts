@@ -6,6 +6,7 @@ import {
 } from '@tanstack/query-persist-client-core';
 import type { KeyValueStore } from '../../device/storage';
 import type { Unsubscribe } from '../../device/types';
+import { hasStatus } from '../http/api-error';
 import type { Queries } from './queries';
 import { API_KEY_PREFIX } from './query-key';
 
@@ -30,6 +31,10 @@ function createEviction(cacheStore: KeyValueStore) {
       }
     });
   };
+}
+
+function getStorageKey({ queryHash }: { queryHash: string }): string {
+  return `${PERSISTER_KEY_PREFIX}-${queryHash}`;
 }
 
 function convertTime(
@@ -75,17 +80,23 @@ export async function startQueryPersistence(
     .getQueryCache()
     .getAll()
     .sort((left, right) => left.state.dataUpdatedAt - right.state.dataUpdatedAt)
-    .map(({ queryHash }) => `${PERSISTER_KEY_PREFIX}-${queryHash}`)
+    .map(getStorageKey)
     .forEach(key => recordEntry(key, cacheStore.getItem(key)));
   // Restored data has missed every change since it was stored.
   await client.invalidateQueries();
 
   return client.getQueryCache().subscribe(event => {
     if (
-      event.type === 'updated' &&
-      event.action.type === 'success' &&
-      event.query.queryKey[0] === API_KEY_PREFIX
+      event.type !== 'updated' ||
+      event.query.queryKey[0] !== API_KEY_PREFIX
     ) {
+      return;
+    }
+    // A retracted record must not come back after an offline restart.
+    if (event.action.type === 'error' && hasStatus(event.action.error, 404)) {
+      cacheStore.removeItem(getStorageKey(event.query));
+    }
+    if (event.action.type === 'success') {
       // A full disk costs the offline copy, but must not fail the query.
       persister
         .persistQuery(event.query)

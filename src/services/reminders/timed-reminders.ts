@@ -39,14 +39,13 @@ export function createTimedReminders(services: Services) {
         dueAtMs: reminder.dueAtMs,
       }),
     );
-    return [
-      ...punchReminders,
-      ...planTimesheetReminders(services, inputs.timezone),
-    ].map(({ notification, dueAtMs }) => ({
-      notification,
-      triggerAt: dueAtMs - clock.getOffsetMs(),
-      isExact: alarmStatus === 'granted',
-    }));
+    return [...punchReminders, ...planTimesheetReminders(services, inputs)].map(
+      ({ notification, dueAtMs }) => ({
+        notification,
+        triggerAt: dueAtMs - clock.getOffsetMs(),
+        isExact: alarmStatus === 'granted',
+      }),
+    );
   }
 
   async function applyEntry(

@@ -1,5 +1,6 @@
 import { addDays } from '@muster/domain/time/calendar';
 import { toEpochMs, toLocalDate } from '@muster/domain/time/zone';
+import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
 import {
   countDaysToMend,
   getReviewStart,
@@ -8,6 +9,7 @@ import type { Timesheet } from '@muster/domain/timesheets/schemas';
 import { z } from 'zod';
 import type { LocalNotification } from '../../device/notifications';
 import { formatMonth } from '../../utils/format-date';
+import { listQueuedDates } from '../outbox/queued-dates';
 import { createEmployeeValue } from '../storage/employee-value';
 import { listCachedTimesheets } from '../timesheets/timesheet-cache';
 import type { Services } from '../types';
@@ -29,20 +31,26 @@ function getNextDueAtMs(
 function buildNotification(
   { i18n }: Services,
   timesheet: Timesheet,
+  queuedDates: string[],
 ): LocalNotification {
   const { month } = timesheet;
   const t = i18n.getFixedT(null, 'timesheets');
   return {
     id: `${REMINDER_ID_PREFIX}timesheet/${month}`,
     channel: { id: 'reminders', name: i18n.t('channel', { ns: 'reminders' }) },
-    title: t('prompt.title', { count: countDaysToMend(timesheet) }),
+    title: t('prompt.title', {
+      count: countDaysToMend(timesheet, queuedDates),
+    }),
     body: t('prompt.message', { month: formatMonth(i18n.t, month) }),
     data: { type: 'timesheet_reminder', month },
   };
 }
 
 /** Each period's time is stored, so that a reminder that has gone out is not scheduled again. */
-export function planTimesheetReminders(services: Services, timeZone: string) {
+export function planTimesheetReminders(
+  services: Services,
+  inputs: AttendanceInputs,
+) {
   const storedTimes = createEmployeeValue(
     services,
     'timesheet-reminders',
@@ -54,13 +62,15 @@ export function planTimesheetReminders(services: Services, timeZone: string) {
       ([, dueAtMs]) => dueAtMs <= nowMs,
     ),
   );
+  const queuedDates = listQueuedDates(services.outbox.getPunches(), inputs);
   const reminders = listCachedTimesheets(services)
-    .filter(timesheet => countDaysToMend(timesheet) > 0)
+    .filter(timesheet => countDaysToMend(timesheet, queuedDates) > 0)
     .map(timesheet => ({
       month: timesheet.month,
-      notification: buildNotification(services, timesheet),
+      notification: buildNotification(services, timesheet, queuedDates),
       dueAtMs:
-        dueTimes[timesheet.month] ?? getNextDueAtMs(timesheet, nowMs, timeZone),
+        dueTimes[timesheet.month] ??
+        getNextDueAtMs(timesheet, nowMs, inputs.timezone),
     }));
   for (const { month, dueAtMs } of reminders) {
     dueTimes[month] = dueAtMs;

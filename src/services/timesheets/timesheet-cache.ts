@@ -79,7 +79,8 @@ export function startTimesheetRefresh(
     const isOld = clock.now() - fetchedAtMs > MAX_AGE_MS;
     return (
       state.data.status === 'open' &&
-      (isOld || (state.isInvalidated && listCostlyDays(state.data).length > 0))
+      (isOld ||
+        (state.isInvalidated && listCostlyDays(state.data, []).length > 0))
     );
   }
 

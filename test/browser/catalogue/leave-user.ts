@@ -14,7 +14,8 @@ export async function addUserShortOfLeave(server: TestServer) {
   });
   const { admin, employee } = leave;
   const typeId = await leave.addType('Compensatory off', 16);
-  await leave.addType('Sick', 56);
+  const sickTypeId = await leave.addType('Sick', 56);
+  await leave.addPendingRequest('2027-02-04', { leave_type_id: sickTypeId });
   await leave.addPendingRequest('2027-06-07', { end_date: '2027-06-10' });
   await leave.addApprovedRequest('2027-02-08', {
     end_date: '2027-02-09',

@@ -129,6 +129,15 @@ export async function seedUsers({ server, seedDemoCompany }: Harness) {
     async signedOut(): Promise<User> {
       return { ...(await addUser(emptyCompany)), isSignedOut: true };
     },
+    async onDutyAtPeriodEnd() {
+      const company = await server.createCompany({
+        attendance_starts_on: '2027-02-09',
+        pay_period_start_day: 11,
+        shift_start: '23:00',
+        shift_end: '15:00',
+      });
+      return addPunchedInUser(company, '02-10 23:00');
+    },
     pastShiftEnd: () => addPunchedInUser(earlyShiftCompany, '02-11 04:00'),
     inSinceYesterday: () => addPunchedInUser(emptyCompany, '02-10 20:30'),
   };

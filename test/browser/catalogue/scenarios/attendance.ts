@@ -75,6 +75,11 @@ export const ATTENDANCE_SCENARIOS = {
     { name: 'missingPunch', user: 'night', getParams: selectIncompleteDay },
     { name: 'corrected', getParams: selectCorrectedDay },
     {
+      name: 'leavePending',
+      user: 'shortOfLeave',
+      getParams: () => ({ date: '2027-02-04' }),
+    },
+    {
       name: 'pending',
       getParams: selectPendingDay,
       steps: { withdrawDialog: pressButton('regularizations:withdraw.action') },

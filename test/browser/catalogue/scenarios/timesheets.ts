@@ -29,6 +29,25 @@ export const TIMESHEET_SCENARIOS = {
         return { month };
       },
     },
+    { name: 'readyToConfirm', user: 'absentLastMonth' },
+    {
+      name: 'shiftRunning',
+      user: 'onDutyAtPeriodEnd',
+      getParams: () => ({ month: '2027-02' }),
+      steps: {
+        async punchQueued(driver) {
+          const { getButton, phone, waitForText } = driver;
+          await goOffline(driver);
+          await getButton('common:actions.back').click();
+          await getButton('navigation:punchAction.out').click();
+          await getButton('punch:actions.confirm.out').click();
+          await waitForText('home:shift.phases.punched_out');
+          await phone.page.evaluate(() =>
+            window.appControls.openRoute('Timesheet', { month: '2027-02' }),
+          );
+        },
+      },
+    },
     { name: 'empty', getParams: () => ({ month: '2027-03' }) },
     LOADING,
     ERROR,
