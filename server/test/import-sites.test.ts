@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { parseLines, readErrors, readRecords } from './support/import-sheets';
 
@@ -14,23 +15,19 @@ const DEPOT_HOLIDAY = {
 };
 
 describe('a staff list', () => {
-  it("gives a reliever's other sites", () => {
-    const { records } = parseLines(
-      'employees',
-      ['code|Other sites', '007|Mall, Depot'],
-      { sites: SITES },
-    );
-    assert.deepEqual(records[0].fields.other_site_ids, ['id-depot', 'id-mall']);
-  });
-
-  it('gives every site for "All"', () => {
-    const [{ fields }] = readRecords(
-      'employees',
-      'code|other_sites',
-      '007|All',
-    );
-    assert.deepEqual(fields.other_site_ids, ['id-depot']);
-  });
+  const sites = SITES.map(site => ({ ...site, id: randomUUID() }));
+  const [depot, gate, mall] = sites.map(site => site.id);
+  const cases = { 'Mall, Depot': [depot, mall], All: [depot, gate, mall] };
+  for (const [cell, siteIds] of Object.entries(cases)) {
+    it(`reads "${cell}" as other sites`, () => {
+      const { records } = parseLines(
+        'employees',
+        ['code|Other sites', `007|${cell}`],
+        { sites },
+      );
+      assert.deepEqual(records[0].fields.other_site_ids, siteIds.sort());
+    });
+  }
 
   it('marks those who work only when rostered', () => {
     const [{ fields }] = readRecords(

@@ -52,12 +52,10 @@ export async function buildImportTemplate(
   format: SpreadsheetFormat,
 ) {
   const rows = TEMPLATE_LINES[kind].map(line => line.split(','));
-  return {
-    mime: SPREADSHEET_MIME_TYPES[format],
-    fileName: `${kind}-template.${format}`,
-    content:
-      format === 'xlsx'
-        ? await buildWorkbook(kind, rows)
-        : Buffer.from(stringify(rows, { bom: true })),
-  };
+  const content =
+    format === 'xlsx'
+      ? await buildWorkbook(kind, rows)
+      : Buffer.from(stringify(rows, { bom: true }));
+  const fileName = `${kind}-template.${format}`;
+  return { mime: SPREADSHEET_MIME_TYPES[format], fileName, content };
 }

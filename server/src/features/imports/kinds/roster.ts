@@ -75,16 +75,16 @@ export function readRoster(table: Table<RosterField>, sheets: Sheet[]) {
     if (!employee) {
       continue;
     }
+    const employee_id = employee.id;
     for (const { column, date, plan, isBlank } of days) {
-      const day = { employee_id: employee.id, date };
       if (isBlank) {
-        blanks.push({ ...day, address: row.getAddress() });
+        blanks.push({ employee_id, date, address: row.getAddress() });
       }
       if (!plan) {
         continue;
       }
-      row.checkUnique(column, 'employee and date', employee.id, date);
-      const shift: NewShift = { ...day, ...plan, site_id };
+      row.checkUnique(column, 'employee and date', date, employee_id);
+      const shift: NewShift = { employee_id, date, site_id, ...plan };
       const holiday = holidaysByDate
         .get(date)
         ?.find(item => isHolidayAtSite(item, site_id ?? employee.site_id));

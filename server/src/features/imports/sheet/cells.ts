@@ -58,7 +58,7 @@ export function getText(cell: Cell = ''): string {
 }
 
 export function listTexts(row: SheetRow | undefined): string[] {
-  return Array.from(row?.cells ?? [], getText);
+  return [...(row?.cells ?? [])].map(getText);
 }
 
 /** "NA" must be upper case, because "Na" is a surname. */

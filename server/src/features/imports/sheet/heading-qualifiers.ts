@@ -19,10 +19,8 @@ export const OTHER_PERSON_GROUP =
   /^(emergency|nominee|next of kin|guardian|spouse|father|mother|dependent|reference|(reporting )?(manager|supervisor))('?s)?( (contacts?|details|info|information))*$/i;
 
 function isFormatHint(hint: string): boolean {
-  return (
-    FORMAT_HINTS.some(pattern => pattern.test(hint)) ||
-    currencySchema.safeParse(hint.replace(/^in /i, '')).success
-  );
+  const currency = currencySchema.safeParse(hint.replace(/^in /i, ''));
+  return currency.success || FORMAT_HINTS.some(pattern => pattern.test(hint));
 }
 
 /** Shortens "Date (dd/mm/yyyy)" to "Date", but leaves "Name (Nominee)" whole. */

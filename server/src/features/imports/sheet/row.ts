@@ -14,7 +14,7 @@ interface TableState<Field extends string> {
   columns: Partial<Record<Field, Column>>;
   log: IssueLog;
   readColumns: Set<Column>;
-  rowNumbersByKey: Map<string, number>;
+  rowNumbersByScope: Map<string, Map<string, number>>;
 }
 
 function assertNoFormulaError(cell: Cell): void {
@@ -93,12 +93,16 @@ export class Row<Field extends string = string> {
 
   /** Logs an error, and returns false, if an earlier row has the same `values` for `subject`. */
   checkUnique(key: ColumnKey<Field>, subject: string, ...values: string[]) {
-    const uniqueKey = [subject, ...values].join();
-    const earlierNumber = this.table.rowNumbersByKey.get(uniqueKey);
+    // A map for each scope spares a long file one joined string for each row.
+    const value = values.pop() ?? '';
+    const scope = subject + values.join();
+    const rowNumbers = this.table.rowNumbersByScope.get(scope) ?? new Map();
+    this.table.rowNumbersByScope.set(scope, rowNumbers);
+    const earlierNumber = rowNumbers.get(value);
     if (earlierNumber) {
       this.addError(key, `Repeats the ${subject} of row ${earlierNumber}.`);
     } else {
-      this.table.rowNumbersByKey.set(uniqueKey, this.source.number);
+      rowNumbers.set(value, this.source.number);
     }
     return !earlierNumber;
   }

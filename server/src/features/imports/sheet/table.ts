@@ -21,7 +21,7 @@ function listBestColumns(field: string, columns: Column[]): Column[] {
 export class Table<Field extends string = string> {
   readonly columns: Partial<Record<Field, Column>> = {};
   readonly readColumns = new Set<Column>();
-  readonly rowNumbersByKey = new Map<string, number>();
+  readonly rowNumbersByScope = new Map<string, Map<string, number>>();
   /** The month and the year that the rows above the header name. */
   readonly title: ReturnType<typeof findTitlePeriod>;
   readonly rows: Row<Field>[];

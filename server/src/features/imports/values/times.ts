@@ -19,6 +19,9 @@ const DOTTED_MINUTES = /^\d\d?\.(15|30|45)$/;
 /** In such a column, a spreadsheet shortens 0015 to 15. */
 const COMPACT_TIME = /^\p{N}{3,4}$/u;
 
+/** Up to 400,000 shifts share these strings. */
+const TIMES_OF_DAY = [...Array(MINUTES_PER_DAY).keys()].map(toTimeOfDay);
+
 interface ClockTime {
   minuteOfDay: number;
   /** `unknown` is an hour from 1 to 12 with neither AM, PM nor a leading zero. */
@@ -64,7 +67,7 @@ export function createTimeParser(texts: string[], pairedTexts: string[]) {
       );
     }
     const fullText = hasLostZeros ? text.padStart(4, '0') : text;
-    return { ...parseTime(fullText), hasLostZeros };
+    return { hasLostZeros, ...parseTime(fullText) };
   };
 }
 
@@ -101,7 +104,7 @@ export function toShiftTimes(start: ClockTime, end: ClockTime) {
     );
   }
   return {
-    start_time: toTimeOfDay(start.minuteOfDay),
-    end_time: toTimeOfDay(end.minuteOfDay),
+    start_time: TIMES_OF_DAY[start.minuteOfDay],
+    end_time: TIMES_OF_DAY[end.minuteOfDay],
   };
 }
