@@ -123,6 +123,20 @@ test('a status change that fails is reported and reverted', async () => {
     .waitFor();
 });
 
+test('a toast stays above a footer that has grown', async () => {
+  const { phone } = await openTask();
+  const composer = phone.getField('Add a comment');
+  await composer.fill('A line\n'.repeat(5));
+  await phone.controls.setState({ network: 'offline' });
+
+  await phone.page.getByRole('radio', { name: 'Done' }).click();
+
+  const toastBox = await phone.getText(/The task wasn’t updated/).boundingBox();
+  const composerBox = await composer.boundingBox();
+  assert.ok(toastBox && composerBox);
+  assert.ok(toastBox.y + toastBox.height < composerBox.y);
+});
+
 test('minutes typed in Devanagari digits add to the time logged', async () => {
   const { phone, getTask } = await openTask();
 
