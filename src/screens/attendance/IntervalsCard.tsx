@@ -22,7 +22,7 @@ export function IntervalsCard({ day }: IntervalsCardProps) {
 
   function describeValue({ state, is_pending, minutes }: DayInterval) {
     if (state === 'overdue') {
-      return { value: t('stretches.noOut'), valueColor: 'bad' } as const;
+      return { value: t('intervals.noOut'), valueColor: 'bad' } as const;
     }
     if (is_pending) {
       return { value: t('outcomes.pending'), valueColor: 'waiting' } as const;

@@ -40,7 +40,7 @@ export function PunchTimeline({ day }: PunchTimelineProps) {
     if (!interval.out_at) {
       return interval.state === 'open'
         ? { title: t('punch.types.out') }
-        : { title: t('stretches.noOut'), tone: 'bad' };
+        : { title: t('intervals.noOut'), tone: 'bad' };
     }
     const breakMinutes = next
       ? countMinutesBetween(Date.parse(interval.out_at), Date.parse(next.in_at))

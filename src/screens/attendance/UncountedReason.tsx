@@ -39,7 +39,9 @@ export function UncountedReason({ day, punch }: UncountedReasonProps) {
     <>
       <StatusBadge label={t('notCounted')} tone="muted" />
       <Text variant="caption">
-        {isChangePending ? t('changePending') : t(`extraReasons.${punch.type}`)}
+        {isChangePending
+          ? t('changePending')
+          : t(`unpairedReasons.${punch.type}`)}
       </Text>
     </>
   );
