@@ -91,6 +91,24 @@ for (const [description, lines] of Object.entries(legends)) {
   });
 }
 
+test("a legend's row wins over a built-in name", () => {
+  const [shift] = readRecords(
+    'roster',
+    GRID_HEADER,
+    '007|H|G|WO',
+    'G|09:00-18:00',
+    'H|09:00-13:00',
+  );
+  assert.equal(shift.end_time, '13:00');
+});
+
+test('a row without its employee does not redefine a week-off', () => {
+  assert.match(
+    readErrors('roster', GRID_HEADER, '007|WO', '|WO|09:00-18:00'),
+    /^3, code: .*is required/,
+  );
+});
+
 test('the shifts option wins over the legend', () => {
   const { records } = parseRoster('G=10:00-19:00', ...legends['in the title']);
   assert.equal(records[0].start_time, '10:00');

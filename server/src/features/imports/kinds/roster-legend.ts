@@ -22,9 +22,7 @@ function listDefinitions(row: SheetRow) {
     .map(text => DEFINITION.exec(text.trim())?.slice(1) ?? []);
   const [first = '', ...rest] = texts;
   const [time, endTime] = rest.filter(containsTime);
-  if (!findDayKind(first)) {
-    pairs.push([first, time ?? rest.join()], [first, `${time}-${endTime}`]);
-  }
+  pairs.push([first, time ?? rest.join()], [first, `${time}-${endTime}`]);
   return pairs.flatMap(([name = '', description = '']) => {
     const text = description.replace(/^\D+(?=\d)|[).]+$/g, '');
     const plan = tryParse(() => parseShift(text));
@@ -55,11 +53,14 @@ export function extractLegend(
   const listUsedDefinitions = (row: SheetRow) =>
     listDefinitions(row).filter(({ key }) => usedKeys.has(key));
 
+  // "WO, 09:00-18:00" starts no legend, because it can be a row that lacks its employee.
+  const startsLegend = (row: SheetRow) =>
+    LEGEND_CAPTION.test(listTexts(row).join(' ').trim()) ||
+    listUsedDefinitions(row).some(
+      ({ key, plan }) => (findDayKind(key) ?? plan.kind) === plan.kind,
+    );
   const legendIndex = rows.findIndex(
-    ({ source }, index) =>
-      index >= endIndex &&
-      (LEGEND_CAPTION.test(listTexts(source).join(' ').trim()) ||
-        listUsedDefinitions(source).length > 0),
+    (row, index) => index >= endIndex && startsLegend(row.source),
   );
   for (const row of legendIndex < 0 ? [] : rows.splice(legendIndex)) {
     row.addNotice(undefined, 'The row was read as a part of the legend.');
