@@ -92,6 +92,7 @@ const PARAMS_LOADERS: Record<ScreenName, ParamsLoader> = {
   Tickets: NO_PARAMS,
   TicketThread: http =>
     getFirstId(http.request(ticketEndpoints.listTickets, FIRST_PAGE)),
+  Timesheet: NO_PARAMS,
   TrackingStatus: NO_PARAMS,
 };
 
