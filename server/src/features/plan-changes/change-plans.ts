@@ -16,6 +16,8 @@ import type { PlanScope } from './scopes';
 
 /** Bounds the time for which one comparison blocks the event loop. */
 const MAX_PLANS_PER_BATCH = 2000;
+/** Reading and notifying an employee costs as much as comparing this many plans. */
+const PLANS_PER_EMPLOYEE = 20;
 
 type DatesByEmployee = PlanScope['datesByEmployee'];
 type Schedules = Map<string, ScheduleSources>;
@@ -36,7 +38,7 @@ function listNotifiedBatches(
         index,
         (batches.get(index) ?? new Map()).set(employeeId, dates),
       );
-      planCount += dates.length;
+      planCount += dates.length + PLANS_PER_EMPLOYEE;
     }
   }
   return [...batches.values()];
@@ -109,6 +111,7 @@ export async function changePlans<Result>(
   const result = await save();
 
   for (const [batch, previousSchedules] of schedulesByBatch) {
+    await write.flushLogs();
     await notifyChangedPlans(write, batch, previousSchedules);
   }
   await recountLeave(write, scope.range, [...scope.datesByEmployee.keys()]);

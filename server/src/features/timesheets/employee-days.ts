@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { DateRange } from '@muster/domain/api/fields';
 import { computeAttendance } from '@muster/domain/attendance/compute';
 import type { DaySummary } from '@muster/domain/attendance/schemas';
@@ -21,14 +22,17 @@ export async function loadEmployeeDays(
     employeeIds,
     range,
   );
-  return rows.map(row => {
+  const employeeDays = [];
+  for (const row of rows) {
     const { site_id } = getAssignmentOn(row.employment, range.to);
-    return {
+    employeeDays.push({
       employeeId: row.employee_id,
       siteName: row.sites.find(site => site.id === site_id)?.name ?? null,
       days: computeAttendance(toAttendanceInputs(row, range), nowMs).days,
-    };
-  });
+    });
+    await yieldToEventLoop();
+  }
+  return employeeDays;
 }
 
 /** The leave that the next closing cancels. */
