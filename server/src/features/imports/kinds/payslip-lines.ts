@@ -17,7 +17,7 @@ export const parseLineKind = createChoiceParser({
 });
 
 /** The company's currency, unless the row has a valid one. */
-export function getCurrency(table: Table, row: Row): string {
+function getCurrency(table: Table, row: Row): string {
   const text = getText(row.getCell('currency'));
   const currency = text && currencySchema.safeParse(text).data;
   return currency || table.context.currency;
