@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { setFlagsFromString } from 'node:v8';
 import { closeContext, createContext } from './core/context';
+import { loadXlsxLibrary } from './features/exports/encode-xlsx';
 import { prepareMediaDirectory } from './features/media/prepare-directory';
 import { prepareDatabase } from './prepare-database';
 import { startServer } from './server';
@@ -12,6 +13,8 @@ async function serveUntilSignal(): Promise<void> {
   try {
     await prepareDatabase(context);
     await prepareMediaDirectory(context);
+    // Loading it at the first export would block punches.
+    await loadXlsxLibrary();
     const server = await startServer(context);
     context.logger.info(
       { host: settings.HOST, port: server.port },

@@ -1,4 +1,3 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { dateRangeSchema, type DateRange } from '@muster/domain/api/fields';
 import type { Page } from '@muster/domain/api/pagination';
 import type {
@@ -21,6 +20,7 @@ import type { AdminActor, EmployeeActor } from '../../core/auth/actors';
 import { type Context, getToday } from '../../core/context';
 import type { Database } from '../../core/db/query';
 import { parseInput } from '../../core/parse-input';
+import { iterateInTimeSlices } from '../../core/time-slices';
 import type { EmployeeScope } from '../plans/queries';
 import {
   getAttendanceRow,
@@ -95,14 +95,13 @@ async function computeAttendancePage(
   );
   const nowMs = clock.now();
   const items: EmployeeAttendance[] = [];
-  for (const row of rows) {
+  for await (const row of iterateInTimeSlices(rows)) {
     items.push({
       employee_id: row.employee_id,
       code: row.code,
       full_name: row.full_name,
       ...computeAttendance(toAttendanceInputs(row, query), nowMs),
     });
-    await yieldToEventLoop();
   }
   return { items, next_cursor: employees.next_cursor };
 }

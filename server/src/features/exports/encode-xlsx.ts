@@ -1,5 +1,6 @@
 import { Writable } from 'node:stream';
 import type { Cell } from 'exceljs';
+import { iterateInTimeSlices } from '../../core/time-slices';
 import type { CellValue, ColumnFormat, Sheet } from './sheet';
 
 const MIN_COLUMN_WIDTH = 11;
@@ -27,6 +28,11 @@ function fillCell(
   }
 }
 
+/** On demand, because it would slow the start of every command. */
+export function loadXlsxLibrary() {
+  return import('exceljs');
+}
+
 /**
  * exceljs ignores backpressure, so its output is collected and yielded after each
  * batch: a slow reader then holds back the next query instead of filling memory.
@@ -35,8 +41,7 @@ export async function* encodeXlsx(
   { columns, rowBatches }: Sheet,
   sheetName: string,
 ): AsyncGenerator<Buffer> {
-  // Loaded on demand, because it would slow the start of every command.
-  const { default: ExcelJS } = await import('exceljs');
+  const { default: ExcelJS } = await loadXlsxLibrary();
   const chunks: Buffer[] = [];
   const stream = new Writable({
     write(chunk: Buffer, _encoding, callback) {
@@ -58,7 +63,7 @@ export async function* encodeXlsx(
   worksheet.getRow(1).font = { bold: true };
 
   for await (const rows of rowBatches) {
-    for (const values of rows) {
+    for await (const values of iterateInTimeSlices(rows)) {
       const row = worksheet.addRow([]);
       columns.forEach(({ type }, index) =>
         fillCell(row.getCell(index + 1), type, values[index]),

@@ -7,6 +7,7 @@ import {
   getLastNotifiedDate,
   listReplacedPlans,
 } from '@muster/domain/schedule/plan-changes';
+import { iterateInTimeSlices } from '../../core/time-slices';
 import type { Write } from '../../core/writes/run-write';
 import { lockCompanyRecords } from '../../core/writes/locks';
 import { recountLeave } from '../leave/recount';
@@ -59,7 +60,7 @@ async function notifyChangedPlans(
 ): Promise<void> {
   const schedules = await loadSchedules(write, batch);
   const changes: PlanChangeRow[] = [];
-  for (const [employeeId, dates] of batch) {
+  for await (const [employeeId, dates] of iterateInTimeSlices(batch)) {
     const buildPlans = (sources: ScheduleSources | undefined) =>
       sources ? buildDayPlansOn(sources, dates) : [];
     const previousPlans = listReplacedPlans(

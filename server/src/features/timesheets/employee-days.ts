@@ -1,10 +1,10 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { DateRange } from '@muster/domain/api/fields';
 import { computeAttendance } from '@muster/domain/attendance/compute';
 import type { DaySummary } from '@muster/domain/attendance/schemas';
 import { getAssignmentOn } from '@muster/domain/sites/assignments';
 import { isWorkedLeaveDay } from '@muster/domain/timesheets/day-pay';
 import type { PayRules } from '@muster/domain/timesheets/pay-rules';
+import { iterateInTimeSlices } from '../../core/time-slices';
 import { listAttendanceRows } from '../attendance/queries';
 import { toAttendanceInputs } from '../attendance/service';
 import type { LeaveDate } from '../leave/cancelled-dates';
@@ -23,14 +23,13 @@ export async function loadEmployeeDays(
     range,
   );
   const employeeDays = [];
-  for (const row of rows) {
+  for await (const row of iterateInTimeSlices(rows)) {
     const { site_id } = getAssignmentOn(row.employment, range.to);
     employeeDays.push({
       employeeId: row.employee_id,
       siteName: row.sites.find(site => site.id === site_id)?.name ?? null,
       days: computeAttendance(toAttendanceInputs(row, range), nowMs).days,
     });
-    await yieldToEventLoop();
   }
   return employeeDays;
 }

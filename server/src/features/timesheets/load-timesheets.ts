@@ -2,6 +2,7 @@ import { buildMusterRollEntry } from '@muster/domain/exports/muster-roll';
 import { computeTimesheet } from '@muster/domain/timesheets/compute';
 import { requireRecord } from '../../core/errors';
 import { splitIntoBatches } from '../../core/split-into-batches';
+import { iterateInTimeSlices } from '../../core/time-slices';
 import { loadLateChanges } from './adjustments';
 import { listWorkedLeaveDates, loadEmployeeDays } from './employee-days';
 import { listCandidates, listEmployeeRows } from './employee-queries';
@@ -27,7 +28,8 @@ export async function computeTimesheetRows(
   const allPendingLeave = await listPendingLeave(db, employeeIds, period);
   const allLateChanges = await loadLateChanges(scope, employeeIds);
 
-  const rows = employees.flatMap((employee): TimesheetRow | [] => {
+  const rows: TimesheetRow[] = [];
+  for await (const employee of iterateInTimeSlices(employees)) {
     const { id } = employee;
     const { days, siteName } = requireRecord(
       employeeDays.find(({ employeeId }) => employeeId === id),
@@ -41,21 +43,21 @@ export async function computeTimesheetRows(
       adjustments.length === 0 &&
       !days.some(day => day.is_employed || day.punches.length > 0)
     ) {
-      return [];
+      continue;
     }
     const pendingLeave = allPendingLeave.filter(
       request => request.employee_id === id,
     );
     const timesheet = computeTimesheet({ days, rules, pendingLeave }, nowMs);
-    return {
+    rows.push({
       ...timesheet,
       employee_id: id,
       employee: { ...employee, site_name: siteName },
       adjustments,
       exceptions: [...lateChanges, timesheet].flatMap(part => part.exceptions),
       roll: buildMusterRollEntry(days, rules),
-    };
-  });
+    });
+  }
   const workedLeaveDates = [
     ...allLateChanges.flatMap(change => change.workedLeaveDates),
     ...employeeDays.flatMap(({ employeeId, days }) =>
