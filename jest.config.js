@@ -18,6 +18,7 @@ const TRANSFORMED_PACKAGES = [
 const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test'],
+  setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
   transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

@@ -26,7 +26,7 @@ export type TestEmployee = Awaited<ReturnType<typeof signInTestEmployee>>;
 async function signInTestEmployee(
   context: Context,
   serverUrl: string,
-  { id, email }: Employee,
+  { id, email }: Employee & { email: string },
 ) {
   const { db, tokens, clock } = context;
   const session = await insertSession(db, id, new Date(clock.now()));

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { waitUntilSettled } from '../../services/events/wait-until-settled';
 import { useServices } from '../app/useServices';
-import { useProfile } from './useProfile';
 
 const UPLOAD_TIMEOUT_MS = 10_000;
 
@@ -10,8 +9,7 @@ type SignOutWarning = 'queued' | 'drafts' | 'offline' | 'no_email';
 
 /** Sign-out uploads the outbox first, and needs confirmation if there is a warning. */
 export function useSignOut() {
-  const { auth, device, drafts, outbox } = useServices();
-  const { email } = useProfile();
+  const { auth, device, drafts, offlineStore, outbox } = useServices();
   const [step, setStep] = useState<SignOutStep>('idle');
   const [warnings, setWarnings] = useState<SignOutWarning[]>([]);
 
@@ -20,7 +18,7 @@ export function useSignOut() {
       outbox.hasQueuedRecords() && 'queued',
       drafts.getDrafts().length > 0 && 'drafts',
       !device.network.isOnline() && 'offline',
-      email === null && 'no_email',
+      offlineStore.getProfile()?.email === null && 'no_email',
     ] as const;
     return candidates.filter(warning => warning !== false);
   }

@@ -73,7 +73,7 @@ function TimesheetList({ month }: { month: string }) {
       title={`Timesheets of ${month}`}
       query={{ data: items && { items }, error }}
       emptyText="Nobody was employed."
-      describeRecord={describeTimesheet}
+      describeRecord={timesheet => describeTimesheet(timesheet)}
     />
   );
 }

@@ -1,0 +1,5 @@
+// These tests run on real timers and a real server, so updates also arrive
+// between their steps. This is React's switch for such end-to-end tests.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
