@@ -72,6 +72,7 @@ for (const version of await readdir(FIXTURES_DIRECTORY)) {
     await readFile(paths.manifest, 'utf8'),
   );
   const { adminKey, employee } = manifest;
+  const isFirstRelease = version === '1.0.0';
 
   describe(`an installation stored by version ${version}`, () => {
     let server: TestServer;
@@ -91,9 +92,11 @@ for (const version of await readdir(FIXTURES_DIRECTORY)) {
         .get('/admin/company');
       migratedStartDate = body.attendance_starts_on;
       // Version 1.0 also counted absences from before the company was created.
-      await server.context.db.query(
-        "UPDATE companies SET attendance_starts_on = '1900-01-01'",
-      );
+      if (isFirstRelease) {
+        await server.context.db.query(
+          "UPDATE companies SET attendance_starts_on = '1900-01-01'",
+        );
+      }
     });
 
     after(async () => {
@@ -103,7 +106,9 @@ for (const version of await readdir(FIXTURES_DIRECTORY)) {
 
     for (const [url, storedBody] of Object.entries(manifest.responses)) {
       it(`answers ${url} as it did`, async () => {
-        const expectedBody = previewTicketNotes(omitFeedCursors(storedBody));
+        const expectedBody = omitFeedCursors(
+          isFirstRelease ? previewTicketNotes(storedBody) : storedBody,
+        );
         const token = url.startsWith('/admin/')
           ? adminKey
           : employee.accessToken;
@@ -112,9 +117,11 @@ for (const version of await readdir(FIXTURES_DIRECTORY)) {
       });
     }
 
-    it('starts attendance on the day that the company was created', () => {
-      assert.equal(migratedStartDate, '2027-02-08');
-    });
+    if (isFirstRelease) {
+      it('starts attendance on the day that the company was created', () => {
+        assert.equal(migratedStartDate, '2027-02-08');
+      });
+    }
 
     it('decrypts bank details', async () => {
       const { body } = await server

@@ -23,14 +23,6 @@ const runningProxies: { stop(): Promise<void> }[] = [];
 
 afterAll(() => Promise.all(runningProxies.map(proxy => proxy.stop())));
 
-// The real server's responses arrive outside act().
-const logError = console.error;
-jest.spyOn(console, 'error').mockImplementation((message, ...values) => {
-  if (!String(message).includes('act(...)')) {
-    logError(message, ...values);
-  }
-});
-
 /** Calls the server directly, and resolves with the response's body. */
 function createClient(baseURL: string, token: string) {
   const client = axios.create({
