@@ -55,16 +55,14 @@ const minuteArbitrary = fc.integer({ min: -6, max: 22 }).map(step => step * 30);
 
 /** The ascending minutes of up to three intervals. */
 function createTrueDayArbitrary(minIntervalCount: number) {
-  return fc
-    .integer({ min: minIntervalCount, max: 3 })
-    .chain(count =>
-      fc
-        .uniqueArray(minuteArbitrary, {
-          minLength: count * 2,
-          maxLength: count * 2,
-        })
-        .map(minutes => minutes.sort((a, b) => a - b)),
-    );
+  return fc.integer({ min: minIntervalCount, max: 3 }).chain(count =>
+    fc
+      .uniqueArray(minuteArbitrary, {
+        minLength: count * 2,
+        maxLength: count * 2,
+      })
+      .map(minutes => minutes.sort((a, b) => a - b)),
+  );
 }
 
 function getFigures(day: DaySummary) {
