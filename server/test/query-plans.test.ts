@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import sql from 'sql-template-tag';
-import { findEmployeeActor } from '../src/core/auth/queries';
+import { listEmployeeActors } from '../src/core/auth/queries';
 import { insertSession } from '../src/features/auth/session-queries';
 import {
   executeStatement,
@@ -45,7 +45,7 @@ describe('a table that has outgrown its statistics', () => {
       const session = await insertSession(db, employee.id, new Date());
       await db.query('ANALYZE sessions');
       for (let call = 0; call < CALLS_UNTIL_PLAN_IS_KEPT; call++) {
-        await findEmployeeActor(db, session);
+        await listEmployeeActors(db, [session.sessionId]);
       }
       await executeStatement(
         db,
@@ -55,7 +55,7 @@ describe('a table that has outgrown its statistics', () => {
       );
 
       const rowCount = await countRowsRead(db, 'sessions', () =>
-        findEmployeeActor(db, session),
+        listEmployeeActors(db, [session.sessionId]),
       );
       assert.ok(rowCount < 10, `The statement read ${rowCount} rows.`);
     }));

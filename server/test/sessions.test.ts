@@ -5,6 +5,7 @@ import { activationCodeSchema } from '@muster/domain/auth/activation-code';
 import { CLOSE_CODE_UNAUTHORIZED } from '@muster/domain/changes/stream-protocol';
 import type { Session } from '@muster/domain/sessions/schemas';
 import { DAY_MS, MINUTE_MS } from '@muster/domain/time/calendar';
+import { loadEmployeeActor } from '../src/core/auth/queries';
 import { assertError } from './support/assert-error';
 import { createDatabaseReader } from './support/database-snapshot';
 import { createTestCli } from './support/test-cli';
@@ -315,6 +316,22 @@ describe('signed-in phones', () => {
     assert.equal(
       (await server.anonymous.post('/auth/refresh', { refresh_token })).status,
       200,
+    );
+  });
+});
+
+describe('sessions that are read in one statement', () => {
+  it('each give their own actor, or none once ended', async () => {
+    const first = await signInPhone('First');
+    const second = await signInPhone('Second');
+    const actors = await Promise.all(
+      [second.sessionId, randomUUID(), first.sessionId].map(sessionId =>
+        loadEmployeeActor(server.context.db, sessionId),
+      ),
+    );
+    assert.deepEqual(
+      actors.map(actor => actor?.sessionId),
+      [second.sessionId, undefined, first.sessionId],
     );
   });
 });

@@ -1,7 +1,7 @@
 import type { DateRange } from '../api/fields';
 import { MAX_INTERVAL_MS } from '../punches/work-interval';
 import type { Interval } from '../schedule/interval';
-import { DAY_MS, toIsoInstant } from '../time/calendar';
+import { DAY_MS, toUtcDate } from '../time/calendar';
 
 // Dates are compared in UTC, since the bounds are needed before any zone is
 // known. The earliest "in" of a date comes 18 hours before its UTC midnight: 4
@@ -12,10 +12,6 @@ const LATEST_IN_MS = 3 * DAY_MS;
 
 /** What pairing reads: the punches of an interval, and the plans of some dates. */
 export type HistoryBounds = Interval & DateRange;
-
-function toUtcDate(epochMs: number): string {
-  return toIsoInstant(epochMs).slice(0, 10);
-}
 
 /** What to read in order to pair the punches that were taken within `interval`. */
 export function getIntervalBounds(interval: Interval): HistoryBounds {

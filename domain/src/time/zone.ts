@@ -1,7 +1,7 @@
 // The only shipped importer of moment-timezone. Bundled zone data makes the phone
 // and the server agree, whatever Hermes's Intl supports.
 import moment from 'moment-timezone/moment-timezone.js';
-import { MINUTE_MS, toIsoInstant } from './calendar';
+import { MINUTE_MS, toIsoInstant, toUtcDate } from './calendar';
 import zoneData from './zone-data.json';
 
 // Written by `npm run zones`. It is half the size of the library's own data.
@@ -15,9 +15,9 @@ function getZone(timeZone: string): moment.MomentZone {
   return zone;
 }
 
-function toWallClockText(epochMs: number, timeZone: string): string {
+function toWallClockMs(epochMs: number, timeZone: string): number {
   const minutesBehindUtc = getZone(timeZone).utcOffset(epochMs);
-  return toIsoInstant(epochMs - minutesBehindUtc * MINUTE_MS);
+  return epochMs - minutesBehindUtc * MINUTE_MS;
 }
 
 export function isTimeZone(name: string): boolean {
@@ -26,12 +26,12 @@ export function isTimeZone(name: string): boolean {
 
 /** The `YYYY-MM-DD` date of an instant in `timeZone`. */
 export function toLocalDate(epochMs: number, timeZone: string): string {
-  return toWallClockText(epochMs, timeZone).slice(0, 10);
+  return toUtcDate(toWallClockMs(epochMs, timeZone));
 }
 
 /** The `HH:mm` time of an instant in `timeZone`. */
 export function toLocalTime(epochMs: number, timeZone: string): string {
-  return toWallClockText(epochMs, timeZone).slice(11, 16);
+  return toIsoInstant(toWallClockMs(epochMs, timeZone)).slice(11, 16);
 }
 
 /**

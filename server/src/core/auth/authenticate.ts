@@ -3,7 +3,7 @@ import { getTimeZoneAt } from '@muster/domain/company/zone-history';
 import { hasAccessEnded, hasLeft } from '@muster/domain/employees/employment';
 import { toLocalDate } from '@muster/domain/time/zone';
 import { hashAdminKey, isAdminKey } from './admin-key-format';
-import { findAdminActor, findEmployeeActor } from './queries';
+import { findAdminActor, loadEmployeeActor } from './queries';
 import type { Context } from '../context';
 import { ServiceError, createUnauthorizedError } from '../errors';
 import type { Actor, ActorRow, AdminActor, EmployeeActor } from './actors';
@@ -81,7 +81,7 @@ export async function authenticateEmployee(
   rule: AccessRule,
 ): Promise<EmployeeActor> {
   const claims = await readAccessClaims(context, token);
-  const row = await findEmployeeActor(context.db, claims);
+  const row = await loadEmployeeActor(context.db, claims.sessionId);
   return authorizeEmployee(context, row, rule);
 }
 

@@ -1,7 +1,13 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { queryOptionalRow, type Database } from '../db/query';
+import { defineBatchLoader } from '../db/batch-loader';
+import { toJsonObject } from '../db/json';
+import {
+  queryOptionalRow,
+  queryRows,
+  toJsonParameter,
+  type Database,
+} from '../db/query';
 import type { ActorRow, AdminActor, EmployeeActor } from './actors';
-import type { AccessClaims } from './tokens';
 
 const ZONE_HISTORY = sql`
   json_build_object(
@@ -29,13 +35,27 @@ export function selectEmployeeActor({
     WHERE sessions.id = ${sessionId} AND employees.active`;
 }
 
-export function findEmployeeActor(db: Database, claims: AccessClaims) {
-  return queryOptionalRow<ActorRow<EmployeeActor>>(
+const REQUESTED_ACTOR = toJsonObject(
+  selectEmployeeActor({ sessionId: sql`request.id::uuid` }),
+);
+
+/** One result per session, in order; null where the session has ended. */
+export async function listEmployeeActors(
+  db: Database,
+  sessionIds: readonly string[],
+) {
+  const rows = await queryRows<{ actor: ActorRow<EmployeeActor> | null }>(
     db,
-    selectEmployeeActor(claims),
-    'find_employee_actor',
+    sql`
+      SELECT ${REQUESTED_ACTOR} AS actor
+      FROM json_array_elements_text(${toJsonParameter(sessionIds)}) WITH ORDINALITY AS request (id, index)
+      ORDER BY index`,
+    'list_employee_actors',
   );
+  return rows.map(row => row.actor);
 }
+
+export const loadEmployeeActor = defineBatchLoader(listEmployeeActors);
 
 export function findAdminActor(db: Database, keyHash: string) {
   return queryOptionalRow<ActorRow<AdminActor>>(

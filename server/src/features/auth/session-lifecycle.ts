@@ -4,7 +4,7 @@ import type { Session } from '@muster/domain/sessions/schemas';
 import { DAY_MS } from '@muster/domain/time/calendar';
 import type { Actor, EmployeeActor } from '../../core/auth/actors';
 import { resolveEmployeeActor } from '../../core/auth/authenticate';
-import { findEmployeeActor } from '../../core/auth/queries';
+import { loadEmployeeActor } from '../../core/auth/queries';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/db/query';
 import { assertEmployeesExist } from '../../core/db/references';
@@ -43,7 +43,7 @@ async function admitSession(
   { db, clock }: Context,
   session: SessionClaims,
 ): Promise<EmployeeActor | undefined> {
-  const row = await findEmployeeActor(db, session);
+  const row = await loadEmployeeActor(db, session.sessionId);
   const actor = resolveEmployeeActor(row, clock.now());
   if (!actor) {
     await deleteSession(db, session.sessionId);

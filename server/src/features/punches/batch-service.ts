@@ -4,7 +4,7 @@ import pg from 'pg';
 import type { AccessClaims } from '../../core/auth/tokens';
 import type { Context } from '../../core/context';
 import { createUnauthorizedError, createBusyError } from '../../core/errors';
-import { getLoaders } from './batch-loaders';
+import { insertUploadedPunches, loadBatchFacts } from './batch-loaders';
 import type { BatchFacts } from './batch-queries';
 import { decideBatch, type BatchDecision } from './decide-batch';
 import { attachLateSelfies } from './late-selfies';
@@ -38,7 +38,7 @@ function loadFacts(
   { entries, bounds }: ParsedBatch,
 ): Promise<BatchFacts | null> {
   const records = entries.flatMap(entry => entry.record ?? []);
-  return getLoaders(db).facts.load({ sessionId, records, bounds });
+  return loadBatchFacts(db, { sessionId, records, bounds });
 }
 
 export async function readPunchBatch(
@@ -63,9 +63,7 @@ async function saveDecision(
   if (newPunches.length > 0) {
     const rows = newPunches.map(punch => ({ ...punch, company_id: companyId }));
     // A retry has its own statement, so that another request cannot fail it again.
-    await (isRetry
-      ? insertPunches(db, rows)
-      : getLoaders(db).inserts.load(rows));
+    await (isRetry ? insertPunches(db, rows) : insertUploadedPunches(db, rows));
   }
   if (reinstatedIds.length > 0) {
     await clearRejectionCodes(db, reinstatedIds);
