@@ -14,7 +14,7 @@ import {
 import type { PeriodScope } from './scope';
 
 /** Small, because computing a batch blocks the event loop that also serves punches. */
-const EMPLOYEES_PER_BATCH = 10;
+const EMPLOYEES_PER_BATCH = 4;
 
 /** Leaves out an employee with no employment, punch or adjustment in the period. */
 export async function computeTimesheetRows(
