@@ -1,12 +1,10 @@
 import { groupBy } from '../collections/group-by';
-import {
-  listPairedEvents,
-  pairPunches,
-  type Pairing,
-} from '../punches/pairing';
+import type { PunchEvent } from '../punches/history';
+import { pairPunches, type Pairing } from '../punches/pairing';
 import type { Punch, VoidedPunch } from '../punches/schemas';
 import {
   isOpenAt,
+  listIntervalEvents,
   splitAtShiftChanges,
   type WorkInterval,
 } from '../punches/work-interval';
@@ -32,7 +30,7 @@ export function listIntervalsAt(
   { intervals }: Pairing,
   nowMs: number,
 ): WorkInterval[] {
-  const latest = intervals[intervals.length - 1];
+  const latest = intervals.at(-1);
   return latest && isOpenAt(latest, nowMs)
     ? [...intervals.slice(0, -1), ...splitAtShiftChanges(latest, nowMs)]
     : intervals;
@@ -43,14 +41,17 @@ function createPairedLookup(inputs: AttendanceInputs, nowMs: number) {
   const punchesById = new Map(inputs.punches.map(punch => [punch.id, punch]));
   const getDate = ({ date }: { date: string }) => date;
   const intervals = groupBy(listIntervalsAt(pairing, nowMs), getDate);
-  const paired = groupBy(listPairedEvents(pairing), getDate);
+  const paired = groupBy(pairing.intervals, getDate);
   const unpaired = groupBy(pairing.unpaired, getDate);
-  const listPunches = (events: { id: string }[] = []) =>
-    events.flatMap(({ id }) => punchesById.get(id) ?? []);
+  // A pending request and the boundary between two shifts are no punches.
+  const listPunches = (events: PunchEvent[] = []) =>
+    events
+      .map(({ id }) => punchesById.get(id))
+      .filter(punch => punch !== undefined);
 
   return (date: string): PairedRecords => ({
     intervals: intervals.get(date) ?? [],
-    punches: listPunches(paired.get(date)),
+    punches: listPunches(paired.get(date)?.flatMap(listIntervalEvents)),
     unpairedPunches: listPunches(unpaired.get(date)),
   });
 }
@@ -108,23 +109,38 @@ function applyProposals(
   };
 }
 
+function createCountedLookup(inputs: AttendanceInputs, nowMs: number) {
+  const proposals = inputs.pending_regularizations;
+  const getProposed = createPairedLookup(inputs, nowMs);
+  if (proposals.length === 0) {
+    return getProposed;
+  }
+  const getRecorded = createPairedLookup(
+    { ...inputs, pending_regularizations: [] },
+    nowMs,
+  );
+  return (date: string) =>
+    applyProposals(getRecorded(date), getProposed(date), proposals);
+}
+
 /** Pairs the punches once, and returns a function that gives each date's records. */
 export function createDayRecordsLookup(
   inputs: AttendanceInputs,
   nowMs: number,
 ): (date: string) => DayRecords {
   const proposals = inputs.pending_regularizations;
-  const getProposed = createPairedLookup(inputs, nowMs);
-  const getRecorded =
-    proposals.length === 0
-      ? getProposed
-      : createPairedLookup({ ...inputs, pending_regularizations: [] }, nowMs);
+  const getCounted = createCountedLookup(inputs, nowMs);
 
-  return date => ({
-    ...applyProposals(getRecorded(date), getProposed(date), proposals),
-    voidedPunches: inputs.voided_punches.filter(
-      punch => punch.work_date === date,
-    ),
-    proposals: proposals.filter(proposal => proposal.date === date),
-  });
+  return date => {
+    const { intervals, punches, unpairedPunches } = getCounted(date);
+    return {
+      intervals,
+      punches,
+      unpairedPunches,
+      voidedPunches: inputs.voided_punches.filter(
+        punch => punch.work_date === date,
+      ),
+      proposals: proposals.filter(proposal => proposal.date === date),
+    };
+  };
 }

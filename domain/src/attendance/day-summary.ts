@@ -90,7 +90,7 @@ export function summarizeDay(
   const leave = listLeaveOn(inputs.approved_leave, plan);
   const expected = getExpectedWork(plan, inputs);
   const firstIn = records.intervals[0]?.in ?? null;
-  const lastOut = records.intervals[records.intervals.length - 1]?.out ?? null;
+  const lastOut = records.intervals.at(-1)?.out ?? null;
   const late = getLateBreakdown(expected, firstIn, plan.late_grace_min);
   const early = getEarlyBreakdown(expected, lastOut, nowMs);
   const intervals = records.intervals.map(interval =>

@@ -4,7 +4,7 @@ export function groupBy<Item, Key>(
   getKey: (item: Item, index: number) => Key,
 ): Map<Key, [Item, ...Item[]]> {
   const groups = new Map<Key, [Item, ...Item[]]>();
-  for (const [index, item] of items.entries()) {
+  items.forEach((item, index) => {
     const key = getKey(item, index);
     const group = groups.get(key);
     if (group) {
@@ -12,6 +12,6 @@ export function groupBy<Item, Key>(
     } else {
       groups.set(key, [item]);
     }
-  }
+  });
   return groups;
 }

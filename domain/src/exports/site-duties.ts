@@ -22,12 +22,14 @@ export interface SiteDuties {
 function locateInterval({ plan, punches }: DaySummary, interval: DayInterval) {
   const punchedSiteNames = punches
     .filter(punch => [interval.in_at, interval.out_at].includes(punch.taken_at))
-    .flatMap(punch => punch.site_name ?? []);
+    .map(punch => punch.site_name)
+    .filter(name => name !== null);
   const shiftSiteName = punchedSiteNames.find(
     name => plan.is_site_rostered && name === plan.site_name,
   );
   return {
-    ...interval,
+    minutes: interval.minutes,
+    isIncomplete: interval.state === 'overdue' || interval.is_pending,
     siteName: shiftSiteName ?? punchedSiteNames[0] ?? plan.site_name,
     isVerified: punchedSiteNames.length > 0,
   };
@@ -46,9 +48,7 @@ function listDayDuties(day: DaySummary): SiteDuties[] {
     .sort((a, b) => b.workedMinutes - a.workedMinutes)
     .map(({ siteName, group, workedMinutes }, index) => {
       const dutyCount = index === 0 && workedMinutes > 0 ? 1 : 0;
-      const isIncomplete = group.some(
-        interval => interval.state === 'overdue' || interval.is_pending,
-      );
+      const isIncomplete = group.some(interval => interval.isIncomplete);
       return {
         siteName,
         dutyCount,

@@ -37,7 +37,7 @@ export interface Pairing {
 }
 
 function getLatestWork(intervals: WorkInterval[]): LatestWork | undefined {
-  const latest = intervals[intervals.length - 1];
+  const latest = intervals.at(-1);
   const first = intervals.find(interval => interval.date === latest?.date);
   return (
     latest &&
@@ -123,7 +123,7 @@ export function pairPunches(history: PunchHistory): Pairing {
   }
 
   for (const event of events) {
-    const latest = intervals[intervals.length - 1];
+    const latest = intervals.at(-1);
     if (event.type === 'in' && canOpen(latest, event.atMs)) {
       openInterval(latest, event);
     } else if (event.type === 'out' && latest && canClose(latest, event)) {
@@ -141,7 +141,7 @@ export function listPairedEvents({ intervals }: Pairing): DatedEvent[] {
   return intervals.flatMap(interval =>
     listIntervalEvents(interval)
       .filter(event => event.source !== 'boundary')
-      .map(event => ({ ...event, date: interval.date })),
+      .map(event => ({ date: interval.date, ...event })),
   );
 }
 

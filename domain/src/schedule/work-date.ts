@@ -38,10 +38,14 @@ export interface LatestWork {
 }
 
 export function buildWorkCalendar({ plans, timezone }: Schedule): WorkCalendar {
-  const shifts = plans.flatMap(plan => {
+  const shifts: WorkShift[] = [];
+  for (const plan of plans) {
     const interval = getShiftInterval(plan, plan.timezone);
-    return interval ? [{ date: plan.date, ...interval }] : [];
-  });
+    if (interval) {
+      const { startMs, endMs } = interval;
+      shifts.push({ date: plan.date, startMs, endMs });
+    }
+  }
   return { plans, timezone, shifts };
 }
 
@@ -141,7 +145,7 @@ export function listDutyShifts(
 ): WorkShift[] {
   const duty: WorkShift[] = [];
   for (const shift of shifts) {
-    const previous = duty[duty.length - 1];
+    const previous = duty.at(-1);
     const isInDuty = previous
       ? shift.startMs <= previous.endMs && previous.endMs < shift.endMs
       : shift.date === date && getArrivalWindow(shift).startMs <= inMs;

@@ -1,6 +1,9 @@
 /** Arithmetic on `YYYY-MM-DD`, `YYYY-MM` and `HH:mm` text, free of time zones. */
 
-export const MINUTE_MS = 60_000;
+import { memoize } from '../collections/memoize';
+
+const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
@@ -16,23 +19,32 @@ export const WEEKDAYS = [
 
 export type Weekday = (typeof WEEKDAYS)[number];
 
-export function toIsoInstant(epochMs: number): string {
-  return new Date(epochMs).toISOString();
-}
-
 function padNumber(value: number, digitCount: number): string {
   return String(value).padStart(digitCount, '0');
 }
 
-/** The `YYYY-MM-DD` date in UTC, in a quarter of the time of `toISOString`. */
+// Attendance converts the same few dates for every employee and every request.
+
+/** The UTC midnight of a `YYYY-MM-DD` date, in epoch milliseconds. */
+export const parseDate = memoize((date: string) => Date.parse(date));
+
+const formatEpochDay = memoize((epochDay: number) =>
+  new Date(epochDay * DAY_MS).toISOString().replace(/T.*/, ''),
+);
+
+/** The `YYYY-MM-DD` date in UTC. Throws a `RangeError` for an invalid `epochMs`. */
 export function toUtcDate(epochMs: number): string {
-  const date = new Date(epochMs);
-  if (Number.isNaN(date.getTime())) {
-    throw new RangeError(`epochMs ${epochMs} is not a valid time.`);
-  }
-  const year = padNumber(date.getUTCFullYear(), 4);
-  const month = padNumber(date.getUTCMonth() + 1, 2);
-  return `${year}-${month}-${padNumber(date.getUTCDate(), 2)}`;
+  return formatEpochDay(Math.floor(epochMs / DAY_MS));
+}
+
+/** Equals `toISOString`, which is several times slower in V8. */
+export function toIsoInstant(epochMs: number): string {
+  const date = toUtcDate(Math.trunc(epochMs));
+  const timeMs = Math.trunc(epochMs) - parseDate(date);
+  const hours = padNumber(Math.floor(timeMs / HOUR_MS), 2);
+  const minutes = padNumber(Math.floor(timeMs / MINUTE_MS) % 60, 2);
+  const seconds = padNumber(Math.floor(timeMs / SECOND_MS) % 60, 2);
+  return `${date}T${hours}:${minutes}:${seconds}.${padNumber(timeMs % SECOND_MS, 3)}Z`;
 }
 
 export function truncateToMinute(epochMs: number): number {
@@ -40,23 +52,27 @@ export function truncateToMinute(epochMs: number): number {
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return toUtcDate(Date.parse(date) + dayCount * DAY_MS);
+  return toUtcDate(parseDate(date) + dayCount * DAY_MS);
 }
 
 /** Negative when `to` is before `from`. */
 export function countDaysBetween(from: string, to: string): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+  return (parseDate(to) - parseDate(from)) / DAY_MS;
 }
 
 /** Every date from `from` to `to`, inclusive. */
 export function listDates(from: string, to: string): string[] {
-  const length = Math.max(0, countDaysBetween(from, to) + 1);
-  return Array.from({ length }, (_item, index) => addDays(from, index));
+  const dates = [];
+  const lastMs = parseDate(to);
+  for (let epochMs = parseDate(from); epochMs <= lastMs; epochMs += DAY_MS) {
+    dates.push(toUtcDate(epochMs));
+  }
+  return dates;
 }
 
 /** 0 for Monday to 6 for Sunday. */
 function getWeekdayIndex(date: string): number {
-  return (new Date(date).getUTCDay() + 6) % 7;
+  return (new Date(parseDate(date)).getUTCDay() + 6) % 7;
 }
 
 export function getWeekday(date: string): Weekday {

@@ -1,19 +1,25 @@
 // The only shipped importer of moment-timezone. Bundled zone data makes the phone
 // and the server agree, whatever Hermes's Intl supports.
 import moment from 'moment-timezone/moment-timezone.js';
-import { MINUTE_MS, toIsoInstant, toUtcDate } from './calendar';
+import { memoize } from '../collections/memoize';
+import { MINUTE_MS, parseDate, toIsoInstant, toUtcDate } from './calendar';
 import zoneData from './zone-data.json';
 
 // Written by `npm run zones`. It is half the size of the library's own data.
 moment.tz.load(zoneData);
 
-function getZone(timeZone: string): moment.MomentZone {
+const getZone = memoize((timeZone: string): moment.MomentZone => {
   const zone = moment.tz.zone(timeZone);
   if (!zone) {
     throw new RangeError(`Unknown time zone "${timeZone}".`);
   }
   return zone;
-}
+});
+
+/** The milliseconds from midnight to an `HH:mm` time. */
+const parseTimeOfDay = memoize((time: string) =>
+  Date.parse(`1970-01-01T${time}:00Z`),
+);
 
 function toWallClockMs(epochMs: number, timeZone: string): number {
   const minutesBehindUtc = getZone(timeZone).utcOffset(epochMs);
@@ -43,6 +49,6 @@ export function toEpochMs(
   time: string,
   timeZone: string,
 ): number {
-  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+  const wallClockMs = parseDate(date) + parseTimeOfDay(time);
   return wallClockMs + getZone(timeZone).parse(wallClockMs) * MINUTE_MS;
 }

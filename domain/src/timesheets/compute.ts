@@ -45,10 +45,16 @@ function toTimesheetDay(
   nowMs: number,
 ): TimesheetDay {
   const { date, status, expected_minutes } = day;
-  const pay = { date, status, expected_minutes, ...computeDayPay(day, rules) };
+  const timesheetDay = {
+    date,
+    status,
+    expected_minutes,
+    ...computeDayPay(day, rules),
+    unpaid_leave_days: getLeaveDays(day, rules).unpaid,
+  };
   return day.plan.is_attendance_required && isDecided(day, nowMs)
-    ? { ...pay, unpaid_leave_days: getLeaveDays(day, rules).unpaid }
-    : { ...pay, paid_days: 0, unpaid_days: 0, unpaid_leave_days: 0 };
+    ? timesheetDay
+    : { ...timesheetDay, paid_days: 0, unpaid_days: 0, unpaid_leave_days: 0 };
 }
 
 function listExceptions(
