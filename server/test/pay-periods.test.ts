@@ -98,6 +98,23 @@ describe('closing', () => {
     assert.equal((await fixture.getBalance()).used, 8);
   });
 
+  it('refunds worked leave of a leaver who has no timesheet in the period', async () => {
+    const { id } = await fixture.addPendingRequest('2027-02-08');
+    await fixture.addWork(['02-08']);
+    await fixture.closePeriod('2027-02');
+    await requireSuccess(
+      fixture.admin.patch(`/admin/leave-requests/${id}`, {
+        status: 'approved',
+      }),
+    );
+    await fixture.admin.patch(`/admin/employees/${fixture.employee.id}`, {
+      left_on: '2027-02-28',
+    });
+    await fixture.closePeriod('2027-03');
+    const { body } = await fixture.admin.get('/admin/leave-requests');
+    assert.deepEqual(body.items[0].cancelled_dates, ['2027-02-08']);
+  });
+
   it('leaves a night shift that is still running to an adjustment', async () => {
     server.clock.setTime('2027-04-30T22:00:00+05:30');
     await fixture.admin.put('/admin/shifts', {
@@ -171,6 +188,20 @@ describe('a correction of a closed February', () => {
     assert.deepEqual(
       [await listAdjustments('2027-03'), await listAdjustments('2027-04')],
       [[ADJUSTMENT], []],
+    );
+  });
+
+  it('adjusts each date once on both sides of the last closed week', async () => {
+    await fixture.addWork(['02-19', '02-20', '02-21', '02-22']);
+    const { adjustments } = await fixture.getTimesheet('2027-03');
+    assert.deepEqual(
+      adjustments.map(({ date, worked_minutes }) => [date, worked_minutes]),
+      [
+        ['2027-02-19', 480],
+        ['2027-02-20', 480],
+        ['2027-02-21', 480],
+        ['2027-02-22', 480],
+      ],
     );
   });
 

@@ -7,7 +7,7 @@ import { getRangeBounds } from '@muster/domain/attendance/input-bounds';
 import type { AttendanceInputs } from '@muster/domain/attendance/schemas';
 import type { ZoneHistory } from '@muster/domain/company/zone-history';
 import type { ScheduleSources } from '@muster/domain/schedule/day-plans';
-import sql, { raw, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { AdminActor } from '../../core/auth/actors';
 import {
   EMPLOYEE_ORDER,
@@ -16,6 +16,7 @@ import {
 import { filterByLocalDates } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
 import { queryRow, queryRows, type Database } from '../../core/db/query';
+import { iterateInTimeSlices } from '../../core/time-slices';
 import {
   NESTED_PUNCH_COLUMNS,
   selectHistoryColumns,
@@ -62,18 +63,26 @@ export function getAttendanceRow(
   );
 }
 
-export function listAttendanceRows(
+/**
+ * In the order of `employeeIds`. One statement reads all the rows as text, and
+ * each is parsed in its turn, so that many rows do not block the event loop.
+ */
+export async function* iterateAttendanceRows(
   db: Database,
   companyId: string,
   employeeIds: string[],
   range: DateRange,
-) {
-  return queryRows<AttendanceRow>(
+): AsyncGenerator<AttendanceRow> {
+  const rows = await queryRows<{ json: string }>(
     db,
     sql`
-      ${selectAttendanceRows(companyId, range)} AND employees.id = ANY (${employeeIds})
-      ORDER BY ${raw(EMPLOYEE_ORDER.join())}`,
+      SELECT to_json(item)::text AS json
+      FROM (${selectAttendanceRows(companyId, range)} AND employees.id = ANY (${employeeIds})) AS item
+      ORDER BY array_position(${employeeIds}, employee_id)`,
   );
+  for await (const { json } of iterateInTimeSlices(rows)) {
+    yield JSON.parse(json);
+  }
 }
 
 /** Filters `employees` to those who were employed or punched in `range`, leavers included. */

@@ -20,17 +20,25 @@ import type { AdminActor, EmployeeActor } from '../../core/auth/actors';
 import { type Context, getToday } from '../../core/context';
 import type { Database } from '../../core/db/query';
 import { parseInput } from '../../core/parse-input';
-import { iterateInTimeSlices } from '../../core/time-slices';
+import { splitIntoBatches } from '../../core/split-into-batches';
 import type { EmployeeScope } from '../plans/queries';
 import {
   getAttendanceRow,
+  iterateAttendanceRows,
   listAttendanceEmployees,
-  listAttendanceRows,
   type AttendanceRow,
 } from './queries';
 
 /** Bounds a page's memory, and the time for which it blocks the event loop. */
 const MAX_DAYS_PER_PAGE = 5000;
+
+/** A batch is computed in time slices, but its results are encoded or stored at once. */
+const EMPLOYEES_PER_BATCH = 25;
+
+export function batchEmployeeIds(employees: { id: string }[]) {
+  const ids = employees.map(employee => employee.id);
+  return splitIntoBatches(ids, EMPLOYEES_PER_BATCH);
+}
 
 export function toAttendanceInputs(
   row: AttendanceRow,
@@ -87,15 +95,10 @@ async function computeAttendancePage(
     limit,
   });
   const employeeIds = employees.items.map(employee => employee.id);
-  const rows = await listAttendanceRows(
-    db,
-    actor.companyId,
-    employeeIds,
-    query,
-  );
+  const rows = iterateAttendanceRows(db, actor.companyId, employeeIds, query);
   const nowMs = clock.now();
   const items: EmployeeAttendance[] = [];
-  for await (const row of iterateInTimeSlices(rows)) {
+  for await (const row of rows) {
     items.push({
       employee_id: row.employee_id,
       code: row.code,

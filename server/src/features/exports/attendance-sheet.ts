@@ -2,7 +2,9 @@ import type { DateRange } from '@muster/domain/api/fields';
 import { sumBy } from '@muster/domain/collections/sum-by';
 import { getMonth, listDates } from '@muster/domain/time/calendar';
 import type { AdminActor } from '../../core/auth/actors';
+import { loadMusterRollRows } from '../timesheets/load-timesheets';
 import { listLeaveTypeNames } from '../timesheets/period-queries';
+import type { MusterRollRow } from '../timesheets/queries';
 import { loadPeriodScope } from '../timesheets/scope';
 import {
   EMPLOYEE_COLUMNS,
@@ -18,13 +20,15 @@ import {
   type ExportedTimesheet,
 } from './timesheet-sheet';
 
+type ExportedRoll = ExportedTimesheet<MusterRollRow>;
+
 function listColumns(
   range: DateRange,
   leaveTypeNames: string[],
-): Column<ExportedTimesheet>[] {
+): Column<ExportedRoll>[] {
   const defineTotal = (
     heading: string,
-    getValue: (row: ExportedTimesheet) => number,
+    getValue: (row: ExportedRoll) => number,
   ) => defineColumn(heading, 'number', getValue);
   return [
     ...EMPLOYEE_COLUMNS,
@@ -32,7 +36,7 @@ function listColumns(
     defineColumn('Joined', 'date', row => row.joined_on),
     defineColumn('Left', 'date', row => row.left_on),
     ...listDates(range.from, range.to).map((date, index) =>
-      defineColumn<ExportedTimesheet>(
+      defineColumn<ExportedRoll>(
         date,
         'text',
         row => row.roll.marks[index] ?? null,
@@ -85,6 +89,6 @@ export async function createAttendanceSheet(
   const leaveTypeNames = await listLeaveTypeNames(db, actor.companyId, month);
   return createSheet(
     listColumns(scope.period, leaveTypeNames),
-    iterateExportedTimesheets(scope),
+    iterateExportedTimesheets(scope, loadMusterRollRows),
   );
 }

@@ -6,9 +6,10 @@ import {
   type SiteDuties,
 } from '@muster/domain/exports/site-duties';
 import type { AdminActor } from '../../core/auth/actors';
+import { requireRecord } from '../../core/errors';
 import { splitIntoBatches } from '../../core/split-into-batches';
-import { listAttendanceRows } from '../attendance/queries';
-import { toAttendanceInputs } from '../attendance/service';
+import { iterateAttendanceRows } from '../attendance/queries';
+import { batchEmployeeIds, toAttendanceInputs } from '../attendance/service';
 import { listEmployeesInRange } from './queries';
 import {
   EMPLOYEE_COLUMNS,
@@ -20,8 +21,8 @@ import {
   type SheetSource,
 } from './sheet';
 
-/** Small, because computing a batch blocks the event loop that also serves punches. */
-const EMPLOYEES_PER_BATCH = 20;
+/** Encoding a batch blocks the event loop that also serves punches. */
+const ROWS_PER_BATCH = 100;
 
 type DutyRow = ExportedEmployee & SiteDuties;
 
@@ -45,32 +46,37 @@ export async function createSiteDutySheet(
 ): Promise<Sheet> {
   const nowMs = clock.now();
   const employees = await listEmployeesInRange(db, companyId, month);
-
-  async function computeBatch(batch: typeof employees): Promise<DutyRow[]> {
-    const ids = batch.map(employee => employee.id);
-    const dutiesByEmployee = new Map<string, SiteDuties[]>();
-    for (const row of await listAttendanceRows(db, companyId, ids, month)) {
-      const { days } = computeAttendance(toAttendanceInputs(row, month), nowMs);
-      dutiesByEmployee.set(row.employee_id, listSiteDuties(days));
-    }
-    return batch.flatMap(employee =>
-      (dutiesByEmployee.get(employee.id) ?? []).map(duties => ({
-        ...employee,
-        ...duties,
-      })),
-    );
-  }
+  const employeesById = new Map(employees.map(item => [item.id, item]));
 
   async function* computeRows(): AsyncGenerator<DutyRow[]> {
     const rows: DutyRow[] = [];
-    for (const batch of splitIntoBatches(employees, EMPLOYEES_PER_BATCH)) {
-      rows.push(...(await computeBatch(batch)));
+    for (const ids of batchEmployeeIds(employees)) {
+      for await (const row of iterateAttendanceRows(
+        db,
+        companyId,
+        ids,
+        month,
+      )) {
+        const employee = requireRecord(
+          employeesById.get(row.employee_id),
+          'employee',
+        );
+        const { days } = computeAttendance(
+          toAttendanceInputs(row, month),
+          nowMs,
+        );
+        rows.push(
+          ...listSiteDuties(days).map(duties => ({ ...employee, ...duties })),
+        );
+      }
+      // No row can be sent before all are sorted, but an export pauses only after a batch.
+      yield [];
     }
     const rowsBySite = groupBy(rows, row => row.siteName ?? '');
     for (const [, siteRows] of [...rowsBySite].sort(([a], [b]) =>
       a.localeCompare(b),
     )) {
-      yield siteRows;
+      yield* splitIntoBatches(siteRows, ROWS_PER_BATCH);
     }
   }
 

@@ -6,7 +6,9 @@ import {
   type Figures,
 } from '@muster/domain/timesheets/figures';
 import type { AdminActor } from '../../core/auth/actors';
-import { iterateTimesheetRows } from '../timesheets/load-timesheets';
+import { batchEmployeeIds } from '../attendance/service';
+import { listCandidates } from '../timesheets/employee-queries';
+import { loadTimesheetRows } from '../timesheets/load-timesheets';
 import type { TimesheetRow } from '../timesheets/queries';
 import { loadPeriodScope, type PeriodScope } from '../timesheets/scope';
 import {
@@ -18,7 +20,8 @@ import {
   type SheetSource,
 } from './sheet';
 
-export type ExportedTimesheet = TimesheetRow & TimesheetRow['employee'];
+export type ExportedTimesheet<Row = TimesheetRow> = Row &
+  TimesheetRow['employee'];
 
 const HEADINGS: Record<keyof Figures, string> = {
   paid_days: 'Paid days',
@@ -35,10 +38,12 @@ export function defineFigureColumn(
   return defineColumn(HEADINGS[name], 'number', row => row.totals[name]);
 }
 
-export async function* iterateExportedTimesheets(
+export async function* iterateExportedTimesheets<Row extends TimesheetRow>(
   scope: PeriodScope,
-): AsyncGenerator<ExportedTimesheet[]> {
-  for await (const rows of iterateTimesheetRows(scope)) {
+  loadRows: (scope: PeriodScope, employeeIds: string[]) => Promise<Row[]>,
+): AsyncGenerator<ExportedTimesheet<Row>[]> {
+  for (const employeeIds of batchEmployeeIds(await listCandidates(scope))) {
+    const rows = await loadRows(scope, employeeIds);
     yield rows.map(row => ({ ...row, ...row.employee }));
   }
 }
@@ -85,5 +90,8 @@ export async function createTimesheetSheet(
     ),
     defineColumn('Exceptions', 'number', row => row.exceptions.length),
   ];
-  return createSheet(columns, iterateExportedTimesheets(scope));
+  return createSheet(
+    columns,
+    iterateExportedTimesheets(scope, loadTimesheetRows),
+  );
 }

@@ -1,17 +1,36 @@
 import type { DateRange } from '@muster/domain/api/fields';
-import { getEnclosingRange } from '@muster/domain/time/date-range';
+import type { DaySummary } from '@muster/domain/attendance/schemas';
+import { addDays } from '@muster/domain/time/calendar';
+import {
+  containsDate,
+  getEnclosingRange,
+} from '@muster/domain/time/date-range';
 import {
   computeAdjustments,
   computeTimesheet,
 } from '@muster/domain/timesheets/compute';
-import type { TimesheetException } from '@muster/domain/timesheets/schemas';
+import type {
+  Adjustment,
+  TimesheetException,
+} from '@muster/domain/timesheets/schemas';
+import type { LeaveDate } from '../leave/cancelled-dates';
 import { listChangedRanges } from './changed-date-queries';
-import { listWorkedLeaveDates, loadEmployeeDays } from './employee-days';
+import { iterateEmployeeDays, listWorkedLeaveDates } from './employee-days';
 import type { ClosedPeriod } from './period-queries';
 import { listStoredEntries } from './queries';
 import type { PeriodScope } from './scope';
 
 type EmployeeRange = DateRange & { employee_id: string };
+
+export interface LateChange {
+  employeeId: string;
+  adjustments: Adjustment[];
+  exceptions: TimesheetException[];
+  workedLeaveDates: LeaveDate[];
+}
+
+/** Compares those of `days` that lie in one closed period with what is stored for them. */
+type Comparison = (employeeId: string, days: DaySummary[]) => LateChange;
 
 function clipRanges(
   ranges: EmployeeRange[],
@@ -26,27 +45,17 @@ function clipRanges(
     }));
 }
 
-async function recomputeRanges(
-  scope: PeriodScope,
-  { month, rules }: ClosedPeriod,
-  ranges: EmployeeRange[],
-) {
-  const employeeIds = [...new Set(ranges.map(range => range.employee_id))];
-  const enclosingRange = getEnclosingRange(
-    ranges.flatMap(({ from, to }) => [{ date: from }, { date: to }]),
-  );
-  const employeeDays = await loadEmployeeDays(
-    scope,
-    employeeIds,
-    enclosingRange,
-  );
-  const storedRows = await listStoredEntries(scope.db, month, employeeIds);
+async function loadComparison(
+  { db, nowMs }: PeriodScope,
+  closedPeriod: ClosedPeriod,
+  employeeIds: string[],
+): Promise<Comparison> {
+  const { month, rules } = closedPeriod;
+  const storedRows = await listStoredEntries(db, month, employeeIds);
 
-  return employeeDays.map(({ employeeId, days }) => {
-    const fresh = computeTimesheet(
-      { days, rules, pendingLeave: [] },
-      scope.nowMs,
-    );
+  return (employeeId, allDays) => {
+    const days = allDays.filter(day => containsDate(closedPeriod, day.date));
+    const fresh = computeTimesheet({ days, rules, pendingLeave: [] }, nowMs);
     const storedEntries = storedRows
       .filter(row => row.employee_id === employeeId)
       .flatMap(row => row.entries);
@@ -61,23 +70,34 @@ async function recomputeRanges(
       exceptions: fresh.exceptions.filter(isProvisional),
       workedLeaveDates: listWorkedLeaveDates(employeeId, days, rules),
     };
-  });
+  };
 }
 
-/** What has changed since the latest closing: an item for each closed period and employee. */
-export async function loadLateChanges(
+async function recomputeRanges(
+  scope: PeriodScope,
+  closedPeriod: ClosedPeriod,
+  ranges: EmployeeRange[],
+): Promise<LateChange[]> {
+  const employeeIds = [...new Set(ranges.map(range => range.employee_id))];
+  const enclosingRange = getEnclosingRange(
+    ranges.flatMap(({ from, to }) => [{ date: from }, { date: to }]),
+  );
+  const compareDays = await loadComparison(scope, closedPeriod, employeeIds);
+  const employeeDays = iterateEmployeeDays(scope, employeeIds, enclosingRange);
+  const lateChanges = [];
+  for await (const { employeeId, days } of employeeDays) {
+    lateChanges.push(compareDays(employeeId, days));
+  }
+  return lateChanges;
+}
+
+/** Recomputes the dates of `range` that `changed_dates` can have reached. */
+async function recomputeChangedDates(
   scope: PeriodScope,
   employeeIds: string[],
-) {
-  const { adjustable } = scope;
-  if (!adjustable) {
-    return [];
-  }
-
-  const changedRanges = [
-    ...(await listChangedRanges(scope.db, employeeIds, adjustable.all)),
-    ...employeeIds.map(employee_id => ({ employee_id, ...adjustable.recent })),
-  ];
+  range: DateRange,
+): Promise<LateChange[]> {
+  const changedRanges = await listChangedRanges(scope.db, employeeIds, range);
   const lateChanges = [];
   for (const closedPeriod of scope.calendar.closedPeriods) {
     const ranges = clipRanges(changedRanges, closedPeriod);
@@ -86,4 +106,35 @@ export async function loadLateChanges(
     }
   }
   return lateChanges;
+}
+
+/**
+ * Returns a function that lists what has changed for an employee since the latest
+ * closing, oldest first. Its `days` must cover `scope.adjustable.recent`.
+ */
+export async function loadLateChangeLookup(
+  scope: PeriodScope,
+  employeeIds: string[],
+): Promise<(employeeId: string, days: DaySummary[]) => LateChange[]> {
+  if (!scope.adjustable) {
+    return () => [];
+  }
+
+  const { all, recent } = scope.adjustable;
+  const earlierChanges = await recomputeChangedDates(scope, employeeIds, {
+    from: all.from,
+    to: addDays(recent.from, -1),
+  });
+  const recentComparisons: Comparison[] = [];
+  for (const closedPeriod of scope.calendar.closedPeriods) {
+    if (closedPeriod.to >= recent.from) {
+      recentComparisons.push(
+        await loadComparison(scope, closedPeriod, employeeIds),
+      );
+    }
+  }
+  return (employeeId, days) => [
+    ...earlierChanges.filter(change => change.employeeId === employeeId),
+    ...recentComparisons.map(compareDays => compareDays(employeeId, days)),
+  ];
 }

@@ -4,34 +4,31 @@ import type { DaySummary } from '@muster/domain/attendance/schemas';
 import { getAssignmentOn } from '@muster/domain/sites/assignments';
 import { isWorkedLeaveDay } from '@muster/domain/timesheets/day-pay';
 import type { PayRules } from '@muster/domain/timesheets/pay-rules';
-import { iterateInTimeSlices } from '../../core/time-slices';
-import { listAttendanceRows } from '../attendance/queries';
+import { iterateAttendanceRows } from '../attendance/queries';
 import { toAttendanceInputs } from '../attendance/service';
 import type { LeaveDate } from '../leave/cancelled-dates';
 import type { PeriodScope } from './scope';
 
 /** Each employee's days in `range`, and their home site at its end. */
-export async function loadEmployeeDays(
+export async function* iterateEmployeeDays(
   { db, calendar, nowMs }: PeriodScope,
   employeeIds: string[],
   range: DateRange,
 ) {
-  const rows = await listAttendanceRows(
+  const rows = iterateAttendanceRows(
     db,
     calendar.companyId,
     employeeIds,
     range,
   );
-  const employeeDays = [];
-  for await (const row of iterateInTimeSlices(rows)) {
+  for await (const row of rows) {
     const { site_id } = getAssignmentOn(row.employment, range.to);
-    employeeDays.push({
+    yield {
       employeeId: row.employee_id,
       siteName: row.sites.find(site => site.id === site_id)?.name ?? null,
       days: computeAttendance(toAttendanceInputs(row, range), nowMs).days,
-    });
+    };
   }
-  return employeeDays;
 }
 
 /** The leave that the next closing cancels. */

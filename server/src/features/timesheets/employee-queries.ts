@@ -11,7 +11,7 @@ import { queryPage } from '../../core/db/pagination';
 import { queryRows, type Database } from '../../core/db/query';
 import { filterEmployedInRange } from '../attendance/queries';
 import { selectChangedRanges } from './changed-date-queries';
-import type { PeriodScope } from './scope';
+import { getComputedRange, type PeriodScope } from './scope';
 
 type EmployeeRow = Pick<
   Employee,
@@ -21,19 +21,15 @@ type EmployeeRow = Pick<
 export type TimesheetEmployee = EmployeeRow & { site_name: string | null };
 
 /** Those who may have a timesheet. An earlier leaver can have one of adjustments alone. */
-function filterCandidates({
-  calendar,
-  period,
-  adjustable,
-  zoneHistory,
-}: PeriodScope): Sql {
+function filterCandidates(scope: PeriodScope): Sql {
+  const { calendar, period, adjustable, zoneHistory } = scope;
   const isInCompany = sql`company_id = ${calendar.companyId}`;
   if (period.status === 'closed') {
     return sql`${isInCompany} AND EXISTS (
       SELECT FROM timesheets WHERE employee_id = employees.id AND month = ${period.month}
     )`;
   }
-  const range = { from: adjustable?.recent.from ?? period.from, to: period.to };
+  const range = getComputedRange(scope);
   const hasChanges = adjustable
     ? sql`EXISTS (${selectChangedRanges(adjustable.all)})`
     : sql`FALSE`;
@@ -78,8 +74,7 @@ export async function listEmployeeRows(
     sql`
       SELECT id, code, full_name, email, joined_on, left_on, earlier_periods
       FROM employees
-      WHERE id = ANY (${ids})
-      ORDER BY ${EXPORT_ORDER}`,
+      WHERE id = ANY (${ids})`,
   );
   return rows.map(({ earlier_periods, ...row }) => ({
     ...row,

@@ -1,90 +1,104 @@
+import type { DaySummary } from '@muster/domain/attendance/schemas';
 import { buildMusterRollEntry } from '@muster/domain/exports/muster-roll';
 import { computeTimesheet } from '@muster/domain/timesheets/compute';
 import { requireRecord } from '../../core/errors';
-import { splitIntoBatches } from '../../core/split-into-batches';
-import { iterateInTimeSlices } from '../../core/time-slices';
-import { loadLateChanges } from './adjustments';
-import { listWorkedLeaveDates, loadEmployeeDays } from './employee-days';
-import { listCandidates, listEmployeeRows } from './employee-queries';
+import { loadLateChangeLookup, type LateChange } from './adjustments';
+import { iterateEmployeeDays } from './employee-days';
+import { listEmployeeRows } from './employee-queries';
 import {
   listClosedTimesheets,
   listPendingLeave,
+  type MusterRollRow,
   type TimesheetRow,
 } from './queries';
-import type { PeriodScope } from './scope';
+import { getComputedRange, type PeriodScope } from './scope';
 
-/** Small, because computing a batch blocks the event loop that also serves punches. */
-const EMPLOYEES_PER_BATCH = 4;
+/** A row of an open period, and what it was computed from. */
+interface ComputedTimesheet {
+  row: TimesheetRow;
+  days: DaySummary[];
+  lateChanges: LateChange[];
+  /** With no employment, punch or adjustment in the period, the row is neither shown nor stored. */
+  isEmpty: boolean;
+}
 
-/** Leaves out an employee with no employment, punch or adjustment in the period. */
-export async function computeTimesheetRows(
+/** One for each of `employeeIds`, in their order. */
+export async function* computeTimesheets(
   scope: PeriodScope,
   employeeIds: string[],
-) {
+): AsyncGenerator<ComputedTimesheet> {
   const { db, period, nowMs } = scope;
   const { rules } = scope.calendar;
   const employees = await listEmployeeRows(db, employeeIds, period.to);
-  const employeeDays = await loadEmployeeDays(scope, employeeIds, period);
   const allPendingLeave = await listPendingLeave(db, employeeIds, period);
-  const allLateChanges = await loadLateChanges(scope, employeeIds);
+  const listLateChanges = await loadLateChangeLookup(scope, employeeIds);
+  const employeeDays = iterateEmployeeDays(
+    scope,
+    employeeIds,
+    getComputedRange(scope),
+  );
 
-  const rows: TimesheetRow[] = [];
-  for await (const employee of iterateInTimeSlices(employees)) {
-    const { id } = employee;
-    const { days, siteName } = requireRecord(
-      employeeDays.find(({ employeeId }) => employeeId === id),
+  for await (const { employeeId, siteName, days: allDays } of employeeDays) {
+    const days = allDays.filter(day => day.date >= period.from);
+    const lateChanges = listLateChanges(employeeId, allDays);
+    const adjustments = lateChanges.flatMap(change => change.adjustments);
+    const isEmpty =
+      adjustments.length === 0 &&
+      !days.some(day => day.is_employed || day.punches.length > 0);
+    const employee = requireRecord(
+      employees.find(({ id }) => id === employeeId),
       'employee',
     );
-    const lateChanges = allLateChanges.filter(
-      ({ employeeId }) => employeeId === id,
-    );
-    const adjustments = lateChanges.flatMap(change => change.adjustments);
-    if (
-      adjustments.length === 0 &&
-      !days.some(day => day.is_employed || day.punches.length > 0)
-    ) {
-      continue;
-    }
     const pendingLeave = allPendingLeave.filter(
-      request => request.employee_id === id,
+      request => request.employee_id === employeeId,
     );
     const timesheet = computeTimesheet({ days, rules, pendingLeave }, nowMs);
-    rows.push({
+    const row = {
       ...timesheet,
-      employee_id: id,
+      employee_id: employeeId,
       employee: { ...employee, site_name: siteName },
       adjustments,
       exceptions: [...lateChanges, timesheet].flatMap(part => part.exceptions),
-      roll: buildMusterRollEntry(days, rules),
-    });
+    };
+    yield { row, days, lateChanges, isEmpty };
   }
-  const workedLeaveDates = [
-    ...allLateChanges.flatMap(change => change.workedLeaveDates),
-    ...employeeDays.flatMap(({ employeeId, days }) =>
-      listWorkedLeaveDates(employeeId, days, rules),
-    ),
-  ];
-  return { rows, workedLeaveDates };
+}
+
+export function toMusterRollRow(
+  { row, days }: ComputedTimesheet,
+  { calendar }: PeriodScope,
+): MusterRollRow {
+  return { ...row, roll: buildMusterRollEntry(days, calendar.rules) };
 }
 
 /** A closed period's stored rows, or an open period's as of now. */
-export async function loadTimesheetRows(
+async function loadRows<Row>(
   scope: PeriodScope,
   employeeIds: string[],
-): Promise<TimesheetRow[]> {
+  toRow: (timesheet: ComputedTimesheet, scope: PeriodScope) => Row,
+): Promise<Row[] | MusterRollRow[]> {
   if (scope.period.status === 'closed') {
     return listClosedTimesheets(scope.db, scope.period.month, employeeIds);
   }
-  return (await computeTimesheetRows(scope, employeeIds)).rows;
-}
-
-export function batchEmployeeIds(employees: { id: string }[]) {
-  const ids = employees.map(employee => employee.id);
-  return splitIntoBatches(ids, EMPLOYEES_PER_BATCH);
-}
-
-export async function* iterateTimesheetRows(scope: PeriodScope) {
-  for (const employeeIds of batchEmployeeIds(await listCandidates(scope))) {
-    yield await loadTimesheetRows(scope, employeeIds);
+  const rows = [];
+  for await (const timesheet of computeTimesheets(scope, employeeIds)) {
+    if (!timesheet.isEmpty) {
+      rows.push(toRow(timesheet, scope));
+    }
   }
+  return rows;
+}
+
+export function loadTimesheetRows(
+  scope: PeriodScope,
+  employeeIds: string[],
+): Promise<TimesheetRow[]> {
+  return loadRows(scope, employeeIds, timesheet => timesheet.row);
+}
+
+export function loadMusterRollRows(
+  scope: PeriodScope,
+  employeeIds: string[],
+): Promise<MusterRollRow[]> {
+  return loadRows(scope, employeeIds, toMusterRollRow);
 }

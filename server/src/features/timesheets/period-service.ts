@@ -8,10 +8,12 @@ import type { AdminActor } from '../../core/auth/actors';
 import { type Context, getToday } from '../../core/context';
 import { ServiceError, createConflictError } from '../../core/errors';
 import { runLongWrite, type Write } from '../../core/writes/run-write';
+import { batchEmployeeIds } from '../attendance/service';
 import { cancelLeaveDates, type LeaveDate } from '../leave/cancelled-dates';
 import { deleteChanges, listChangeIds } from './changed-date-queries';
+import { listWorkedLeaveDates } from './employee-days';
 import { listCandidates } from './employee-queries';
-import { computeTimesheetRows, batchEmployeeIds } from './load-timesheets';
+import { computeTimesheets, toMusterRollRow } from './load-timesheets';
 import {
   deleteClosedPeriod,
   getPayCalendar,
@@ -67,22 +69,29 @@ async function storeTimesheets(
   scope: PeriodScope,
   { onProgress }: ClosingOptions,
 ): Promise<EmployeeException[]> {
-  const { companyId } = scope.calendar;
+  const { companyId, rules } = scope.calendar;
   const candidates = await listCandidates(scope);
   const exceptions: EmployeeException[] = [];
   const workedLeaveDates: LeaveDate[] = [];
   let closedCount = 0;
 
   for (const employeeIds of batchEmployeeIds(candidates)) {
-    const batch = await computeTimesheetRows(scope, employeeIds);
-    await insertTimesheets(write.db, companyId, scope.period.month, batch.rows);
-    for (const row of batch.rows) {
+    const rows = [];
+    for await (const timesheet of computeTimesheets(scope, employeeIds)) {
+      const { row, days, lateChanges } = timesheet;
       const { employee_id } = row;
+      if (!timesheet.isEmpty) {
+        rows.push(toMusterRollRow(timesheet, scope));
+      }
       exceptions.push(
         ...row.exceptions.map(exception => ({ employee_id, ...exception })),
       );
+      workedLeaveDates.push(
+        ...lateChanges.flatMap(change => change.workedLeaveDates),
+        ...listWorkedLeaveDates(employee_id, days, rules),
+      );
     }
-    workedLeaveDates.push(...batch.workedLeaveDates);
+    await insertTimesheets(write.db, companyId, scope.period.month, rows);
     await write.flushLogs();
     closedCount += employeeIds.length;
     onProgress?.(closedCount, candidates.length);

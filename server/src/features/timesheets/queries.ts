@@ -15,12 +15,15 @@ import {
 } from '../../core/db/query';
 import type { TimesheetEmployee } from './employee-queries';
 
-/** All that closing stores of one employee's period. */
 export interface TimesheetRow extends Pick<
   Timesheet,
   'employee_id' | 'totals' | 'days' | 'adjustments' | 'exceptions'
 > {
   employee: TimesheetEmployee;
+}
+
+/** All that closing stores of one employee's period. */
+export interface MusterRollRow extends TimesheetRow {
   roll: MusterRollEntry;
 }
 
@@ -35,7 +38,7 @@ export function insertTimesheets(
   db: Database,
   companyId: string,
   month: string,
-  rows: TimesheetRow[],
+  rows: MusterRollRow[],
 ) {
   return executeStatement(
     db,
@@ -51,7 +54,7 @@ export function listClosedTimesheets(
   month: string,
   employeeIds: string[],
 ) {
-  return queryRows<TimesheetRow>(
+  return queryRows<MusterRollRow>(
     db,
     sql`
       SELECT ${COLUMNS}

@@ -22,6 +22,14 @@ export interface PeriodScope {
   adjustable?: { all: DateRange; recent: DateRange };
 }
 
+/** What an open period computes for everyone: its own dates, and the recent closed ones. */
+export function getComputedRange({
+  period,
+  adjustable,
+}: PeriodScope): DateRange {
+  return { from: adjustable?.recent.from ?? period.from, to: period.to };
+}
+
 export function getPeriodState(
   calendar: CompanyCalendar,
   month: string,

@@ -10,8 +10,9 @@ import { runSnapshotRead } from '../../core/db/transaction';
 import { createConflictError } from '../../core/errors';
 import { lockCompanyRecords } from '../../core/writes/locks';
 import { runWrite } from '../../core/writes/run-write';
+import { batchEmployeeIds } from '../attendance/service';
 import { listCandidatePage } from './employee-queries';
-import { loadTimesheetRows, batchEmployeeIds } from './load-timesheets';
+import { loadTimesheetRows } from './load-timesheets';
 import {
   listConfirmations,
   upsertConfirmation,
@@ -32,6 +33,7 @@ function toTimesheet(
     employee_id,
     employee,
     days = [],
+    totals = sumFigures(days),
     adjustments = [],
     exceptions = [],
   } = row;
@@ -50,7 +52,7 @@ function toTimesheet(
     employee_id,
     code: employee?.code ?? null,
     full_name: employee?.full_name ?? null,
-    totals: sumFigures(days),
+    totals,
     days,
     adjustments,
     exceptions,
