@@ -10,7 +10,7 @@ import { startMailCatcher } from './mail/mail-catcher';
 import { LOCAL_DIRECTORY } from './paths';
 import { startPhoneMetro } from './phone-metro';
 import { assertPortsFree } from './ports';
-import { prebuildPreview, startPreviewServer } from './preview/preview-server';
+import { startPreviewServer } from './preview/preview-server';
 import { createDevContext } from './server-context';
 import { readDevSettings } from './settings';
 
@@ -77,6 +77,8 @@ async function startEverything(): Promise<void> {
     path.join(LOCAL_DIRECTORY, 'metro.log'),
   );
   cleanupTasks.push(phoneMetro.stop);
+
+  console.log('[4/4] Starting the preview');
   const preview = await startPreviewServer({
     port: settings.PREVIEW_PORT,
     config: { serverUrl, adminKey },
@@ -84,8 +86,6 @@ async function startEverything(): Promise<void> {
   });
   cleanupTasks.push(preview.stop);
 
-  console.log('[4/4] Building the preview (up to a minute the first time)');
-  await prebuildPreview(preview.url);
   printSummary(preview.url, serverUrl, settings.METRO_PORT);
 }
 

@@ -1,11 +1,12 @@
+import path from 'node:path';
+import { context } from 'esbuild';
 import express, { type RequestHandler } from 'express';
-import { createConnectMiddleware, loadConfig } from 'metro';
 import {
   listenOnLoopback,
   LOOPBACK_HOSTNAMES,
   type LoopbackServer,
 } from '../loopback-server';
-import { WEB_METRO_CONFIG_PATH } from '../paths';
+import { createBuildOptions } from './build-options';
 import {
   PANEL_CONFIG_PATH,
   PANEL_MAIL_PATH,
@@ -14,7 +15,7 @@ import {
 } from './panel-api';
 import { createStaticRoutes } from './static-routes';
 
-const BUNDLE_NAMES = ['app-entry', 'panel-entry'];
+const ENTRY_NAMES = ['app-entry', 'panel-entry'];
 
 interface PreviewOptions {
   port: number;
@@ -31,23 +32,21 @@ const requireLoopbackHost: RequestHandler = (request, response, next) => {
   }
 };
 
-async function startWebMetro() {
-  const config = await loadConfig({ config: WEB_METRO_CONFIG_PATH });
-  return createConnectMiddleware(
-    {
-      ...config,
-      reporter: {
-        update(event) {
-          if (event.type === 'bundling_error') {
-            console.error(
-              `The preview failed to build:\n${event.error.message}`,
-            );
-          }
-        },
-      },
-    },
-    { waitForBundler: true },
-  );
+/** Serves a bundle and its source map, rebuilt for each request. */
+async function startBundler(entryName: string) {
+  const bundler = await context({
+    ...createBuildOptions(entryName),
+    sourcemap: true,
+  });
+  const routes = express
+    .Router()
+    .get(`/${entryName}.js{.map}`, async (request, response) => {
+      const extension = path.extname(request.path);
+      const { outputFiles } = await bundler.rebuild();
+      const output = outputFiles.find(file => file.path.endsWith(extension));
+      response.type(extension).end(output?.contents);
+    });
+  return { routes, stop: () => bundler.dispose() };
 }
 
 export async function startPreviewServer({
@@ -55,30 +54,20 @@ export async function startPreviewServer({
   config,
   mails,
 }: PreviewOptions): Promise<LoopbackServer> {
-  const metro = await startWebMetro();
+  const bundlers = await Promise.all(ENTRY_NAMES.map(startBundler));
   const app = express()
     .use(requireLoopbackHost)
     .get(PANEL_CONFIG_PATH, (_request, response) => response.json(config))
     .get(PANEL_MAIL_PATH, (_request, response) => response.json(mails))
     .use(createStaticRoutes(() => config.serverUrl))
-    .use(metro.middleware);
+    .use(bundlers.map(bundler => bundler.routes));
   const server = await listenOnLoopback(app, port);
 
   return {
     url: server.url,
     async stop() {
       await server.stop();
-      await metro.end();
+      await Promise.all(bundlers.map(bundler => bundler.stop()));
     },
   };
-}
-
-/** Metro builds on request; this spares the first page load the wait. */
-export async function prebuildPreview(previewUrl: string): Promise<void> {
-  for (const name of BUNDLE_NAMES) {
-    const response = await fetch(
-      `${previewUrl}/dev/preview/${name}.bundle?platform=web&dev=true`,
-    );
-    await response.arrayBuffer();
-  }
 }

@@ -29,6 +29,6 @@
       window.devicePixelRatio = 3;
       window.importUnpdf = () => import('/unpdf/index.mjs');
     </script>
-    <script src="/dev/preview/app-entry.bundle?platform=web&dev=true"></script>
+    <script src="/app-entry.js"></script>
   </body>
 </html>

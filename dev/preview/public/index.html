@@ -11,6 +11,6 @@
     <link rel="stylesheet" href="/phone-frame.css" />
   </head>
   <body>
-    <script src="/dev/preview/panel-entry.bundle?platform=web&dev=true"></script>
+    <script src="/panel-entry.js"></script>
   </body>
 </html>

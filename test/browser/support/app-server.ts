@@ -1,25 +1,33 @@
-import { readFile } from 'node:fs/promises';
+import { build } from 'esbuild';
 import express from 'express';
 import {
   listenOnLoopback,
   type LoopbackServer,
 } from '../../../dev/loopback-server';
-import { PROJECT_ROOT } from '../../../dev/paths';
+import { createBuildOptions } from '../../../dev/preview/build-options';
 import { createStaticRoutes } from '../../../dev/preview/static-routes';
 
-/** Serves app.html with a prebuilt bundle in place of a running Metro. */
-export async function startAppServer(
-  bundlePath: string,
+/** A page of the app's origin on which the app does not run. */
+export const BLANK_PAGE_PATH = '/blank.html';
+
+const { outputFiles } = await build(createBuildOptions('app-entry'));
+const bundle = Buffer.concat(outputFiles.map(file => file.contents));
+
+/** Serves app.html with the source as it was when this process started. */
+export function startAppServer(
   getServerUrl: () => string,
 ): Promise<LoopbackServer> {
-  const bundle = await readFile(bundlePath);
   const app = express()
+    .use((_request, response, next) => {
+      response.set('Cache-Control', 'max-age=86400');
+      next();
+    })
     .use(createStaticRoutes(getServerUrl))
-    .get('/dev/preview/app-entry.bundle', (_request, response) =>
+    .get('/app-entry.js', (_request, response) =>
       response.type('js').end(bundle),
     )
-    .get(/^\/assets\/(.+\.png)$/, (request, response) =>
-      response.sendFile(String(request.params[0]), { root: PROJECT_ROOT }),
+    .get(BLANK_PAGE_PATH, (_request, response) =>
+      response.send('<!doctype html><link rel="icon" href="data:," />'),
     );
   return listenOnLoopback(app, 0);
 }

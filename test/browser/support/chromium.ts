@@ -10,6 +10,15 @@ const EXECUTABLE_NAMES = [
   'google-chrome-stable',
 ];
 
+// A page lives for seconds, too briefly for optimized code to repay its
+// compilation. Its bytecode serves the next page; see page-pool.ts.
+const V8_FLAGS = [
+  '--no-maglev',
+  '--no-turbofan',
+  '--no-flush-bytecode',
+  '--min-semi-space-size=64',
+];
+
 function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ||
@@ -25,5 +34,8 @@ function findChromium(): string {
 }
 
 export function launchChromium(): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromium() });
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: [`--js-flags=${V8_FLAGS.join(' ')}`],
+  });
 }

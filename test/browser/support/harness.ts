@@ -8,8 +8,8 @@ import {
 } from '../../../server/test/support/test-server';
 import { startAppServer } from './app-server';
 import { launchChromium } from './chromium';
+import { createPagePool } from './page-pool';
 import { createPhone, type Phone, type PhoneOptions } from './phone';
-import { buildWebBundle } from './web-bundle';
 
 interface HarnessOptions {
   /** Defaults to `TEST_START_TIME`, a Monday at 09:00 in Kolkata. */
@@ -24,11 +24,9 @@ export async function startHarness({
   startTime,
   pushSender,
 }: HarnessOptions = {}) {
-  const appServer = await startAppServer(
-    await buildWebBundle(),
-    () => server.url,
-  );
+  const appServer = await startAppServer(() => server.url);
   const browser = await launchChromium();
+  const pagePool = createPagePool(browser, appServer.url);
   const server: TestServer = await startTestServer({
     startTime,
     pushSender,
@@ -58,7 +56,7 @@ export async function startHarness({
     closePhones,
 
     async openPhone(options: PhoneOptions = {}): Promise<Phone> {
-      const phone = await createPhone(browser, server, appServer.url, options);
+      const phone = await createPhone(pagePool, server, options);
       phones.push(phone);
       await phone.restartApp();
       return phone;

@@ -1,12 +1,8 @@
-import type {
-  Browser,
-  FileChooser,
-  Locator,
-  ViewportSize,
-} from 'playwright-core';
+import type { FileChooser, Locator, ViewportSize } from 'playwright-core';
 import type { TestServer } from '../../../server/test/support/test-server';
 import { waitUntil } from '../../../server/test/support/wait-until';
 import { collectConsoleProblems } from './console-problems';
+import type { PagePool } from './page-pool';
 import { buildPhoneStorage, type PhoneSetup } from './phone-storage';
 import { createRemoteControls } from './remote-controls';
 
@@ -24,20 +20,20 @@ export type Phone = Awaited<ReturnType<typeof createPhone>>;
 
 /** Creates a phone with its own storage. `restartApp` launches the app on it. */
 export async function createPhone(
-  browser: Browser,
+  pagePool: PagePool,
   server: TestServer,
-  appUrl: string,
   options: PhoneOptions,
 ) {
-  const localStorage = await buildPhoneStorage(server, options);
-  const context = await browser.newContext({
+  const { page, releasePage } = await pagePool.acquirePage({
     viewport: options.viewport ?? { width: 390, height: 844 },
     timezoneId: options.timeZone ?? 'UTC',
-    isMobile: true,
-    storageState: { cookies: [], origins: [{ origin: appUrl, localStorage }] },
   });
-  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  const page = await context.newPage();
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  await page.evaluate(
+    items =>
+      items.forEach(({ name, value }) => localStorage.setItem(name, value)),
+    await buildPhoneStorage(server, options),
+  );
   const ignoredPatterns: RegExp[] = [];
 
   // Screens lower in a navigation stack stay in the DOM, hidden.
@@ -68,7 +64,7 @@ export async function createPhone(
 
     /** Storage, files and the stand-ins' state survive, as on a phone. */
     async restartApp() {
-      await page.goto(`${appUrl}/app.html`, { timeout: LAUNCH_TIMEOUT_MS });
+      await page.goto('/app.html', { timeout: LAUNCH_TIMEOUT_MS });
       await page.locator('#splash').waitFor({ state: 'detached' });
     },
 
@@ -110,6 +106,6 @@ export async function createPhone(
       await chooser.setFiles(files);
     },
 
-    close: () => context.close(),
+    close: releasePage,
   };
 }

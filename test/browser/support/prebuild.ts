@@ -1,3 +1,0 @@
-import { buildWebBundle } from './web-bundle';
-
-await buildWebBundle();
