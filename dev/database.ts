@@ -29,6 +29,17 @@ export async function queryMaintenanceDatabase(
   }
 }
 
+async function createDatabase(
+  databaseUrl: string,
+  templateName = 'template0',
+): Promise<void> {
+  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  await queryMaintenanceDatabase(
+    databaseUrl,
+    `CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE ${pg.escapeIdentifier(templateName)}`,
+  );
+}
+
 export async function createDatabaseIfMissing(
   databaseUrl: string,
 ): Promise<void> {
@@ -39,10 +50,7 @@ export async function createDatabaseIfMissing(
     [name],
   );
   if (rowCount === 0) {
-    await queryMaintenanceDatabase(
-      databaseUrl,
-      `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE template0`,
-    );
+    await createDatabase(databaseUrl);
   }
 }
 
@@ -54,10 +62,12 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   );
 }
 
-/** Creates an empty database on the development server, and returns its URL. */
-export async function createTemporaryDatabase(): Promise<string> {
+/** Returns the URL of a new database on the development server: empty, or a copy of `templateName`. */
+export async function createTemporaryDatabase(
+  templateName?: string,
+): Promise<string> {
   const name = `muster_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(DEV_DATABASE_URL, name);
-  await createDatabaseIfMissing(databaseUrl);
+  await createDatabase(databaseUrl, templateName);
   return databaseUrl;
 }

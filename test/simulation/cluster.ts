@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { startServerProcess } from '../../bench/support/server-process';
+import { createTemporaryDatabase } from '../../dev/database';
 import { closeContext, createContext } from '../../server/src/core/context';
 import { SERVER_DIRECTORY } from '../../server/src/paths';
 import { readSettings } from '../../server/src/core/settings';
@@ -16,7 +17,7 @@ export type Cluster = Awaited<ReturnType<typeof startCluster>>;
 /** Release server processes that share a database, a mail server and a media directory. */
 export async function startCluster() {
   const { environment, mailCatcher, removeEnvironment } =
-    await createTestEnvironment();
+    await createTestEnvironment(createTemporaryDatabase);
   const databaseProxy = await startTcpProxy(environment.DATABASE_URL);
   const startServer = () =>
     startServerProcess([join(SERVER_DIRECTORY, 'dist/main.js')], {

@@ -20,6 +20,13 @@ export function listUuids(text: string): string[] {
   return text.match(UUID_PATTERN) ?? [];
 }
 
+function parseRow(json: string): StoredRow {
+  const { id, path } = JSON.parse(json);
+  const [ownId] = listUuids(String(id ?? path));
+  const referencedIds = listUuids(json).filter(uuid => uuid !== ownId);
+  return { json, ownId, referencedIds };
+}
+
 export async function listTableNames(db: Pool): Promise<string[]> {
   const { rows } = await db.query(
     "SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1",
@@ -42,19 +49,21 @@ export async function createDatabaseReader(db: Pool) {
       .join(' UNION ALL ');
   }
 
+  const parsedRows = new Map<string, StoredRow>();
+
   return {
     async readRows(): Promise<StoredRow[]> {
-      const { rows } = await db.query(
-        selectFromAllTables(
-          'to_json(stored)',
-          'json_build_array(company_id, employee_id, entity, record_id)',
+      const { rows } = await db.query({
+        name: 'read_rows',
+        text: selectFromAllTables(
+          'to_json(stored)::text',
+          'json_build_array(company_id, employee_id, entity, record_id)::text',
         ),
-      );
-      return rows.map(({ value }) => {
-        const json = JSON.stringify(value);
-        const [ownId] = listUuids(String(value.id ?? value.path));
-        const referencedIds = listUuids(json).filter(id => id !== ownId);
-        return { json, ownId, referencedIds };
+      });
+      return rows.map(({ value: json }) => {
+        const row = parsedRows.get(json) ?? parseRow(json);
+        parsedRows.set(row.json, row);
+        return row;
       });
     },
 

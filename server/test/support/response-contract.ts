@@ -3,15 +3,16 @@ import { getSuccessStatus, type Endpoint } from '@muster/domain/api/endpoint';
 import { errorBodySchema } from '@muster/domain/api/errors';
 import { routeTable } from '../../src/route-table';
 
+const ENDPOINT_PATTERNS = routeTable.map(({ endpoint }) => ({
+  endpoint,
+  pattern: new RegExp(`^${endpoint.path.replace(/:\w+/g, '[^/]+')}$`),
+}));
+
 function findEndpoint(method: string, pathname: string): Endpoint | undefined {
-  return routeTable
-    .map(route => route.endpoint)
-    .find(endpoint => {
-      const pattern = new RegExp(
-        `^${endpoint.path.replace(/:\w+/g, '[^/]+')}$`,
-      );
-      return endpoint.method === method && pattern.test(pathname);
-    });
+  return ENDPOINT_PATTERNS.find(
+    ({ endpoint, pattern }) =>
+      endpoint.method === method && pattern.test(pathname),
+  )?.endpoint;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { sendHttpRequest } from './http-request';
 import { assertResponseContract } from './response-contract';
 
 export interface TestResponse {
@@ -17,25 +18,7 @@ export function createTestClient(serverUrl: string, getToken?: () => string) {
     body?: unknown,
   ): Promise<TestResponse> {
     const url = new URL(path, serverUrl);
-    const isEncoded = body instanceof FormData || body instanceof Blob;
-    const response = await fetch(url, {
-      method,
-      headers: {
-        ...(getToken && { authorization: `Bearer ${getToken()}` }),
-        ...(!isEncoded && { 'content-type': 'application/json' }),
-      },
-      body: isEncoded ? body : JSON.stringify(body),
-    });
-
-    const { status, headers } = response;
-    const isJson = headers.get('content-type')?.includes('json');
-    const result = {
-      status,
-      headers,
-      body: isJson
-        ? await response.json()
-        : Buffer.from(await response.arrayBuffer()),
-    };
+    const result = await sendHttpRequest(method, url, body, getToken?.());
     assertResponseContract(method, url.pathname, result);
     return result;
   }

@@ -1,13 +1,16 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createTemporaryDatabase, dropDatabase } from '../../../dev/database';
+import { dropDatabase } from '../../../dev/database';
 import { startMailCatcher } from '../../../dev/mail/mail-catcher';
+import { createMigratedDatabase } from './migrated-database';
 
 /** A temporary database, SMTP server and media directory, and the settings that name them. */
-export async function createTestEnvironment() {
+export async function createTestEnvironment(
+  createDatabase = createMigratedDatabase,
+) {
   const [databaseUrl, mailCatcher, mediaDirectory] = await Promise.all([
-    createTemporaryDatabase(),
+    createDatabase(),
     startMailCatcher(),
     mkdtemp(join(tmpdir(), 'muster-media-')),
   ]);
@@ -23,8 +26,9 @@ export async function createTestEnvironment() {
     },
     mailCatcher,
     async removeEnvironment(): Promise<void> {
+      // The drop waits for a checkpoint. Its connection keeps the process alive.
+      void dropDatabase(databaseUrl);
       await Promise.all([
-        dropDatabase(databaseUrl),
         mailCatcher.stop(),
         rm(mediaDirectory, { recursive: true, force: true }),
       ]);
