@@ -59,6 +59,19 @@ export function hasPlanChanged(
   );
 }
 
+function toPlanOutline(plan: DayPlan): PlanOutline {
+  return {
+    date: plan.date,
+    kind: plan.kind,
+    start_time: plan.start_time,
+    end_time: plan.end_time,
+    holiday_name: plan.holiday_name,
+    site_id: plan.site_id,
+    site_name: plan.site_name,
+    is_site_rostered: plan.is_site_rostered,
+  };
+}
+
 /** The employed days of `previousPlans` that differ in `plans`, which has the same dates. */
 export function listReplacedPlans(
   previousPlans: DayPlan[],
@@ -69,5 +82,5 @@ export function listReplacedPlans(
       const plan = plans[index];
       return plan?.is_employed && hasPlanChanged(previous, plan);
     })
-    .map(plan => planOutlineSchema.parse(plan));
+    .map(toPlanOutline);
 }

@@ -14,7 +14,6 @@ import {
   executeStatement,
   queryOptionalRow,
   queryRows,
-  toJsonParameter,
   type Database,
 } from '../../core/db/query';
 import { selectUnreadCount } from '../../core/db/unread-count';
@@ -39,7 +38,7 @@ export function insertPlanChanges(
     sql`
       INSERT INTO plan_changes (id, employee_id, previous_plans, changed_at)
       SELECT id, employee_id, previous_plans, ${now}
-      FROM json_populate_recordset(NULL::plan_changes, ${toJsonParameter(changes)})`,
+      FROM jsonb_populate_recordset(NULL::plan_changes, ${JSON.stringify(changes)})`,
   );
 }
 

@@ -40,7 +40,10 @@ export function listMatchingShifts(db: Database, shifts: NewShift[]) {
     db,
     sql`
       SELECT ${SHIFT_COLUMNS}
-      FROM json_to_recordset(${toJsonParameter(shifts)}) AS keys (employee_id uuid, date date)
+      FROM unnest(
+        ${shifts.map(shift => shift.employee_id)}::uuid[],
+        ${shifts.map(shift => shift.date)}::date[]
+      ) AS keys (employee_id, date)
       JOIN shifts USING (employee_id, date)
       ORDER BY date, employee_id`,
   );
