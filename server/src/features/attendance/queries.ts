@@ -16,7 +16,6 @@ import {
 import { filterByLocalDates } from '../../core/db/filters';
 import { queryPage } from '../../core/db/pagination';
 import { queryRow, queryRows, type Database } from '../../core/db/query';
-import { iterateInTimeSlices } from '../../core/time-slices';
 import {
   NESTED_PUNCH_COLUMNS,
   selectHistoryColumns,
@@ -63,26 +62,19 @@ export function getAttendanceRow(
   );
 }
 
-/**
- * In the order of `employeeIds`. One statement reads all the rows as text, and
- * each is parsed in its turn, so that many rows do not block the event loop.
- */
-export async function* iterateAttendanceRows(
+/** In the order of `employeeIds`. */
+export function listAttendanceRows(
   db: Database,
   companyId: string,
   employeeIds: string[],
   range: DateRange,
-): AsyncGenerator<AttendanceRow> {
-  const rows = await queryRows<{ json: string }>(
+) {
+  return queryRows<AttendanceRow>(
     db,
     sql`
-      SELECT to_json(item)::text AS json
-      FROM (${selectAttendanceRows(companyId, range)} AND employees.id = ANY (${employeeIds})) AS item
-      ORDER BY array_position(${employeeIds}, employee_id)`,
+      ${selectAttendanceRows(companyId, range)} AND employees.id = ANY (${employeeIds})
+      ORDER BY array_position(${employeeIds}, employees.id)`,
   );
-  for await (const { json } of iterateInTimeSlices(rows)) {
-    yield JSON.parse(json);
-  }
 }
 
 /** Filters `employees` to those who were employed or punched in `range`, leavers included. */

@@ -24,16 +24,16 @@ import { splitIntoBatches } from '../../core/split-into-batches';
 import type { EmployeeScope } from '../plans/queries';
 import {
   getAttendanceRow,
-  iterateAttendanceRows,
   listAttendanceEmployees,
+  listAttendanceRows,
   type AttendanceRow,
 } from './queries';
 
 /** Bounds a page's memory, and the time for which it blocks the event loop. */
 const MAX_DAYS_PER_PAGE = 5000;
 
-/** A batch is computed in time slices, but its results are encoded or stored at once. */
-const EMPLOYEES_PER_BATCH = 25;
+/** Enough to make planning a statement negligible. Computing them blocks the event loop. */
+const EMPLOYEES_PER_BATCH = 40;
 
 export function batchEmployeeIds(employees: { id: string }[]) {
   const ids = employees.map(employee => employee.id);
@@ -95,17 +95,19 @@ async function computeAttendancePage(
     limit,
   });
   const employeeIds = employees.items.map(employee => employee.id);
-  const rows = iterateAttendanceRows(db, actor.companyId, employeeIds, query);
+  const rows = await listAttendanceRows(
+    db,
+    actor.companyId,
+    employeeIds,
+    query,
+  );
   const nowMs = clock.now();
-  const items: EmployeeAttendance[] = [];
-  for await (const row of rows) {
-    items.push({
-      employee_id: row.employee_id,
-      code: row.code,
-      full_name: row.full_name,
-      ...computeAttendance(toAttendanceInputs(row, query), nowMs),
-    });
-  }
+  const items = rows.map(row => ({
+    employee_id: row.employee_id,
+    code: row.code,
+    full_name: row.full_name,
+    ...computeAttendance(toAttendanceInputs(row, query), nowMs),
+  }));
   return { items, next_cursor: employees.next_cursor };
 }
 

@@ -1,6 +1,5 @@
 import { Writable } from 'node:stream';
 import type { Cell } from 'exceljs';
-import { iterateInTimeSlices } from '../../core/time-slices';
 import type { CellValue, ColumnFormat, Sheet } from './sheet';
 
 const MIN_COLUMN_WIDTH = 11;
@@ -63,7 +62,7 @@ export async function* encodeXlsx(
   worksheet.getRow(1).font = { bold: true };
 
   for await (const rows of rowBatches) {
-    for await (const values of iterateInTimeSlices(rows)) {
+    for (const values of rows) {
       const row = worksheet.addRow([]);
       columns.forEach(({ type }, index) =>
         fillCell(row.getCell(index + 1), type, values[index]),

@@ -19,8 +19,8 @@ import {
   type SheetSource,
 } from './sheet';
 
-/** Small, because computing a batch blocks the event loop that also serves punches. */
-const EMPLOYEES_PER_BATCH = 50;
+/** Computing a batch blocks the event loop. */
+const EMPLOYEES_PER_BATCH = 100;
 
 type BalanceRow = ExportedEmployee & MonthEndBalance;
 

@@ -8,7 +8,7 @@ import {
 import type { AdminActor } from '../../core/auth/actors';
 import { requireRecord } from '../../core/errors';
 import { splitIntoBatches } from '../../core/split-into-batches';
-import { iterateAttendanceRows } from '../attendance/queries';
+import { listAttendanceRows } from '../attendance/queries';
 import { batchEmployeeIds, toAttendanceInputs } from '../attendance/service';
 import { listEmployeesInRange } from './queries';
 import {
@@ -21,8 +21,8 @@ import {
   type SheetSource,
 } from './sheet';
 
-/** Encoding a batch blocks the event loop that also serves punches. */
-const ROWS_PER_BATCH = 100;
+/** Encoding a batch blocks the event loop. */
+const ROWS_PER_BATCH = 1000;
 
 type DutyRow = ExportedEmployee & SiteDuties;
 
@@ -51,12 +51,7 @@ export async function createSiteDutySheet(
   async function* computeRows(): AsyncGenerator<DutyRow[]> {
     const rows: DutyRow[] = [];
     for (const ids of batchEmployeeIds(employees)) {
-      for await (const row of iterateAttendanceRows(
-        db,
-        companyId,
-        ids,
-        month,
-      )) {
+      for (const row of await listAttendanceRows(db, companyId, ids, month)) {
         const employee = requireRecord(
           employeesById.get(row.employee_id),
           'employee',
@@ -69,8 +64,6 @@ export async function createSiteDutySheet(
           ...listSiteDuties(days).map(duties => ({ ...employee, ...duties })),
         );
       }
-      // No row can be sent before all are sorted, but an export pauses only after a batch.
-      yield [];
     }
     const rowsBySite = groupBy(rows, row => row.siteName ?? '');
     for (const [, siteRows] of [...rowsBySite].sort(([a], [b]) =>

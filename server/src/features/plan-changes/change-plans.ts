@@ -7,7 +7,6 @@ import {
   getLastNotifiedDate,
   listReplacedPlans,
 } from '@muster/domain/schedule/plan-changes';
-import { iterateInTimeSlices } from '../../core/time-slices';
 import type { Write } from '../../core/writes/run-write';
 import { lockCompanyRecords } from '../../core/writes/locks';
 import { recountLeave } from '../leave/recount';
@@ -16,7 +15,7 @@ import { insertPlanChanges, type PlanChangeRow } from './queries';
 import type { PlanScope } from './scopes';
 
 /** Bounds the time for which one comparison blocks the event loop. */
-const MAX_PLANS_PER_BATCH = 2000;
+const MAX_PLANS_PER_BATCH = 5000;
 /** Reading and notifying an employee costs as much as comparing this many plans. */
 const PLANS_PER_EMPLOYEE = 20;
 
@@ -60,7 +59,7 @@ async function notifyChangedPlans(
 ): Promise<void> {
   const schedules = await loadSchedules(write, batch);
   const changes: PlanChangeRow[] = [];
-  for await (const [employeeId, dates] of iterateInTimeSlices(batch)) {
+  for (const [employeeId, dates] of batch) {
     const buildPlans = (sources: ScheduleSources | undefined) =>
       sources ? buildDayPlansOn(sources, dates) : [];
     const previousPlans = listReplacedPlans(

@@ -4,24 +4,27 @@ import type { DaySummary } from '@muster/domain/attendance/schemas';
 import { getAssignmentOn } from '@muster/domain/sites/assignments';
 import { isWorkedLeaveDay } from '@muster/domain/timesheets/day-pay';
 import type { PayRules } from '@muster/domain/timesheets/pay-rules';
-import { iterateAttendanceRows } from '../attendance/queries';
+import { listAttendanceRows } from '../attendance/queries';
 import { toAttendanceInputs } from '../attendance/service';
 import type { LeaveDate } from '../leave/cancelled-dates';
 import type { PeriodScope } from './scope';
 
-/** Each employee's days in `range`, and their home site at its end. */
+/**
+ * Each employee's days in `range`, and their home site at its end. It is lazy, so
+ * that one employee's days are in memory at a time.
+ */
 export async function* iterateEmployeeDays(
   { db, calendar, nowMs }: PeriodScope,
   employeeIds: string[],
   range: DateRange,
 ) {
-  const rows = iterateAttendanceRows(
+  const rows = await listAttendanceRows(
     db,
     calendar.companyId,
     employeeIds,
     range,
   );
-  for await (const row of rows) {
+  for (const row of rows) {
     const { site_id } = getAssignmentOn(row.employment, range.to);
     yield {
       employeeId: row.employee_id,

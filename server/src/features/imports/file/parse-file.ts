@@ -17,6 +17,6 @@ export async function parseFile({ kind, file, context }: ParseTask) {
   const log = new IssueLog();
   const sheets = await readSheets(Buffer.from(file), context.today, log);
   const { records, ...result } = parseSheets(kind, sheets, context, log);
-  const batches = serializeBatches(records);
+  const batches = serializeBatches(kind, records);
   return { ...result, batches, recordCount: records.length };
 }
