@@ -61,28 +61,35 @@ export function selectUnreadNotificationCount(employeeId: string) {
   );
 }
 
-export function findNotificationPosition(
-  db: Database,
-  employeeId: string,
-  id: string,
-) {
-  return queryOptionalRow<{ position: number }>(
-    db,
-    sql`SELECT position FROM notifications WHERE employee_id = ${employeeId} AND id = ${id}`,
-  );
-}
+/** An employee's lists that are ordered by `position`, and have a flag for what was read. */
+const READABLE_LISTS = {
+  notification: { table: sql`notifications`, flag: sql`read` },
+  plan_change: { table: sql`plan_changes`, flag: sql`seen` },
+};
 
-export function markReadUpTo(
+export type ReadableEntity = keyof typeof READABLE_LISTS;
+
+/** Returns the row `newestId`, or undefined if the employee has none with that id. */
+export function setReadFlagsUpTo(
   db: Database,
+  entity: ReadableEntity,
   employeeId: string,
-  position: number,
+  newestId: string,
 ) {
-  return executeStatement(
+  const { table, flag } = READABLE_LISTS[entity];
+  return queryOptionalRow<{ id: string; employee_id: string }>(
     db,
     sql`
-      UPDATE notifications
-      SET read = true
-      WHERE employee_id = ${employeeId} AND position <= ${position} AND NOT read`,
+      WITH newest AS (
+        SELECT id, employee_id, position FROM ${table}
+        WHERE employee_id = ${employeeId} AND id = ${newestId}
+      ),
+      marked AS (
+        UPDATE ${table}
+        SET ${flag} = true
+        WHERE employee_id = ${employeeId} AND position <= (SELECT position FROM newest) AND NOT ${flag}
+      )
+      SELECT id, employee_id FROM newest`,
   );
 }
 

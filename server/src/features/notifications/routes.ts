@@ -5,16 +5,13 @@ import {
   listNotifications,
   upsertDeviceToken,
 } from './queries';
-import {
-  markNotificationsRead,
-  markSelectedNotificationsRead,
-} from './service';
+import { markReadUpTo, markSelectedNotificationsRead } from './service';
 
 export const notificationRoutes = defineRoutes(notificationEndpoints, {
   listNotifications: ({ context, actor, query }) =>
     listNotifications(context.db, actor.employeeId, query),
   markRead: ({ context, actor, params }) =>
-    markNotificationsRead(context, actor, params.id),
+    markReadUpTo(context, actor, 'notification', params.id),
   markSelectedRead: ({ context, actor, body }) =>
     markSelectedNotificationsRead(context, actor, body.ids),
   registerDeviceToken: ({ context, actor, body }) =>

@@ -2,24 +2,21 @@ import type { EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { requireRecord } from '../../core/errors';
 import { runWrite } from '../../core/writes/run-write';
-import { findNotificationPosition, markIdsRead, markReadUpTo } from './queries';
+import { markIdsRead, setReadFlagsUpTo, type ReadableEntity } from './queries';
 
-export function markNotificationsRead(
+/** Marks `newestId` and everything older, so that what arrived meanwhile stays unread. */
+export function markReadUpTo(
   context: Context,
   actor: EmployeeActor,
+  entity: ReadableEntity,
   newestId: string,
 ): Promise<void> {
-  const { employeeId } = actor;
   return runWrite(context, actor, async write => {
     const newest = requireRecord(
-      await findNotificationPosition(write.db, employeeId, newestId),
-      'notification',
+      await setReadFlagsUpTo(write.db, entity, actor.employeeId, newestId),
+      entity.replace('_', ' '),
     );
-    await markReadUpTo(write.db, employeeId, newest.position);
-    write.publishChange('notification', {
-      id: newestId,
-      employee_id: employeeId,
-    });
+    write.publishChange(entity, newest);
   });
 }
 

@@ -12,7 +12,6 @@ import {
 } from '../../core/db/json';
 import {
   executeStatement,
-  queryOptionalRow,
   queryRows,
   type Database,
 } from '../../core/db/query';
@@ -86,31 +85,6 @@ export function selectReplacedPlans({
     WHERE employee_id = employees.id
       AND changed_at > ${from} - ${MAX_UNTOLD_DAYS}::integer
       AND plan.is_site_rostered AND plan.date BETWEEN ${from} AND ${to}`);
-}
-
-export function findChangePosition(
-  db: Database,
-  employeeId: string,
-  id: string,
-) {
-  return queryOptionalRow<{ position: number }>(
-    db,
-    sql`SELECT position FROM plan_changes WHERE employee_id = ${employeeId} AND id = ${id}`,
-  );
-}
-
-export function markSeenUpTo(
-  db: Database,
-  employeeId: string,
-  position: number,
-) {
-  return executeStatement(
-    db,
-    sql`
-      UPDATE plan_changes
-      SET seen = true
-      WHERE employee_id = ${employeeId} AND position <= ${position} AND NOT seen`,
-  );
 }
 
 export async function listEmployeeIds(

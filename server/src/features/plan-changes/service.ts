@@ -4,13 +4,8 @@ import { settlePlan } from '@muster/domain/schedule/unpublished';
 import type { EmployeeActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { requireRecord } from '../../core/errors';
-import { runWrite } from '../../core/writes/run-write';
 import { getSchedulesOnDates } from '../plans/queries';
-import {
-  findChangePosition,
-  listUnseenChangeRows,
-  markSeenUpTo,
-} from './queries';
+import { listUnseenChangeRows } from './queries';
 
 export async function getUnseenChanges(
   { db, clock }: Context,
@@ -40,20 +35,4 @@ export async function getUnseenChanges(
       : [];
   });
   return { items, newest_change_id: newest.id };
-}
-
-export function markChangesSeen(
-  context: Context,
-  actor: EmployeeActor,
-  id: string,
-): Promise<void> {
-  const { employeeId } = actor;
-  return runWrite(context, actor, async write => {
-    const { position } = requireRecord(
-      await findChangePosition(write.db, employeeId, id),
-      'plan change',
-    );
-    await markSeenUpTo(write.db, employeeId, position);
-    write.publishChange('plan_change', { id, employee_id: employeeId });
-  });
 }

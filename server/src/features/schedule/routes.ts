@@ -1,6 +1,7 @@
 import { scheduleEndpoints } from '@muster/domain/schedule/endpoints';
 import { defineRoutes } from '../../core/http/route';
-import { getUnseenChanges, markChangesSeen } from '../plan-changes/service';
+import { markReadUpTo } from '../notifications/service';
+import { getUnseenChanges } from '../plan-changes/service';
 import { listHolidaysOfYear } from './holiday-service';
 import { listRoster } from './roster-service';
 
@@ -8,7 +9,7 @@ export const scheduleRoutes = defineRoutes(scheduleEndpoints, {
   listRoster: ({ context, actor, query }) => listRoster(context, actor, query),
   getUnseenChanges: ({ context, actor }) => getUnseenChanges(context, actor),
   markChangesSeen: ({ context, actor, params }) =>
-    markChangesSeen(context, actor, params.id),
+    markReadUpTo(context, actor, 'plan_change', params.id),
   listHolidays: ({ context, actor, query }) =>
     listHolidaysOfYear(context, actor, query),
 });
