@@ -4,6 +4,7 @@ import { DAY_MS } from '@muster/domain/time/calendar';
 import { BATCH_SIZE } from '../src/features/cleanup/queries';
 import { runCleanup } from '../src/features/cleanup/service';
 import type { Context } from '../src/core/context';
+import { runLongWrite } from '../src/core/writes/run-write';
 import { startServer } from '../src/server';
 import { submitTestClaim } from './support/money-requests';
 import { buildIn, fetchDay, sendPunchBatch } from './support/punches';
@@ -168,6 +169,37 @@ describe('retention', () => {
     const context = createLaterContext(31, 30);
     await Promise.all([runCleanup(context), runCleanup(context)]);
     assert.equal(await countRows('location_points'), 0);
+  });
+});
+
+describe("a new employee's changed dates", () => {
+  let newCompany: TestCompany;
+  beforeEach(async () => {
+    newCompany = await server.createCompany();
+    employee = await newCompany.addEmployee();
+  });
+
+  test('are deleted while no pay period is closed', async () => {
+    await runCleanup(server.context);
+    assert.equal(await countRows('changed_dates'), 0);
+  });
+
+  test('are kept once a pay period is closed', async () => {
+    await requireSuccess(
+      newCompany.admin.post('/admin/pay-periods/2026-12/close'),
+    );
+    employee = await newCompany.addEmployee();
+    await runCleanup(server.context);
+    assert.notEqual(await countRows('changed_dates'), 0);
+  });
+
+  test('are kept while a first closing holds the lock', async () => {
+    const { context } = server;
+    const settings = { ...context.settings, DATABASE_TIMEOUT_SECONDS: 0.1 };
+    await runLongWrite(context, newCompany.adminActor, () =>
+      runCleanup({ ...context, settings }),
+    );
+    assert.notEqual(await countRows('changed_dates'), 0);
   });
 });
 

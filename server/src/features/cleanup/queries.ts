@@ -51,6 +51,26 @@ export function deleteOldPoints(db: Database, cutoff: Date) {
   return deleteBatch(db, 'location_points', 'id', condition);
 }
 
+function filterUnusedChangedDates(companyId: string | Sql): Sql {
+  return sql`
+    company_id = ${companyId}
+    AND NOT EXISTS (SELECT FROM pay_periods WHERE company_id = ${companyId})`;
+}
+
+export function listCompaniesWithUnusedDates(db: Database) {
+  return queryRows<{ id: string }>(
+    db,
+    sql`
+      SELECT id FROM companies
+      WHERE EXISTS (SELECT FROM changed_dates WHERE ${filterUnusedChangedDates(sql`companies.id`)})`,
+  );
+}
+
+export function deleteUnusedChangedDates(db: Database, companyId: string) {
+  const condition = filterUnusedChangedDates(companyId);
+  return deleteBatch(db, 'changed_dates', 'id', condition);
+}
+
 /** Takes the start of the feed, and records the last cursor that it invalidates. */
 export async function deleteOldChanges(db: Database, cutoff: Date) {
   const rows = await queryRows(

@@ -5,6 +5,10 @@ import type { Context } from '../../core/context';
 import { iteratePages } from '../../core/db/iterate-pages';
 import type { Database } from '../../core/db/query';
 import { runTransaction } from '../../core/db/transaction';
+import { lockCompanyRecords } from '../../core/writes/locks';
+import { runWrite } from '../../core/writes/run-write';
+import { getCompany } from '../company/queries';
+import { buildOperatorActor } from '../company/service';
 import { deleteMediaRows } from '../media/queries';
 import {
   BATCH_SIZE,
@@ -12,7 +16,9 @@ import {
   deleteIdleSessions,
   deleteOldChanges,
   deleteOldPoints,
+  deleteUnusedChangedDates,
   detachOldSelfies,
+  listCompaniesWithUnusedDates,
   listOldDocuments,
   listUncheckedSelfies,
   lockUnattachedMedia,
@@ -64,6 +70,23 @@ async function* deleteUnattachedUploads(
   }
 }
 
+/**
+ * A company without a closed period has nothing to adjust. The lock excludes a
+ * first closing that is under way, which needs the rows that arrive meanwhile.
+ */
+async function* pruneChangedDates(context: Context): CleanupJob {
+  for (const { id } of await listCompaniesWithUnusedDates(context.db)) {
+    const company = await getCompany(context.db, id);
+    const actor = buildOperatorActor(context, 'cleanup', company);
+    yield* repeatWhileFull(() =>
+      runWrite(context, actor, async write => {
+        await lockCompanyRecords(write, 'shared');
+        return deleteUnusedChangedDates(write.db, id);
+      }),
+    );
+  }
+}
+
 function listJobs(context: Context): Record<string, CleanupJob> {
   const { db: pool, clock, settings } = context;
   const getCutoff = (ageMs: number) => new Date(clock.now() - ageMs);
@@ -87,6 +110,7 @@ function listJobs(context: Context): Record<string, CleanupJob> {
     unattached_selfies: deleteUnattachedUploads(context, query =>
       listUncheckedSelfies(pool, uploadCutoff, query),
     ),
+    unused_changed_dates: pruneChangedDates(context),
   };
   if (settings.RETENTION_DAYS !== undefined) {
     const cutoff = getCutoff(settings.RETENTION_DAYS * DAY_MS);
