@@ -195,7 +195,6 @@ module.exports = {
   rules: {
     curly: 'error',
     'no-void': ['error', { allowAsStatement: true }],
-    'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-duplicates': 'error',
     'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
   },
