@@ -11,6 +11,7 @@ await build({
   absWorkingDir: serverDirectory,
   entryPoints: {
     main: 'src/main.ts',
+    'job-worker': 'src/job-worker.ts',
     'photo-worker': 'src/features/media/photo-process.ts',
     'payslip-worker': 'src/features/payslips/pdf/render-payslip.ts',
     'import-worker': 'src/features/imports/file/parse-file.ts',

@@ -1,21 +1,24 @@
 import { once } from 'node:events';
 import { setFlagsFromString } from 'node:v8';
 import { closeContext, createContext } from './core/context';
-import { loadXlsxLibrary } from './features/exports/encode-xlsx';
+import { createLogOutput, createLogger } from './core/logger';
 import { prepareMediaDirectory } from './features/media/prepare-directory';
+import { startJobThread } from './job-thread';
 import { prepareDatabase } from './prepare-database';
 import { startServer } from './server';
 import { SettingsError, readSettings } from './core/settings';
 
 async function serveUntilSignal(): Promise<void> {
   const settings = readSettings(process.env);
-  const context = createContext(settings);
+  const logOutput = createLogOutput();
+  const context = createContext(settings, {
+    logger: createLogger(settings.LOG_LEVEL, logOutput),
+  });
+  const jobServer = await startJobThread(context, logOutput);
   try {
     await prepareDatabase(context);
     await prepareMediaDirectory(context);
-    // Loading it at the first export would block punches.
-    await loadXlsxLibrary();
-    const server = await startServer(context);
+    const server = await startServer(context, jobServer);
     context.logger.info(
       { host: settings.HOST, port: server.port },
       'listening',
@@ -24,6 +27,7 @@ async function serveUntilSignal(): Promise<void> {
     context.logger.info('stopping');
     await server.stop();
   } finally {
+    await jobServer.stop();
     await closeContext(context);
   }
 }

@@ -6,6 +6,7 @@ import { startAnnouncementSchedule } from './features/announcements/schedule';
 import { startCleanup } from './features/cleanup/schedule';
 import type { Context } from './core/context';
 import { createApp } from './core/http/app';
+import { JOB_SERVER_HOST } from './core/http/forward-jobs';
 import { createHttpServer } from './core/http/http-server';
 import { routeTable } from './route-table';
 import { SettingsError } from './core/settings';
@@ -27,7 +28,8 @@ export interface RunningServer {
 async function drainHttpServer(
   context: Context,
   httpServer: Server,
-  timeoutMs: number,
+  timeoutMs = SHUTDOWN_TIMEOUT_MS,
+  jobServer?: RunningServer,
 ): Promise<void> {
   // `close` ends only the connections that are idle at the moment of the call.
   const sweepTimer = setInterval(
@@ -40,6 +42,7 @@ async function drainHttpServer(
 
   if (!(await closesWithin(timeoutMs))) {
     context.abortWork();
+    await jobServer?.stop(0);
     await context.queues.imports.waitForTasks();
     await context.queues.longWrites.waitForTasks();
     await closesWithin(FINAL_ANSWER_TIMEOUT_MS);
@@ -49,9 +52,34 @@ async function drainHttpServer(
   clearInterval(sweepTimer);
 }
 
-/** Listens on the settings' HOST and PORT. The caller has run `prepareDatabase`. */
-export async function startServer(context: Context): Promise<RunningServer> {
+function getPort(httpServer: Server): number {
+  return (httpServer.address() as AddressInfo).port;
+}
+
+/** Answers what another server of this process forwards to it. */
+export async function startJobServer(context: Context): Promise<RunningServer> {
   const httpServer = createHttpServer(createApp(context, routeTable));
+  await once(
+    httpServer.listen(0, JOB_SERVER_HOST, LISTEN_BACKLOG),
+    'listening',
+  );
+  return {
+    port: getPort(httpServer),
+    stop: timeoutMs => drainHttpServer(context, httpServer, timeoutMs),
+  };
+}
+
+/**
+ * Listens on the settings' HOST and PORT, and forwards jobs to `jobServer`, if
+ * there is one. The caller has run `prepareDatabase`.
+ */
+export async function startServer(
+  context: Context,
+  jobServer?: RunningServer,
+): Promise<RunningServer> {
+  const httpServer = createHttpServer(
+    createApp(context, routeTable, jobServer?.port),
+  );
   const stopStreamServer = await startStreamServer(context, httpServer);
 
   const { HOST, PORT } = context.settings;
@@ -65,12 +93,12 @@ export async function startServer(context: Context): Promise<RunningServer> {
   const stopAnnouncementSchedule = startAnnouncementSchedule(context);
 
   return {
-    port: (httpServer.address() as AddressInfo).port,
-    async stop(timeoutMs = SHUTDOWN_TIMEOUT_MS) {
+    port: getPort(httpServer),
+    async stop(timeoutMs) {
       stopCleanup();
       stopAnnouncementSchedule();
       await Promise.all([
-        drainHttpServer(context, httpServer, timeoutMs),
+        drainHttpServer(context, httpServer, timeoutMs, jobServer),
         stopStreamServer(),
       ]);
     },

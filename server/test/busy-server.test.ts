@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { buffer as readBuffer } from 'node:stream/consumers';
 import { after, describe, it, type TestContext } from 'node:test';
-import pg from 'pg';
 import { closeContext, createContext } from '../src/core/context';
 import { MAX_WAITING_STATEMENTS } from '../src/core/http/admission';
 import { lockCompanyRecords } from '../src/core/writes/locks';
 import { runWrite } from '../src/core/writes/run-write';
 import { createExport } from '../src/features/exports/service';
-import { startServer } from '../src/server';
+import { startJobServer, startServer } from '../src/server';
 import { assertError } from './support/assert-error';
+import { lockTable } from './support/database-faults';
 import { buildIn, sendPunchBatch } from './support/punches';
 import { createTestClient, requireSuccess } from './support/test-client';
 import { createLeaveFixture, type LeaveFixture } from './support/test-leave';
@@ -21,31 +21,11 @@ const server = await startTestServer();
 const { context } = server;
 after(() => server.stop());
 
-/** Stalls every statement that needs `table`, as a slow job would be, until it is unlocked. */
-async function lockTable(t: TestContext, table: string, mode: string) {
-  const client = new pg.Client(server.environment.DATABASE_URL);
-  await client.connect();
-  t.after(() => client.end());
-  await client.query(`BEGIN; LOCK ${table} IN ${mode} MODE`);
-  return {
-    waitForWaiter: (lockType: 'relation' | 'advisory') =>
-      waitUntil(async () => {
-        const { rowCount } = await client.query(
-          `SELECT FROM pg_locks JOIN pg_database ON database = oid
-          WHERE NOT granted AND locktype = $1 AND datname = current_database()`,
-          [lockType],
-        );
-        return rowCount;
-      }),
-    unlockTable: () => client.query('COMMIT'),
-  };
-}
-
 async function startStalledImport(
   t: TestContext,
   { admin, employee }: Pick<LeaveFixture, 'admin' | 'employee'>,
 ) {
-  const lock = await lockTable(t, 'shifts', 'SHARE');
+  const lock = await lockTable(t, server.environment, 'shifts', 'SHARE');
   const roster = `Email,Date,Shift\n${employee.email},2027-03-31,10:00-18:00`;
   const importResponse = admin.upload('/admin/imports/roster', roster);
   await lock.waitForWaiter('relation');
@@ -108,7 +88,11 @@ describe('during a roster import', () => {
     const { admin, company, employee } = await createLeaveFixture(server);
     const { settings, clock, logger } = context;
     const peerContext = createContext(settings, { clock, logger });
-    const peer = await startServer(peerContext);
+    const jobContext = createContext(settings, { clock, logger });
+    const peer = await startServer(
+      peerContext,
+      await startJobServer(jobContext),
+    );
     const stalled = await startStalledImport(t, {
       employee,
       admin: createTestClient(
@@ -117,8 +101,10 @@ describe('during a roster import', () => {
       ),
     });
 
-    const stopping = peer.stop(0).then(() => closeContext(peerContext));
-    await waitUntil(() => peerContext.stopSignal.aborted);
+    const stopping = peer
+      .stop(0)
+      .then(() => Promise.all([peerContext, jobContext].map(closeContext)));
+    await waitUntil(() => jobContext.stopSignal.aborted);
     await stalled.unlockTable();
 
     assertError(await stalled.importResponse, 503, 'service_unavailable');
@@ -134,7 +120,12 @@ describe('exports', () => {
   it('see no holiday that is added while they run', async t => {
     const { admin, addHoliday } = await createLeaveFixture(server);
     const expectedFile = String(await requireSuccess(admin.get(ROLL_PATH)));
-    const lock = await lockTable(t, 'regularizations', 'ACCESS EXCLUSIVE');
+    const lock = await lockTable(
+      t,
+      server.environment,
+      'regularizations',
+      'ACCESS EXCLUSIVE',
+    );
     const download = requireSuccess(admin.get(ROLL_PATH));
     await lock.waitForWaiter('relation');
 
@@ -151,7 +142,12 @@ describe('exports', () => {
   it("are refused at once past 8 of a company, and hold up no other company's", async t => {
     const { admin } = await createLeaveFixture(server);
     const other = await server.createCompany();
-    const lock = await lockTable(t, 'regularizations', 'ACCESS EXCLUSIVE');
+    const lock = await lockTable(
+      t,
+      server.environment,
+      'regularizations',
+      'ACCESS EXCLUSIVE',
+    );
     const downloads = Array.from({ length: 9 }, () => admin.get(ROLL_PATH));
 
     assertError(await Promise.race(downloads), 503, 'service_unavailable');
@@ -178,7 +174,7 @@ describe('exports', () => {
 
 describe('with every general connection taken and a full queue', () => {
   async function fillPool(t: TestContext): Promise<void> {
-    await lockTable(t, 'tickets', 'ACCESS EXCLUSIVE');
+    await lockTable(t, server.environment, 'tickets', 'ACCESS EXCLUSIVE');
     const statementCount =
       MAX_WAITING_STATEMENTS + context.settings.DATABASE_POOL_SIZE;
     const statements = Array.from({ length: statementCount }, () =>

@@ -5,11 +5,13 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, describe, it } from 'node:test';
+import { REQUEST_ID_HEADER } from '@muster/domain/api/headers';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/database';
 import { startMailCatcher } from '../../dev/mail/mail-catcher';
 import { closeContext, createContext } from '../src/core/context';
 import { SERVER_DIRECTORY } from '../src/paths';
 import { readSettings } from '../src/core/settings';
+import { lockTable } from './support/database-faults';
 import { publishTestPayslip, readPdfPages } from './support/payslips';
 import { createImage } from './support/sample-files';
 import { createTestClient, requireSuccess } from './support/test-client';
@@ -132,6 +134,41 @@ describe('two processes of the release build', () => {
       active: false,
     });
     assert.equal(await waitUntil(() => stream.closeCode), 4401);
+  });
+});
+
+describe('the job thread', () => {
+  it('shares no connection with phones', async t => {
+    const employee = await company.addEmployee();
+    const lock = await lockTable(t, settings, 'audit_entries', 'ACCESS EXCLUSIVE');
+    const adminRead = requireSuccess(company.admin.get('/admin/audit'));
+    await lock.waitForWaiter('relation');
+
+    assert.equal((await employee.get('/home')).status, 200);
+
+    await lock.unlockTable();
+    await adminRead;
+  });
+
+  it("logs a request once, in the server's log", async () => {
+    const { headers } = await company.admin.get('/admin/company');
+    const requestId = String(headers.get(REQUEST_ID_HEADER));
+    await waitUntil(() => first.output.stdout.includes(requestId));
+    const routes = first.output.stdout
+      .split('\n')
+      .filter(line => line.includes(requestId))
+      .map(line => JSON.parse(line).route);
+    assert.deepEqual(routes, ['/admin/company']);
+  });
+
+  it('imports a file with its bundled parser', async () => {
+    const report = await requireSuccess(
+      company.admin.upload(
+        '/admin/imports/holidays',
+        'Date,Name\n2027-01-26,Republic Day',
+      ),
+    );
+    assert.equal(report.created, 1);
   });
 });
 

@@ -104,5 +104,6 @@ export async function closeContext(context: Context): Promise<void> {
   context.abortWork();
   await context.backgroundTasks.waitForTasks();
   context.mailer.close();
-  await Promise.all([context.db.end(), context.punchDb.end()]);
+  const pools = new Set([context.db, context.punchDb]);
+  await Promise.all([...pools].map(pool => pool.end()));
 }

@@ -8,9 +8,13 @@ function serializeError(error: NodeJS.ErrnoException) {
   return { name: error.name, code: error.code, stack: error.stack };
 }
 
+export function createLogOutput(): DestinationStream {
+  return pino.destination(BUFFERED_OUTPUT);
+}
+
 export function createLogger(
   level: string,
-  destination: DestinationStream = pino.destination(BUFFERED_OUTPUT),
+  destination = createLogOutput(),
 ): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }

@@ -1,7 +1,10 @@
+import type { TestContext } from 'node:test';
+import pg from 'pg';
 import {
   getDatabaseName,
   queryMaintenanceDatabase,
 } from '../../../dev/database';
+import { waitUntil } from './wait-until';
 
 /** Runs `statements` on a temporary database while it has no connection. */
 async function alterWhileDisconnected(
@@ -42,4 +45,29 @@ export function setReadOnly(databaseUrl: string, isReadOnly: boolean) {
     databaseUrl,
     `ALTER DATABASE ${getDatabaseName(databaseUrl)} SET default_transaction_read_only = ${isReadOnly}`,
   );
+}
+
+/** Stalls every statement that needs `table`, as a slow job would be, until it is unlocked. */
+export async function lockTable(
+  t: TestContext,
+  { DATABASE_URL }: { DATABASE_URL: string },
+  table: string,
+  mode: string,
+) {
+  const client = new pg.Client(DATABASE_URL);
+  await client.connect();
+  t.after(() => client.end());
+  await client.query(`BEGIN; LOCK ${table} IN ${mode} MODE`);
+  return {
+    waitForWaiter: (lockType: 'relation' | 'advisory') =>
+      waitUntil(async () => {
+        const { rowCount } = await client.query(
+          `SELECT FROM pg_locks JOIN pg_database ON database = oid
+          WHERE NOT granted AND locktype = $1 AND datname = current_database()`,
+          [lockType],
+        );
+        return rowCount;
+      }),
+    unlockTable: () => client.query('COMMIT'),
+  };
 }

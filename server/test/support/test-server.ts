@@ -4,7 +4,7 @@ import { closeContext, createContext } from '../../src/core/context';
 import { createLogger } from '../../src/core/logger';
 import type { PushSender } from '../../src/core/push/push-sender';
 import { prepareDatabase } from '../../src/prepare-database';
-import { startServer } from '../../src/server';
+import { startJobServer, startServer } from '../../src/server';
 import { readSettings } from '../../src/core/settings';
 import { createTestClient, requireSuccess } from './test-client';
 import { createTestCompany } from './test-company';
@@ -57,7 +57,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
     pushSender: options.pushSender,
   });
   await prepareDatabase(context);
-  const server = await startServer(context);
+  // In this thread, so that jobs share the test's clock.
+  const jobServer = await startJobServer(context);
+  const server = await startServer(context, jobServer);
   const url = `http://127.0.0.1:${server.port}`;
   const anonymous = createTestClient(url);
 
@@ -82,6 +84,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
 
     async stop() {
       await server.stop();
+      await jobServer.stop();
       await closeContext(context);
       await removeEnvironment();
     },

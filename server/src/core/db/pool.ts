@@ -70,12 +70,13 @@ export function createPool(
   return pool;
 }
 
-/** Divides DATABASE_POOL_SIZE between the punch path and all other work. */
+/** Divides DATABASE_POOL_SIZE between the punch path, the job thread and all other work. */
 export function getPoolSizes({ DATABASE_POOL_SIZE }: Settings) {
-  const punch = Math.max(1, Math.floor(DATABASE_POOL_SIZE / 3));
+  const third = Math.max(1, Math.floor(DATABASE_POOL_SIZE / 3));
   return {
     // These stay open, because a new connection first has to plan its statements.
-    punch: { min: punch, max: punch },
-    general: { max: DATABASE_POOL_SIZE - punch },
+    punch: { min: third, max: third },
+    jobs: { max: third },
+    general: { max: Math.max(1, DATABASE_POOL_SIZE - 2 * third) },
   };
 }

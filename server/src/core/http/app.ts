@@ -10,6 +10,7 @@ import type { Context } from '../context';
 import { createNotFoundError } from '../errors';
 import { getRouteContext } from './admission';
 import { createErrorHandler } from './error-handler';
+import { createJobForwarder } from './forward-jobs';
 import { createRequestLog } from './request-log';
 import type { Route } from './route';
 import { createRouteHandler } from './route-handler';
@@ -24,12 +25,20 @@ const EXPRESS_METHODS = {
 
 const PREFLIGHT_MAX_AGE_SECONDS = 3600;
 
-export function createApp(context: Context, routes: Route[]): Express {
+/** Without `jobPort`, the app runs its jobs itself. */
+export function createApp(
+  context: Context,
+  routes: Route[],
+  jobPort?: number,
+): Express {
   const { settings, logger, clock } = context;
   const app = express();
   app.disable('etag');
   app.disable('x-powered-by');
 
+  if (jobPort) {
+    app.use(createJobForwarder(jobPort));
+  }
   app.use(createRequestLog(logger));
   app.use(helmet());
   if (settings.ALLOWED_ORIGINS.length > 0) {

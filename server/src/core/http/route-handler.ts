@@ -1,14 +1,11 @@
-import { pipeline } from 'node:stream/promises';
 import { getSuccessStatus } from '@muster/domain/api/endpoint';
 import type { Request, RequestHandler, Response } from 'express';
 import type { Context } from '../context';
 import { assertCapacity } from './admission';
 import { createInputReader } from './read-input';
 import type { FileResponse, Route } from './route';
+import { sendContent } from './send-content';
 import { runWithUploadSpace } from './uploaded-file';
-
-/** A reader that takes no byte for this long is disconnected. */
-const DOWNLOAD_IDLE_TIMEOUT_MS = 30_000;
 
 function getBearerToken(request: Request): string {
   return (
@@ -16,14 +13,7 @@ function getBearerToken(request: Request): string {
   );
 }
 
-/** The request log has the aborted request, and the server has not failed. */
-function ignoreDisconnection(error: NodeJS.ErrnoException): void {
-  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
-    throw error;
-  }
-}
-
-async function sendFile(
+function sendFile(
   response: Response,
   { mime, content, fileName }: FileResponse,
 ): Promise<void> {
@@ -31,17 +21,7 @@ async function sendFile(
     response.attachment(fileName);
   }
   response.type(mime);
-  response.setTimeout(DOWNLOAD_IDLE_TIMEOUT_MS, () => {
-    // With nothing unsent, it is the content that is slow, and not the reader.
-    if (response.socket?.writableLength) {
-      response.destroy();
-    }
-  });
-  if (Buffer.isBuffer(content)) {
-    response.send(content);
-  } else {
-    await pipeline(content, response).catch(ignoreDisconnection);
-  }
+  return sendContent(response, content);
 }
 
 export function createRouteHandler(

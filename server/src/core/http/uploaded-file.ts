@@ -1,29 +1,34 @@
-import { createWriteStream } from 'node:fs';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
-import { setTimeout as delay } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
-import multer, { type StorageEngine } from 'multer';
-import pLimit from 'p-limit';
+import multer from 'multer';
 import { createStorageError } from '../errors';
 
 const MAX_MEMORY_BYTES_PER_UPLOAD = 512 * 1024;
 const MAX_MEMORY_BYTES = 16 * 1024 * 1024;
-/** A chunk has up to 64 KB, so that is about 50 MB a second. */
-const CHUNK_INTERVAL_MS = 1;
 
 /** In memory, or in a temporary file that lasts until the request is answered. */
 export type UploadedFile = Buffer | { path: string; length: number };
 
 /** For all the uploads that this process is receiving or handling. */
 let reservedMemoryBytes = 0;
-const runInTurn = pLimit(1);
 
 export async function readUploadedFile(file: UploadedFile): Promise<Buffer> {
   return Buffer.isBuffer(file) ? file : readFile(file.path);
+}
+
+function getMaxByteCount({ headers }: Request): number {
+  return Number(headers['content-length'] ?? Infinity);
+}
+
+/** A selfie from the app is never large. */
+export function isLargeUpload(request: Request): boolean {
+  return (
+    getMaxByteCount(request) > MAX_MEMORY_BYTES_PER_UPLOAD &&
+    Boolean(request.is('multipart'))
+  );
 }
 
 /**
@@ -35,7 +40,7 @@ export async function runWithUploadSpace<Result>(
   request: Request,
   work: (directory?: string) => Promise<Result>,
 ): Promise<Result> {
-  const byteCount = Number(request.headers['content-length'] ?? Infinity);
+  const byteCount = getMaxByteCount(request);
   const availableBytes = Math.min(
     MAX_MEMORY_BYTES_PER_UPLOAD,
     MAX_MEMORY_BYTES - reservedMemoryBytes,
@@ -56,29 +61,6 @@ export async function runWithUploadSpace<Result>(
   );
 }
 
-/** On a fast network, uploads would otherwise fill the event loop and the disk's queue. */
-async function* paceChunks(chunks: AsyncIterable<Buffer>) {
-  for await (const chunk of chunks) {
-    await runInTurn(() => delay(CHUNK_INTERVAL_MS));
-    yield chunk;
-  }
-}
-
-function createPacedStorage(directory: string): StorageEngine {
-  const path = join(directory, 'file');
-  return {
-    _handleFile(_request, { stream }, callback) {
-      const output = createWriteStream(path);
-      pipeline(stream, paceChunks, output).then(
-        () => callback(null, { path, size: output.bytesWritten }),
-        callback,
-      );
-    },
-    // `runWithUploadSpace` removes the directory.
-    _removeFile: (_request, _file, callback) => callback(null),
-  };
-}
-
 /** Sets `request.body` and `request.file`. */
 export function parseMultipartBody(
   request: Request,
@@ -86,7 +68,7 @@ export function parseMultipartBody(
   { maxBytes, directory }: { maxBytes: number; directory?: string },
 ): Promise<void> {
   const parser = multer({
-    storage: directory ? createPacedStorage(directory) : multer.memoryStorage(),
+    dest: directory,
     limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 },
   }).single('file');
   return promisify<Request, Response, void>(parser)(request, response);

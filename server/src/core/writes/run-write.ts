@@ -16,7 +16,6 @@ import type { Actor } from '../auth/actors';
 import type { Context } from '../context';
 import { runTransaction, type TransactionOptions } from '../db/transaction';
 import { pushNotifications } from '../push/push';
-import { yieldToRequests } from '../yield-to-requests';
 
 /** What the logs need of a record. */
 interface LoggedRecord {
@@ -158,10 +157,7 @@ export function runLongWrite<Result>(
 ): Promise<Result> {
   async function lockAndWork(write: Write): Promise<Result> {
     await lockCompanyRecords(write, 'exclusive');
-    return work({
-      ...write,
-      flushLogs: () => write.flushLogs().then(() => yieldToRequests(context)),
-    });
+    return work(write);
   }
   return context.queues.longWrites.runTask(actor.companyId, () =>
     attemptWrite(context, actor, lockAndWork, { isDryRun }),

@@ -27,11 +27,6 @@ function fillCell(
   }
 }
 
-/** On demand, because it would slow the start of every command. */
-export function loadXlsxLibrary() {
-  return import('exceljs');
-}
-
 /**
  * exceljs ignores backpressure, so its output is collected and yielded after each
  * batch: a slow reader then holds back the next query instead of filling memory.
@@ -40,7 +35,8 @@ export async function* encodeXlsx(
   { columns, rowBatches }: Sheet,
   sheetName: string,
 ): AsyncGenerator<Buffer> {
-  const { default: ExcelJS } = await loadXlsxLibrary();
+  // On demand, because it would slow the start of every command.
+  const { default: ExcelJS } = await import('exceljs');
   const chunks: Buffer[] = [];
   const stream = new Writable({
     write(chunk: Buffer, _encoding, callback) {

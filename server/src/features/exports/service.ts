@@ -8,7 +8,6 @@ import type { AdminActor } from '../../core/auth/actors';
 import type { Context } from '../../core/context';
 import { runLongRead } from '../../core/db/long-read';
 import type { Database } from '../../core/db/query';
-import { yieldToRequests } from '../../core/yield-to-requests';
 import { createAdvanceSheet, createClaimSheet } from './approval-sheets';
 import { createAttendanceSheet } from './attendance-sheet';
 import { encodeCsv } from './encode-csv';
@@ -56,7 +55,6 @@ async function* generateContent(
       rowCount += rows.length;
       onProgress?.(rowCount);
       yield rows;
-      await yieldToRequests(context);
     }
   }
 

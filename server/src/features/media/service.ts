@@ -1,5 +1,4 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Media, MediaKind } from '@muster/domain/media/schemas';
 import type { Actor, EmployeeActor } from '../../core/auth/actors';
 import { assertApproved, assertNotLeaver } from '../../core/auth/authenticate';
@@ -41,16 +40,6 @@ function selectQueue({ queues }: Context, upload: InspectedUpload) {
     : queues.documents;
 }
 
-/** In slices, because hashing 10 MB at once would delay punches. */
-async function computeDigest(content: Buffer): Promise<Buffer> {
-  const hash = createHash('sha256');
-  for (let offset = 0; offset < content.length; offset += MEGABYTE) {
-    hash.update(content.subarray(offset, offset + MEGABYTE));
-    await yieldToEventLoop();
-  }
-  return hash.digest();
-}
-
 async function saveUpload(
   { db, clock, mediaStore }: Context,
   employeeId: string,
@@ -71,7 +60,10 @@ async function saveUpload(
       ...media,
       kind,
       employeeId,
-      digest: kind === 'receipt' ? await computeDigest(content) : null,
+      digest:
+        kind === 'receipt'
+          ? createHash('sha256').update(content).digest()
+          : null,
       quotaBytes: Math.max(content.length, MIN_QUOTA_BYTES),
       createdAt: new Date(clock.now()),
     },

@@ -1,0 +1,79 @@
+import { once } from 'node:events';
+import { Agent, request as sendRequest, type IncomingMessage } from 'node:http';
+import { Transform } from 'node:stream';
+import type { Request, RequestHandler, Response } from 'express';
+import { sendContent } from './send-content';
+import { isLargeUpload } from './uploaded-file';
+
+export const JOB_SERVER_HOST = '127.0.0.1';
+
+/** Below the job server's own timeout, so that no request meets a closing connection. */
+const IDLE_TIMEOUT_MS = 60_000;
+const MAX_BYTES_PER_MS = 25_000;
+/** These describe the connection to the job server, and not the client's. */
+const CONNECTION_HEADERS = ['connection', 'keep-alive', 'transfer-encoding'];
+
+/** Shared by all the requests that this process forwards. */
+let nextChunkTime = 0;
+
+function isJobRequest(request: Request): boolean {
+  return /^\/admin\//i.test(request.path) || isLargeUpload(request);
+}
+
+/** On a fast network, uploads would otherwise fill the event loop and the disk's queue. */
+function createThrottle(): Transform {
+  return new Transform({
+    transform(chunk: Buffer, _encoding, callback) {
+      const now = performance.now();
+      nextChunkTime =
+        Math.max(nextChunkTime, now) + chunk.length / MAX_BYTES_PER_MS;
+      this.push(chunk);
+      setTimeout(callback, nextChunkTime - now);
+    },
+  });
+}
+
+function relayAnswer(answer: IncomingMessage, response: Response) {
+  response.status(Number(answer.statusCode));
+  for (const [name, value = ''] of Object.entries(answer.headers)) {
+    if (!CONNECTION_HEADERS.includes(name)) {
+      response.setHeader(name, value);
+    }
+  }
+  return sendContent(response, answer);
+}
+
+/**
+ * Passes admin requests and large uploads, unread, to the job server on `port`,
+ * which authenticates, logs and answers them.
+ */
+export function createJobForwarder(port: number): RequestHandler {
+  const agent = new Agent({ keepAlive: true, timeout: IDLE_TIMEOUT_MS });
+
+  return (request, response, next) => {
+    if (!isJobRequest(request)) {
+      return next();
+    }
+    const forwarded = sendRequest({
+      agent,
+      host: JOB_SERVER_HOST,
+      port,
+      method: request.method,
+      path: request.url,
+      headers: { ...request.headers, connection: 'keep-alive' },
+    });
+    // Either side sees the other's failure as it would without the forwarding.
+    const disconnectClient = () => response.destroy();
+    forwarded.on('error', disconnectClient);
+    response.once('close', () => {
+      forwarded.destroy();
+      // A refusal can precede the end of the body, which the client is still sending.
+      request.unpipe().resume();
+    });
+
+    request.pipe(createThrottle()).pipe(forwarded);
+    once(forwarded, 'response')
+      .then(([answer]) => relayAnswer(answer, response))
+      .catch(disconnectClient);
+  };
+}
