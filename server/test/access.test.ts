@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import type { BatchResult } from '@muster/domain/api/batch';
-import type { Endpoint } from '@muster/domain/api/endpoint';
 import { assertError } from './support/assert-error';
 import {
   collectOwnedIds,
@@ -12,6 +11,11 @@ import {
   type StoredRow,
 } from './support/database-snapshot';
 import { createInvalidCallers } from './support/invalid-callers';
+import {
+  isForbiddenToJoiner,
+  isForbiddenToLeaver,
+  isPublicRoute,
+} from './support/route-access';
 import {
   ENDPOINTS,
   createRouteSamples,
@@ -33,16 +37,6 @@ import {
   type TestResponse,
 } from './support/test-client';
 import { startTestServer } from './support/test-server';
-
-// No pattern is derived from the endpoints, so a wrong declaration fails.
-const PUBLIC_PATH =
-  /^\/(health|auth\/(request-link|verify|activate|refresh|sign-out))$/;
-const JOINER_WRITE_PATH =
-  /^\/me\/onboarding$|^\/device-tokens$|^\/sessions\/|\/(read(-all)?|seen)$/;
-const LEAVER_READ_PATH =
-  /^\/(me|home|changes|attendance|regularizations|timesheets|payslips|expense-claims|advances(?!\/eligibility)|media)(\/|$)/;
-const LEAVER_PATH =
-  /^\/(tickets|notifications|sessions|device-tokens|punches\/batch|location-points\/batch)(\/|$)/;
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -120,17 +114,6 @@ function listLeakedValues(
   ].filter(value => !repeatableText.includes(value));
 }
 
-function isForbiddenToJoiner({ method, path }: Endpoint): boolean {
-  return method !== 'GET' && !JOINER_WRITE_PATH.test(path);
-}
-
-function isForbiddenToLeaver({ method, path }: Endpoint): boolean {
-  return (
-    !LEAVER_PATH.test(path) &&
-    !(method === 'GET' && LEAVER_READ_PATH.test(path))
-  );
-}
-
 async function assertHidden(
   client: TestClient,
   request: SampleRequest,
@@ -197,7 +180,7 @@ for (const endpoint of ENDPOINTS) {
       );
     });
 
-    if (PUBLIC_PATH.test(endpoint.path)) {
+    if (isPublicRoute(endpoint)) {
       return;
     }
 
@@ -205,7 +188,9 @@ for (const endpoint of ENDPOINTS) {
       const request = await samples.buildRequest(endpoint);
       const callers = {
         ...invalidCallers,
-        'the wrong kind of key': isAdminRoute(endpoint) ? owner : company.admin,
+        ...(isAdminRoute(endpoint)
+          ? { "an employee's token": owner, "a leaver's token": leaver }
+          : { 'an admin key': company.admin }),
       };
       for (const [name, client] of Object.entries(callers)) {
         const { status } = await sendRequestAs(client, request);

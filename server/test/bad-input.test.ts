@@ -11,11 +11,13 @@ import {
   generateMutations,
   generateSocketMessages,
 } from './support/mutations/mutations';
+import { isForbiddenToLeaver } from './support/route-access';
 import {
   ENDPOINTS,
   createRouteSamples,
   getRouteName,
 } from './support/samples/route-samples';
+import { sendRequestAs } from './support/samples/sample-request';
 import { createSampleScenario } from './support/samples/sample-scenario';
 import { startTestServer } from './support/test-server';
 
@@ -25,6 +27,10 @@ after(() => server.stop());
 const scenario = await createSampleScenario(server);
 const samples = createRouteSamples(scenario);
 await samples.sendEveryWrite();
+const leaver = await scenario.company.addEmployee({
+  is_field: true,
+  left_on: '2027-02-05',
+});
 const database = await createDatabaseReader(server.context.db);
 
 function takesInput({ params, query, body, upload }: Endpoint): boolean {
@@ -32,7 +38,10 @@ function takesInput({ params, query, body, upload }: Endpoint): boolean {
 }
 
 /** The test client throws for a 500, and for a response that breaks its schema. */
-async function listMutationFailures(endpoint: Endpoint): Promise<string[]> {
+async function listMutationFailures(
+  endpoint: Endpoint,
+  sendRequest = samples.sendAsOwner,
+): Promise<string[]> {
   const isWrite = endpoint.method !== 'GET';
   const failures: string[] = [];
   let request = await samples.buildRequest(endpoint);
@@ -40,7 +49,7 @@ async function listMutationFailures(endpoint: Endpoint): Promise<string[]> {
 
   for (const mutation of generateMutations(request)) {
     try {
-      const { status, body } = await samples.sendAsOwner(
+      const { status, body } = await sendRequest(
         applyMutation(request, mutation),
       );
       assert.ok(status < 500 && status !== 429, `Answered ${status}.`);
@@ -73,6 +82,24 @@ describe('mutated requests cause no 500 and no partial write', () => {
       await samples.sendSample(getRouteName(endpoint));
     });
   }
+});
+
+describe("a leaver's mutated requests cause no 500 and no partial write", () => {
+  const openEndpoints = ENDPOINTS.filter(
+    endpoint => takesInput(endpoint) && !isForbiddenToLeaver(endpoint),
+  );
+  for (const endpoint of openEndpoints) {
+    it(getRouteName(endpoint), async () => {
+      const failures = await listMutationFailures(endpoint, request =>
+        sendRequestAs(leaver, request),
+      );
+      assert.deepEqual(failures, []);
+    });
+  }
+
+  it('the leaver is still signed in', async () => {
+    assert.equal((await leaver.get('/me')).status, 200);
+  });
 });
 
 describe('after the mutated requests', () => {

@@ -5,12 +5,14 @@ import {
   createRouteSamples,
   getRouteName,
 } from './support/samples/route-samples';
+import { sendRequestAs } from './support/samples/sample-request';
 import {
   OWNER_DETAILS,
   OWNER_POSITION,
   OWNER_SALARY,
   createSampleScenario,
 } from './support/samples/sample-scenario';
+import { requireSuccess } from './support/test-client';
 import { startTestServer } from './support/test-server';
 import { openTestSocket } from './support/test-socket';
 
@@ -19,10 +21,19 @@ after(() => server.stop());
 
 const scenario = await createSampleScenario(server);
 const samples = createRouteSamples(scenario);
+const leaver = await scenario.company.addEmployee({
+  ...OWNER_DETAILS,
+  is_field: true,
+  left_on: '2027-02-05',
+});
 for (const endpoint of ENDPOINTS) {
-  await samples.sendSample(getRouteName(endpoint));
+  const request = await samples.buildRequest(endpoint);
+  await requireSuccess(samples.sendAsOwner(request));
+  await sendRequestAs(leaver, request);
 }
-await openTestSocket(server.url, scenario.owner.getAccessToken());
+for (const employee of [scenario.owner, leaver]) {
+  await openTestSocket(server.url, employee.getAccessToken());
+}
 
 function listLinesMatching(pattern: string): string[] {
   // A process id can have 6 digits, like a sign-in code.
