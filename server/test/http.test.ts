@@ -109,6 +109,16 @@ describe('headers', () => {
     assert.equal(response.headers.get('content-encoding'), 'gzip');
   });
 
+  it('lets a browser run nothing that it answers with', async () => {
+    const { headers } = await server.anonymous.get('/health');
+    assert.deepEqual(
+      ['content-security-policy', 'x-content-type-options'].map(name =>
+        headers.get(name),
+      ),
+      ["default-src 'none';frame-ancestors 'none'", 'nosniff'],
+    );
+  });
+
   it('forbids caching', async () => {
     assert.equal(
       (await company.admin.get('/admin/company')).headers.get('cache-control'),

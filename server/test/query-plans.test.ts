@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import sql from 'sql-template-tag';
 import { listEmployeeActors } from '../src/core/auth/queries';
+import { getAttendanceRow } from '../src/features/attendance/queries';
 import { insertSession } from '../src/features/auth/session-queries';
 import {
   executeStatement,
@@ -39,6 +40,20 @@ async function countRowsRead(
   return (await getTotal()).count - totalBefore.count;
 }
 
+async function countIndexBlocksRead(
+  db: Database,
+  tableName: string,
+): Promise<number> {
+  const { count } = await queryRow<{ count: number }>(
+    db,
+    sql`
+      SELECT sum(pg_stat_get_xact_blocks_fetched(indexrelid))::integer AS count
+      FROM pg_index
+      WHERE indrelid = ${tableName}::regclass`,
+  );
+  return count;
+}
+
 describe('a table that has outgrown its statistics', () => {
   it('is not scanned by a statement that was prepared while it was small', () =>
     runTransaction(server.context.db, async db => {
@@ -58,6 +73,29 @@ describe('a table that has outgrown its statistics', () => {
         listEmployeeActors(db, [session.sessionId]),
       );
       assert.ok(rowCount < 10, `The statement read ${rowCount} rows.`);
+    }));
+
+  it("costs a phone's read no more blocks while a first roster is imported", () =>
+    runTransaction(server.context.db, async db => {
+      const scope = { companyId: company.id, employeeId: employee.id };
+      const readWeek = () =>
+        getAttendanceRow(db, scope, { from: '2027-02-08', to: '2027-02-14' });
+      await db.query('ANALYZE shifts');
+      await db.query('SET LOCAL plan_cache_mode = force_generic_plan');
+      await readWeek();
+      await executeStatement(
+        db,
+        sql`
+          INSERT INTO shifts (company_id, employee_id, date, kind)
+          SELECT ${company.id}, ${employee.id}, date '2028-01-01' + day, 'work'
+          FROM generate_series(1, 5000) AS day`,
+      );
+
+      const totalBefore = await countIndexBlocksRead(db, 'shifts');
+      await readWeek();
+      const blockCount =
+        (await countIndexBlocksRead(db, 'shifts')) - totalBefore;
+      assert.ok(blockCount < 20, `The statement read ${blockCount} blocks.`);
     }));
 
   it('is read no further than the first page', () =>

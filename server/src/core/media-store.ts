@@ -5,7 +5,7 @@ import { MAX_MEDIA_BYTES } from '@muster/domain/media/schemas';
 
 /** Every `path` comes from the `media` table, never directly from a request. */
 export interface MediaStore {
-  /** Resolves once the content is flushed to disk. */
+  /** `path` must be new. Resolves once the content is flushed to disk. */
   saveFile(path: string, content: Buffer): Promise<void>;
   openFile(path: string): Promise<Readable>;
   deleteFile(path: string): Promise<void>;
@@ -26,7 +26,8 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
       const filePath = resolvePath(path);
       try {
         await mkdir(dirname(filePath), { recursive: true });
-        await writeFile(filePath, content, { flush: true, mode: 0o640 });
+        // `as` flushes each 512 KB as it is written, which keeps the disk's queue short.
+        await writeFile(filePath, content, { flag: 'as', mode: 0o640 });
         hasLastSaveFailed = false;
       } catch (error) {
         hasLastSaveFailed = true;

@@ -5,7 +5,7 @@ import {
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
-import helmet from 'helmet';
+import helmet, { type HelmetOptions } from 'helmet';
 import type { Context } from '../context';
 import { createNotFoundError } from '../errors';
 import { getRouteContext } from './admission';
@@ -25,6 +25,22 @@ const EXPRESS_METHODS = {
 
 const PREFLIGHT_MAX_AGE_SECONDS = 3600;
 
+/** No response is a web page, and the defaults for pages would add 400 bytes to each. */
+const SECURITY_HEADERS: HelmetOptions = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
 /** Without `jobPort`, the app runs its jobs itself. */
 export function createApp(
   context: Context,
@@ -40,7 +56,7 @@ export function createApp(
     app.use(createJobForwarder(jobPort));
   }
   app.use(createRequestLog(logger));
-  app.use(helmet());
+  app.use(helmet(SECURITY_HEADERS));
   if (settings.ALLOWED_ORIGINS.length > 0) {
     app.use(
       cors({

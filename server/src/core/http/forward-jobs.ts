@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { Agent, request as sendRequest, type IncomingMessage } from 'node:http';
 import { Transform } from 'node:stream';
+import { authEndpoints } from '@muster/domain/auth/endpoints';
 import type { Request, RequestHandler, Response } from 'express';
 import { sendContent } from './send-content';
 import { isLargeUpload } from './uploaded-file';
@@ -9,7 +10,8 @@ export const JOB_SERVER_HOST = '127.0.0.1';
 
 /** Below the job server's own timeout, so that no request meets a closing connection. */
 const IDLE_TIMEOUT_MS = 60_000;
-const MAX_BYTES_PER_MS = 25_000;
+/** 100 Mbit/s. */
+const MAX_BYTES_PER_MS = 12_500;
 /** These describe the connection to the job server, and not the client's. */
 const CONNECTION_HEADERS = ['connection', 'keep-alive', 'transfer-encoding'];
 
@@ -17,7 +19,12 @@ const CONNECTION_HEADERS = ['connection', 'keep-alive', 'transfer-encoding'];
 let nextChunkTime = 0;
 
 function isJobRequest(request: Request): boolean {
-  return /^\/admin\//i.test(request.path) || isLargeUpload(request);
+  const path = request.path.toLowerCase();
+  return (
+    path.startsWith('/admin/') ||
+    path.startsWith(authEndpoints.requestCode.path) ||
+    isLargeUpload(request)
+  );
 }
 
 /** On a fast network, uploads would otherwise fill the event loop and the disk's queue. */
@@ -44,8 +51,8 @@ function relayAnswer(answer: IncomingMessage, response: Response) {
 }
 
 /**
- * Passes admin requests and large uploads, unread, to the job server on `port`,
- * which authenticates, logs and answers them.
+ * Passes admin requests, requests for a sign-in code and large uploads, unread,
+ * to the job server on `port`, which authenticates, logs and answers them.
  */
 export function createJobForwarder(port: number): RequestHandler {
   const agent = new Agent({ keepAlive: true, timeout: IDLE_TIMEOUT_MS });

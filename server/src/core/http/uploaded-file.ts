@@ -1,9 +1,11 @@
+import { createWriteStream } from 'node:fs';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
-import multer from 'multer';
+import multer, { type StorageEngine } from 'multer';
 import { createStorageError } from '../errors';
 
 const MAX_MEMORY_BYTES_PER_UPLOAD = 512 * 1024;
@@ -61,6 +63,22 @@ export async function runWithUploadSpace<Result>(
   );
 }
 
+function createDiskStorage(directory: string): StorageEngine {
+  const path = join(directory, 'file');
+  return {
+    _handleFile(_request, { stream }, callback) {
+      // `as` flushes each chunk. A backlog, flushed at once, would stall commits to the same disk.
+      const output = createWriteStream(path, { flags: 'as' });
+      pipeline(stream, output).then(
+        () => callback(null, { path, size: output.bytesWritten }),
+        callback,
+      );
+    },
+    // `runWithUploadSpace` removes the directory.
+    _removeFile: (_request, _file, callback) => callback(null),
+  };
+}
+
 /** Sets `request.body` and `request.file`. */
 export function parseMultipartBody(
   request: Request,
@@ -68,7 +86,7 @@ export function parseMultipartBody(
   { maxBytes, directory }: { maxBytes: number; directory?: string },
 ): Promise<void> {
   const parser = multer({
-    dest: directory,
+    storage: directory ? createDiskStorage(directory) : multer.memoryStorage(),
     limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 },
   }).single('file');
   return promisify<Request, Response, void>(parser)(request, response);
