@@ -25,6 +25,14 @@ export class FakeClock implements Clock {
     };
   }
 
+  /** Continues the boot of `reading`, as if it had been taken just now. */
+  setReading({ wallMs, uptimeMs, bootId }: ClockReading): void {
+    const trueMs = this.trueClock.now();
+    this.errorMs = wallMs - trueMs;
+    this.bootedAtMs = trueMs - uptimeMs;
+    this.bootCount = Number(bootId);
+  }
+
   /** Call this only while the services are stopped. */
   startNewBoot(): void {
     this.bootCount += 1;
