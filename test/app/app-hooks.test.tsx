@@ -3,7 +3,7 @@ import { toIsoInstant } from '@muster/domain/time/calendar';
 import { QueryClientProvider } from '@tanstack/react-query';
 import {
   act,
-  cleanup,
+  cleanupAsync,
   configure,
   renderHook,
   waitFor,
@@ -42,7 +42,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await stopServices(device);
   await proxy.stop();
 });

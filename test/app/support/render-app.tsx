@@ -1,4 +1,9 @@
-import { act, cleanup, configure, render } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  configure,
+  render,
+} from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { App } from '../../../App';
 import type { Device } from '../../../src/device/device';
@@ -17,7 +22,7 @@ Error.stackTraceLimit = 10;
 performance.now = () => Date.now();
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await Promise.all(runningDevices.splice(0).map(stopServices));
 });
 

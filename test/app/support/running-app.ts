@@ -1,7 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import {
   act,
-  cleanup,
+  cleanupAsync,
   screen,
   userEvent,
   waitFor,
@@ -113,7 +113,7 @@ export async function startApp(
       }));
     },
     async restartApp(): Promise<void> {
-      cleanup();
+      await cleanupAsync();
       await stopServices(device);
       await launchApp();
     },
