@@ -18,14 +18,31 @@ const TRANSFORMED_PACKAGES = [
 const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test'],
+  testEnvironment: '<rootDir>/test/app/support/environment.cjs',
   setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
-  transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
+  // A global is slow to look up in Jest's sandbox; these become local variables.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Error',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'RegExp',
+    'Set',
+    'String',
+    'Symbol',
+  ],
+  transform: {
+    '\\.(js|mjs|ts|tsx)$': '<rootDir>/test/transformers/jest-transformer.cjs',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
   ],
 };
 
 module.exports = {
+  globalSetup: '<rootDir>/test/app/support/global-setup.ts',
   testTimeout: 60_000,
   projects: [
     {

@@ -27,16 +27,20 @@ function describeBundle(platform: 'android' | 'ios') {
     let sourcePaths: string[];
 
     before(async () => {
-      await runReactNative([
-        'bundle',
-        `--platform=${platform}`,
-        '--entry-file=index.js',
-        '--dev=false',
-        // Gradle and Xcode leave minification to hermesc.
-        '--minify=false',
-        `--bundle-output=${bundlePath}`,
-        `--sourcemap-output=${bundlePath}.map`,
-      ]);
+      await runReactNative(
+        [
+          'bundle',
+          `--platform=${platform}`,
+          '--config=test/transformers/metro.config.cjs',
+          '--entry-file=index.js',
+          '--dev=false',
+          // Gradle and Xcode leave minification to hermesc.
+          '--minify=false',
+          `--bundle-output=${bundlePath}`,
+          `--sourcemap-output=${bundlePath}.map`,
+        ],
+        { ...process.env, TRANSFORM_DIRECTORY: outputDirectory },
+      );
       const { sources } = JSON.parse(
         await readFile(`${bundlePath}.map`, 'utf8'),
       );
@@ -87,8 +91,8 @@ function describeBundle(platform: 'android' | 'ios') {
   });
 }
 
-// hermesc uses one core, so the two platforms build concurrently.
-describe('the release bundle', { concurrency: true }, () => {
+// The second platform reuses the modules that the first has transformed.
+describe('the release bundle', () => {
   describeBundle('android');
   describeBundle('ios');
 });

@@ -38,9 +38,13 @@ export async function runCommand(
   return stdout;
 }
 
-export function runReactNative(commandArguments: string[]): Promise<string> {
-  return runCommand(process.execPath, [
-    'node_modules/react-native/cli.js',
-    ...commandArguments,
-  ]);
+export function runReactNative(
+  commandArguments: string[],
+  env = process.env,
+): Promise<string> {
+  return runCommand(
+    process.execPath,
+    ['node_modules/react-native/cli.js', ...commandArguments],
+    env,
+  );
 }

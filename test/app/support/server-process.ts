@@ -1,5 +1,4 @@
-import { fork, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
+import axios from 'axios';
 
 interface AddedEmployee {
   id: string;
@@ -10,15 +9,22 @@ interface AddedEmployee {
   serverTime: number;
 }
 
-/** Runs the real server for a test file, in a child process: Jest cannot load it. */
-export function setUpServer() {
-  let child: ChildProcess;
+/** Calls server-main.ts, which global-setup.ts has started. */
+async function callServerProcess(path: string) {
+  const { data } = await axios.post(path, undefined, {
+    baseURL: process.env.SERVER_CONTROL_URL,
+    // An idle connection could time out just as the next call uses it.
+    headers: { Connection: 'close' },
+  });
+  return data;
+}
 
-  async function sendCommand(command: string): Promise<AddedEmployee> {
-    child.send(command);
-    const [employee] = await once(child, 'message');
-    return employee;
-  }
+/** Runs the real server for a test file, on its own database. */
+export function setUpServer() {
+  let serverId: string;
+
+  const sendCommand = (command: string): Promise<AddedEmployee> =>
+    callServerProcess(`/servers/${serverId}/${command}`);
 
   const server = {
     url: '',
@@ -30,14 +36,8 @@ export function setUpServer() {
   };
 
   beforeAll(async () => {
-    child = fork(require.resolve('./server-main.ts'), {
-      execArgv: ['--import', 'tsx'],
-    });
-    [server.url] = await once(child, 'message');
+    ({ id: serverId, url: server.url } = await callServerProcess('/servers'));
   });
-  afterAll(async () => {
-    child.disconnect();
-    await once(child, 'exit');
-  });
+  afterAll(() => sendCommand('stopServer'));
   return server;
 }

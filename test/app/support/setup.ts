@@ -3,3 +3,10 @@
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
+
+// A spy that outlived its test would hide later warnings from environment.cjs.
+beforeEach(() =>
+  [console.warn, console.error]
+    .filter(method => jest.isMockFunction(method))
+    .forEach(spy => jest.mocked(spy).mockRestore()),
+);
