@@ -125,6 +125,58 @@ test('an absent day shows its pending leave instead of offering it again', async
   expect(screen.queryByText('Take leave for this day')).toBeNull();
 });
 
+test('a short day offers the leave that its timesheet row names', async () => {
+  const app = await startAfterPeriodEnd({ joined_on: '2027-02-05' });
+  await openScreen('Timesheet', { month: '2027-02' });
+  await uploadPunches(app, buildPunches('05T09:00', '05T12:00'));
+
+  await userEvent.press(await screen.findByText('3h of 8h · half a day'));
+
+  expect(await screen.findByText('Take leave for this day')).toBeOnTheScreen();
+});
+
+describe('an absence in a closed period', () => {
+  let app: RunningApp;
+
+  // The file's tests share one company.
+  afterEach(() =>
+    app.admin.post('/admin/pay-periods/2027-02/reopen', { reason: 'Test' }),
+  );
+
+  async function requestCorrection() {
+    app = await startAfterPeriodEnd({ joined_on: '2027-02-05' });
+    await openScreen('Timesheet', { month: '2027-02' });
+    await app.admin.post('/admin/pay-periods/2027-02/close', {
+      accept_exceptions: true,
+    });
+    await screen.findByText('Closed');
+    const { items } = await app.employee.post('/regularizations/batch', {
+      regularizations: buildPunches('05T09:00', '05T17:00').map(punch => ({
+        date: '2027-02-05',
+        punch_type: punch.type,
+        proposed_time: punch.taken_at,
+        reason: 'Flat battery',
+      })),
+    });
+    return items[0].id;
+  }
+
+  test('shows a correction that was requested after the closing', async () => {
+    await requestCorrection();
+
+    expect(await screen.findByText('Correction pending')).toBeOnTheScreen();
+  });
+
+  test('is marked as changed once that correction is approved', async () => {
+    const id = await requestCorrection();
+    await app.admin.patch(`/admin/regularizations/${id}`, {
+      status: 'approved',
+    });
+
+    expect(await screen.findByText('Changed later')).toBeOnTheScreen();
+  });
+});
+
 test('a retry that removes another punch than its lost attempt is reported as not saved', async () => {
   const app = await startApp(server);
   await uploadPunches(

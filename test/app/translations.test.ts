@@ -69,6 +69,13 @@ test.each(LANGUAGES)('every plural in %s has both forms', language => {
   );
 });
 
+test('Spanish writes a month in lower case inside a sentence', () => {
+  const capitalized = listTexts('es').filter(([, text]) =>
+    text.includes(' {{month}}'),
+  );
+  expect(capitalized).toEqual([]);
+});
+
 test('each error code is translated in one namespace', () => {
   const codes = listKeys('en').flatMap(
     key => /^\w+\.errors\.(.+)$/.exec(key)?.[1] ?? [],

@@ -5,7 +5,7 @@ import { TextButton } from '../../components/buttons/TextButton';
 import { Notice } from '../../components/feedback/Notice';
 import { useLeaveRequests } from '../../hooks/leave/useLeaveRequests';
 
-/** Offers leave for an absent date, and shows the application once it is sent. */
+/** Offers leave for a date's unworked time, and shows the application once it is sent. */
 export function AbsenceLeaveAction({ date }: { date: string }) {
   const { t } = useTranslation('leave');
   const navigation = useNavigation();

@@ -1,5 +1,9 @@
 import type { DaySummary } from '@muster/domain/attendance/schemas';
-import { isWorkedInFull } from '@muster/domain/timesheets/day-pay';
+import {
+  computeDayPay,
+  getLeaveDays,
+  isWorkedInFull,
+} from '@muster/domain/timesheets/day-pay';
 import { useProfile } from '../../hooks/auth/useProfile';
 import { AbsenceLeaveAction } from './AbsenceLeaveAction';
 import { WorkedLeaveNotice } from './WorkedLeaveNotice';
@@ -8,7 +12,7 @@ interface DayLeaveActionProps {
   day: DaySummary;
 }
 
-/** Offers leave for an absence, or its cancellation for a day that was worked. */
+/** Offers leave for an absent or short day, or its cancellation for a day that was worked. */
 export function DayLeaveAction({ day }: DayLeaveActionProps) {
   const { company } = useProfile();
   const { date } = day;
@@ -17,5 +21,11 @@ export function DayLeaveAction({ day }: DayLeaveActionProps) {
   if (fullDayLeave && isWorkedInFull(day, company)) {
     return <WorkedLeaveNotice requestId={fullDayLeave.id} date={date} />;
   }
-  return day.status === 'absent' ? <AbsenceLeaveAction date={date} /> : null;
+  const isShortDay =
+    day.status === 'present' &&
+    day.early_breakdown?.has_shift_ended !== false &&
+    computeDayPay(day, company).unpaid_days > getLeaveDays(day, company).unpaid;
+  return day.status === 'absent' || isShortDay ? (
+    <AbsenceLeaveAction date={date} />
+  ) : null;
 }

@@ -1,8 +1,10 @@
 import { findUncountedDay } from '@muster/domain/timesheets/attention';
 import { timesheetEndpoints } from '@muster/domain/timesheets/endpoints';
 import type { Timesheet } from '@muster/domain/timesheets/schemas';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
+import { Divider } from '../../components/cards/Divider';
 import { FormError } from '../../components/feedback/FormError';
 import { Text } from '../../components/text/Text';
 import { useApiMutation } from '../../hooks/api/useApiMutation';
@@ -10,6 +12,16 @@ import { useToday } from '../../hooks/app/useToday';
 import { useErrorMessage } from '../../hooks/format/useErrorMessage';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useQueuedDates } from '../../hooks/outbox/useQueuedDates';
+
+/** Without the rule, it would read as part of the text that scrolls under it. */
+function FooterNote(props: ComponentProps<typeof Text>) {
+  return (
+    <>
+      <Divider />
+      <Text align="center" {...props} />
+    </>
+  );
+}
 
 export function Confirmation({ timesheet }: { timesheet: Timesheet }) {
   const { month, to, figures_digest, confirmed_at } = timesheet;
@@ -22,24 +34,24 @@ export function Confirmation({ timesheet }: { timesheet: Timesheet }) {
 
   if (confirmed_at) {
     return (
-      <Text color="good" align="center">
+      <FooterNote color="good">
         {t('done', { time: formatDateTime(confirmed_at) })}
-      </Text>
+      </FooterNote>
     );
   }
   if (today <= to) {
     return (
-      <Text variant="caption" color="muted" align="center">
+      <FooterNote variant="caption" color="muted">
         {t('notYet', { date: formatShortDate(to) })}
-      </Text>
+      </FooterNote>
     );
   }
   // The confirmation would lapse as soon as that day is counted.
   if (uncountedDay && timesheet.status === 'open') {
     return (
-      <Text variant="caption" color="muted" align="center">
+      <FooterNote variant="caption" color="muted">
         {t('notCounted', { date: formatDate(uncountedDay.date) })}
-      </Text>
+      </FooterNote>
     );
   }
   return (

@@ -1,8 +1,4 @@
-import {
-  listCostlyDays,
-  needsAttention,
-  type CostlyDay,
-} from '@muster/domain/timesheets/attention';
+import { needsAttention } from '@muster/domain/timesheets/attention';
 import type { Timesheet } from '@muster/domain/timesheets/schemas';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -16,12 +12,16 @@ import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { useCanRequest } from '../../hooks/auth/useCanRequest';
-import { useQueuedDates } from '../../hooks/outbox/useQueuedDates';
+import { useIsLeaver } from '../../hooks/auth/useIsLeaver';
+import {
+  useCostlyDays,
+  type ListedCostlyDay,
+} from '../../hooks/timesheets/useCostlyDays';
 import { useTimesheetFormat } from '../../hooks/timesheets/useTimesheetFormat';
 import { TimesheetRow } from './TimesheetRow';
 
 interface CostlyDayRowProps {
-  day: CostlyDay;
+  day: ListedCostlyDay;
   /** A closed period's day may have been mended since, so it only links to the day. */
   isOpen: boolean;
 }
@@ -34,8 +34,9 @@ function CostlyDayRow({ day, isOpen }: CostlyDayRowProps) {
   const canMend = useCanRequest() && isOpen && needsAttention(day);
   const screen =
     canMend && remedy === 'regularize' ? 'Regularize' : 'DayDetail';
-  const isPending = isOpen && !needsAttention(day) && remedy !== 'unpaid_leave';
-  const settledTone = remedy === 'unpaid_leave' ? 'muted' : 'bad';
+  const isPending = !needsAttention(day) && remedy !== 'unpaid_leave';
+  const isChanged = !isPending && day.isChangedAfterClosing;
+  const settledTone = isChanged || remedy === 'unpaid_leave' ? 'muted' : 'bad';
 
   return (
     <TimesheetRow
@@ -47,19 +48,25 @@ function CostlyDayRow({ day, isOpen }: CostlyDayRowProps) {
       {isPending && (
         <StatusBadge label={t(`remedies.${remedy}`)} tone="waiting" />
       )}
+      {isChanged && (
+        <StatusBadge label={t('changedAfterClosing')} tone="neutral" />
+      )}
       {canMend && remedy !== 'unpaid_leave' && (
         <Text weight="medium" color="good">
           {t(`remedies.${remedy}`)}
         </Text>
       )}
-      {!isPending && !canMend && <Icon icon={ChevronRight} color="muted" />}
+      {!isPending && !isChanged && !canMend && (
+        <Icon icon={ChevronRight} color="muted" />
+      )}
     </TimesheetRow>
   );
 }
 
 export function CostlyDays({ timesheet }: { timesheet: Timesheet }) {
   const { t } = useTranslation('timesheets');
-  const days = listCostlyDays(timesheet, useQueuedDates());
+  const context = useIsLeaver() ? 'leaver' : undefined;
+  const days = useCostlyDays(timesheet);
   if (days.length === 0) {
     return timesheet.totals.paid_days > 0 ? (
       <Notice tone="good" message={t('noCostlyDay')} />
@@ -80,7 +87,7 @@ export function CostlyDays({ timesheet }: { timesheet: Timesheet }) {
       </Card>
       {timesheet.status === 'closed' && (
         <Text variant="caption" color="muted">
-          {t('closedHint')}
+          {t('closedHint', { context })}
         </Text>
       )}
     </>

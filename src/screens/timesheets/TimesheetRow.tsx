@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
   },
   texts: { flexGrow: 1, flexShrink: 1, maxWidth: '85%' },
 });
