@@ -27,6 +27,8 @@ interface FormScreenProps<
   submitLabel?: string;
   /** Only for a reason that the form already displays. */
   isSubmitDisabled?: boolean;
+  /** Disables the button, and says why above it. */
+  blockingError?: string;
   /** A question that must be confirmed before a valid form is submitted. */
   confirmation?: Confirmation;
   /** A `TextButton` below the submit button. */
@@ -39,6 +41,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   onSubmit,
   submitLabel,
   isSubmitDisabled = false,
+  blockingError,
   confirmation,
   renderSecondaryAction,
   children,
@@ -55,6 +58,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   const { errors, isSubmitted } = useFormState({ control });
   // An invalid field can be scrolled out of view when the button is pressed.
   const hasErrors = isSubmitted && Object.keys(errors).length > 0;
+  const isBlocked = blockingError !== undefined;
 
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -75,16 +79,16 @@ export function FormScreen<Input extends FieldValues, Output>({
       banner={!isOnline && <Banner message={t('form.offline')} />}
       footer={
         <>
-          {hasErrors && (
+          {(hasErrors || isBlocked) && (
             <FormError
-              message={errorMessage ?? t('form.checkFields')}
+              message={blockingError ?? errorMessage ?? t('form.checkFields')}
               align="center"
             />
           )}
           <Button
             label={submitLabel ?? t('actions.submit')}
             isBusy={isSubmitting}
-            isDisabled={isSubmitDisabled || !isOnline}
+            isDisabled={isSubmitDisabled || isBlocked || !isOnline}
             onPress={handleSubmitPress}
           />
           {confirmation && (

@@ -37,6 +37,7 @@ export function DayOverview({ day }: DayOverviewProps) {
     outcome === 'missing_punch' ||
     outcome === 'absent' ||
     outcome === 'pending';
+  const isVoided = outcome === 'absent' && day.voided_punches.length > 0;
 
   return (
     <>
@@ -70,7 +71,14 @@ export function DayOverview({ day }: DayOverviewProps) {
         ))}
       </Card>
       {hasNotice && (
-        <Notice tone={tone} message={t(`notices.${outcome}`, { context })} />
+        <Notice
+          tone={tone}
+          message={
+            isVoided
+              ? t('notices.voided')
+              : t(`notices.${outcome}`, { context })
+          }
+        />
       )}
     </>
   );

@@ -48,6 +48,9 @@ export function DaySummaryCard({ day }: DaySummaryCardProps) {
     if (isDayOff) {
       return formatPlan(plan);
     }
+    if (!plan.is_attendance_required) {
+      return t('day.notRequired');
+    }
     return t(day.status === 'absent' ? 'day.noPunchIn' : 'day.notInYet');
   }
 

@@ -23,7 +23,12 @@ export function CancellationCard({ cancellation }: CancellationCardProps) {
   return (
     <Card>
       <Text weight="bold">{formatDateRange(start_date, end_date)}</Text>
-      <StatusBadge label={t(`status.${status}`)} tone={LEAVE_TONES[status]} />
+      <StatusBadge
+        label={t(
+          status === 'cancelled' ? 'cancellation.approved' : `status.${status}`,
+        )}
+        tone={LEAVE_TONES[status]}
+      />
       <Text>{reason}</Text>
       <Text variant="caption" color="muted">
         {t(`cancellation.${origin}`, { time: formatDateTime(created_at) })}

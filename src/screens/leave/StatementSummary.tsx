@@ -27,7 +27,7 @@ export function StatementSummary({
   const outlook = [
     !balance.paid && t('unpaid.message'),
     next_credit &&
-      t('statement.nextCredit', {
+      t(kind === 'left' ? 'statement.nextCredit' : 'statement.nextEarned', {
         amount: formatAmount(next_credit.hours),
         date: formatShortDate(next_credit.date),
       }),

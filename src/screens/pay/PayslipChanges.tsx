@@ -30,11 +30,7 @@ export function PayslipChanges({ comparison, currency }: PayslipChangesProps) {
         </Card>
       ) : (
         <Card>
-          <LineChangeRows
-            changes={changes}
-            currency={currency}
-            getCaption={({ kind, type }) => t(`changes.${kind}.${type}`)}
-          />
+          <LineChangeRows changes={changes} currency={currency} />
           <Divider />
           <ValueRow
             isTotal

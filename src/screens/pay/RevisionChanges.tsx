@@ -67,11 +67,7 @@ export function RevisionChanges({ payslip, comparison }: RevisionChangesProps) {
         <LineChangeRows
           changes={changes}
           currency={payslip.currency}
-          getCaption={({ kind, type }) =>
-            type === 'removed'
-              ? t('revision.removed')
-              : t(`changes.${kind}.${type}`)
-          }
+          removedCaption={t('revision.removed')}
         />
         {valueChanges.length + changes.length > 0 && <Divider />}
         <CaptionedRow

@@ -3,9 +3,11 @@ import { computeDayPay } from '@muster/domain/timesheets/day-pay';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/cards/Card';
+import { Notice } from '../../components/feedback/Notice';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import type { TextColor } from '../../components/text/Text';
 import {
+  getDayOutcome,
   getElapsedMinutes,
   getLeftEarlyMinutes,
 } from '../../hooks/attendance/day-outcome';
@@ -35,6 +37,7 @@ export function ApprovalFigures({
   const isPayKnown =
     approvedDay.plan.is_attendance_required &&
     !['working', 'none'].includes(approvedDay.status);
+  const lacksPunchOut = getDayOutcome(approvedDay) === 'missing_punch';
 
   function formatPay(day: DaySummary): string {
     const paidDays = getPaidDays(day);
@@ -64,6 +67,9 @@ export function ApprovalFigures({
   return (
     <>
       <SectionHeader title={t('form.onceApproved')} />
+      {lacksPunchOut && (
+        <Notice tone="waiting" message={t('figures.noPunchOut')} />
+      )}
       <Card>
         {renderFigure(t('figures.worked'), day =>
           formatDuration(getElapsedMinutes(day)),
@@ -72,7 +78,8 @@ export function ApprovalFigures({
           renderFigure(t('figures.late'), day =>
             formatShortDuration(day.late_minutes),
           )}
-        {days.some(day => getLeftEarlyMinutes(day) > 0) &&
+        {!lacksPunchOut &&
+          days.some(day => getLeftEarlyMinutes(day) > 0) &&
           renderFigure(t('figures.early'), day =>
             formatShortDuration(getLeftEarlyMinutes(day)),
           )}

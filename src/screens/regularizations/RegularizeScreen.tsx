@@ -47,7 +47,10 @@ export function RegularizeScreen({ route }: ScreenProps<'Regularize'>) {
       form={form}
       onSubmit={submitDraft}
       confirmation={approvedDay && getLongDayQuestion(approvedDay)}
-      isSubmitDisabled={!isApproved || !day || violation !== null}
+      isSubmitDisabled={!isApproved || !day}
+      blockingError={
+        day && violation ? formatViolation(violation, day.date) : undefined
+      }
     >
       {!isApproved && <Notice message={t('common:errors.not_approved')} />}
       {!fixedDate && (
@@ -66,13 +69,7 @@ export function RegularizeScreen({ route }: ScreenProps<'Regularize'>) {
           </Text>
           <LatestRequestNotice date={day.date} ownIds={itemIds} />
           <DraftPunches day={day} editor={editor} isDisabled={isSubmitting} />
-          <FormError
-            message={
-              violation
-                ? formatViolation(violation, day.date)
-                : form.formState.errors.edits?.message
-            }
-          />
+          <FormError message={form.formState.errors.edits?.message} />
         </>
       ) : (
         <SectionFallback query={dayQuery} />

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/cards/Card';
 import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
+import { useDevice } from '../../hooks/app/useDevice';
 import { useProfile } from '../../hooks/auth/useProfile';
 import { spacing } from '../../themes/metrics';
 
@@ -24,6 +25,7 @@ const OFFICE_FACTS = [
 
 export function PrivacyFacts() {
   const { t } = useTranslation('tracking');
+  const { platform } = useDevice().system;
   const facts = useProfile().is_field ? FIELD_FACTS : OFFICE_FACTS;
 
   return (
@@ -31,7 +33,13 @@ export function PrivacyFacts() {
       {facts.map(({ name, icon }) => (
         <View key={name} style={styles.row}>
           <Icon icon={icon} color="good" />
-          <Text style={styles.text}>{t(`privacy.${name}`)}</Text>
+          <Text style={styles.text}>
+            {t(
+              name === 'notice' && platform === 'ios'
+                ? 'privacy.statusBar'
+                : `privacy.${name}`,
+            )}
+          </Text>
         </View>
       ))}
     </Card>
