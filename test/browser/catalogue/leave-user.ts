@@ -3,6 +3,7 @@ import {
   buildOut,
   sendPunchBatch,
 } from '../../../server/test/support/punches';
+import { requireSuccess } from '../../../server/test/support/test-client';
 import { createLeaveFixture } from '../../../server/test/support/test-leave';
 import type { TestServer } from '../../../server/test/support/test-server';
 
@@ -13,6 +14,9 @@ export async function addUserShortOfLeave(server: TestServer) {
     hours_per_year: 100,
   });
   const { admin, employee } = leave;
+  await requireSuccess(
+    admin.patch('/admin/company', { attendance_starts_on: '2027-02-01' }),
+  );
   const typeId = await leave.addType('Compensatory off', 16);
   const sickTypeId = await leave.addType('Sick', 56);
   await leave.addPendingRequest('2027-02-04', { leave_type_id: sickTypeId });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { CompanyPatch } from '@muster/domain/company/schemas';
 import type { EmployeePatch } from '@muster/domain/employees/schemas';
 import sharp from 'sharp';
 import { drawCameraScene } from '../../../dev/demo/camera-scene';
@@ -16,6 +17,10 @@ import type { TestCompany } from '../../../server/test/support/test-company';
 import type { TestServer } from '../../../server/test/support/test-server';
 import type { Harness } from '../support/harness';
 import { addUserShortOfLeave } from './leave-user';
+import {
+  addLeaverWithUnpaidDays,
+  addUserWithLateChanges,
+} from './timesheet-users';
 
 /** A Thursday afternoon, so that the week and the shift are both under way. */
 export const CATALOGUE_START_TIME = '2027-02-11T14:16:00+05:30';
@@ -57,8 +62,11 @@ async function punchInWithSelfie(server: TestServer, employeeId: string) {
 export async function seedUsers({ server, seedDemoCompany }: Harness) {
   const demo = await seedDemoCompany();
   await punchInWithSelfie(server, demo.employees.office.employeeId);
-  const emptyCompany = await server.createCompany();
-  const earlyShiftCompany = await server.createCompany({
+  // An earlier start would make every past shift an absence, which Home warns of.
+  const createNewCompany = (settings?: CompanyPatch) =>
+    server.createCompany({ attendance_starts_on: '2027-02-10', ...settings });
+  const emptyCompany = await createNewCompany();
+  const earlyShiftCompany = await createNewCompany({
     shift_start: '04:00',
     shift_end: '11:00',
   });
@@ -93,9 +101,19 @@ export async function seedUsers({ server, seedDemoCompany }: Harness) {
     field: async () => getDemoUser('field'),
     fieldOnIphone: async () => getDemoUser('field'),
     night: async () => getDemoUser('night'),
-    reliever: async () => getDemoUser('reliever'),
+    async reliever() {
+      const user = getDemoUser('reliever');
+      // The visit of an earlier variant has marked the changes as seen.
+      await server.context.db.query(
+        'UPDATE plan_changes SET seen = false WHERE employee_id = $1',
+        [user.id],
+      );
+      return user;
+    },
     withoutRoster: () => addUser(emptyCompany, { rostered_only: true }),
     leaver: async () => getDemoUser('leaver'),
+    leaverWithUnpaidDays: () => addLeaverWithUnpaidDays(server),
+    withLateChanges: () => addUserWithLateChanges(server),
     shortOfLeave: () => addUserShortOfLeave(server),
     withoutRecords: () => addUser(emptyCompany),
     async absentLastMonth() {
@@ -104,7 +122,7 @@ export async function seedUsers({ server, seedDemoCompany }: Harness) {
       );
     },
     async withSelfieMode() {
-      return addUser(await server.createCompany({ attendance_mode: 'selfie' }));
+      return addUser(await createNewCompany({ attendance_mode: 'selfie' }));
     },
     beingDeactivated: () => addUser(emptyCompany),
     async withoutEmail() {

@@ -48,13 +48,16 @@ try {
   const users = await seedUsers(harness);
   for (const { name, phoneOptions, hasLongNames } of VARIANTS) {
     const isSelected = (stateId: string) => filter.test(`${name}/${stateId}`);
-    if (hasLongNames) {
-      await lengthenNames(harness.server);
-    }
     for (const [userName, scenarios] of groupScenarios(isSelected)) {
       const failures = await walkScenarios({
         harness,
-        createUser: users[userName],
+        async createUser() {
+          const user = await users[userName]();
+          if (hasLongNames) {
+            await lengthenNames(harness.server);
+          }
+          return user;
+        },
         scenarios,
         phoneOptions,
         async visitState(stateId, { page }) {

@@ -44,10 +44,12 @@ export const VARIANTS: Variant[] = [
   },
 ];
 
+/** Skips the names that an earlier call lengthened. */
 export async function lengthenNames({ context }: TestServer): Promise<void> {
   for (const [table, column] of Object.entries(NAME_COLUMNS_BY_TABLE)) {
-    await context.db.query(`UPDATE ${table} SET ${column} = ${column} || $1`, [
-      NAME_SUFFIX,
-    ]);
+    await context.db.query(
+      `UPDATE ${table} SET ${column} = ${column} || $1 WHERE strpos(${column}, $1) = 0`,
+      [NAME_SUFFIX],
+    );
   }
 }

@@ -92,6 +92,11 @@ const SIGN_IN_STEPS: Record<string, Step> = {
     // AppControls needs the services; the screen stays until its retry.
     await phone.controls.setState({ isKeystoreAvailable: true });
   },
+  async screenLockRemoved({ phone, waitForText }) {
+    await phone.controls.setState({ unlock: 'no_lock' });
+    await phone.restartApp();
+    await waitForText('auth:lock.removed');
+  },
 };
 
 const ONBOARDING_STEPS: Record<string, Step> = {
@@ -115,6 +120,14 @@ const ONBOARDING_STEPS: Record<string, Step> = {
     await getField('onboarding:bank.repeatLabel').fill('001234567890');
     await getButton('onboarding:actions.next').click();
     await waitForText('onboarding:identity.message');
+  },
+  async damagedPhoto({ phone, getButton, waitForText }) {
+    await phone.chooseFiles(getButton('onboarding:identity.take'), {
+      name: 'id.jpg',
+      mimeType: 'image/jpeg',
+      buffer: (await createJpeg()).subarray(0, 200),
+    });
+    await waitForText('onboarding:identity.damaged');
   },
   async review({ phone, getButton, waitForText }) {
     await phone.chooseFiles(getButton('onboarding:identity.take'), {
@@ -147,6 +160,7 @@ export const ACCOUNT_SCENARIOS = {
       ...FILLED,
       steps: { languageSheet: openPicker('profile:language.label') },
     },
+    LEAVER,
     { name: 'inexactAlarms', permissions: { exactAlarms: 'denied' } },
     {
       name: 'withoutEmail',

@@ -46,15 +46,6 @@ const pressLastOut: Step = ({ phone, translate }) =>
     .last()
     .click();
 
-/** The visit of an earlier variant has marked the changes as seen. */
-async function restoreChangeMarks({ server, user }: Driver) {
-  await server.context.db.query(
-    'UPDATE plan_changes SET seen = false WHERE employee_id = $1',
-    [user.id],
-  );
-  return {};
-}
-
 export const ATTENDANCE_SCENARIOS = {
   Attendance: [
     {
@@ -74,6 +65,26 @@ export const ATTENDANCE_SCENARIOS = {
     { name: 'late', getParams: selectLateDay },
     { name: 'missingPunch', user: 'night', getParams: selectIncompleteDay },
     { name: 'corrected', getParams: selectCorrectedDay },
+    {
+      name: 'voided',
+      user: 'withLateChanges',
+      getParams: () => ({ date: '2027-01-25' }),
+    },
+    {
+      name: 'shortDay',
+      user: 'withLateChanges',
+      getParams: () => ({ date: '2027-02-01' }),
+    },
+    {
+      name: 'leaverMissingPunch',
+      user: 'leaverWithUnpaidDays',
+      getParams: () => ({ date: '2027-02-04' }),
+    },
+    {
+      name: 'leaverAbsent',
+      user: 'leaverWithUnpaidDays',
+      getParams: () => ({ date: '2027-02-05' }),
+    },
     {
       name: 'leavePending',
       user: 'shortOfLeave',
@@ -113,13 +124,21 @@ export const ATTENDANCE_SCENARIOS = {
         },
       },
     },
+    {
+      name: 'removed',
+      getParams: selectLateDay,
+      async waitForContent(driver) {
+        await pressLastOut(driver);
+        await driver.getButton('regularizations:form.remove').click();
+      },
+    },
     { name: 'alreadySent', getParams: selectPendingDay },
   ],
   Regularizations: [FILLED, EMPTY],
   Roster: [
     FILLED,
     { name: 'nightShift', user: 'night' },
-    { name: 'changedDays', user: 'reliever', getParams: restoreChangeMarks },
+    { name: 'changedDays', user: 'reliever' },
     { name: 'unpublished', user: 'withoutRoster' },
   ],
   Holidays: [FILLED, EMPTY],

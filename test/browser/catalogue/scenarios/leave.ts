@@ -53,6 +53,11 @@ export const LEAVE_SCENARIOS = {
       user: 'shortOfLeave',
       getParams: selectType('Casual'),
     },
+    {
+      name: 'adjusted',
+      user: 'withLateChanges',
+      getParams: selectType('Casual'),
+    },
     { ...LOADING, getParams: selectAnyId },
     { ...ERROR, getParams: selectAnyId },
   ],
@@ -98,6 +103,16 @@ export const LEAVE_SCENARIOS = {
     {
       name: 'cancellationPending',
       user: 'night',
+      getParams: selectRecord('/leave-requests', 'approved'),
+      steps: {
+        withdrawCancellationDialog: pressButton(
+          'leave:withdrawCancellation.action',
+        ),
+      },
+    },
+    {
+      name: 'enteredByAdmin',
+      user: 'withLateChanges',
       getParams: selectRecord('/leave-requests', 'approved'),
     },
     {

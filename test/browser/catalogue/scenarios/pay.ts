@@ -24,6 +24,11 @@ export const PAY_SCENARIOS = {
       getParams: selectRecord('/payslips'),
     },
     {
+      name: 'overtimeRemoved',
+      user: 'withLateChanges',
+      getParams: selectRecord('/payslips'),
+    },
+    {
       name: 'revised',
       async getParams({ user }) {
         const { body } = await user.admin.get(

@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { DEPOT, HEAD_OFFICE_ENTRANCE } from '../../../../dev/demo/sites';
+import { getStorePrefix } from '../../../../dev/preview/device/storage';
 import { DAILY_QUOTA_BYTES } from '../../../../server/src/features/media/service';
 import {
   buildPunchRecord,
   sendPunchBatch,
 } from '../../../../server/test/support/punches';
 import { createJpeg } from '../../../../server/test/support/sample-files';
+import type { Draft } from '../../../../src/services/drafts/draft-format';
 import { OFFLINE_STORE_KEY } from '../../support/phone-storage';
 import type { Driver } from '../driver';
 import {
@@ -86,6 +89,24 @@ async function restartApp({ phone, getButton }: Driver) {
   await phone.restartApp();
   await getButton('navigation:header.profile').waitFor();
   return {};
+}
+
+/** Stores the claim that the user had typed before their last day. */
+async function storeClaimDraft(driver: Driver) {
+  const draft: Draft = {
+    kind: 'claim',
+    id: randomUUID(),
+    isNew: true,
+    edits: { date: '2027-01-29', currency: 'INR', amount: '450' },
+  };
+  await driver.phone.page.evaluate(
+    ({ key, value }) => localStorage.setItem(key, value),
+    {
+      key: `${getStorePrefix('state')}drafts`,
+      value: JSON.stringify({ [driver.user.id]: [draft] }),
+    },
+  );
+  return restartApp(driver);
 }
 
 export const PUNCH_SCENARIOS = {
@@ -186,6 +207,11 @@ export const PUNCH_SCENARIOS = {
       name: 'waitingSelfie',
       user: 'withSelfieMode',
       waitForContent: punchOverUploadQuota,
+    },
+    {
+      name: 'leaverDraft',
+      user: 'leaver',
+      getParams: storeClaimDraft,
     },
   ],
   TrackingStatus: [

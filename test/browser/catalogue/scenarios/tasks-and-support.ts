@@ -45,6 +45,7 @@ export const TASKS_AND_SUPPORT_SCENARIOS = {
     LOADING,
     ERROR,
     { ...ERROR, name: 'offlineUncached', phoneState: { network: 'offline' } },
+    { name: 'leaver', user: 'leaver' },
   ],
   TaskDetail: [
     {
@@ -144,5 +145,9 @@ export const TASKS_AND_SUPPORT_SCENARIOS = {
       },
     },
   ],
-  Notifications: [FILLED, EMPTY],
+  Notifications: [
+    FILLED,
+    { name: 'adminChanges', user: 'withLateChanges' },
+    EMPTY,
+  ],
 } satisfies Partial<Catalogue>;

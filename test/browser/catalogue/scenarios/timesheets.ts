@@ -29,6 +29,17 @@ export const TIMESHEET_SCENARIOS = {
         return { month };
       },
     },
+    {
+      name: 'adjusted',
+      user: 'withLateChanges',
+      steps: { closedWithRequests: pressButton('timesheets:previous') },
+    },
+    {
+      name: 'leaver',
+      user: 'leaverWithUnpaidDays',
+      steps: { leaverClosed: pressButton('timesheets:previous') },
+    },
+    { name: 'paidInFull', user: 'leaver' },
     { name: 'readyToConfirm', user: 'absentLastMonth' },
     {
       name: 'shiftRunning',
