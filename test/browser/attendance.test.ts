@@ -414,7 +414,7 @@ test('removed punches stop counting, and count again after a reversal', async ()
   }
   await submitForm(phone);
   await decideRequests(employee, { status: 'approved' });
-  await phone.waitForText(/^You didn’t punch in for this shift/);
+  await phone.waitForText(/^Your punches for this shift were voided/);
 
   await decideRequests(employee, { status: 'rejected' });
 
