@@ -2,7 +2,13 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import type { DestinationStream } from 'pino';
 import type { Context } from './core/context';
+import type { Settings } from './core/settings';
 import type { RunningServer } from './server';
+
+export interface JobThreadData {
+  settings: Settings;
+  saveFailureFlag: Uint8Array;
+}
 
 /** From the job thread. Its first message is `listening`. */
 export type JobThreadMessage =
@@ -15,11 +21,12 @@ export type JobThreadMessage =
  * the process, as one in the main thread does.
  */
 export async function startJobThread(
-  { settings, writeEvents }: Context,
+  { writeEvents }: Context,
   logOutput: DestinationStream,
+  workerData: JobThreadData,
 ): Promise<RunningServer> {
   const worker = new Worker(new URL('job-worker.js', import.meta.url), {
-    workerData: settings,
+    workerData,
   });
   const exit = new Promise(resolve => worker.once('exit', resolve));
   worker.on('message', (message: JobThreadMessage) => {

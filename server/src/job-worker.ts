@@ -5,8 +5,8 @@ import { parentPort, workerData } from 'node:worker_threads';
 import { closeContext, createContext } from './core/context';
 import { createPool, getPoolSizes } from './core/db/pool';
 import { createLogger } from './core/logger';
-import type { Settings } from './core/settings';
-import type { JobThreadMessage } from './job-thread';
+import { createDiskMediaStore } from './core/media-store';
+import type { JobThreadData, JobThreadMessage } from './job-thread';
 import { startJobServer } from './server';
 
 assert(parentPort, 'job-worker must run as a worker thread.');
@@ -14,12 +14,17 @@ const mainThread = parentPort;
 const sendMessage = (message: JobThreadMessage) =>
   mainThread.postMessage(message);
 
-const settings: Settings = workerData;
+const { settings, saveFailureFlag }: JobThreadData = workerData;
 const logger = createLogger(settings.LOG_LEVEL, {
   write: line => sendMessage({ type: 'log', line }),
 });
 const db = createPool(settings, logger, getPoolSizes(settings).jobs);
-const context = createContext(settings, { logger, db, punchDb: db });
+const context = createContext(settings, {
+  logger,
+  db,
+  punchDb: db,
+  mediaStore: createDiskMediaStore(settings.MEDIA_DIR, saveFailureFlag),
+});
 context.writeEvents.on('commit', () => sendMessage({ type: 'commit' }));
 
 const server = await startJobServer(context);

@@ -2,6 +2,10 @@ import { once } from 'node:events';
 import { setFlagsFromString } from 'node:v8';
 import { closeContext, createContext } from './core/context';
 import { createLogOutput, createLogger } from './core/logger';
+import {
+  createDiskMediaStore,
+  createSaveFailureFlag,
+} from './core/media-store';
 import { prepareMediaDirectory } from './features/media/prepare-directory';
 import { startJobThread } from './job-thread';
 import { prepareDatabase } from './prepare-database';
@@ -11,10 +15,15 @@ import { SettingsError, readSettings } from './core/settings';
 async function serveUntilSignal(): Promise<void> {
   const settings = readSettings(process.env);
   const logOutput = createLogOutput();
+  const saveFailureFlag = createSaveFailureFlag();
   const context = createContext(settings, {
+    mediaStore: createDiskMediaStore(settings.MEDIA_DIR, saveFailureFlag),
     logger: createLogger(settings.LOG_LEVEL, logOutput),
   });
-  const jobServer = await startJobThread(context, logOutput);
+  const jobServer = await startJobThread(context, logOutput, {
+    settings,
+    saveFailureFlag,
+  });
   try {
     await prepareDatabase(context);
     await prepareMediaDirectory(context);

@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { finished } from 'node:stream/promises';
 import { after, describe, it } from 'node:test';
 import { createContext } from '../src/core/context';
 import { prepareDatabase } from '../src/prepare-database';
 import { startServer } from '../src/server';
 import { readSettings } from '../src/core/settings';
 import { assertError } from './support/assert-error';
+import { lockTable } from './support/database-faults';
 import { createTestClient } from './support/test-client';
 import { startTestServer } from './support/test-server';
 import { waitUntil } from './support/wait-until';
@@ -133,6 +137,31 @@ describe('headers', () => {
       ).headers.get('access-control-allow-origin');
     assert.equal(await getAllowedOrigin(DASHBOARD_ORIGIN), DASHBOARD_ORIGIN);
     assert.equal(await getAllowedOrigin('https://other.example.com'), null);
+  });
+});
+
+describe('a download that fails part-way', () => {
+  it('resets the connection, so that an HTTP/1.0 client sees the failure', async t => {
+    await company.addEmployee();
+    const lock = await lockTable(
+      t,
+      server.environment,
+      'regularizations',
+      'ACCESS EXCLUSIVE',
+    );
+    const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+    socket.write(
+      `GET /admin/exports/attendance?month=2027-02 HTTP/1.0\r\nauthorization: Bearer ${company.adminKey}\r\n\r\n`,
+    );
+    await once(socket, 'data');
+    await lock.waitForWaiter('relation');
+
+    const failure = assert.rejects(finished(socket), { code: 'ECONNRESET' });
+    await server.context.db.query(
+      `SELECT pg_cancel_backend(pid) FROM pg_stat_activity
+      WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+    );
+    await failure;
   });
 });
 

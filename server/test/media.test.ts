@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { ServerResponse, request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -9,6 +9,7 @@ import { DAY_MS } from '@muster/domain/time/calendar';
 import sharp from 'sharp';
 import { DAILY_QUOTA_BYTES } from '../src/features/media/service';
 import { assertError } from './support/assert-error';
+import { breakDirectory } from './support/break-directory';
 import {
   SAMPLE_PDF,
   createEnormousJpeg,
@@ -295,15 +296,8 @@ describe('the daily quota', () => {
 });
 
 describe('a media disk that takes no file', () => {
-  /** A file in the directory's place fails every save, also for root. */
   async function breakDisk(t: TestContext) {
-    const { MEDIA_DIR } = server.environment;
-    await rename(MEDIA_DIR, `${MEDIA_DIR}.moved`);
-    await writeFile(MEDIA_DIR, '');
-    t.after(async () => {
-      await rm(MEDIA_DIR);
-      await rename(`${MEDIA_DIR}.moved`, MEDIA_DIR);
-    });
+    await breakDirectory(t, server.environment.MEDIA_DIR);
     const uploader = await company.addEmployee();
     const response = await uploader.upload('/media', SAMPLE_PDF, {
       kind: 'receipt',

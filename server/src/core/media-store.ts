@@ -13,13 +13,19 @@ export interface MediaStore {
   canSaveFiles(): Promise<boolean>;
 }
 
-export function createDiskMediaStore(mediaDirectory: string): MediaStore {
+/** One byte, which is 1 after a save that failed. Threads can share it. */
+export function createSaveFailureFlag(): Uint8Array {
+  return new Uint8Array(new SharedArrayBuffer(1));
+}
+
+export function createDiskMediaStore(
+  mediaDirectory: string,
+  saveFailureFlag = createSaveFailureFlag(),
+): MediaStore {
   // Sharded by the first characters of the random name, to keep directories small.
   const resolvePath = (path: string) =>
     join(mediaDirectory, path.slice(0, 3), path);
   const deleteFile = (path: string) => rm(resolvePath(path), { force: true });
-  // Free space shows neither a quota, nor a read-only mount, nor a lack of inodes.
-  let hasLastSaveFailed = false;
 
   return {
     async saveFile(path, content) {
@@ -28,9 +34,9 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
         await mkdir(dirname(filePath), { recursive: true });
         // `as` flushes each 512 KB as it is written, which keeps the disk's queue short.
         await writeFile(filePath, content, { flag: 'as', mode: 0o640 });
-        hasLastSaveFailed = false;
+        saveFailureFlag[0] = 0;
       } catch (error) {
-        hasLastSaveFailed = true;
+        saveFailureFlag[0] = 1;
         await deleteFile(path);
         throw error;
       }
@@ -45,7 +51,8 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
         ({ bavail, bsize }) => bavail * bsize,
         () => 0,
       );
-      return freeBytes >= MAX_MEDIA_BYTES && !hasLastSaveFailed;
+      // Free space shows neither a quota, nor a read-only mount, nor a lack of inodes.
+      return freeBytes >= MAX_MEDIA_BYTES && saveFailureFlag[0] === 0;
     },
   };
 }

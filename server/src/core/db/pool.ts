@@ -3,6 +3,8 @@ import type { Logger } from 'pino';
 import type { Settings } from '../settings';
 
 const MAX_CONNECTION_TIMEOUT_MS = 10_000;
+/** A long write and two long reads leave one for sign-ins and short requests. */
+const MIN_JOB_CONNECTIONS = 4;
 
 const SESSION_SETTINGS = [
   'timezone=UTC',
@@ -73,10 +75,11 @@ export function createPool(
 /** Divides DATABASE_POOL_SIZE between the punch path, the job thread and all other work. */
 export function getPoolSizes({ DATABASE_POOL_SIZE }: Settings) {
   const third = Math.max(1, Math.floor(DATABASE_POOL_SIZE / 3));
+  const jobs = Math.max(MIN_JOB_CONNECTIONS, third);
   return {
     // These stay open, because a new connection first has to plan its statements.
     punch: { min: third, max: third },
-    jobs: { max: third },
-    general: { max: Math.max(1, DATABASE_POOL_SIZE - 2 * third) },
+    jobs: { max: jobs },
+    general: { max: Math.max(1, DATABASE_POOL_SIZE - third - jobs) },
   };
 }

@@ -3,7 +3,7 @@ import { Agent, request as sendRequest, type IncomingMessage } from 'node:http';
 import { Transform } from 'node:stream';
 import { authEndpoints } from '@muster/domain/auth/endpoints';
 import type { Request, RequestHandler, Response } from 'express';
-import { sendContent } from './send-content';
+import { abortResponse, sendContent } from './send-content';
 import { isLargeUpload } from './uploaded-file';
 
 export const JOB_SERVER_HOST = '127.0.0.1';
@@ -70,7 +70,7 @@ export function createJobForwarder(port: number): RequestHandler {
       headers: { ...request.headers, connection: 'keep-alive' },
     });
     // Either side sees the other's failure as it would without the forwarding.
-    const disconnectClient = () => response.destroy();
+    const disconnectClient = () => abortResponse(response);
     forwarded.on('error', disconnectClient);
     response.once('close', () => {
       forwarded.destroy();

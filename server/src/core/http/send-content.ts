@@ -12,6 +12,11 @@ function ignoreDisconnection(error: NodeJS.ErrnoException): void {
   }
 }
 
+/** A reset, because an HTTP/1.0 client takes a closed connection for the end of the file. */
+export function abortResponse({ socket }: Response): void {
+  socket?.resetAndDestroy();
+}
+
 export async function sendContent(
   response: Response,
   content: Buffer | Readable,
@@ -19,12 +24,13 @@ export async function sendContent(
   response.setTimeout(READER_TIMEOUT_MS, () => {
     // With nothing unsent, it is the content that is slow, and not the reader.
     if (response.socket?.writableLength) {
-      response.destroy();
+      abortResponse(response);
     }
   });
   if (Buffer.isBuffer(content)) {
     response.send(content);
   } else {
+    content.once('error', () => abortResponse(response));
     await pipeline(content, response).catch(ignoreDisconnection);
   }
 }

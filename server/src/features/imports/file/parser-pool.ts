@@ -19,6 +19,8 @@ const pool = new Tinypool({
   idleTimeout: 10_000,
   maxMemoryLimitBeforeRecycle: 100_000_000,
 });
+// An idle parser has died, and the next import starts another.
+pool.on('error', () => {});
 
 export async function parseInChildProcess(
   task: ParseTask,
