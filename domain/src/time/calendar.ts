@@ -2,8 +2,7 @@
 
 import { memoize } from '../collections/memoize';
 
-const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
+export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
@@ -19,10 +18,6 @@ export const WEEKDAYS = [
 
 export type Weekday = (typeof WEEKDAYS)[number];
 
-function padNumber(value: number, digitCount: number): string {
-  return String(value).padStart(digitCount, '0');
-}
-
 // Attendance converts the same few dates for every employee and every request.
 
 /** The UTC midnight of a `YYYY-MM-DD` date, in epoch milliseconds. */
@@ -37,14 +32,8 @@ export function toUtcDate(epochMs: number): string {
   return formatEpochDay(Math.floor(epochMs / DAY_MS));
 }
 
-/** Equals `toISOString`, which is several times slower in V8. */
 export function toIsoInstant(epochMs: number): string {
-  const date = toUtcDate(Math.trunc(epochMs));
-  const timeMs = Math.trunc(epochMs) - parseDate(date);
-  const hours = padNumber(Math.floor(timeMs / HOUR_MS), 2);
-  const minutes = padNumber(Math.floor(timeMs / MINUTE_MS) % 60, 2);
-  const seconds = padNumber(Math.floor(timeMs / SECOND_MS) % 60, 2);
-  return `${date}T${hours}:${minutes}:${seconds}.${padNumber(timeMs % SECOND_MS, 3)}Z`;
+  return new Date(epochMs).toISOString();
 }
 
 export function truncateToMinute(epochMs: number): number {
