@@ -186,6 +186,14 @@ test('a short balance offers unpaid leave, which is sent as such', async () => {
   await phone.getButton('Unpaid · 2 days 15 – 16 Feb Pending').waitFor();
 });
 
+test('a fraction of an hour in a balance shows as minutes', async () => {
+  const phone = await openLeaveTab(
+    await createLeaveFixture(harness.server, 58.33),
+  );
+
+  await phone.getButton(/^7 days 2h 20m Casual/).waitFor();
+});
+
 test('part of a holiday is cancelled, and the statement shows the refund', async () => {
   const leave = await createLeaveFixture(harness.server);
   await leave.addApprovedRequest('2027-03-08', { end_date: '2027-03-12' });
@@ -205,6 +213,7 @@ test('part of a holiday is cancelled, and the statement shows the refund', async
       { status: 'approved' },
     ),
   );
+  await waitForRow(phone, 'Cancelled dates', '11 – 12 Mar');
   await phone.getButton('Back').click();
   await phone.getButton('5 days Casual of 8 days left').click();
 

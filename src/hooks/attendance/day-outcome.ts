@@ -27,6 +27,12 @@ export function getDayOutcome(day: DaySummary): DayOutcome {
   return getLeftEarlyMinutes(day) > 0 ? 'early' : day.status;
 }
 
+/** Part-day leave marks a day that has no outcome yet, since the legend counts it. */
+export function getCalendarOutcome(day: DaySummary): DayOutcome {
+  const outcome = getDayOutcome(day);
+  return outcome === 'none' && day.leave.length > 0 ? 'on_leave' : outcome;
+}
+
 export function needsRegularization(day: DaySummary): boolean {
   const outcome = getDayOutcome(day);
   return outcome === 'missing_punch' || outcome === 'absent';

@@ -17,8 +17,10 @@ export function useDayFormat() {
   const zoneHistory = useZoneHistory();
 
   /** "Present" or "Late 15 min" */
-  function formatOutcome(day: DaySummary): string {
-    const outcome = getDayOutcome(day);
+  function formatOutcome(
+    day: DaySummary,
+    outcome = getDayOutcome(day),
+  ): string {
     return outcome === 'late'
       ? t('day.lateBy', { duration: formatShortDuration(day.late_minutes) })
       : t(`outcomes.${outcome}`);

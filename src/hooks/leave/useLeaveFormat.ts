@@ -18,14 +18,22 @@ export function splitLeaveHours(totalHours: number) {
 
 export function useLeaveFormat() {
   const { t } = useTranslation('leave');
-  const { formatDateRange, formatDecimal } = useFormat();
+  const { formatDateRange, formatDecimal, formatShortDuration } = useFormat();
 
   function formatDays(count: number): string {
     return t('amount.days', { count, value: formatDecimal(count) });
   }
 
+  /** Rounds, because balances have two decimals: 2.33 is "2h 20m". */
+  function formatCompactHours(hours: number): string {
+    return formatShortDuration(Math.round(hours * 60));
+  }
+
+  /** "3 hours" or "2h 40m" */
   function formatHours(count: number): string {
-    return t('amount.hours', { count, value: formatDecimal(count) });
+    return Number.isInteger(count)
+      ? t('amount.hours', { count, value: count })
+      : formatCompactHours(count);
   }
 
   /** "4.5 days", "3 hours" or "4 days 3 hours" */
@@ -42,20 +50,21 @@ export function useLeaveFormat() {
   function formatCompactAmount(totalHours: number): string {
     const { sign, days, hours } = splitLeaveHours(totalHours);
     return days > 0 && hours > 0
-      ? sign + t('amount.compact', { days, hours: formatDecimal(hours) })
+      ? sign +
+          t('amount.compact', { days, duration: formatCompactHours(hours) })
       : formatAmount(totalHours);
   }
 
   /** A statement's figure, in days unless marked: "+1.5", "−3h" or "+1d 2h" */
   function formatChange(totalHours: number): string {
     const { sign, days, hours } = splitLeaveHours(totalHours);
-    const parts = { sign: sign || '+', days, hours: formatDecimal(hours) };
-    if (days === 0 && hours > 0) {
-      return t('amount.extraHours', parts);
+    const prefix = sign || '+';
+    if (hours === 0) {
+      return prefix + formatDecimal(days);
     }
+    const duration = formatCompactHours(hours);
     return (
-      parts.sign +
-      (hours === 0 ? formatDecimal(days) : t('amount.compact', parts))
+      prefix + (days === 0 ? duration : t('amount.compact', { days, duration }))
     );
   }
 
@@ -112,6 +121,7 @@ export function useLeaveFormat() {
     formatDayLabel,
     formatAmount,
     formatCompactAmount,
+    formatCompactHours,
     formatChange,
     formatInUnit,
     formatTitle,

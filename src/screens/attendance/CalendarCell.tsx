@@ -5,7 +5,7 @@ import { Touchable } from '../../components/buttons/Touchable';
 import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { useToday } from '../../hooks/app/useToday';
-import { getDayOutcome } from '../../hooks/attendance/day-outcome';
+import { getCalendarOutcome } from '../../hooks/attendance/day-outcome';
 import { useDayFormat } from '../../hooks/attendance/useDayFormat';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useTheme } from '../../hooks/theme/useTheme';
@@ -32,12 +32,15 @@ export function CalendarCell({ date, day, isUpcoming }: CalendarCellProps) {
   const { formatOutcome } = useDayFormat();
   const styles = useStyles();
   const isToday = useToday() === date;
-  const { tone, icon } = OUTCOME_STYLES[day ? getDayOutcome(day) : 'none'];
+  const outcome = day ? getCalendarOutcome(day) : 'none';
+  const { tone, icon } = OUTCOME_STYLES[outcome];
 
   return (
     <Touchable
       aria-label={
-        day ? `${formatDate(date)}, ${formatOutcome(day)}` : formatDate(date)
+        day
+          ? `${formatDate(date)}, ${formatOutcome(day, outcome)}`
+          : formatDate(date)
       }
       disabled={!day || isUpcoming}
       onPress={() => navigation.navigate('DayDetail', { date })}

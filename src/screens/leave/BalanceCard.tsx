@@ -20,15 +20,12 @@ interface BalanceCardProps {
 export function BalanceCard({ balance, onPress }: BalanceCardProps) {
   const { t } = useTranslation('leave');
   const { formatDecimal } = useFormat();
-  const { formatAmount } = useLeaveFormat();
+  const { formatAmount, formatCompactHours } = useLeaveFormat();
   const { name, entitled_hours, remaining_hours } = balance;
   const headline = getBalanceHeadline(balance);
   const { days, hours } = splitLeaveHours(headline.hours);
   const sign = balance.limited && remaining_hours < 0 ? '−' : '';
-  const extraHours = t('amount.extraHours', {
-    sign: sign || '+',
-    hours: formatDecimal(hours),
-  });
+  const extraHours = (sign || '+') + formatCompactHours(hours);
 
   return (
     <Card onPress={onPress} style={styles.card}>

@@ -16,11 +16,18 @@ interface LeaveRequestCardProps {
 
 export function LeaveRequestCard({ request }: LeaveRequestCardProps) {
   const { t } = useTranslation('leave');
-  const { formatDate } = useFormat();
+  const { formatDate, formatDateRange } = useFormat();
   const { formatTitle } = useLeaveFormat();
   const { start_date, end_date, half, start_time } = request;
   const status = getDisplayStatus(request);
   const isSingleDate = start_date === end_date;
+  const cancelledPeriods = request.cancellations
+    .filter(cancellation => cancellation.status === 'approved')
+    .sort(
+      (first, second) =>
+        Date.parse(first.start_date) - Date.parse(second.start_date),
+    )
+    .map(period => formatDateRange(period.start_date, period.end_date));
 
   return (
     <Card>
@@ -35,6 +42,12 @@ export function LeaveRequestCard({ request }: LeaveRequestCardProps) {
       />
       {!isSingleDate && (
         <ValueRow label={t('form.to')} value={formatDate(end_date)} />
+      )}
+      {status === 'approved' && cancelledPeriods.length > 0 && (
+        <ValueRow
+          label={t('detail.cancelledDates')}
+          value={cancelledPeriods.join(', ')}
+        />
       )}
       {half && <ValueRow label={t('preview.away')} value={t(`half.${half}`)} />}
       {start_time ? (
