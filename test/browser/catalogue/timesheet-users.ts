@@ -21,6 +21,29 @@ async function voidPunches(
   }
 }
 
+/** Asks for the afternoon of `date`, which an admin approves and then rejects. */
+async function addReversedCorrection(
+  { admin, employee }: TimesheetFixture,
+  date: string,
+) {
+  const regularizations = Object.entries({ in: '13:00', out: '17:00' }).map(
+    ([punch_type, time]) => ({
+      date,
+      punch_type,
+      proposed_time: `${date}T${time}:00+05:30`,
+      reason: 'At the warehouse',
+    }),
+  );
+  const { items } = await requireSuccess(
+    employee.post('/regularizations/batch', { regularizations }),
+  );
+  for (const status of ['approved', 'rejected']) {
+    await requireSuccess(
+      admin.patch(`/admin/regularizations/${items[0].id}`, { status }),
+    );
+  }
+}
+
 /** The first version pays the overtime, and the revision leaves it out. */
 async function publishRevisedPayslip({ company, employee }: TimesheetFixture) {
   await publishTestPayslip(company, employee, {
@@ -42,6 +65,7 @@ export async function addUserWithLateChanges(server: TestServer) {
   const { admin, employee, casualId, unpaidTypeId } = fixture;
   await fixture.addWork(['01-25'], '09:00', '19:30');
   await fixture.addWork(['01-29', '02-01', '02-02'], '09:00', '12:00');
+  await addReversedCorrection(fixture, '2027-02-01');
   await fixture.closePeriod('2027-01');
 
   await voidPunches(fixture, '2027-01-25');
@@ -85,6 +109,12 @@ export async function addLeaverWithUnpaidDays(server: TestServer) {
   await fixture.closePeriod('2027-01');
   await fixture.workWeekdays('02-01', '02-03');
   await fixture.addPunch('in', '02-04 09:00');
+  const { items } = await requireSuccess(
+    fixture.sendDayRequest('02-05', '17:00'),
+  );
+  await requireSuccess(
+    employee.post(`/regularizations/${items[0].id}/withdraw`),
+  );
   await requireSuccess(
     admin.patch(`/admin/employees/${employee.id}`, { left_on: '2027-02-05' }),
   );

@@ -55,6 +55,19 @@ async function punchInWithSelfie(server: TestServer, employeeId: string) {
   ]);
 }
 
+/** Moves today's shift an hour later and back, and publishes one more day. */
+async function changeRelieverRoster(admin: TestClient, employee_id: string) {
+  const changes = [
+    { date: '2027-02-11', start_time: '16:00' },
+    { date: '2027-02-11', start_time: '15:00' },
+    { date: '2027-02-20', start_time: '15:00' },
+  ];
+  for (const change of changes) {
+    const shift = { ...change, employee_id, kind: 'work', end_time: '23:00' };
+    await requireSuccess(admin.put('/admin/shifts', { shifts: [shift] }));
+  }
+}
+
 /**
  * Adds the demo company, and returns a factory for each user. Scenarios that
  * write records use the factories that create a new employee on every call.
@@ -62,6 +75,7 @@ async function punchInWithSelfie(server: TestServer, employeeId: string) {
 export async function seedUsers({ server, seedDemoCompany }: Harness) {
   const demo = await seedDemoCompany();
   await punchInWithSelfie(server, demo.employees.office.employeeId);
+  await changeRelieverRoster(demo.admin, demo.employees.reliever.employeeId);
   // An earlier start would make every past shift an absence, which Home warns of.
   const createNewCompany = (settings?: CompanyPatch) =>
     server.createCompany({ attendance_starts_on: '2027-02-10', ...settings });

@@ -91,6 +91,11 @@ export const ATTENDANCE_SCENARIOS = {
       getParams: () => ({ date: '2027-02-04' }),
     },
     {
+      name: 'unpairedAndUnverified',
+      user: 'shortOfLeave',
+      getParams: () => ({ date: '2027-02-02' }),
+    },
+    {
       name: 'pending',
       getParams: selectPendingDay,
       steps: { withdrawDialog: pressButton('regularizations:withdraw.action') },
@@ -133,6 +138,11 @@ export const ATTENDANCE_SCENARIOS = {
       },
     },
     { name: 'alreadySent', getParams: selectPendingDay },
+    {
+      name: 'afterRejection',
+      user: 'withLateChanges',
+      getParams: () => ({ date: '2027-02-01' }),
+    },
   ],
   Regularizations: [FILLED, EMPTY],
   Roster: [

@@ -1,3 +1,5 @@
+import { isCancelledInFull } from '@muster/domain/leave/cancellation';
+import type { LeaveRequest } from '@muster/domain/leave/schemas';
 import { requireSuccess } from '../../../../server/test/support/test-client';
 import type { Driver } from '../driver';
 import {
@@ -13,6 +15,15 @@ import {
   submitInvalidForm,
   type Catalogue,
 } from '../scenario';
+import { createEmployeeClient } from '../users';
+
+function selectRequest(isMatch: (request: LeaveRequest) => boolean) {
+  return async ({ server, user }: Driver) => {
+    const client = await createEmployeeClient(server, user.id);
+    const { items } = await requireSuccess(client.get('/leave-requests'));
+    return { id: items.find(isMatch).id };
+  };
+}
 
 function selectType(name: string, year?: number) {
   return async ({ user }: Driver) => {
@@ -118,7 +129,12 @@ export const LEAVE_SCENARIOS = {
     {
       name: 'worked',
       user: 'shortOfLeave',
-      getParams: selectRecord('/leave-requests', 'approved'),
+      getParams: selectRequest(request => request.start_date === '2027-02-08'),
+    },
+    {
+      name: 'cancelled',
+      user: 'shortOfLeave',
+      getParams: selectRequest(isCancelledInFull),
     },
   ],
   LeaveCancellation: [
