@@ -17,6 +17,7 @@ import type { TestCompany } from '../../../server/test/support/test-company';
 import type { TestServer } from '../../../server/test/support/test-server';
 import type { Harness } from '../support/harness';
 import { addUserShortOfLeave } from './leave-user';
+import { addRehiredUser } from './rehired-user';
 import {
   addLeaverWithUnpaidDays,
   addUserWithLateChanges,
@@ -129,6 +130,7 @@ export async function seedUsers({ server, seedDemoCompany }: Harness) {
     leaverWithUnpaidDays: () => addLeaverWithUnpaidDays(server),
     withLateChanges: () => addUserWithLateChanges(server),
     shortOfLeave: () => addUserShortOfLeave(server),
+    rehired: () => addRehiredUser(server),
     withoutRecords: () => addUser(emptyCompany),
     async absentLastMonth() {
       return addUser(

@@ -174,7 +174,7 @@ export const ACCOUNT_SCENARIOS = {
       },
     },
   ],
-  PersonalDetails: [FILLED, LEAVER],
+  PersonalDetails: [FILLED, LEAVER, { name: 'rehired', user: 'rehired' }],
   Sessions: [
     {
       name: 'filled',

@@ -91,6 +91,11 @@ export const ATTENDANCE_SCENARIOS = {
       getParams: () => ({ date: '2027-02-04' }),
     },
     {
+      name: 'retypedPunch',
+      user: 'rehired',
+      getParams: () => ({ date: '2027-02-09' }),
+    },
+    {
       name: 'unpairedAndUnverified',
       user: 'shortOfLeave',
       getParams: () => ({ date: '2027-02-02' }),

@@ -69,6 +69,7 @@ export const LEAVE_SCENARIOS = {
       user: 'withLateChanges',
       getParams: selectType('Casual'),
     },
+    { name: 'takenEarlier', user: 'rehired', getParams: selectType('Casual') },
     { ...LOADING, getParams: selectAnyId },
     { ...ERROR, getParams: selectAnyId },
   ],
@@ -109,6 +110,11 @@ export const LEAVE_SCENARIOS = {
     {
       name: 'partlyCancelled',
       user: 'field',
+      getParams: selectRecord('/leave-requests', 'approved'),
+    },
+    {
+      name: 'cancellationRejected',
+      user: 'rehired',
       getParams: selectRecord('/leave-requests', 'approved'),
     },
     {
