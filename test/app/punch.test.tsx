@@ -6,6 +6,7 @@ import { NAVIGATION_GRACE_MS } from '../../src/components/feedback/ToastProvider
 import type { ViewfinderProps } from '../../src/device/camera';
 import { RESOURCES } from '../../src/i18n/resources';
 import { navigationRef } from '../../src/navigation/navigation-ref';
+import { uploadStarted } from '../../src/redux/uploads-slice';
 import { PunchFooter } from '../../src/screens/punch/PunchFooter';
 import {
   MAX_FIX_AGE_MS,
@@ -302,5 +303,18 @@ describe('after an offline punch', () => {
     await pressButton('Upload now');
 
     expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
+  });
+
+  test('Upload now stays enabled during an automatic attempt', async () => {
+    const device = await openPunchScreen({});
+    await confirmPunchIn(device);
+    await pressButton('1 to upload');
+    const { store } = await loadServices(device);
+
+    act(() => {
+      store.dispatch(uploadStarted());
+    });
+
+    expect(screen.getByRole('button', { name: 'Upload now' })).toBeEnabled();
   });
 });

@@ -28,7 +28,7 @@ export function PendingUploadsScreen() {
   const { formatDateTime } = useFormat();
   const isOnline = useIsOnline();
   const drafts = useUnsentDrafts();
-  const uploadNow = useUploadNow();
+  const { uploadNow, isBusy } = useUploadNow();
   const uploads = usePendingUploads();
   const {
     queuedPunches,
@@ -111,7 +111,7 @@ export function PendingUploadsScreen() {
         hasQueuedRecords && (
           <Button
             label={t('retry')}
-            isBusy={uploads.isUploading}
+            isBusy={isBusy}
             onPress={uploadNow}
           />
         )
