@@ -109,11 +109,7 @@ export function PendingUploadsScreen() {
       title={t('title')}
       footer={
         hasQueuedRecords && (
-          <Button
-            label={t('retry')}
-            isBusy={isBusy}
-            onPress={uploadNow}
-          />
+          <Button label={t('retry')} isBusy={isBusy} onPress={uploadNow} />
         )
       }
     >
