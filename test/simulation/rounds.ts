@@ -1,4 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import { createTestClient } from '../../server/test/support/test-client';
 import { waitUntil } from '../../server/test/support/wait-until';
 import { injectClockFaults } from './clock-faults';
@@ -9,6 +10,8 @@ import { createRandom } from './random';
 import { addRecord } from './workload';
 
 export const RECORDS_PER_ROUND = 25;
+/** More would stall this process, and so its networks and database proxy, for seconds. */
+const MAX_RECORDING_PHONES = 16;
 const MAX_PAUSE_MS = 150;
 const FLUSH_PROBABILITY = 0.2;
 const TASK_PROBABILITY = 0.02;
@@ -63,7 +66,12 @@ export async function runRound(
     }
   }
 
-  const phonesDone = Promise.all(participants.map(addRecords)).finally(() => {
+  const limit = pLimit(MAX_RECORDING_PHONES);
+  const phonesDone = Promise.all(
+    participants.map((participant, index) =>
+      limit(addRecords, participant, index),
+    ),
+  ).finally(() => {
     addedCount = Infinity;
   });
 
