@@ -36,8 +36,6 @@ export async function startSimulatedPhone({
   const bootIdsByRecordId = new Map<string, string>();
   /** Boots in which the app has certainly received a response. */
   const anchoredBootIds = new Set<string>();
-  /** Of each boot's first anchor. Later responses only lessen its error. */
-  const anchorRoundTripsByBootId = new Map<string, number>();
   let areFaultsEnabled = false;
   /** Undefined during a launch. */
   let runningApp: AppProcess | undefined;
@@ -61,24 +59,8 @@ export async function startSimulatedPhone({
     }
   }
 
-  function observeAnchors({
-    services: { clock },
-    isRunning,
-  }: AppProcess): void {
-    const { recordServerTime } = clock;
-    clock.recordServerTime = (serverTime, requestedAt) => {
-      const wasAnchored = clock.isAnchored();
-      recordServerTime(serverTime, requestedAt);
-      if (!wasAnchored && isRunning()) {
-        const { bootId, uptimeMs } = device.clock.takeReading();
-        anchorRoundTripsByBootId.set(bootId, uptimeMs - requestedAt.uptimeMs);
-      }
-    };
-  }
-
   async function startApp(): Promise<AppProcess> {
     const app = await launchApp(device, handleStep);
-    observeAnchors(app);
     app.services.stream.onChange(change => {
       if (app.isRunning()) {
         receivedCursors.add(change.cursor);
@@ -153,7 +135,6 @@ export async function startSimulatedPhone({
     uploadLog: network.uploadLog,
     bootIdsByRecordId,
     anchoredBootIds,
-    anchorRoundTripsByBootId,
     runInApp,
     reboot,
     flushNewRecord,
