@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { setFlagsFromString } from 'node:v8';
 import { closeContext, createContext } from './core/context';
+import { createPool, getPoolSizes } from './core/db/pool';
 import { createLogOutput, createLogger } from './core/logger';
 import {
   createDiskMediaStore,
@@ -16,9 +17,11 @@ async function serveUntilSignal(): Promise<void> {
   const settings = readSettings(process.env);
   const logOutput = createLogOutput();
   const saveFailureFlag = createSaveFailureFlag();
+  const logger = createLogger(settings.LOG_LEVEL, logOutput);
   const context = createContext(settings, {
+    logger,
+    db: createPool(settings, logger, getPoolSizes(settings).general),
     mediaStore: createDiskMediaStore(settings.MEDIA_DIR, saveFailureFlag),
-    logger: createLogger(settings.LOG_LEVEL, logOutput),
   });
   const jobServer = await startJobThread(context, logOutput, {
     settings,
@@ -28,12 +31,9 @@ async function serveUntilSignal(): Promise<void> {
     await prepareDatabase(context);
     await prepareMediaDirectory(context);
     const server = await startServer(context, jobServer);
-    context.logger.info(
-      { host: settings.HOST, port: server.port },
-      'listening',
-    );
+    logger.info({ host: settings.HOST, port: server.port }, 'listening');
     await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-    context.logger.info('stopping');
+    logger.info('stopping');
     await server.stop();
   } finally {
     await jobServer.stop();

@@ -140,6 +140,29 @@ describe('headers', () => {
   });
 });
 
+describe('a request that its client abandons', () => {
+  it('is logged without a status', async t => {
+    const lock = await lockTable(
+      t,
+      server.environment,
+      'shifts',
+      'ACCESS EXCLUSIVE',
+    );
+    const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+    socket.write(
+      `GET /admin/shifts HTTP/1.0\r\nauthorization: Bearer ${company.adminKey}\r\n\r\n`,
+    );
+    await lock.waitForWaiter('relation');
+
+    socket.resetAndDestroy();
+
+    const logLine = await waitUntil(() =>
+      server.logLines.find(line => /admin\/shifts.*aborted/.test(line)),
+    );
+    assert.equal(JSON.parse(logLine).status, undefined);
+  });
+});
+
 describe('a download that fails part-way', () => {
   it('resets the connection, so that an HTTP/1.0 client sees the failure', async t => {
     await company.addEmployee();

@@ -3,6 +3,7 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { ServerResponse, request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { text as readText } from 'node:stream/consumers';
 import { after, describe, it, type TestContext } from 'node:test';
 import { MAX_MEDIA_BYTES } from '@muster/domain/media/schemas';
 import { DAY_MS } from '@muster/domain/time/calendar';
@@ -37,6 +38,18 @@ async function storeAndDownload(
   );
   return requireSuccess(employee.get(`/media/${path}`));
 }
+
+describe('the media store', () => {
+  it('replaces a file that is saved again', async () => {
+    const { mediaStore } = server.context;
+    await mediaStore.saveFile('saved-twice', Buffer.from('the first content'));
+    await mediaStore.saveFile('saved-twice', Buffer.from('the second'));
+    assert.equal(
+      await readText(await mediaStore.openFile('saved-twice')),
+      'the second',
+    );
+  });
+});
 
 describe('POST /media', () => {
   it('stores a photo with EXIF orientation 6 upright', async () => {

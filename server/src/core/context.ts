@@ -64,7 +64,10 @@ export function createContext(
   const poolSizes = getPoolSizes(settings);
   const {
     logger = createLogger(settings.LOG_LEVEL),
-    db = createPool(settings, logger, poolSizes.general),
+    // Without a job thread, jobs run on this pool.
+    db = createPool(settings, logger, {
+      max: poolSizes.general.max + poolSizes.jobs.max,
+    }),
     punchDb = createPool(settings, logger, poolSizes.punch),
     mailer = createSmtpMailer(settings),
     mediaStore = createDiskMediaStore(settings.MEDIA_DIR),

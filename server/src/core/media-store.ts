@@ -1,11 +1,17 @@
+import { constants } from 'node:fs';
 import { mkdir, open, rm, statfs, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { MAX_MEDIA_BYTES } from '@muster/domain/media/schemas';
 
+/** Flushes each 512 KB as it is written, which keeps the disk's queue short. */
+const WRITE_FLAGS =
+  // eslint-disable-next-line no-bitwise
+  constants.O_WRONLY | constants.O_CREAT | constants.O_TRUNC | constants.O_SYNC;
+
 /** Every `path` comes from the `media` table, never directly from a request. */
 export interface MediaStore {
-  /** `path` must be new. Resolves once the content is flushed to disk. */
+  /** Resolves once the content is flushed to disk. */
   saveFile(path: string, content: Buffer): Promise<void>;
   openFile(path: string): Promise<Readable>;
   deleteFile(path: string): Promise<void>;
@@ -32,8 +38,7 @@ export function createDiskMediaStore(
       const filePath = resolvePath(path);
       try {
         await mkdir(dirname(filePath), { recursive: true });
-        // `as` flushes each 512 KB as it is written, which keeps the disk's queue short.
-        await writeFile(filePath, content, { flag: 'as', mode: 0o640 });
+        await writeFile(filePath, content, { flag: WRITE_FLAGS, mode: 0o640 });
         saveFailureFlag[0] = 0;
       } catch (error) {
         saveFailureFlag[0] = 1;

@@ -4,6 +4,7 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { isDatabaseUnavailable } from '../db/errors';
 import { ServiceError } from '../errors';
+import { abortResponse } from './send-content';
 
 const DEFAULT_RETRY_AFTER_SECONDS = 5;
 
@@ -45,7 +46,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       );
     }
     if (response.headersSent) {
-      response.destroy();
+      abortResponse(response);
       return;
     }
     if (status === 503 || options.retryAfterSeconds) {

@@ -23,7 +23,7 @@ export function createRequestLog(logger: Logger): RequestHandler {
           app_version: request
             .get(APP_VERSION_HEADER)
             ?.slice(0, MAX_VERSION_LENGTH),
-          status: response.statusCode,
+          status: response.headersSent ? response.statusCode : undefined,
           duration_ms: Math.round(performance.now() - startTime),
         },
         response.writableFinished ? 'request completed' : 'request aborted',
