@@ -6,9 +6,11 @@ const ReactNativeEnvironment = require(testEnvironment);
 /**
  * A console warning or error fails the running test, or else the next test or
  * the file. A test that provokes one replaces that method with `jest.spyOn`.
+ * A file's timers end with it, as an app's do with its process.
  */
-module.exports = class StrictConsoleEnvironment extends ReactNativeEnvironment {
+module.exports = class AppEnvironment extends ReactNativeEnvironment {
   problems = [];
+  timers = [];
 
   constructor(config, context) {
     super(config, context);
@@ -17,6 +19,14 @@ module.exports = class StrictConsoleEnvironment extends ReactNativeEnvironment {
       context.console[level] = (...values) => {
         this.problems.push(`console.${level}: ${format(...values)}`);
         printMessage(...values);
+      };
+    }
+    for (const name of ['setTimeout', 'setInterval']) {
+      const startTimer = this.global[name];
+      this.global[name] = (...parameters) => {
+        const timer = startTimer(...parameters);
+        this.timers.push(timer);
+        return timer;
       };
     }
   }
@@ -28,6 +38,7 @@ module.exports = class StrictConsoleEnvironment extends ReactNativeEnvironment {
   }
 
   async teardown() {
+    this.timers.splice(0).forEach(timer => clearTimeout(timer));
     await super.teardown();
     if (this.problems.length > 0) {
       throw new Error(`After the last test:\n${this.problems.join('\n')}`);
