@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 import { Agent, request as sendRequest, type IncomingMessage } from 'node:http';
 import { Transform } from 'node:stream';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { authEndpoints } from '@muster/domain/auth/endpoints';
 import type { Request, RequestHandler, Response } from 'express';
+import pLimit from 'p-limit';
 import { abortResponse, sendContent } from './send-content';
 import { isLargeUpload } from './uploaded-file';
 
@@ -56,10 +58,16 @@ function relayAnswer(answer: IncomingMessage, response: Response) {
  */
 export function createJobForwarder(port: number): RequestHandler {
   const agent = new Agent({ keepAlive: true, timeout: IDLE_TIMEOUT_MS });
+  const runInOrder = pLimit(1);
 
-  return (request, response, next) => {
+  return async (request, response, next) => {
     if (!isJobRequest(request)) {
       return next();
+    }
+    // One for each turn of the event loop, so that punches pass a burst of them.
+    await runInOrder(() => yieldToEventLoop());
+    if (request.destroyed) {
+      return;
     }
     const forwarded = sendRequest({
       agent,
