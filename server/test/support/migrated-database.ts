@@ -8,7 +8,14 @@ import {
 } from '../../../dev/database';
 import { SERVER_DIRECTORY } from '../../src/paths';
 
-let templateName: Promise<string> | undefined;
+let templateUrl: Promise<string> | undefined;
+
+/** For a program that ends with `process.exit`, which skips `beforeExit`. */
+export async function dropTemplate(): Promise<void> {
+  if (templateUrl) {
+    await dropDatabase(await templateUrl);
+  }
+}
 
 async function createTemplate(): Promise<string> {
   const databaseUrl = await createTemporaryDatabase();
@@ -21,7 +28,7 @@ async function createTemplate(): Promise<string> {
     singleTransaction: true,
     log: () => {},
   });
-  return getDatabaseName(databaseUrl);
+  return databaseUrl;
 }
 
 /**
@@ -29,8 +36,10 @@ async function createTemplate(): Promise<string> {
  * Its commits do not wait for the disk.
  */
 export async function createMigratedDatabase(): Promise<string> {
-  templateName ??= createTemplate();
-  const databaseUrl = await createTemporaryDatabase(await templateName);
+  templateUrl ??= createTemplate();
+  const databaseUrl = await createTemporaryDatabase(
+    getDatabaseName(await templateUrl),
+  );
   await queryMaintenanceDatabase(
     databaseUrl,
     `ALTER DATABASE ${getDatabaseName(databaseUrl)} SET synchronous_commit = off`,
