@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { connect } from 'node:net';
+import { connect, type Socket } from 'node:net';
 import { finished } from 'node:stream/promises';
 import { after, describe, it } from 'node:test';
 import { createContext } from '../src/core/context';
@@ -19,6 +19,14 @@ const server = await startTestServer({
 });
 const company = await server.createCompany();
 after(() => server.stop());
+
+function sendHttp10Request(path: string): Socket {
+  const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+  socket.write(
+    `GET ${path} HTTP/1.0\r\nauthorization: Bearer ${company.adminKey}\r\n\r\n`,
+  );
+  return socket;
+}
 
 describe('settings', () => {
   it('names every missing or invalid variable', () => {
@@ -148,10 +156,7 @@ describe('a request that its client abandons', () => {
       'shifts',
       'ACCESS EXCLUSIVE',
     );
-    const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
-    socket.write(
-      `GET /admin/shifts HTTP/1.0\r\nauthorization: Bearer ${company.adminKey}\r\n\r\n`,
-    );
+    const socket = sendHttp10Request('/admin/shifts');
     await lock.waitForWaiter('relation');
 
     socket.resetAndDestroy();
@@ -172,10 +177,7 @@ describe('a download that fails part-way', () => {
       'regularizations',
       'ACCESS EXCLUSIVE',
     );
-    const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
-    socket.write(
-      `GET /admin/exports/attendance?month=2027-02 HTTP/1.0\r\nauthorization: Bearer ${company.adminKey}\r\n\r\n`,
-    );
+    const socket = sendHttp10Request('/admin/exports/attendance?month=2027-02');
     await once(socket, 'data');
     await lock.waitForWaiter('relation');
 
