@@ -25,6 +25,8 @@ export async function startCluster() {
       HOST: '127.0.0.1',
       LOG_LEVEL: 'info',
       DATABASE_URL: databaseProxy.url,
+      // Beside a job thread, the tests' size would leave reads one connection.
+      DATABASE_POOL_SIZE: '11',
     });
   const servers = await Promise.all(
     Array.from({ length: SERVER_COUNT }, startServer),
